@@ -1,0 +1,49 @@
+const UI_DIRECTORIES = [
+  'src/screens',
+  'src/components',
+  'src/navigation',
+  'src/platform',
+  'src/data/hooks',
+  'dev',
+].map(directory => `<rootDir>/${directory}/`);
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'd3-',
+  'internmap',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const commonConfig = {
+  roots: ['src', 'dev', 'test', 'scripts'].map(directory => `<rootDir>/${directory}`),
+  transform: {'\\.m?js$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+};
+
+/** Tests of modules that do not import React Native run once, in plain Node. */
+const logicProject = {
+  ...commonConfig,
+  displayName: 'logic',
+  testPathIgnorePatterns: UI_DIRECTORIES,
+};
+
+const createPlatformProject = platform => ({
+  ...commonConfig,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  testMatch: UI_DIRECTORIES.map(directory => `${directory}**/*.test.js`),
+  testEnvironment: '<rootDir>/test/environment.js',
+  resolver: '<rootDir>/test/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+});
+
+module.exports = {
+  projects: [logicProject, ...['ios', 'android'].map(createPlatformProject)],
+  testTimeout: 60000,
+};
