@@ -1,0 +1,52 @@
+import {roundToDecimals} from './units';
+
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+// Groups: integer part, thousands separator, fraction after a different separator.
+const GROUPED_PATTERN = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const DURATION_PATTERN = /^(\d{1,2})(?::([0-5]\d)| ?h(?: ?([0-5]?\d)(?: ?m(?:in)?)?)?)$/i;
+// Absorbs floating-point error in a converted bound: 131 °F is 55.00000000000001 °C.
+const METRIC_DECIMALS = 8;
+
+/** Reads typed text as `{value}`, or as `{error: 'ambiguous' | 'invalid'}`. Empty text is null. */
+export function parseNumber(text, {allowsThousands, minutesPerUnit} = {}) {
+  const normalizedText = text.trim().replace(/\s+/g, ' ').replace('−', '-');
+  if (normalizedText === '') {
+    return {value: null};
+  }
+  const duration = minutesPerUnit && DURATION_PATTERN.exec(normalizedText);
+  if (duration) {
+    const minutes = Number(duration[1]) * 60 + Number(duration[2] ?? duration[3] ?? 0);
+    return {value: minutes / minutesPerUnit};
+  }
+  const grouped = GROUPED_PATTERN.exec(normalizedText);
+  if (grouped) {
+    const value = Number(`${grouped[1].replace(/\D/g, '')}.${grouped[3] ?? 0}`);
+    return allowsThousands ? {value} : {error: 'ambiguous'};
+  }
+  return DECIMAL_PATTERN.test(normalizedText)
+    ? {value: Number(normalizedText.replace(',', '.'))}
+    : {error: 'invalid'};
+}
+
+/** Like parseNumber, with the value converted from `unit` to metric. */
+export function parseQuantity(text, unit) {
+  const result = parseNumber(text, unit);
+  return result.value == null
+    ? result
+    : {value: roundToDecimals(unit.toMetric(result.value), METRIC_DECIMALS)};
+}
+
+/** Converts metric bounds to `unit`, rounded inward so that both ends are valid entries. */
+export function getDisplayBounds({min, max}, unit) {
+  const factor = 10 ** unit.decimals;
+  const scaleBound = bound => roundToDecimals(unit.toDisplay(bound) * factor, METRIC_DECIMALS);
+  return {min: Math.ceil(scaleBound(min)) / factor, max: Math.floor(scaleBound(max)) / factor};
+}
+
+/** Moves a metric value to the next multiple of `step` in `unit`. A negative step moves down. */
+export function stepQuantity(metricValue, {step, unit, bounds}) {
+  const stepCount = Math.floor(roundToDecimals(unit.toDisplay(metricValue) / step, 4)) + 1;
+  const {min, max} = getDisplayBounds(bounds, unit);
+  const displayValue = Math.min(max, Math.max(min, stepCount * step));
+  return roundToDecimals(unit.toMetric(displayValue), METRIC_DECIMALS);
+}
