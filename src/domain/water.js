@@ -1,0 +1,26 @@
+import {getSlotId} from './slots';
+import {sumValues} from './statistics';
+
+const WATER_ML_PER_KG = 35;
+
+export function calculateWaterTargetMl(weightKg) {
+  return WATER_ML_PER_KG * weightKg;
+}
+
+export function sumDrinksMl(snapshot, date) {
+  return sumValues(snapshot.listOnDate('drinks', date).map(drink => drink.volumeMl));
+}
+
+/**
+ * Returns the water intake of `date` as `{value, source}` in ml, or null when none was logged. A
+ * total typed in the evening check-in replaces the drinks logged before it; later drinks add to it.
+ */
+export function getDayWater(snapshot, date) {
+  const drinksMl = sumDrinksMl(snapshot, date);
+  const checkIn = snapshot.getRecord('checkIns', getSlotId(date, 'evening'));
+  if (checkIn?.waterMl != null) {
+    const laterDrinksMl = Math.max(0, drinksMl - (checkIn.loggedWaterMl ?? 0));
+    return {value: checkIn.waterMl + laterDrinksMl, source: 'manual'};
+  }
+  return drinksMl > 0 ? {value: drinksMl, source: 'drinks'} : null;
+}
