@@ -1,0 +1,42 @@
+// Builders for the `{collection, id, fields}` records that scores and targets are derived from.
+
+/** Resting rate 1,780 kcal, calorie target 2,492 kcal, water target 2,800 ml. */
+export const REFERENCE_PROFILE = {
+  discipline: 'hard_enduro',
+  skill: 'intermediate',
+  weightKg: 80,
+  heightCm: 180,
+  age: 30,
+  sex: 'male',
+  goal: 'maintain',
+  sweatRateLph: 1,
+  trainDaysPerWeek: 4,
+  morningTime: '07:00',
+  eveningTime: '20:00',
+  unitSystem: 'metric',
+};
+
+export const OPTIMAL_READINGS = {sleepHours: 8, sleepQuality: 5, soreness: 1};
+
+export function buildProfile(overrides) {
+  return {collection: 'profiles', id: 'me', fields: {...REFERENCE_PROFILE, ...overrides}};
+}
+
+export function buildCheckIn(date, slot, readings) {
+  const fields = {date, slot, source: 'manual', ...readings};
+  return {collection: 'checkIns', id: `${date}:${slot}`, fields};
+}
+
+export function buildDrink(date, volumeMl) {
+  return {collection: 'drinks', id: `drink-${date}-${volumeMl}`, fields: {date, volumeMl}};
+}
+
+export function buildMeal(date, kcal) {
+  const macros = {proteinG: 0, carbsG: 0, fatG: 0};
+  const fields = {date, meal: 'dinner', name: 'Dinner', source: 'manual', kcal, ...macros};
+  return {collection: 'foodEntries', id: `meal-${date}-${kcal}`, fields};
+}
+
+export function buildWeightEntry(date, kg) {
+  return {collection: 'weightEntries', id: date, fields: {date, kg}};
+}
