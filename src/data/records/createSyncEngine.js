@@ -1,0 +1,142 @@
+import {createStore} from 'zustand/vanilla';
+import {CodedError} from '../../domain/CodedError';
+import {getRecordKey} from './recordKey';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 300_000;
+const SIGNED_OUT_CODES = ['unauthorized', 'account_deleted'];
+
+/** Exponential backoff, with jitter so that phones do not all return at once after an outage. */
+function getRetryDelayMs(failureCount) {
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+/** Without this check, an unanswered batch would be sent again in a loop with no delay. */
+function assertBatchAnswered({mutations}, {mutationResults}) {
+  const answeredIds = new Set(mutationResults.map(result => result.mutationId));
+  if (!mutations.every(mutation => answeredIds.has(mutation.mutationId))) {
+    throw new CodedError({code: 'internal_error', message: 'mutationResults is incomplete'});
+  }
+}
+
+/**
+ * Keeps `records`, a record store, in step with the server. `sendSyncRequest(body)` resolves to the
+ * response body of POST /sync or throws a CodedError.
+ */
+export function createSyncEngine({records, sendSyncRequest}) {
+  const state = createStore(() => ({
+    isSyncing: false,
+    error: null,
+    lastSyncAt: null,
+    receivedCount: 0,
+  }));
+  let runningSync = null;
+  let isSyncRequested = false;
+  let isStopped = false;
+  let failureCount = 0;
+  let retryTimer;
+
+  const isActive = () => !isStopped && !records.isClosed();
+
+  function assertActive() {
+    if (!isActive()) {
+      throw new Error('The sync engine is stopped');
+    }
+  }
+
+  async function fetchPage(request) {
+    assertActive();
+    const response = await sendSyncRequest(request);
+    assertActive();
+    state.setState({receivedCount: state.getState().receivedCount + response.records.length});
+    return response;
+  }
+
+  /** Returns one response that holds the latest version of every record on the server. */
+  async function fetchAllPages() {
+    const recordsByKey = new Map();
+    let page = {cursor: 0, hasMore: true};
+    while (page.hasMore) {
+      const {cursor, epoch} = page;
+      page = await fetchPage({cursor, epoch, mutations: []});
+      if (page.epoch !== epoch) {
+        recordsByKey.clear();
+      }
+      page.records.forEach(record => recordsByKey.set(getRecordKey(record), record));
+    }
+    return {...page, records: [...recordsByKey.values()]};
+  }
+
+  /** Sends one batch and stores the response. Returns whether the server has more pages. */
+  async function exchangeBatch() {
+    const {request, hasCorruptData} = await records.prepareSync();
+    if (!hasCorruptData) {
+      const response = await fetchPage(request);
+      const isSameEpoch = request.epoch === undefined || request.epoch === response.epoch;
+      if (isSameEpoch) {
+        assertBatchAnswered(request, response);
+        await records.applyPage(response);
+        return response.hasMore;
+      }
+    }
+    await records.applyFullPull(await fetchAllPages());
+    return false;
+  }
+
+  function scheduleRetry(error) {
+    failureCount += 1;
+    if (!SIGNED_OUT_CODES.includes(error.code)) {
+      retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
+    }
+  }
+
+  function finishSync(outcome) {
+    runningSync = null;
+    state.setState({isSyncing: false, ...outcome});
+  }
+
+  async function runSync() {
+    try {
+      let hasMorePages;
+      do {
+        isSyncRequested = false;
+        hasMorePages = await exchangeBatch();
+      } while (hasMorePages || isSyncRequested || records.state.getState().pendingCount > 0);
+      failureCount = 0;
+      finishSync({error: null, lastSyncAt: new Date().toISOString()});
+    } catch (error) {
+      if (isActive()) {
+        scheduleRetry(error);
+      }
+      finishSync({error: isActive() ? error : null});
+    }
+  }
+
+  /** Resolves when the phone is up to date or the sync has failed; see `state.error`. */
+  async function requestSync() {
+    isSyncRequested = true;
+    if (isActive() && !runningSync) {
+      clearTimeout(retryTimer);
+      runningSync = runSync();
+      state.setState({isSyncing: true, receivedCount: 0});
+    }
+    await runningSync;
+  }
+
+  // A running sync continues until the outbox is empty, so it needs no further request.
+  const unsubscribe = records.state.subscribe((current, previous) => {
+    if (current.pendingCount > previous.pendingCount && !runningSync) {
+      requestSync();
+    }
+  });
+
+  /** Cancels the retry, and discards the response to a request in flight. */
+  function stop() {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribe();
+  }
+
+  return {state, requestSync, stop};
+}

@@ -1,0 +1,33 @@
+import {getRecordKey} from './recordKey';
+
+function diffFields(serverFields, localFields) {
+  return Object.fromEntries(
+    Object.keys({...serverFields, ...localFields})
+      .filter(name => JSON.stringify(serverFields[name]) !== JSON.stringify(localFields[name]))
+      .map(name => [name, localFields[name] ?? null]),
+  );
+}
+
+function createRecoveryChange(localRecord, serverRecord) {
+  if (serverRecord && serverRecord.version >= localRecord.version) {
+    return null;
+  }
+  const {collection, id} = localRecord;
+  const isLiveOnServer = serverRecord && !serverRecord.isDeleted;
+  if (localRecord.isDeleted) {
+    return isLiveOnServer ? {operation: 'delete', collection, id} : null;
+  }
+  if (!isLiveOnServer) {
+    return {operation: 'create', collection, id, fields: localRecord.fields};
+  }
+  const fields = diffFields(serverRecord.fields, localRecord.fields);
+  return Object.keys(fields).length > 0 ? {operation: 'update', collection, id, fields} : null;
+}
+
+/** Returns the changes that the server confirmed to this phone and then lost in a restore. */
+export function createRecoveryChanges({localRecords, serverRecords}) {
+  const serverRecordsByKey = new Map(serverRecords.map(record => [getRecordKey(record), record]));
+  return localRecords
+    .map(record => createRecoveryChange(record, serverRecordsByKey.get(getRecordKey(record))))
+    .filter(Boolean);
+}

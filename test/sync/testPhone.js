@@ -1,0 +1,78 @@
+import {createRecordStore} from '../../src/data/records/createRecordStore';
+import {createSyncEngine} from '../../src/data/records/createSyncEngine';
+import {CodedError} from '../../src/domain/CodedError';
+import {createFakeStorage} from './fakeStorage';
+
+export const TODAY = '2027-06-15';
+
+export const createDrink = (id, fields) => ({
+  operation: 'create',
+  collection: 'drinks',
+  id,
+  fields: {date: TODAY, volumeMl: 250, ...fields},
+});
+export const updateDrink = (id, fields) => ({
+  operation: 'update',
+  collection: 'drinks',
+  id,
+  fields,
+});
+export const deleteDrink = id => ({operation: 'delete', collection: 'drinks', id});
+
+export async function failOffline() {
+  throw new CodedError({code: 'offline', message: 'No connection'});
+}
+
+export function failWrite() {
+  throw new Error('database or disk is full');
+}
+
+/** Resolves once every promise that is not waiting for a timer or the network has settled. */
+export function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
+}
+
+/** Keeps retries from running unless a test advances the clock. */
+export function installFakeTimers() {
+  jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
+}
+
+/**
+ * Starts the real store and sync engine on fake storage. A test injects faults by replacing the
+ * phone's `sendRequest` or `interceptWrite`, or by editing `storedValues`.
+ */
+export async function startPhone(sendRequest = failOffline) {
+  const phone = {
+    sendRequest,
+    storedValues: new Map(),
+    interceptWrite: commit => commit(),
+
+    getState: () => phone.records.state.getState(),
+    getDrink: id => phone.getState().snapshot.getRecord('drinks', id),
+    listDrinks: () => phone.getState().snapshot.listAll('drinks'),
+    listDrinkIds: () => phone.listDrinks().map(drink => drink.id),
+    requestSync: () => phone.sync.requestSync(),
+
+    async saveAndSync(...changes) {
+      await phone.records.save(() => changes);
+      await phone.requestSync();
+    },
+
+    /** Discards everything in memory, and resolves when the first screen could render. */
+    async restartApp(today = TODAY) {
+      phone.sync?.stop();
+      const storage = createFakeStorage({
+        values: phone.storedValues,
+        interceptWrite: commit => phone.interceptWrite(commit),
+      });
+      phone.records = createRecordStore({storage});
+      phone.sync = createSyncEngine({
+        records: phone.records,
+        sendSyncRequest: body => phone.sendRequest(body),
+      });
+      await phone.records.load(today);
+    },
+  };
+  await phone.restartApp();
+  return phone;
+}
