@@ -1,0 +1,33 @@
+"""`python -m dev` prepares the dev database and serves the API on loopback."""
+
+import logging
+
+import uvicorn
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.app import create_dev_app, create_fake_providers
+from dev.database import prepare_database
+from dev.settings import DevSettings
+from roost.auth.dependencies import SESSION_TOKEN_HEADER
+from roost.core.settings import load_settings
+
+LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
+
+
+def run_dev_server() -> None:
+    settings = load_settings(DevSettings)
+    prepare_database(settings)
+    logging.basicConfig(level=logging.INFO, format="%(levelname)s %(message)s")
+    # Wraps the whole application, so that the browser preview can also read a 500 response.
+    app = CORSMiddleware(
+        create_dev_app(settings, create_fake_providers(settings)),
+        allow_origin_regex=LOCAL_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=[SESSION_TOKEN_HEADER, "Retry-After"],
+    )
+    uvicorn.run(app, host="127.0.0.1", port=settings.port, log_config=None, access_log=False)
+
+
+if __name__ == "__main__":
+    run_dev_server()

@@ -1,0 +1,102 @@
+import hashlib
+from dataclasses import replace
+from datetime import UTC, datetime
+from functools import partial
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, delete, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roost.auth.models import AuthSession, DeletedAccount, User
+from roost.auth.schemas import SignInRequest, SignInResponse
+from roost.auth.tokens import (
+    TOKEN_LIFETIME,
+    TOKEN_RENEWAL_AGE,
+    AuthenticatedUser,
+    decode_session_token,
+    encode_session_token,
+)
+from roost.context import AppContext
+from roost.core.database import run_after_commit
+from roost.core.errors import UnauthorizedError
+from roost.providers.identity.protocols import IdentityCredential, VerifiedIdentity
+
+# Built once, because every request runs it.
+SELECT_AUTH_SESSION = select(AuthSession.id).where(AuthSession.id == bindparam("session_id"))
+
+
+class AccountDeletedError(UnauthorizedError):
+    code = "account_deleted"
+
+
+def hash_user_id(user_id: UUID) -> bytes:
+    return hashlib.sha256(user_id.bytes).digest()
+
+
+async def sign_in(context: AppContext, request: SignInRequest) -> SignInResponse:
+    providers = context.providers
+    provider = (
+        providers.apple_identity if request.provider == "apple" else providers.google_identity
+    )
+    identity = await provider.verify_credential(
+        IdentityCredential(request.identity_token, request.nonce, request.authorization_code)
+    )
+    session_id = uuid4()
+    async with context.database.open_session() as session:
+        user_id = await _upsert_user(context, session, request, identity)
+        session.add(AuthSession(id=session_id, user_id=user_id))
+    user = AuthenticatedUser(user_id, session_id, token_issued_at=datetime.now(UTC))
+    token = encode_session_token(user, context.settings.session_secret)
+    return SignInResponse(token=token, user_id=user_id)
+
+
+async def _upsert_user(
+    context: AppContext, session: AsyncSession, request: SignInRequest, identity: VerifiedIdentity
+) -> UUID:
+    refresh_token = identity.refresh_token
+    encrypted_token = context.token_cipher.encrypt(refresh_token) if refresh_token else None
+    statement = insert(User).values(
+        provider=request.provider,
+        subject=identity.subject,
+        display_name=(request.display_name or "").strip() or identity.display_name,
+        encrypted_apple_refresh_token=encrypted_token,
+    )
+    upsert = statement.on_conflict_do_update(
+        index_elements=[User.provider, User.subject],
+        set_={
+            # Apple supplies the name only at the first authorization.
+            User.display_name: func.coalesce(User.display_name, statement.excluded.display_name),
+            User.encrypted_apple_refresh_token: func.coalesce(
+                statement.excluded.encrypted_apple_refresh_token, User.encrypted_apple_refresh_token
+            ),
+        },
+    )
+    return (await session.execute(upsert.returning(User.id))).scalar_one()
+
+
+async def authenticate_token(context: AppContext, token: str) -> AuthenticatedUser:
+    """Check the session token of a request or socket handshake. Holds no connection afterwards."""
+    user = decode_session_token(token, context.settings.session_secret)
+    is_expired = datetime.now(UTC) >= user.token_issued_at + TOKEN_LIFETIME
+    async with context.database.connect_autocommit() as connection:
+        parameters = {"session_id": user.session_id}
+        if not is_expired and await connection.scalar(SELECT_AUTH_SESSION, parameters):
+            return user
+        is_deleted = exists().where(DeletedAccount.user_id_digest == hash_user_id(user.id))
+        if await connection.scalar(select(is_deleted)):
+            raise AccountDeletedError("The account was deleted")
+    raise UnauthorizedError("The session token is expired or revoked")
+
+
+def renew_token_if_due(context: AppContext, user: AuthenticatedUser) -> str | None:
+    now = datetime.now(UTC)
+    if now - user.token_issued_at < TOKEN_RENEWAL_AGE:
+        return None
+    return encode_session_token(replace(user, token_issued_at=now), context.settings.session_secret)
+
+
+async def sign_out(context: AppContext, session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+    for hook in context.sign_out_hooks:
+        run_after_commit(session, partial(hook, context, session_id))

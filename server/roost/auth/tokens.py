@@ -1,0 +1,49 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+
+from roost.core.errors import UnauthorizedError
+
+ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=90)
+TOKEN_RENEWAL_AGE = timedelta(days=1)
+
+
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    """The claims of a session token."""
+
+    id: UUID
+    session_id: UUID
+    token_issued_at: datetime
+
+
+def encode_session_token(user: AuthenticatedUser, secret: SecretStr) -> str:
+    claims = {
+        "sub": str(user.id),
+        "sid": str(user.session_id),
+        "iat": user.token_issued_at,
+        "exp": user.token_issued_at + TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, secret.get_secret_value(), algorithm=ALGORITHM)
+
+
+def decode_session_token(token: str, secret: SecretStr) -> AuthenticatedUser:
+    """Verify the signature only. `authenticate_token` checks expiry and revocation."""
+    try:
+        claims = jwt.decode(
+            token,
+            secret.get_secret_value(),
+            algorithms=[ALGORITHM],
+            options={"require": ["sub", "sid", "iat"], "verify_exp": False, "verify_iat": False},
+        )
+    except (jwt.InvalidTokenError, UnicodeError) as error:
+        raise UnauthorizedError("The session token is invalid") from error
+    return AuthenticatedUser(
+        id=UUID(claims["sub"]),
+        session_id=UUID(claims["sid"]),
+        token_issued_at=datetime.fromtimestamp(claims["iat"], UTC),
+    )

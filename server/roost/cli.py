@@ -1,0 +1,82 @@
+import asyncio
+import json
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from roost.context import AppContext
+from roost.core.database import open_database
+from roost.core.logging import configure_logging
+from roost.core.settings import DatabaseSettings, ProductionSettings, load_settings
+from roost.main import create_openapi_document
+from roost.migrations.runner import upgrade_database
+from roost.providers.production import create_production_providers
+from roost.sync.service import rotate_epoch
+from roost.worker import run_worker
+
+app = typer.Typer(help="The Roost server.", add_completion=False, pretty_exceptions_enable=False)
+
+
+@app.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of server processes.")] = 1,
+) -> None:
+    """Serve the API with the production providers."""
+    # Invalid settings stop the command here, before uvicorn starts its processes.
+    load_settings(ProductionSettings)
+    configure_logging()
+    uvicorn.run(
+        "roost.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        access_log=False,
+    )
+
+
+@app.command("worker")
+def start_worker() -> None:
+    """Run background jobs."""
+    settings = load_settings(ProductionSettings)
+    configure_logging()
+
+    async def process_jobs() -> None:
+        context = AppContext(settings, create_production_providers(settings))
+        try:
+            await run_worker(context, settings.redis_url)
+        finally:
+            await context.close()
+
+    asyncio.run(process_jobs())
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database to the latest schema."""
+    upgrade_database(load_settings(DatabaseSettings))
+
+
+@app.command("openapi")
+def print_openapi() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(create_openapi_document(), indent=2))
+
+
+@app.command("rotate-sync-epoch")
+def rotate_sync_epoch() -> None:
+    """Run after restoring a backup, so that phones upload the records that it lacks."""
+
+    async def rotate_and_print() -> None:
+        async with open_database(load_settings(DatabaseSettings)) as database:
+            typer.echo(f"The sync epoch is now {await rotate_epoch(database)}")
+
+    asyncio.run(rotate_and_print())
+
+
+if __name__ == "__main__":
+    app()

@@ -1,0 +1,103 @@
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import datetime
+from typing import Any, ClassVar
+
+import asyncpg
+from sqlalchemy import DateTime, MetaData, Text, exc
+from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+from roost.core.settings import DatabaseSettings
+
+logger = logging.getLogger(__name__)
+
+CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_LIFETIME_SECONDS = 300
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+# Connection failure, deadlock, exhausted resources, shutdown and a concurrently deleted parent row.
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "40", "53", "57", "23503")
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {str: Text, datetime: DateTime(timezone=True)}
+
+
+class Database:
+    """The connection pool of one process."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        # asyncpg parses the URL, because SQLAlchemy does not translate options such as sslmode.
+        self.engine = create_async_engine(
+            "postgresql+asyncpg://",
+            connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=CONNECT_TIMEOUT_SECONDS,
+            pool_recycle=CONNECTION_LIFETIME_SECONDS,
+            hide_parameters=True,
+        )
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        """Run one transaction, which commits on exit and rolls back on an exception.
+
+        The session holds a connection from its first statement until exit. Do not open another
+        session inside it: concurrent requests would exhaust the pool waiting for each other.
+        """
+        async with self._session_factory.begin() as session:
+            yield session
+        for callback in session.info.get(AFTER_COMMIT_KEY, []):
+            try:
+                await callback()
+            except Exception:
+                logger.exception("An after-commit callback failed")
+
+    def connect_autocommit(self) -> AsyncConnection:
+        """Return a connection that skips BEGIN and COMMIT, for independent reads on hot paths."""
+        return self._autocommit_engine.connect()
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+
+
+@asynccontextmanager
+async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
+    """Open a pool for the duration of a command."""
+    database = Database(settings)
+    try:
+        yield database
+    finally:
+        await database.close()
+
+
+def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Await `callback` once `session` has committed. Its failure is logged, not raised."""
+    session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+def is_transient_database_error(error: BaseException) -> bool:
+    """Return whether the operation that raised `error` is worth repeating."""
+    if isinstance(error, exc.DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)
+    if isinstance(error, asyncpg.PostgresError):
+        return str(error.sqlstate).startswith(TRANSIENT_SQLSTATE_PREFIXES)
+    return isinstance(error, exc.TimeoutError | OSError)

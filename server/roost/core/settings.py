@@ -1,0 +1,90 @@
+"""Configuration from environment variables. `.env.example` describes each one."""
+
+from typing import Annotated, TypeVar
+
+from cryptography.fernet import Fernet
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from limits import parse
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    SecretStr,
+    StringConstraints,
+    ValidationError,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def _split_commas(value: object) -> object:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+
+
+def _validate_rate_limit(rate_limit: str) -> str:
+    parse(rate_limit)
+    return rate_limit
+
+
+def _validate_encryption_key(key: SecretStr) -> SecretStr:
+    Fernet(key.get_secret_value())
+    return key
+
+
+def _validate_private_key(key: SecretStr) -> SecretStr:
+    load_pem_private_key(key.get_secret_value().encode(), password=None)
+    return key
+
+
+RequiredText = Annotated[str, StringConstraints(min_length=1)]
+RateLimit = Annotated[str, AfterValidator(_validate_rate_limit)]
+DatabaseUrl = Annotated[
+    str,
+    StringConstraints(pattern=r"^postgres(ql)?(\+asyncpg)?://"),
+    AfterValidator(lambda url: url.replace("+asyncpg://", "://", 1)),
+]
+RedisUrl = Annotated[str, StringConstraints(pattern=r"^rediss?://")]
+EncryptionKey = Annotated[SecretStr, AfterValidator(_validate_encryption_key)]
+Item = TypeVar("Item")
+CommaSeparated = Annotated[list[Item], NoDecode, BeforeValidator(_split_commas)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and maintenance commands need."""
+
+    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore")
+
+    database_url: DatabaseUrl = Field(repr=False)
+    database_pool_size: int = Field(default=5, ge=1)
+
+
+class Settings(DatabaseSettings):
+    """The settings that features read."""
+
+    session_secret: SecretStr = Field(min_length=32)
+    token_encryption_keys: CommaSeparated[EncryptionKey]
+    redis_url: RedisUrl | None = Field(default=None, repr=False)
+    sign_in_rate_limit: RateLimit = "30/minute"
+    user_rate_limit: RateLimit = "600/minute"
+
+
+class ProductionSettings(Settings):
+    """Adds the settings of the real providers."""
+
+    redis_url: RedisUrl = Field(repr=False)
+    apple_bundle_id: RequiredText
+    apple_team_id: RequiredText
+    apple_key_id: RequiredText
+    apple_private_key: Annotated[SecretStr, AfterValidator(_validate_private_key)]
+    google_client_ids: CommaSeparated[RequiredText]
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit naming each invalid variable but not its value."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("Invalid settings. " + "; ".join(problems)) from None

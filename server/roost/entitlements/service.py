@@ -1,0 +1,100 @@
+from datetime import UTC, datetime, timedelta
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roost.context import AppContext
+from roost.core.errors import AppError
+from roost.entitlements.models import Entitlement, StoreTransaction
+from roost.entitlements.schemas import EntitlementRequest, EntitlementResponse
+from roost.providers.receipts import VerifiedReceipt
+
+TRIAL_DURATION = timedelta(days=7)
+
+# The SQL condition for an unlocked account, for any query that joins `Entitlement`.
+IS_ENTITLED = and_(Entitlement.state != "expired", Entitlement.expires_at > func.now())
+SELECT_IS_ENTITLED = select(IS_ENTITLED).where(Entitlement.user_id == bindparam("user_id"))
+
+
+class EntitlementRequiredError(AppError):
+    status_code = HTTPStatus.PAYMENT_REQUIRED
+    code = "entitlement_required"
+
+
+class TrialAlreadyUsedError(AppError):
+    status_code = HTTPStatus.CONFLICT
+    code = "trial_already_used"
+
+
+class ReceiptInvalidError(AppError):
+    status_code = HTTPStatus.FORBIDDEN
+    code = "receipt_invalid"
+
+
+async def require_entitlement(context: AppContext, user_id: UUID) -> None:
+    """Raise `EntitlementRequiredError` for a lapsed user. Holds no connection afterwards."""
+    async with context.database.connect_autocommit() as connection:
+        is_entitled = await connection.scalar(SELECT_IS_ENTITLED, {"user_id": user_id})
+    if not is_entitled:
+        raise EntitlementRequiredError("This feature requires a trial or a subscription")
+
+
+async def get_entitlement(session: AsyncSession, user_id: UUID) -> EntitlementResponse:
+    statement = select(Entitlement, IS_ENTITLED).where(Entitlement.user_id == user_id)
+    row = (await session.execute(statement)).one_or_none()
+    if row is None:
+        return EntitlementResponse(state="expired", expires_at=None, is_trial_available=True)
+    entitlement, is_entitled = row
+    return EntitlementResponse(
+        state=entitlement.state if is_entitled else "expired",
+        expires_at=entitlement.expires_at,
+        is_trial_available=not entitlement.has_used_trial,
+    )
+
+
+async def update_entitlement(
+    context: AppContext, session: AsyncSession, user_id: UUID, request: EntitlementRequest
+) -> EntitlementResponse:
+    if request.receipt is not None:
+        receipt = await context.providers.receipt_verifier.verify_receipt(request.receipt)
+        if receipt is None:
+            raise ReceiptInvalidError("The store did not confirm the receipt")
+        await _apply_receipt(session, user_id, receipt)
+    elif request.state == "trial":
+        await _start_trial(session, user_id)
+    else:
+        raise ReceiptInvalidError(f"state={request.state} requires a receipt")
+    return await get_entitlement(session, user_id)
+
+
+async def _lock_entitlement(session: AsyncSession, user_id: UUID) -> Entitlement:
+    statement = insert(Entitlement).values(user_id=user_id, state="expired", has_used_trial=False)
+    await session.execute(statement.on_conflict_do_nothing())
+    return await session.get_one(Entitlement, user_id, with_for_update=True)
+
+
+async def _start_trial(session: AsyncSession, user_id: UUID) -> None:
+    entitlement = await _lock_entitlement(session, user_id)
+    # A retry after a lost response succeeds, and a subscription is never replaced by a trial.
+    if await session.scalar(SELECT_IS_ENTITLED, {"user_id": user_id}):
+        return
+    if entitlement.has_used_trial:
+        raise TrialAlreadyUsedError("This account has already used its trial")
+    entitlement.state = "trial"
+    entitlement.expires_at = datetime.now(UTC) + TRIAL_DURATION
+    entitlement.has_used_trial = True
+
+
+async def _apply_receipt(session: AsyncSession, user_id: UUID, receipt: VerifiedReceipt) -> None:
+    entitlement = await _lock_entitlement(session, user_id)
+    statement = insert(StoreTransaction).values(id=receipt.transaction_id, user_id=user_id)
+    await session.execute(statement.on_conflict_do_nothing())
+    transaction = await session.get_one(StoreTransaction, receipt.transaction_id)
+    if transaction.user_id != user_id:
+        raise ReceiptInvalidError("The receipt belongs to another account")
+    entitlement.state = receipt.state
+    entitlement.expires_at = receipt.expires_at
+    entitlement.has_used_trial |= receipt.state == "trial"

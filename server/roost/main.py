@@ -1,0 +1,88 @@
+"""Wires the features into one ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from fastapi import FastAPI
+from pydantic.json_schema import models_json_schema
+
+from roost.accounts.router import router as accounts_router
+from roost.auth.router import router as auth_router
+from roost.context import AccountDeletionHook, AppContext, SignOutHook
+from roost.core.errors import ErrorBody
+from roost.core.logging import configure_logging
+from roost.core.settings import ProductionSettings, Settings, load_settings
+from roost.entitlements.router import router as entitlements_router
+from roost.health.router import router as health_router
+from roost.http.access_log import AccessLogMiddleware
+from roost.http.body_limit import BodyLimitMiddleware
+from roost.http.error_handler import register_error_handler
+from roost.providers.container import Providers
+from roost.providers.production import create_production_providers
+from roost.sync.records.collections import RECORD_SCHEMAS
+from roost.sync.router import router as sync_router
+
+ROUTERS = [
+    accounts_router,
+    auth_router,
+    entitlements_router,
+    health_router,
+    sync_router,
+]
+ACCOUNT_DELETION_HOOKS: list[AccountDeletionHook] = []
+SIGN_OUT_HOOKS: list[SignOutHook] = []
+# Overrides of the default body size limit.
+MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}
+
+
+@asynccontextmanager
+async def _close_context_at_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.context.close()
+
+
+def _create_api() -> FastAPI:
+    app = FastAPI(
+        title="Roost API",
+        openapi_url=None,
+        lifespan=_close_context_at_shutdown,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, providers: Providers) -> FastAPI:
+    context = AppContext(settings, providers)
+    context.account_deletion_hooks.extend(ACCOUNT_DELETION_HOOKS)
+    context.sign_out_hooks.extend(SIGN_OUT_HOOKS)
+
+    app = _create_api()
+    app.state.context = context
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
+    app.add_middleware(AccessLogMiddleware)
+    register_error_handler(app)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """The factory that uvicorn calls in each server process."""
+    configure_logging()
+    settings = load_settings(ProductionSettings)
+    return create_app(settings, create_production_providers(settings))
+
+
+def create_openapi_document() -> dict[str, Any]:
+    """Describe the routes, and the record schemas that /sync carries as untyped `fields`."""
+    document = _create_api().openapi()
+    _, record_schemas = models_json_schema(
+        [(schema, "validation") for schema in RECORD_SCHEMAS.values()],
+        ref_template="#/components/schemas/{model}",
+    )
+    schemas = document["components"]["schemas"] | record_schemas["$defs"]
+    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    return document

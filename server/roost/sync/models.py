@@ -1,0 +1,49 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import JSON, BigInteger, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from roost.auth.models import create_user_foreign_key
+from roost.core.database import Base
+
+
+class SyncEpoch(Base):
+    """A single row, whose value changes when a backup is restored."""
+
+    __tablename__ = "sync_epoch"
+
+    epoch: Mapped[str] = mapped_column(primary_key=True)
+
+
+class VersionCounter(Base):
+    """The highest version among a user's records. Its row lock serializes that user's writers."""
+
+    __tablename__ = "version_counters"
+
+    user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), primary_key=True)
+    version: Mapped[int] = mapped_column(BigInteger)
+
+
+class Record(Base):
+    __tablename__ = "records"
+    __table_args__ = (Index(None, "user_id", "version"),)
+
+    user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), primary_key=True)
+    collection: Mapped[str] = mapped_column(primary_key=True)
+    id: Mapped[str] = mapped_column(primary_key=True)
+    version: Mapped[int] = mapped_column(BigInteger)
+    is_deleted: Mapped[bool]
+    fields: Mapped[dict[str, Any]] = mapped_column(JSONB)
+
+
+class ProcessedMutation(Base):
+    """Kept for the account's lifetime, since a phone can resend a mutation after any delay."""
+
+    __tablename__ = "processed_mutations"
+
+    user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), primary_key=True)
+    mutation_id: Mapped[str] = mapped_column(primary_key=True)
+    # An error can name a field whose key contains NUL, which JSON stores and JSONB does not.
+    error: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))

@@ -1,0 +1,105 @@
+"""The SQL of sync. Each function is one statement, whatever the number of rows."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from roost.core.errors import ErrorBody
+from roost.sync.batch import Outcomes
+from roost.sync.models import ProcessedMutation, Record, SyncEpoch, VersionCounter
+from roost.sync.schemas import Mutation, SyncedRecord
+
+RECORD_LIST_ADAPTER = TypeAdapter(list[SyncedRecord])
+SELECT_RECORDS = select(
+    Record.collection,
+    Record.id,
+    Record.version,
+    Record.is_deleted.label("isDeleted"),
+    Record.fields,
+)
+SELECT_VERSION = select(VersionCounter.version).where(
+    VersionCounter.user_id == bindparam("user_id")
+)
+SELECT_EPOCH_AND_VERSION = select(
+    SyncEpoch.epoch, func.coalesce(SELECT_VERSION.scalar_subquery(), 0)
+)
+
+
+async def get_epoch_and_version(connection: AsyncConnection, user_id: UUID) -> tuple[str, int]:
+    result = await connection.execute(SELECT_EPOCH_AND_VERSION, {"user_id": user_id})
+    epoch, version = result.one()
+    return epoch, version
+
+
+async def lock_version(connection: AsyncConnection, user_id: UUID) -> int:
+    """Create or lock the user's counter until the transaction ends, and return its value."""
+    statement = (
+        insert(VersionCounter)
+        .values(user_id=user_id, version=0)
+        .on_conflict_do_update(
+            index_elements=[VersionCounter.user_id], set_={"version": VersionCounter.version}
+        )
+        .returning(VersionCounter.version)
+    )
+    return (await connection.execute(statement)).scalar_one()
+
+
+async def save_version(connection: AsyncConnection, user_id: UUID, version: int) -> None:
+    statement = update(VersionCounter).where(VersionCounter.user_id == user_id)
+    await connection.execute(statement.values(version=version))
+
+
+async def list_records_after(
+    connection: AsyncConnection, user_id: UUID, cursor: int, limit: int
+) -> list[SyncedRecord]:
+    statement = SELECT_RECORDS.where(Record.user_id == user_id, Record.version > cursor)
+    result = await connection.execute(statement.order_by(Record.version).limit(limit))
+    return RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
+
+
+async def list_mutated_records(
+    connection: AsyncConnection, user_id: UUID, mutations: list[Mutation]
+) -> list[SyncedRecord]:
+    statement = SELECT_RECORDS.where(
+        Record.user_id == user_id,
+        Record.collection.in_({mutation.collection for mutation in mutations}),
+        Record.id.in_({mutation.id for mutation in mutations}),
+    )
+    result = await connection.execute(statement)
+    return RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
+
+
+async def save_records(
+    connection: AsyncConnection, user_id: UUID, records: Iterable[SyncedRecord]
+) -> None:
+    statement = insert(Record)
+    upsert = statement.on_conflict_do_update(
+        index_elements=[Record.user_id, Record.collection, Record.id],
+        set_={name: statement.excluded[name] for name in ("version", "is_deleted", "fields")},
+    )
+    await connection.execute(upsert, [dict(record, user_id=user_id) for record in records])
+
+
+async def get_outcomes(
+    connection: AsyncConnection, user_id: UUID, mutations: list[Mutation]
+) -> Outcomes:
+    statement = select(ProcessedMutation.mutation_id, ProcessedMutation.error).where(
+        ProcessedMutation.user_id == user_id,
+        ProcessedMutation.mutation_id.in_({mutation.mutation_id for mutation in mutations}),
+    )
+    return {
+        mutation_id: ErrorBody.model_validate(error) if error else None
+        for mutation_id, error in await connection.execute(statement)
+    }
+
+
+async def save_outcomes(connection: AsyncConnection, user_id: UUID, outcomes: Outcomes) -> None:
+    rows = [
+        {"user_id": user_id, "mutation_id": mutation_id, "error": error and error.model_dump()}
+        for mutation_id, error in outcomes.items()
+    ]
+    await connection.execute(insert(ProcessedMutation), rows)

@@ -1,0 +1,19 @@
+from roost.sync.records.base import RecordSchema
+from roost.sync.records.food import FoodEntry, Targets, WeightEntry
+from roost.sync.records.profile import Profile
+from roost.sync.records.readiness import CheckIn, Drink, Score
+from roost.sync.records.rides import Ride
+from roost.sync.records.training import Plan, Session
+
+RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
+    "profiles": Profile,
+    "checkIns": CheckIn,
+    "drinks": Drink,
+    "scores": Score,
+    "targets": Targets,
+    "weightEntries": WeightEntry,
+    "foodEntries": FoodEntry,
+    "rides": Ride,
+    "plans": Plan,
+    "sessions": Session,
+}

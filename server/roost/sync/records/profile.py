@@ -1,0 +1,31 @@
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from roost.sync.records.base import DateText, RecordSchema, TimeText
+
+Discipline = Literal["hard_enduro", "enduro", "cross_country", "motocross"]
+Skill = Literal["novice", "intermediate", "expert", "pro"]
+Equipment = Literal[
+    "dumbbell", "kettlebell", "barbell", "band", "pull_up_bar", "bench", "rower", "exercise_bike"
+]
+WeightKg = Annotated[float, Field(ge=35, le=200)]
+TrainDaysPerWeek = Annotated[int, Field(ge=2, le=6)]
+
+
+class Profile(RecordSchema):
+    discipline: Discipline
+    skill: Skill
+    weight_kg: WeightKg
+    height_cm: float = Field(ge=120, le=230)
+    age: int = Field(ge=13, le=90)
+    sex: Literal["male", "female"]
+    goal: Literal["lose", "maintain", "gain"]
+    sweat_rate_lph: float = Field(ge=0.3, le=3.0)
+    train_days_per_week: TrainDaysPerWeek
+    morning_time: TimeText
+    evening_time: TimeText
+    unit_system: Literal["metric", "imperial"] | None = None
+    goal_start_date: DateText | None = None
+    equipment: list[Equipment] | None = Field(default=None, max_length=20)
+    pack_size_ml: float | None = Field(default=None, ge=250, le=10_000)

@@ -1,0 +1,42 @@
+from typing import Annotated, Literal, Self
+
+from pydantic import Field, model_validator
+
+from roost.sync.records.base import DateTimeText, Identifier, Rating, RecordSchema
+from roost.sync.records.imports import AverageHr, DistanceKm, ElevationM, ImportedActivity
+
+RideType = Literal["training", "race", "group"]
+PlannedMin = Annotated[int, Field(ge=5, le=1440)]
+
+
+class Ride(RecordSchema):
+    date_time: DateTimeText
+    type: RideType
+    planned_min: PlannedMin
+    intensity: Rating
+    status: Literal["planned", "completed", "cancelled"]
+    name: str | None = Field(default=None, max_length=100)
+    temp_c: float | None = Field(default=None, ge=-20, le=55)
+    humidity_pct: int | None = Field(default=None, ge=0, le=100)
+    distance_km: DistanceKm | None = None
+    elevation_m: ElevationM | None = None
+    duration_min: float | None = Field(default=None, ge=5, le=1440)
+    avg_hr: AverageHr | None = None
+    notes: str | None = Field(default=None, max_length=2000)
+    did_cramp: bool | None = None
+    race_class: str | None = Field(default=None, max_length=60)
+    race_outcome: Literal["finished", "dnf", "dns"] | None = None
+    position: int | None = Field(default=None, ge=1, le=10_000)
+    field_size: int | None = Field(default=None, ge=1, le=10_000)
+    group_ride_id: Identifier | None = None
+    group_id: Identifier | None = None
+    meet_point: str | None = Field(default=None, max_length=200)
+    attendance: Literal["going", "not_going"] | None = None
+    strava_activity: ImportedActivity | None = None
+    health_activity: ImportedActivity | None = None
+
+    @model_validator(mode="after")
+    def validate_position(self) -> Self:
+        if self.position and self.field_size and self.position > self.field_size:
+            raise ValueError("position must not exceed fieldSize")
+        return self

@@ -1,0 +1,63 @@
+"""Runs background jobs from Redis with arq."""
+
+import asyncio
+import logging
+from typing import Any
+
+from arq import Retry, Worker
+from arq.worker import Function, func
+from redis.exceptions import RedisError
+
+from roost.accounts.jobs import revoke_apple_token
+from roost.context import AppContext
+from roost.providers.job_queue import Job, create_arq_client
+
+logger = logging.getLogger(__name__)
+
+JOBS: list[Job[...]] = [
+    revoke_apple_token,
+]
+
+# With delays that double from 1 second to 1 hour, the attempts span about 18 hours.
+MAX_ATTEMPT_COUNT = 30
+MAX_RETRY_DELAY_SECONDS = 3600
+RECONNECT_DELAY_SECONDS = 1
+
+
+def get_retry_delay_seconds(attempt_number: int) -> float:
+    return min(2.0 ** (attempt_number - 1), MAX_RETRY_DELAY_SECONDS)
+
+
+def _create_arq_function(context: AppContext, job: Job[...]) -> Function:
+    async def run_job(
+        arq_context: dict[str, Any], args: tuple[object, ...], kwargs: dict[str, object]
+    ) -> None:
+        try:
+            await job(context, *args, **kwargs)
+        except Exception as error:
+            attempt_number = arq_context["job_try"]
+            logger.exception("Attempt %d of job %s failed", attempt_number, job.__name__)
+            raise Retry(defer=get_retry_delay_seconds(attempt_number)) from error
+
+    return func(run_job, name=job.__name__)  # type: ignore[arg-type]
+
+
+async def run_worker(context: AppContext, redis_url: str) -> None:
+    """Process jobs until cancelled. arq stops at a Redis error, so this starts it again."""
+    redis = create_arq_client(redis_url)
+    try:
+        while True:
+            worker = Worker(
+                [_create_arq_function(context, job) for job in JOBS],
+                redis_pool=redis,
+                max_tries=MAX_ATTEMPT_COUNT,
+                keep_result=0,
+                handle_signals=False,
+            )
+            try:
+                await worker.async_run()
+            except RedisError:
+                logger.exception("Redis is unreachable; restarting the worker")
+                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+    finally:
+        await redis.aclose(close_connection_pool=True)

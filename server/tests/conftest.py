@@ -1,0 +1,100 @@
+"""Each test gets a new application on empty tables.
+
+To change its configuration, override the `settings` or `providers` fixture in the test's module.
+"""
+
+from contextlib import AsyncExitStack
+from uuid import uuid4
+
+import httpx
+import pytest
+
+from dev.app import create_dev_app, create_fake_providers
+from dev.database import drop_database, prepare_database, replace_database_name
+from dev.settings import DevSettings
+from roost.core.database import Base
+from roost.core.settings import DatabaseSettings
+from roost.sync.models import SyncEpoch
+from tests.support.riders import Rider
+
+BASE_URL = "http://roost.test"
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """A migrated database of this test run's own, on the server that DATABASE_URL names."""
+    url = replace_database_name(DevSettings().database_url, f"roost_test_{uuid4().hex}")
+    database_settings = DatabaseSettings(database_url=url)
+    try:
+        prepare_database(database_settings)
+    except SystemExit as error:
+        pytest.exit(str(error), returncode=1)
+    yield url
+    drop_database(database_settings)
+
+
+@pytest.fixture
+def settings(database_url):
+    return DevSettings(_env_file=None, database_url=database_url, redis_url=None)
+
+
+@pytest.fixture
+def providers(settings):
+    return create_fake_providers(settings)
+
+
+@pytest.fixture
+async def app(settings, providers):
+    app = create_dev_app(settings, providers)
+    context = app.state.context
+    yield app
+    await providers.exit_stack.aclose()
+    async with context.database.open_session() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table is not SyncEpoch.__table__:
+                await session.execute(table.delete())
+    await context.close()
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def database(context):
+    return context.database
+
+
+@pytest.fixture
+async def client(app):
+    """A client without a session token."""
+    async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=BASE_URL) as client:
+        yield client
+
+
+@pytest.fixture
+async def create_rider(app):
+    """Sign in a phone. Calls with the same `name` give phones of the same account."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def create_rider(name=None, *, is_entitled=False, provider="apple"):
+            rider = Rider(transport=httpx.ASGITransport(app), base_url=BASE_URL)
+            await exit_stack.enter_async_context(rider)
+            await rider.sign_in(name or uuid4().hex, provider)
+            if is_entitled:
+                await rider.start_trial()
+            return rider
+
+        yield create_rider
+
+
+@pytest.fixture
+async def rider(create_rider):
+    """A signed-in rider with no trial or subscription."""
+    return await create_rider()
+
+
+@pytest.fixture
+async def entitled_rider(create_rider):
+    return await create_rider(is_entitled=True)

@@ -1,0 +1,95 @@
+import pytest
+
+from tests.support.sync import DRINK, RIDE, create_mutation, get_statuses, post_sync
+
+DATE = "2027-06-15"
+MACROS = {"proteinG": 4, "carbsG": 31, "fatG": 7}
+VALID_FIELDS = {
+    "profiles": {
+        "discipline": "hard_enduro",
+        "skill": "expert",
+        "weightKg": 105.68702221,
+        "heightCm": 180,
+        "age": 30,
+        "sex": "male",
+        "goal": "maintain",
+        "sweatRateLph": 1,
+        "trainDaysPerWeek": 4,
+        "morningTime": "07:00",
+        "eveningTime": "20:00",
+        "equipment": ["band"],
+    },
+    "checkIns": {"date": DATE, "slot": "morning", "source": "manual", "sleepHours": 7.5},
+    "drinks": DRINK | {"loggedAt": "2027-06-15T07:30:00.000Z"},
+    "scores": {"date": DATE, "slot": "evening", "total": 44, "band": "back_off"},
+    "targets": {"date": DATE, "kcal": 2492, "goalKcal": -400} | MACROS,
+    "weightEntries": {"date": DATE, "kg": 80},
+    "foodEntries": {
+        "date": DATE,
+        "meal": "snack",
+        "name": "Müsli bar 🍫",
+        "kcal": 205,
+        "kcalPer100g": 410,
+        "source": "manual",
+        **MACROS,
+    },
+    "rides": RIDE | {"stravaActivity": {"externalId": "17", "startTime": "2027-06-15T07:31:00Z"}},
+    "plans": {"createdAt": "2027-06-15T07:30:00Z", "weekStart": DATE, "status": "active"},
+    "sessions": {
+        "date": DATE,
+        "planId": "plan",
+        "kind": "strength",
+        "taper": False,
+        "status": "planned",
+        "exercises": [{"exerciseId": "squat", "sets": 3, "reps": 10, "restSec": 60}],
+    },
+}
+
+
+@pytest.mark.parametrize("collection", VALID_FIELDS)
+async def test_record_reads_back_as_sent(rider, collection):
+    mutation = create_mutation("create", collection, "id", VALID_FIELDS[collection])
+
+    response = await post_sync(rider, mutation)
+
+    assert response["mutationResults"] == [
+        {"mutationId": mutation["mutationId"], "status": "applied"}
+    ]
+    assert response["records"][0]["fields"] == VALID_FIELDS[collection]
+
+
+@pytest.mark.parametrize(
+    ("collection", "field", "value"),
+    [
+        ("profiles", "weightKg", 34.9),
+        ("profiles", "weightKg", 200.1),
+        ("profiles", "weightKg", "80"),
+        ("profiles", "age", 30.5),
+        ("profiles", "morningTime", "24:00"),
+        ("profiles", "discipline", None),
+        ("checkIns", "sleepHours", 16.5),
+        ("checkIns", "soreness", True),
+        ("checkIns", "sleep_quality", 3),
+        ("drinks", "date", "2027-02-30"),
+        ("foodEntries", "grams", 3001),
+        ("rides", "distanceKm", -1),
+        ("rides", "dateTime", "2027-06-15T09:30:00"),
+        ("rides", "unknownField", 1),
+    ],
+)
+async def test_rejection_names_the_invalid_field(rider, collection, field, value):
+    fields = VALID_FIELDS[collection] | {field: value}
+
+    response = await post_sync(rider, create_mutation("create", collection, "id", fields))
+
+    error = response["mutationResults"][0]["error"]
+    assert error["code"] == "validation_failed"
+    assert [item["field"] for item in error["details"]["fields"]] == [field]
+
+
+async def test_position_is_checked_against_the_stored_field_size(rider):
+    await post_sync(rider, create_mutation("create", "rides", "race", RIDE | {"fieldSize": 10}))
+
+    response = await post_sync(rider, create_mutation("update", "rides", "race", {"position": 12}))
+
+    assert get_statuses(response) == ["rejected"]
