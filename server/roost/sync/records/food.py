@@ -18,6 +18,7 @@ class Targets(RecordSchema):
     protein_g: TargetAmount
     carbs_g: TargetAmount
     fat_g: TargetAmount
+    weight_kg: WeightKg | None = None
     resting_kcal: TargetComponentKcal | None = None
     ride_kcal: TargetComponentKcal | None = None
     goal_kcal: TargetComponentKcal | None = None
