@@ -1,5 +1,6 @@
 """`python -m dev` prepares the dev database and serves the API on loopback."""
 
+import asyncio
 import logging
 
 import uvicorn
@@ -7,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.app import create_dev_app, create_fake_providers
 from dev.database import prepare_database
+from dev.food_seed import seed_foods
 from dev.settings import DevSettings
 from roost.auth.dependencies import SESSION_TOKEN_HEADER
 from roost.core.settings import load_settings
@@ -17,6 +19,7 @@ LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 def run_dev_server() -> None:
     settings = load_settings(DevSettings)
     prepare_database(settings)
+    asyncio.run(seed_foods(settings))
     logging.basicConfig(level=logging.INFO, format="%(levelname)s %(message)s")
     # Wraps the whole application, so that the browser preview can also read a 500 response.
     app = CORSMiddleware(

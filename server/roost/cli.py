@@ -9,6 +9,7 @@ from roost.context import AppContext
 from roost.core.database import open_database
 from roost.core.logging import configure_logging
 from roost.core.settings import DatabaseSettings, ProductionSettings, load_settings
+from roost.foods.commands import run_food_import
 from roost.main import create_openapi_document
 from roost.migrations.runner import upgrade_database
 from roost.providers.production import create_production_providers
@@ -16,6 +17,7 @@ from roost.sync.service import rotate_epoch
 from roost.worker import run_worker
 
 app = typer.Typer(help="The Roost server.", add_completion=False, pretty_exceptions_enable=False)
+app.command("import-foods")(run_food_import)
 
 
 @app.command("serve")

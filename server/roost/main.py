@@ -14,6 +14,7 @@ from roost.core.errors import ErrorBody
 from roost.core.logging import configure_logging
 from roost.core.settings import ProductionSettings, Settings, load_settings
 from roost.entitlements.router import router as entitlements_router
+from roost.foods.router import router as foods_router
 from roost.health.router import router as health_router
 from roost.http.access_log import AccessLogMiddleware
 from roost.http.body_limit import BodyLimitMiddleware
@@ -27,6 +28,7 @@ ROUTERS = [
     accounts_router,
     auth_router,
     entitlements_router,
+    foods_router,
     health_router,
     sync_router,
 ]

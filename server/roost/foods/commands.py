@@ -1,0 +1,34 @@
+import asyncio
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from roost.core.database import open_database
+from roost.core.settings import DatabaseSettings, load_settings
+from roost.foods.importer import ImportReport, import_foods
+from roost.foods.models import FoodSource
+from roost.foods.readers.files import FoodFileError
+
+PATH_HELP = "An Open Food Facts .csv or .jsonl file, gzipped or not, or a USDA zip or directory."
+
+
+def run_food_import(
+    source: FoodSource, path: Annotated[Path, typer.Argument(exists=True, help=PATH_HELP)]
+) -> None:
+    """Add or update foods from a data set. A failed import changes nothing."""
+    try:
+        report = asyncio.run(_import_in_transaction(source, path))
+    except FoodFileError as error:
+        raise SystemExit(f"{error}\nThe food table is unchanged.") from None
+    typer.echo(report.format_counts())
+
+
+async def _import_in_transaction(source: FoodSource, path: Path) -> ImportReport:
+    settings = load_settings(DatabaseSettings)
+    async with open_database(settings) as database, database.open_session() as session:
+        return await import_foods(session, source, path, on_progress=_print_progress)
+
+
+def _print_progress(row_count: int) -> None:
+    typer.echo(f"Read {row_count:,} rows", err=True)

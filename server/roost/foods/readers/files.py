@@ -1,0 +1,90 @@
+"""Streaming access to data files, with one error type for any file that cannot be imported."""
+
+import csv
+import gzip
+import io
+import zipfile
+import zlib
+from collections.abc import Iterator, Sequence
+from importlib.resources.abc import Traversable
+from operator import itemgetter
+from pathlib import Path
+
+
+class FoodFileError(Exception):
+    """The file is truncated or is not the expected data set. The import is rolled back."""
+
+
+def read_lines(file: Traversable, encoding: str = "utf-8-sig") -> Iterator[str]:
+    """Yield the lines of `file`, decompressed if its name ends in .gz.
+
+    An undecodable byte becomes U+FFFD, which rejects its row only if it is in a name or brand.
+    """
+    try:
+        with file.open("rb") as stream:
+            content = gzip.GzipFile(fileobj=stream) if file.name.endswith(".gz") else stream
+            yield from io.TextIOWrapper(content, encoding, errors="replace", newline="\n")
+    except (OSError, EOFError, zlib.error, zipfile.BadZipFile) as error:
+        raise FoodFileError(f"Cannot read {file.name}: {error}") from error
+
+
+class DataDirectory:
+    """The files of a download: a zip archive, or the directory that it was extracted to."""
+
+    def __init__(self, path: Path) -> None:
+        self._path = path
+        self._files: list[Traversable]
+        if path.is_dir():
+            self._files = list(path.iterdir())
+        elif zipfile.is_zipfile(path):
+            archive = zipfile.ZipFile(path)
+            self._files = [zipfile.Path(archive, name) for name in archive.namelist()]
+        else:
+            raise FoodFileError(f"{path} is neither a directory nor a complete zip archive")
+
+    def find_file(self, name: str) -> Traversable | None:
+        return next((file for file in self._files if file.name in (name, f"{name}.gz")), None)
+
+    def get_file(self, name: str) -> Traversable:
+        file = self.find_file(name)
+        if file is None:
+            raise FoodFileError(f"{self._path} contains no {name}")
+        return file
+
+
+def find_column_indexes(file: Traversable, header: list[str], columns: Sequence[str]) -> list[int]:
+    names = [name.strip().lower() for name in header]
+    missing_columns = [column for column in columns if column not in names]
+    if missing_columns:
+        raise FoodFileError(
+            f"The header of {file.name} lacks the columns {', '.join(missing_columns)}. "
+            "Expected the publisher's UTF-8 file with its original header and delimiter"
+        )
+    return [names.index(column) for column in columns]
+
+
+def read_csv_rows(
+    file: Traversable, *, encoding: str = "utf-8-sig", delimiter: str = ",", quotechar: str = '"'
+) -> Iterator[list[str]]:
+    """Yield the non-empty rows of `file`, which must all have as many fields as the first."""
+    lines = read_lines(file, encoding)
+    reader = csv.reader(lines, delimiter=delimiter, quotechar=quotechar, strict=True)
+    field_count = 0
+    try:
+        for row in filter(any, reader):
+            field_count = field_count or len(row)
+            if len(row) != field_count:
+                raise csv.Error(f"expected {field_count} fields, found {len(row)}")
+            yield row
+    except csv.Error as error:
+        raise FoodFileError(
+            f"{file.name} is truncated or malformed at line {reader.line_num}: {error}"
+        ) from error
+
+
+def read_csv_columns(file: Traversable, columns: Sequence[str]) -> Iterator[list[str]]:
+    """Yield the trimmed values of `columns` from each row of a CSV file with a header."""
+    rows = read_csv_rows(file)
+    select_values = itemgetter(*find_column_indexes(file, next(rows, []), columns))
+    for row in rows:
+        yield list(map(str.strip, select_values(row)))

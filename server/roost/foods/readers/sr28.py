@@ -1,0 +1,89 @@
+"""Reads the ASCII files of the USDA National Nutrient Database for Standard Reference, release 28.
+
+Foods listed in common_foods.csv get its everyday name, synonyms and portions. The list is
+model-labelled; nutrients always come from USDA.
+"""
+
+from collections.abc import Iterator
+from dataclasses import replace
+from importlib.resources import files
+from pathlib import Path
+from typing import NamedTuple
+
+from roost.foods.readers.files import DataDirectory, FoodFileError, read_csv_columns, read_csv_rows
+from roost.foods.readers.portions import parse_portions
+from roost.foods.readers.records import (
+    FoodRecord,
+    InvalidRowError,
+    RowResult,
+    clean_text,
+    parse_name,
+    parse_nutrients,
+)
+
+_FIELD_COUNTS = {"FOOD_DES.txt": 14, "ABBREV.txt": 53}
+
+
+class _CommonFood(NamedTuple):
+    name: str
+    synonyms: list[str]
+    grams_by_portion: dict[str, float]
+    popularity: int
+
+
+def read_sr28(path: Path) -> Iterator[RowResult]:
+    directory = DataDirectory(path)
+    description_rows = _read_rows_by_code(directory, "FOOD_DES.txt")
+    nutrient_rows = _read_rows_by_code(directory, "ABBREV.txt")
+    common_foods = _read_common_foods()
+    for code, description_row in description_rows.items():
+        if code not in nutrient_rows:
+            raise FoodFileError(f"ABBREV.txt is truncated: it lacks food {code} of FOOD_DES.txt")
+        try:
+            food = _parse_food(description_row, nutrient_rows[code])
+        except InvalidRowError as error:
+            yield error.reason
+            continue
+        if code in common_foods:
+            food = replace(food, keywords=food.name, brand="", **common_foods[code]._asdict())
+        yield food
+
+
+def _read_rows_by_code(directory: DataDirectory, file_name: str) -> dict[str, list[str]]:
+    file = directory.get_file(file_name)
+    rows = list(read_csv_rows(file, encoding="cp1252", delimiter="^", quotechar="~"))
+    field_count = _FIELD_COUNTS[file_name]
+    if not rows or len(rows[0]) != field_count:
+        raise FoodFileError(f"{file_name} is not SR28: expected {field_count} ^-separated fields")
+    return {row[0]: row for row in rows}
+
+
+def _parse_food(description_row: list[str], nutrient_row: list[str]) -> FoodRecord:
+    code, _food_group, description, _abbreviation, _other_names, manufacturer = description_row[:6]
+    kcal, protein, fat, _ash, carbs = nutrient_row[3:8]
+    first_weight, first_portion, second_weight, second_portion = nutrient_row[48:52]
+    return FoodRecord(
+        code=code,
+        name=parse_name(description),
+        brand=clean_text(manufacturer),
+        nutrients=parse_nutrients(kcal=kcal, protein=protein, carbs=carbs, fat=fat),
+        grams_by_portion=parse_portions(
+            [(first_portion, first_weight), (second_portion, second_weight)]
+        ),
+    )
+
+
+def _read_common_foods() -> dict[str, _CommonFood]:
+    """Read the list by SR28 code. An earlier row is more popular, which breaks ties in search."""
+    file = files("roost.foods.readers") / "common_foods.csv"
+    rows = list(read_csv_columns(file, ("code", "name", "synonyms", "portions")))
+    common_foods = {}
+    for index, (code, name, synonyms, portions) in enumerate(rows):
+        portion_pairs = (portion.split("=") for portion in portions.split("|"))
+        common_foods[code] = _CommonFood(
+            name=name,
+            synonyms=synonyms.split("|") if synonyms else [],
+            grams_by_portion={label: float(grams) for label, grams in portion_pairs},
+            popularity=len(rows) - index,
+        )
+    return common_foods

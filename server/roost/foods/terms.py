@@ -1,0 +1,39 @@
+"""The tokenizer shared by the importer and the search."""
+
+import re
+import unicodedata
+
+_STOP_WORDS = frozenset({"a", "an", "and", "in", "of", "on", "or", "the", "with"})
+_TERM_PATTERN = re.compile(r"[^\W_]+")
+_DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f]")
+# Unicode normalisation does not decompose these characters.
+_TRANSLITERATIONS = str.maketrans({"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "\u2019": "'"})
+
+
+def split_terms(text: str) -> list[str]:
+    """Split `text` into lower-case terms without accents, apostrophes or stop words."""
+    if not text.isascii():
+        decomposed_text = unicodedata.normalize("NFKD", text.replace("™", " ")).casefold()
+        text = _DIACRITIC_PATTERN.sub("", decomposed_text).translate(_TRANSLITERATIONS)
+    terms = _TERM_PATTERN.findall(text.lower().replace("'", ""))
+    return [term for term in terms if term not in _STOP_WORDS]
+
+
+_PLURAL_RULES = [
+    (r"(?<=[^aeiou])y$", "ies"),
+    (r"(ch|sh|ss|x|o)$", r"\1es"),
+    (r"(?<=[al])f$", "ves"),
+    (r"(?<=..[^s])$", "s"),
+]
+_SINGULAR_RULES = [
+    (r"(?<=..)ies$", "y"),
+    (r"(ch|sh|ss|x|o)es$", r"\1"),
+    (r"(?<=[al])ves$", "f"),
+    (r"(?<=..[^s])s$", ""),
+]
+
+
+def list_inflections(term: str) -> set[str]:
+    """Return `term` with its possible English singular and plural forms."""
+    rules = _PLURAL_RULES + _SINGULAR_RULES
+    return {term, *(re.sub(pattern, replacement, term) for pattern, replacement in rules)}
