@@ -1,7 +1,8 @@
 import {CodedError} from '../../src/domain/CodedError';
 
 const MAX_MUTATION_COUNT = 500;
-const MAX_BODY_BYTES = 1_000_000;
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+const VERSIONS_PER_EPOCH = 1_000_000;
 
 const copyJson = value => JSON.parse(JSON.stringify(value));
 
@@ -14,25 +15,25 @@ export function createFakeSyncServer({pageSize = 2000} = {}) {
   let restoreCount = 0;
 
   function applyMutation({mutationId, collection, id, operation, fields}) {
+    const createRejection = code => ({
+      mutationId,
+      status: 'rejected',
+      error: {code, message: code},
+    });
     const key = `${collection}/${id}`;
     const stored = database.records[key];
-    const isLive = stored && !stored.isDeleted;
-    if (operation === 'create' || isLive) {
+    if (!stored && operation === 'update') {
+      return createRejection('not_found');
+    }
+    if (operation === 'create' || !stored?.isDeleted) {
       const isDeleted = operation === 'delete';
       const mergedEntries = isDeleted ? [] : Object.entries({...stored?.fields, ...fields});
       const merged = Object.fromEntries(mergedEntries.filter(([, value]) => value !== null));
       if (!isDeleted && !isValid(collection, merged)) {
-        const error = {code: 'validation_failed', message: 'Invalid fields'};
-        return {mutationId, status: 'rejected', error};
+        return createRejection('validation_failed');
       }
-      database.version += 1;
-      database.records[key] = {
-        collection,
-        id,
-        version: database.version,
-        isDeleted,
-        fields: merged,
-      };
+      const version = ++database.version;
+      database.records[key] = {collection, id, version, isDeleted, fields: merged};
     }
     return {mutationId, status: 'applied'};
   }
@@ -66,8 +67,8 @@ export function createFakeSyncServer({pageSize = 2000} = {}) {
     handleRequest,
     createBackup: () => copyJson(database),
     restoreBackup(backup) {
-      database = copyJson(backup);
       restoreCount += 1;
+      database = {...copyJson(backup), version: restoreCount * VERSIONS_PER_EPOCH};
     },
   };
 }

@@ -68,6 +68,13 @@ describe('after the server is restored from a backup', () => {
     expect(phone.listDrinks()).toEqual([{id: 'a', date: '2027-05-20', volumeMl: 500}]);
   });
 
+  test('an edit made after the restore wins over a lost one', async () => {
+    await loseChanges(updateDrink('a', {volumeMl: 400}), updateDrink('a', {volumeMl: 500}));
+    await (await startNewPhone()).saveAndSync(updateDrink('a', {volumeMl: 750}));
+    await phone.requestSync();
+    expect(phone.getDrink('a').volumeMl).toBe(750);
+  });
+
   test.each([1, 2, 3])('a restart after %i requests loses nothing', async requestCount => {
     await loseChanges(createDrink('c'));
     for (let index = 0; index < requestCount; index += 1) {

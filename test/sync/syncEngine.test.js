@@ -60,6 +60,7 @@ describe('sending', () => {
   });
 
   test('a mutation whose response was lost is not applied again', async () => {
+    await phone.requestSync();
     phone.sendRequest.mockImplementationOnce(body => server.handleRequest(body).then(failOffline));
     await phone.saveAndSync(createDrink('a'));
     await otherPhone.saveAndSync(deleteDrink('a'));
@@ -174,9 +175,11 @@ describe('paging', () => {
   });
 
   test('an applied save stays visible until its page arrives', async () => {
+    await phone.requestSync();
+    await otherPhone.saveAndSync(...createDrinks('fgh'));
     failSecondRequest();
     await phone.saveAndSync(createDrink('z'));
-    expect(phone.listDrinkIds()).toEqual(['a', 'b', 'z']);
+    expect(phone.listDrinkIds().join('')).toBe('abcdefgz');
   });
 });
 

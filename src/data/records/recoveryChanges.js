@@ -13,18 +13,20 @@ function createRecoveryChange(localRecord, serverRecord) {
     return null;
   }
   const {collection, id} = localRecord;
-  const isLiveOnServer = serverRecord && !serverRecord.isDeleted;
   if (localRecord.isDeleted) {
-    return isLiveOnServer ? {operation: 'delete', collection, id} : null;
+    return serverRecord?.isDeleted ? null : {operation: 'delete', collection, id};
   }
-  if (!isLiveOnServer) {
+  if (!serverRecord || serverRecord.isDeleted) {
     return {operation: 'create', collection, id, fields: localRecord.fields};
   }
   const fields = diffFields(serverRecord.fields, localRecord.fields);
   return Object.keys(fields).length > 0 ? {operation: 'update', collection, id, fields} : null;
 }
 
-/** Returns the changes that the server confirmed to this phone and then lost in a restore. */
+/**
+ * Returns the changes that the server confirmed to this phone and then lost in a restore. Versions
+ * keep rising across a restore, so a record written after it is never overwritten.
+ */
 export function createRecoveryChanges({localRecords, serverRecords}) {
   const serverRecordsByKey = new Map(serverRecords.map(record => [getRecordKey(record), record]));
   return localRecords

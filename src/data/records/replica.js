@@ -60,8 +60,10 @@ export async function loadReplica(jsonStorage, today) {
 
     prepareSync() {
       const {cursor, epoch} = checkpoint.getValue();
+      // Mutations wait for an epoch, by which the server refuses a request that predates a restore.
+      const mutations = epoch === undefined ? [] : outbox.getNextBatch();
       return {
-        request: {cursor, epoch, mutations: outbox.getNextBatch()},
+        request: {cursor, epoch, mutations},
         hasCorruptData: checkpoint.isCorrupt() || shards.hasCorruptShard(),
       };
     },
