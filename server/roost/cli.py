@@ -1,5 +1,7 @@
 import asyncio
 import json
+import signal
+from contextlib import suppress
 from typing import Annotated
 
 import typer
@@ -54,7 +56,9 @@ def start_worker() -> None:
         finally:
             await context.close()
 
-    asyncio.run(process_jobs())
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    with suppress(KeyboardInterrupt):
+        asyncio.run(process_jobs())
 
 
 @app.command("migrate")

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -7,7 +8,6 @@ from pydantic import SecretStr
 
 from roost.core.errors import UnauthorizedError
 
-ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=90)
 TOKEN_RENEWAL_AGE = timedelta(days=1)
 
@@ -21,6 +21,11 @@ class AuthenticatedUser:
     token_issued_at: datetime
 
 
+@cache
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), "HS256")
+
+
 def encode_session_token(user: AuthenticatedUser, secret: SecretStr) -> str:
     claims = {
         "sub": str(user.id),
@@ -28,7 +33,7 @@ def encode_session_token(user: AuthenticatedUser, secret: SecretStr) -> str:
         "iat": user.token_issued_at,
         "exp": user.token_issued_at + TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, secret.get_secret_value(), algorithm=ALGORITHM)
+    return jwt.encode(claims, _load_key(secret))
 
 
 def decode_session_token(token: str, secret: SecretStr) -> AuthenticatedUser:
@@ -36,8 +41,7 @@ def decode_session_token(token: str, secret: SecretStr) -> AuthenticatedUser:
     try:
         claims = jwt.decode(
             token,
-            secret.get_secret_value(),
-            algorithms=[ALGORITHM],
+            _load_key(secret),
             options={"require": ["sub", "sid", "iat"], "verify_exp": False, "verify_iat": False},
         )
     except (jwt.InvalidTokenError, UnicodeError) as error:

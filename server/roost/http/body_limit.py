@@ -9,7 +9,10 @@ DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024
 
 
 class BodyLimitMiddleware:
-    """Refuses an oversized body by its Content-Length, or as soon as a chunked one overflows."""
+    """Refuses an oversized body by its Content-Length, or as soon as a chunked one overflows.
+
+    FastAPI's `max_body_size` responds in plain text, bypassing the error handler.
+    """
 
     def __init__(self, app: ASGIApp, max_bytes_by_path: Mapping[str, int]) -> None:
         self._app = app

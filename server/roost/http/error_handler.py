@@ -1,6 +1,7 @@
 import logging
 from http import HTTPStatus
 
+from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -57,6 +58,7 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
 def register_error_handler(app: FastAPI) -> None:
     # Starlette re-raises after the handler of `Exception`, which closes the client's connection,
     # so the expected error types are registered individually.
-    expected_types = (AppError, RequestValidationError, HTTPException, SQLAlchemyError, OSError)
-    for error_type in (*expected_types, Exception):
+    request_error_types = (AppError, RequestValidationError, HTTPException)
+    database_error_types = (SQLAlchemyError, PostgresError, OSError)
+    for error_type in (*request_error_types, *database_error_types, Exception):
         app.add_exception_handler(error_type, handle_error)

@@ -41,7 +41,7 @@ class AppleIdentityProvider:
         if not credential.nonce or not credential.authorization_code:
             raise UnauthorizedError("Sign in with Apple requires nonce and authorizationCode")
         # The phone's sign-in library sends Apple the SHA-256 digest of the nonce.
-        if claims["nonce"] != hashlib.sha256(credential.nonce.encode()).hexdigest():
+        if claims.get("nonce") != hashlib.sha256(credential.nonce.encode()).hexdigest():
             raise UnauthorizedError("nonce does not match identityToken")
         refresh_token = await self._exchange_code(credential.authorization_code, claims["sub"])
         return VerifiedIdentity(subject=claims["sub"], refresh_token=refresh_token)
@@ -59,7 +59,7 @@ class AppleIdentityProvider:
                 issuer=APPLE_ISSUER,
                 audience=self._config.bundle_id,
                 leeway=CLOCK_SKEW_SECONDS,
-                options={"require": ["exp", "sub", "nonce"]},
+                options={"require": ["exp", "sub"]},
             )
         except jwt.InvalidTokenError as error:
             raise UnauthorizedError("identityToken is not a valid Apple token") from error
@@ -95,5 +95,5 @@ class AppleIdentityProvider:
             "iat": issued_at,
             "exp": issued_at + CLIENT_SECRET_LIFETIME_SECONDS,
         }
-        headers = {"kid": self._config.key_id}
-        return jwt.encode(claims, self._config.private_key, algorithm="ES256", headers=headers)
+        key = jwt.Key.load(self._config.private_key, "ES256")
+        return jwt.encode(claims, key, headers={"kid": self._config.key_id})
