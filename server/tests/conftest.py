@@ -3,6 +3,7 @@
 To change its configuration, override the `settings` or `providers` fixture in the test's module.
 """
 
+import shutil
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
@@ -15,6 +16,8 @@ from dev.settings import DevSettings
 from roost.core.database import Base
 from roost.core.settings import DatabaseSettings
 from roost.sync.models import SyncEpoch
+from tests.support.identity import PRODUCTION_ENVIRONMENT
+from tests.support.processes import ServerProcess
 from tests.support.riders import Rider
 
 BASE_URL = "http://roost.test"
@@ -98,3 +101,21 @@ async def rider(create_rider):
 @pytest.fixture
 async def entitled_rider(create_rider):
     return await create_rider(is_entitled=True)
+
+
+@pytest.fixture
+async def redis_server(tmp_path):
+    """A Redis process of this test's own."""
+    if shutil.which("redis-server") is None:
+        pytest.skip("redis-server is not on PATH")
+    command = ["redis-server", "--bind", "127.0.0.1", "--dir", str(tmp_path), "--appendonly", "yes"]
+    async with ServerProcess("redis", command) as server:
+        yield server
+
+
+@pytest.fixture
+def production_environment(monkeypatch, tmp_path):
+    """Set every required variable, and leave the directory that may hold a developer's .env."""
+    monkeypatch.chdir(tmp_path)
+    for name, value in PRODUCTION_ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)

@@ -1,0 +1,50 @@
+"""Server processes that a test starts on a free loopback port and may kill."""
+
+import asyncio
+import socket
+import subprocess
+
+WAIT_TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.02
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+async def wait_until(is_satisfied):
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        while not is_satisfied():  # noqa: ASYNC110
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+class ServerProcess:
+    def __init__(self, scheme, command, environment=None):
+        self._port = find_free_port()
+        self._command = [*command, "--port", str(self._port)]
+        self._environment = environment
+        self.url = f"{scheme}://127.0.0.1:{self._port}"
+
+    async def __aenter__(self):
+        await self.start()
+        return self
+
+    async def __aexit__(self, *_):
+        await self.kill()
+
+    async def start(self):
+        self._process = await asyncio.create_subprocess_exec(
+            *self._command, env=self._environment, stdout=subprocess.DEVNULL
+        )
+        await wait_until(self._is_listening)
+
+    async def kill(self):
+        if self._process.returncode is None:
+            self._process.kill()
+            await self._process.wait()
+
+    def _is_listening(self):
+        assert self._process.returncode is None, f"{self._command} exited at startup"
+        with socket.socket() as connection:
+            return connection.connect_ex(("127.0.0.1", self._port)) == 0
