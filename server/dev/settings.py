@@ -17,3 +17,5 @@ class DevSettings(Settings):
     # End-to-end tests and benchmarks send all their requests from one address.
     sign_in_rate_limit: RateLimit = "100000/minute"
     user_rate_limit: RateLimit = "1000000/minute"
+    plan_rate_limit: RateLimit = "1000/day"
+    meal_rate_limit: RateLimit = "1000/day"

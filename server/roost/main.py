@@ -9,6 +9,7 @@ from pydantic.json_schema import models_json_schema
 
 from roost.accounts.router import router as accounts_router
 from roost.auth.router import router as auth_router
+from roost.consent.router import router as consent_router
 from roost.context import AccountDeletionHook, AppContext, SignOutHook
 from roost.core.errors import ErrorBody
 from roost.core.logging import configure_logging
@@ -19,6 +20,9 @@ from roost.health.router import router as health_router
 from roost.http.access_log import AccessLogMiddleware
 from roost.http.body_limit import BodyLimitMiddleware
 from roost.http.error_handler import register_error_handler
+from roost.meals.router import MAX_MEAL_BODY_BYTES, MEAL_PATH
+from roost.meals.router import router as meals_router
+from roost.plans.router import router as plans_router
 from roost.providers.container import Providers
 from roost.providers.production import create_production_providers
 from roost.sync.records.collections import RECORD_SCHEMAS
@@ -27,15 +31,18 @@ from roost.sync.router import router as sync_router
 ROUTERS = [
     accounts_router,
     auth_router,
+    consent_router,
     entitlements_router,
     foods_router,
     health_router,
+    meals_router,
+    plans_router,
     sync_router,
 ]
 ACCOUNT_DELETION_HOOKS: list[AccountDeletionHook] = []
 SIGN_OUT_HOOKS: list[SignOutHook] = []
 # Overrides of the default body size limit.
-MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}
+MAX_BODY_BYTES_BY_PATH: dict[str, int] = {MEAL_PATH: MAX_MEAL_BODY_BYTES}
 
 
 @asynccontextmanager

@@ -17,6 +17,7 @@ from roost.core.database import Base
 from roost.core.settings import DatabaseSettings
 from roost.sync.models import SyncEpoch
 from tests.support.identity import PRODUCTION_ENVIRONMENT
+from tests.support.language_model import grant_consent
 from tests.support.processes import ServerProcess
 from tests.support.riders import Rider
 
@@ -38,7 +39,13 @@ def database_url():
 
 @pytest.fixture
 def settings(database_url):
-    return DevSettings(_env_file=None, database_url=database_url, redis_url=None)
+    return DevSettings(
+        _env_file=None,
+        database_url=database_url,
+        redis_url=None,
+        language_model_url=None,
+        language_model_name="",
+    )
 
 
 @pytest.fixture
@@ -119,3 +126,10 @@ def production_environment(monkeypatch, tmp_path):
     monkeypatch.chdir(tmp_path)
     for name, value in PRODUCTION_ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
+
+
+@pytest.fixture
+async def consenting_rider(entitled_rider):
+    """An entitled rider whose data may be sent to the language model."""
+    await grant_consent(entitled_rider)
+    return entitled_rider

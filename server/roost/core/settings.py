@@ -9,9 +9,12 @@ from pydantic import (
     AfterValidator,
     BeforeValidator,
     Field,
+    HttpUrl,
     SecretStr,
     StringConstraints,
     ValidationError,
+    ValidationInfo,
+    field_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
@@ -65,6 +68,21 @@ class Settings(DatabaseSettings):
     redis_url: RedisUrl | None = Field(default=None, repr=False)
     sign_in_rate_limit: RateLimit = "30/minute"
     user_rate_limit: RateLimit = "600/minute"
+    plan_rate_limit: RateLimit = "30/day"
+    meal_rate_limit: RateLimit = "60/day"
+    language_model_url: HttpUrl | None = None
+    language_model_name: str = ""
+    language_model_api_key: SecretStr | None = None
+    language_model_processor_name: str | None = None
+    # The app waits 90 seconds, which also covers the upload of a photo.
+    language_model_timeout_seconds: float = Field(default=75, gt=0, le=85)
+
+    @field_validator("language_model_name")
+    @classmethod
+    def validate_language_model_name(cls, name: str, info: ValidationInfo) -> str:
+        if bool(name) != bool(info.data.get("language_model_url")):
+            raise ValueError("LANGUAGE_MODEL_URL and LANGUAGE_MODEL_NAME must be set together")
+        return name
 
 
 class ProductionSettings(Settings):

@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 
 from roost.providers.identity.protocols import IdentityProvider, RevocableIdentityProvider
 from roost.providers.job_queue import JobQueue
+from roost.providers.language_model import LanguageModel
 from roost.providers.receipts import ReceiptVerifier
 
 
@@ -14,5 +15,6 @@ class Providers:
     google_identity: IdentityProvider
     receipt_verifier: ReceiptVerifier
     job_queue: JobQueue
+    language_model: LanguageModel | None
     # Closes the providers' connections at shutdown.
     exit_stack: AsyncExitStack = field(default_factory=AsyncExitStack)

@@ -7,6 +7,7 @@ from roost.providers.container import Providers
 from roost.providers.identity.apple import AppleClientConfig, AppleIdentityProvider
 from roost.providers.identity.google import GoogleIdentityProvider
 from roost.providers.job_queue import ArqJobQueue
+from roost.providers.language_model import create_language_model
 from roost.providers.receipts import RejectingReceiptVerifier
 
 # Two sequential provider calls fit inside the app's 10-second request timeout.
@@ -30,5 +31,6 @@ def create_production_providers(settings: ProductionSettings) -> Providers:
         google_identity=GoogleIdentityProvider(http_client, settings.google_client_ids),
         receipt_verifier=RejectingReceiptVerifier(),
         job_queue=job_queue,
+        language_model=create_language_model(settings, exit_stack),
         exit_stack=exit_stack,
     )

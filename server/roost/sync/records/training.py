@@ -6,6 +6,28 @@ from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSc
 
 PlanSource = Literal["ai", "template"]
 SessionKind = Literal["strength", "cardio", "mobility", "rest", "ride"]
+SessionFocus = Literal[
+    "full_body",
+    "legs_and_grip",
+    "upper_body_and_core",
+    "power",
+    "balance_and_core",
+    "steady_endurance",
+    "intervals",
+    "race_simulation",
+    "race_openers",
+    "hips_and_forearms",
+    "back_and_shoulders",
+]
+RestRecommendation = Literal[
+    "sleep_and_nutrition", "easy_walk", "light_stretching", "race_preparation", "race_recovery"
+]
+ExerciseBlock = Literal["warm_up", "main", "cool_down"]
+VolumeReductionPct = Literal[0, 40, 60]
+
+
+def _is_none(value: object) -> bool:
+    return value is None
 
 
 class Plan(RecordSchema):
@@ -20,15 +42,24 @@ class Plan(RecordSchema):
 class Exercise(RecordSchema):
     exercise_id: Identifier
     sets: int = Field(ge=1, le=50)
-    reps: int | None = Field(default=None, ge=1, le=500)
-    seconds: int | None = Field(default=None, ge=1, le=14_400)
+    reps: int | None = Field(default=None, ge=1, le=500, exclude_if=_is_none)
+    seconds: int | None = Field(default=None, ge=1, le=14_400, exclude_if=_is_none)
     rest_sec: int = Field(ge=0, le=3600)
+    block: ExerciseBlock | None = None
 
 
-class Session(RecordSchema):
+class PlannedSession(RecordSchema):
+    """One day of a generated plan. Its null fields clear those of the session that it replaces."""
+
     date: DateText
-    plan_id: Identifier
     kind: SessionKind
     taper: bool
-    status: Literal["planned", "done", "skipped"]
     exercises: list[Exercise] = Field(max_length=30)
+    focus: SessionFocus | None = None
+    volume_reduction_pct: VolumeReductionPct | None = None
+    rest_recommendation: RestRecommendation | None = None
+
+
+class Session(PlannedSession):
+    plan_id: Identifier
+    status: Literal["planned", "done", "skipped"]

@@ -1,0 +1,46 @@
+from collections.abc import Collection
+from importlib.resources import files
+from typing import Literal
+
+from pydantic import TypeAdapter
+
+from roost.core.schemas import CamelCaseModel
+from roost.sync.records.profile import Equipment, Skill
+
+MAX_DIFFICULTY_BY_SKILL: dict[Skill, int] = {"novice": 1, "intermediate": 2, "expert": 3, "pro": 3}
+
+
+class CatalogExercise(CamelCaseModel):
+    id: str
+    category: str
+    equipment: Equipment | Literal["none"]
+    measure: Literal["reps", "seconds"]
+    is_per_side: bool
+    difficulty: int
+
+    def is_possible_with(self, equipment: Collection[Equipment]) -> bool:
+        return self.equipment == "none" or self.equipment in equipment
+
+    def is_suitable_for(self, skill: Skill) -> bool:
+        # Equipment lets the rider choose the load, which brings the next level within reach.
+        allowance = 0 if self.equipment == "none" else 1
+        return self.difficulty <= MAX_DIFFICULTY_BY_SKILL[skill] + allowance
+
+
+def _load_catalog() -> dict[str, CatalogExercise]:
+    catalog_json = files("roost.plans").joinpath("exercise_catalog.json").read_bytes()
+    exercises = TypeAdapter(list[CatalogExercise]).validate_json(catalog_json)
+    return {exercise.id: exercise for exercise in exercises}
+
+
+EXERCISE_CATALOG = _load_catalog()
+
+
+def list_suitable_exercises(
+    skill: Skill, equipment: Collection[Equipment]
+) -> list[CatalogExercise]:
+    return [
+        exercise
+        for exercise in EXERCISE_CATALOG.values()
+        if exercise.is_possible_with(equipment) and exercise.is_suitable_for(skill)
+    ]

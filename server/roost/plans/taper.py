@@ -1,0 +1,39 @@
+"""The reduction of training volume in the seven days before a race."""
+
+import math
+
+from roost.sync.records.training import Exercise, VolumeReductionPct
+
+TAPER_DAYS = 7
+LATE_TAPER_DAYS = 3
+STRENGTH_FREE_DAYS = 2
+
+
+def get_volume_reduction_pct(days_to_race: int | None) -> VolumeReductionPct:
+    if days_to_race is None or not 1 <= days_to_race <= TAPER_DAYS:
+        return 0
+    return 60 if days_to_race <= LATE_TAPER_DAYS else 40
+
+
+def is_strength_allowed(days_to_race: int | None) -> bool:
+    return days_to_race is None or days_to_race > STRENGTH_FREE_DAYS
+
+
+def reduce_volume(exercise: Exercise, reduction_pct: int) -> Exercise:
+    """Return `exercise` with sets x (reps or seconds) reduced by `reduction_pct`.
+
+    Sets are removed first, so each remaining set stays close to its usual length.
+    """
+    scaled_sets = exercise.sets * (100 - reduction_pct) / 100
+    sets = math.ceil(scaled_sets)
+
+    def scale_amount(amount: int | None) -> int | None:
+        return None if amount is None else max(1, round(amount * scaled_sets / sets))
+
+    return exercise.model_copy(
+        update={
+            "sets": sets,
+            "reps": scale_amount(exercise.reps),
+            "seconds": scale_amount(exercise.seconds),
+        }
+    )
