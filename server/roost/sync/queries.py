@@ -4,10 +4,11 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import BigInteger, bindparam, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from roost.auth.models import User
 from roost.core.errors import ErrorBody
 from roost.sync.batch import Outcomes
 from roost.sync.models import ProcessedMutation, Record, SyncEpoch, VersionCounter
@@ -51,6 +52,16 @@ async def lock_version(connection: AsyncConnection, user_id: UUID) -> int:
 async def save_version(connection: AsyncConnection, user_id: UUID, version: int) -> None:
     statement = update(VersionCounter).where(VersionCounter.user_id == user_id)
     await connection.execute(statement.values(version=version))
+
+
+async def advance_all_versions(connection: AsyncConnection, min_version: int) -> None:
+    counters = select(User.id, literal(min_version, BigInteger))
+    statement = insert(VersionCounter).from_select(["user_id", "version"], counters)
+    upsert = statement.on_conflict_do_update(
+        index_elements=[VersionCounter.user_id],
+        set_={"version": func.greatest(VersionCounter.version, statement.excluded.version)},
+    )
+    await connection.execute(upsert)
 
 
 async def list_records_after(

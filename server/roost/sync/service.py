@@ -1,3 +1,4 @@
+import time
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
@@ -60,6 +61,9 @@ async def _apply_mutations(
 async def rotate_epoch(database: Database) -> str:
     """Make every phone pull from cursor 0 and upload the records that the server lacks."""
     epoch = str(uuid4())
-    async with database.open_session() as session:
-        await session.execute(update(SyncEpoch).values(epoch=epoch))
+    async with database.engine.begin() as connection:
+        await connection.execute(update(SyncEpoch).values(epoch=epoch))
+        # Phones find lost changes by comparing versions, so the versions lost in the restore must
+        # not be issued again. The time in milliseconds is above all of them.
+        await queries.advance_all_versions(connection, time.time_ns() // 1_000_000)
     return epoch
