@@ -1,0 +1,104 @@
+import {createBandAnchor, createPullUpBar, PULL_UP_BAR_HEIGHT} from '../equipment/fixtures.mjs';
+import {createBand, createBarbell, createHeldDumbbell} from '../equipment/handheld.mjs';
+import {bendLeg, CARRYING_ARM, extendArm, gripBar, plantFoot} from './limbs.mjs';
+import {createHang, HINGED, PRONE, STANDING} from './postures.mjs';
+
+const BAND_ANCHOR = [92, 108, 0];
+const PALM_DOWN = [0, -1, 0];
+const CHEST_LIFTED = {...PRONE, pitch: 76, spineFlexion: -24, headPitch: 6};
+
+export const PULL_ILLUSTRATIONS = {
+  superman: {
+    hasMat: true,
+    start: {
+      ...PRONE,
+      arms: {...extendArm([1, -0.14, 0.16]), palm: PALM_DOWN},
+      arrows: [
+        {from: [-82, 18], to: [-78, 34]},
+        {from: [98, 24], to: [94, 42]},
+      ],
+    },
+    end: {
+      ...CHEST_LIFTED,
+      legs: {...bendLeg(-104, -104), footPitch: 155},
+      arms: {...extendArm([1, 0.24, 0.3]), palm: PALM_DOWN},
+    },
+  },
+  bent_over_y_raise: {
+    view: {yaw: 52},
+    base: {...HINGED, pitch: 54, headPitch: -6},
+    start: {
+      arms: extendArm([0, -1, 0], 'fist'),
+      arrows: [{from: [42, 64], via: [64, 86], to: [72, 118]}],
+    },
+    end: {arms: extendArm([0.72, 0.5, 0.6], 'fist')},
+  },
+  prone_pull_down: {
+    hasMat: true,
+    view: {yaw: 22, elevation: 34},
+    base: CHEST_LIFTED,
+    start: {
+      arms: {...extendArm([1, 0.1, 0.25]), palm: PALM_DOWN},
+      arrows: [{from: [92, 46], to: [56, 54]}],
+    },
+    end: {arms: {offset: [2, -1, 24], pole: [-1, 0, 0], palm: PALM_DOWN, handShape: 'fist'}},
+  },
+  band_pull_apart: {
+    view: {yaw: 58, elevation: 14},
+    base: STANDING,
+    start: {
+      arms: {...extendArm([1, -0.1, 0], 'grip'), palm: PALM_DOWN},
+      arrows: [
+        {from: [-26, 128], to: [-52, 126]},
+        {from: [58, 128], to: [74, 131]},
+      ],
+    },
+    end: {arms: {...extendArm([0.22, -0.08, 1], 'grip'), pole: [-1, 0, 0], palm: PALM_DOWN}},
+    createEquipment: ({arms}) => createBand(arms.map(({grip}) => grip.origin)),
+  },
+  band_row: {
+    view: {yaw: 22},
+    base: {...STANDING, pelvis: [-6, 91, 0], pitch: 4},
+    start: {
+      arms: extendArm([1, -0.42, -0.1], 'grip'),
+      arrows: [{from: [66, 136], to: [36, 146]}],
+    },
+    end: {arms: {offset: [7, -25, 2], handShape: 'grip'}},
+    createEquipment: ({arms}) => [
+      ...createBandAnchor(BAND_ANCHOR),
+      ...createBand([arms[0].grip.origin, BAND_ANCHOR, arms[1].grip.origin]),
+    ],
+  },
+  dumbbell_row: {
+    view: {yaw: 24},
+    base: {
+      pelvis: [-14, 80, 0],
+      pitch: 60,
+      headPitch: -10,
+      rightLeg: plantFoot(-56, 16, {footYaw: 25}),
+      leftLeg: plantFoot(22, 12),
+      leftArm: {wrist: [14, 63, 13], fingers: [1, -0.7, -0.2], palm: [-0.6, -1, 0]},
+    },
+    start: {rightArm: CARRYING_ARM, arrows: [{from: [50, 42], to: [50, 76]}]},
+    end: {rightArm: {...CARRYING_ARM, offset: [-22, -21, 7], pole: [-1, 1, 0.1]}},
+    createEquipment: ({arms}) => createHeldDumbbell(arms[0]),
+  },
+  barbell_row: {
+    view: {yaw: 46},
+    base: {...HINGED, pitch: 60},
+    start: {arms: gripBar([18, 48, 26], 0), arrows: [{from: [62, 88], to: [56, 118]}]},
+    end: {arms: {...gripBar([9, 84, 27], 10), pole: [-1, 1, 0.4]}},
+    createEquipment: createBarbell,
+  },
+  pull_up: {
+    view: {yaw: 58, elevation: 6},
+    base: createHang(PULL_UP_BAR_HEIGHT),
+    start: {arrows: [{from: [32, 112], to: [32, 152]}]},
+    end: {
+      pelvis: [-9, 170, 0],
+      pitch: -7,
+      arms: {...gripBar([0, PULL_UP_BAR_HEIGHT, 30], 180), pole: [0.1, -1, 0.4]},
+    },
+    createEquipment: () => createPullUpBar(),
+  },
+};

@@ -1,0 +1,43 @@
+import {computeSceneDistance, computeSolidDistance} from '../geometry/distanceField.mjs';
+import {translatePoint} from '../geometry/vectors.mjs';
+import {unprojectPoint} from './camera.mjs';
+import {createTileIndex} from './tileIndex.mjs';
+
+const HIT_TOLERANCE = 0.03;
+const GRADIENT_STEP = 0.02;
+const MAX_STEP = 6;
+const ORIGIN = [0, 0, 0];
+
+function describeSurface(solids, point) {
+  const distances = solids.map(candidate => computeSolidDistance(candidate, point, MAX_STEP));
+  const distance = Math.min(...distances);
+  const solid = solids[distances.indexOf(distance)];
+  const sampleDistance = samplePoint => computeSolidDistance(solid, samplePoint, MAX_STEP);
+  const [x, y, z] = point;
+  const gradient = [
+    sampleDistance([x + GRADIENT_STEP, y, z]) - distance,
+    sampleDistance([x, y + GRADIENT_STEP, z]) - distance,
+    sampleDistance([x, y, z + GRADIENT_STEP]) - distance,
+  ];
+  const normal = translatePoint(ORIGIN, gradient, 1 / Math.hypot(...gradient));
+  return {point, normal, material: solid.material};
+}
+
+/** Returns castRay(x, y) -> {point, normal, material} of the nearest surface, or null. */
+export function createRayCaster(solids, camera) {
+  const getTile = createTileIndex(solids, camera, {tileSize: 2, margin: 0.5});
+
+  return function castRay(x, y) {
+    const tile = getTile(x, y);
+    let depth = tile.maxDepth;
+    while (depth > tile.minDepth) {
+      const point = unprojectPoint(camera, x, y, depth);
+      const distance = computeSceneDistance(tile.solids, point, MAX_STEP);
+      if (distance < HIT_TOLERANCE) {
+        return describeSurface(tile.solids, point);
+      }
+      depth -= distance;
+    }
+    return null;
+  };
+}
