@@ -10,6 +10,8 @@ from roost.foods.importer import ImportReport, import_foods
 from roost.foods.models import FoodSource
 from roost.foods.readers.files import FoodFileError
 
+# A multiple of every data set's batch size.
+PROGRESS_INTERVAL_ROWS = 10_000
 PATH_HELP = "An Open Food Facts .csv or .jsonl file, gzipped or not, or a USDA zip or directory."
 
 
@@ -31,4 +33,5 @@ async def _import_in_transaction(source: FoodSource, path: Path) -> ImportReport
 
 
 def _print_progress(row_count: int) -> None:
-    typer.echo(f"Read {row_count:,} rows", err=True)
+    if row_count and row_count % PROGRESS_INTERVAL_ROWS == 0:
+        typer.echo(f"Read {row_count:,} rows", err=True)

@@ -2,7 +2,6 @@
 
 import math
 from collections.abc import Iterable, Sequence
-from statistics import fmean
 
 from roost.foods.models import Food, SearchTier
 from roost.foods.terms import split_terms
@@ -15,7 +14,7 @@ BASE_SCORE = 4.0
 # USDA names put the food before the first comma: "Egg, duck" is an egg and "Bagels, egg" is not.
 HEAD_COVERAGE_WEIGHT = 2.0
 NAME_COVERAGE_WEIGHT = 1.0
-EXACT_PHRASE_BONUS = 1.5
+EXACT_PHRASE_BONUS = 2.0
 COMMON_FOOD_BONUS = 3.0
 GENERIC_FOOD_BONUS = 0.3
 POPULARITY_WEIGHT = 0.25
@@ -37,32 +36,36 @@ def _score_food(food: Food, words: Sequence[QueryWord]) -> float:
     prior_score = BASE_SCORE + POPULARITY_WEIGHT * math.log10(1 + food.popularity)
     if food.tier == SearchTier.GENERIC and not food.brand:
         prior_score += COMMON_FOOD_BONUS if food.popularity else GENERIC_FOOD_BONUS
-    brand_terms = split_terms(food.brand)
-    return max(
-        _score_name(name, brand_terms, words, prior_score) for name in [food.name, *food.synonyms]
-    )
+    names = [food.name, *food.synonyms]
+    return max(_score_name(name, food.brand, words, prior_score) for name in names)
 
 
-def _score_name(
-    name: str, brand_terms: list[str], words: Sequence[QueryWord], prior_score: float
-) -> float:
-    name_terms = split_terms(name)
-    head_length = len(split_terms(name.partition(",")[0]))
-    matches = [[_match_term(word, term) for term in name_terms + brand_terms] for word in words]
-    query_coverage = fmean([max(word_matches, default=0) for word_matches in matches])
-    term_matches = [max(column) for column in zip(*matches, strict=True)]
+def _score_name(name: str, brand: str, words: Sequence[QueryWord], prior_score: float) -> float:
+    head, _, qualifiers = name.partition(",")
+    head_terms = split_terms(head)
+    name_terms = head_terms + split_terms(qualifiers)
+    terms = name_terms + split_terms(brand)
+    match_sum = head_match_sum = name_match_sum = 0.0
+    for word in words:
+        match, index = _find_best_match(word, terms)
+        match_sum += match
+        head_match_sum += match if index < len(head_terms) else 0
+        name_match_sum += match if index < len(name_terms) else 0
     is_exact_phrase = len(words) > 1 and name_terms == [word.text for word in words]
-    return query_coverage * (
+    return (match_sum / len(words)) * (
         prior_score
         + EXACT_PHRASE_BONUS * is_exact_phrase
-        + HEAD_COVERAGE_WEIGHT * fmean(term_matches[:head_length] or [0])
-        + NAME_COVERAGE_WEIGHT * fmean(term_matches[: len(name_terms)] or [0])
+        + HEAD_COVERAGE_WEIGHT * head_match_sum / (len(head_terms) or 1)
+        + NAME_COVERAGE_WEIGHT * name_match_sum / (len(name_terms) or 1)
     )
 
 
-def _match_term(word: QueryWord, term: str) -> float:
-    if term in word.forms:
-        return 1
-    if term.startswith(word.text):
-        return PREFIX_MATCH if word.is_complete else 1
-    return 0
+def _find_best_match(word: QueryWord, terms: list[str]) -> tuple[float, int]:
+    """Return how well `word` matches one of `terms`, from 0 to 1, and the index of that term."""
+    for index, term in enumerate(terms):
+        if term in word.forms:
+            return 1, index
+    for index, term in enumerate(terms):
+        if term.startswith(word.text):
+            return (PREFIX_MATCH if word.is_complete else 1), index
+    return 0, 0

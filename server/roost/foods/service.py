@@ -1,9 +1,11 @@
 """Food search and barcode lookup."""
 
+import re
 from collections.abc import Sequence
+from functools import cache
 from itertools import combinations
 
-from sqlalchemy import cast, func, literal, select, text
+from sqlalchemy import Select, bindparam, cast, func, literal_column, select, text
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -17,8 +19,11 @@ from roost.foods.vocabulary import QueryWord, expand_word
 
 MAX_RESULT_COUNT = 25
 MAX_WORD_COUNT = 8
-MAX_CANDIDATES_PER_TIER = 40
+MAX_GENERIC_CANDIDATES = 40
 MAX_SCANNED_PRODUCTS_PER_TIER = 500
+
+# The amount in "2 eggs" or "100g rice", but not the number in "7 up".
+_LEADING_AMOUNT_PATTERN = re.compile(r"^\s*\d[\d.,/]* ?(x|g|ml|oz)?\s+(?=\w{3})", re.IGNORECASE)
 
 
 async def get_product(session: AsyncSession, code: str) -> Food:
@@ -38,6 +43,7 @@ async def get_product(session: AsyncSession, code: str) -> Food:
 
 
 async def search_foods(session: AsyncSession, query: str) -> list[Food]:
+    query = _LEADING_AMOUNT_PATTERN.sub("", query)
     query_terms = list(dict.fromkeys(split_terms(query)))[:MAX_WORD_COUNT]
     if not query_terms:
         return []
@@ -74,13 +80,21 @@ def _build_tsquery(words: Sequence[QueryWord], tier: SearchTier) -> str:
 
 
 async def _find_candidates(session: AsyncSession, tier: SearchTier, tsquery: str) -> list[Food]:
+    return list(await session.scalars(_build_candidate_query(tier), {"tsquery": tsquery}))
+
+
+@cache
+def _build_candidate_query(tier: SearchTier) -> Select[Food]:
+    """Cached, because building the statement takes longer than running it."""
     matches = select(Food).where(
         # A generic plan can use a partial index only if the tier is a literal.
-        Food.tier == literal(tier.value, literal_execute=True),
-        Food.terms.bool_op("@@")(cast(tsquery, TSQUERY)),
+        Food.tier == literal_column(str(tier.value)),
+        Food.terms.bool_op("@@")(cast(bindparam("tsquery"), TSQUERY)),
     )
     if tier != SearchTier.GENERIC:
         matches = matches.limit(MAX_SCANNED_PRODUCTS_PER_TIER)
     match = aliased(Food, matches.subquery())
     statement = select(match).order_by(match.popularity.desc(), func.length(match.name), match.code)
-    return list(await session.scalars(statement.limit(MAX_CANDIDATES_PER_TIER)))
+    return statement.limit(
+        MAX_GENERIC_CANDIDATES if tier == SearchTier.GENERIC else MAX_RESULT_COUNT
+    )

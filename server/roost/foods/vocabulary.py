@@ -3,7 +3,7 @@
 import string
 from dataclasses import dataclass
 
-from sqlalchemy import delete, func, select, text
+from sqlalchemy import delete, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.foods.models import FoodTerm, SearchTier
@@ -30,6 +30,22 @@ _INSERT_TERMS_STATEMENT = text(f"""
     ) AS occurrences
     GROUP BY term ORDER BY term COLLATE "C"
 """)
+_COMPLETIONS_QUERY = text(f"""
+    SELECT term, food_count, is_generic FROM food_terms
+    WHERE term >= :word AND term < :end OR term = ANY(:forms)
+    ORDER BY term = ANY(:forms) DESC, food_count DESC LIMIT {MAX_COMPLETION_COUNT}
+""")
+_EDITS_QUERY = text("""
+    SELECT term FROM food_terms
+    WHERE term = ANY(string_to_array(:edits, ' ')) AND food_count > :min_count
+    ORDER BY food_count DESC, term LIMIT 1
+""")
+_SIMILAR_QUERY = text(f"""
+    SELECT term FROM food_terms
+    WHERE is_correction AND term % :word AND food_count > :min_count
+        AND similarity(term, :word) >= {MIN_TRIGRAM_SIMILARITY}
+    ORDER BY similarity(term, :word) DESC, food_count DESC, term LIMIT 1
+""")
 
 
 @dataclass(frozen=True)
@@ -51,52 +67,35 @@ async def rebuild_vocabulary(session: AsyncSession) -> None:
 
 
 async def expand_word(session: AsyncSession, word: str) -> QueryWord:
-    completions = await _find_completions(session, word)
     forms = list_inflections(word)
-    if not any(completion.is_generic for completion in completions):
-        food_count = sum(completion.food_count for completion in completions)
+    if len(word) < MIN_COMPLETED_LENGTH:
+        return QueryWord(word, forms, completions=[], is_complete=False)
+    parameters = {"word": word, "end": word + _LAST_CHARACTER, "forms": list(forms)}
+    entries = (await session.execute(_COMPLETIONS_QUERY, parameters)).all()
+    if not any(entry.is_generic for entry in entries):
+        food_count = sum(entry.food_count for entry in entries)
         if correction := await _find_correction(session, word, food_count):
             forms |= list_inflections(correction)
     return QueryWord(
-        text=word,
-        forms=forms,
-        completions=[completion.term for completion in completions],
-        is_complete=any(entry.is_generic and entry.term in forms for entry in completions),
+        word,
+        forms,
+        completions=[entry.term for entry in entries],
+        is_complete=any(entry.is_generic and entry.term in forms for entry in entries),
     )
-
-
-async def _find_completions(session: AsyncSession, word: str) -> list[FoodTerm]:
-    if len(word) < MIN_COMPLETED_LENGTH:
-        return []
-    statement = (
-        select(FoodTerm)
-        .where(FoodTerm.term >= word, FoodTerm.term < word + _LAST_CHARACTER)
-        .order_by(FoodTerm.term != word, FoodTerm.food_count.desc())
-        .limit(MAX_COMPLETION_COUNT)
-    )
-    return list(await session.scalars(statement))
 
 
 async def _find_correction(session: AsyncSession, word: str, food_count: int) -> str | None:
     """Return the most frequent term one edit from `word`, or else the most similar term."""
     if not (word.isalpha() and MIN_CORRECTED_LENGTH <= len(word) <= MAX_CORRECTED_LENGTH):
         return None
-    candidates = select(FoodTerm.term).limit(1)
-    candidates = candidates.where(FoodTerm.food_count > food_count * MIN_CORRECTION_FREQUENCY_RATIO)
-    edits = func.string_to_array(" ".join(_list_single_edits(word)), " ")
-    correction = await session.scalar(
-        candidates.where(FoodTerm.term == func.any(edits)).order_by(FoodTerm.food_count.desc())
+    min_count = food_count * MIN_CORRECTION_FREQUENCY_RATIO
+    edits = " ".join(_list_single_edits(word))
+    correction: str | None = await session.scalar(
+        _EDITS_QUERY, {"edits": edits, "min_count": min_count}
     )
-    if correction is not None or food_count > MIN_CORRECTION_FREQUENCY_RATIO:
-        return correction
-    similarity = func.similarity(FoodTerm.term, word)
-    return await session.scalar(
-        candidates.where(
-            FoodTerm.is_correction,
-            FoodTerm.term.bool_op("%")(word),
-            similarity >= MIN_TRIGRAM_SIMILARITY,
-        ).order_by(similarity.desc(), FoodTerm.food_count.desc())
-    )
+    if correction is None and food_count < MIN_CORRECTION_FOOD_COUNT:
+        correction = await session.scalar(_SIMILAR_QUERY, {"word": word, "min_count": min_count})
+    return correction
 
 
 def _list_single_edits(word: str) -> set[str]:

@@ -52,15 +52,17 @@ class DataDirectory:
         return file
 
 
-def find_column_indexes(file: Traversable, header: list[str], columns: Sequence[str]) -> list[int]:
-    names = [name.strip().lower() for name in header]
-    missing_columns = [column for column in columns if column not in names]
+def find_column_indexes(
+    file: Traversable, header: list[str], required_columns: Sequence[str]
+) -> dict[str, int]:
+    indexes = {name.strip().lower(): index for index, name in enumerate(header)}
+    missing_columns = [column for column in required_columns if column not in indexes]
     if missing_columns:
         raise FoodFileError(
             f"The header of {file.name} lacks the columns {', '.join(missing_columns)}. "
             "Expected the publisher's UTF-8 file with its original header and delimiter"
         )
-    return [names.index(column) for column in columns]
+    return indexes
 
 
 def read_csv_rows(
@@ -85,6 +87,7 @@ def read_csv_rows(
 def read_csv_columns(file: Traversable, columns: Sequence[str]) -> Iterator[list[str]]:
     """Yield the trimmed values of `columns` from each row of a CSV file with a header."""
     rows = read_csv_rows(file)
-    select_values = itemgetter(*find_column_indexes(file, next(rows, []), columns))
+    indexes = find_column_indexes(file, next(rows, []), columns)
+    select_values = itemgetter(*(indexes[column] for column in columns))
     for row in rows:
         yield list(map(str.strip, select_values(row)))

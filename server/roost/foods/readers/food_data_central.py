@@ -11,14 +11,15 @@ import string
 from collections.abc import Iterable, Iterator
 from contextlib import closing
 from pathlib import Path
+from typing import Any
 
 from roost.foods.readers.files import DataDirectory, read_csv_columns
 from roost.foods.readers.portions import parse_portions
 from roost.foods.readers.records import (
+    DataSet,
     FoodRecord,
     InvalidRowError,
     Nutrients,
-    RowResult,
     SkipReason,
     clean_text,
     parse_barcode,
@@ -77,20 +78,21 @@ _JOIN_QUERY = """
     FROM food LEFT JOIN branded_food USING (fdc_id)
 """
 
+# The columns of branded_food are None for a food that has no row there.
+_JoinedRow = dict[str, Any]
 
-def read_food_data_central(path: Path) -> Iterator[RowResult]:
+
+def read_food_data_central(path: Path) -> DataSet[_JoinedRow]:
+    return DataSet(_read_joined_rows(path), _parse_food)
+
+
+def _read_joined_rows(path: Path) -> Iterator[_JoinedRow]:
     directory = DataDirectory(path)
     # The importer advances this generator from a thread pool, one call at a time.
     with closing(sqlite3.connect("", check_same_thread=False)) as database:
         database.row_factory = sqlite3.Row
         _load_tables(database, directory)
-        for row in database.execute(_JOIN_QUERY):
-            try:
-                yield (
-                    _parse_product(row) if row["data_type"] == "branded_food" else _parse_food(row)
-                )
-            except InvalidRowError as error:
-                yield error.reason
+        yield from map(dict, database.execute(_JOIN_QUERY))
 
 
 def _load_tables(database: sqlite3.Connection, directory: DataDirectory) -> None:
@@ -115,7 +117,9 @@ def _create_table(database: sqlite3.Connection, table: str, rows: Iterable[list[
     database.execute(f"CREATE INDEX {table}_key ON {table} ({columns[0]})")
 
 
-def _parse_food(row: sqlite3.Row) -> FoodRecord:
+def _parse_food(row: _JoinedRow) -> FoodRecord:
+    if row["data_type"] == "branded_food":
+        return _parse_product(row)
     if row["data_type"] not in _GENERIC_DATA_TYPES:
         raise InvalidRowError(SkipReason.NOT_A_FOOD)
     return FoodRecord(
@@ -126,7 +130,7 @@ def _parse_food(row: sqlite3.Row) -> FoodRecord:
     )
 
 
-def _parse_product(row: sqlite3.Row) -> FoodRecord:
+def _parse_product(row: _JoinedRow) -> FoodRecord:
     gtin = parse_barcode(row["gtin_upc"] or "")
     brand = clean_text(row["brand_name"].replace("NOT A BRANDED ITEM", "") or row["brand_owner"])
     has_metric_serving = row["serving_size_unit"].lower() in _METRIC_SERVING_UNITS
@@ -143,7 +147,7 @@ def _parse_product(row: sqlite3.Row) -> FoodRecord:
     )
 
 
-def _parse_amounts(row: sqlite3.Row) -> Nutrients:
+def _parse_amounts(row: _JoinedRow) -> Nutrients:
     amounts_by_id: dict[str, str] = json.loads(row["amounts"])
     amounts = {
         nutrient: next(filter(None, map(amounts_by_id.get, ids)), "")

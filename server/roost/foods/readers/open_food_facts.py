@@ -1,7 +1,7 @@
 """Reads the tab-separated and the JSONL export of Open Food Facts."""
 
-from collections.abc import Iterator, Mapping
-from operator import itemgetter
+from collections.abc import Callable, Iterator
+from functools import partial
 from pathlib import Path
 
 from pydantic import AliasPath, BaseModel, Field, ValidationError
@@ -9,9 +9,9 @@ from pydantic import AliasPath, BaseModel, Field, ValidationError
 from roost.foods.readers.files import FoodFileError, find_column_indexes, read_lines
 from roost.foods.readers.portions import parse_portions
 from roost.foods.readers.records import (
+    DataSet,
     FoodRecord,
     InvalidRowError,
-    RowResult,
     SkipReason,
     clean_text,
     parse_barcode,
@@ -19,6 +19,10 @@ from roost.foods.readers.records import (
     parse_nutrients,
     parse_optional_number,
 )
+
+# Bounds the memory of a batch. A JSONL line holds the whole product and is many times longer.
+TSV_BATCH_ROW_COUNT = 2500
+JSONL_BATCH_ROW_COUNT = 250
 
 _REQUIRED_COLUMNS = ("code", "product_name", "proteins_100g", "carbohydrates_100g", "fat_100g")
 _PRODUCT_COLUMNS = (
@@ -70,51 +74,62 @@ class _JsonProduct(BaseModel, coerce_numbers_to_str=True):
     )
 
 
-def read_open_food_facts(path: Path) -> Iterator[RowResult]:
-    is_jsonl = path.name.removesuffix(".gz").endswith((".jsonl", ".json"))
-    row: Mapping[str, str] | None = _EMPTY_ROW
-    for row in _read_jsonl_rows(path) if is_jsonl else _read_tsv_rows(path):
-        try:
-            yield SkipReason.MALFORMED_ROW if row is None else _parse_product(row)
-        except InvalidRowError as error:
-            yield error.reason
-    if row is None:
-        expected_row = "JSON object" if is_jsonl else "tab-separated row"
+# Returns the values of one line by column name, or None if the line is malformed.
+_LineDecoder = Callable[[str], dict[str, str] | None]
+
+
+def read_open_food_facts(path: Path) -> DataSet[str]:
+    lines = (line for line in read_lines(path) if not line.isspace())
+    decode_line: _LineDecoder
+    if path.name.removesuffix(".gz").endswith((".jsonl", ".json")):
+        decode_line, batch_row_count = _decode_json_line, JSONL_BATCH_ROW_COUNT
+    else:
+        decode_line, batch_row_count = (
+            _create_tsv_decoder(path, next(lines, "")),
+            TSV_BATCH_ROW_COUNT,
+        )
+    return DataSet(
+        rows=_reject_truncation(path, lines, decode_line),
+        parse_row=partial(_parse_product, decode_line),
+        batch_row_count=batch_row_count,
+    )
+
+
+def _reject_truncation(
+    path: Path, lines: Iterator[str], decode_line: _LineDecoder
+) -> Iterator[str]:
+    """Yield `lines`, then raise FoodFileError if the last one is malformed."""
+    line = None
+    for line in lines:
+        yield line
+    if line is not None and decode_line(line) is None:
         raise FoodFileError(
-            f"{path.name} is truncated or malformed: its last line is not a complete {expected_row}"
+            f"{path.name} is truncated or malformed: its last line is not one complete product"
         )
 
 
-def _read_tsv_rows(path: Path) -> Iterator[dict[str, str] | None]:
-    """Yield each row by column name, or None if it is malformed. The export has no quoting."""
-    lines = (line for line in read_lines(path) if not line.isspace())
-    header = [name.strip().lower() for name in next(lines, "").split("\t")]
-    columns = [name for name in _EMPTY_ROW if name in header or name in _REQUIRED_COLUMNS]
-    select_values = itemgetter(*find_column_indexes(path, header, columns))
-    for line in lines:
-        values = line.split("\t")
-        if len(values) == len(header):
-            yield _EMPTY_ROW | dict(
-                zip(columns, map(str.strip, select_values(values)), strict=True)
-            )
-        else:
-            yield None
+def _create_tsv_decoder(path: Path, header_line: str) -> _LineDecoder:
+    header = header_line.split("\t")
+    indexes = find_column_indexes(path, header, _REQUIRED_COLUMNS)
+    used_indexes = {column: index for column, index in indexes.items() if column in _EMPTY_ROW}
+    return partial(_decode_tsv_line, used_indexes, len(header))
 
 
-def _read_jsonl_rows(path: Path) -> Iterator[dict[str, str] | None]:
-    """Yield each product in the shape of a tab-separated row, or None if it is malformed."""
-    for line in read_lines(path):
-        if line.isspace():
-            continue
-        try:
-            product = _JsonProduct.model_validate_json(line)
-        except ValidationError:
-            yield None
-        else:
-            values = _get_nutrient_values(product) | dict(product)
-            yield {
-                name: "" if values.get(name) is None else str(values[name]) for name in _EMPTY_ROW
-            }
+def _decode_tsv_line(indexes: dict[str, int], field_count: int, line: str) -> dict[str, str] | None:
+    # The export has no quoting: a name may start with an unmatched quote.
+    values = line.split("\t")
+    if len(values) != field_count:
+        return None
+    return _EMPTY_ROW | {column: values[index].strip() for column, index in indexes.items()}
+
+
+def _decode_json_line(line: str) -> dict[str, str] | None:
+    try:
+        product = _JsonProduct.model_validate_json(line)
+    except ValidationError:
+        return None
+    values = _get_nutrient_values(product) | dict(product)
+    return {name: "" if values.get(name) is None else str(values[name]) for name in _EMPTY_ROW}
 
 
 def _get_nutrient_values(product: _JsonProduct) -> dict[str, object]:
@@ -132,7 +147,10 @@ def _get_nutrient_values(product: _JsonProduct) -> dict[str, object]:
     }
 
 
-def _parse_product(row: Mapping[str, str]) -> FoodRecord:
+def _parse_product(decode_line: _LineDecoder, line: str) -> FoodRecord:
+    row = decode_line(line)
+    if row is None:
+        raise InvalidRowError(SkipReason.MALFORMED_ROW)
     name = parse_name(row["product_name"])
     nutrients = parse_nutrients(
         kcal=row["energy-kcal_100g"],

@@ -1,11 +1,11 @@
-"""What every reader yields, and the validation that all data sets share."""
+"""What every reader returns, and the validation that all data sets share."""
 
 import html
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import NamedTuple
+from typing import Generic, NamedTuple, TypeVar
 
 from roost.foods.barcodes import normalize_exported_barcode
 
@@ -19,6 +19,8 @@ MAX_ALCOHOL_KCAL = 300
 
 _WHITESPACE_PATTERN = re.compile(r"[\s\x00-\x1f]+")
 _INVALID_CHARACTER_PATTERN = re.compile(r"[\ufffd\ud800-\udfff]")
+
+RowT = TypeVar("RowT")
 
 
 class SkipReason(StrEnum):
@@ -65,7 +67,12 @@ class FoodRecord:
     keywords: str = ""
 
 
-RowResult = FoodRecord | SkipReason
+@dataclass(frozen=True)
+class DataSet(Generic[RowT]):
+    rows: Iterator[RowT]
+    # Raises InvalidRowError. Runs in worker processes, so it and the rows must be picklable.
+    parse_row: Callable[[RowT], FoodRecord]
+    batch_row_count: int = 10_000
 
 
 def clean_text(text: str) -> str:

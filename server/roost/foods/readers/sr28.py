@@ -6,6 +6,7 @@ model-labelled; nutrients always come from USDA.
 
 from collections.abc import Iterator
 from dataclasses import replace
+from functools import partial
 from importlib.resources import files
 from pathlib import Path
 from typing import NamedTuple
@@ -13,15 +14,15 @@ from typing import NamedTuple
 from roost.foods.readers.files import DataDirectory, FoodFileError, read_csv_columns, read_csv_rows
 from roost.foods.readers.portions import parse_portions
 from roost.foods.readers.records import (
+    DataSet,
     FoodRecord,
-    InvalidRowError,
-    RowResult,
     clean_text,
     parse_name,
     parse_nutrients,
 )
 
-_FIELD_COUNTS = {"FOOD_DES.txt": 14, "ABBREV.txt": 53}
+DESCRIPTION_FIELD_COUNT = 14
+NUTRIENT_FIELD_COUNT = 53
 
 
 class _CommonFood(NamedTuple):
@@ -31,38 +32,37 @@ class _CommonFood(NamedTuple):
     popularity: int
 
 
-def read_sr28(path: Path) -> Iterator[RowResult]:
+def read_sr28(path: Path) -> DataSet[list[str]]:
+    return DataSet(_read_joined_rows(path), partial(_parse_food, _read_common_foods()))
+
+
+def _read_joined_rows(path: Path) -> Iterator[list[str]]:
+    """Yield the fields of FOOD_DES.txt followed by those of ABBREV.txt, for each food."""
     directory = DataDirectory(path)
-    description_rows = _read_rows_by_code(directory, "FOOD_DES.txt")
-    nutrient_rows = _read_rows_by_code(directory, "ABBREV.txt")
-    common_foods = _read_common_foods()
-    for code, description_row in description_rows.items():
-        if code not in nutrient_rows:
+    descriptions = _read_rows_by_code(directory, "FOOD_DES.txt", DESCRIPTION_FIELD_COUNT)
+    nutrients = _read_rows_by_code(directory, "ABBREV.txt", NUTRIENT_FIELD_COUNT)
+    for code, description_row in descriptions.items():
+        if code not in nutrients:
             raise FoodFileError(f"ABBREV.txt is truncated: it lacks food {code} of FOOD_DES.txt")
-        try:
-            food = _parse_food(description_row, nutrient_rows[code])
-        except InvalidRowError as error:
-            yield error.reason
-            continue
-        if code in common_foods:
-            food = replace(food, keywords=food.name, brand="", **common_foods[code]._asdict())
-        yield food
+        yield description_row + nutrients[code]
 
 
-def _read_rows_by_code(directory: DataDirectory, file_name: str) -> dict[str, list[str]]:
+def _read_rows_by_code(
+    directory: DataDirectory, file_name: str, field_count: int
+) -> dict[str, list[str]]:
     file = directory.get_file(file_name)
     rows = list(read_csv_rows(file, encoding="cp1252", delimiter="^", quotechar="~"))
-    field_count = _FIELD_COUNTS[file_name]
     if not rows or len(rows[0]) != field_count:
         raise FoodFileError(f"{file_name} is not SR28: expected {field_count} ^-separated fields")
     return {row[0]: row for row in rows}
 
 
-def _parse_food(description_row: list[str], nutrient_row: list[str]) -> FoodRecord:
-    code, _food_group, description, _abbreviation, _other_names, manufacturer = description_row[:6]
+def _parse_food(common_foods: dict[str, _CommonFood], row: list[str]) -> FoodRecord:
+    code, _food_group, description, _abbreviation, _other_names, manufacturer = row[:6]
+    nutrient_row = row[DESCRIPTION_FIELD_COUNT:]
     kcal, protein, fat, _ash, carbs = nutrient_row[3:8]
     first_weight, first_portion, second_weight, second_portion = nutrient_row[48:52]
-    return FoodRecord(
+    food = FoodRecord(
         code=code,
         name=parse_name(description),
         brand=clean_text(manufacturer),
@@ -71,6 +71,9 @@ def _parse_food(description_row: list[str], nutrient_row: list[str]) -> FoodReco
             [(first_portion, first_weight), (second_portion, second_weight)]
         ),
     )
+    if code not in common_foods:
+        return food
+    return replace(food, keywords=food.name, brand="", **common_foods[code]._asdict())
 
 
 def _read_common_foods() -> dict[str, _CommonFood]:
