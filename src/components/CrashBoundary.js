@@ -1,0 +1,45 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {Component} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {createStyleHook, SPACING} from '../theme';
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+
+/** The React error boundary of the app. Restarting mounts its children anew. */
+export class CrashBoundary extends Component {
+  state = {hasError: false};
+
+  static getDerivedStateFromError() {
+    return {hasError: true};
+  }
+
+  render() {
+    return this.state.hasError ? (
+      <CrashNotice onRestart={() => this.setState({hasError: false})} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+function CrashNotice({onRestart}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.page}>
+      <EmptyState icon={TriangleAlert} title={t('crash.title')} message={t('crash.message')}>
+        <Button label={t('crash.action')} onPress={onRestart} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  page: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: SPACING.xxl,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+import {formatDate} from '../i18n/format';
+import {createStyleHook, RADII, SPACING, useTheme} from '../theme';
+import {ListRow} from './ListRow';
+import {Row} from './Stack';
+import {Text} from './Text';
+
+/** A ListRow with a date gutter and a stripe in the color token `color`. */
+export function DatedRow({date, isToday, color, isOutlined, ...rowProps}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const dateColor = isToday ? 'accentText' : 'secondaryText';
+
+  return (
+    <Row>
+      <View accessible aria-label={formatDate(date, 'full')} style={styles.gutter}>
+        <Text variant="numeralSmall" color={dateColor}>
+          {Number(date.slice(8))}
+        </Text>
+        <Text variant="overline" color={dateColor} maxFontSizeMultiplier={1.2}>
+          {formatDate(date, 'weekdayShort')}
+        </Text>
+      </View>
+      <ListRow
+        leading={<View style={[styles.stripe, {backgroundColor: colors[color]}]} />}
+        style={[styles.card, isOutlined && styles.outlined]}
+        {...rowProps}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  gutter: {width: 38, alignItems: 'center'},
+  card: {
+    flex: 1,
+    minHeight: 64,
+    padding: SPACING.md,
+    borderRadius: RADII.row,
+    backgroundColor: colors.surface,
+  },
+  outlined: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.decorativeText,
+    backgroundColor: 'transparent',
+  },
+  stripe: {width: 4, alignSelf: 'stretch', borderRadius: RADII.full},
+}));

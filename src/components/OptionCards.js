@@ -1,0 +1,52 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {applyAlpha, createStyleHook, RADII, SPACING} from '../theme';
+import {Icon} from './Icon';
+import {ListRow} from './ListRow';
+import {Column} from './Stack';
+
+/** One choice among `options` ({value, label, description?, icon?, trailing?}), a card each. */
+export function OptionCards({label, options, value, onChange}) {
+  const styles = useStyles();
+  return (
+    <Column role="radiogroup" aria-label={label} gap="sm">
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <ListRow
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            icon={option.icon}
+            title={option.label}
+            subtitle={option.description}
+            trailing={
+              <>
+                {option.trailing}
+                <Icon
+                  icon={isSelected ? CircleCheck : Circle}
+                  color={isSelected ? 'accentText' : 'secondaryText'}
+                  size={22}
+                />
+              </>
+            }
+            style={[styles.card, isSelected && styles.selected]}
+            onPress={() => onChange(option.value)}
+          />
+        );
+      })}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  card: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+    borderWidth: 1.5,
+    borderColor: colors.separator,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  selected: {borderColor: colors.accentText, backgroundColor: applyAlpha(colors.accent, 0.14)},
+}));

@@ -1,0 +1,71 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
+import {useContext} from 'react';
+import {KeyboardAvoidingView, RefreshControl, ScrollView, StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyleHook, SPACING, useTheme} from '../theme';
+import {ErrorBanner} from './Banner';
+import {DeviceContext} from './DeviceContext';
+import {usePullToRefresh} from './usePullToRefresh';
+
+const OFFLINE_ERROR = {code: 'offline'};
+
+/** The `contentContainerStyle` of a list inside a Screen with `isScrollable={false}`. */
+export const SCREEN_PADDING = {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl};
+
+/**
+ * The frame of every screen: safe areas, keyboard avoidance, a fixed `header` with the offline
+ * banner under it, scrolling content and a fixed `footer` for the primary action.
+ */
+export function Screen({header, footer, backdrop, onRefresh, isScrollable = true, children}) {
+  const styles = useStyles();
+  const {scheme} = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const {isOffline} = useContext(DeviceContext);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const refreshProps = usePullToRefresh(onRefresh);
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom},
+      ]}>
+      {isFocused ? (
+        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      ) : null}
+      {backdrop}
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <View style={styles.header}>
+          {header}
+          {isOffline && isFocused ? <ErrorBanner error={OFFLINE_ERROR} /> : null}
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh ? <RefreshControl {...refreshProps} /> : undefined}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  body: {flex: 1},
+  header: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  content: {...SCREEN_PADDING, flexGrow: 1, gap: SPACING.md},
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+}));

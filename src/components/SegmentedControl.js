@@ -1,0 +1,52 @@
+import {View} from 'react-native';
+import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** One choice among two to four short `options` ({value, label, icon?}). */
+export function SegmentedControl({label, options, value, onChange}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'text' : 'secondaryText';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            style={[styles.segment, isSelected && styles.selected]}
+            onPress={() => onChange(option.value)}>
+            {option.icon ? <Icon icon={option.icon} color={color} size={16} /> : null}
+            <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: 24,
+    backgroundColor: colors.fill,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 6,
+    borderRadius: RADII.full,
+  },
+  selected: {backgroundColor: colors.raisedSurface, boxShadow: `0 1px 4px -2px ${colors.scrim}`},
+}));

@@ -1,0 +1,89 @@
+import X from 'lucide-react-native/icons/x';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyleHook, RADII, SPACING} from '../theme';
+import {IconButton} from './IconButton';
+import {Column, Row} from './Stack';
+import {Text} from './Text';
+
+const SLIDE_DISTANCE = 240;
+const SLIDE_DURATION_MS = 200;
+
+/** The modal panel that Sheet and ConfirmSheet share. */
+export function SheetFrame({overline, title, headerAction, footer, onClose, children}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
+
+  useEffect(() => {
+    offset.set(withTiming(0, {duration: SLIDE_DURATION_MS}));
+  }, [offset]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
+          onPress={onClose}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, {paddingBottom: Math.max(insets.bottom, SPACING.lg)}, slideStyle]}>
+          <Row style={styles.header}>
+            <Column isFlexible>
+              {overline ? (
+                <Text variant="overline" color="secondaryText">
+                  {overline}
+                </Text>
+              ) : null}
+              <Text
+                role="heading"
+                variant="heading"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.3}
+                style={styles.title}>
+                {title}
+              </Text>
+            </Column>
+            {headerAction}
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  backdrop: {flexGrow: 1},
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.hero,
+    borderTopRightRadius: RADII.hero,
+    backgroundColor: colors.surface,
+  },
+  header: {padding: SPACING.xl, paddingBottom: SPACING.md},
+  title: {fontSize: 24, lineHeight: 30},
+  content: {gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs},
+  footer: {gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg},
+}));

@@ -1,0 +1,21 @@
+import {Switch} from 'react-native';
+import {useTheme} from '../theme';
+import {ListRow} from './ListRow';
+
+export function SwitchRow({value, onChange, ...rowProps}) {
+  const {colors} = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          trackColor={{true: colors.accent, false: colors.secondaryText}}
+          thumbColor={colors.onAccent}
+          onValueChange={onChange}
+        />
+      }
+    />
+  );
+}

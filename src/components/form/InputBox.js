@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import {TextInput, View} from 'react-native';
+import {createStyleHook, RADII, SPACING, useTheme} from '../../theme';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+
+/** A filled TextInput with an optional leading `icon` and trailing `suffix` text. */
+export function InputBox({label, icon, suffix, hasError, style, onBlur, ...inputProps}) {
+  const styles = useStyles();
+  const {colors, scheme} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  const handleBlur = () => {
+    setIsFocused(false);
+    onBlur?.();
+  };
+
+  return (
+    <View style={[styles.box, style, isFocused && styles.focused, hasError && styles.invalid]}>
+      {icon ? <Icon icon={icon} color="secondaryText" /> : null}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.secondaryText}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        {...inputProps}
+      />
+      {suffix ? <Text color="secondaryText">{suffix}</Text> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADII.field,
+    backgroundColor: colors.fill,
+  },
+  focused: {borderColor: colors.accentText},
+  invalid: {borderColor: colors.danger},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: 0,
+    fontSize: 17,
+    fontWeight: '500',
+    color: colors.text,
+  },
+  multiline: {minHeight: 92, paddingVertical: SPACING.md, textAlignVertical: 'top'},
+}));

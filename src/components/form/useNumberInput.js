@@ -1,0 +1,77 @@
+import {useRef, useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {getDisplayBounds, parseQuantity} from '../../domain/numberInput';
+import {roundToDecimals} from '../../domain/units';
+import {formatNumber, formatQuantity} from '../../i18n/format';
+
+const INPUT_DECIMALS = 2;
+
+function getKeyboardType(bounds) {
+  if (bounds.min < 0) {
+    return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  }
+  return bounds.isInteger ? 'number-pad' : 'decimal-pad';
+}
+
+/**
+ * Binds typed text in `unit` to a form value that is metric, null when empty and NaN when
+ * unreadable. `validate(value, formValues)` adds a rule and returns true or a message.
+ */
+export function useNumberInput({control, name, unit, bounds, isRequired, validate}) {
+  const {t} = useTranslation();
+  const [draft, setDraft] = useState(null);
+  // A ref, because the form validates inside onChange, before the next render.
+  const parseErrorRef = useRef('invalid');
+
+  const describeError = errorKey => {
+    const {min, max} = getDisplayBounds(bounds, unit);
+    return t(`form.${errorKey}`, {
+      min: formatNumber(min, unit.decimals),
+      max: formatQuantity(unit.toMetric(max), unit),
+    });
+  };
+  const validateNumber = (value, formValues) => {
+    if (value == null) {
+      return isRequired ? describeError('outOfRange') : validate?.(null, formValues);
+    }
+    if (Number.isNaN(value)) {
+      return describeError(parseErrorRef.current);
+    }
+    if (value < bounds.min || value > bounds.max) {
+      return describeError('outOfRange');
+    }
+    if (bounds.isInteger && !Number.isInteger(value)) {
+      return describeError('notInteger');
+    }
+    return validate?.(value, formValues);
+  };
+  const {field, fieldState} = useController({control, name, rules: {validate: validateNumber}});
+
+  const formattedText = Number.isFinite(field.value)
+    ? String(roundToDecimals(unit.toDisplay(field.value), INPUT_DECIMALS))
+    : '';
+  const isDraftCurrent = draft !== null && Object.is(draft.value, field.value);
+
+  const handleChangeText = text => {
+    const {value = NaN, error} = parseQuantity(text, unit);
+    parseErrorRef.current = error;
+    setDraft({text, value});
+    field.onChange(value);
+  };
+
+  return {
+    value: field.value,
+    setValue: field.onChange,
+    error: fieldState.error,
+    inputProps: {
+      ref: field.ref,
+      value: isDraftCurrent ? draft.text : formattedText,
+      keyboardType: getKeyboardType(bounds),
+      returnKeyType: 'done',
+      selectTextOnFocus: true,
+      onChangeText: handleChangeText,
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {getDisplayBounds, parseNumber} from '../../domain/numberInput';
+import {roundToDecimals} from '../../domain/units';
+import {FieldFrame} from '../form/FieldFrame';
+import {InputBox} from '../form/InputBox';
+import {Row} from '../Stack';
+
+const INCHES_PER_FOOT = 12;
+
+function splitInches(totalInches) {
+  const roundedInches = roundToDecimals(totalInches, 1);
+  return {
+    feet: String(Math.floor(roundedInches / INCHES_PER_FOOT)),
+    inches: String(roundToDecimals(roundedInches % INCHES_PER_FOOT, 1)),
+  };
+}
+
+function parsePart(text) {
+  const {value, error} = parseNumber(text);
+  return error || value < 0 ? NaN : (value ?? 0);
+}
+
+/** Two inputs for one required form value in centimetres. `unit` is inches. */
+export function FeetAndInchesField({control, name, label, bounds, unit}) {
+  const {t} = useTranslation('profile');
+  const {min, max} = getDisplayBounds(bounds, unit);
+  const rangeMessage = t('form.outOfRange', {
+    min: t('height.value', splitInches(min)),
+    max: t('height.value', splitInches(max)),
+  });
+  const validate = value => (value >= bounds.min && value <= bounds.max) || rangeMessage;
+  const {field, fieldState} = useController({control, name, rules: {validate}});
+  const [texts, setTexts] = useState(
+    field.value ? splitInches(unit.toDisplay(field.value)) : {feet: '', inches: ''},
+  );
+
+  const handleChange = (part, text) => {
+    const {feet, inches} = {...texts, [part]: text};
+    setTexts({feet, inches});
+    field.onChange(unit.toMetric(parsePart(feet) * INCHES_PER_FOOT + parsePart(inches)));
+  };
+
+  return (
+    <FieldFrame label={label} error={fieldState.error}>
+      <Row>
+        {Object.keys(texts).map(part => (
+          <InputBox
+            key={part}
+            label={t(`height.${part}Label`)}
+            suffix={t(`height.${part}Symbol`)}
+            keyboardType="decimal-pad"
+            hasError={fieldState.invalid}
+            value={texts[part]}
+            style={styles.input}
+            onChangeText={text => handleChange(part, text)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {flex: 1},
+});

@@ -1,0 +1,42 @@
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import common from './en/common.json';
+import connections from './en/connections.json';
+import entry from './en/entry.json';
+import exercises from './en/exercises.json';
+import food from './en/food.json';
+import groups from './en/groups.json';
+import profile from './en/profile.json';
+import rides from './en/rides.json';
+import settings from './en/settings.json';
+import today from './en/today.json';
+import training from './en/training.json';
+
+const en = {
+  common,
+  connections,
+  entry,
+  exercises,
+  food,
+  groups,
+  profile,
+  rides,
+  settings,
+  today,
+  training,
+};
+
+export function initializeI18n() {
+  i18next.use(initReactI18next).init({
+    lng: 'en',
+    resources: {en},
+    defaultNS: 'common',
+    fallbackNS: 'common',
+    interpolation: {escapeValue: false},
+  });
+}
+
+/** Returns the rider's wording for a CodedError, from the `errors` section of any feature. */
+export function getErrorMessage(error) {
+  return i18next.t([`errors.${error.code}`, 'errors.unknown'], {ns: Object.keys(en)});
+}
