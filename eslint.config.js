@@ -13,10 +13,11 @@ const LAYER_IMPORTS = {
   navigation: ['screens', 'data/hooks', 'components', 'theme', 'i18n', 'domain'],
   screens: ['data/hooks', 'components', 'theme', 'i18n', 'domain'],
   components: ['theme', 'i18n', 'domain'],
-  'data/hooks': ['data/api', 'data/records', 'domain'],
+  'data/hooks': ['data/account', 'data/api', 'data/records', 'domain'],
+  'data/account': ['data/api', 'data/records', 'domain'],
   'data/records': ['data/api', 'domain'],
   'data/api': ['domain'],
-  platform: ['theme', 'i18n', 'domain'],
+  platform: ['components', 'theme', 'i18n', 'domain'],
   i18n: ['domain'],
   theme: [],
   domain: [],
@@ -47,7 +48,11 @@ module.exports = [
   {
     plugins: {import: importPlugin, 'react-hooks': reactHooks},
     languageOptions: {ecmaVersion: 'latest', parserOptions: {ecmaFeatures: {jsx: true}}},
-    settings: {react: {version: 'detect'}, 'import/ignore': ['node_modules']},
+    settings: {
+      react: {version: 'detect'},
+      'import/ignore': ['node_modules'],
+      'import/resolver': {node: {extensions: ['.js', '.ios.js', '.android.js']}},
+    },
     rules: {
       curly: 'error',
       eqeqeq: ['error', 'always', {null: 'ignore'}],

@@ -1,0 +1,40 @@
+import {QueryClientProvider, useQuery} from '@tanstack/react-query';
+import {useContext, useEffect, useMemo} from 'react';
+import {AccountContext, EntitlementContext, ServicesContext} from './contexts';
+import {fetchEntitlement} from './fetchEntitlement';
+import {ENTITLEMENT_QUERY_KEY, PERSISTED_QUERY} from './openQueryCache';
+
+const ENTITLEMENT_REFRESH_INTERVAL_MS = 15 * 60_000;
+
+export function AccountProvider({account, children}) {
+  const {billing, connectivity, lifecycle} = useContext(ServicesContext);
+  const {api, sync, queryClient} = account;
+
+  const {data, error, refetch} = useQuery(
+    {
+      ...PERSISTED_QUERY,
+      queryKey: ENTITLEMENT_QUERY_KEY,
+      queryFn: () => fetchEntitlement({api, billing}),
+      refetchInterval: ENTITLEMENT_REFRESH_INTERVAL_MS,
+    },
+    queryClient,
+  );
+  const entitlementState = useMemo(
+    () => ({entitlement: data, error, refetch}),
+    [data, error, refetch],
+  );
+
+  useEffect(() => {
+    sync.requestSync();
+  }, [sync]);
+  useEffect(() => connectivity.subscribe(sync.requestSync), [connectivity, sync]);
+  useEffect(() => lifecycle.subscribeToForeground(sync.requestSync), [lifecycle, sync]);
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queryClient}>
+        <EntitlementContext value={entitlementState}>{children}</EntitlementContext>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,65 @@
+import createClient from 'openapi-fetch';
+import {CodedError} from '../../domain/CodedError';
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+const MODEL_TIMEOUT_MS = 90_000;
+
+function createResponseError(path, {status}, body) {
+  // A proxy or a captive portal answers without the API's error body.
+  const fallback = {code: 'service_unavailable', message: `${path} returned HTTP ${status}`};
+  return new CodedError({...(body?.code ? body : fallback), status});
+}
+
+/**
+ * Each method takes an OpenAPI path and openapi-fetch options (`params`, `body`, `signal`), and
+ * resolves to the response body or throws a CodedError. `session` is absent before sign-in.
+ */
+export function createApiClient({config, connectivity, fetch}, session) {
+  /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
+  const client = createClient({baseUrl: config.apiUrl, fetch});
+
+  async function fetchWithTimeout(method, path, {signal, ...options}) {
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    const timer = setTimeout(
+      abortRequest,
+      path.startsWith('/ai/') ? MODEL_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
+    );
+    signal?.addEventListener('abort', abortRequest);
+    try {
+      const headers = session && {Authorization: `Bearer ${session.getToken()}`};
+      return await client.request(method, path, {...options, headers, signal: controller.signal});
+    } catch (cause) {
+      const code = signal?.aborted ? 'cancelled' : 'offline';
+      throw new CodedError({code, message: `${method} ${path} got no response`, cause});
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abortRequest);
+    }
+  }
+
+  async function sendRequest(method, path, options = {}) {
+    if (!connectivity.isOnline()) {
+      throw new CodedError({code: 'offline', message: `${method} ${path} needs a connection`});
+    }
+    const {data, error, response} = await fetchWithTimeout(method, path, options);
+    const renewedToken = response.headers.get('X-Session-Token');
+    if (renewedToken) {
+      await session.onTokenRenewed(renewedToken);
+    }
+    if (response.ok) {
+      return data;
+    }
+    const responseError = createResponseError(path, response, error);
+    session?.onError(responseError);
+    throw responseError;
+  }
+
+  return {
+    get: (path, options) => sendRequest('GET', path, options),
+    post: (path, options) => sendRequest('POST', path, options),
+    put: (path, options) => sendRequest('PUT', path, options),
+    patch: (path, options) => sendRequest('PATCH', path, options),
+    delete: (path, options) => sendRequest('DELETE', path, options),
+  };
+}

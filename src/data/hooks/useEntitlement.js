@@ -1,0 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {useContext} from 'react';
+import {isEntitlementValid} from '../../domain/entitlement';
+import {EntitlementContext} from '../account/contexts';
+import {useClockValue} from './useClock';
+
+/** Returns `{isEntitled, entitlement: {state, expiresAt, isTrialAvailable}, error, refetch}`. */
+export function useEntitlement() {
+  const entitlementState = useContext(EntitlementContext);
+  const isEntitled = useClockValue(now => isEntitlementValid(entitlementState.entitlement, now));
+  return {...entitlementState, isEntitled};
+}
+
+/** Returns `requireEntitlement(handler)`: a handler that opens the Paywall for a lapsed rider. */
+export function useEntitlementGate() {
+  const navigation = useNavigation();
+  const {isEntitled} = useEntitlement();
+  return handler => (isEntitled ? handler : () => navigation.navigate('Paywall'));
+}

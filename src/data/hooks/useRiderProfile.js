@@ -1,0 +1,28 @@
+import {buildCreateChange, buildUpdateChanges} from '../../domain/recordChanges';
+import {getUnits} from '../../domain/units';
+import {useRecordMutation} from './useRecordMutation';
+import {useRecords} from './useRecords';
+import {useServices} from './useServices';
+
+const PROFILE_ID = 'me';
+
+/** Returns the rider's profile, which exists on every screen after Onboarding. */
+export function useRiderProfile() {
+  return useRecords(snapshot => snapshot.getRecord('profiles', PROFILE_ID));
+}
+
+/** Returns the rider's display units; see src/domain/units.js. */
+export function useUnits() {
+  const {config} = useServices();
+  return getUnits(useRiderProfile()?.unitSystem ?? config.defaultUnitSystem);
+}
+
+/** A mutation that takes the profile fields to set. */
+export function useSaveProfile() {
+  return useRecordMutation((fields, snapshot) => {
+    const profile = snapshot.getRecord('profiles', PROFILE_ID);
+    return profile
+      ? buildUpdateChanges('profiles', profile, fields)
+      : [buildCreateChange('profiles', PROFILE_ID, fields)];
+  });
+}

@@ -1,0 +1,20 @@
+import {useStore} from 'zustand';
+import {useAccount} from './useAccount';
+
+export function useSyncStatus() {
+  const {records, sync} = useAccount();
+  const pendingCount = useStore(records.state, state => state.pendingCount);
+  const rejections = useStore(records.state, state => state.rejections);
+  return {
+    ...useStore(sync.state),
+    pendingCount,
+    rejections,
+    requestSync: sync.requestSync,
+    dismissRejection: records.dismissRejection,
+  };
+}
+
+/** Whether this phone has received the account's records from the server at least once. */
+export function useHasRestoredRecords() {
+  return useStore(useAccount().records.state, state => state.hasCompletedFirstPull);
+}

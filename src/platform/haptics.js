@@ -1,0 +1,5 @@
+import {trigger} from 'react-native-haptic-feedback';
+
+export const haptics = {
+  playSuccess: () => trigger('notificationSuccess'),
+};
