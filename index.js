@@ -1,0 +1,11 @@
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {platformServices} from './src/platform/services';
+
+function Root() {
+  return <App services={platformServices} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,48 @@
+import {useMemo} from 'react';
+import {StyleSheet, useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {CrashBoundary} from './components/CrashBoundary';
+import {DeviceContext} from './components/DeviceContext';
+import {ToastProvider} from './components/Toast';
+import {SessionProvider} from './data/account/SessionProvider';
+import {useIsOffline} from './data/hooks/useIsOffline';
+import {useServices} from './data/hooks/useServices';
+import {initializeI18n} from './i18n';
+import {RootNavigator} from './navigation/RootNavigator';
+import {ThemeScope} from './theme';
+
+initializeI18n();
+
+/** `services` holds every device capability; docs/architecture.md lists them. */
+export function App({services}) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeScope scheme={scheme}>
+          <CrashBoundary>
+            <SessionProvider services={services}>
+              <DeviceProvider>
+                <ToastProvider>
+                  <RootNavigator />
+                </ToastProvider>
+              </DeviceProvider>
+            </SessionProvider>
+          </CrashBoundary>
+        </ThemeScope>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function DeviceProvider({children}) {
+  const {DateTimeInput} = useServices();
+  const isOffline = useIsOffline();
+  const device = useMemo(() => ({isOffline, DateTimeInput}), [isOffline, DateTimeInput]);
+  return <DeviceContext value={device}>{children}</DeviceContext>;
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1},
+});

@@ -1,0 +1,111 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Banner, ErrorBanner} from '../../components/Banner';
+import {BrandBackdrop} from '../../components/BrandBackdrop';
+import {Button} from '../../components/Button';
+import {LegalLinks} from '../../components/LegalLinks';
+import {OptionCards} from '../../components/OptionCards';
+import {Screen} from '../../components/Screen';
+import {StackHeader} from '../../components/ScreenHeader';
+import {Skeleton} from '../../components/Skeleton';
+import {Column} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useOffers, usePurchase, useRestorePurchase} from '../../data/hooks/useBilling';
+import {useToday} from '../../data/hooks/useClock';
+import {useEntitlement} from '../../data/hooks/useEntitlement';
+import {useServices} from '../../data/hooks/useServices';
+import {SPACING, ThemeScope} from '../../theme';
+import {Benefits} from './Benefits';
+import {describeOffer} from './describeOffer';
+
+export function PaywallScreen({onClose}) {
+  const {t} = useTranslation('entry');
+  const {config, links} = useServices();
+  const {isTrialAvailable} = useEntitlement().entitlement;
+  const today = useToday();
+  const offers = useOffers();
+  const purchase = usePurchase();
+  const restore = useRestorePurchase();
+  const [planId, setPlanId] = useState(null);
+
+  const options = (offers.data ?? [])
+    .filter(offer => offer.planId !== 'trial' || isTrialAvailable)
+    .map(offer => describeOffer(offer, {offers: offers.data, today, t}))
+    .map(option => ({...option, trailing: <Text variant="numeralSmall">{option.price}</Text>}));
+  const selectedOption = options.find(option => option.value === planId) ?? options[0];
+  const hasNoPaidPlan = offers.isSuccess && options.every(option => option.value === 'trial');
+
+  const handlePurchase = () => {
+    restore.reset();
+    purchase.mutate(selectedOption.value);
+  };
+  const handleRestore = () => {
+    purchase.reset();
+    restore.mutate();
+  };
+
+  return (
+    <ThemeScope scheme="dark">
+      <Screen
+        backdrop={<BrandBackdrop />}
+        header={
+          <StackHeader onClose={onClose}>
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('paywall.restore')}
+              isLoading={restore.isPending}
+              isDisabled={purchase.isPending}
+              onPress={handleRestore}
+            />
+          </StackHeader>
+        }
+        footer={
+          <>
+            <ErrorBanner error={purchase.error ?? restore.error} />
+            {selectedOption ? (
+              <>
+                <Button
+                  label={purchase.isPending ? t('paywall.pending') : selectedOption.action}
+                  isLoading={purchase.isPending}
+                  isDisabled={restore.isPending}
+                  onPress={handlePurchase}
+                />
+                <Text
+                  variant="caption"
+                  color="secondaryText"
+                  align="center"
+                  maxFontSizeMultiplier={1.3}>
+                  {selectedOption.terms}
+                </Text>
+              </>
+            ) : null}
+          </>
+        }>
+        <Text role="heading" variant="title">
+          {t(isTrialAvailable ? 'paywall.trialTitle' : 'paywall.title')}
+        </Text>
+        <Benefits />
+        {offers.isPending ? <Skeleton count={isTrialAvailable ? 3 : 2} height={74} /> : null}
+        <ErrorBanner error={offers.error} onRetry={offers.refetch} />
+        {hasNoPaidPlan ? (
+          <Banner color="accentText" message={t('errors.purchases_unavailable')} />
+        ) : null}
+        <Column style={styles.plans}>
+          <OptionCards
+            label={t('paywall.plans')}
+            options={options}
+            value={selectedOption?.value}
+            onChange={setPlanId}
+          />
+          <LegalLinks config={config} links={links} />
+        </Column>
+      </Screen>
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: {marginBottom: -SPACING.xl},
+});
