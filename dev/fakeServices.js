@@ -1,0 +1,34 @@
+import {connectivity} from '../src/platform/connectivity';
+import {links} from '../src/platform/links';
+import {devSettings} from './devSettings';
+import {fakeBilling} from './fakeBilling';
+import {fakeIdentity} from './fakeIdentity';
+import {fakeLifecycle} from './fakeLifecycle';
+import {createFakeConnectivity, fetchWithModelMode} from './fakeNetwork';
+
+/** The stand-ins of every dev build, on a phone too. */
+export const fakeServices = {
+  billing: fakeBilling,
+  connectivity: createFakeConnectivity(connectivity),
+  fetch: fetchWithModelMode,
+  identity: fakeIdentity,
+  lifecycle: fakeLifecycle,
+};
+
+/** The stand-ins for native modules, which the browser preview and Jest do not have. */
+export const fakeNativeServices = {
+  config: {
+    apiUrl: 'http://localhost:8000',
+    termsUrl: 'https://roost.example/terms',
+    privacyUrl: 'https://roost.example/privacy',
+    supportEmail: 'support@roost.example',
+    defaultUnitSystem: 'metric',
+  },
+  haptics: {playSuccess() {}},
+  links,
+  tokenStorage: {
+    loadSession: async () => devSettings.getState().session,
+    saveSession: async session => devSettings.setState({session}),
+    clearSession: async () => devSettings.setState({session: null}),
+  },
+};

@@ -1,0 +1,24 @@
+import {createDerivedHistory, createReadinessHistory} from './readiness';
+import {createProfileRecord} from './sampleProfile';
+
+const HISTORY_BUILDERS = [createReadinessHistory];
+
+/** A Park–Miller generator, so that a history is the same on every run. */
+function createRandomSource(seed) {
+  let state = seed;
+  return () => {
+    state = (state * 48271) % 2147483647;
+    return state / 2147483647;
+  };
+}
+
+/** Returns a rider's records ({collection, id, fields}) for the `dayCount` days up to `today`. */
+export function createHistory({today, dayCount = 90, profile}) {
+  const records = [
+    createProfileRecord(profile),
+    ...HISTORY_BUILDERS.flatMap(buildRecords =>
+      buildRecords({today, dayCount, random: createRandomSource(20270615)}),
+    ),
+  ];
+  return [...records, ...createDerivedHistory({records, today})];
+}

@@ -1,0 +1,57 @@
+import {useStore} from 'zustand';
+import {ChipGroup} from '../../src/components/ChipGroup';
+import {FieldFrame} from '../../src/components/form/FieldFrame';
+import {Sheet} from '../../src/components/Sheet';
+import {SwitchRow} from '../../src/components/SwitchRow';
+import {devSettings} from '../devSettings';
+import {createFakeEntitlement} from '../fakeReceipts';
+
+const CHOICES = [
+  {setting: 'billingMode', label: 'Billing', values: ['normal', 'slow', 'failing', 'pending']},
+  {
+    setting: 'modelMode',
+    label: 'Language model',
+    values: ['normal', 'invalid', 'slow', 'refusing', 'no_food'],
+  },
+  {setting: 'cameraPermission', label: 'Camera', values: ['granted', 'denied']},
+  {setting: 'healthPermission', label: 'Health', values: ['granted', 'denied']},
+  {setting: 'notificationPermission', label: 'Notifications', values: ['granted', 'denied']},
+];
+
+export function DevMenu({onClose}) {
+  const settings = useStore(devSettings);
+  return (
+    <Sheet overline="Development" title="Stand-ins" onClose={onClose}>
+      <SwitchRow
+        title="Offline"
+        value={settings.isOffline}
+        onChange={isOffline => devSettings.setState({isOffline})}
+      />
+      <Choice
+        label="Entitlement"
+        values={['trial', 'active', 'expired']}
+        value={settings.storeEntitlement?.state}
+        onChange={state => devSettings.setState({storeEntitlement: createFakeEntitlement(state)})}
+      />
+      {CHOICES.map(({setting, ...choice}) => (
+        <Choice
+          key={setting}
+          {...choice}
+          value={settings[setting]}
+          onChange={value => devSettings.setState({[setting]: value})}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+function Choice({values, ...groupProps}) {
+  return (
+    <FieldFrame label={groupProps.label}>
+      <ChipGroup
+        {...groupProps}
+        options={values.map(value => ({value, label: value.replace('_', ' ')}))}
+      />
+    </FieldFrame>
+  );
+}

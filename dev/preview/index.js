@@ -1,0 +1,28 @@
+// The entry point of the browser preview.
+import './fastRefresh';
+import {AppRegistry} from 'react-native';
+import {name as appName} from '../../app.json';
+import {DevApp} from '../DevApp';
+import {devSettings} from '../devSettings';
+import {simulateForeground} from '../fakeLifecycle';
+import {createFakeConnectivity} from '../fakeNetwork';
+import {fakeNativeServices, fakeServices} from '../fakeServices';
+import {browserConnectivity} from './browserConnectivity';
+import {FakeDateTimeInput} from './FakeDateTimeInput';
+
+const services = {
+  ...fakeNativeServices,
+  ...fakeServices,
+  config: {...fakeNativeServices.config, ...globalThis.previewConfig},
+  connectivity: createFakeConnectivity(browserConnectivity),
+  DateTimeInput: FakeDateTimeInput,
+};
+
+// End-to-end tests switch the stand-ins through this, as the dev menu does.
+globalThis.standIns = {devSettings, simulateForeground};
+
+AppRegistry.registerComponent(appName, () => DevApp);
+AppRegistry.runApplication(appName, {
+  initialProps: {services},
+  rootTag: document.getElementById('root'),
+});

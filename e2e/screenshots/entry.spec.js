@@ -1,0 +1,44 @@
+import {test} from '@playwright/test';
+import {chooseOption, fillField, openApp, pressButton, switchStandIns} from '../support/app';
+import {completeOnboarding, signInAsNewRider} from '../support/onboarding';
+import {captureScreen} from './captureScreen';
+
+test('sign-in, onboarding and paywall', async ({page}) => {
+  await openApp(page);
+  await page.getByText('Continue with Apple').waitFor();
+  await captureScreen(page, 'entry-sign-in');
+  await signInAsNewRider(page);
+  await completeOnboarding(page, stepIndex =>
+    captureScreen(page, `entry-onboarding-${stepIndex + 1}`),
+  );
+  await page.getByText('Start free trial').waitFor();
+  await captureScreen(page, 'entry-paywall');
+  await switchStandIns(page, {billingMode: 'failing'});
+  await chooseOption(page, /^Yearly/);
+  await pressButton(page, 'Subscribe yearly');
+  await captureScreen(page, 'entry-paywall-failed');
+  await switchStandIns(page, {billingMode: 'slow'});
+  await pressButton(page, 'Subscribe yearly');
+  await captureScreen(page, 'entry-paywall-pending');
+});
+
+test('onboarding field errors', async ({page}) => {
+  await openApp(page);
+  await signInAsNewRider(page);
+  await chooseOption(page, /^Motocross/);
+  await pressButton(page, 'Continue');
+  await chooseOption(page, /^Pro/);
+  await pressButton(page, 'Continue');
+  await chooseOption(page, 'Imperial');
+  await fillField(page, 'Weight', '8o');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'entry-onboarding-errors');
+});
+
+test('first pull failed', async ({page}) => {
+  await page.route('**/sync', route => route.abort());
+  await openApp(page);
+  await signInAsNewRider(page);
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen(page, 'entry-restore-failed');
+});
