@@ -74,5 +74,4 @@ def _create_plan_json(prompt: Prompt) -> str:
 
 def _create_meal_json(prompt: Prompt) -> str:
     description = json.loads(prompt.input_json)["description"] or ""
-    items = estimate_fake_meal(description, has_photo=prompt.jpeg_image is not None)
-    return MealOutput(items=items).model_dump_json()
+    return MealOutput(items=estimate_fake_meal(description)).model_dump_json()

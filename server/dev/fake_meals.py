@@ -54,12 +54,17 @@ FAKE_FOODS = (
 COUNT_BY_WORD = {"half": 0.5, "one": 1, "two": 2, "three": 3, "four": 4}
 AMOUNT_PATTERN = re.compile(rf"\b([0-9]+(?:\.[0-9]+)?|{'|'.join(COUNT_BY_WORD)}) ?(g|grams|ml)?\b")
 FOOD_PATTERN = re.compile(rf"\b({'|'.join(food.pattern for food in FAKE_FOODS)})(?:e?s)?\b")
+MIXED_DISH = MealItemOutput(
+    name="Mixed dish", grams=350, kcal=550, protein_g=26, carbs_g=62, fat_g=22
+)
 PHOTO_DESCRIPTION = "chicken, rice and broccoli"
 
 
-def estimate_fake_meal(description: str, *, has_photo: bool) -> list[MealItemOutput]:
+def estimate_fake_meal(description: str) -> list[MealItemOutput]:
     text = description.lower()
-    if has_photo and not FOOD_PATTERN.search(text):
+    if not FOOD_PATTERN.search(text):
+        if description:
+            return [MIXED_DISH.model_copy(update={"name": description.capitalize()})]
         text = PHOTO_DESCRIPTION
     # The parts alternate between a food's word and the text before it.
     parts = FOOD_PATTERN.split(text)

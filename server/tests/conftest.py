@@ -5,6 +5,7 @@ To change its configuration, override the `settings` or `providers` fixture in t
 
 import shutil
 from contextlib import AsyncExitStack
+from dataclasses import replace
 from uuid import uuid4
 
 import httpx
@@ -17,7 +18,7 @@ from roost.core.database import Base
 from roost.core.settings import DatabaseSettings
 from roost.sync.models import SyncEpoch
 from tests.support.identity import PRODUCTION_ENVIRONMENT
-from tests.support.language_model import grant_consent
+from tests.support.language_model import FakeScriptedModel, grant_consent
 from tests.support.processes import ServerProcess
 from tests.support.riders import Rider
 
@@ -133,3 +134,11 @@ async def consenting_rider(entitled_rider):
     """An entitled rider whose data may be sent to the language model."""
     await grant_consent(entitled_rider)
     return entitled_rider
+
+
+@pytest.fixture
+def scripted_model(context):
+    """Replaces the language model with one whose `outputs` the test sets."""
+    model = FakeScriptedModel()
+    context.providers = replace(context.providers, language_model=model)
+    return model

@@ -16,7 +16,6 @@ MAX_PIXEL_COUNT = 65_000_000
 MAX_OUTPUT_SIZE_PX = (1024, 1024)
 OUTPUT_JPEG_QUALITY = 85
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
-PIXEL_LIMIT_MESSAGE = f"photo exceeds {MAX_PIXEL_COUNT} pixels"
 
 register_heif_opener()
 
@@ -36,24 +35,27 @@ async def prepare_photo(photo: bytes) -> bytes:
 
 
 def _convert_photo(photo: bytes) -> bytes:
-    image = _decode_thumbnail(photo)
+    try:
+        return _encode_jpeg(_decode_thumbnail(photo))
+    except Image.DecompressionBombError as error:
+        raise PayloadTooLargeError(f"photo exceeds {MAX_PIXEL_COUNT} pixels") from error
+    # Pillow has no common error type: corrupt data raises anything from OSError to IndexError.
+    except Exception as error:
+        raise InvalidPhotoError("photo must be an intact JPEG, PNG, WebP or HEIC image") from error
+
+
+def _decode_thumbnail(photo: bytes) -> Image.Image:
+    with Image.open(BytesIO(photo), formats=ACCEPTED_FORMATS) as image:
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError
+        image.thumbnail(MAX_OUTPUT_SIZE_PX)
+        return ImageOps.exif_transpose(image).convert("RGBA")
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
     # A new image inherits no EXIF, XMP or comment, and gives transparent areas a background.
     output_image = Image.new("RGB", image.size, "white")
     output_image.paste(image, mask=image)
     output = BytesIO()
     output_image.save(output, "JPEG", quality=OUTPUT_JPEG_QUALITY)
     return output.getvalue()
-
-
-def _decode_thumbnail(photo: bytes) -> Image.Image:
-    try:
-        with Image.open(BytesIO(photo), formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_PIXEL_COUNT:
-                raise PayloadTooLargeError(PIXEL_LIMIT_MESSAGE)
-            image.thumbnail(MAX_OUTPUT_SIZE_PX)
-            return ImageOps.exif_transpose(image).convert("RGBA")
-    except Image.DecompressionBombError as error:
-        raise PayloadTooLargeError(PIXEL_LIMIT_MESSAGE) from error
-    # Pillow and libheif report corrupt data with all of these types.
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
-        raise InvalidPhotoError("photo must be a complete JPEG, PNG, WebP or HEIC image") from error

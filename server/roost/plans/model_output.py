@@ -2,6 +2,7 @@
 
 import datetime
 from collections.abc import Collection
+from typing import get_args
 
 from roost.plans.catalog import EXERCISE_CATALOG, CatalogExercise
 from roost.plans.template.movements import STEADY_CARDIO
@@ -61,6 +62,7 @@ def _convert_session(session: SessionOutput, equipment: Collection[Equipment]) -
         for output in session.exercises
         if (exercise := _convert_exercise(output, equipment))
     ]
+    exercises.sort(key=lambda exercise: get_args(ExerciseBlock).index(exercise.block))
     if not has_main_block(exercises):
         raise InvalidModelOutputError(
             f"The session on {session.date} has no main exercise with a listed id and measure"

@@ -38,6 +38,12 @@ async def test_meal_follows_the_foods_and_amounts_of_the_description(consenting_
     ]
 
 
+async def test_unlisted_food_becomes_one_dish_named_after_the_description(consenting_rider):
+    response = await consenting_rider.post("/ai/meal", data={"text": "lamb tagine"})
+
+    assert [item["name"] for item in response.json()["items"]] == ["Lamb tagine"]
+
+
 @pytest.mark.parametrize(
     ("mode", "expected_code"),
     [

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from datetime import date
 from itertools import permutations
 
-from roost.plans.schedule import ONE_DAY, Schedule
+from roost.plans.schedule import DAYS_PER_WEEK, ONE_DAY, Schedule
 from roost.plans.schemas import PlanRequest
 from roost.plans.taper import TAPER_DAYS
 from roost.plans.template.exercises import create_routine_exercises
@@ -21,7 +21,6 @@ FOCUSES_BY_DISCIPLINE: dict[Discipline, tuple[SessionFocus, ...]] = {
         "legs_and_grip",
         "steady_endurance",
         "balance_and_core",
-        "back_and_shoulders",
     ),
     "enduro": (
         "full_body",
@@ -66,7 +65,7 @@ CONSECUTIVE_STRENGTH_COST = 10
 
 
 def create_template_workouts(request: PlanRequest, schedule: Schedule) -> list[Workout]:
-    week_index = request.start_date.toordinal() // 7
+    week_index = request.start_date.toordinal() // DAYS_PER_WEEK
     return [
         Workout(
             day,
@@ -86,7 +85,7 @@ def _assign_focuses(discipline: Discipline, schedule: Schedule) -> dict[date, Se
     }
     open_dates = [day for day in schedule.workout_dates if day not in pre_race_focuses]
     focuses = list(FOCUSES_BY_DISCIPLINE[discipline])
-    if (schedule.ride_dates - schedule.race_dates).intersection(schedule.session_dates):
+    if schedule.ride_dates.difference(schedule.race_dates).intersection(schedule.session_dates):
         # A ride is the week's long aerobic session.
         focuses.remove("steady_endurance")
     assignments = (

@@ -1,0 +1,93 @@
+import pytest
+
+from tests.support.plans import (
+    create_races,
+    create_recorded_days,
+    create_rides,
+    create_template_sessions,
+    get_kinds,
+    get_workout_offsets,
+)
+
+
+def test_plan_covers_seven_days_from_its_start():
+    sessions = create_template_sessions()
+
+    assert (len(sessions), sessions[0].date, sessions[-1].date) == (7, "2027-06-14", "2027-06-20")
+
+
+def test_plan_extends_through_a_race_seven_days_ahead():
+    last_session = create_template_sessions(rides=create_races(7))[-1]
+
+    assert (last_session.date, last_session.kind) == ("2027-06-21", "ride")
+
+
+@pytest.mark.parametrize(
+    ("train_days", "expected_offsets"),
+    [(2, [0, 3]), (3, [0, 2, 4]), (4, [0, 1, 3, 5]), (5, [0, 1, 3, 4, 6]), (6, [0, 1, 3, 4, 6])],
+)
+def test_workouts_are_spaced_over_the_week(train_days, expected_offsets):
+    sessions = create_template_sessions(trainDaysPerWeek=train_days)
+
+    assert get_workout_offsets(sessions) == expected_offsets
+
+
+def test_rides_count_as_training_days():
+    sessions = create_template_sessions(trainDaysPerWeek=3, rides=create_rides(3, 5))
+
+    assert get_kinds(sessions) == ["strength", "rest", "rest", "ride", "rest", "ride", "rest"]
+
+
+def test_two_rides_on_one_day_count_once():
+    assert get_workout_offsets(create_template_sessions(rides=create_rides(4, 4))) == [0]
+
+
+def test_rides_over_the_limits_are_all_kept():
+    sessions = create_template_sessions(rides=create_rides(0, 1, 2, 3, 4, 5))
+
+    assert get_kinds(sessions) == ["ride"] * 6 + ["rest"]
+
+
+def test_three_previous_training_days_force_a_rest_day():
+    sessions = create_template_sessions(
+        trainDaysPerWeek=6, previousDays=create_recorded_days(-3, -2, -1)
+    )
+
+    assert sessions[0].kind == "rest"
+
+
+def test_kept_day_gets_no_session():
+    assert create_template_sessions(keptDays=create_recorded_days(0))[0].date == "2027-06-15"
+
+
+@pytest.mark.parametrize(("kind", "expected_workout_count"), [("strength", 1), ("rest", 2)])
+def test_kept_day_counts_only_when_the_rider_trained(kind, expected_workout_count):
+    sessions = create_template_sessions(keptDays=create_recorded_days(0, kind=kind))
+
+    assert len(get_workout_offsets(sessions)) == expected_workout_count
+
+
+def test_day_after_a_race_is_recovery():
+    session = create_template_sessions(trainDaysPerWeek=6, rides=create_races(-1))[0]
+
+    assert (session.kind, session.rest_recommendation) == ("rest", "race_recovery")
+
+
+def test_ride_on_the_day_after_a_race_is_kept():
+    sessions = create_template_sessions(rides=create_races(2) + create_rides(3))
+
+    assert sessions[3].kind == "ride"
+
+
+def test_rest_recommendations_follow_the_adjacent_days():
+    sessions = create_template_sessions(trainDaysPerWeek=3, rides=create_rides(3) + create_races(6))
+
+    assert [session.rest_recommendation for session in sessions] == [
+        None,
+        "easy_walk",
+        "sleep_and_nutrition",
+        None,
+        "light_stretching",
+        "race_preparation",
+        None,
+    ]
