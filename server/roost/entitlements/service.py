@@ -89,12 +89,12 @@ async def _start_trial(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def _apply_receipt(session: AsyncSession, user_id: UUID, receipt: VerifiedReceipt) -> None:
-    entitlement = await _lock_entitlement(session, user_id)
     statement = insert(StoreTransaction).values(id=receipt.transaction_id, user_id=user_id)
     await session.execute(statement.on_conflict_do_nothing())
     transaction = await session.get_one(StoreTransaction, receipt.transaction_id)
     if transaction.user_id != user_id:
         raise ReceiptInvalidError("The receipt belongs to another account")
+    entitlement = await _lock_entitlement(session, user_id)
     entitlement.state = receipt.state
     entitlement.expires_at = receipt.expires_at
     entitlement.has_used_trial |= receipt.state == "trial"

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from roost.auth.models import User
+from roost.auth.service import AccountDeletedError
 from roost.core.errors import ErrorBody
 from roost.sync.batch import Outcomes
 from roost.sync.models import ProcessedMutation, Record, SyncEpoch, VersionCounter
@@ -38,15 +39,20 @@ async def get_epoch_and_version(connection: AsyncConnection, user_id: UUID) -> t
 
 async def lock_version(connection: AsyncConnection, user_id: UUID) -> int:
     """Create or lock the user's counter until the transaction ends, and return its value."""
+    # Locks the user row before the counter, as account deletion does, so the two cannot deadlock.
+    user = select(User.id, literal(0)).where(User.id == user_id)
     statement = (
         insert(VersionCounter)
-        .values(user_id=user_id, version=0)
+        .from_select(["user_id", "version"], user.with_for_update(read=True, key_share=True))
         .on_conflict_do_update(
             index_elements=[VersionCounter.user_id], set_={"version": VersionCounter.version}
         )
         .returning(VersionCounter.version)
     )
-    return (await connection.execute(statement)).scalar_one()
+    version = await connection.scalar(statement)
+    if version is None:
+        raise AccountDeletedError("The account was deleted during the request")
+    return version
 
 
 async def save_version(connection: AsyncConnection, user_id: UUID, version: int) -> None:
