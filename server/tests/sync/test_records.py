@@ -46,6 +46,10 @@ VALID_FIELDS = {
 }
 
 
+def create_mutations(operation):
+    return [create_mutation(operation, name, "id", fields) for name, fields in VALID_FIELDS.items()]
+
+
 @pytest.mark.parametrize("collection", VALID_FIELDS)
 async def test_record_reads_back_as_sent(rider, collection):
     mutation = create_mutation("create", collection, "id", VALID_FIELDS[collection])
@@ -93,3 +97,29 @@ async def test_position_is_checked_against_the_stored_field_size(rider):
     response = await post_sync(rider, create_mutation("update", "rides", "race", {"position": 12}))
 
     assert get_statuses(response) == ["rejected"]
+
+
+@pytest.mark.parametrize("operation", ["create", "update", "delete"])
+async def test_rider_cannot_change_another_riders_records(rider, create_rider, operation):
+    original_records = (await post_sync(rider, *create_mutations("create")))["records"]
+
+    await post_sync(await create_rider(), *create_mutations(operation))
+
+    assert (await post_sync(rider))["records"] == original_records
+
+
+async def test_rider_cannot_read_another_riders_records(rider, create_rider):
+    await post_sync(rider, *create_mutations("create"))
+
+    response = await post_sync(await create_rider(), *create_mutations("update"))
+
+    assert response["records"] == []
+
+
+async def test_mutation_ids_are_scoped_to_their_rider(rider, create_rider):
+    mutation = create_mutation("create", "drinks", "id", DRINK)
+    await post_sync(rider, mutation)
+
+    response = await post_sync(await create_rider(), mutation)
+
+    assert [record["fields"] for record in response["records"]] == [DRINK]

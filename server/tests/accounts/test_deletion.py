@@ -1,0 +1,119 @@
+import asyncio
+
+from sqlalchemy import select
+
+from roost.auth.models import User
+from roost.core.database import Base, run_after_commit
+from roost.core.errors import ServiceUnavailableError
+from tests.support.riders import create_receipt_body
+from tests.support.sync import create_drink_mutations, post_sync
+
+
+async def list_non_empty_tables(database):
+    async with database.open_session() as session:
+        return [
+            name
+            for name, table in sorted(Base.metadata.tables.items())
+            if await session.scalar(select(table.select().exists()))
+        ]
+
+
+async def test_deletion_leaves_only_an_anonymous_marker(entitled_rider, database):
+    await entitled_rider.put("/entitlement", json=create_receipt_body("active"))
+    await post_sync(entitled_rider, *create_drink_mutations(3))
+
+    response = await entitled_rider.delete("/account")
+
+    assert response.status_code == 204
+    assert await list_non_empty_tables(database) == ["deleted_accounts", "sync_epoch"]
+
+
+def test_every_reference_to_a_user_is_removed_with_the_user():
+    blocking_columns = [
+        str(foreign_key.parent)
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.references(User.__table__)
+        and foreign_key.ondelete not in ("CASCADE", "SET NULL")
+    ]
+
+    assert blocking_columns == []
+
+
+def test_every_user_id_column_is_a_foreign_key():
+    unconstrained_columns = [
+        str(column)
+        for table in Base.metadata.tables.values()
+        for column in table.columns
+        if column.name.endswith("user_id") and not column.foreign_keys
+    ]
+
+    assert unconstrained_columns == []
+
+
+async def test_deletion_keeps_other_riders_records(rider, create_rider):
+    other_rider = await create_rider()
+    await post_sync(other_rider, *create_drink_mutations(2))
+
+    await rider.delete("/account")
+
+    assert len((await post_sync(other_rider))["records"]) == 2
+
+
+async def test_lapsed_rider_can_delete_the_account(entitled_rider):
+    await entitled_rider.expire_entitlement()
+
+    assert (await entitled_rider.delete("/account")).status_code == 204
+
+
+async def test_other_phone_gets_account_deleted_even_after_a_new_sign_up(create_rider):
+    first_phone, second_phone = await create_rider("rider"), await create_rider("rider")
+    await first_phone.delete("/account")
+    await first_phone.sign_in("rider")
+
+    response = await second_phone.post("/sync", json={"cursor": 0})
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+async def test_writes_during_deletion_leave_no_rows(rider, database):
+    requests = [
+        rider.post("/sync", json={"cursor": 0, "mutations": create_drink_mutations(5)})
+        for _ in range(6)
+    ]
+
+    responses = await asyncio.gather(*requests[:3], rider.delete("/account"), *requests[3:])
+
+    assert {response.status_code for response in responses} <= {200, 204, 401}
+    assert await list_non_empty_tables(database) == ["deleted_accounts", "sync_epoch"]
+
+
+async def test_hook_sees_the_user_before_the_commit_and_not_after(rider, context):
+    observations = []
+
+    async def observe_user(session):
+        observations.append(await session.get(User, rider.user_id) is not None)
+
+    async def observe_after_commit():
+        async with context.database.open_session() as session:
+            await observe_user(session)
+
+    async def observe_deletion(context, session, user_id):
+        await observe_user(session)
+        run_after_commit(session, observe_after_commit)
+
+    context.account_deletion_hooks.append(observe_deletion)
+
+    await rider.delete("/account")
+
+    assert observations == [True, False]
+
+
+async def test_failing_hook_cancels_the_deletion(rider, context):
+    async def fail_deletion(context, session, user_id):
+        raise ServiceUnavailableError("The provider is unreachable")
+
+    context.account_deletion_hooks.append(fail_deletion)
+
+    assert (await rider.delete("/account")).status_code == 503
+    assert (await rider.get("/entitlement")).status_code == 200

@@ -1,0 +1,48 @@
+import pytest
+from cryptography.fernet import Fernet
+from pydantic import SecretStr
+
+from roost.core.encryption import TokenCipher
+from roost.core.settings import ProductionSettings, load_settings
+from tests.support.identity import PRODUCTION_ENVIRONMENT
+
+pytestmark = pytest.mark.usefixtures("production_environment")
+
+
+def test_comma_separated_setting_becomes_a_list():
+    assert load_settings(ProductionSettings).google_client_ids == ["web-client", "ios-client"]
+
+
+@pytest.mark.parametrize("name", PRODUCTION_ENVIRONMENT)
+def test_production_refuses_to_start_without_a_required_setting(monkeypatch, name):
+    monkeypatch.setenv(name, "")
+
+    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+        load_settings(ProductionSettings)
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "DATABASE_URL",
+        "REDIS_URL",
+        "SESSION_SECRET",
+        "TOKEN_ENCRYPTION_KEYS",
+        "APPLE_PRIVATE_KEY",
+    ],
+)
+def test_invalid_secret_is_named_but_not_printed(monkeypatch, name):
+    monkeypatch.setenv(name, "invalid-secret")
+
+    with pytest.raises(SystemExit, match=name) as exit_info:
+        load_settings(ProductionSettings)
+
+    assert "invalid-secret" not in str(exit_info.value)
+
+
+def test_token_is_readable_after_a_new_encryption_key_is_prepended():
+    old_key, new_key = (SecretStr(Fernet.generate_key().decode()) for _ in range(2))
+
+    ciphertext = TokenCipher([old_key]).encrypt("token")
+
+    assert TokenCipher([new_key, old_key]).decrypt(ciphertext) == "token"
