@@ -48,7 +48,9 @@
       }
     }
   </style>
-  <div id="root"></div>
+  <div id="root">
+    <p style="margin: auto; color: #a3a8b4">Building Roost. The first build takes a minute.</p>
+  </div>
   <script src="/canvaskit.js"></script>
   <script type="module">
     // Skia reads the CanvasKit global when its module is evaluated, so the bundle loads afterwards.

@@ -1,0 +1,74 @@
+import {expect, test} from '@playwright/test';
+import {
+  chooseOption,
+  getVisibleText,
+  openApp,
+  pressButton,
+  signInByName,
+  switchStandIns,
+} from './support/app';
+import {completeOnboarding, signInAsNewRider} from './support/onboarding';
+import {createRider} from './support/riders';
+
+const getTodayTab = page => page.getByRole('tab', {name: 'Today'});
+
+test('a refused purchase can be retried and leads to Today', async ({page}) => {
+  await openApp(page, {settings: {billingMode: 'failing'}});
+  await signInAsNewRider(page);
+  await completeOnboarding(page);
+  await chooseOption(page, /^Monthly/);
+  await pressButton(page, 'Subscribe monthly');
+  await getVisibleText(page, /You were not charged/).waitFor();
+  await switchStandIns(page, {billingMode: 'normal'});
+  await pressButton(page, 'Subscribe monthly');
+
+  await expect(getTodayTab(page)).toBeVisible();
+});
+
+test('a returning rider on a new phone skips Onboarding', async ({page}) => {
+  const rider = await createRider();
+  await openApp(page);
+  await signInByName(page, rider.name);
+
+  await expect(getTodayTab(page)).toBeVisible();
+});
+
+test('a failed first pull offers Retry, which restores the account', async ({page}) => {
+  const rider = await createRider();
+  await page.route('**/entitlement', route => route.abort());
+  await page.route('**/sync', route => route.abort());
+  await openApp(page);
+  await signInByName(page, rider.name);
+  await getVisibleText(page, 'Could not get your records').waitFor();
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+
+  await expect(getTodayTab(page)).toBeVisible();
+});
+
+test('an unreachable server leaves the rider signed in after a restart', async ({page}) => {
+  await openApp(page, {rider: await createRider()});
+  await page.route(`${process.env.API_URL}/**`, route => route.abort());
+  await switchStandIns(page, {});
+  await getVisibleText(page, 'Offline — try again when connected').waitFor();
+  await page.reload();
+
+  await expect(getTodayTab(page)).toBeVisible();
+});
+
+test('a revoked session returns to Sign-in', async ({page}) => {
+  const rider = await createRider();
+  await openApp(page, {rider});
+  await rider.api.delete('/auth/session');
+  await switchStandIns(page, {});
+
+  await expect(getVisibleText(page, /You were signed out/)).toBeVisible();
+});
+
+test('the sample rider opens with history', async ({page}) => {
+  await openApp(page);
+  await pressButton(page, 'Continue with Apple');
+  await pressButton(page, /^Sample rider/);
+
+  await expect(getTodayTab(page)).toBeVisible();
+});
