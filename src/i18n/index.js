@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import ai from './en/ai.json';
 import common from './en/common.json';
 import connections from './en/connections.json';
 import entry from './en/entry.json';
@@ -13,6 +14,7 @@ import today from './en/today.json';
 import training from './en/training.json';
 
 const en = {
+  ai,
   common,
   connections,
   entry,
