@@ -1,12 +1,16 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, Index
+from sqlalchemy import JSON, BigInteger, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roost.auth.models import create_user_foreign_key
 from roost.core.database import Base
+
+# True for every row. It hides the version index from lookups by id, for which PostgreSQL otherwise
+# prefers it to the primary key when a user is absent from the table's statistics.
+VERSION_INDEX_PREDICATE = text("version > 0")
 
 
 class SyncEpoch(Base):
@@ -18,7 +22,7 @@ class SyncEpoch(Base):
 
 
 class VersionCounter(Base):
-    """The highest version among a user's records. Its row lock serializes that user's writers."""
+    """The last version issued to a user's records. Its row lock serializes that user's writers."""
 
     __tablename__ = "version_counters"
 
@@ -28,7 +32,7 @@ class VersionCounter(Base):
 
 class Record(Base):
     __tablename__ = "records"
-    __table_args__ = (Index(None, "user_id", "version"),)
+    __table_args__ = (Index(None, "user_id", "version", postgresql_where=VERSION_INDEX_PREDICATE),)
 
     user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), primary_key=True)
     collection: Mapped[str] = mapped_column(primary_key=True)

@@ -1,10 +1,23 @@
 """The SQL of sync. Each function is one statement, whatever the number of rows."""
 
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, bindparam, func, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    Executable,
+    Select,
+    Text,
+    bindparam,
+    func,
+    literal,
+    select,
+    true,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -12,8 +25,28 @@ from roost.auth.models import User
 from roost.auth.service import AccountDeletedError
 from roost.core.errors import ErrorBody
 from roost.sync.batch import Outcomes
-from roost.sync.models import ProcessedMutation, Record, SyncEpoch, VersionCounter
+from roost.sync.models import (
+    VERSION_INDEX_PREDICATE,
+    ProcessedMutation,
+    Record,
+    SyncEpoch,
+    VersionCounter,
+)
 from roost.sync.schemas import Mutation, SyncedRecord
+
+
+def _create_key_lookup(statement: Select[*tuple[Any, ...]], *key_names: str) -> Executable:
+    """Run `statement` once per key. Each name in `key_names` is a column and an array parameter.
+
+    With `IN`, PostgreSQL scans all of a user's rows whenever its statistics underestimate them.
+    """
+    arrays = [bindparam(name, type_=ARRAY(Text)) for name in key_names]
+    keys = func.unnest(*arrays).table_valued(*key_names).render_derived()
+    conditions = [statement.selected_columns[name] == keys.c[name] for name in key_names]
+    # LIMIT stops the planner from rewriting the lookups as one join.
+    row = statement.where(*conditions).limit(1).lateral()
+    return select(row).select_from(keys.join(row, true()))
+
 
 RECORD_LIST_ADAPTER = TypeAdapter(list[SyncedRecord])
 SELECT_RECORDS = select(
@@ -22,6 +55,15 @@ SELECT_RECORDS = select(
     Record.version,
     Record.is_deleted.label("isDeleted"),
     Record.fields,
+)
+LOOK_UP_RECORDS = _create_key_lookup(
+    SELECT_RECORDS.where(Record.user_id == bindparam("user_id")), "collection", "id"
+)
+LOOK_UP_OUTCOMES = _create_key_lookup(
+    select(ProcessedMutation.mutation_id, ProcessedMutation.error).where(
+        ProcessedMutation.user_id == bindparam("user_id")
+    ),
+    "mutation_id",
 )
 SELECT_VERSION = select(VersionCounter.version).where(
     VersionCounter.user_id == bindparam("user_id")
@@ -73,7 +115,9 @@ async def advance_all_versions(connection: AsyncConnection, min_version: int) ->
 async def list_records_after(
     connection: AsyncConnection, user_id: UUID, cursor: int, limit: int
 ) -> list[SyncedRecord]:
-    statement = SELECT_RECORDS.where(Record.user_id == user_id, Record.version > cursor)
+    statement = SELECT_RECORDS.where(
+        Record.user_id == user_id, Record.version > cursor, VERSION_INDEX_PREDICATE
+    )
     result = await connection.execute(statement.order_by(Record.version).limit(limit))
     return RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
 
@@ -81,12 +125,12 @@ async def list_records_after(
 async def list_mutated_records(
     connection: AsyncConnection, user_id: UUID, mutations: list[Mutation]
 ) -> list[SyncedRecord]:
-    statement = SELECT_RECORDS.where(
-        Record.user_id == user_id,
-        Record.collection.in_({mutation.collection for mutation in mutations}),
-        Record.id.in_({mutation.id for mutation in mutations}),
-    )
-    result = await connection.execute(statement)
+    parameters = {
+        "user_id": user_id,
+        "collection": [mutation.collection for mutation in mutations],
+        "id": [mutation.id for mutation in mutations],
+    }
+    result = await connection.execute(LOOK_UP_RECORDS, parameters)
     return RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
 
 
@@ -104,13 +148,10 @@ async def save_records(
 async def get_outcomes(
     connection: AsyncConnection, user_id: UUID, mutations: list[Mutation]
 ) -> Outcomes:
-    statement = select(ProcessedMutation.mutation_id, ProcessedMutation.error).where(
-        ProcessedMutation.user_id == user_id,
-        ProcessedMutation.mutation_id.in_({mutation.mutation_id for mutation in mutations}),
-    )
+    parameters = {"user_id": user_id, "mutation_id": [item.mutation_id for item in mutations]}
     return {
         mutation_id: ErrorBody.model_validate(error) if error else None
-        for mutation_id, error in await connection.execute(statement)
+        for mutation_id, error in await connection.execute(LOOK_UP_OUTCOMES, parameters)
     }
 
 

@@ -89,7 +89,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "collection", "id", name=op.f("pk_records")),
     )
     op.create_index(
-        op.f("ix_records_user_id_version"), "records", ["user_id", "version"], unique=False
+        op.f("ix_records_user_id_version"),
+        "records",
+        ["user_id", "version"],
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "store_transactions",
