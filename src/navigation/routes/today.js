@@ -1,1 +1,3 @@
-export const TODAY_ROUTES = [];
+import {ScoreDetailScreen} from '../../screens/ScoreDetail/ScoreDetailScreen';
+
+export const TODAY_ROUTES = [{name: 'ScoreDetail', component: ScoreDetailScreen}];

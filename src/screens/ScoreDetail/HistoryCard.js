@@ -1,0 +1,65 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {HeroCard} from '../../components/HeroCard';
+import {LineChart} from '../../components/LineChart';
+import {Stat, StatRow} from '../../components/Stat';
+import {Text} from '../../components/Text';
+import {BAND_MINIMUMS} from '../../domain/score';
+import {formatDate, formatNumber} from '../../i18n/format';
+import {SPACING} from '../../theme';
+
+const Y_TICKS = [BAND_MINIMUMS.steady, BAND_MINIMUMS.push, 100];
+const DEFAULT_Y_MIN = 25;
+
+export function HistoryCard({history, evaluation, isToday, selectedIndex, onSelect}) {
+  const {t} = useTranslation('today');
+  const {days, meanTotal, pushDayCount} = history;
+  const series = useMemo(() => {
+    const points = days.map(({score}, index) => ({x: index, y: score?.total ?? null}));
+    const yMin = Math.min(DEFAULT_Y_MIN, ...points.flatMap(({y}) => y ?? []));
+    return {points, yDomain: [yMin, 100]};
+  }, [days]);
+
+  const dayLabel = isToday ? t('tabs.Today') : formatDate(evaluation.date, 'medium');
+  const total = evaluation.score?.total;
+  const dateLabels = [days[0], days[days.length / 2]].map(({date}) => formatDate(date, 'short'));
+
+  return (
+    <HeroCard>
+      <StatRow>
+        <View style={styles.selectedDay}>
+          <Stat label={dayLabel} value={total ?? t('noValue')} />
+        </View>
+        <Stat
+          label={t('detail.average')}
+          value={meanTotal === null ? t('noValue') : formatNumber(meanTotal)}
+        />
+        <Stat label={t('detail.pushDays')} value={pushDayCount} />
+      </StatRow>
+      <View>
+        <LineChart
+          {...series}
+          label={t('detail.chartLabel')}
+          yTicks={Y_TICKS}
+          xLabels={[...dateLabels, t('tabs.Today')]}
+          color="positive"
+          selectedIndex={selectedIndex}
+          selectedText={`${dayLabel}: ${total ?? t('detail.noScore')}`}
+          onSelect={onSelect}
+        />
+        {meanTotal === null ? (
+          <Text variant="caption" color="secondaryText" align="center" style={styles.emptyNote}>
+            {t('detail.emptyChart')}
+          </Text>
+        ) : null}
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Fits the longest date label, so the other statistics stay in place while the selection moves.
+  selectedDay: {flexGrow: 1, minWidth: 72},
+  emptyNote: {position: 'absolute', top: 26, left: 0, right: SPACING.xxl, pointerEvents: 'none'},
+});

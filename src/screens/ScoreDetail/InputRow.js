@@ -1,0 +1,81 @@
+import Droplets from 'lucide-react-native/icons/droplets';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Moon from 'lucide-react-native/icons/moon';
+import Utensils from 'lucide-react-native/icons/utensils';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {ListRow} from '../../components/ListRow';
+import {Column} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {getEffectiveWeight} from '../../domain/score';
+import {calculateWaterTargetMl} from '../../domain/water';
+import {formatDuration, formatNumber, formatQuantity, formatValue} from '../../i18n/format';
+
+const SUB_SCORES = {
+  sleep: {icon: Moon, inputNames: ['sleepHours', 'sleepQuality']},
+  recovery: {icon: HeartPulse, inputNames: ['soreness', 'restingHr']},
+  hydration: {icon: Droplets, inputNames: ['waterMl']},
+  nutrition: {icon: Utensils, inputNames: ['consumedKcal']},
+};
+
+/** Returns the interpolation values of the translation `detail.inputs.<inputName>`. */
+function formatInput(inputName, values, units) {
+  const value = values[inputName];
+  switch (inputName) {
+    case 'sleepHours':
+      return {value: formatDuration(value * 60)};
+    case 'restingHr':
+      return values.restingHrBaseline === null
+        ? {value, context: 'noBaseline'}
+        : {value, baseline: formatNumber(values.restingHrBaseline)};
+    case 'waterMl':
+      return {
+        value: formatValue(value, units.volume),
+        target: formatQuantity(calculateWaterTargetMl(values.weightKg), units.volume),
+      };
+    case 'consumedKcal':
+      return {value: formatNumber(value), target: formatQuantity(values.targetKcal, units.kcal)};
+    default:
+      return {value: formatNumber(value, 1)};
+  }
+}
+
+/** The sub-score `name` with its weight, and each of its inputs with the source. */
+export function InputRow({name, evaluation: {slot, score, inputs, values}, isToday}) {
+  const {t} = useTranslation('today');
+  const units = useUnits();
+  const {icon, inputNames} = SUB_SCORES[name];
+  const isCounted = score[name] != null;
+  const weightPercent = formatNumber(getEffectiveWeight(score, name) * 100);
+
+  const describeInput = inputName => {
+    const {source} = inputs[inputName];
+    return t(`detail.inputs.${inputName}`, {
+      context: source,
+      day: t(`intakeDay.${slot}`, {context: isToday ? '' : 'past'}),
+      source: t(`sources.${source}`, {context: Platform.OS}),
+      ...(source !== 'missing' && formatInput(inputName, values, units)),
+    });
+  };
+
+  return (
+    <ListRow
+      accessible
+      icon={icon}
+      color={name}
+      title={t(`subScores.${name}`)}
+      subtitle={isCounted ? inputNames.map(describeInput).join('\n') : t('detail.notLogged')}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="numeralSmall" color={isCounted ? 'text' : 'secondaryText'}>
+            {score[name] ?? t('noValue')}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {isCounted ? t('detail.weight', {percent: weightPercent}) : t('detail.notCounted')}
+          </Text>
+        </Column>
+      }
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Button} from '../../components/Button';
+import {HeroCard} from '../../components/HeroCard';
+import {Icon} from '../../components/Icon';
+import {BAND_COLORS} from '../../components/readiness/bandColors';
+import {Column, Row} from '../../components/Stack';
+import {StatusChip} from '../../components/StatusChip';
+import {Text} from '../../components/Text';
+import {useEntitlement} from '../../data/hooks/useEntitlement';
+import {ScoreRing} from './ScoreRing';
+import {SubScoreBars} from './SubScoreBars';
+
+const SLOT_ICONS = {morning: Sunrise, evening: Sunset};
+const COMPACT_WINDOW_WIDTH = 375;
+const MIN_SUMMARY_WIDTH = 120;
+
+export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
+  const {t} = useTranslation('today');
+  const {isEntitled} = useEntitlement();
+  const {width, fontScale} = useWindowDimensions();
+  const {slot, score, adviceTopic, easeOffReason, isCheckedIn} = evaluation;
+  const isCompact = width < COMPACT_WINDOW_WIDTH;
+
+  return (
+    <HeroCard>
+      <Row isWrapping gap={isCompact ? 'md' : 'xl'} style={styles.top}>
+        <ScoreRing
+          score={score}
+          isLocked={!isEntitled}
+          isCompact={isCompact}
+          onPress={onOpenDetail}
+        />
+        <Column
+          gap="xs"
+          style={{flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH * Math.min(2, fontScale)}}>
+          <Row gap="xs">
+            <Icon icon={SLOT_ICONS[slot]} color="secondaryText" size={16} />
+            <Text variant="overline" color="secondaryText">
+              {t(`score.${slot}`)}
+            </Text>
+          </Row>
+          {score ? (
+            <>
+              <Text variant={isCompact ? 'heading' : 'numeral'} color={BAND_COLORS[score.band]}>
+                {t(`bands.${score.band}`)}
+              </Text>
+              <Text color={easeOffReason ? 'warning' : 'text'} style={styles.advice}>
+                {t(`advice.${adviceTopic}`, {context: slot === 'evening' ? slot : score.band})}
+              </Text>
+            </>
+          ) : (
+            <Text variant={isCompact ? 'rowTitle' : 'heading'}>
+              {t(isEntitled ? 'score.empty' : 'score.locked')}
+            </Text>
+          )}
+          {score?.isPartial ? (
+            <Row>
+              <StatusChip label={t('score.partial')} />
+            </Row>
+          ) : null}
+        </Column>
+      </Row>
+      <SubScoreBars score={score} isCompact={isCompact} />
+      {isCheckedIn && isEntitled ? null : (
+        <Button label={t(isEntitled ? 'checkIn.open' : 'score.unlock')} onPress={onCheckIn} />
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {justifyContent: 'center'},
+  advice: {fontSize: 14, lineHeight: 19},
+});

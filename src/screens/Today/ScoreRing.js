@@ -1,0 +1,47 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {ProgressRing} from '../../components/ProgressRing';
+import {BAND_COLORS} from '../../components/readiness/bandColors';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+
+export function ScoreRing({score, isLocked, isCompact, onPress}) {
+  const {t} = useTranslation('today');
+  const label = score
+    ? t('score.ringLabel', {total: score.total, band: t(`bands.${score.band}`)})
+    : t('score.emptyRingLabel');
+  return (
+    <Touchable aria-label={label} accessibilityHint={t('score.ringHint')} onPress={onPress}>
+      <ProgressRing
+        progress={(score?.total ?? 0) / 100}
+        color={BAND_COLORS[score?.band] ?? 'fill'}
+        size={isCompact ? 108 : 148}>
+        {isLocked && !score ? (
+          <Icon icon={Lock} color="secondaryText" size={32} />
+        ) : (
+          <>
+            <Text
+              variant={isCompact ? 'numeral' : 'numeralLarge'}
+              color={score ? 'text' : 'secondaryText'}
+              allowFontScaling={false}>
+              {score?.total ?? t('noValue')}
+            </Text>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={1.2}
+              style={styles.scale}>
+              {t('score.outOf')}
+            </Text>
+          </>
+        )}
+      </ProgressRing>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: {marginTop: -4},
+});

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Column, Row} from '../../components/Stack';
+import {Stat} from '../../components/Stat';
+import {SUB_SCORE_NAMES} from '../../domain/score';
+
+const TWO_COLUMN_FONT_SCALE = 1.15;
+
+export function SubScoreBars({score, isCompact}) {
+  const {t} = useTranslation('today');
+  const {fontScale} = useWindowDimensions();
+  const hasTwoColumns = fontScale > (isCompact ? 1 : TWO_COLUMN_FONT_SCALE);
+  return (
+    <Row isWrapping gap={isCompact ? 'xs' : 'md'}>
+      {SUB_SCORE_NAMES.map(name => (
+        <Column key={name} gap="xs" style={{flexGrow: 1, flexBasis: hasTwoColumns ? '40%' : 0}}>
+          <Stat
+            variant="numeralSmall"
+            label={t(`subScores.${name}`)}
+            value={score?.[name] ?? t('noValue')}
+            color={score?.[name] == null ? 'secondaryText' : 'text'}
+          />
+          <ProgressBar progress={(score?.[name] ?? 0) / 100} color={name} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
