@@ -22,9 +22,11 @@ export function useDerivedRecordRefresh() {
     const buildChanges = snapshot => {
       const changes = createRefreshChanges({snapshot, now: new Date()});
       const changesJson = JSON.stringify(changes);
-      const isRepeated = changesJson === previousChangesJson;
+      if (changes.length === 0 || changesJson === previousChangesJson) {
+        return [];
+      }
       previousChangesJson = changesJson;
-      return isRepeated ? [] : changes;
+      return changes;
     };
     // Today calculates its score from the inputs, so a failed write can wait for the next refresh.
     const refreshRecords = () =>

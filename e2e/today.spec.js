@@ -1,0 +1,74 @@
+import {expect, test} from '@playwright/test';
+import {addDays} from '../src/domain/dates';
+import {formatDate} from '../src/i18n/format';
+import {buildCheckIn, buildDrink, buildMeal, OPTIMAL_READINGS} from '../test/readinessRecords';
+import {chooseOption, fillField, getVisibleText, openApp, pressButton} from './support/app';
+import {createRider, fetchServerRecords, TODAY} from './support/riders';
+import {completeUsualCheckIn, getScoreRing} from './support/today';
+
+test('acceptance check 2: an optimal check-in after a day on target scores 100, Push', async ({
+  page,
+}) => {
+  const rider = await createRider({records: [buildMeal(addDays(TODAY, -1), 2492)]});
+  await openApp(page, {rider, time: '07:00'});
+  await expect(getVisibleText(page, 'Check in to get your score.')).toBeVisible();
+
+  await pressButton(page, 'Check in');
+  await fillField(page, 'Sleep', '8');
+  await chooseOption(page, /^Sleep quality 5/);
+  await chooseOption(page, /^Soreness 1/);
+  await fillField(page, 'Water', '2800');
+  await pressButton(page, 'Get my score');
+
+  await expect(getScoreRing(page)).toHaveAccessibleName('Performance Score 100 of 100, Push');
+  await expect
+    .poll(() => fetchServerRecords(rider, 'scores'))
+    .toMatchObject([{total: 100, band: 'push', isPartial: false}]);
+});
+
+test('a usual check-in takes four taps', async ({page}) => {
+  await openApp(page, {rider: await createRider(), time: '07:00'});
+  await completeUsualCheckIn(page);
+  await expect(getScoreRing(page)).toHaveAccessibleName('Performance Score 88 of 100, Push');
+});
+
+test('at midnight the water of the day moves into the new morning score', async ({page}) => {
+  const records = [buildCheckIn(TODAY, 'morning', OPTIMAL_READINGS), buildDrink(TODAY, 1400)];
+  await openApp(page, {rider: await createRider({records}), time: '23:50'});
+  await expect(getVisibleText(page, 'Evening score')).toBeVisible();
+  await expect(getVisibleText(page, '1,400 / 2,800 ml')).toBeVisible();
+
+  await page.clock.fastForward('11:00');
+
+  await expect(getVisibleText(page, formatDate(addDays(TODAY, 1), 'full'))).toBeVisible();
+  await expect(getVisibleText(page, 'Morning score')).toBeVisible();
+  await expect(getVisibleText(page, '0 / 2,800 ml')).toBeVisible();
+  await expect(page.getByLabel('Hydration 50')).toBeVisible();
+});
+
+test('a check-in started before midnight is saved to the day that it started on', async ({
+  page,
+}) => {
+  const rider = await createRider();
+  await openApp(page, {rider, time: '23:50'});
+  await pressButton(page, 'Check in');
+  await chooseOption(page, /^Sleep quality 3/);
+
+  await page.clock.fastForward('11:00');
+  await chooseOption(page, /^Soreness 3/);
+  await pressButton(page, 'Get my score');
+
+  await expect
+    .poll(() => fetchServerRecords(rider, 'checkIns'))
+    .toMatchObject([{date: TODAY, slot: 'evening'}]);
+});
+
+test('touching the chart selects that day', async ({page}) => {
+  await openApp(page, {rider: await createRider({historyDayCount: 40}), time: '07:00'});
+  await getScoreRing(page).click();
+
+  await page.getByRole('slider').click({position: {x: 8, y: 60}});
+
+  const expectedHeading = formatDate(addDays(TODAY, -29), 'full');
+  await expect(page.getByRole('heading', {name: expectedHeading})).toBeVisible();
+});
