@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.core.database import open_database
 from roost.core.settings import DatabaseSettings
@@ -19,8 +20,12 @@ def get_sr28_directory() -> Path:
     return SR28_DIRECTORY
 
 
+async def import_seed_foods(session: AsyncSession) -> None:
+    await import_foods(session, FoodSource.OPEN_FOOD_FACTS, SAMPLE_PRODUCTS_PATH)
+    await import_foods(session, FoodSource.USDA_SR28, get_sr28_directory())
+
+
 async def seed_foods(settings: DatabaseSettings) -> None:
     async with open_database(settings) as database, database.open_session() as session:
         if await session.scalar(select(Food.code).limit(1)) is None:
-            await import_foods(session, FoodSource.OPEN_FOOD_FACTS, SAMPLE_PRODUCTS_PATH)
-            await import_foods(session, FoodSource.USDA_SR28, get_sr28_directory())
+            await import_seed_foods(session)

@@ -7,8 +7,8 @@ from roost.foods.models import Food, SearchTier
 from roost.foods.terms import split_terms
 from roost.foods.vocabulary import QueryWord
 
-# How well a complete word matches a longer term, as "egg" does "eggnog". An exact match is 1.
-PREFIX_MATCH = 0.6
+# How well an indexed word matches a longer term ("egg", "eggnog") or its own spelling correction.
+PARTIAL_MATCH = 0.6
 
 BASE_SCORE = 4.0
 # USDA names put the food before the first comma: "Egg, duck" is an egg and "Bagels, egg" is not.
@@ -67,5 +67,7 @@ def _find_best_match(word: QueryWord, terms: list[str]) -> tuple[float, int]:
             return 1, index
     for index, term in enumerate(terms):
         if term.startswith(word.text):
-            return (PREFIX_MATCH if word.is_complete else 1), index
+            return (PARTIAL_MATCH if word.is_complete else 1), index
+        if term in word.corrected_forms:
+            return (PARTIAL_MATCH if word.completions else 1), index
     return 0, 0

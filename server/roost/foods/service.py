@@ -6,7 +6,7 @@ from functools import cache
 from itertools import combinations
 
 from sqlalchemy import Select, bindparam, cast, func, literal_column, select, text
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.dialects.postgresql import TSQUERY, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -75,7 +75,12 @@ def _build_tsquery(words: Sequence[QueryWord], tier: SearchTier) -> str:
     for word in words:
         # A prefix operator reads every matching index entry, which only the small tiers can afford.
         completions = [f"{word.text}:*"] if tier <= SearchTier.TOP_PRODUCTS else word.completions
-        clauses.append(f"({' | '.join(word.forms.union(completions))})")
+        terms = word.forms.union(completions)
+        # A lone word that occurs in some product may be a small brand, which the many products of
+        # its correction would displace.
+        if tier == SearchTier.GENERIC or len(words) > 1 or not word.completions:
+            terms |= word.corrected_forms
+        clauses.append(f"({' | '.join(terms)})")
     return " & ".join(clauses)
 
 
@@ -92,7 +97,13 @@ def _build_candidate_query(tier: SearchTier) -> Select[Food]:
         Food.terms.bool_op("@@")(cast(bindparam("tsquery"), TSQUERY)),
     )
     if tier != SearchTier.GENERIC:
-        matches = matches.limit(MAX_SCANNED_PRODUCTS_PER_TIER)
+        product = aliased(Food, matches.limit(MAX_SCANNED_PRODUCTS_PER_TIER).subquery())
+        # One product has a barcode for each pack size and country.
+        matches = (
+            select(product)
+            .ext(distinct_on(product.name, product.brand))
+            .order_by(product.name, product.brand, product.popularity.desc())
+        )
     match = aliased(Food, matches.subquery())
     statement = select(match).order_by(match.popularity.desc(), func.length(match.name), match.code)
     return statement.limit(

@@ -4,21 +4,11 @@ import re
 import unicodedata
 
 _STOP_WORDS = frozenset({"a", "an", "and", "in", "of", "on", "or", "the", "with"})
-_TERM_PATTERN = re.compile(r"[^\W_]+")
+# The length limit keeps a term within the 2 KB of a tsvector lexeme.
+_TERM_PATTERN = re.compile(r"[^\W_]{1,100}")
 _DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f]")
 # Unicode normalisation does not decompose these characters.
 _TRANSLITERATIONS = str.maketrans({"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "\u2019": "'"})
-
-
-def split_terms(text: str) -> list[str]:
-    """Split `text` into lower-case terms without accents, apostrophes or stop words."""
-    if not text.isascii():
-        decomposed_text = unicodedata.normalize("NFKD", text.replace("™", " ")).casefold()
-        text = _DIACRITIC_PATTERN.sub("", decomposed_text).translate(_TRANSLITERATIONS)
-    terms = _TERM_PATTERN.findall(text.lower().replace("'", ""))
-    return [term for term in terms if term not in _STOP_WORDS]
-
-
 _PLURAL_RULES = [
     (r"(?<=[^aeiou])y$", "ies"),
     (r"(ch|sh|ss|x|o)$", r"\1es"),
@@ -31,6 +21,15 @@ _SINGULAR_RULES = [
     (r"(?<=[al])ves$", "f"),
     (r"(?<=..[^s])s$", ""),
 ]
+
+
+def split_terms(text: str) -> list[str]:
+    """Split `text` into lower-case terms without accents, apostrophes or stop words."""
+    if not text.isascii():
+        decomposed_text = unicodedata.normalize("NFKD", text.replace("™", " ")).casefold()
+        text = _DIACRITIC_PATTERN.sub("", decomposed_text).translate(_TRANSLITERATIONS)
+    terms = _TERM_PATTERN.findall(text.lower().replace("'", ""))
+    return [term for term in terms if term not in _STOP_WORDS]
 
 
 def list_inflections(term: str) -> set[str]:

@@ -51,8 +51,10 @@ _SIMILAR_QUERY = text(f"""
 @dataclass(frozen=True)
 class QueryWord:
     text: str
-    # The word and its spelling correction, each in singular and plural.
+    # The word in singular and plural.
     forms: set[str]
+    # The same for its spelling correction. Empty if it needs none.
+    corrected_forms: set[str]
     # The most frequent terms that start with the word.
     completions: list[str]
     # False if the word is probably still being typed.
@@ -69,16 +71,17 @@ async def rebuild_vocabulary(session: AsyncSession) -> None:
 async def expand_word(session: AsyncSession, word: str) -> QueryWord:
     forms = list_inflections(word)
     if len(word) < MIN_COMPLETED_LENGTH:
-        return QueryWord(word, forms, completions=[], is_complete=False)
+        return QueryWord(word, forms, corrected_forms=set(), completions=[], is_complete=False)
     parameters = {"word": word, "end": word + _LAST_CHARACTER, "forms": list(forms)}
     entries = (await session.execute(_COMPLETIONS_QUERY, parameters)).all()
+    correction = None
     if not any(entry.is_generic for entry in entries):
         food_count = sum(entry.food_count for entry in entries)
-        if correction := await _find_correction(session, word, food_count):
-            forms |= list_inflections(correction)
+        correction = await _find_correction(session, word, food_count)
     return QueryWord(
         word,
         forms,
+        corrected_forms=list_inflections(correction) if correction else set(),
         completions=[entry.term for entry in entries],
         is_complete=any(entry.is_generic and entry.term in forms for entry in entries),
     )

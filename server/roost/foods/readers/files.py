@@ -20,9 +20,10 @@ def read_lines(file: Traversable, encoding: str = "utf-8-sig") -> Iterator[str]:
 
     An undecodable byte becomes U+FFFD, which rejects its row only if it is in a name or brand.
     """
+    is_gzipped = file.name.lower().endswith(".gz")
     try:
         with file.open("rb") as stream:
-            content = gzip.GzipFile(fileobj=stream) if file.name.endswith(".gz") else stream
+            content = gzip.GzipFile(fileobj=stream) if is_gzipped else stream
             yield from io.TextIOWrapper(content, encoding, errors="replace", newline="\n")
     except (OSError, EOFError, zlib.error, zipfile.BadZipFile) as error:
         raise FoodFileError(f"Cannot read {file.name}: {error}") from error
@@ -43,7 +44,8 @@ class DataDirectory:
             raise FoodFileError(f"{path} is neither a directory nor a complete zip archive")
 
     def find_file(self, name: str) -> Traversable | None:
-        return next((file for file in self._files if file.name in (name, f"{name}.gz")), None)
+        file_names = (name.lower(), f"{name.lower()}.gz")
+        return next((file for file in self._files if file.name.lower() in file_names), None)
 
     def get_file(self, name: str) -> Traversable:
         file = self.find_file(name)
@@ -73,7 +75,9 @@ def read_csv_rows(
     reader = csv.reader(lines, delimiter=delimiter, quotechar=quotechar, strict=True)
     field_count = 0
     try:
-        for row in filter(any, reader):
+        for row in reader:
+            if not "".join(row).strip():
+                continue
             field_count = field_count or len(row)
             if len(row) != field_count:
                 raise csv.Error(f"expected {field_count} fields, found {len(row)}")

@@ -131,12 +131,13 @@ def _parse_food(row: _JoinedRow) -> FoodRecord:
 
 
 def _parse_product(row: _JoinedRow) -> FoodRecord:
-    gtin = parse_barcode(row["gtin_upc"] or "")
+    if row["gtin_upc"] is None:
+        raise InvalidRowError(SkipReason.MISSING_PRODUCT_ROW)
     brand = clean_text(row["brand_name"].replace("NOT A BRANDED ITEM", "") or row["brand_owner"])
     has_metric_serving = row["serving_size_unit"].lower() in _METRIC_SERVING_UNITS
     serving = (row["household_serving_fulltext"], row["serving_size"])
     return FoodRecord(
-        code=gtin,
+        code=parse_barcode(row["gtin_upc"]),
         is_product=True,
         name=parse_name(_remove_repeated_variant(row["description"])),
         brand=string.capwords(brand) if brand.isupper() else brand,

@@ -81,7 +81,7 @@ _LineDecoder = Callable[[str], dict[str, str] | None]
 def read_open_food_facts(path: Path) -> DataSet[str]:
     lines = (line for line in read_lines(path) if not line.isspace())
     decode_line: _LineDecoder
-    if path.name.removesuffix(".gz").endswith((".jsonl", ".json")):
+    if path.name.lower().removesuffix(".gz").endswith((".jsonl", ".json")):
         decode_line, batch_row_count = _decode_json_line, JSONL_BATCH_ROW_COUNT
     else:
         decode_line, batch_row_count = (

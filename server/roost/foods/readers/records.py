@@ -17,6 +17,8 @@ MAX_MACRO_SUM_G = 110
 # Alcohol is not one of the macros, and 100-proof spirits have 295 kcal per 100 g.
 MAX_ALCOHOL_KCAL = 300
 
+# A comma before exactly three digits may separate thousands, so "1,674" stays invalid.
+_DECIMAL_COMMA_PATTERN = re.compile(r",(?!\d{3}$)")
 _WHITESPACE_PATTERN = re.compile(r"[\s\x00-\x1f]+")
 _INVALID_CHARACTER_PATTERN = re.compile(r"[\ufffd\ud800-\udfff]")
 
@@ -33,6 +35,7 @@ class SkipReason(StrEnum):
     OUT_OF_RANGE = "nutrient out of range"
     INCONSISTENT_ENERGY = "energy inconsistent with macros"
     INVALID_BARCODE = "invalid barcode"
+    MISSING_PRODUCT_ROW = "no row in branded_food.csv"
     DUPLICATE = "duplicate of another row"
 
 
@@ -98,7 +101,7 @@ def parse_barcode(text: str) -> str:
 def parse_optional_number(value: str) -> float:
     """Return a non-negative `value`, or 0: a bad serving size or count does not reject a row."""
     try:
-        number = float(value or 0)
+        number = _parse_decimal(value or "0")
     except ValueError:
         return 0
     return number if 0 < number < 2**53 else 0
@@ -118,11 +121,15 @@ def parse_nutrients(*, kcal: str, protein: str, carbs: str, fat: str, kj: str = 
     return nutrients
 
 
+def _parse_decimal(value: str) -> float:
+    return float(_DECIMAL_COMMA_PATTERN.sub(".", value) if "," in value else value)
+
+
 def _parse_amount(value: str) -> float:
     if not value:
         raise InvalidRowError(SkipReason.MISSING_NUTRIENT)
     try:
-        return float(value)
+        return _parse_decimal(value)
     except ValueError:
         raise InvalidRowError(SkipReason.INVALID_NUMBER) from None
 

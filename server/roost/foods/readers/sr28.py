@@ -41,9 +41,12 @@ def _read_joined_rows(path: Path) -> Iterator[list[str]]:
     directory = DataDirectory(path)
     descriptions = _read_rows_by_code(directory, "FOOD_DES.txt", DESCRIPTION_FIELD_COUNT)
     nutrients = _read_rows_by_code(directory, "ABBREV.txt", NUTRIENT_FIELD_COUNT)
+    if descriptions.keys() != nutrients.keys():
+        raise FoodFileError(
+            f"FOOD_DES.txt ({len(descriptions)} rows) and ABBREV.txt ({len(nutrients)} rows) "
+            "list different foods: one is truncated or from another release"
+        )
     for code, description_row in descriptions.items():
-        if code not in nutrients:
-            raise FoodFileError(f"ABBREV.txt is truncated: it lacks food {code} of FOOD_DES.txt")
         yield description_row + nutrients[code]
 
 

@@ -1,0 +1,64 @@
+"""Search relevance on the dev seed: SR28, the common foods and the sample products."""
+
+import pytest
+
+from dev.food_seed import import_seed_foods
+from roost.core.database import open_database
+from roost.core.settings import DatabaseSettings
+from roost.foods.schemas import FoodResponse
+from roost.foods.service import search_foods
+
+
+@pytest.fixture(scope="module")
+async def seeded_session(database_url):
+    """One uncommitted import for the whole module."""
+    settings = DatabaseSettings(database_url=database_url)
+    async with open_database(settings) as database, database.open_session() as session:
+        await import_seed_foods(session)
+        yield session
+        await session.rollback()
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("egg", "Egg"),
+        ("2 eggs", "Egg"),
+        ("eggnog", "Eggnog"),
+        ("boiled egg", "Egg, boiled"),
+        ("porridge", "Porridge, made with water"),
+        ("yoghurt", "Yogurt, plain"),
+        ("ban", "Banana"),
+        ("pea", "Peas, cooked"),
+        ("peanut b", "Peanut butter"),
+        ("strawberry", "Strawberries"),
+        ("tomatoes", "Tomato"),
+        ("beer", "Beer"),
+        ("mlik", "Milk, whole"),
+        ("brocolli", "Broccoli, cooked"),
+        ("chiken brest", "Chicken breast, cooked"),
+        ("cup of tea", "Tea, black"),
+        ("gatorade", "Sports drink"),
+        ("oat bar", "Oat bar"),
+    ],
+)
+async def test_everyday_query_ranks_the_expected_food_first(seeded_session, query, expected_name):
+    assert (await search_foods(seeded_session, query))[0].name == expected_name
+
+
+async def test_common_food_has_usda_nutrients_and_everyday_portions(seeded_session):
+    [banana, *_] = await search_foods(seeded_session, "banana")
+
+    assert FoodResponse.from_food(banana).model_dump() == {
+        "name": "Banana",
+        "kcalPer100g": 89,
+        "proteinPer100g": 1.09,
+        "carbsPer100g": 22.84,
+        "fatPer100g": 0.33,
+        "source": "usda_sr28",
+        "portions": [
+            {"label": "1 medium", "grams": 118},
+            {"label": "1 small", "grams": 101},
+            {"label": "1 large", "grams": 136},
+        ],
+    }
