@@ -19,3 +19,4 @@ class DevSettings(Settings):
     user_rate_limit: RateLimit = "1000000/minute"
     plan_rate_limit: RateLimit = "1000/day"
     meal_rate_limit: RateLimit = "1000/day"
+    socket_event_rate_limit: RateLimit = "100000/minute"

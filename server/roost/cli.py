@@ -1,12 +1,11 @@
 import asyncio
 import json
-import signal
-from contextlib import suppress
 from typing import Annotated
 
 import typer
 import uvicorn
 
+from roost.chat.commands import reports_app
 from roost.context import AppContext
 from roost.core.database import open_database
 from roost.core.logging import configure_logging
@@ -16,10 +15,11 @@ from roost.main import create_openapi_document
 from roost.migrations.runner import upgrade_database
 from roost.providers.production import create_production_providers
 from roost.sync.service import rotate_epoch
-from roost.worker import run_worker
+from roost.worker import run_worker_process
 
 app = typer.Typer(help="The Roost server.", add_completion=False, pretty_exceptions_enable=False)
 app.command("import-foods")(run_food_import)
+app.add_typer(reports_app, name="reports")
 
 
 @app.command("serve")
@@ -48,17 +48,8 @@ def start_worker() -> None:
     """Run background jobs."""
     settings = load_settings(ProductionSettings)
     configure_logging()
-
-    async def process_jobs() -> None:
-        context = AppContext(settings, create_production_providers(settings))
-        try:
-            await run_worker(context, settings.redis_url)
-        finally:
-            await context.close()
-
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
-    with suppress(KeyboardInterrupt):
-        asyncio.run(process_jobs())
+    context = AppContext(settings, create_production_providers(settings))
+    run_worker_process(context, settings.redis_url)
 
 
 @app.command("migrate")

@@ -4,11 +4,17 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
 
+import socketio
 from fastapi import FastAPI
+from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from roost.accounts.router import router as accounts_router
 from roost.auth.router import router as auth_router
+from roost.auth.sockets import close_session_sockets, register_event, register_handshake
+from roost.chat.delivery import send_message
+from roost.chat.router import router as chat_router
+from roost.chat.schemas import MessageRequest
 from roost.consent.router import router as consent_router
 from roost.context import AccountDeletionHook, AppContext, SignOutHook
 from roost.core.errors import ErrorBody
@@ -16,6 +22,10 @@ from roost.core.logging import configure_logging
 from roost.core.settings import ProductionSettings, Settings, load_settings
 from roost.entitlements.router import router as entitlements_router
 from roost.foods.router import router as foods_router
+from roost.groups.router import router as groups_router
+from roost.groups.schemas import StatusRequest
+from roost.groups.service import leave_all_groups
+from roost.groups.statuses import update_status
 from roost.health.router import router as health_router
 from roost.http.access_log import AccessLogMiddleware
 from roost.http.body_limit import BodyLimitMiddleware
@@ -31,16 +41,18 @@ from roost.sync.router import router as sync_router
 ROUTERS = [
     accounts_router,
     auth_router,
+    chat_router,
     consent_router,
     entitlements_router,
     foods_router,
+    groups_router,
     health_router,
     meals_router,
     plans_router,
     sync_router,
 ]
-ACCOUNT_DELETION_HOOKS: list[AccountDeletionHook] = []
-SIGN_OUT_HOOKS: list[SignOutHook] = []
+ACCOUNT_DELETION_HOOKS: list[AccountDeletionHook] = [leave_all_groups]
+SIGN_OUT_HOOKS: list[SignOutHook] = [close_session_sockets]
 # Overrides of the default body size limit.
 MAX_BODY_BYTES_BY_PATH: dict[str, int] = {MEAL_PATH: MAX_MEAL_BODY_BYTES}
 
@@ -69,9 +81,13 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     context = AppContext(settings, providers)
     context.account_deletion_hooks.extend(ACCOUNT_DELETION_HOOKS)
     context.sign_out_hooks.extend(SIGN_OUT_HOOKS)
+    register_handshake(context)
+    register_event(context, "chat:send", MessageRequest, send_message)
+    register_event(context, "status:update", StatusRequest, update_status)
 
     app = _create_api()
     app.state.context = context
+    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.sockets.server))
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(AccessLogMiddleware)
     register_error_handler(app)
@@ -86,12 +102,17 @@ def create_production_app() -> FastAPI:
 
 
 def create_openapi_document() -> dict[str, Any]:
-    """Describe the routes, and the record schemas that /sync carries as untyped `fields`."""
+    """Describe the routes, the socket payloads and the records that /sync carries as `fields`."""
     document = _create_api().openapi()
-    _, record_schemas = models_json_schema(
-        [(schema, "validation") for schema in RECORD_SCHEMAS.values()],
+    payload_models: list[type[BaseModel]] = [
+        *RECORD_SCHEMAS.values(),
+        MessageRequest,
+        StatusRequest,
+    ]
+    _, payload_schemas = models_json_schema(
+        [(model, "validation") for model in payload_models],
         ref_template="#/components/schemas/{model}",
     )
-    schemas = document["components"]["schemas"] | record_schemas["$defs"]
+    schemas = document["components"]["schemas"] | payload_schemas["$defs"]
     document["components"]["schemas"] = dict(sorted(schemas.items()))
     return document

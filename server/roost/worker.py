@@ -2,6 +2,8 @@
 
 import asyncio
 import logging
+import signal
+from contextlib import suppress
 from typing import Any
 
 from arq import Retry, Worker
@@ -10,12 +12,14 @@ from redis.exceptions import RedisError
 
 from roost.accounts.jobs import revoke_apple_token
 from roost.context import AppContext
+from roost.groups.invitations import send_invitation
 from roost.providers.job_queue import Job, create_arq_client
 
 logger = logging.getLogger(__name__)
 
 JOBS: list[Job[...]] = [
     revoke_apple_token,
+    send_invitation,
 ]
 
 # With delays that double from 1 second to 1 hour, the attempts span about 18 hours.
@@ -61,3 +65,17 @@ async def run_worker(context: AppContext, redis_url: str) -> None:
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
     finally:
         await redis.aclose(close_connection_pool=True)
+
+
+def run_worker_process(context: AppContext, redis_url: str) -> None:
+    """Process jobs until SIGINT or SIGTERM, then close `context`."""
+
+    async def process_jobs() -> None:
+        try:
+            await run_worker(context, redis_url)
+        finally:
+            await context.close()
+
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    with suppress(KeyboardInterrupt):
+        asyncio.run(process_jobs())

@@ -1,6 +1,6 @@
 """Configuration from environment variables. `.env.example` describes each one."""
 
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from cryptography.fernet import Fernet
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
@@ -10,6 +10,7 @@ from pydantic import (
     BeforeValidator,
     Field,
     HttpUrl,
+    NameEmail,
     SecretStr,
     StringConstraints,
     ValidationError,
@@ -70,12 +71,28 @@ class Settings(DatabaseSettings):
     user_rate_limit: RateLimit = "600/minute"
     plan_rate_limit: RateLimit = "30/day"
     meal_rate_limit: RateLimit = "60/day"
+    join_rate_limit: RateLimit = "20/hour"
+    invitation_rate_limit: RateLimit = "30/day"
+    socket_event_rate_limit: RateLimit = "60/minute"
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: NameEmail | None = None
     language_model_url: HttpUrl | None = None
     language_model_name: str = ""
     language_model_api_key: SecretStr | None = None
     language_model_processor_name: str | None = None
     # The app waits 90 seconds, which also covers the upload of a photo.
     language_model_timeout_seconds: float = Field(default=75, gt=0, le=85)
+
+    @field_validator("mail_from")
+    @classmethod
+    def validate_mail_from(cls, sender: NameEmail | None, info: ValidationInfo) -> NameEmail | None:
+        if bool(sender) != bool(info.data.get("smtp_host")):
+            raise ValueError("SMTP_HOST and MAIL_FROM must be set together")
+        return sender
 
     @field_validator("language_model_name")
     @classmethod

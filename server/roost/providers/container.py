@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 from roost.providers.identity.protocols import IdentityProvider, RevocableIdentityProvider
 from roost.providers.job_queue import JobQueue
 from roost.providers.language_model import LanguageModel
+from roost.providers.mail import Mailer
 from roost.providers.receipts import ReceiptVerifier
 
 
@@ -16,5 +17,6 @@ class Providers:
     receipt_verifier: ReceiptVerifier
     job_queue: JobQueue
     language_model: LanguageModel | None
+    mailer: Mailer | None
     # Closes the providers' connections at shutdown.
     exit_stack: AsyncExitStack = field(default_factory=AsyncExitStack)

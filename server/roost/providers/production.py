@@ -8,6 +8,7 @@ from roost.providers.identity.apple import AppleClientConfig, AppleIdentityProvi
 from roost.providers.identity.google import GoogleIdentityProvider
 from roost.providers.job_queue import ArqJobQueue
 from roost.providers.language_model import create_language_model
+from roost.providers.mail import create_mailer
 from roost.providers.receipts import RejectingReceiptVerifier
 
 # Two sequential provider calls fit inside the app's 10-second request timeout.
@@ -32,5 +33,6 @@ def create_production_providers(settings: ProductionSettings) -> Providers:
         receipt_verifier=RejectingReceiptVerifier(),
         job_queue=job_queue,
         language_model=create_language_model(settings, exit_stack),
+        mailer=create_mailer(settings),
         exit_stack=exit_stack,
     )

@@ -1,13 +1,11 @@
 import asyncio
-import os
-import sys
 
 import httpx
 import pytest
 from sqlalchemy import text
 
 from roost.core.database import open_database
-from tests.support.processes import ServerProcess, wait_until
+from tests.support.processes import create_api_process, wait_until
 from tests.support.riders import Rider
 from tests.support.sync import create_drink_mutations, post_sync
 
@@ -64,9 +62,7 @@ async def assert_stored_exactly_once(rider, record_ids):
 
 @pytest.fixture
 async def api_server(app, database_url):
-    command = [sys.executable, "-m", "uvicorn", "tests.support.asgi:app", "--host", "127.0.0.1"]
-    environment = os.environ | {"DATABASE_URL": database_url}
-    async with ServerProcess("http", command, environment) as server:
+    async with create_api_process(database_url) as server:
         yield server
 
 

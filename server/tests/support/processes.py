@@ -1,8 +1,10 @@
 """Server processes that a test starts on a free loopback port and may kill."""
 
 import asyncio
+import os
 import socket
 import subprocess
+import sys
 
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
@@ -48,3 +50,9 @@ class ServerProcess:
         assert self._process.returncode is None, f"{self._command} exited at startup"
         with socket.socket() as connection:
             return connection.connect_ex(("127.0.0.1", self._port)) == 0
+
+
+def create_api_process(database_url, redis_url=""):
+    command = [sys.executable, "-m", "uvicorn", "tests.support.asgi:app", "--host", "127.0.0.1"]
+    environment = os.environ | {"DATABASE_URL": database_url, "REDIS_URL": redis_url}
+    return ServerProcess("http", command, environment)

@@ -1,0 +1,75 @@
+"""Authenticates Socket.IO handshakes and passes validated events to feature handlers."""
+
+import logging
+from collections.abc import Awaitable, Callable
+from http import HTTPStatus
+from typing import Any, TypeVar
+from uuid import UUID
+
+from pydantic import BaseModel, ValidationError
+from socketio import exceptions
+
+from roost.auth.service import authenticate_token
+from roost.auth.tokens import AuthenticatedUser
+from roost.context import AppContext
+from roost.core.errors import UnauthorizedError, ValidationFailedError
+from roost.http.error_handler import convert_to_app_error
+
+logger = logging.getLogger(__name__)
+
+PayloadT = TypeVar("PayloadT", bound=BaseModel)
+
+
+def _describe_error(error: Exception) -> dict[str, Any]:
+    if isinstance(error, ValidationError):
+        error = ValidationFailedError.from_pydantic_errors(error.errors())
+    app_error = convert_to_app_error(error)
+    if app_error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        logger.error("A socket event failed with %s", app_error.code, exc_info=error)
+    return app_error.to_body().model_dump(mode="json")
+
+
+def register_handshake(context: AppContext) -> None:
+    async def accept_socket(socket_id: str, _environ: object, auth: object) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            if not isinstance(token, str):
+                raise UnauthorizedError("auth.token must hold a session token")
+            user = await authenticate_token(context, token.removeprefix("Bearer "))
+        except Exception as error:
+            body = _describe_error(error)
+            raise exceptions.ConnectionRefusedError(body["message"], body) from error
+        await context.sockets.server.save_session(socket_id, {"user": user})
+        await context.sockets.join_session(socket_id, user.session_id)
+
+    context.sockets.server.on("connect", accept_socket)
+
+
+def register_event(
+    context: AppContext,
+    event: str,
+    schema: type[PayloadT],
+    handler: Callable[[AppContext, AuthenticatedUser, PayloadT], Awaitable[BaseModel]],
+) -> None:
+    """Acknowledge `event` with `{data}`, the result of `handler`, or with `{error}`.
+
+    `user` dates from the handshake, so `handler` must check that it still has access.
+    """
+
+    async def handle_event(socket_id: str, payload: object = None, *_: object) -> dict[str, Any]:
+        try:
+            user = (await context.sockets.server.get_session(socket_id))["user"]
+            await context.rate_limiter.enforce_limit(
+                context.settings.socket_event_rate_limit, scope=event, key=user.id
+            )
+            result = await handler(context, user, schema.model_validate(payload))
+        except Exception as error:
+            return {"error": _describe_error(error)}
+        return {"data": result.model_dump(mode="json")}
+
+    context.sockets.server.on(event, handle_event)
+
+
+async def close_session_sockets(context: AppContext, session_id: UUID) -> None:
+    """Withhold even the events whose recipients were read before the sign-out committed."""
+    await context.sockets.close_session(session_id)

@@ -1,0 +1,46 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+import socketio
+from pydantic import BaseModel
+from redis.asyncio.connection import parse_url
+
+REDIS_CONNECT_TIMEOUT_SECONDS = 1
+
+
+def get_channel_name(redis_url: str) -> str:
+    """Pub/sub ignores the database number, so the name separates deployments on one Redis."""
+    return f"roost:socketio:{parse_url(redis_url).get('db', 0)}"
+
+
+def _create_client_manager(redis_url: str | None) -> socketio.AsyncManager:
+    if redis_url is None:
+        return socketio.AsyncManager()
+    options = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS, "socket_keepalive": True}
+    return socketio.AsyncRedisManager(redis_url, get_channel_name(redis_url), redis_options=options)
+
+
+class Sockets:
+    """The Socket.IO server of one process. Each socket is in the room of its auth session."""
+
+    def __init__(self, redis_url: str | None) -> None:
+        self.server = socketio.AsyncServer(
+            async_mode="asgi",
+            client_manager=_create_client_manager(redis_url),
+            # Polling would need sticky sessions.
+            transports=["websocket"],
+            # The handshake carries a token and no cookie, so the origin grants nothing.
+            cors_allowed_origins="*",
+        )
+
+    async def join_session(self, socket_id: str, session_id: UUID) -> None:
+        await self.server.enter_room(socket_id, str(session_id))
+
+    async def close_session(self, session_id: UUID) -> None:
+        await self.server.close_room(str(session_id))
+
+    async def emit_event(self, event: str, payload: BaseModel, session_ids: Sequence[UUID]) -> None:
+        # python-socketio treats an empty list of rooms as every client.
+        if session_ids:
+            rooms = [str(session_id) for session_id in session_ids]
+            await self.server.emit(event, payload.model_dump(mode="json"), to=rooms)

@@ -1,0 +1,97 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from roost.auth.dependencies import CurrentUser
+from roost.entitlements.dependencies import EntitledUser
+from roost.groups import invitations, queries, service
+from roost.groups.dependencies import GroupId, OwnedGroup, UserId
+from roost.groups.ride_router import router as ride_router
+from roost.groups.schemas import (
+    DisplayNameRequest,
+    DisplayNameResponse,
+    GroupNameResponse,
+    GroupRequest,
+    GroupResponse,
+    InvitationRequest,
+    JoinRequest,
+)
+from roost.http.dependencies import Context, DatabaseSession
+
+router = APIRouter(tags=["groups"])
+router.include_router(ride_router)
+
+
+@router.get("/groups")
+async def list_groups(user: EntitledUser, session: DatabaseSession) -> list[GroupResponse]:
+    groups = await queries.list_user_groups(session, user.id)
+    return await queries.describe_groups(session, groups, user.id)
+
+
+@router.post("/groups", status_code=HTTPStatus.CREATED)
+async def create_group(
+    body: GroupRequest, user: EntitledUser, context: Context, session: DatabaseSession
+) -> GroupResponse:
+    group = await service.create_group(context, session, user.id, body.name)
+    return await queries.describe_group(session, group, user.id)
+
+
+@router.patch("/groups/{groupId}", status_code=HTTPStatus.NO_CONTENT)
+async def rename_group(
+    body: GroupRequest, group: OwnedGroup, context: Context, session: DatabaseSession
+) -> None:
+    await service.rename_group(context, session, group, body.name)
+
+
+@router.delete("/groups/{groupId}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_group(group: OwnedGroup, context: Context, session: DatabaseSession) -> None:
+    await service.delete_group(context, session, group)
+
+
+@router.post("/groups/{groupId}/invitations", status_code=HTTPStatus.NO_CONTENT)
+async def invite_by_email(body: InvitationRequest, group: OwnedGroup, context: Context) -> None:
+    await invitations.invite_by_email(context, group, body.email)
+
+
+@router.delete("/groups/{groupId}/members/{userId}", status_code=HTTPStatus.NO_CONTENT)
+async def remove_member(
+    user_id: UserId, group: OwnedGroup, context: Context, session: DatabaseSession
+) -> None:
+    """Remove a member and replace the group's code."""
+    await service.remove_member(context, session, group, user_id)
+
+
+@router.get("/memberships")
+async def list_group_names(user: CurrentUser, session: DatabaseSession) -> list[GroupNameResponse]:
+    """List the user's groups by name only. Needs no entitlement."""
+    groups = await queries.list_user_groups(session, user.id)
+    return [GroupNameResponse.model_validate(group) for group in groups]
+
+
+@router.post("/memberships")
+async def join_group(
+    body: JoinRequest, user: EntitledUser, context: Context, session: DatabaseSession
+) -> GroupResponse:
+    group = await service.join_group(context, session, user.id, body.code)
+    return await queries.describe_group(session, group, user.id)
+
+
+@router.delete("/memberships/{groupId}", status_code=HTTPStatus.NO_CONTENT)
+async def leave_group(
+    group_id: GroupId, user: CurrentUser, context: Context, session: DatabaseSession
+) -> None:
+    """Leave a group. An owner passes it to the longest-standing member. Needs no entitlement."""
+    await service.leave_group(context, session, group_id, user.id)
+
+
+@router.get("/account/display-name")
+async def get_display_name(user: CurrentUser, session: DatabaseSession) -> DisplayNameResponse:
+    return DisplayNameResponse(display_name=await service.get_display_name(session, user.id))
+
+
+@router.put("/account/display-name", status_code=HTTPStatus.NO_CONTENT)
+async def set_display_name(
+    body: DisplayNameRequest, user: EntitledUser, context: Context, session: DatabaseSession
+) -> None:
+    """Set the name that the user's groups see."""
+    await service.set_display_name(context, session, user.id, body.display_name)

@@ -1,0 +1,144 @@
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roost.auth.models import User
+from roost.context import AppContext
+from roost.core.errors import NotFoundError
+from roost.groups.access import lock_group_as_member
+from roost.groups.codes import generate_code
+from roost.groups.errors import (
+    GroupFullError,
+    GroupNotFoundError,
+    TooManyGroupsError,
+    UnknownCodeError,
+)
+from roost.groups.events import announce_group_update
+from roost.groups.models import Group, GroupMember, GroupRide, GroupRideAnswer
+from roost.groups.queries import list_user_group_ids
+
+MAX_MEMBER_COUNT = 100
+MAX_GROUPS_PER_USER = 20
+
+
+async def create_group(
+    context: AppContext, session: AsyncSession, user_id: UUID, name: str
+) -> Group:
+    group = Group(name=name, owner_id=user_id, code=await _generate_unused_code(session))
+    session.add(group)
+    await session.flush()
+    await _add_member(context, session, group, user_id)
+    return group
+
+
+async def join_group(context: AppContext, session: AsyncSession, user_id: UUID, code: str) -> Group:
+    """Joining again succeeds, so that a retry after a lost response does."""
+    await context.rate_limiter.enforce_limit(
+        context.settings.join_rate_limit, scope="join", key=user_id
+    )
+    statement = select(Group).where(Group.code == code).with_for_update(key_share=True)
+    group = await session.scalar(statement)
+    if group is None:
+        raise UnknownCodeError("No group has this code")
+    if await session.get(GroupMember, (group.id, user_id)) is None:
+        await _add_member(context, session, group, user_id)
+    return group
+
+
+async def rename_group(context: AppContext, session: AsyncSession, group: Group, name: str) -> None:
+    group.name = name
+    await announce_group_update(context, session, group.id)
+
+
+async def delete_group(context: AppContext, session: AsyncSession, group: Group) -> None:
+    await announce_group_update(context, session, group.id)
+    await session.delete(group)
+
+
+async def remove_member(
+    context: AppContext, session: AsyncSession, group: Group, user_id: UUID
+) -> None:
+    if await session.get(GroupMember, (group.id, user_id)) is None:
+        raise NotFoundError("userId is not a member of this group")
+    # The removed rider knows the old code.
+    group.code = await _generate_unused_code(session)
+    await _delete_membership(context, session, group, user_id)
+
+
+async def leave_group(
+    context: AppContext, session: AsyncSession, group_id: UUID, user_id: UUID
+) -> None:
+    group = await lock_group_as_member(session, group_id, user_id)
+    await _delete_membership(context, session, group, user_id)
+
+
+async def leave_all_groups(context: AppContext, session: AsyncSession, user_id: UUID) -> None:
+    """The account deletion hook. The user's messages go with the cascade of the user row."""
+    for group_id in await list_user_group_ids(session, user_id):
+        # The owner may have removed the user since the list was read.
+        with suppress(GroupNotFoundError):
+            await leave_group(context, session, group_id, user_id)
+    await session.flush()
+
+
+async def get_display_name(session: AsyncSession, user_id: UUID) -> str | None:
+    return await session.scalar(select(User.display_name).where(User.id == user_id))
+
+
+async def set_display_name(
+    context: AppContext, session: AsyncSession, user_id: UUID, display_name: str
+) -> None:
+    await session.execute(update(User).where(User.id == user_id).values(display_name=display_name))
+    for group_id in await list_user_group_ids(session, user_id):
+        await announce_group_update(context, session, group_id)
+
+
+async def _generate_unused_code(session: AsyncSession) -> str:
+    while True:
+        code = generate_code()
+        if not await session.scalar(select(exists().where(Group.code == code))):
+            return code
+
+
+async def _count_memberships(session: AsyncSession, condition: ColumnElement[bool]) -> int:
+    return (await session.execute(select(func.count()).where(condition))).scalar_one()
+
+
+async def _add_member(
+    context: AppContext, session: AsyncSession, group: Group, user_id: UUID
+) -> None:
+    if await _count_memberships(session, GroupMember.group_id == group.id) >= MAX_MEMBER_COUNT:
+        raise GroupFullError(
+            f"A group has at most {MAX_MEMBER_COUNT} members", {"limit": MAX_MEMBER_COUNT}
+        )
+    if await _count_memberships(session, GroupMember.user_id == user_id) >= MAX_GROUPS_PER_USER:
+        raise TooManyGroupsError(
+            f"A user is in at most {MAX_GROUPS_PER_USER} groups", {"limit": MAX_GROUPS_PER_USER}
+        )
+    session.add(GroupMember(group_id=group.id, user_id=user_id))
+    await announce_group_update(context, session, group.id)
+
+
+async def _delete_membership(
+    context: AppContext, session: AsyncSession, group: Group, user_id: UUID
+) -> None:
+    await announce_group_update(context, session, group.id)
+    is_in_group = GroupMember.group_id == group.id
+    await session.execute(delete(GroupMember).where(is_in_group, GroupMember.user_id == user_id))
+    ride_ids = select(GroupRide.id).where(GroupRide.group_id == group.id)
+    await session.execute(
+        delete(GroupRideAnswer).where(
+            GroupRideAnswer.user_id == user_id, GroupRideAnswer.ride_id.in_(ride_ids)
+        )
+    )
+    if group.owner_id != user_id:
+        return
+    successor_id = await session.scalar(
+        select(GroupMember.user_id).where(is_in_group).order_by(GroupMember.joined_at).limit(1)
+    )
+    if successor_id is None:
+        await session.delete(group)
+    else:
+        group.owner_id = successor_id

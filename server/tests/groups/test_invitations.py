@@ -1,0 +1,104 @@
+from dataclasses import replace
+from email import message_from_bytes, policy
+
+import pytest
+from aiosmtpd.controller import Controller
+
+from tests.support.processes import find_free_port
+
+
+class FakeSmtpHandler:
+    def __init__(self):
+        self.port = find_free_port()
+        self.messages = []
+        self.refusals = []
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.refusals.pop() if self.refusals else "250 OK"
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_server():
+    handler = FakeSmtpHandler()
+    controller = Controller(handler, "127.0.0.1", handler.port, server_hostname="localhost")
+    controller.start()
+    yield handler
+    controller.stop()
+
+
+@pytest.fixture
+def settings(settings, smtp_server):
+    mail_settings = {
+        "smtp_host": "127.0.0.1",
+        "smtp_port": smtp_server.port,
+        "smtp_security": "none",
+        "mail_from": "Roost <invitations@example.com>",
+        "invitation_rate_limit": "4/day",
+    }
+    return settings.model_copy(update=mail_settings)
+
+
+@pytest.fixture
+def invite_rider(group, providers):
+    async def invite_rider(email="rider@example.com"):
+        response = await group.owner.post(f"{group.path}/invitations", json={"email": email})
+        await providers.job_queue.wait_until_idle()
+        return response
+
+    return invite_rider
+
+
+async def test_an_invitation_carries_the_code(group, invite_rider, smtp_server):
+    await invite_rider(" rider@Example.com ")
+
+    [message] = smtp_server.messages
+    assert message["To"] == "rider@example.com"
+    assert group.code in message.get_content()
+
+
+async def test_a_group_name_stays_plain_text(group, invite_rider, smtp_server):
+    await group.owner.patch(group.path, json={"name": "<b>Örebro</b> {code}"})
+
+    await invite_rider()
+
+    [message] = smtp_server.messages
+    assert message.get_content_type() == "text/plain"
+    assert 'Owner invited you to "<b>Örebro</b> {code}"' in message.get_content()
+
+
+async def test_a_list_of_addresses_is_rejected(invite_rider):
+    assert (await invite_rider("a@example.com, b@example.com")).status_code == 422
+
+
+@pytest.mark.parametrize(("reply", "expected_count"), [("450 Busy", 1), ("550 No such user", 0)])
+async def test_only_a_temporary_refusal_is_retried(
+    invite_rider, smtp_server, reply, expected_count
+):
+    smtp_server.refusals.append(reply)
+
+    await invite_rider()
+
+    assert len(smtp_server.messages) == expected_count
+
+
+async def test_invitations_are_rate_limited_per_owner(invite_rider):
+    responses = [await invite_rider(f"rider{index}@example.com") for index in range(5)]
+
+    assert [response.status_code for response in responses] == [204, 204, 204, 204, 429]
+
+
+async def test_invitations_are_rate_limited_per_recipient(invite_rider):
+    responses = [await invite_rider() for _ in range(4)]
+
+    assert [response.status_code for response in responses] == [204, 204, 204, 429]
+
+
+async def test_a_server_without_smtp_reports_it(invite_rider, context):
+    context.providers = replace(context.providers, mailer=None)
+
+    assert (await invite_rider()).json()["code"] == "mail_unavailable"

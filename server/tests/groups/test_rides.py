@@ -1,0 +1,64 @@
+import pytest
+
+from tests.support.groups import create_ride_body, get_only_group, schedule_ride
+
+
+@pytest.fixture
+async def ride_path(group):
+    return f"{group.path}/rides/{(await schedule_ride(group))['id']}"
+
+
+async def list_rides(rider):
+    return (await get_only_group(rider))["rides"]
+
+
+async def test_a_scheduled_ride_is_listed_with_its_utc_offset(group):
+    await schedule_ride(group)
+
+    [ride] = await list_rides(group.member)
+    assert ride["dateTime"].endswith("T09:00:00+02:00")
+
+
+async def test_a_scheduled_ride_is_broadcast(group, member_socket):
+    await schedule_ride(group)
+
+    assert (await member_socket.wait_for_payload("group:ride"))["meetPoint"] == "Old mill car park"
+
+
+async def test_members_see_an_edit(group, ride_path):
+    await group.owner.put(ride_path, json=create_ride_body(meetPoint="North gate"))
+
+    assert [ride["meetPoint"] for ride in await list_rides(group.member)] == ["North gate"]
+
+
+async def test_a_cancelled_ride_is_broadcast_and_no_longer_listed(group, ride_path, member_socket):
+    await group.owner.delete(ride_path)
+
+    assert (await member_socket.wait_for_payload("group:ride"))["isCancelled"] is True
+    assert await list_rides(group.member) == []
+
+
+@pytest.mark.parametrize("date_time", ["0001-01-01T00:00+14:00", "9999-12-31T23:59-12:00"])
+async def test_a_past_or_distant_ride_is_rejected(group, date_time):
+    body = create_ride_body(dateTime=date_time)
+
+    response = await group.owner.post(f"{group.path}/rides", json=body)
+
+    assert response.json()["code"] == "ride_date_out_of_range"
+
+
+async def test_a_second_answer_replaces_the_first(group, ride_path):
+    await group.member.put(f"{ride_path}/answer", json={"attendance": "going"})
+    await group.member.put(f"{ride_path}/answer", json={"attendance": "not_going"})
+
+    [ride] = await list_rides(group.owner)
+    assert ride["answers"] == [{"userId": str(group.member.user_id), "attendance": "not_going"}]
+
+
+async def test_leaving_withdraws_the_riders_answers(group, ride_path):
+    await group.member.put(f"{ride_path}/answer", json={"attendance": "going"})
+
+    await group.member.delete(f"/memberships/{group.id}")
+
+    [ride] = await list_rides(group.owner)
+    assert ride["answers"] == []

@@ -1,0 +1,47 @@
+from unittest.mock import ANY
+
+from tests.support.groups import get_only_group
+
+STATUS = {"band": "push", "lastWorkoutDate": "2027-01-08"}
+
+
+async def test_only_the_band_and_the_last_workout_date_are_relayed(
+    group, owner_socket, member_socket
+):
+    await owner_socket.call("status:update", STATUS | {"total": 82, "kcal": 2400})
+
+    assert await member_socket.wait_for_payload("status:update") == {
+        "userId": str(group.owner.user_id),
+        "groupId": group.id,
+        "band": "push",
+        "lastWorkoutDate": "2027-01-08",
+        "updatedAt": ANY,
+    }
+
+
+async def test_a_status_is_stored_for_members_who_are_offline(group, owner_socket):
+    await owner_socket.call("status:update", STATUS)
+
+    assert (await get_only_group(group.member))["members"][0]["band"] == "push"
+
+
+async def test_a_workout_alone_keeps_the_band_and_its_age(owner_socket):
+    first = (await owner_socket.call("status:update", STATUS))["data"]
+
+    second = (await owner_socket.call("status:update", {"lastWorkoutDate": "2027-01-09"}))["data"]
+
+    assert second == first | {"lastWorkoutDate": "2027-01-09"}
+
+
+async def test_a_score_in_place_of_a_band_is_rejected(owner_socket):
+    acknowledgement = await owner_socket.call("status:update", {"band": 82})
+
+    assert acknowledgement["error"]["code"] == "validation_failed"
+
+
+async def test_a_lapsed_rider_cannot_update_a_status(group, member_socket):
+    await group.member.expire_entitlement()
+
+    acknowledgement = await member_socket.call("status:update", STATUS)
+
+    assert acknowledgement["error"]["code"] == "entitlement_required"

@@ -1,0 +1,88 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import socketio
+
+from tests.support.processes import wait_until
+from tests.support.riders import Rider
+
+
+class RecordingSocket(socketio.AsyncClient):
+    """The socket of one phone. It records every event that it receives."""
+
+    def __init__(self):
+        super().__init__(reconnection=False, handle_sigint=False)
+        self._events = []
+        self.refusal = None
+        self.on("*", lambda event, payload: self._events.append((event, payload)))
+        self.on("connect_error", lambda refusal: setattr(self, "refusal", refusal))
+
+    async def open(self, url, token):
+        await self.connect(url, auth={"token": token}, transports=["websocket"], wait_timeout=30)
+
+    def get_payloads(self, event):
+        return [payload for name, payload in self._events if name == event]
+
+    async def wait_for_payload(self, event):
+        await wait_until(lambda: self.get_payloads(event))
+        return self.get_payloads(event)[0]
+
+    async def list_event_names(self):
+        """A socket is ordered, so all earlier events precede this acknowledgement."""
+        await self.call("chat:send", None)
+        return [name for name, _ in self._events]
+
+    async def send_message(self, group_id, text, client_id=None):
+        payload = {"groupId": group_id, "clientId": client_id or uuid4().hex, "text": text}
+        return await self.call("chat:send", payload)
+
+
+@dataclass
+class SampleGroup:
+    id: str
+    code: str
+    owner: Rider
+    member: Rider
+
+    @property
+    def path(self):
+        return f"/groups/{self.id}"
+
+
+async def get_json(rider, path, **parameters):
+    return (await rider.get(path, params=parameters)).raise_for_status().json()
+
+
+async def create_group(owner, name="Mud Hounds"):
+    return (await owner.post("/groups", json={"name": name})).raise_for_status().json()
+
+
+async def join_group(rider, code):
+    return await rider.post("/memberships", json={"code": code})
+
+
+async def get_only_group(rider):
+    [group] = await get_json(rider, "/groups")
+    return group
+
+
+async def list_texts(rider, group):
+    page = await get_json(rider, f"{group.path}/messages")
+    return [message["text"] for message in page["messages"]]
+
+
+def create_ride_body(**overrides):
+    date = (datetime.now(UTC) + timedelta(days=3)).date()
+    body = {
+        "dateTime": f"{date}T09:00:00+02:00",
+        "meetPoint": "Old mill car park",
+        "plannedMin": 120,
+        "intensity": 3,
+    }
+    return body | overrides
+
+
+async def schedule_ride(group):
+    response = await group.owner.post(f"{group.path}/rides", json=create_ride_body())
+    return response.raise_for_status().json()
