@@ -1,1 +1,11 @@
-export const RIDE_ROUTES = [];
+import {EditRideScreen} from '../../screens/EditRide/EditRideScreen';
+import {LogResultScreen} from '../../screens/LogResult/LogResultScreen';
+import {PreRideScreen} from '../../screens/PreRide/PreRideScreen';
+import {RaceHistoryScreen} from '../../screens/RaceHistory/RaceHistoryScreen';
+
+export const RIDE_ROUTES = [
+  {name: 'EditRide', component: EditRideScreen, isForm: true, isPaid: true},
+  {name: 'PreRide', component: PreRideScreen},
+  {name: 'LogResult', component: LogResultScreen, isForm: true, isPaid: true},
+  {name: 'RaceHistory', component: RaceHistoryScreen},
+];

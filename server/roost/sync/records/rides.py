@@ -4,6 +4,7 @@ from pydantic import Field, model_validator
 
 from roost.sync.records.base import DateTimeText, Identifier, Rating, RecordSchema
 from roost.sync.records.imports import AverageHr, DistanceKm, ElevationM, ImportedActivity
+from roost.sync.records.profile import WeightKg
 
 RideType = Literal["training", "race", "group"]
 PlannedMin = Annotated[int, Field(ge=5, le=1440)]
@@ -24,6 +25,9 @@ class Ride(RecordSchema):
     avg_hr: AverageHr | None = None
     notes: str | None = Field(default=None, max_length=2000)
     did_cramp: bool | None = None
+    weight_before_kg: WeightKg | None = None
+    weight_after_kg: WeightKg | None = None
+    fluid_drunk_ml: float | None = Field(default=None, ge=0, le=15_000)
     race_class: str | None = Field(default=None, max_length=60)
     race_outcome: Literal["finished", "dnf", "dns"] | None = None
     position: int | None = Field(default=None, ge=1, le=10_000)

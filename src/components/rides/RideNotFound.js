@@ -1,0 +1,15 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../EmptyState';
+import {Screen} from '../Screen';
+import {StackHeader} from '../ScreenHeader';
+
+/** Replaces a screen whose ride was removed by a sync while it was open. */
+export function RideNotFound({onBack}) {
+  const {t} = useTranslation('rides');
+  return (
+    <Screen header={<StackHeader onBack={onBack} />}>
+      <EmptyState icon={CalendarX} title={t('notFound.title')} message={t('notFound.message')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import moment from 'moment';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {toOffsetDateTime} from '../../domain/dates';
+import fieldBounds from '../../domain/fieldBounds.json';
+import {FIXED_UNITS} from '../../domain/units';
+import {ChoiceField} from '../form/ChoiceField';
+import {DateTimeRow} from '../form/DateTimeRow';
+import {FieldFrame} from '../form/FieldFrame';
+import {StepperField} from '../form/StepperField';
+import {NumberScale} from '../NumberScale';
+import {Column} from '../Stack';
+
+const INTENSITIES = [1, 2, 3, 4, 5];
+const DURATION_STEP_MIN = 15;
+
+/**
+ * Binds `dateTime` (ISO text with offset), `plannedMin` and `intensity`; createScheduleDraft gives
+ * their defaults. `validateStart(dateTime)` returns true or a message.
+ */
+export function RideScheduleFields({control, validateStart}) {
+  const {t} = useTranslation('rides');
+  const {field, fieldState} = useController({
+    control,
+    name: 'dateTime',
+    rules: {validate: validateStart},
+  });
+
+  const pickerProps = {
+    // Without its offset, the text shows the planned wall-clock time in any device time zone.
+    value: moment(field.value.slice(0, 16)).toDate(),
+    onChange: date => field.onChange(toOffsetDateTime(date)),
+  };
+
+  return (
+    <Column gap="md">
+      <DateTimeRow mode="date" label={t('fields.date')} {...pickerProps} />
+      <FieldFrame error={fieldState.error}>
+        <DateTimeRow mode="time" label={t('fields.time')} {...pickerProps} />
+      </FieldFrame>
+      <StepperField
+        control={control}
+        name="plannedMin"
+        label={t('fields.duration')}
+        unit={FIXED_UNITS.minutes}
+        bounds={fieldBounds.Ride.plannedMin}
+        step={DURATION_STEP_MIN}
+        isRequired
+      />
+      <ChoiceField
+        as={NumberScale}
+        control={control}
+        name="intensity"
+        label={t('fields.intensity')}
+        options={INTENSITIES.map(value => ({value, label: t(`intensities.${value}`)}))}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,37 @@
+import {CodedError} from '../../domain/CodedError';
+import {buildDeleteChange, buildUpdateChanges} from '../../domain/recordChanges';
+import {buildRideCreation, buildRideUpdate} from '../../domain/rideChanges';
+import {useRecordMutation} from './useRecordMutation';
+
+function buildStoredRideUpdate({rideId, fields}, snapshot) {
+  const ride = snapshot.getRecord('rides', rideId);
+  if (!ride) {
+    throw new CodedError({code: 'not_found', message: `Ride ${rideId} does not exist`});
+  }
+  return buildRideUpdate(ride, fields);
+}
+
+/** A mutation that takes `{rideId, fields}` and creates a planned ride. */
+export function useCreateRide() {
+  return useRecordMutation(({rideId, fields}) => buildRideCreation(rideId, fields));
+}
+
+/** A mutation that takes `{rideId, fields}`. */
+export function useUpdateRide() {
+  return useRecordMutation(buildStoredRideUpdate);
+}
+
+/** A mutation that takes the ride's id. */
+export function useDeleteRide() {
+  return useRecordMutation(rideId => [buildDeleteChange('rides', rideId)]);
+}
+
+/** A mutation that takes `{rideId, fields}` and, to update the profile, `sweatRateLph`. */
+export function useSaveSweatTest() {
+  return useRecordMutation(({sweatRateLph, ...rideUpdate}, snapshot) => [
+    ...buildStoredRideUpdate(rideUpdate, snapshot),
+    ...(sweatRateLph
+      ? buildUpdateChanges('profiles', snapshot.getRecord('profiles', 'me'), {sweatRateLph})
+      : []),
+  ]);
+}

@@ -1,0 +1,8 @@
+import {RideNotFound} from '../../components/rides/RideNotFound';
+import {useRide} from '../../data/hooks/useRideRecords';
+import {ResultForm} from './ResultForm';
+
+export function LogResultScreen({navigation, route}) {
+  const ride = useRide(route.params.rideId);
+  return ride ? <ResultForm ride={ride} /> : <RideNotFound onBack={navigation.goBack} />;
+}

@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {ChoiceField} from '../../components/form/ChoiceField';
+import {DiscardGuard} from '../../components/form/DiscardGuard';
+import {pickDirtyValues} from '../../components/form/pickDirtyValues';
+import {TextField} from '../../components/form/TextField';
+import {RideHeadingCard} from '../../components/rides/RideHeadingCard';
+import {Screen} from '../../components/Screen';
+import {StackHeader} from '../../components/ScreenHeader';
+import {useToast} from '../../components/Toast';
+import {useToday} from '../../data/hooks/useClock';
+import {useUpdateRide} from '../../data/hooks/useRideMutations';
+import fieldBounds from '../../domain/fieldBounds.json';
+import {createResultDraft} from '../../domain/rideDrafts';
+import {getRideDate} from '../../domain/rides';
+import {MeasurementFields} from './MeasurementFields';
+import {RaceFields} from './RaceFields';
+
+export function ResultForm({ride}) {
+  const {t} = useTranslation('rides');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const today = useToday();
+  const updateRide = useUpdateRide();
+  const {control, formState, handleSubmit, setValue} = useForm({
+    defaultValues: createResultDraft(ride),
+  });
+  const raceOutcome = useWatch({control, name: 'raceOutcome'});
+
+  const hasStarted = raceOutcome !== 'dns';
+  const crampOptions = [
+    {value: false, label: t('result.no')},
+    {value: true, label: t('result.yes')},
+  ];
+
+  const handleSaved = undo => {
+    navigation.goBack();
+    toast.showUndo(t('result.saved'), undo);
+  };
+  const handleSave = handleSubmit(values => {
+    const fields = {...pickDirtyValues(values, formState), raceOutcome, status: 'completed'};
+    return updateRide.mutateAsync({rideId: ride.id, fields}).then(handleSaved, toast.showError);
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('result.title')} onClose={navigation.goBack} />}
+      footer={
+        <Button label={t('result.save')} isLoading={formState.isSubmitting} onPress={handleSave} />
+      }>
+      <RideHeadingCard
+        ride={ride}
+        today={today}
+        note={getRideDate(ride) > today ? t('result.futureRide') : null}
+      />
+      {ride.type === 'race' ? <RaceFields control={control} setValue={setValue} /> : null}
+      {hasStarted ? <MeasurementFields control={control} ride={ride} /> : null}
+      <Card>
+        {hasStarted ? (
+          <ChoiceField
+            control={control}
+            name="didCramp"
+            label={t('fields.didCramp')}
+            options={crampOptions}
+          />
+        ) : null}
+        <TextField
+          control={control}
+          name="notes"
+          label={t('fields.notes')}
+          placeholder={t('result.notesPlaceholder')}
+          bounds={fieldBounds.Ride.notes}
+          multiline
+        />
+      </Card>
+      <DiscardGuard control={control} />
+    </Screen>
+  );
+}

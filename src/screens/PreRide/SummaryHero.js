@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+import {HeroCard} from '../../components/HeroCard';
+import {ProgressBar} from '../../components/ProgressBar';
+import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
+import {
+  formatElapsedTime,
+  formatOptionalValue,
+  formatPosition,
+  formatRideStart,
+  joinDetails,
+} from '../../components/rides/rideText';
+import {Column, Row} from '../../components/Stack';
+import {Stat, StatRow} from '../../components/Stat';
+import {StatusChip} from '../../components/StatusChip';
+import {Text} from '../../components/Text';
+import {useToday} from '../../data/hooks/useClock';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/races';
+import {getRideResult, isNonStarter} from '../../domain/rides';
+
+export function SummaryHero({ride}) {
+  const {t} = useTranslation('rides');
+  const today = useToday();
+  const isRace = ride.type === 'race';
+  return (
+    <HeroCard>
+      <Row isSpread isWrapping>
+        <Text variant="overline" color="secondaryText">
+          {formatRideStart(ride, today)}
+        </Text>
+        <StatusChip label={t(`types.${ride.type}`)} color={RIDE_TYPE_COLORS[ride.type]} />
+      </Row>
+      {isRace ? <RaceResult race={ride} /> : null}
+      {isNonStarter(ride) ? null : (
+        <Measurements ride={ride} variant={isRace ? 'numeralSmall' : 'numeral'} />
+      )}
+    </HeroCard>
+  );
+}
+
+function RaceResult({race}) {
+  const {t} = useTranslation('rides');
+
+  if (!isRanked(race)) {
+    return (
+      <Column>
+        <Text variant="title">{t(`outcomeNames.${getRaceOutcome(race) ?? 'unknown'}`)}</Text>
+        {race.raceClass ? <Text color="secondaryText">{race.raceClass}</Text> : null}
+      </Column>
+    );
+  }
+  const percentile = calculatePercentile(race);
+  return (
+    <Column gap="sm">
+      <Row accessible isWrapping align="baseline">
+        <Text variant="numeralLarge">{formatPosition(race.position)}</Text>
+        <Text variant="heading" color="secondaryText">
+          {t('summary.ofField', {fieldSize: race.fieldSize})}
+        </Text>
+      </Row>
+      <ProgressBar progress={percentile / 100} color="ride" />
+      <Text variant="caption" color="secondaryText">
+        {joinDetails(race.raceClass, t('summary.percentile', {percentile}))}
+      </Text>
+    </Column>
+  );
+}
+
+function Measurements({ride, variant}) {
+  const {t} = useTranslation('rides');
+  const {distance, elevation, hours} = useUnits();
+  const {distanceKm, elevationM, durationMin} = getRideResult(ride);
+  return (
+    <StatRow>
+      <Stat
+        variant={variant}
+        label={t('fields.distanceKm')}
+        unit={distance.symbol}
+        value={formatOptionalValue(distanceKm, distance)}
+      />
+      <Stat
+        variant={variant}
+        label={t('fields.elevationM')}
+        unit={elevation.symbol}
+        value={formatOptionalValue(elevationM, elevation)}
+      />
+      <Stat
+        variant={variant}
+        label={t(durationMin == null ? 'stats.plannedTime' : 'stats.time')}
+        unit={hours.symbol}
+        value={formatElapsedTime(durationMin ?? ride.plannedMin)}
+      />
+    </StatRow>
+  );
+}

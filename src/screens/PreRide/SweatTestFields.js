@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {NumberField} from '../../components/form/NumberField';
+import {Row} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import fieldBounds from '../../domain/fieldBounds.json';
+
+export function SweatTestFields({control, isFluidRequired}) {
+  const {t} = useTranslation('rides');
+  const units = useUnits();
+
+  const getFieldProps = name => ({
+    control,
+    name,
+    label: t(`sweatTest.fields.${name}`),
+    bounds: fieldBounds.Ride[name],
+    isFlexible: true,
+  });
+
+  return (
+    <>
+      <Text color="secondaryText">{t('sweatTest.instructions')}</Text>
+      <Row gap="md" align="flex-start">
+        <NumberField {...getFieldProps('weightBeforeKg')} unit={units.weight} isRequired />
+        <NumberField {...getFieldProps('weightAfterKg')} unit={units.weight} />
+      </Row>
+      <Row gap="md" align="flex-start">
+        <NumberField
+          {...getFieldProps('fluidDrunkMl')}
+          unit={units.volume}
+          isRequired={isFluidRequired}
+        />
+        <NumberField {...getFieldProps('durationMin')} unit={units.minutes} isRequired />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {Stat, StatRow} from '../../components/Stat';
+import {Text} from '../../components/Text';
+import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {formatQuantity, formatValue} from '../../i18n/format';
+
+/** `result` comes from evaluateSweatTest. */
+export function SweatTestResult({result}) {
+  const {t} = useTranslation('rides');
+  const profile = useRiderProfile();
+  const unit = useUnits().sweatRate;
+  return (
+    <>
+      <StatRow>
+        <Stat
+          label={t('sweatTest.measured')}
+          unit={unit.symbol}
+          value={formatValue(result.measuredLph, unit)}
+        />
+        <Stat
+          label={t('sweatTest.baseRate')}
+          unit={unit.symbol}
+          value={formatValue(result.sweatRateLph, unit)}
+          color="accentText"
+        />
+      </StatRow>
+      <Text color="secondaryText">
+        {t('sweatTest.explanation', {currentRate: formatQuantity(profile.sweatRateLph, unit)})}
+      </Text>
+    </>
+  );
+}

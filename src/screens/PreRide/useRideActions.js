@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../components/Toast';
+import {useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useDeleteRide, useUpdateRide} from '../../data/hooks/useRideMutations';
+
+/** Returns the handlers for one ride. Each leads a lapsed rider to the Paywall. */
+export function useRideActions(rideId) {
+  const {t} = useTranslation('rides');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const requireEntitlement = useEntitlementGate();
+  const updateRide = useUpdateRide();
+  const deleteRide = useDeleteRide();
+
+  const offerUndo = (savePromise, message) =>
+    savePromise.then(undo => toast.showUndo(message, undo), toast.showError);
+  const saveStatus = status => updateRide.mutateAsync({rideId, fields: {status}});
+
+  return {
+    editRide: () => navigation.navigate('EditRide', {rideId}),
+    repeatRide: () => navigation.navigate('EditRide', {repeatRideId: rideId}),
+    logResult: () => navigation.navigate('LogResult', {rideId}),
+    cancelRide: requireEntitlement(() => offerUndo(saveStatus('cancelled'), t('menu.cancelled'))),
+    restoreRide: requireEntitlement(() => offerUndo(saveStatus('planned'), t('menu.restored'))),
+    deleteRide: requireEntitlement(() => {
+      offerUndo(deleteRide.mutateAsync(rideId), t('menu.deleted'));
+      navigation.goBack();
+    }),
+  };
+}

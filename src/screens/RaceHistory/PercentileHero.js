@@ -1,0 +1,31 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {HeroCard} from '../../components/HeroCard';
+import {formatPosition, MISSING_VALUE_TEXT} from '../../components/rides/rideText';
+import {Stat, StatRow} from '../../components/Stat';
+import {Text} from '../../components/Text';
+import {createPercentileSeries, summarizeRaces} from '../../domain/races';
+import {PercentileChart} from './PercentileChart';
+
+export function PercentileHero({races}) {
+  const {t} = useTranslation('rides');
+  const points = useMemo(() => createPercentileSeries(races), [races]);
+  const {raceCount, bestPosition, lastPercentile} = summarizeRaces(races);
+  return (
+    <HeroCard>
+      <StatRow>
+        <Stat label={t('races.count')} value={raceCount} />
+        <Stat
+          label={t('races.bestFinish')}
+          value={bestPosition ? formatPosition(bestPosition) : MISSING_VALUE_TEXT}
+        />
+        <Stat label={t('races.lastPercentile')} value={lastPercentile ?? MISSING_VALUE_TEXT} />
+      </StatRow>
+      {points.length > 0 ? (
+        <PercentileChart key={points.length} points={points} />
+      ) : (
+        <Text color="secondaryText">{t('races.noFinishes')}</Text>
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {DatedRow} from '../../components/DatedRow';
+import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
+import {getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {useToday} from '../../data/hooks/useClock';
+import {getRideDate, getRideTime} from '../../domain/rides';
+import {formatDuration} from '../../i18n/format';
+
+function getInactiveReason(ride) {
+  if (ride.status === 'cancelled') {
+    return 'cancelled';
+  }
+  return ride.status === 'planned' && ride.attendance === 'not_going' ? 'declined' : null;
+}
+
+/** A list row that opens `ride`. Without `subtitle` it shows the schedule. */
+export function DatedRideItem({ride, subtitle, trailing}) {
+  const {t} = useTranslation('rides');
+  const navigation = useNavigation();
+  const today = useToday();
+
+  const inactiveReason = getInactiveReason(ride);
+  const schedule = joinDetails(
+    t(inactiveReason ? `list.${inactiveReason}` : `types.${ride.type}`),
+    getRideTime(ride),
+    ride.meetPoint || formatDuration(ride.plannedMin),
+  );
+
+  return (
+    <DatedRow
+      date={getRideDate(ride)}
+      isToday={getRideDate(ride) === today}
+      color={inactiveReason ? 'decorativeText' : RIDE_TYPE_COLORS[ride.type]}
+      isOutlined={Boolean(inactiveReason)}
+      title={getRideTitle(ride)}
+      subtitle={subtitle || schedule}
+      trailing={inactiveReason ? null : trailing}
+      onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {HeroCard} from '../../components/HeroCard';
+import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
+import {RiskChip} from '../../components/rides/RiskChip';
+import {Column, Row} from '../../components/Stack';
+import {Stat, StatRow} from '../../components/Stat';
+import {Text} from '../../components/Text';
+import {useToday} from '../../data/hooks/useClock';
+import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {formatNumber, formatValue} from '../../i18n/format';
+
+export function NextRideHero({ride}) {
+  return <HeroCard>{ride ? <PlannedRide ride={ride} /> : <NoRidePlanned />}</HeroCard>;
+}
+
+function NoRidePlanned() {
+  const {t} = useTranslation('rides');
+  const navigation = useNavigation();
+  return (
+    <>
+      <Column gap="sm">
+        <Text variant="overline" color="secondaryText">
+          {t('next.title')}
+        </Text>
+        <Text role="heading" variant="heading">
+          {t('next.emptyTitle')}
+        </Text>
+        <Text color="secondaryText">{t('next.emptyMessage')}</Text>
+      </Column>
+      <Button label={t('next.plan')} onPress={() => navigation.navigate('EditRide')} />
+    </>
+  );
+}
+
+function PlannedRide({ride}) {
+  const {t} = useTranslation('rides');
+  const navigation = useNavigation();
+  const today = useToday();
+  const {plan, isLocked} = useHydrationPlan(ride);
+
+  const needsConditions = !plan && !isLocked;
+  const params = {rideId: ride.id};
+
+  return (
+    <>
+      <Column gap="xs">
+        <Row isSpread isWrapping>
+          <Text variant="overline" color="secondaryText">
+            {formatRideStart(ride, today)}
+          </Text>
+          {plan ? <RiskChip plan={plan} format="level" /> : null}
+        </Row>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {getRideTitle(ride)}
+        </Text>
+        {ride.meetPoint ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {t('next.meetAt', {meetPoint: ride.meetPoint})}
+          </Text>
+        ) : null}
+      </Column>
+      {plan ? (
+        <PlanStats plan={plan} />
+      ) : (
+        <Text color="secondaryText">{t(isLocked ? 'risk.locked' : 'risk.needsConditions')}</Text>
+      )}
+      <Column gap="sm">
+        {needsConditions ? (
+          <Button
+            label={t('risk.addConditions')}
+            onPress={() => navigation.navigate('EditRide', params)}
+          />
+        ) : null}
+        <Button
+          variant={needsConditions ? 'secondary' : 'primary'}
+          isCompact={needsConditions}
+          label={t(plan ? 'next.openPlan' : 'next.openRide')}
+          onPress={() => navigation.navigate('PreRide', params)}
+        />
+      </Column>
+    </>
+  );
+}
+
+function PlanStats({plan}) {
+  const {t} = useTranslation('rides');
+  const {percent, largeVolume, milligrams} = useUnits();
+  return (
+    <StatRow>
+      <Stat label={t('risk.title')} unit={percent.symbol} value={plan.riskPct} />
+      <Stat
+        label={t('intake.fluidMl')}
+        unit={largeVolume.symbol}
+        value={formatValue(plan.fluidMl, largeVolume)}
+      />
+      <Stat
+        label={t('intake.sodiumMg')}
+        unit={milligrams.symbol}
+        value={formatNumber(plan.sodiumMg)}
+      />
+    </StatRow>
+  );
+}

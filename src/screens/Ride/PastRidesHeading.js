@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
+import {SectionTitle} from '../../components/SectionTitle';
+import {Column, Row} from '../../components/Stack';
+
+export function PastRidesHeading({isEmpty}) {
+  const {t} = useTranslation('rides');
+  const navigation = useNavigation();
+  const handleLogRide = () => navigation.navigate('EditRide', {isPast: true});
+
+  return (
+    <Column gap="md">
+      <Row isSpread gap="xs" align="flex-end">
+        <Column isFlexible>
+          <SectionTitle>{t('list.pastRides')}</SectionTitle>
+        </Column>
+        {isEmpty ? null : (
+          <IconButton icon={ListPlus} label={t('list.logPastRide')} onPress={handleLogRide} />
+        )}
+      </Row>
+      {isEmpty ? (
+        <Card>
+          <ListRow
+            icon={ListPlus}
+            title={t('list.logPastRide')}
+            subtitle={t('list.noPastRides')}
+            onPress={handleLogRide}
+          />
+        </Card>
+      ) : null}
+    </Column>
+  );
+}

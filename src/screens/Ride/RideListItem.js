@@ -1,0 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/Text';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {formatDate} from '../../i18n/format';
+import {SPACING} from '../../theme';
+import {describeMonth} from './describeMonth';
+import {NextRideHero} from './NextRideHero';
+import {PastRideItem} from './PastRideItem';
+import {PastRidesHeading} from './PastRidesHeading';
+import {ResultPrompt} from './ResultPrompt';
+import {UpcomingRideItem} from './UpcomingRideItem';
+
+const ITEM_COMPONENTS = {
+  hero: NextRideHero,
+  prompt: ResultPrompt,
+  upcoming: UpcomingRideItem,
+  pastHeading: PastRidesHeading,
+  month: MonthTotals,
+  past: PastRideItem,
+};
+
+export function RideListItem({item}) {
+  const {type, key: _key, ...props} = item;
+  const Component = ITEM_COMPONENTS[type];
+  return (
+    <View style={type === 'hero' ? styles.hero : styles.item}>
+      <Component {...props} />
+    </View>
+  );
+}
+
+function MonthTotals({month, rides}) {
+  const units = useUnits();
+  return (
+    <Text role="heading" variant="overline" color="secondaryText" style={styles.month}>
+      {describeMonth(formatDate(`${month}-01`, 'monthYear'), rides, units)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {paddingBottom: SPACING.md},
+  item: {paddingBottom: SPACING.sm},
+  month: {paddingTop: SPACING.md, paddingHorizontal: SPACING.xs},
+});

@@ -1,0 +1,26 @@
+import {toLocalDate} from '../../domain/dates';
+import {groupRidesByPeriod, isAwaitingResult, partitionRides} from '../../domain/rideSchedule';
+
+/** Rows show only the day, so every month except a leading current one gets a heading. */
+function createSectionItems(type, sectionRides, currentMonth) {
+  return groupRidesByPeriod(sectionRides, 'month').flatMap(({period, rides}, index) => [
+    ...(index === 0 && period === currentMonth
+      ? []
+      : [{type: 'month', key: `${type}:${period}`, month: period, rides}]),
+    ...rides.map(ride => ({type, key: ride.id, ride})),
+  ]);
+}
+
+/** Returns the Ride tab as a flat list of `{type, key, ...}` for RideListItem. */
+export function createListItems(rides, now) {
+  const {nextRide, upcomingRides, pastRides} = partitionRides(rides, now);
+  const currentMonth = toLocalDate(now).slice(0, 7);
+  const latestRide = pastRides.find(ride => ride.status === 'completed' || isAwaitingResult(ride, now));
+  return [
+    {type: 'hero', key: 'hero', ride: nextRide},
+    ...(latestRide?.status === 'planned' ? [{type: 'prompt', key: 'prompt', ride: latestRide}] : []),
+    ...createSectionItems('upcoming', upcomingRides, currentMonth),
+    {type: 'pastHeading', key: 'pastHeading', isEmpty: pastRides.length === 0},
+    ...createSectionItems('past', pastRides, currentMonth),
+  ];
+}
