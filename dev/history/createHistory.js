@@ -1,7 +1,8 @@
 import {createDerivedHistory, createReadinessHistory} from './readiness';
+import {createRideHistory} from './rides';
 import {createProfileRecord} from './sampleProfile';
 
-const HISTORY_BUILDERS = [createReadinessHistory];
+const HISTORY_BUILDERS = [createReadinessHistory, createRideHistory];
 
 /** A Park–Miller generator, so that a history is the same on every run. */
 function createRandomSource(seed) {

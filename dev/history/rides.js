@@ -10,7 +10,10 @@ const RACE_NAMES = [
   'Clay Pit Classic',
   'Iron Valley Sprint',
 ];
-const NOTES = ['Arm pump on the last climb. Try softer grips.', 'Two clicks less rebound felt good.'];
+const NOTES = [
+  'Arm pump on the last climb. Try softer grips.',
+  'Two clicks less rebound felt good.',
+];
 
 function createRideRecord(date, time, fields) {
   return {

@@ -4,8 +4,25 @@ import {addDays, countDaysBetween, toLocalDate, toOffsetDateTime} from './dates'
 import {getRideDate, getRideTime, hasRideConditions, isRideCounted} from './rides';
 import {hasRideStarted, sortRidesByStart} from './rideSchedule';
 
-const DRAFT_FIELDS = ['name', 'type', 'dateTime', 'plannedMin', 'intensity', 'tempC', 'humidityPct'];
-const RESULT_DRAFT_FIELDS = ['distanceKm','elevationM','durationMin','didCramp','notes','raceClass','position','fieldSize'];
+const DRAFT_FIELDS = [
+  'name',
+  'type',
+  'dateTime',
+  'plannedMin',
+  'intensity',
+  'tempC',
+  'humidityPct',
+];
+const RESULT_DRAFT_FIELDS = [
+  'distanceKm',
+  'elevationM',
+  'durationMin',
+  'didCramp',
+  'notes',
+  'raceClass',
+  'position',
+  'fieldSize',
+];
 const DEFAULT_TIME = '10:00';
 const DEFAULT_PLANNED_MIN = 120;
 const DEFAULT_INTENSITY = 3;
@@ -43,7 +60,8 @@ function findLastRide(rides, now) {
 /** Prefills from the last of `rides`. With `isPast`, the draft is a ride that has just ended. */
 export function createNewDraft({rides, now, type = 'training', isPast}) {
   const schedule = createScheduleDraft(now, findLastRide(rides, now));
-  const {tempC = null, humidityPct = null} = findLastRide(rides.filter(hasRideConditions), now) ?? {};
+  const {tempC = null, humidityPct = null} =
+    findLastRide(rides.filter(hasRideConditions), now) ?? {};
   const pastStart = moment(now).subtract(schedule.plannedMin, 'minutes').startOf('hour');
   const dateTime = isPast ? toOffsetDateTime(pastStart) : schedule.dateTime;
   return {name: null, type, ...schedule, dateTime, tempC, humidityPct};

@@ -17,9 +17,10 @@ function getKeyboardType(bounds) {
 
 /**
  * Binds typed text in `unit` to a form value that is metric, null when empty and NaN when
- * unreadable. `validate(value, formValues)` adds a rule and returns true or a message.
+ * unreadable. `validate(value, formValues)` adds a rule and returns true or a message. `deps` names
+ * the fields that are validated again when this one changes.
  */
-export function useNumberInput({control, name, unit, bounds, isRequired, validate}) {
+export function useNumberInput({control, name, unit, bounds, isRequired, validate, deps}) {
   const {t} = useTranslation();
   const [draft, setDraft] = useState(null);
   // A ref, because the form validates inside onChange, before the next render.
@@ -47,7 +48,11 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
     }
     return validate?.(value, formValues);
   };
-  const {field, fieldState} = useController({control, name, rules: {validate: validateNumber}});
+  const {field, fieldState} = useController({
+    control,
+    name,
+    rules: {validate: validateNumber, deps},
+  });
 
   const formattedText = Number.isFinite(field.value)
     ? String(roundToDecimals(unit.toDisplay(field.value), INPUT_DECIMALS))

@@ -74,7 +74,9 @@ export function RaceFields({control, setValue}) {
           label={t('result.earlierClasses')}
           options={earlierClasses.map(value => ({value, label: value}))}
           value={raceClass}
-          onChange={value => setValue('raceClass', value, {shouldDirty: true, shouldValidate: true})}
+          onChange={value =>
+            setValue('raceClass', value, {shouldDirty: true, shouldValidate: true})
+          }
         />
       ) : null}
     </Card>

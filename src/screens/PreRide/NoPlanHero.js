@@ -30,7 +30,9 @@ function NoPlanReason({ride, isLocked}) {
   const navigation = useNavigation();
 
   if (ride.status === 'cancelled') {
-    return <EmptyState icon={CalendarX} title={t('list.cancelled')} message={t('risk.cancelled')} />;
+    return (
+      <EmptyState icon={CalendarX} title={t('list.cancelled')} message={t('risk.cancelled')} />
+    );
   }
   if (isLocked) {
     return (

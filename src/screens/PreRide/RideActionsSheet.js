@@ -18,7 +18,8 @@ export function RideActionsSheet({ride, actions, onClose}) {
   const items = [
     {name: 'editRide', icon: Pencil},
     {name: 'repeatRide', icon: Repeat},
-    isOwnRide && ride.status === 'planned' && {name: 'cancelRide', icon: CalendarX, color: 'warning'},
+    isOwnRide &&
+      ride.status === 'planned' && {name: 'cancelRide', icon: CalendarX, color: 'warning'},
     isOwnRide && {name: 'deleteRide', icon: Trash, color: 'danger'},
   ].filter(Boolean);
 

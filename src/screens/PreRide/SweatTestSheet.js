@@ -65,7 +65,11 @@ export function SweatTestSheet({ride, onClose}) {
           ) : null}
           <Button {...primaryAction} isLoading={saveSweatTest.isPending} />
           {result ? (
-            <Button variant="secondary" label={t('sweatTest.keep')} onPress={() => saveReadings()} />
+            <Button
+              variant="secondary"
+              label={t('sweatTest.keep')}
+              onPress={() => saveReadings()}
+            />
           ) : null}
         </>
       }>

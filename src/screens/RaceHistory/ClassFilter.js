@@ -11,7 +11,8 @@ const MAX_SEGMENT_TEXT_LENGTH = 16;
 export function ClassFilter({raceClasses, value, onChange}) {
   const {t} = useTranslation('rides');
   const fitsOneLine =
-    raceClasses.length <= MAX_SEGMENT_COUNT && raceClasses.join('').length <= MAX_SEGMENT_TEXT_LENGTH;
+    raceClasses.length <= MAX_SEGMENT_COUNT &&
+    raceClasses.join('').length <= MAX_SEGMENT_TEXT_LENGTH;
   const Control = fitsOneLine ? SegmentedControl : ChipGroup;
   const options = [
     {value: ALL_CLASSES, label: t('races.allClasses')},

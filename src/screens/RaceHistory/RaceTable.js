@@ -16,12 +16,17 @@ const SCROLL_ANCHORING = {disabled: true};
 
 const getItemKey = item => item.race?.id ?? item.year;
 const getItemType = item => (item.race ? 'race' : 'season');
-const renderItem = ({item}) => (item.race ? <RaceResultRow {...item} /> : <SeasonHeading {...item} />);
+const renderItem = ({item}) =>
+  item.race ? <RaceResultRow {...item} /> : <SeasonHeading {...item} />;
 
 function createSeasonItems({period, rides}) {
   return [
     {year: period, races: rides},
-    ...rides.map((race, index) => ({race, isFirst: index === 0, isLast: index === rides.length - 1})),
+    ...rides.map((race, index) => ({
+      race,
+      isFirst: index === 0,
+      isLast: index === rides.length - 1,
+    })),
   ];
 }
 

@@ -15,10 +15,14 @@ function createSectionItems(type, sectionRides, currentMonth) {
 export function createListItems(rides, now) {
   const {nextRide, upcomingRides, pastRides} = partitionRides(rides, now);
   const currentMonth = toLocalDate(now).slice(0, 7);
-  const latestRide = pastRides.find(ride => ride.status === 'completed' || isAwaitingResult(ride, now));
+  const latestRide = pastRides.find(
+    ride => ride.status === 'completed' || isAwaitingResult(ride, now),
+  );
   return [
     {type: 'hero', key: 'hero', ride: nextRide},
-    ...(latestRide?.status === 'planned' ? [{type: 'prompt', key: 'prompt', ride: latestRide}] : []),
+    ...(latestRide?.status === 'planned'
+      ? [{type: 'prompt', key: 'prompt', ride: latestRide}]
+      : []),
     ...createSectionItems('upcoming', upcomingRides, currentMonth),
     {type: 'pastHeading', key: 'pastHeading', isEmpty: pastRides.length === 0},
     ...createSectionItems('past', pastRides, currentMonth),

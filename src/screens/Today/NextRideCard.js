@@ -1,25 +1,75 @@
 import {useNavigation} from '@react-navigation/native';
-import Motorbike from 'lucide-react-native/icons/motorbike';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {RIDE_TYPE_ICONS} from '../../components/rides/rideAppearance';
+import {formatRideStart, getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {RiskChip} from '../../components/rides/RiskChip';
+import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useToday} from '../../data/hooks/useClock';
+import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
+import {useNextRide} from '../../data/hooks/useRideRecords';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {formatDuration, formatQuantity} from '../../i18n/format';
 
 export function NextRideCard() {
+  const ride = useNextRide();
+  return <Card>{ride ? <PlannedRide ride={ride} /> : <NoRidePlanned />}</Card>;
+}
+
+function CardHeading({children}) {
   const {t} = useTranslation('today');
-  const navigation = useNavigation();
   return (
-    <Card>
+    <Row isSpread isWrapping>
       <Text variant="overline" color="secondaryText">
         {t('nextRide.overline')}
       </Text>
+      {children}
+    </Row>
+  );
+}
+
+function NoRidePlanned() {
+  const {t} = useTranslation('today');
+  const navigation = useNavigation();
+  return (
+    <>
+      <CardHeading />
       <ListRow
-        icon={Motorbike}
+        icon={RIDE_TYPE_ICONS.training}
         color="ride"
         title={t('nextRide.emptyTitle')}
         subtitle={t('nextRide.emptyHint')}
-        onPress={() => navigation.navigate('Ride')}
+        onPress={() => navigation.navigate('EditRide')}
       />
-    </Card>
+    </>
+  );
+}
+
+function PlannedRide({ride}) {
+  const {t} = useTranslation('rides');
+  const navigation = useNavigation();
+  const today = useToday();
+  const units = useUnits();
+  const {plan, isLocked} = useHydrationPlan(ride);
+
+  const detail = plan
+    ? t('next.pack', {volume: formatQuantity(plan.fluidMl, units.largeVolume)})
+    : formatDuration(ride.plannedMin);
+
+  return (
+    <>
+      <CardHeading>
+        <RiskChip plan={plan} isLocked={isLocked} format="full" />
+      </CardHeading>
+      <ListRow
+        icon={RIDE_TYPE_ICONS[ride.type]}
+        color="ride"
+        title={getRideTitle(ride)}
+        subtitle={joinDetails(formatRideStart(ride, today), detail)}
+        onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
+      />
+    </>
   );
 }
