@@ -1,11 +1,12 @@
 // Usage: npm run generate:exercises [-- ID_OR_CATEGORY...]
 import {copyFile, readFile, writeFile} from 'node:fs/promises';
 import {writeContactSheets} from './contactSheets.mjs';
-import {writeImageIndex} from './imageIndex.mjs';
+import {formatImageIndex} from './imageIndex.mjs';
 import {
   CATALOG_PATH,
   CONTACT_SHEET_DIRECTORY,
   getImagePath,
+  IMAGE_INDEX_PATH,
   SERVER_CATALOG_PATH,
 } from './paths.mjs';
 import {ILLUSTRATIONS} from './poses/index.mjs';
@@ -40,5 +41,5 @@ for (const [index, id] of selectedIds.entries()) {
   await writeImages(id);
 }
 await writeContactSheets(selectedIds);
-await writeImageIndex(allIds);
+await writeFile(IMAGE_INDEX_PATH, await formatImageIndex(allIds));
 console.log(`Contact sheets are in ${CONTACT_SHEET_DIRECTORY}/.`);

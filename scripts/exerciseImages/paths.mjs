@@ -2,6 +2,7 @@
 export const CATALOG_PATH = 'src/domain/exerciseCatalog.json';
 export const SERVER_CATALOG_PATH = 'server/roost/plans/exercise_catalog.json';
 export const IMAGE_DIRECTORY = 'src/assets/exercises';
+export const IMAGE_INDEX_PATH = `${IMAGE_DIRECTORY}/index.js`;
 export const CONTACT_SHEET_DIRECTORY = 'build/exercises';
 
 export const getImageFileName = (id, frameName) => `${id}_${frameName}.png`;

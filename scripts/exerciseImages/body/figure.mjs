@@ -5,7 +5,7 @@ import {createShirt, createShorts} from './torso.mjs';
 /** Returns the solids of the clothed figure. */
 export const createFigure = skeleton => [
   createHead(skeleton),
-  createHair(skeleton),
+  ...createHair(skeleton),
   createShirt(skeleton),
   ...createShorts(skeleton),
   ...skeleton.arms.map(createArm),

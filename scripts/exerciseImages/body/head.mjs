@@ -16,11 +16,15 @@ export function createHead({chest, head}) {
   ]);
 }
 
+/** One volume under two clip planes: the hairline of the forehead, and that from temple to nape. */
 export function createHair({head}) {
-  const hairline = rotateTransform(translateTransform(head, [0, 9.6, 0]), {pitch: -33});
-  const shapes = [
-    createEllipsoid(head, [-0.1, 11.6, 0], [9.9, 9.6, 8]),
-    createEllipsoid(head, [4.6, 18, 0], [6.2, 3.4, 5.4]),
+  const shapes = blendShapes(2.5, [
+    createEllipsoid(head, [0, 11.4, 0], [9.8, 9.4, 7.9]),
+    createEllipsoid(head, [3.8, 18, 0], [5.8, 3.4, 5.2]),
+  ]);
+  const hairlines = [
+    rotateTransform(translateTransform(head, [0, 14.4, 0]), {pitch: -10}),
+    rotateTransform(translateTransform(head, [0, 8.6, 0]), {pitch: -48}),
   ];
-  return createSolid(MATERIALS.hair, blendShapes(2.5, shapes), hairline);
+  return hairlines.map(hairline => createSolid(MATERIALS.hair, shapes, hairline));
 }

@@ -20,7 +20,7 @@ export function createArm(arm) {
   const triceps = createEllipsoid(upperArm, [1.1, -14, 0], [3.6, 9.5, 3.9]);
   const forearmMuscles = createEllipsoid(forearm, [-0.3, -7.5, 0], [3.9, 9, 3.8]);
   return createSolid(MATERIALS.skin, [
-    createBoneCapsule(upperArm, BONE_LENGTHS.upperArm, 4, 3.6),
+    createBoneCapsule(upperArm, BONE_LENGTHS.upperArm, 3.6, 3.6),
     createBoneCapsule(forearm, BONE_LENGTHS.forearm, 3.6, 2.3),
     ...blendShapes(1.2, [biceps, triceps, forearmMuscles]),
     ...createHandShapes(arm),
@@ -29,10 +29,10 @@ export function createArm(arm) {
 
 export function createLeg({thigh, shin}) {
   const quadriceps = createEllipsoid(thigh, [0.7, -24, 0], [6.8, 17, 6.6]);
-  const calf = createEllipsoid(shin, [-1.5, -14.5, 0], [5, 13, 4.9]);
+  const calf = createEllipsoid(shin, [-1.5, -14.5, 0], [5.3, 13, 5.3]);
   return createSolid(MATERIALS.skin, [
-    createBoneCapsule(thigh, BONE_LENGTHS.thigh, 6.5, 5.1),
-    createBoneCapsule(shin, BONE_LENGTHS.shin, 5.1, 2.9),
+    createBoneCapsule(thigh, BONE_LENGTHS.thigh, 6.8, 5.3),
+    createBoneCapsule(shin, BONE_LENGTHS.shin, 5.3, 3),
     ...blendShapes(1.8, [quadriceps, calf]),
   ]);
 }

@@ -8,6 +8,7 @@ import {
 import {
   addVectors,
   computeCrossProduct,
+  computeDotProduct,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -35,13 +36,12 @@ function mirrorLimb(limb, side) {
 }
 
 /** Returns one transform per centimetre, from the pelvis to the top of the chest. */
-function solveSpine({pelvis, pitch = 0, roll = 0, yaw = 0, spineFlexion = 0, spineTwist = 0}) {
+function solveSpine({pelvis, pitch = 0, yaw = 0, spineFlexion = 0, spineTwist = 0}) {
   let origin = pelvis;
   return Array.from({length: BONE_LENGTHS.spine + 1}, (_, index) => {
     const fraction = index / BONE_LENGTHS.spine;
     const transform = rotateTransform(createTransform(origin), {
       pitch: pitch + spineFlexion * (fraction - 0.5),
-      roll,
       yaw: yaw + spineTwist * Math.min(fraction * 1.25, 1),
     });
     origin = toWorldPoint(transform, [0, 1, 0]);
@@ -50,7 +50,7 @@ function solveSpine({pelvis, pitch = 0, roll = 0, yaw = 0, spineFlexion = 0, spi
 }
 
 function solveLeg(pelvis, leg, side) {
-  const {ankle, offset, pole, footPitch, footYaw = 0, footRoll = 0, toeBend = 0} = leg;
+  const {ankle, offset, pole, footPitch, footYaw = 0, toeBend = 0} = leg;
   const hip = toWorldPoint(pelvis, [0, 0, 8.5 * side]);
   const target = ankle ?? addVectors(hip, offset);
   const kneeFront = computeCrossProduct(
@@ -68,7 +68,7 @@ function solveLeg(pelvis, leg, side) {
   const foot =
     footPitch === undefined
       ? rotateTransform({...lowerBone, origin: end}, {pitch: RELAXED_FOOT_PITCH})
-      : rotateTransform(levelFoot, {pitch: footPitch, roll: footRoll * side});
+      : rotateTransform(levelFoot, {pitch: footPitch});
   return {
     side,
     thigh: upperBone,
@@ -86,8 +86,17 @@ function computeWristTarget(shoulder, {wrist, grip, offset, fingers, palm}) {
   return wrist ?? addVectors(shoulder, offset);
 }
 
+/** The shoulder girdle moves up and inward as the arm goes overhead. */
+function solveShoulder(chest, arm, side) {
+  const restingShoulder = translateTransform(chest, [0, -3.5, 17.4 * side]);
+  const {origin} = restingShoulder;
+  const direction = normalizeVector(subtractVectors(computeWristTarget(origin, arm), origin));
+  const elevation = Math.max(computeDotProduct(direction, chest.up), 0) ** 2;
+  return toWorldPoint(restingShoulder, [0, 4 * elevation, -2 * elevation * side]);
+}
+
 function solveArm(chest, arm, side) {
-  const shoulder = toWorldPoint(chest, [0, -3.5 + (arm.shoulderLift ?? 0), 18 * side]);
+  const shoulder = solveShoulder(chest, arm, side);
   const target = computeWristTarget(shoulder, arm);
   const direction = normalizeVector(subtractVectors(target, shoulder));
   const elbowBack = computeCrossProduct(direction, chest.right);

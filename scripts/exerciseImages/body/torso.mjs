@@ -9,11 +9,11 @@ import {toWorldPoint, translateTransform} from '../geometry/transforms.mjs';
 import {MATERIALS} from '../palette.mjs';
 
 const createSleeve = ({upperArm}) => [
-  createEllipsoid(upperArm, [0, -2, 0], [6.1, 6.6, 6.1]),
+  createEllipsoid(upperArm, [0, -3.2, 0], [5.9, 7.4, 5.9]),
   createCylinder(
-    toWorldPoint(upperArm, [0, -1.4, 0]),
+    toWorldPoint(upperArm, [0, -2.6, 0]),
     toWorldPoint(upperArm, [0, -14, 0]),
-    6.1,
+    5.9,
     5.6,
   ),
 ];
@@ -25,9 +25,10 @@ export function createShirt({spine, pelvis, chest, arms}) {
     createEllipsoid(spine[36], [0, 0, 0], [10.6, 17, 14.2]),
   ];
   const muscles = arms.flatMap(({side, upperArm}) => [
-    createEllipsoid(spine[41], [4.2, 1.5, 6.8 * side], [5.4, 7.5, 8.4]),
-    createEllipsoid(spine[39], [-3.2, 0, 7.6 * side], [6, 12, 7.6]),
-    createCapsule(toWorldPoint(chest, [-1.8, 1.2, 4 * side]), upperArm.origin, 4, 3.6),
+    createEllipsoid(spine[41], [4, 1.5, 6.2 * side], [5.4, 7.8, 8]),
+    createEllipsoid(spine[40], [-3.2, 0, 6.4 * side], [6, 12, 7]),
+    createCapsule(toWorldPoint(chest, [-1.8, 2, 3.5 * side]), upperArm.origin, 4, 3.8),
+    createCapsule(toWorldPoint(spine[33], [-1, 0, 8 * side]), upperArm.origin, 5, 4),
   ]);
   return createSolid(
     MATERIALS.shirt,

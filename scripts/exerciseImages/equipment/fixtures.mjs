@@ -4,7 +4,7 @@ import {createTransform} from '../geometry/transforms.mjs';
 import {MATERIALS} from '../palette.mjs';
 
 export const BENCH_HEIGHT = 42;
-export const PULL_UP_BAR_HEIGHT = 222;
+export const PULL_UP_BAR_HEIGHT = 230;
 
 /** The bench is 32 cm deep in x and runs along z. */
 export function createBench(centerX) {
@@ -18,6 +18,17 @@ export function createBench(centerX) {
     createSolid(MATERIALS.fixture, supports),
   ];
 }
+
+export const createPlyoBox = centerX => [
+  createSolid(MATERIALS.fixture, [
+    createBox(
+      createTransform([centerX, 0, 0]),
+      [0, BENCH_HEIGHT / 2, 0],
+      [17, BENCH_HEIGHT / 2, 22],
+      2,
+    ),
+  ]),
+];
 
 export function createPullUpBar(height = PULL_UP_BAR_HEIGHT) {
   const base = createTransform([0, 0, 0]);

@@ -29,6 +29,6 @@ export function createFloorDisc(shapes) {
   const {center: x} = computeFootprint(contacts, [1, 0, 0]);
   const {center: z} = computeFootprint(contacts, [0, 0, 1]);
   const contactDistances = contacts.map(({origin}) => Math.hypot(origin[0] - x, origin[2] - z));
-  const radius = Math.max(MIN_DISC_RADIUS, Math.max(...contactDistances) + 13);
+  const radius = Math.max(MIN_DISC_RADIUS, Math.max(...contactDistances) + 15);
   return createSolid(MATERIALS.floor, [createCylinder([x, -THICKNESS, z], [x, 0, z], radius)]);
 }

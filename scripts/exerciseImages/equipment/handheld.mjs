@@ -90,10 +90,10 @@ export function createTowel(skeleton, twistDegrees) {
     Array.from({length: pointCount}, (_, index) => {
       const fraction = index / (pointCount - 1) - 0.5;
       const angle = toRadians(phaseDegrees + twistDegrees * fraction);
-      return toWorldPoint(transform, [Math.cos(angle), Math.sin(angle), 44 * fraction]);
+      return toWorldPoint(transform, [Math.cos(angle), Math.sin(angle), 42 * fraction]);
     });
   return [0, 180].map(phase =>
-    createSolid(MATERIALS.equipment, createTube(createStrand(phase), 1.6)),
+    createSolid(MATERIALS.equipment, createTube(createStrand(phase), 2)),
   );
 }
 

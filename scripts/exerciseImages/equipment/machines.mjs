@@ -21,16 +21,17 @@ const createLateralCylinder = ([x, y, z], halfWidth, radius) =>
 /** The seat follows the pelvis and the handle follows the hands. */
 export function createRower(skeleton) {
   const handleCenter = computeGripMidpoint(skeleton);
-  const flywheelCenter = [84, 44, 0];
+  const flywheelCenter = [90, 44, 0];
+  const chainGuide = [84, 69, 0];
   const footplates = skeleton.legs.map(({foot}) => createBox(foot, [6, -9.2, 0], [15, 1.2, 7]));
   return [
     createSolid(MATERIALS.fixture, [
       createBox(WORLD, [-8, 24, 0], [62, 2.5, 4]),
       createCapsule([-66, 23, 0], [-68, 3, 0], 2.6),
-      ...createTube([[52, 24, 0], flywheelCenter, [90, 4, 0]], 3.4),
-      createCapsule(flywheelCenter, [72, 68, 0], 2.4),
+      ...createTube([[52, 24, 0], flywheelCenter, [96, 4, 0]], 3.4),
+      createCapsule(flywheelCenter, chainGuide, 2.4),
       createLateralCylinder([-68, 2.6, 0], 20, 2.6),
-      createLateralCylinder([90, 2.6, 0], 22, 2.6),
+      createLateralCylinder([96, 2.6, 0], 22, 2.6),
       createLateralCylinder(flywheelCenter, 9, 13),
       ...footplates,
     ]),
@@ -39,7 +40,7 @@ export function createRower(skeleton) {
       createBox(WORLD, [skeleton.pelvis.origin[0], 29.5, 0], [13, 3, 15], 2.4),
       createLateralCylinder(handleCenter, 26, 1.6),
     ]),
-    createSolid(MATERIALS.steel, [createCapsule(handleCenter, [72, 68, 0], 0.6)]),
+    createSolid(MATERIALS.steel, [createCapsule(handleCenter, chainGuide, 0.6)]),
   ];
 }
 

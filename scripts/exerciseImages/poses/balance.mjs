@@ -5,8 +5,8 @@ const SKATER_LANDING = {
   pitch: 40,
   headPitch: -30,
   rightLeg: plantFoot(4, 34),
-  leftLeg: {ankle: [-58, 30, -44]},
-  rightArm: {offset: [-26, -22, 40]},
+  leftLeg: {ankle: [-52, 26, -56]},
+  rightArm: {offset: [-34, -24, 28]},
   leftArm: {offset: [18, -36, -26]},
 };
 
@@ -26,7 +26,7 @@ export const BALANCE_ILLUSTRATIONS = {
     base: {leftLeg: plantFoot(0, 5)},
     start: {
       pelvis: [0, 94.5, 0],
-      rightLeg: bendLeg(28, -36),
+      rightLeg: bendLeg(36, -44),
       arms: restHandOnHip(STANDING.pelvis),
       arrows: [{from: [-24, 26], via: [-42, 22], to: [-56, 10]}],
     },
@@ -34,7 +34,7 @@ export const BALANCE_ILLUSTRATIONS = {
       pelvis: [-16, 75, 0],
       pitch: 28,
       headPitch: -20,
-      rightLeg: {ankle: [-6, 15.5, 70], footPitch: 30, footYaw: 20},
+      rightLeg: {ankle: [-6, 17.2, 70], footPitch: 30, footYaw: 20},
       arms: {...extendArm([1, -0.15, 0]), palm: [0, -1, 0]},
     },
   },
@@ -43,10 +43,10 @@ export const BALANCE_ILLUSTRATIONS = {
     base: {leftLeg: plantFoot(0, 6)},
     start: {
       pelvis: [0, 94, 0],
-      rightLeg: bendLeg(-6, -42),
+      rightLeg: bendLeg(-4, -54),
       arrows: [
         {from: [22, 168], via: [44, 154], to: [56, 128]},
-        {from: [-52, 26], via: [-72, 44], to: [-82, 68]},
+        {from: [-56, 30], via: [-72, 46], to: [-80, 68]},
       ],
     },
     end: {
@@ -58,12 +58,12 @@ export const BALANCE_ILLUSTRATIONS = {
     },
   },
   skater_hop: {
-    view: {yaw: 76},
+    view: {yaw: 90},
     start: {
-      ...swapSides(SKATER_LANDING),
-      pelvis: [-18, 76, -30],
-      arrows: [{from: [8, 30], via: [-14, 42], to: [-36, 28]}],
+      ...SKATER_LANDING,
+      pelvis: [-18, 76, 30],
+      arrows: [{from: [-14, 22], via: [8, 34], to: [30, 20]}],
     },
-    end: {...SKATER_LANDING, pelvis: [-18, 76, 30]},
+    end: {...swapSides(SKATER_LANDING), pelvis: [-18, 76, -30]},
   },
 };

@@ -1,5 +1,5 @@
 import {computePedalPosition, createExerciseBike, createRower} from '../equipment/machines.mjs';
-import {bendArm, bendLeg, extendArm, gripBar, plantFoot, plantToes} from './limbs.mjs';
+import {bendArm, bendLeg, gripBar, plantFoot, plantToes} from './limbs.mjs';
 import {HIGH_PLANK, JUMPING, STANDING, swapSides, WALKING} from './postures.mjs';
 
 const RUNNING_ARMS = {rightArm: bendArm(-48, 40, 'fist'), leftArm: bendArm(32, 130, 'fist')};
@@ -25,7 +25,7 @@ export const CARDIO_ILLUSTRATIONS = {
     start: {
       pelvis: [0, 94.5, 0],
       pitch: 3,
-      rightLeg: bendLeg(14, -44),
+      rightLeg: bendLeg(18, -48),
       leftLeg: plantFoot(0, 8, {footYaw: 3}),
       rightArm: bendArm(-8, 62, 'fist'),
       leftArm: bendArm(4, 80, 'fist'),
@@ -47,18 +47,19 @@ export const CARDIO_ILLUSTRATIONS = {
     end: {
       ...RUNNING_ARMS,
       pelvis: [6, 93, 0],
-      rightLeg: bendLeg(52, -22),
+      rightLeg: {...bendLeg(64, -24), footPitch: 24},
       leftLeg: plantToes(-30, 7, 58),
     },
   },
   steady_row: {
-    view: {yaw: 14},
+    hasMat: true,
+    view: {yaw: 14, elevation: 10},
     base: {legs: {ankle: [38, 32, 11], footPitch: -46}},
     start: {
       pelvis: [-6, 43, 0],
       pitch: 22,
       headPitch: -18,
-      arms: gripBar([70, 70, 20], 80),
+      arms: gripBar([73, 71, 20], 80),
       arrows: [{from: [-16, 88], to: [-52, 90]}],
     },
     end: {
@@ -71,7 +72,7 @@ export const CARDIO_ILLUSTRATIONS = {
   },
   steady_bike: {
     view: {yaw: 20},
-    base: {pelvis: [-22, 105, 0], pitch: 38, headPitch: -28, arms: gripBar([50, 106, 21], 65)},
+    base: {pelvis: [-22, 108, 0], pitch: 38, headPitch: -28, arms: gripBar([55, 111, 21], 65)},
     start: {
       ...createPedalingPose(25),
       arrows: [{from: [-34, 20], via: [-38, 36], to: [-30, 52]}],
@@ -95,7 +96,6 @@ export const CARDIO_ILLUSTRATIONS = {
       legs: plantFoot(0, 38, {footYaw: 20}),
       arms: {
         offset: [2, 52, 16],
-        shoulderLift: 3,
         pole: [0, 0, 1],
         palm: [1, 0, 0],
         handShape: 'flat',
@@ -103,18 +103,18 @@ export const CARDIO_ILLUSTRATIONS = {
     },
   },
   high_knees: {
-    view: {yaw: 24},
-    start: {...swapSides(HIGH_KNEE), arrows: [{from: [62, 76], to: [62, 104]}]},
+    view: {yaw: 44},
+    start: {...swapSides(HIGH_KNEE), arrows: [{from: [56, 70], to: [56, 98]}]},
     end: HIGH_KNEE,
   },
   mountain_climber: {
     hasMat: true,
     base: HIGH_PLANK,
     start: {arrows: [{from: [-34, 12], to: [4, 16]}]},
-    end: {pelvis: [-8, 50, 0], pitch: 80, rightLeg: {...bendLeg(48, -84), footPitch: 110}},
+    end: {pelvis: [-9, 50, 0], pitch: 80, rightLeg: {...bendLeg(52, -88), footPitch: 110}},
   },
   burpee: {
-    view: {yaw: 36},
+    view: {yaw: 44},
     start: {...HIGH_PLANK, arrows: [{from: [-10, 72], via: [4, 104], to: [8, 144]}]},
     end: JUMPING,
   },

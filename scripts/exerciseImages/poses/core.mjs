@@ -27,7 +27,7 @@ export const CORE_ILLUSTRATIONS = {
     hasMat: true,
     base: {
       headPitch: -4,
-      arms: {wrist: [71, 4, 13], pole: [-1, -1, 0.1], palm: [0, 0, -1], handShape: 'fist'},
+      arms: {wrist: [71, 4.8, 13], pole: [-1, -1, 0.1], palm: [0, 0, -1], handShape: 'fist'},
     },
     start: {
       pelvis: [-3, 19, 0],
@@ -35,10 +35,11 @@ export const CORE_ILLUSTRATIONS = {
       legs: plantToes(-90, 8, 84),
       arrows: [{from: [-26, 32], to: [-26, 48]}],
     },
-    end: createPlank(7.5),
+    end: createPlank(7.8),
   },
   dead_bug: {
     hasMat: true,
+    view: {yaw: -14},
     base: {...SUPINE, legs: bendLeg(178, 90), arms: extendArm([0, 1, 0])},
     start: {
       arrows: [
@@ -61,34 +62,39 @@ export const CORE_ILLUSTRATIONS = {
   },
   side_plank: {
     hasMat: true,
-    view: {yaw: 10},
+    view: {yaw: -16, elevation: 16},
     base: {
       yaw: 90,
-      rightLeg: {ankle: [-84, 6, 0]},
-      leftLeg: {ankle: [-86, 15, 0]},
-      rightArm: {wrist: [52, 4, 26], pole: [0, -1, -1], palm: [0, -1, 0], handShape: 'flat'},
+      rightLeg: {ankle: [-86, 16.5, 0]},
+      leftLeg: {ankle: [-84, 7.5, 0]},
+      leftArm: {wrist: [54, 4.6, -25], pole: [0, -1, 1], palm: [0, -1, 0], handShape: 'relaxed'},
     },
     start: {
       pelvis: [0, 16.5, 0],
-      pitch: 44,
-      spineFlexion: -50,
-      leftArm: {wrist: [-6, 38, -4], pole: [0, 1, 0], palm: [0, -1, 0]},
-      arrows: [{from: [-30, 38], to: [-30, 60]}],
+      pitch: 53,
+      spineFlexion: -36,
+      rightArm: {...extendArm([-1, -0.5, 0.1], 'relaxed'), palm: [0, -1, 0]},
+      arrows: [{from: [-44, 36], to: [-44, 58]}],
     },
     end: {
-      ...alignBody([-85, 10.5], 86.8, 17.3),
-      leftArm: {...extendArm([0, 1, 0]), pole: [0, 0, 1], palm: [0, 0, -1]},
+      ...alignBody([-85, 12], 86.8, 16.2),
+      rightArm: {
+        wrist: [7, 58, 0],
+        pole: [0, 1, -0.3],
+        fingers: [-0.6, -0.5, 0.7],
+        palm: [0, -1, 0],
+      },
     },
   },
   russian_twist: {
     hasMat: true,
-    view: {yaw: 50, elevation: 22},
+    view: {yaw: 60, elevation: 24},
     base: {pelvis: [0, 11, 0], pitch: -32, headPitch: 22, legs: plantFoot(66, 10)},
     start: {
       spineTwist: -55,
       rightArm: {wrist: [6, 46, -30], handShape: 'fist'},
       leftArm: {wrist: [1, 44, 35], handShape: 'fist'},
-      arrows: [{from: [22, 84], via: [-14, 98], to: [-46, 78]}],
+      arrows: [{from: [24, 84], via: [-10, 102], to: [-42, 82]}],
     },
     end: {
       spineTwist: 55,
@@ -100,7 +106,7 @@ export const CORE_ILLUSTRATIONS = {
     hasMat: true,
     start: {
       ...SUPINE,
-      legs: bendLeg(87, 87),
+      legs: bendLeg(88.2, 88.2),
       arms: {...plantHand(6, 27), pole: [0, 0, 1]},
       arrows: [
         {from: [-62, 32], to: [-58, 48]},
@@ -113,7 +119,7 @@ export const CORE_ILLUSTRATIONS = {
       spineFlexion: 42,
       headPitch: 10,
       legs: bendLeg(110, 110),
-      arms: {...extendArm([1, 0.1, 0.12]), palm: [0, -1, 0]},
+      arms: {...extendArm([1, 0.32, 0.1]), palm: [0, -1, 0]},
     },
   },
   pallof_press: {
@@ -124,10 +130,8 @@ export const CORE_ILLUSTRATIONS = {
       arrows: [{from: [22, 102], to: [46, 95]}],
     },
     end: {arms: {wrist: [50, 127, 4], handShape: 'grip'}},
-    createEquipment: skeleton => [
-      ...createBandAnchor(BAND_ANCHOR),
-      ...createBand([computeGripMidpoint(skeleton), BAND_ANCHOR]),
-    ],
+    fixtures: createBandAnchor(BAND_ANCHOR),
+    createEquipment: skeleton => createBand([computeGripMidpoint(skeleton), BAND_ANCHOR]),
   },
   suitcase_carry: {
     view: {yaw: 38},
@@ -140,7 +144,12 @@ export const CORE_ILLUSTRATIONS = {
     view: {yaw: 48, elevation: 6},
     base: createHang(PULL_UP_BAR_HEIGHT),
     start: {arrows: [{from: [20, 62], via: [29, 80], to: [30, 102]}]},
-    end: {pelvis: [5, 109, 0], pitch: -9, spineFlexion: 18, legs: bendLeg(106, 8)},
-    createEquipment: () => createPullUpBar(),
+    end: {
+      pelvis: [5, PULL_UP_BAR_HEIGHT - 113.5, 0],
+      pitch: -9,
+      spineFlexion: 18,
+      legs: bendLeg(108, 0),
+    },
+    fixtures: createPullUpBar(),
   },
 };

@@ -1,9 +1,12 @@
-import {createBench, createPullUpBar} from '../equipment/fixtures.mjs';
+import {createArm} from '../body/limbs.mjs';
+import {createPlyoBox, createPullUpBar} from '../equipment/fixtures.mjs';
 import {createDumbbellPair, createLightDumbbell, createTowel} from '../equipment/handheld.mjs';
 import {bendLeg, CARRYING_ARM, extendArm, gripBar, plantFoot, plantHand} from './limbs.mjs';
 import {createHang, QUADRUPED, STANDING, WALKING} from './postures.mjs';
 
-const REACHABLE_BAR_HEIGHT = 209.5;
+const REACHABLE_BAR_HEIGHT = 209.2;
+
+const createRightArm = ({arms}) => [createArm(arms[0])];
 
 /** Seated, with the right forearm along the thigh and the wrist just past the knee. */
 const createWristCurlPose = (fingers, palm) => ({
@@ -17,9 +20,15 @@ const createWristCurlPose = (fingers, palm) => ({
 });
 
 const WRIST_CURL = {
-  view: {yaw: 30, elevation: 14},
-  closeUp: {target: [42, 60, 18], targetRadius: 19, position: [22, 166]},
-  createEquipment: ({arms}) => [...createBench(-16), ...createLightDumbbell(arms[0])],
+  view: {yaw: -26, elevation: 16},
+  closeUp: {
+    target: [46, 60, 18],
+    targetRadius: 17,
+    position: [58, 156],
+    createBodyParts: createRightArm,
+  },
+  fixtures: createPlyoBox(-16),
+  createEquipment: ({arms}) => createLightDumbbell(arms[0]),
 };
 
 const createTowelPose = (rightKnuckleAngle, leftKnuckleAngle) => ({
@@ -32,40 +41,56 @@ const createTowelPose = (rightKnuckleAngle, leftKnuckleAngle) => ({
 export const GRIP_ILLUSTRATIONS = {
   finger_flick: {
     view: {yaw: 24},
-    closeUp: {target: [60, 139, 18], targetRadius: 15, position: [62, 62]},
+    closeUp: {
+      target: [60, 139, 18],
+      targetRadius: 15,
+      position: [62, 66],
+      createBodyParts: createRightArm,
+    },
     base: STANDING,
     start: {arms: {...extendArm([1, -0.1, 0], 'fist'), palm: [0, 0, -1]}},
     end: {arms: {...extendArm([1, -0.1, 0], 'spread'), palm: [0, 0, -1]}},
   },
   towel_wring: {
     view: {yaw: 56, elevation: 14},
-    closeUp: {target: [48, 124, 0], targetRadius: 24, position: [66, 44]},
+    closeUp: {
+      target: [48, 124, 0],
+      targetRadius: 24,
+      position: [66, 48],
+      createBodyParts: ({arms}) => arms.map(createArm),
+    },
     start: {...createTowelPose(90, 90), towelTwist: 120},
     end: {
-      ...createTowelPose(35, 150),
+      ...createTowelPose(48, 132),
       towelTwist: 1300,
       arrows: [
-        {from: [42, 28], via: [44, 20], to: [52, 16]},
-        {from: [92, 60], via: [90, 68], to: [82, 72]},
+        {from: [62, 32], via: [60, 23], to: [53, 19]},
+        {from: [90, 62], via: [89, 71], to: [82, 76]},
       ],
     },
     createEquipment: (skeleton, {towelTwist}) => createTowel(skeleton, towelTwist),
   },
   fingertip_hold: {
     hasMat: true,
-    closeUp: {target: [30, 9, 19], targetRadius: 16, position: [104, 58]},
+    view: {yaw: 34},
+    closeUp: {
+      target: [31, 8, 19],
+      targetRadius: 15,
+      position: [100, 44],
+      createBodyParts: createRightArm,
+    },
     base: QUADRUPED,
-    start: {arrows: [{from: [74, 50], to: [74, 68]}]},
+    start: {arrows: [{from: [110, 44], to: [110, 64]}]},
     end: {
-      pitch: 64,
-      arms: {wrist: [27, 16, 19], fingers: [0.6, -1, 0], palm: [-1, -0.6, 0], handShape: 'tented'},
+      pitch: 64.5,
+      arms: {wrist: [25, 14, 19], fingers: [1, -0.62, 0], palm: [0, -1, 0], handShape: 'tented'},
     },
   },
   wrist_curl: {
     ...WRIST_CURL,
     start: {
       ...createWristCurlPose([1, -0.9, 0], [1, 1, 0]),
-      arrows: [{from: [52, 170], via: [48, 183], to: [38, 192]}],
+      arrows: [{from: [88, 167], via: [82, 178], to: [72, 185]}],
     },
     end: createWristCurlPose([0.7, 1, 0], [-1, 1, 0]),
   },
@@ -73,9 +98,9 @@ export const GRIP_ILLUSTRATIONS = {
     ...WRIST_CURL,
     start: {
       ...createWristCurlPose([1, -1, 0], [-1, -1, 0]),
-      arrows: [{from: [52, 162], via: [50, 178], to: [40, 190]}],
+      arrows: [{from: [88, 152], via: [86, 167], to: [76, 179]}],
     },
-    end: createWristCurlPose([1, 0.9, 0], [1, -1, 0]),
+    end: createWristCurlPose([1, 1.3, 0], [1, -1, 0]),
   },
   farmer_carry: {
     base: {arms: CARRYING_ARM},
@@ -84,10 +109,10 @@ export const GRIP_ILLUSTRATIONS = {
     createEquipment: createDumbbellPair,
   },
   dead_hang: {
-    view: {yaw: 48, elevation: 6},
+    view: {yaw: 54, elevation: 6},
     base: createHang(REACHABLE_BAR_HEIGHT),
     start: {legs: plantFoot(-2, 10), arrows: [{from: [-18, 10], via: [-27, 20], to: [-31, 34]}]},
-    end: {legs: bendLeg(8, -82)},
-    createEquipment: () => createPullUpBar(REACHABLE_BAR_HEIGHT),
+    end: {legs: bendLeg(12, -72)},
+    fixtures: createPullUpBar(REACHABLE_BAR_HEIGHT),
   },
 };

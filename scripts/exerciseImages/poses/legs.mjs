@@ -1,3 +1,4 @@
+import {createLeg, createShoe} from '../body/limbs.mjs';
 import {BENCH_HEIGHT, createBench, createWall} from '../equipment/fixtures.mjs';
 import {
   bendArm,
@@ -45,15 +46,21 @@ export const LEG_ILLUSTRATIONS = {
       pelvis: [0, 51, 0],
       arms: {...plantHand(22, 13, 59), fingers: [1, -0.2, 0]},
     },
-    createEquipment: () => createWall(-11.5),
+    fixtures: createWall(-11.5),
   },
   calf_raise: {
     view: {yaw: 18},
+    closeUp: {
+      target: [7, 14, 11],
+      targetRadius: 21,
+      position: [64, 82],
+      createBodyParts: ({legs}) => [createLeg(legs[0]), ...createShoe(legs[0])],
+    },
     start: {
       ...STANDING,
       legs: plantFoot(0, 11, {footYaw: 0}),
       arms: restHandOnHip(STANDING.pelvis),
-      arrows: [{from: [-22, 8], to: [-22, 32]}],
+      arrows: [{from: [32, 72], to: [32, 90]}],
     },
     end: {pelvis: [9, 103, 0], legs: plantToes(13, 11, 50), arms: restHandOnHip([9, 103])},
   },
@@ -75,12 +82,11 @@ export const LEG_ILLUSTRATIONS = {
   squat_jump: {
     start: {
       ...SQUATTING,
-      pelvis: [-23, 56, 0],
-      pitch: 44,
-      arms: bendArm(-58, -48, 'flat'),
-      arrows: [{from: [10, 134], to: [10, 176]}],
+      pelvis: [-23, 54, 0],
+      arms: CLASPED_ARM,
+      arrows: [{from: [8, 142], to: [8, 180]}],
     },
-    end: JUMPING,
+    end: {...JUMPING, arms: bendArm(-32, -24, 'flat')},
   },
   step_up: {
     view: {yaw: 16},
@@ -100,7 +106,7 @@ export const LEG_ILLUSTRATIONS = {
       rightArm: bendArm(0, 25),
       leftArm: bendArm(5, 35),
     },
-    createEquipment: () => createBench(40),
+    fixtures: createBench(40),
   },
   bulgarian_split_squat: {
     view: {yaw: 18},
@@ -115,6 +121,6 @@ export const LEG_ILLUSTRATIONS = {
       arrows: [{from: [-30, 122], to: [-30, 88]}],
     },
     end: {pelvis: [-5, 55, 0], pitch: 14, headPitch: -10, arms: restHandOnHip([-2, 54])},
-    createEquipment: () => createBench(-68),
+    fixtures: createBench(-68),
   },
 };

@@ -21,7 +21,7 @@ export const WALKING = {
 export const JUMPING = {
   pelvis: [0, 122, 0],
   legs: {offset: [-3, -87, 5], footPitch: 52},
-  arms: {...extendArm([0.1, 1, 0.3]), shoulderLift: 3},
+  arms: extendArm([0, 1, 0.42]),
 };
 
 export const QUADRUPED = {
@@ -62,8 +62,8 @@ export const HIGH_PLANK = {...createPlank(18), headPitch: -6, arms: plantHand(38
 
 /** A body that hangs on straight arms from a bar at x = 0. */
 export const createHang = barHeight => ({
-  pelvis: [-2, barHeight - 115, 0],
-  arms: {...gripBar([0, barHeight, 30], 180), shoulderLift: 4, pole: [0.5, -0.5, 1]},
+  pelvis: [-2, barHeight - 114.4, 0],
+  arms: {...gripBar([0, barHeight, 30], 180), pole: [0.5, -0.5, 1]},
   legs: {...bendLeg(4, -6), footPitch: 35},
 });
 

@@ -5,41 +5,42 @@ import {createHang, HINGED, PRONE, STANDING} from './postures.mjs';
 
 const BAND_ANCHOR = [92, 108, 0];
 const PALM_DOWN = [0, -1, 0];
-const CHEST_LIFTED = {...PRONE, pitch: 76, spineFlexion: -24, headPitch: 6};
+const CHEST_LIFTED = {...PRONE, pitch: 76, spineFlexion: -26, headPitch: -2};
 
 export const PULL_ILLUSTRATIONS = {
   superman: {
     hasMat: true,
+    view: {elevation: 20},
     start: {
       ...PRONE,
       arms: {...extendArm([1, -0.14, 0.16]), palm: PALM_DOWN},
       arrows: [
-        {from: [-82, 18], to: [-78, 34]},
-        {from: [98, 24], to: [94, 42]},
+        {from: [-68, 27], to: [-66, 41]},
+        {from: [96, 14], to: [93, 32]},
       ],
     },
     end: {
       ...CHEST_LIFTED,
       legs: {...bendLeg(-104, -104), footPitch: 155},
-      arms: {...extendArm([1, 0.24, 0.3]), palm: PALM_DOWN},
+      arms: {...extendArm([1, 0.17, 0.34]), palm: PALM_DOWN},
     },
   },
   bent_over_y_raise: {
-    view: {yaw: 52},
-    base: {...HINGED, pitch: 54, headPitch: -6},
+    view: {yaw: 62},
+    base: {...HINGED, pitch: 52, headPitch: -10},
     start: {
       arms: extendArm([0, -1, 0], 'fist'),
-      arrows: [{from: [42, 64], via: [64, 86], to: [72, 118]}],
+      arrows: [{from: [38, 66], via: [58, 88], to: [64, 120]}],
     },
-    end: {arms: extendArm([0.72, 0.5, 0.6], 'fist')},
+    end: {arms: extendArm([0.56, 0.6, 0.66], 'fist')},
   },
   prone_pull_down: {
     hasMat: true,
-    view: {yaw: 22, elevation: 34},
+    view: {yaw: 12, elevation: 32},
     base: CHEST_LIFTED,
     start: {
       arms: {...extendArm([1, 0.1, 0.25]), palm: PALM_DOWN},
-      arrows: [{from: [92, 46], to: [56, 54]}],
+      arrows: [{from: [104, 42], to: [68, 46]}],
     },
     end: {arms: {offset: [2, -1, 24], pole: [-1, 0, 0], palm: PALM_DOWN, handShape: 'fist'}},
   },
@@ -64,10 +65,9 @@ export const PULL_ILLUSTRATIONS = {
       arrows: [{from: [66, 136], to: [36, 146]}],
     },
     end: {arms: {offset: [7, -25, 2], handShape: 'grip'}},
-    createEquipment: ({arms}) => [
-      ...createBandAnchor(BAND_ANCHOR),
-      ...createBand([arms[0].grip.origin, BAND_ANCHOR, arms[1].grip.origin]),
-    ],
+    fixtures: createBandAnchor(BAND_ANCHOR),
+    createEquipment: ({arms}) =>
+      createBand([arms[0].grip.origin, BAND_ANCHOR, arms[1].grip.origin]),
   },
   dumbbell_row: {
     view: {yaw: 24},
@@ -95,10 +95,10 @@ export const PULL_ILLUSTRATIONS = {
     base: createHang(PULL_UP_BAR_HEIGHT),
     start: {arrows: [{from: [32, 112], to: [32, 152]}]},
     end: {
-      pelvis: [-9, 170, 0],
+      pelvis: [-8, PULL_UP_BAR_HEIGHT - 56, 0],
       pitch: -7,
       arms: {...gripBar([0, PULL_UP_BAR_HEIGHT, 30], 180), pole: [0.1, -1, 0.4]},
     },
-    createEquipment: () => createPullUpBar(),
+    fixtures: createPullUpBar(),
   },
 };

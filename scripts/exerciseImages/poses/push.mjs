@@ -4,6 +4,7 @@ import {bendLeg, gripBar, plantFoot, plantHand, plantToes} from './limbs.mjs';
 import {alignBody, createPlank, HIGH_PLANK, STANDING, SUPINE} from './postures.mjs';
 
 const LOWERED_ELBOW_POLE = [-1, 0.8, 0.5];
+const NEUTRAL_GRIP = {fingers: [0, 1, 0], palm: [0, 0, -1], handShape: 'grip'};
 
 const createKneePlank = incline => ({
   ...alignBody([-46, 5.2], 44, incline),
@@ -25,14 +26,15 @@ export const PUSH_ILLUSTRATIONS = {
   },
   pike_push_up: {
     hasMat: true,
-    base: {arms: {...plantHand(44, 24), pole: [-1, 0.3, 0.4]}},
+    base: {arms: {...plantHand(42, 24), pole: [-1, 0.3, 0.4]}},
     start: {
-      pelvis: [-15, 92, 0],
-      pitch: 140,
+      pelvis: [-15, 93, 0],
+      pitch: 138,
+      headPitch: -22,
       legs: plantToes(-48, 9, 42),
       arrows: [{from: [48, 66], to: [62, 38]}],
     },
-    end: {pelvis: [12, 73, 0], pitch: 136, headPitch: -8, legs: plantToes(-48, 9, 60)},
+    end: {pelvis: [14, 75, 0], pitch: 136, headPitch: -8, legs: plantToes(-48, 9, 60)},
   },
   bench_dip: {
     view: {yaw: 24},
@@ -40,19 +42,24 @@ export const PUSH_ILLUSTRATIONS = {
       legs: plantFoot(62, 11, {footYaw: 3}),
       arms: {...plantHand(-21, 22, BENCH_HEIGHT), pole: [-1, 0.3, 0.1], handShape: 'relaxed'},
     },
-    start: {pelvis: [0, 51, 0], pitch: -8, headPitch: 8, arrows: [{from: [30, 112], to: [30, 80]}]},
-    end: {pelvis: [2, 25, 0], pitch: 2},
-    createEquipment: () => createBench(-27),
+    start: {
+      pelvis: [3, 51.5, 0],
+      pitch: -12,
+      headPitch: 8,
+      arrows: [{from: [30, 112], to: [30, 80]}],
+    },
+    end: {pelvis: [3, 26, 0], pitch: 2},
+    fixtures: createBench(-27),
   },
   dumbbell_floor_press: {
     hasMat: true,
-    view: {yaw: 24, elevation: 22},
+    view: {yaw: -20, elevation: 11},
     base: {...SUPINE, legs: plantFoot(50, 12)},
     start: {
-      arms: {...gripBar([-28, 37, 39], 180), pole: [0.5, -1, 0.6]},
-      arrows: [{from: [-44, 46], to: [-44, 74]}],
+      arms: {...NEUTRAL_GRIP, grip: [-22, 38.5, 29], pole: [0.5, -1, 0.3]},
+      arrows: [{from: [-30, 60], to: [-34, 80]}],
     },
-    end: {arms: gripBar([-43, 74.5, 20], 180)},
+    end: {arms: {...NEUTRAL_GRIP, grip: [-43, 74.4, 17]}},
     createEquipment: createDumbbellPair,
   },
   overhead_press: {
@@ -65,7 +72,7 @@ export const PUSH_ILLUSTRATIONS = {
         {from: [38, 168], to: [34, 196]},
       ],
     },
-    end: {arms: {...gripBar([4, 209.5, 23], 180), shoulderLift: 3, pole: [0.3, 0, 1]}},
+    end: {arms: {...gripBar([4, 210.8, 23], 180), pole: [0.3, 0, 1]}},
     createEquipment: createDumbbellPair,
   },
 };

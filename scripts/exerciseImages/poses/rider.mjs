@@ -1,6 +1,6 @@
 import {createDumbbellPair, createHandlebar} from '../equipment/handheld.mjs';
 import {bendLeg, gripBar, plantFoot, plantHand} from './limbs.mjs';
-import {createPlank, HIGH_PLANK} from './postures.mjs';
+import {createPlank} from './postures.mjs';
 
 const gripHandlebar = (x, y) => ({...gripBar([x, y, 33], 50), pole: [-0.5, 0.5, 1]});
 
@@ -64,16 +64,15 @@ export const RIDER_ILLUSTRATIONS = {
   },
   plank_shoulder_tap: {
     hasMat: true,
-    view: {yaw: 48, elevation: 10},
-    base: {...HIGH_PLANK, ...createPlank(18, 14), headPitch: -16, arms: plantHand(40, 18)},
-    start: {arrows: [{from: [22, 4], via: [27, 16], to: [28, 30]}]},
+    view: {yaw: 38, elevation: 10},
+    base: {...createPlank(18, 14), headPitch: -20, arms: plantHand(40, 18)},
+    start: {arrows: [{from: [36, 4], via: [33, 16], to: [31, 28]}]},
     end: {
-      rightArm: {
-        wrist: [46, 45, -3],
+      leftArm: {
+        wrist: [47, 45, -13],
         pole: [0, -1, 0.6],
-        fingers: [0, 0.5, -1],
-        palm: [-0.3, 1, 0],
-        handShape: 'flat',
+        fingers: [0, 0.9, -0.6],
+        palm: [-1, 0, 0],
       },
     },
   },

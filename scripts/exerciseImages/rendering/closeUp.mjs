@@ -9,14 +9,15 @@ const drawCircle = ([x, y], radius, attributes = '') =>
   `<circle cx="${x}" cy="${y}" r="${radius}" ${attributes}/>`;
 
 /**
- * Returns SVG markup, in view coordinates, of a circle at `position` that magnifies everything
+ * Returns SVG markup, in view coordinates, of a circle at `position` that magnifies `closeUpSolids`
  * within `targetRadius` of the world point `target`. `scale` is the frame's pixels per centimetre.
  */
-export async function drawCloseUp({target, targetRadius, position}, {solids, camera, scale}) {
+export async function drawCloseUp({closeUp, closeUpSolids}, camera, scale) {
+  const {target, targetRadius, position} = closeUp;
   const source = projectPoint(camera, target);
   const diameter = 2 * CLOSE_UP_RADIUS;
   const pixelSize = Math.round(diameter * scale);
-  const image = await rasterizeScene(solids, camera, {
+  const image = await rasterizeScene(closeUpSolids, camera, {
     left: source[0] - targetRadius,
     top: source[1] + targetRadius,
     width: pixelSize,

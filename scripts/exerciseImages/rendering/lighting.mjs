@@ -16,6 +16,7 @@ const FILL_COLOR = [0.25, 0.25, 0.26];
 const RIM_COLOR = [0.3, 0.38, 0.58];
 const MAX_PENUMBRA_WIDTH = 4;
 const MAX_SHADOW_STEP = 10;
+const CONTOUR_WIDTH = 0.55;
 const OCCLUSION_OFFSETS = [1.5, 4];
 
 /** Returns the visible fraction of the light, from the ray's closest approach to any surface. */
@@ -47,7 +48,11 @@ function computeAmbientVisibility({solids}, point, normal) {
   return visibility;
 }
 
-/** Returns shadeSurface({point, normal, material}) -> linear RGB. The lights follow `camera`. */
+/** Darkens what lies just behind a silhouette, which separates overlapping limbs of one color. */
+const computeContourFactor = silhouetteDistance =>
+  0.24 + 0.76 * Math.min(silhouetteDistance / CONTOUR_WIDTH, 1) ** 2;
+
+/** Returns shadeSurface(surface) -> linear RGB. The lights follow `camera`. */
 export function createShader(solids, camera) {
   const keyLight = createCamera({yaw: camera.yaw + 38, elevation: 52});
   const rimDirection = createCamera({yaw: camera.yaw - 125, elevation: 25}).backward;
@@ -71,7 +76,7 @@ export function createShader(solids, camera) {
     return incidence * (0.2 + 0.8 * computeLightVisibility(tile, origin, keyLight.backward));
   }
 
-  return function shadeSurface({point, normal, material}) {
+  return function shadeSurface({point, normal, material, silhouetteDistance}) {
     const occlusionTile = getOcclusionTile(...projectPoint(camera, point));
     const visibility = computeAmbientVisibility(occlusionTile, point, normal);
     const facingRatio = Math.max(computeDotProduct(normal, camera.backward), 0);
@@ -82,10 +87,11 @@ export function createShader(solids, camera) {
     const rim = material.rimLight * visibility * rimIncidence * (1 - facingRatio);
     const highlight =
       material.specular * key * Math.max(computeDotProduct(normal, halfVector), 0) ** 28;
+    const contour = computeContourFactor(silhouetteDistance);
     return material.albedo.map((albedo, channel) => {
       const diffuse =
         key * KEY_COLOR[channel] + ambient * AMBIENT_COLOR[channel] + fill * FILL_COLOR[channel];
-      return albedo * diffuse + (0.25 + albedo) * rim * RIM_COLOR[channel] + highlight;
+      return contour * (albedo * diffuse + (0.1 + albedo) * rim * RIM_COLOR[channel] + highlight);
     });
   };
 }
