@@ -80,6 +80,14 @@ export function LineChart({
                 color={applyAlpha(colors.secondaryText, 0.3)}>
                 <DashPathEffect intervals={[3, 4]} />
               </Path>
+              {onSelect && points[selectedIndex] ? (
+                <Path
+                  path={`M${geometry.scaleX(points[selectedIndex].x)},0V${height}`}
+                  style="stroke"
+                  strokeWidth={1}
+                  color={applyAlpha(colors.secondaryText, 0.5)}
+                />
+              ) : null}
               {geometry.linePath ? (
                 <Group>
                   <Path path={geometry.areaPath}>

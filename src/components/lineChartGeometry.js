@@ -12,6 +12,7 @@ export function createLineChartGeometry({points, yDomain, width, height}) {
   const getY = point => scaleY(point.y);
 
   return {
+    scaleX,
     scaleY,
     linePath: line(getX, getY).defined(hasValue).curve(curveMonotoneX)(points),
     areaPath: area(getX, height, getY).defined(hasValue).curve(curveMonotoneX)(points),
