@@ -24,7 +24,8 @@ export const fakeNativeServices = {
     supportEmail: 'support@roost.example',
     defaultUnitSystem: 'metric',
   },
-  haptics: {playSuccess() {}},
+  haptics: {playSuccess() {}, playTick() {}, playAlert() {}},
+  keepAwake: {activate() {}, deactivate() {}},
   links,
   tokenStorage: {
     loadSession: async () => devSettings.getState().session,

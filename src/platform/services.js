@@ -4,6 +4,7 @@ import {connectivity} from './connectivity';
 import {DateTimeInput} from './DateTimeInput';
 import {haptics} from './haptics';
 import {identity} from './identity';
+import {keepAwake} from './keepAwake';
 import {lifecycle} from './lifecycle';
 import {links} from './links';
 import {tokenStorage} from './tokenStorage';
@@ -16,6 +17,7 @@ export const platformServices = {
   fetch: request => fetch(request),
   haptics,
   identity,
+  keepAwake,
   lifecycle,
   links,
   tokenStorage,

@@ -4,20 +4,21 @@ import {useServices} from './useServices';
 
 const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 10_000;
+const SECONDS_POLL_INTERVAL_MS = 100;
 
 /** Returns `selectValue(timestampMs)`, a primitive, and renders again when time changes it. */
-export function useClockValue(selectValue) {
+export function useClockValue(selectValue, pollIntervalMs = POLL_INTERVAL_MS) {
   const {lifecycle} = useServices();
   const subscribe = useCallback(
     listener => {
-      const timer = setInterval(listener, POLL_INTERVAL_MS);
+      const timer = setInterval(listener, pollIntervalMs);
       const unsubscribe = lifecycle.subscribeToForeground(listener);
       return () => {
         clearInterval(timer);
         unsubscribe();
       };
     },
-    [lifecycle],
+    [lifecycle, pollIntervalMs],
   );
   return useSyncExternalStore(subscribe, () => selectValue(Date.now()));
 }
@@ -31,4 +32,10 @@ export function useToday() {
 export function useNow() {
   const minuteCount = useClockValue(timestampMs => Math.floor(timestampMs / MINUTE_MS));
   return useMemo(() => new Date(minuteCount * MINUTE_MS), [minuteCount]);
+}
+
+/** Returns the whole seconds since the timestamp `startMs`, and renders again on each. */
+export function useSecondsSince(startMs) {
+  const selectSeconds = timestampMs => Math.floor((timestampMs - startMs) / 1000);
+  return useClockValue(selectSeconds, SECONDS_POLL_INTERVAL_MS);
 }

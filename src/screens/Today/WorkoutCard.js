@@ -1,24 +1,68 @@
 import {useNavigation} from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Flag from 'lucide-react-native/icons/flag';
+import Moon from 'lucide-react-native/icons/moon';
+import Motorbike from 'lucide-react-native/icons/motorbike';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
+import {SessionChips} from '../../components/training/SessionChips';
+import {getRestAdvice} from '../../components/training/trainingText';
+import {useTrainingPlan} from '../../data/hooks/useTrainingPlan';
+import {isRace} from '../../domain/trainingDays';
+import {CurrentWorkout} from './CurrentWorkout';
 
 export function WorkoutCard() {
-  const {t} = useTranslation('today');
+  const {t} = useTranslation('training');
   const navigation = useNavigation();
+  const {plan, currentDay, updateReason} = useTrainingPlan();
+  const {session, workout, rides} = currentDay;
+
+  const openTrainTab = () => navigation.navigate('Train');
+
+  const describeDayWithoutWorkout = () => {
+    if (!plan) {
+      const title = t(updateReason === 'ended' ? 'plan.endedTitle' : 'plan.emptyTitle');
+      return {icon: Dumbbell, title, subtitle: t('card.emptyHint')};
+    }
+    if (rides.length > 0) {
+      const [icon, title] = rides.some(isRace)
+        ? [Flag, t('plan.raceDay')]
+        : [Motorbike, t('card.rideDay')];
+      return {icon, color: 'ride', title, subtitle: t('card.rideDayHint')};
+    }
+    const [title, subtitle] =
+      session?.kind === 'rest'
+        ? [t('rest.title'), getRestAdvice(session, 'summary')]
+        : [t('rest.freeTitle'), t('rest.freeHint')];
+    return {icon: Moon, color: 'sleep', title, subtitle};
+  };
+
   return (
     <Card>
-      <Text variant="overline" color="secondaryText">
-        {t('workout.overline')}
-      </Text>
-      <ListRow
-        icon={Dumbbell}
-        title={t('workout.emptyTitle')}
-        subtitle={t('workout.emptyHint')}
-        onPress={() => navigation.navigate('Train')}
-      />
+      <Column gap="sm">
+        <Row isSpread isWrapping>
+          <Text variant="overline" color="secondaryText">
+            {t('card.overline')}
+          </Text>
+          {workout ? <SessionChips session={workout} /> : null}
+        </Row>
+        {workout ? (
+          <CurrentWorkout workout={workout} />
+        ) : (
+          <ListRow {...describeDayWithoutWorkout()} onPress={openTrainTab} />
+        )}
+      </Column>
+      {plan && updateReason ? (
+        <PlanUpdateBanner
+          reason={updateReason}
+          actionLabel={t('card.review')}
+          onAction={openTrainTab}
+        />
+      ) : null}
     </Card>
   );
 }

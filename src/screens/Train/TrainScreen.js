@@ -1,8 +1,106 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Info from 'lucide-react-native/icons/info';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
+import {Banner, ErrorBanner} from '../../components/Banner';
+import {IconButton} from '../../components/IconButton';
+import {ModelConsentSheet} from '../../components/ModelConsentSheet';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
+import {Column} from '../../components/Stack';
+import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
+import {TrainingDayRows} from '../../components/training/TrainingDayRows';
+import {formatDateRange} from '../../components/training/trainingText';
+import {useToday} from '../../data/hooks/useClock';
+import {useRefresh} from '../../data/hooks/useRefresh';
+import {useRiderProfile} from '../../data/hooks/useRiderProfile';
+import {useTrainingPlan} from '../../data/hooks/useTrainingPlan';
+import {addDays} from '../../domain/dates';
+import {EmptyPlanCard} from './EmptyPlanCard';
+import {GenerationProgress} from './GenerationProgress';
+import {PlanCard} from './PlanCard';
+import {TrainLinks} from './TrainLinks';
+import {usePlanGeneration} from './usePlanGeneration';
 
-export function TrainScreen() {
-  const {t} = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Train')} />} />;
+export function TrainScreen({navigation}) {
+  const {t} = useTranslation('training');
+  const today = useToday();
+  const profile = useRiderProfile();
+  const refreshData = useRefresh();
+  const {plan, days, nextRace, updateReason} = useTrainingPlan();
+  const {generatePlan, cancelRequest, isGenerating, error, consentSheetProps} = usePlanGeneration();
+  const hasNoWorkouts = plan && !updateReason && !days.some(day => day.workout);
+
+  const renderFooter = () => {
+    if (isGenerating) {
+      return <GenerationProgress onCancel={cancelRequest} />;
+    }
+    if (error) {
+      return <ErrorBanner error={error} onRetry={generatePlan} />;
+    }
+    return plan && updateReason ? (
+      <PlanUpdateBanner
+        reason={updateReason}
+        actionLabel={t('update.action')}
+        onAction={generatePlan}
+      />
+    ) : null;
+  };
+
+  const header = (
+    <TabHeader
+      overline={formatDateRange(days[0]?.date ?? today, days.at(-1)?.date ?? addDays(today, 6))}
+      title={t('tabs.Train')}>
+      <IconButton
+        icon={BookOpen}
+        label={t('library.title')}
+        onPress={() => navigation.navigate('ExerciseLibrary')}
+      />
+      {plan ? (
+        <IconButton
+          icon={RefreshCw}
+          label={t('plan.regenerate')}
+          isDisabled={isGenerating}
+          onPress={generatePlan}
+        />
+      ) : null}
+    </TabHeader>
+  );
+
+  return (
+    <>
+      <Screen header={header} footer={renderFooter()} onRefresh={refreshData}>
+        {plan ? (
+          <>
+            <PlanCard plan={plan} days={days} nextRace={nextRace} today={today} />
+            {hasNoWorkouts ? (
+              <Banner
+                icon={Info}
+                color="accentText"
+                message={t('plan.noWorkouts', {dayCount: profile.trainDaysPerWeek})}
+              />
+            ) : null}
+            <Column role="list" gap="sm">
+              {days.map(day => (
+                <TrainingDayRows key={day.date} day={day} today={today} />
+              ))}
+            </Column>
+          </>
+        ) : (
+          <EmptyPlanCard
+            profile={profile}
+            hasPlanEnded={updateReason === 'ended'}
+            isGenerating={isGenerating}
+            onGenerate={generatePlan}
+          />
+        )}
+        <TrainLinks
+          isTemplate={plan?.source === 'template' && !hasNoWorkouts}
+          hasRace={Boolean(nextRace)}
+          hasHistory={Boolean(plan || updateReason)}
+        />
+      </Screen>
+      {consentSheetProps ? <ModelConsentSheet {...consentSheetProps} /> : null}
+    </>
+  );
 }

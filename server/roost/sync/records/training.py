@@ -3,6 +3,7 @@ from typing import Literal
 from pydantic import Field
 
 from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
+from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek
 
 PlanSource = Literal["ai", "template"]
 SessionKind = Literal["strength", "cardio", "mobility", "rest", "ride"]
@@ -30,6 +31,15 @@ def _is_none(value: object) -> bool:
     return value is None
 
 
+class PlanSettings(RecordSchema):
+    """The profile fields that a plan was generated from."""
+
+    discipline: Discipline
+    skill: Skill
+    train_days_per_week: TrainDaysPerWeek
+    equipment: list[Equipment] = Field(max_length=20)
+
+
 class Plan(RecordSchema):
     created_at: DateTimeText
     week_start: DateText
@@ -37,6 +47,8 @@ class Plan(RecordSchema):
     end_date: DateText | None = None
     race_id: Identifier | None = None
     source: PlanSource | None = None
+    settings: PlanSettings | None = None
+    race_dates: list[DateText] | None = Field(default=None, max_length=31)
 
 
 class Exercise(RecordSchema):
@@ -63,3 +75,6 @@ class PlannedSession(RecordSchema):
 class Session(PlannedSession):
     plan_id: Identifier
     status: Literal["planned", "done", "skipped"]
+    is_lighter: bool | None = None
+    duration_min: int | None = Field(default=None, ge=1)
+    completed_set_count: int | None = Field(default=None, ge=1)

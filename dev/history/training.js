@@ -1,0 +1,96 @@
+import {addDays, listDates, toOffsetDateTime} from '../../src/domain/dates';
+import {getRideDate} from '../../src/domain/rides';
+import {getPlanSettings} from '../../src/domain/trainingPlan';
+import {createRideHistory} from './rides';
+import {createProfileRecord} from './sampleProfile';
+import {CARDIO_WORKOUTS, RACE_OPENERS, STRENGTH_WORKOUTS} from './sampleWorkouts';
+
+const SKIP_PROBABILITY = 0.12;
+const REDUCTION_PCT_BY_DAYS_TO_RACE = [0, 60, 60, 60, 40, 40, 40, 40];
+
+function taperExercise(exercise, reductionPct) {
+  const field = exercise.sets > 1 ? 'sets' : 'seconds';
+  return exercise.block === 'main'
+    ? {...exercise, [field]: Math.round(exercise[field] * (1 - reductionPct / 100))}
+    : exercise;
+}
+
+/** Two workouts a week, on days that the sample rides and their recovery leave free. */
+function chooseWorkout({weekIndex, dayIndex, daysToRace}) {
+  if (dayIndex === 0) {
+    return daysToRace === 2 ? RACE_OPENERS : CARDIO_WORKOUTS[Math.floor(weekIndex / 2) % 2];
+  }
+  const strengthDayIndex = weekIndex === 0 ? 1 : 4;
+  return dayIndex === strengthDayIndex ? STRENGTH_WORKOUTS[weekIndex % 2] : undefined;
+}
+
+function chooseRestRecommendation(previousRideType, daysToRace) {
+  if (previousRideType) {
+    return previousRideType === 'race' ? 'race_recovery' : 'light_stretching';
+  }
+  return daysToRace === 1 ? 'race_preparation' : 'sleep_and_nutrition';
+}
+
+function createSessionFields({date, weekIndex, dayIndex, rideTypes, today, random}) {
+  const daysToRace = listDates(date, addDays(date, 7)).findIndex(
+    day => rideTypes.get(day) === 'race',
+  );
+  const volumeReductionPct = REDUCTION_PCT_BY_DAYS_TO_RACE[daysToRace] ?? 0;
+  const fields = {
+    date,
+    taper: volumeReductionPct > 0,
+    volumeReductionPct,
+    status: 'planned',
+    exercises: [],
+  };
+  if (rideTypes.has(date)) {
+    return {...fields, kind: 'ride'};
+  }
+  const workout = chooseWorkout({weekIndex, dayIndex, daysToRace});
+  if (!workout) {
+    const previousRideType = rideTypes.get(addDays(date, -1));
+    const restRecommendation = chooseRestRecommendation(previousRideType, daysToRace);
+    return {...fields, kind: 'rest', restRecommendation};
+  }
+  const pastStatus = weekIndex > 0 && random() < SKIP_PROBABILITY ? 'skipped' : 'done';
+  return {
+    ...fields,
+    ...workout,
+    status: date < today ? pastStatus : 'planned',
+    exercises: workout.exercises.map(exercise => taperExercise(exercise, volumeReductionPct)),
+  };
+}
+
+/** One plan a week around the sample rides. The active one began yesterday and ends on race day. */
+export function createTrainingHistory({today, dayCount, random}) {
+  const rides = createRideHistory({today, dayCount, random});
+  const rideTypes = new Map(rides.map(({fields}) => [getRideDate(fields), fields.type]));
+
+  return Array.from({length: Math.max(1, Math.floor(dayCount / 7))}, (_, weekIndex) => {
+    const weekStart = addDays(today, -1 - 7 * weekIndex);
+    const endDate = addDays(weekStart, 6);
+    const planId = `sample-plan-${weekStart}`;
+    const planFields = {
+      createdAt: toOffsetDateTime(`${weekStart}T07:00`),
+      weekStart,
+      endDate,
+      status: weekIndex === 0 ? 'active' : 'superseded',
+      source: 'ai',
+      settings: getPlanSettings(createProfileRecord().fields),
+      raceDates: listDates(addDays(weekStart, -3), addDays(weekStart, 14)).filter(
+        date => rideTypes.get(date) === 'race',
+      ),
+    };
+    return [
+      {collection: 'plans', id: planId, fields: planFields},
+      ...listDates(weekStart, endDate).map((date, dayIndex) => ({
+        collection: 'sessions',
+        id: date,
+        fields: {
+          planId,
+          ...createSessionFields({date, weekIndex, dayIndex, rideTypes, today, random}),
+        },
+      })),
+    ];
+  }).flat();
+}

@@ -1,0 +1,19 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../EmptyState';
+import {Screen} from '../Screen';
+import {StackHeader} from '../ScreenHeader';
+
+/** Shown when a plan from another phone replaces the workout that is open. */
+export function MissingWorkout({onBack}) {
+  const {t} = useTranslation('training');
+  return (
+    <Screen header={<StackHeader onBack={onBack} />}>
+      <EmptyState
+        icon={CalendarX}
+        title={t('workout.missingTitle')}
+        message={t('workout.missingMessage')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {Row} from '../Stack';
+import {StatusChip} from '../StatusChip';
+
+export function TaperChip() {
+  const {t} = useTranslation('training');
+  return <StatusChip label={t('status.taper')} color="accentText" />;
+}
+
+export function SessionChips({session}) {
+  const {t} = useTranslation('training');
+  return (
+    <Row gap="xs" isWrapping>
+      {session.taper ? <TaperChip /> : null}
+      {session.isLighter ? <StatusChip label={t('status.lighter')} color="warning" /> : null}
+      {session.status === 'done' ? <StatusChip label={t('status.done')} color="positive" /> : null}
+      {session.status === 'skipped' ? <StatusChip label={t('status.skipped')} /> : null}
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import {t} from 'i18next';
+import {getCatalogEntry} from '../../domain/exercises';
+import {formatDate, formatDuration} from '../../i18n/format';
+
+const MAX_PLAIN_SECONDS = 119;
+
+export function getWorkoutTitle({focus, kind}) {
+  return t(focus ? `training:focus.${focus}` : `training:kind.${kind}`);
+}
+
+export function getExerciseName(exerciseId) {
+  return t(`exercises:${exerciseId}.name`);
+}
+
+/** `part` is 'summary' or 'detail'. */
+export function getRestAdvice({restRecommendation = 'sleep_and_nutrition'}, part) {
+  return t(`training:rest.${restRecommendation}.${part}`);
+}
+
+/** Formats as "90 s", "2 min 24 s" or "35 min". */
+export function formatSeconds(totalSeconds) {
+  if (totalSeconds <= MAX_PLAIN_SECONDS) {
+    return t('training:seconds', {seconds: totalSeconds});
+  }
+  const [minutes, seconds] = [Math.floor(totalSeconds / 60), totalSeconds % 60];
+  return seconds === 0 ? formatDuration(minutes) : t('training:minutesSeconds', {minutes, seconds});
+}
+
+/** Formats as minutes and seconds: "1:30". */
+export function formatClock(totalSeconds) {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+/** Formats as "3 × 10" or "2 × 40 s each side". */
+export function formatVolume({exerciseId, sets, reps, seconds}) {
+  const key = getCatalogEntry(exerciseId).isPerSide ? 'volumePerSide' : 'volume';
+  return t(`training:exercise.${key}`, {sets, setLength: reps ?? formatSeconds(seconds)});
+}
+
+/** Formats as "14–20 June" or "28 Jun – 4 Jul". */
+export function formatDateRange(startDate, endDate) {
+  return startDate.slice(0, 7) === endDate.slice(0, 7)
+    ? `${Number(startDate.slice(8))}–${formatDate(endDate, 'dayMonth')}`
+    : `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
+}

@@ -1,0 +1,20 @@
+import {CodedError} from '../../domain/CodedError';
+
+const getStorageKey = date => `workoutProgress:${date}`;
+
+/** Resolves to the guided workout progress stored for `date`, or null. */
+export async function loadWorkoutProgress(deviceStorage, date) {
+  return JSON.parse(await deviceStorage.getItem(getStorageKey(date)));
+}
+
+/** A null `progress` removes the stored one. */
+export async function storeWorkoutProgress(deviceStorage, date, progress) {
+  const key = getStorageKey(date);
+  try {
+    await (progress
+      ? deviceStorage.setItem(key, JSON.stringify(progress))
+      : deviceStorage.removeItem(key));
+  } catch (cause) {
+    throw new CodedError({code: 'storage_failed', message: `Writing ${key} failed`, cause});
+  }
+}

@@ -1,0 +1,48 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {v4 as createUuid} from 'uuid';
+import {toLocalDate} from '../../domain/dates';
+import {getTrainingDay} from '../../domain/trainingDays';
+import {buildPlanChanges, buildPlanRequest} from '../../domain/trainingPlan';
+import {isProgressValid} from '../../domain/workoutProgress';
+import {loadWorkoutProgress} from '../account/workoutProgressStorage';
+import {useAccount} from './useAccount';
+import {useModelConsentRequest} from './useModelConsent';
+import {useRecordMutation} from './useRecordMutation';
+
+/**
+ * A mutation that requests a plan from today on and saves it, with `cancelRequest()` and the props
+ * of the consent sheet. It resolves to an undo function. A failure saves nothing.
+ */
+export function useGeneratePlan() {
+  const {api, records, deviceStorage} = useAccount();
+  const {requestConsent, sheetProps} = useModelConsentRequest();
+  const controllerRef = useRef(null);
+  const savePlan = useRecordMutation(({request, response}, snapshot) =>
+    buildPlanChanges({snapshot, request, response, planId: createUuid(), now: new Date()}),
+  );
+
+  const mutation = useMutation({
+    async mutationFn() {
+      controllerRef.current = new AbortController();
+      const {signal} = controllerRef.current;
+      await requestConsent({isOptional: true, signal});
+
+      const today = toLocalDate(Date.now());
+      const progress = await loadWorkoutProgress(deviceStorage, today);
+      const {snapshot} = records.state.getState();
+      const isWorkoutStarted = isProgressValid(progress, getTrainingDay(snapshot, today).workout);
+      const request = buildPlanRequest({snapshot, today, isWorkoutStarted});
+      const response = await api.post('/ai/plan', {body: request, signal});
+      return savePlan.mutateAsync({request, response});
+    },
+  });
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  return {
+    ...mutation,
+    cancelRequest: () => controllerRef.current?.abort(),
+    consentSheetProps: sheetProps,
+  };
+}

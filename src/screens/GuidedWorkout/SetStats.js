@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {Stat, StatRow} from '../../components/Stat';
+import {formatClock} from '../../components/training/trainingText';
+import {getCatalogEntry} from '../../domain/exercises';
+
+export function SetStats({exercise, setNumber}) {
+  const {t} = useTranslation('training');
+  const {exerciseId, sets, reps, seconds, restSec} = exercise;
+  return (
+    <StatRow>
+      <Stat label={t('stats.set')} value={`${setNumber}/${sets}`} />
+      <Stat
+        label={t(reps ? 'stats.reps' : 'stats.time')}
+        unit={getCatalogEntry(exerciseId).isPerSide ? t('units.eachSide') : undefined}
+        value={reps ?? formatClock(seconds)}
+      />
+      <Stat label={t('stats.rest')} unit={t('units.seconds')} value={restSec} />
+    </StatRow>
+  );
+}

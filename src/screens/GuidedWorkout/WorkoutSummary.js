@@ -1,0 +1,106 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import {useTranslation} from 'react-i18next';
+import {BrandBackdrop} from '../../components/BrandBackdrop';
+import {Button} from '../../components/Button';
+import {Card, CardList} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {ProgressRing} from '../../components/ProgressRing';
+import {Screen} from '../../components/Screen';
+import {StackHeader} from '../../components/ScreenHeader';
+import {Column, Row} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {getExerciseName, getWorkoutTitle} from '../../components/training/trainingText';
+import {WorkoutStats} from '../../components/training/WorkoutStats';
+import {useUpdateWorkout} from '../../data/hooks/useWorkout';
+import {getWorkoutResult} from '../../domain/workoutProgress';
+import {countSets} from '../../domain/workouts';
+
+export function WorkoutSummary({workout, exercises, progress, clearProgress, onUndo, onClose}) {
+  const {t} = useTranslation('training');
+  const toast = useToast();
+  const updateWorkout = useUpdateWorkout(workout.date);
+  const result = getWorkoutResult(progress);
+  const hasSets = result.completedSetCount > 0;
+
+  const finishWorkout = async () => {
+    if (hasSets) {
+      await updateWorkout.mutateAsync(result);
+      toast.showMessage(t('summary.saved'));
+    }
+    onClose();
+    await clearProgress();
+  };
+
+  return (
+    <Screen
+      backdrop={<BrandBackdrop />}
+      header={<StackHeader title={getWorkoutTitle(workout)} onBack={onUndo} />}
+      footer={
+        <Button
+          label={t(hasSets ? 'summary.save' : 'summary.leave')}
+          isLoading={updateWorkout.isPending}
+          onPress={() => finishWorkout().catch(toast.showError)}
+        />
+      }>
+      <Column gap="md" align="center">
+        <ProgressRing
+          size={112}
+          color="positive"
+          progress={result.completedSetCount / countSets(exercises)}>
+          <Icon icon={hasSets ? Check : SkipForward} size={44} strokeWidth={3} />
+        </ProgressRing>
+        <Column gap="xs">
+          <Text role="heading" variant="title" align="center">
+            {t(hasSets ? 'summary.title' : 'summary.emptyTitle')}
+          </Text>
+          <Text color="secondaryText" align="center">
+            {t(hasSets ? 'summary.message' : 'summary.emptyMessage')}
+          </Text>
+        </Column>
+      </Column>
+      {hasSets ? (
+        <Card>
+          <WorkoutStats
+            durationMin={result.durationMin}
+            exerciseCount={progress.completedSetCounts.filter(Boolean).length}
+            setCount={result.completedSetCount}
+          />
+        </Card>
+      ) : null}
+      <CardList>
+        {exercises.map((exercise, index) => (
+          <ExerciseResult
+            key={index}
+            exercise={exercise}
+            doneCount={progress.completedSetCounts[index]}
+          />
+        ))}
+      </CardList>
+    </Screen>
+  );
+}
+
+function ExerciseResult({exercise, doneCount}) {
+  const {t} = useTranslation('training');
+  const isComplete = doneCount >= exercise.sets;
+  return (
+    <Row gap="md">
+      <Icon
+        icon={isComplete ? CircleCheck : CircleDashed}
+        color={doneCount > 0 ? 'positive' : 'secondaryText'}
+      />
+      <Column isFlexible>
+        <Text variant="label">{getExerciseName(exercise.exerciseId)}</Text>
+      </Column>
+      <Text variant="caption" color="secondaryText">
+        {doneCount > 0
+          ? t('summary.setCount', {doneCount, count: Math.max(doneCount, exercise.sets)})
+          : t('status.skipped')}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,40 @@
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../components/Toast';
+import {useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useGeneratePlan} from '../../data/hooks/useGeneratePlan';
+
+/** Adds the Paywall, the Undo toast and error reporting to useGeneratePlan. */
+export function usePlanGeneration() {
+  const {t} = useTranslation('training');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const requireEntitlement = useEntitlementGate();
+  const {mutate, isPending, cancelRequest, consentSheetProps} = useGeneratePlan();
+  const [error, setError] = useState(null);
+
+  useFocusEffect(useCallback(() => () => setError(null), []));
+
+  const handleError = requestError => {
+    if (requestError.code === 'entitlement_required') {
+      navigation.navigate('Paywall');
+    } else if (requestError.code === 'offline') {
+      // The screen has its own offline banner, which clears on reconnection.
+      toast.showError(requestError);
+    } else if (requestError.code !== 'cancelled') {
+      setError(requestError);
+    }
+  };
+
+  const generatePlan = requireEntitlement(() => {
+    setError(null);
+    mutate(undefined, {
+      onSuccess: undo => toast.showUndo(t('plan.generated'), undo),
+      onError: handleError,
+    });
+  });
+
+  const isGenerating = isPending && !consentSheetProps;
+  return {generatePlan, cancelRequest, isGenerating, error, consentSheetProps};
+}

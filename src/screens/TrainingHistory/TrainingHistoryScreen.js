@@ -1,0 +1,48 @@
+import {FlashList} from '@shopify/flash-list';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen, SCREEN_PADDING} from '../../components/Screen';
+import {StackHeader} from '../../components/ScreenHeader';
+import {Skeleton} from '../../components/Skeleton';
+import {useToday} from '../../data/hooks/useClock';
+import {useIsHistoryLoaded, useSnapshot} from '../../data/hooks/useRecords';
+import {listElapsedWeekDays, listPastWeekStarts} from '../../domain/trainingDays';
+import {RecentWeeksCard} from './RecentWeeksCard';
+import {WeekSection} from './WeekSection';
+
+export function TrainingHistoryScreen({navigation}) {
+  const {t} = useTranslation('training');
+  const today = useToday();
+  const snapshot = useSnapshot();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const sessions = snapshot.listAll('sessions');
+  const weekStarts = useMemo(() => listPastWeekStarts(sessions, today), [sessions, today]);
+
+  const emptyState = (
+    <EmptyState
+      icon={CalendarDays}
+      title={t('history.emptyTitle')}
+      message={t('history.emptyMessage')}
+    />
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title={t('history.title')} onBack={navigation.goBack} />}>
+      <FlashList
+        data={weekStarts}
+        keyExtractor={weekStart => weekStart}
+        renderItem={({item}) => (
+          <WeekSection days={listElapsedWeekDays(snapshot, item, today)} today={today} />
+        )}
+        ListHeaderComponent={
+          weekStarts.length > 0 ? <RecentWeeksCard snapshot={snapshot} today={today} /> : null
+        }
+        ListEmptyComponent={isHistoryLoaded ? emptyState : <Skeleton count={5} />}
+        contentContainerStyle={SCREEN_PADDING}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import {useTranslation} from 'react-i18next';
+import {ErrorBanner} from '../../components/Banner';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {joinDetails} from '../../components/rides/rideText';
+import {Sheet} from '../../components/Sheet';
+import {useToast} from '../../components/Toast';
+import {ExerciseThumbnail} from '../../components/training/ExercisePictures';
+import {getExerciseName} from '../../components/training/trainingText';
+import {useRiderProfile} from '../../data/hooks/useRiderProfile';
+import {useUpdateWorkout} from '../../data/hooks/useWorkout';
+import {listSimilarEntries, replaceExercise} from '../../domain/exercises';
+import {listKnownExercises} from '../../domain/workouts';
+
+export function SwapSheet({workout, index, onClose}) {
+  const {t} = useTranslation('training');
+  const toast = useToast();
+  const {equipment} = useRiderProfile();
+  const updateWorkout = useUpdateWorkout(workout.date);
+  const knownExercises = listKnownExercises(workout);
+  const original = knownExercises[index];
+  const entries = listSimilarEntries({exercises: knownExercises, index, equipment});
+
+  const handleSelect = exerciseId => {
+    const exercises = workout.exercises.map(exercise =>
+      exercise === original ? replaceExercise(exercise, exerciseId) : exercise,
+    );
+    const handleSuccess = undo => {
+      toast.showUndo(t('swap.done', {name: getExerciseName(exerciseId)}), undo);
+      onClose();
+    };
+    updateWorkout.mutate({exercises}, {onSuccess: handleSuccess});
+  };
+
+  return (
+    <Sheet
+      overline={t('swap.overline')}
+      title={getExerciseName(original.exerciseId)}
+      onClose={onClose}>
+      <ErrorBanner error={updateWorkout.error} />
+      {entries.map(entry => (
+        <ListRow
+          key={entry.id}
+          leading={<ExerciseThumbnail exerciseId={entry.id} />}
+          title={getExerciseName(entry.id)}
+          subtitle={joinDetails(
+            t(`library.difficulty.${entry.difficulty}`),
+            t(`equipment.${entry.equipment}`),
+          )}
+          onPress={() => handleSelect(entry.id)}
+        />
+      ))}
+      {entries.length === 0 ? (
+        <EmptyState
+          icon={ArrowLeftRight}
+          title={t('swap.emptyTitle')}
+          message={t('swap.emptyMessage')}
+        />
+      ) : null}
+    </Sheet>
+  );
+}
