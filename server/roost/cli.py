@@ -17,6 +17,9 @@ from roost.providers.production import create_production_providers
 from roost.sync.service import rotate_epoch
 from roost.worker import run_worker_process
 
+# On a busy host, uvicorn's default of 5 seconds kills each process before it finishes importing.
+PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+
 app = typer.Typer(help="The Roost server.", add_completion=False, pretty_exceptions_enable=False)
 app.command("import-foods")(run_food_import)
 app.add_typer(reports_app, name="reports")
@@ -38,6 +41,7 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
         log_config=None,
         access_log=False,
     )
