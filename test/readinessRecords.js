@@ -1,26 +1,6 @@
 // Builders for the `{collection, id, fields}` records that scores and targets are derived from.
 
-/** Resting rate 1,780 kcal, calorie target 2,492 kcal, water target 2,800 ml. */
-export const REFERENCE_PROFILE = {
-  discipline: 'hard_enduro',
-  skill: 'intermediate',
-  weightKg: 80,
-  heightCm: 180,
-  age: 30,
-  sex: 'male',
-  goal: 'maintain',
-  sweatRateLph: 1,
-  trainDaysPerWeek: 4,
-  morningTime: '07:00',
-  eveningTime: '20:00',
-  unitSystem: 'metric',
-};
-
 export const OPTIMAL_READINGS = {sleepHours: 8, sleepQuality: 5, soreness: 1};
-
-export function buildProfile(overrides) {
-  return {collection: 'profiles', id: 'me', fields: {...REFERENCE_PROFILE, ...overrides}};
-}
 
 export function buildCheckIn(date, slot, readings) {
   const fields = {date, slot, source: 'manual', ...readings};

@@ -5,7 +5,11 @@ import {createRider, TODAY} from '../support/riders';
 import {getScoreRing} from '../support/today';
 import {captureScreen} from './captureScreen';
 
-const scrollToButton = (page, name) => page.getByRole('button', {name}).scrollIntoViewIfNeeded();
+/** Scrolls in the smallest viewport, so that the button is visible in every variant. */
+async function scrollToButton(page, name) {
+  await page.setViewportSize({width: 320, height: 568});
+  await page.getByRole('button', {name}).scrollIntoViewIfNeeded();
+}
 
 test('first use', async ({page}) => {
   await openApp(page, {rider: await createRider(), time: '07:00'});

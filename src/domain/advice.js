@@ -7,7 +7,7 @@ const MAX_RATING = 5;
 const LOW_SUB_SCORE = 80;
 
 /** The input that each sub-score cannot be calculated without. */
-export const PRIMARY_INPUTS = {
+const PRIMARY_INPUTS = {
   sleep: 'sleepHours',
   recovery: 'soreness',
   hydration: 'waterMl',

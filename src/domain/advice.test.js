@@ -1,4 +1,5 @@
-import {buildCheckIn, buildMeal, buildProfile, OPTIMAL_READINGS} from '../../test/readinessRecords';
+import {createProfileRecord} from '../../dev/history/sampleProfile';
+import {buildCheckIn, buildMeal, OPTIMAL_READINGS} from '../../test/readinessRecords';
 import {findBestImprovement, getAdviceTopic, getEaseOffReason} from './advice';
 import {createSnapshot} from './recordSnapshot';
 import {evaluateSlot} from './slotScores';
@@ -8,7 +9,7 @@ const YESTERDAY = '2027-06-14';
 
 function buildSnapshot({consumedKcal = 2492, date = TODAY, ...readings}) {
   return createSnapshot([
-    buildProfile(),
+    createProfileRecord(),
     buildMeal(YESTERDAY, consumedKcal),
     buildCheckIn(date, 'morning', {...OPTIMAL_READINGS, waterMl: 2800, ...readings}),
   ]);

@@ -1,8 +1,8 @@
+import {createProfileRecord} from '../../dev/history/sampleProfile';
 import {
   buildCheckIn,
   buildDrink,
   buildMeal,
-  buildProfile,
   buildWeightEntry,
   OPTIMAL_READINGS,
 } from '../../test/readinessRecords';
@@ -29,7 +29,7 @@ function saveRecords(snapshot, date, records) {
 const refreshSnapshot = (snapshot, now) =>
   snapshot.applyChanges(createRefreshChanges({snapshot, now}));
 
-const onboarded = saveRecords(createSnapshot(), '2027-06-01', [buildProfile()]);
+const onboarded = saveRecords(createSnapshot(), '2027-06-01', [createProfileRecord()]);
 const checkedIn = saveRecords(onboarded, TUESDAY, [TUESDAY_CHECK_IN]);
 
 describe('a local save', () => {

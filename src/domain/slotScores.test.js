@@ -1,10 +1,5 @@
-import {
-  buildCheckIn,
-  buildDrink,
-  buildMeal,
-  buildProfile,
-  OPTIMAL_READINGS,
-} from '../../test/readinessRecords';
+import {createProfileRecord} from '../../dev/history/sampleProfile';
+import {buildCheckIn, buildDrink, buildMeal, OPTIMAL_READINGS} from '../../test/readinessRecords';
 import {createSnapshot} from './recordSnapshot';
 import {evaluateSlot, getCurrentScore, getLatestRecoveryScore} from './slotScores';
 
@@ -15,7 +10,7 @@ const buildMorning = (readings, date = TODAY) => buildCheckIn(date, 'morning', r
 const buildEvening = (readings, date = TODAY) => buildCheckIn(date, 'evening', readings);
 
 function evaluateToday(slot, records) {
-  const snapshot = createSnapshot([buildProfile(), ...records]);
+  const snapshot = createSnapshot([createProfileRecord(), ...records]);
   return evaluateSlot({snapshot, date: TODAY, slot, today: TODAY});
 }
 
@@ -61,7 +56,10 @@ describe('slots', () => {
     ['00:30', '22:30', 'evening'],
     ['00:30', '08:00', 'morning'],
   ])('with eveningTime %s, %s is in the %s slot', (eveningTime, time, expected) => {
-    const snapshot = createSnapshot([buildProfile({eveningTime}), buildMorning(OPTIMAL_READINGS)]);
+    const snapshot = createSnapshot([
+      createProfileRecord({eveningTime}),
+      buildMorning(OPTIMAL_READINGS),
+    ]);
     expect(getCurrentScore({snapshot, now: new Date(`${TODAY}T${time}`)}).slot).toBe(expected);
   });
 });
@@ -82,6 +80,11 @@ describe('water', () => {
       buildDrink(TODAY, 250),
     ];
     expect(evaluateToday('evening', records).values.waterMl).toBe(2250);
+  });
+
+  test('a drink deleted after the evening check-in is subtracted from its total', () => {
+    const records = [buildEvening({waterMl: 2000, loggedWaterMl: 500})];
+    expect(evaluateToday('evening', records).values.waterMl).toBe(1500);
   });
 
   test('a typed zero is a value', () => {

@@ -1,11 +1,11 @@
-import {REFERENCE_PROFILE} from '../../test/readinessRecords';
+import {createProfileRecord} from '../../dev/history/sampleProfile';
 import {calculateTargets, getTargetBreakdown} from './targets';
 
 const PLANNED_RIDE = {status: 'planned', plannedMin: 120, intensity: 3};
 const SMALL_PROFILE = {sex: 'female', weightKg: 40, heightCm: 150, age: 60, goal: 'lose'};
 
 const calculateWith = (overrides, options) =>
-  calculateTargets({profile: {...REFERENCE_PROFILE, ...overrides}, ...options});
+  calculateTargets({profile: createProfileRecord(overrides).fields, ...options});
 
 test('a rest day is the resting rate × 1.4, split into macros', () => {
   expect(calculateWith({})).toMatchObject({

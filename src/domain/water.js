@@ -11,6 +11,15 @@ export function sumDrinksMl(snapshot, date) {
   return sumValues(snapshot.listOnDate('drinks', date).map(drink => drink.volumeMl));
 }
 
+/** Returns the drink of `date` with the latest `loggedAt`, or undefined. */
+export function findLatestDrink(snapshot, date) {
+  return snapshot
+    .listOnDate('drinks', date)
+    .filter(drink => drink.loggedAt)
+    .sort((first, second) => Date.parse(first.loggedAt) - Date.parse(second.loggedAt))
+    .at(-1);
+}
+
 /**
  * Returns the water intake of `date` as `{value, source}` in ml, or null when none was logged. A
  * total typed in the evening check-in replaces the drinks logged before it; later drinks add to it.
@@ -19,8 +28,8 @@ export function getDayWater(snapshot, date) {
   const drinksMl = sumDrinksMl(snapshot, date);
   const checkIn = snapshot.getRecord('checkIns', getSlotId(date, 'evening'));
   if (checkIn?.waterMl != null) {
-    const laterDrinksMl = Math.max(0, drinksMl - (checkIn.loggedWaterMl ?? 0));
-    return {value: checkIn.waterMl + laterDrinksMl, source: 'manual'};
+    const differenceMl = drinksMl - (checkIn.loggedWaterMl ?? 0);
+    return {value: Math.max(0, checkIn.waterMl + differenceMl), source: 'manual'};
   }
   return drinksMl > 0 ? {value: drinksMl, source: 'drinks'} : null;
 }

@@ -4,25 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {Column, Row} from '../../components/Stack';
-import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {formatDate} from '../../i18n/format';
 
 export function DaySelector({evaluation: {date, score}, dayCount, selectedIndex, onSelect}) {
   const {t} = useTranslation('today');
   return (
-    <Row align="flex-start">
-      <Column isFlexible gap="xs">
+    <Row>
+      <Column isFlexible>
         <Text role="heading" variant="rowTitle">
           {formatDate(date, 'full')}
         </Text>
-        <Row isWrapping gap="xs">
-          <StatusChip
-            label={score ? t(`bands.${score.band}`) : t('detail.noScore')}
-            color={BAND_COLORS[score?.band]}
-          />
-          {score?.isPartial ? <StatusChip label={t('score.partial')} /> : null}
-        </Row>
+        <Text variant="label" color={BAND_COLORS[score?.band] ?? 'secondaryText'}>
+          {score ? t(`bands.${score.band}`) : t('detail.noScore')}
+          {score?.isPartial ? (
+            <Text variant="caption" color="secondaryText">
+              {t('detail.partialSuffix')}
+            </Text>
+          ) : null}
+        </Text>
       </Column>
       <IconButton
         icon={ChevronLeft}

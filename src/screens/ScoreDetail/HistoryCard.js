@@ -60,6 +60,6 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
 
 const styles = StyleSheet.create({
   // Fits the longest date label, so the other statistics stay in place while the selection moves.
-  selectedDay: {flexGrow: 1, minWidth: 72},
+  selectedDay: {flexGrow: 1, minWidth: 80},
   emptyNote: {position: 'absolute', top: 26, left: 0, right: SPACING.xxl, pointerEvents: 'none'},
 });

@@ -65,7 +65,9 @@ export function InputRow({name, evaluation: {slot, score, inputs, values}, isTod
       icon={icon}
       color={name}
       title={t(`subScores.${name}`)}
-      subtitle={isCounted ? inputNames.map(describeInput).join('\n') : t('detail.notLogged')}
+      subtitle={
+        isCounted ? inputNames.map(describeInput).join('\n') : t(`detail.notLogged.${name}`)
+      }
       trailing={
         <Column align="flex-end">
           <Text variant="numeralSmall" color={isCounted ? 'text' : 'secondaryText'}>

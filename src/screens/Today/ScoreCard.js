@@ -29,7 +29,7 @@ export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
       <Row isWrapping gap={isCompact ? 'md' : 'xl'} style={styles.top}>
         <ScoreRing
           score={score}
-          isLocked={!isEntitled}
+          isLocked={!(isEntitled || score)}
           isCompact={isCompact}
           onPress={onOpenDetail}
         />
@@ -47,7 +47,9 @@ export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
               <Text variant={isCompact ? 'heading' : 'numeral'} color={BAND_COLORS[score.band]}>
                 {t(`bands.${score.band}`)}
               </Text>
-              <Text color={easeOffReason ? 'warning' : 'text'} style={styles.advice}>
+              <Text
+                color={easeOffReason && score.band === 'push' ? 'warning' : 'text'}
+                style={styles.advice}>
                 {t(`advice.${adviceTopic}`, {context: slot === 'evening' ? slot : score.band})}
               </Text>
             </>
@@ -57,7 +59,7 @@ export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
             </Text>
           )}
           {score?.isPartial ? (
-            <Row>
+            <Row style={styles.tag}>
               <StatusChip label={t('score.partial')} />
             </Row>
           ) : null}
@@ -73,5 +75,6 @@ export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
 
 const styles = StyleSheet.create({
   top: {justifyContent: 'center'},
+  tag: {marginTop: 2},
   advice: {fontSize: 14, lineHeight: 19},
 });

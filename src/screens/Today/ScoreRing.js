@@ -18,30 +18,30 @@ export function ScoreRing({score, isLocked, isCompact, onPress}) {
         progress={(score?.total ?? 0) / 100}
         color={BAND_COLORS[score?.band] ?? 'fill'}
         size={isCompact ? 108 : 148}>
-        {isLocked && !score ? (
+        {isLocked ? (
           <Icon icon={Lock} color="secondaryText" size={32} />
         ) : (
-          <>
-            <Text
-              variant={isCompact ? 'numeral' : 'numeralLarge'}
-              color={score ? 'text' : 'secondaryText'}
-              allowFontScaling={false}>
-              {score?.total ?? t('noValue')}
-            </Text>
-            <Text
-              variant="caption"
-              color="secondaryText"
-              maxFontSizeMultiplier={1.2}
-              style={styles.scale}>
-              {t('score.outOf')}
-            </Text>
-          </>
+          <Text
+            variant={isCompact ? 'numeral' : 'numeralLarge'}
+            color={score ? 'text' : 'secondaryText'}
+            allowFontScaling={false}
+            style={styles.total}>
+            {score?.total ?? t('noValue')}
+          </Text>
         )}
+        <Text
+          variant="caption"
+          color={isLocked ? 'accentText' : 'secondaryText'}
+          maxFontSizeMultiplier={1.2}
+          style={styles.caption}>
+          {t(isLocked ? 'score.history' : 'score.outOf')}
+        </Text>
       </ProgressRing>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  scale: {marginTop: -4},
+  total: {marginBottom: -8},
+  caption: {marginTop: 4},
 });

@@ -11,10 +11,15 @@ export function SubScoreBars({score, isCompact}) {
   const {t} = useTranslation('today');
   const {fontScale} = useWindowDimensions();
   const hasTwoColumns = fontScale > (isCompact ? 1 : TWO_COLUMN_FONT_SCALE);
+  // Equal columns are narrower than the longest label on a compact screen.
+  const singleRowBasis = isCompact ? 'auto' : 0;
   return (
-    <Row isWrapping gap={isCompact ? 'xs' : 'md'}>
+    <Row isWrapping gap={isCompact ? 'sm' : 'md'}>
       {SUB_SCORE_NAMES.map(name => (
-        <Column key={name} gap="xs" style={{flexGrow: 1, flexBasis: hasTwoColumns ? '40%' : 0}}>
+        <Column
+          key={name}
+          gap="xs"
+          style={{flexGrow: 1, flexBasis: hasTwoColumns ? '40%' : singleRowBasis}}>
           <Stat
             variant="numeralSmall"
             label={t(`subScores.${name}`)}
