@@ -1,18 +1,19 @@
 """Parses a data set into batches of rows for COPY, in worker processes."""
 
 import json
-import multiprocessing
 from collections import Counter, deque
 from collections.abc import Callable, Iterator
-from concurrent.futures import Future, ProcessPoolExecutor
+from concurrent.futures import Future
 from itertools import islice
 from typing import NamedTuple
+
+from loky import ProcessPoolExecutor
 
 from roost.foods.models import SearchTier
 from roost.foods.readers.records import DataSet, FoodRecord, InvalidRowError, RowT, SkipReason
 from roost.foods.terms import split_terms
 
-# Two workers parse as fast as PostgreSQL indexes, and each takes over 100 MB.
+# Two workers parse as fast as PostgreSQL indexes.
 WORKER_COUNT = 2
 MIN_TOP_PRODUCT_SCANS = 50
 MIN_POPULAR_PRODUCT_SCANS = 3
@@ -47,7 +48,8 @@ def parse_batches(data_set: DataSet[RowT]) -> Iterator[Batch]:
     # Workers take a second to start, which a file of one batch never waits for.
     yield _parse_batch(data_set.parse_row, read_rows())
     pending_batches: deque[Future[Batch]] = deque()
-    with ProcessPoolExecutor(WORKER_COUNT, multiprocessing.get_context("spawn")) as executor:
+    # Unlike the standard library's workers, loky's do not import __main__ and with it the server.
+    with ProcessPoolExecutor(WORKER_COUNT) as executor:
         while rows := read_rows():
             pending_batches.append(executor.submit(_parse_batch, data_set.parse_row, rows))
             if len(pending_batches) > WORKER_COUNT:

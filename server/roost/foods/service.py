@@ -24,6 +24,12 @@ MAX_SCANNED_PRODUCTS_PER_TIER = 500
 
 # The amount in "2 eggs" or "100g rice", but not the number in "7 up".
 _LEADING_AMOUNT_PATTERN = re.compile(r"^\s*\d[\d.,/]* ?(x|g|ml|oz)?\s+(?=\w{3})", re.IGNORECASE)
+_PRODUCT_QUERY = (
+    select(Food)
+    .where(Food.code.in_(bindparam("equivalent_gtins")))
+    .order_by(Food.code != bindparam("gtin"), Food.source != FoodSource.USDA_FDC)
+    .limit(1)
+)
 
 
 async def get_product(session: AsyncSession, code: str) -> Food:
@@ -31,12 +37,8 @@ async def get_product(session: AsyncSession, code: str) -> Food:
     gtin = normalize_barcode(code)
     if gtin is None:
         raise ValidationFailedError("code must be 8, 12, 13 or 14 digits with a valid check digit")
-    product = await session.scalar(
-        select(Food)
-        .where(Food.code.in_(list_equivalent_gtins(gtin)))
-        .order_by(Food.code != gtin, Food.source != FoodSource.USDA_FDC)
-        .limit(1)
-    )
+    parameters = {"gtin": gtin, "equivalent_gtins": list_equivalent_gtins(gtin)}
+    product = await session.scalar(_PRODUCT_QUERY, parameters)
     if product is None:
         raise NotFoundError(f"No product has barcode {gtin}")
     return product

@@ -34,5 +34,7 @@ def split_terms(text: str) -> list[str]:
 
 def list_inflections(term: str) -> set[str]:
     """Return `term` with its possible English singular and plural forms."""
-    rules = _PLURAL_RULES + _SINGULAR_RULES
-    return {term, *(re.sub(pattern, replacement, term) for pattern, replacement in rules)}
+    forms = {term}
+    for pattern, replacement in _SINGULAR_RULES + _PLURAL_RULES:
+        forms |= {re.sub(pattern, replacement, form) for form in forms}
+    return forms

@@ -11,6 +11,8 @@ from roost.foods.terms import list_inflections
 
 MAX_COMPLETION_COUNT = 8
 MIN_COMPLETED_LENGTH = 2
+# Below this share of the foods that it is a prefix of, a word such as "chick" counts as unfinished.
+MIN_COMPLETE_WORD_SHARE = 0.05
 MIN_CORRECTED_LENGTH = 3
 MAX_CORRECTED_LENGTH = 20
 MIN_CORRECTION_FOOD_COUNT = 3
@@ -74,16 +76,17 @@ async def expand_word(session: AsyncSession, word: str) -> QueryWord:
         return QueryWord(word, forms, corrected_forms=set(), completions=[], is_complete=False)
     parameters = {"word": word, "end": word + _LAST_CHARACTER, "forms": list(forms)}
     entries = (await session.execute(_COMPLETIONS_QUERY, parameters)).all()
+    food_count = sum(entry.food_count for entry in entries)
+    exact_count = sum(entry.food_count for entry in entries if entry.term in forms)
     correction = None
     if not any(entry.is_generic for entry in entries):
-        food_count = sum(entry.food_count for entry in entries)
         correction = await _find_correction(session, word, food_count)
     return QueryWord(
         word,
         forms,
         corrected_forms=list_inflections(correction) if correction else set(),
         completions=[entry.term for entry in entries],
-        is_complete=any(entry.is_generic and entry.term in forms for entry in entries),
+        is_complete=exact_count > food_count * MIN_COMPLETE_WORD_SHARE,
     )
 
 
