@@ -19,7 +19,7 @@ MIN_CORRECTION_FOOD_COUNT = 3
 # Product names contain misspellings, so a word is corrected even if it occurs in some, provided
 # that the correction is this many times more frequent.
 MIN_CORRECTION_FREQUENCY_RATIO = 20
-MIN_TRIGRAM_SIMILARITY = 0.35
+MIN_TRIGRAM_SIMILARITY = 0.45
 
 _LAST_CHARACTER = "\U0010ffff"
 _INSERT_TERMS_STATEMENT = text(f"""
