@@ -1,7 +1,8 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {buildCheckIn, buildDrink, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
+import {TodayScreen} from './TodayScreen';
 
 const TODAY = '2027-06-15';
 const YESTERDAY = '2027-06-14';
@@ -51,6 +52,17 @@ test('sleep from Health is labelled until the rider changes it', async () => {
   expect(screen.getByText(/^From .*Health/)).toBeOnTheScreen();
   await pressButton('Increase Sleep');
   expect(screen.queryByText(/^From .*Health/)).toBeNull();
+});
+
+test('the route param isCheckInOpen opens the check-in each time it is set', async () => {
+  await renderApp();
+  const {navigation} = screen.UNSAFE_getByType(TodayScreen).props;
+  const requestCheckIn = () => act(async () => navigation.navigate('Today', {isCheckInOpen: true}));
+  await requestCheckIn();
+  await pressButton('Close');
+  expect(screen.queryByText('How do you feel?')).toBeNull();
+  await requestCheckIn();
+  expect(screen.getByText('How do you feel?')).toBeOnTheScreen();
 });
 
 test('sleep outside its bounds gets a field error', async () => {
