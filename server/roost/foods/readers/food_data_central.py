@@ -28,6 +28,8 @@ from roost.foods.readers.records import (
     parse_optional_number,
 )
 
+BATCH_ROW_COUNT = 2500
+
 _COLUMNS_BY_TABLE = {
     "food": ("fdc_id", "data_type", "description"),
     "food_nutrient": ("fdc_id", "nutrient_id", "amount"),
@@ -83,7 +85,7 @@ _JoinedRow = dict[str, Any]
 
 
 def read_food_data_central(path: Path) -> DataSet[_JoinedRow]:
-    return DataSet(_read_joined_rows(path), _parse_food)
+    return DataSet(_read_joined_rows(path), _parse_food, BATCH_ROW_COUNT)
 
 
 def _read_joined_rows(path: Path) -> Iterator[_JoinedRow]:

@@ -75,7 +75,7 @@ class DataSet(Generic[RowT]):
     rows: Iterator[RowT]
     # Raises InvalidRowError. Runs in worker processes, so it and the rows must be picklable.
     parse_row: Callable[[RowT], FoodRecord]
-    batch_row_count: int = 10_000
+    batch_row_count: int
 
 
 def clean_text(text: str) -> str:

@@ -21,6 +21,8 @@ from roost.foods.readers.records import (
     parse_nutrients,
 )
 
+# All 8,789 foods fit in one batch.
+BATCH_ROW_COUNT = 10_000
 DESCRIPTION_FIELD_COUNT = 14
 NUTRIENT_FIELD_COUNT = 53
 
@@ -33,7 +35,9 @@ class _CommonFood(NamedTuple):
 
 
 def read_sr28(path: Path) -> DataSet[list[str]]:
-    return DataSet(_read_joined_rows(path), partial(_parse_food, _read_common_foods()))
+    return DataSet(
+        _read_joined_rows(path), partial(_parse_food, _read_common_foods()), BATCH_ROW_COUNT
+    )
 
 
 def _read_joined_rows(path: Path) -> Iterator[list[str]]:
