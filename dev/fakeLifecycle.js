@@ -10,6 +10,7 @@ export function simulateForeground() {
 lifecycle.subscribeToForeground(simulateForeground);
 
 export const fakeLifecycle = {
+  isForeground: lifecycle.isForeground,
   subscribeToForeground(listener) {
     listeners.add(listener);
     return () => {

@@ -27,6 +27,7 @@ export const fakeNativeServices = {
   haptics: {playSuccess() {}, playTick() {}, playAlert() {}},
   keepAwake: {activate() {}, deactivate() {}},
   links,
+  share: {async shareText() {}},
   tokenStorage: {
     loadSession: async () => devSettings.getState().session,
     saveSession: async session => devSettings.setState({session}),

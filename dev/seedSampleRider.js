@@ -1,5 +1,6 @@
 import {toLocalDate} from '../src/domain/dates';
 import {createHistory} from './history/createHistory';
+import {createSampleGroup} from './sampleGroup';
 import {setEntitlement, signInTestRider, uploadRecords} from './testRiders';
 
 /** Returns the name of a subscribed rider whose history ends today, and creates it once a day. */
@@ -10,6 +11,7 @@ export async function seedSampleRider(apiUrl) {
   if (!expiresAt) {
     await uploadRecords(rider, createHistory({today}));
     await setEntitlement(rider, 'active');
+    await createSampleGroup(apiUrl, rider);
   }
   return rider.name;
 }

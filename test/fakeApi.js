@@ -24,6 +24,7 @@ export async function createFakeApi({records, entitlement, routes}) {
 
   const handlers = {
     'POST /sync': ({body}) => syncServer.handleRequest(body),
+    'GET /groups': () => [],
     'GET /entitlement': () => currentEntitlement,
     'PUT /entitlement': ({body}) => {
       currentEntitlement = {...body, isTrialAvailable: false};

@@ -6,6 +6,7 @@ import {fakeNativeServices, fakeServices} from '../dev/fakeServices';
 import {createProfileRecord} from '../dev/history/sampleProfile';
 import {App} from '../src/App';
 import {createFakeApi} from './fakeApi';
+import {createFakeSocket} from './fakeSocket';
 
 /**
  * Renders the whole app for a signed-in rider, on stand-in services and an in-memory API, and waits
@@ -35,6 +36,7 @@ export async function renderApp({
       services={{
         ...fakeNativeServices,
         ...fakeServices,
+        createSocket: () => createFakeSocket(),
         DateTimeInput: FakeDateTimeInput,
         fetch: api.fetch,
         ...services,

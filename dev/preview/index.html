@@ -18,6 +18,10 @@
     textarea {
       outline: none;
     }
+    /* A multiline input grows with its text, as on a phone. */
+    textarea {
+      field-sizing: content;
+    }
     html,
     body,
     #root {

@@ -2,6 +2,7 @@
 import './fastRefresh';
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../../app.json';
+import {createSocket} from '../../src/platform/socket';
 import {DevApp} from '../DevApp';
 import {devSettings} from '../devSettings';
 import {simulateForeground} from '../fakeLifecycle';
@@ -15,7 +16,9 @@ const services = {
   ...fakeServices,
   config: {...fakeNativeServices.config, ...globalThis.previewConfig},
   connectivity: createFakeConnectivity(browserConnectivity),
+  createSocket,
   DateTimeInput: FakeDateTimeInput,
+  share: {shareText: async text => window.prompt('Share sheet', text)},
 };
 
 // End-to-end tests switch the stand-ins through this, as the dev menu does.

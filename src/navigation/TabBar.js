@@ -5,9 +5,11 @@ import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {UnreadBadge} from '../components/groups/UnreadBadge';
 import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
+import {useTotalUnreadCount} from '../data/hooks/useChat';
 import {createStyleHook} from '../theme';
 
 const TAB_ICONS = {Today: Gauge, Train: Dumbbell, Ride: Motorbike, Food: Utensils, Groups: Users};
@@ -15,6 +17,7 @@ const TAB_ICONS = {Today: Gauge, Train: Dumbbell, Ride: Motorbike, Food: Utensil
 export function TabBar({state, navigation, insets}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const unreadCount = useTotalUnreadCount();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map(({key, name}, index) => {
@@ -39,6 +42,7 @@ export function TabBar({state, navigation, insets}) {
               style={[styles.label, isSelected && styles.selectedLabel]}>
               {t(`tabs.${name}`)}
             </Text>
+            {name === 'Groups' ? <UnreadBadge count={unreadCount} style={styles.badge} /> : null}
           </Touchable>
         );
       })}
@@ -61,6 +65,7 @@ const useStyles = createStyleHook(({colors}) => ({
     gap: 2,
     paddingTop: 4,
   },
+  badge: {position: 'absolute', top: 3, left: '56%'},
   label: {fontSize: 11, lineHeight: 14, fontWeight: '500'},
   selectedLabel: {fontWeight: '700'},
 }));

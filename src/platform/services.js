@@ -7,12 +7,15 @@ import {identity} from './identity';
 import {keepAwake} from './keepAwake';
 import {lifecycle} from './lifecycle';
 import {links} from './links';
+import {share} from './share';
+import {createSocket} from './socket';
 import {tokenStorage} from './tokenStorage';
 
 export const platformServices = {
   billing,
   config,
   connectivity,
+  createSocket,
   DateTimeInput,
   fetch: request => fetch(request),
   haptics,
@@ -20,5 +23,6 @@ export const platformServices = {
   keepAwake,
   lifecycle,
   links,
+  share,
   tokenStorage,
 };

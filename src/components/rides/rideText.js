@@ -17,7 +17,7 @@ export function getRideTitle(ride) {
   return ride.name || t(`rides:untitled.${ride.type}`);
 }
 
-function formatRideDay(date, today) {
+export function formatRelativeDay(date, today) {
   const dayOffset = countDaysBetween(today, date);
   if (dayOffset in RELATIVE_DAY_KEYS) {
     return t(`rides:days.${RELATIVE_DAY_KEYS[dayOffset]}`);
@@ -30,7 +30,7 @@ function formatRideDay(date, today) {
 
 /** Formats as "Tomorrow · 17:30", "Thursday · 17:30" or "Sat 26 Jun · 09:00". */
 export function formatRideStart(ride, today) {
-  return joinDetails(formatRideDay(getRideDate(ride), today), getRideTime(ride));
+  return joinDetails(formatRelativeDay(getRideDate(ride), today), getRideTime(ride));
 }
 
 /** Formats as hours and minutes: "2:35". */

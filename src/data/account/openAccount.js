@@ -1,9 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {toLocalDate} from '../../domain/dates';
 import {createApiClient} from '../api/createApiClient';
+import {createSocketClient} from '../api/createSocketClient';
 import {createRecordStore} from '../records/createRecordStore';
 import {createSyncEngine} from '../records/createSyncEngine';
 import {createDeviceStorage} from './createDeviceStorage';
+import {openChatQueue} from './openChatQueue';
 import {ENTITLEMENT_QUERY_KEY, openQueryCache} from './openQueryCache';
 
 /** Opens everything that belongs to one signed-in account. No state is shared between accounts. */
@@ -21,9 +23,8 @@ export async function openAccount({services, session, onUnauthorized}) {
   ]);
   const {queryClient} = queryCache;
 
-  const getToken = () => token;
-  const api = createApiClient(services, {
-    getToken,
+  const sessionHandlers = {
+    getToken: () => token,
     async onTokenRenewed(renewedToken) {
       if (!isClosed) {
         token = renewedToken;
@@ -37,13 +38,18 @@ export async function openAccount({services, session, onUnauthorized}) {
         queryClient.invalidateQueries({queryKey: ENTITLEMENT_QUERY_KEY});
       }
     },
-  });
+  };
+  const api = createApiClient(services, sessionHandlers);
+  const socket = createSocketClient(services, sessionHandlers);
+  const chatQueue = await openChatQueue({deviceStorage, socket});
   const sync = createSyncEngine({records, sendSyncRequest: body => api.post('/sync', {body})});
 
   /** Stops all activity and keeps the stored data, unsent changes included. */
   async function closeAccount() {
     isClosed = true;
     sync.stop();
+    chatQueue.close();
+    socket.close();
     deviceStorage.close();
     queryCache.close();
     await records.close();
@@ -56,8 +62,9 @@ export async function openAccount({services, session, onUnauthorized}) {
 
   return {
     userId,
-    getToken,
     api,
+    socket,
+    chatQueue,
     records,
     sync,
     queryClient,

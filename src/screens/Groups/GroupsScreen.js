@@ -1,8 +1,64 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ErrorBanner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
+import {Skeleton} from '../../components/Skeleton';
+import {useEntitlement} from '../../data/hooks/useEntitlement';
+import {useGroups} from '../../data/hooks/useGroups';
+import {useIsOffline} from '../../data/hooks/useIsOffline';
+import {useRefresh} from '../../data/hooks/useRefresh';
+import {CreateGroupSheet, JoinGroupSheet} from './AddGroupSheets';
+import {CrewStatusHero} from './CrewStatusHero';
+import {GroupCard} from './GroupCard';
+import {GroupsIntroduction} from './GroupsIntroduction';
+import {LockedGroups} from './LockedGroups';
 
-export function GroupsScreen() {
-  const {t} = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Groups')} />} />;
+export function GroupsScreen({navigation}) {
+  const {t} = useTranslation('groups');
+  const {isEntitled} = useEntitlement();
+  const {data: groups, error, isPending, refetch} = useGroups();
+  const isOffline = useIsOffline();
+  const refreshData = useRefresh();
+  const [sheetName, setSheetName] = useState(null);
+
+  if (!isEntitled) {
+    return <LockedGroups />;
+  }
+
+  const openCreateSheet = () => setSheetName('create');
+  const openJoinSheet = () => setSheetName('join');
+  const closeSheet = () => setSheetName(null);
+  const openGroup = group => {
+    closeSheet();
+    navigation.navigate('Group', {groupId: group.id});
+  };
+
+  return (
+    <Screen
+      onRefresh={refreshData}
+      header={
+        <TabHeader overline={t('list.overline')} title={t('tabs.Groups')}>
+          <Button isCompact variant="secondary" label={t('join.open')} onPress={openJoinSheet} />
+          <IconButton isPrimary icon={Plus} label={t('create.open')} onPress={openCreateSheet} />
+        </TabHeader>
+      }>
+      {isOffline ? null : <ErrorBanner error={error} onRetry={refetch} />}
+      {isPending ? <Skeleton height={150} count={3} /> : null}
+      {groups?.length === 0 ? (
+        <GroupsIntroduction onCreate={openCreateSheet} onJoin={openJoinSheet} />
+      ) : null}
+      {groups?.length > 0 ? <CrewStatusHero groups={groups} /> : null}
+      {groups?.map(group => (
+        <GroupCard key={group.id} group={group} onPress={() => openGroup(group)} />
+      ))}
+      {sheetName === 'create' ? (
+        <CreateGroupSheet onAdded={openGroup} onClose={closeSheet} />
+      ) : null}
+      {sheetName === 'join' ? <JoinGroupSheet onAdded={openGroup} onClose={closeSheet} /> : null}
+    </Screen>
+  );
 }

@@ -9,6 +9,8 @@ import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {useRide} from '../../data/hooks/useRideRecords';
+import {isScheduledByGroup} from '../../domain/rides';
+import {AttendanceCard} from './AttendanceCard';
 import {RideActionsSheet} from './RideActionsSheet';
 import {RidePlan} from './RidePlan';
 import {RideSummary} from './RideSummary';
@@ -41,6 +43,7 @@ export function PreRideScreen({navigation, route}) {
       }
       footer={<Button {...footerPropsByStatus[ride.status]} />}
       onRefresh={refreshData}>
+      {isScheduledByGroup(ride) ? <AttendanceCard ride={ride} /> : null}
       {ride.status === 'completed' ? <RideSummary ride={ride} /> : <RidePlan ride={ride} />}
       {isMenuOpen ? (
         <RideActionsSheet ride={ride} actions={actions} onClose={() => setIsMenuOpen(false)} />

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
 import {HeroCard} from '../../components/HeroCard';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
@@ -8,8 +9,10 @@ import {Column, Row} from '../../components/Stack';
 import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
+import {useRideAnswer} from '../../data/hooks/useGroupMutations';
 import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
 import {useUnits} from '../../data/hooks/useRiderProfile';
+import {isScheduledByGroup} from '../../domain/rides';
 import {formatNumber, formatValue} from '../../i18n/format';
 
 export function NextRideHero({ride}) {
@@ -40,6 +43,7 @@ function PlannedRide({ride}) {
   const navigation = useNavigation();
   const today = useToday();
   const {plan, isLocked} = useHydrationPlan(ride);
+  const rideAnswer = useRideAnswer(ride.groupId, ride.groupRideId);
 
   const needsConditions = !plan && !isLocked;
   const params = {rideId: ride.id};
@@ -62,6 +66,9 @@ function PlannedRide({ride}) {
           </Text>
         ) : null}
       </Column>
+      {isScheduledByGroup(ride) ? (
+        <AttendanceButtons attendance={ride.attendance} {...rideAnswer} />
+      ) : null}
       {plan ? (
         <PlanStats plan={plan} />
       ) : (

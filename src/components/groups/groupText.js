@@ -1,0 +1,33 @@
+import {t} from 'i18next';
+import {countDaysBetween} from '../../domain/dates';
+import {formatDate, formatDuration} from '../../i18n/format';
+import {joinDetails} from '../rides/rideText';
+
+const MAX_RELATIVE_DAY_COUNT = 30;
+
+/** `rider` is a member, a message or a block. */
+export function getRiderName(rider) {
+  return rider.displayName ?? t('groups:member.unnamed');
+}
+
+export function getMemberLabel(member) {
+  return member.isSelf ? t('groups:member.self') : getRiderName(member);
+}
+
+export function formatLastWorkout({lastWorkoutDate}, today) {
+  if (!lastWorkoutDate) {
+    return t('groups:member.noWorkout');
+  }
+  // A rider in a later time zone can be a day ahead.
+  const dayCount = Math.max(0, countDaysBetween(lastWorkoutDate, today));
+  if (dayCount <= 1) {
+    return t(dayCount === 0 ? 'rides:days.today' : 'rides:days.yesterday');
+  }
+  return dayCount <= MAX_RELATIVE_DAY_COUNT
+    ? t('groups:member.daysAgo', {dayCount})
+    : formatDate(lastWorkoutDate, 'short');
+}
+
+export function formatRideEffort({plannedMin, intensity}) {
+  return joinDetails(formatDuration(plannedMin), t('groups:rides.intensity', {intensity}));
+}

@@ -1,0 +1,40 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {TextField} from '../../components/form/TextField';
+import {Sheet} from '../../components/Sheet';
+import {getErrorMessage} from '../../i18n';
+
+/** Edits one name. `saveName` is a mutation that takes it. */
+export function NameSheet({title, initialName, saveName, onClose, ...fieldProps}) {
+  const {t} = useTranslation();
+  const {control, formState, handleSubmit, setError} = useForm({
+    defaultValues: {name: initialName},
+  });
+
+  const showFailure = error => setError('name', {message: getErrorMessage(error)});
+  const handleSave = handleSubmit(({name}) =>
+    saveName.mutateAsync(name).then(onClose, showFailure),
+  );
+
+  return (
+    <Sheet
+      title={title}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button label={t('actions.save')} isLoading={saveName.isPending} onPress={handleSave} />
+      }>
+      <TextField
+        control={control}
+        name="name"
+        isRequired
+        autoFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={handleSave}
+        {...fieldProps}
+      />
+    </Sheet>
+  );
+}

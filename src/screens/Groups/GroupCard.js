@@ -1,0 +1,83 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {getMemberLabel} from '../../components/groups/groupText';
+import {MemberAvatar} from '../../components/groups/MemberAvatar';
+import {UnreadBadge} from '../../components/groups/UnreadBadge';
+import {Icon} from '../../components/Icon';
+import {formatRideStart, joinDetails} from '../../components/rides/rideText';
+import {Column, Row} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useRecentChat} from '../../data/hooks/useChat';
+import {useNow, useToday} from '../../data/hooks/useClock';
+import {toLocalDate, toLocalTime} from '../../domain/dates';
+import {listUpcomingGroupRides} from '../../domain/groupRides';
+import {formatDate} from '../../i18n/format';
+import {createStyleHook, SPACING} from '../../theme';
+
+const MAX_AVATAR_COUNT = 5;
+
+function formatMessageTime({createdAt}, today) {
+  return toLocalDate(createdAt) === today ? toLocalTime(createdAt) : formatDate(createdAt, 'short');
+}
+
+export function GroupCard({group, onPress}) {
+  const {t} = useTranslation('groups');
+  const styles = useStyles();
+  const now = useNow();
+  const today = useToday();
+  const chat = useRecentChat(group.id);
+
+  const message = chat?.messages[0];
+  const author = group.members.find(member => member.userId === message?.userId) ?? message;
+  const [nextRide] = listUpcomingGroupRides(group, now);
+
+  return (
+    <Card onPress={onPress}>
+      <Column gap="xs">
+        <Row>
+          <Text variant="heading" numberOfLines={2} style={styles.flexible}>
+            {group.name}
+          </Text>
+          {message ? (
+            <Text variant="caption" color="secondaryText">
+              {formatMessageTime(message, today)}
+            </Text>
+          ) : null}
+        </Row>
+        <Row>
+          <Text
+            color={chat?.unreadCount ? 'text' : 'secondaryText'}
+            numberOfLines={1}
+            style={styles.flexible}>
+            {message ? `${getMemberLabel(author)}: ${message.text}` : t('chat.emptyTitle')}
+          </Text>
+          <UnreadBadge count={chat?.unreadCount} />
+        </Row>
+      </Column>
+      <Row isSpread isWrapping>
+        <Row gap="xs">
+          {group.members.slice(0, MAX_AVATAR_COUNT).map(member => (
+            <MemberAvatar key={member.userId} member={member} now={now} size={36} />
+          ))}
+        </Row>
+        <Text variant="caption" color="secondaryText">
+          {t('riderCount', {count: group.members.length})}
+        </Text>
+      </Row>
+      {nextRide ? (
+        <Row style={styles.ride}>
+          <Icon icon={CalendarDays} color="accentText" size={18} />
+          <Text variant="label" numberOfLines={1} style={styles.flexible}>
+            {joinDetails(formatRideStart(nextRide, today), nextRide.meetPoint)}
+          </Text>
+        </Row>
+      ) : null}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  flexible: {flex: 1},
+  ride: {paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.separator},
+}));
