@@ -13,6 +13,8 @@ from schemathesis import GenerationMode
 
 from roost.core.rate_limits import RateLimiter
 from roost.main import create_openapi_document
+from tests.support.groups import create_group
+from tests.support.language_model import grant_consent
 
 BASE_URL = "http://roost.test"
 EXAMPLE_COUNT = 15
@@ -98,6 +100,12 @@ def create_extreme_requests(cases):
 async def test_no_input_causes_a_server_error(entitled_rider, context, operation):
     valid_cases = generate_cases(operation, GenerationMode.POSITIVE)
     invalid_cases = generate_invalid_cases(operation)
+    # Without consent and an existing group, many routes would refuse before reading their input.
+    await grant_consent(entitled_rider)
+    group = await create_group(entitled_rider)
+    for case in valid_cases:
+        if "groupId" in case.path_parameters:
+            case.path_parameters["groupId"] = group["id"]
     generated_requests = [create_request(case) for case in valid_cases + invalid_cases]
 
     for request in generated_requests + create_extreme_requests(valid_cases):
