@@ -20,10 +20,12 @@ const MAX_MARKER_COUNT = 14;
 /**
  * A line chart of at least one point ({x, y}, ascending x; a null y is a gap). `xLabels` are spread
  * evenly under it. Touch and the screen reader's adjust gesture call `onSelect(index)`.
+ * `scatterPoints` are drawn as faint dots, such as the readings behind a mean.
  */
 export function LineChart({
   label,
   points,
+  scatterPoints = [],
   yDomain,
   yTicks,
   xLabels,
@@ -107,6 +109,15 @@ export function LineChart({
                   />
                 </Group>
               ) : null}
+              {scatterPoints.map(({x, y}) => (
+                <Circle
+                  key={x}
+                  cx={geometry.scaleX(x)}
+                  cy={geometry.scaleY(y)}
+                  r={2}
+                  color={colors.secondaryText}
+                />
+              ))}
               {markers.map(({index, cx, cy}) => (
                 <Group key={index}>
                   <Circle cx={cx} cy={cy} r={index === selectedIndex ? 7 : 4.5} color={lineColor} />

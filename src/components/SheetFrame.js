@@ -12,8 +12,8 @@ import {Text} from './Text';
 const SLIDE_DISTANCE = 240;
 const SLIDE_DURATION_MS = 200;
 
-/** The modal panel that Sheet and ConfirmSheet share. */
-export function SheetFrame({overline, title, headerAction, footer, onClose, children}) {
+/** The modal panel that Sheet and ConfirmSheet share. A field can take focus from `onShow` on. */
+export function SheetFrame({overline, title, headerAction, footer, onShow, onClose, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -30,6 +30,7 @@ export function SheetFrame({overline, title, headerAction, footer, onClose, chil
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable

@@ -33,6 +33,18 @@ VALID_FIELDS = {
         "source": "manual",
         **MACROS,
     },
+    "savedFoods": {
+        "date": DATE,
+        "name": "Oat bar",
+        "source": "barcode",
+        "barcode": "05012345678900",
+        "kcalPer100g": 410,
+        "proteinPer100g": 8,
+        "carbsPer100g": 62,
+        "fatPer100g": 14,
+        "portions": [{"label": "1 bar", "grams": 50}],
+        "isFavorite": True,
+    },
     "rides": RIDE | {"stravaActivity": {"externalId": "17", "startTime": "2027-06-15T07:31:00Z"}},
     "plans": {"createdAt": "2027-06-15T07:30:00Z", "weekStart": DATE, "status": "active"},
     "sessions": {

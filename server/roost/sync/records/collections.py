@@ -1,5 +1,5 @@
 from roost.sync.records.base import RecordSchema
-from roost.sync.records.food import FoodEntry, Targets, WeightEntry
+from roost.sync.records.food import FoodEntry, SavedFood, Targets, WeightEntry
 from roost.sync.records.profile import Profile
 from roost.sync.records.readiness import CheckIn, Drink, Score
 from roost.sync.records.rides import Ride
@@ -13,6 +13,7 @@ RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "targets": Targets,
     "weightEntries": WeightEntry,
     "foodEntries": FoodEntry,
+    "savedFoods": SavedFood,
     "rides": Ride,
     "plans": Plan,
     "sessions": Session,

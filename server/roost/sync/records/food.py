@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from roost.sync.records.base import DateText, DateTimeText, RecordSchema
+from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
 from roost.sync.records.profile import WeightKg
 
 MAX_FOOD_NAME_LENGTH = 200
@@ -14,6 +14,11 @@ TargetAmount = Annotated[int, Field(ge=0, le=1_000_000)]
 TargetComponentKcal = Annotated[float, Field(ge=-1_000_000, le=1_000_000)]
 MacroGrams = Annotated[float, Field(ge=0, le=MAX_FOOD_GRAMS)]
 MacroGramsPer100g = Annotated[float, Field(ge=0, le=100)]
+KcalPer100g = Annotated[float, Field(ge=0, le=MAX_KCAL_PER_100G)]
+FoodGrams = Annotated[float, Field(ge=1, le=MAX_FOOD_GRAMS)]
+FoodName = Annotated[str, Field(min_length=1, max_length=MAX_FOOD_NAME_LENGTH)]
+Barcode = Annotated[str, Field(pattern=r"^[0-9]{8,14}$")]
+EntrySource = Literal["barcode", "search", "ai", "manual"]
 
 
 class Targets(RecordSchema):
@@ -37,17 +42,41 @@ class WeightEntry(RecordSchema):
 class FoodEntry(RecordSchema):
     date: DateText
     meal: Literal["breakfast", "lunch", "dinner", "snack"]
-    name: str = Field(min_length=1, max_length=MAX_FOOD_NAME_LENGTH)
-    grams: float | None = Field(default=None, ge=1, le=MAX_FOOD_GRAMS)
+    name: FoodName
+    grams: FoodGrams | None = None
+    portion_label: FoodName | None = None
     kcal: float = Field(ge=0, le=30_000)
     protein_g: MacroGrams
     carbs_g: MacroGrams
     fat_g: MacroGrams
-    source: Literal["barcode", "search", "ai", "manual"]
-    barcode: str | None = Field(default=None, pattern=r"^[0-9]{8,14}$")
-    brand: str | None = Field(default=None, max_length=200)
-    kcal_per_100g: float | None = Field(default=None, ge=0, le=MAX_KCAL_PER_100G)
+    source: EntrySource
+    barcode: Barcode | None = None
+    brand: FoodName | None = None
+    kcal_per_100g: KcalPer100g | None = None
     protein_per_100g: MacroGramsPer100g | None = None
     carbs_per_100g: MacroGramsPer100g | None = None
     fat_per_100g: MacroGramsPer100g | None = None
     logged_at: DateTimeText | None = None
+
+
+class SavedPortion(RecordSchema):
+    label: FoodName
+    grams: FoodGrams
+
+
+class SavedFood(RecordSchema):
+    """A distinct food that the rider has logged or marked as a favourite."""
+
+    date: DateText = Field(description="The day of the last use, which selects the phone's shard.")
+    name: FoodName
+    source: EntrySource
+    kcal_per_100g: KcalPer100g
+    protein_per_100g: MacroGramsPer100g
+    carbs_per_100g: MacroGramsPer100g
+    fat_per_100g: MacroGramsPer100g
+    portions: list[SavedPortion] = Field(max_length=10)
+    barcode: Barcode | None = None
+    brand: FoodName | None = None
+    dataset: Identifier | None = Field(default=None, description="`source` of the food response.")
+    last_grams: FoodGrams | None = None
+    is_favorite: bool | None = None
