@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.accounts.jobs import revoke_apple_token
 from roost.auth.models import DeletedAccount, User
-from roost.auth.service import hash_user_id
+from roost.auth.user_ids import hash_user_id
 from roost.context import AppContext
 
 

@@ -35,7 +35,7 @@ class AuthSession(Base):
 
 
 class DeletedAccount(Base):
-    """The SHA-256 digest of a deleted user's random id.
+    """The SHA-256 digest of a deleted user's id.
 
     `account_deleted` erases a phone's records, so it needs positive evidence: a user row is also
     absent after the restore of a backup that predates the account.

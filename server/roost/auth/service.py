@@ -1,4 +1,3 @@
-import hashlib
 from dataclasses import replace
 from datetime import UTC, datetime
 from functools import partial
@@ -17,6 +16,7 @@ from roost.auth.tokens import (
     decode_session_token,
     encode_session_token,
 )
+from roost.auth.user_ids import derive_user_id, hash_user_id
 from roost.context import AppContext
 from roost.core.database import run_after_commit
 from roost.core.errors import UnauthorizedError
@@ -28,10 +28,6 @@ SELECT_AUTH_SESSION = select(AuthSession.id).where(AuthSession.id == bindparam("
 
 class AccountDeletedError(UnauthorizedError):
     code = "account_deleted"
-
-
-def hash_user_id(user_id: UUID) -> bytes:
-    return hashlib.sha256(user_id.bytes).digest()
 
 
 async def sign_in(context: AppContext, request: SignInRequest) -> SignInResponse:
@@ -56,7 +52,9 @@ async def _upsert_user(
 ) -> UUID:
     refresh_token = identity.refresh_token
     encrypted_token = context.token_cipher.encrypt(refresh_token) if refresh_token else None
+    secret = context.settings.session_secret
     statement = insert(User).values(
+        id=await derive_user_id(session, secret, request.provider, identity.subject),
         provider=request.provider,
         subject=identity.subject,
         display_name=(request.display_name or "").strip() or identity.display_name,
