@@ -50,7 +50,14 @@ export function StepperField({label, hint, step, startValue, ...options}) {
             onPress={() => handleStep(-step)}
           />
           <View style={styles.valueBox}>
-            <Row gap="xs" style={[styles.editor, isTextVisible && styles.visibleEditor]}>
+            <Row
+              gap="xs"
+              style={[
+                styles.editor,
+                isTextVisible && styles.visibleEditor,
+                isFocused && styles.focused,
+                error && styles.invalid,
+              ]}>
               <TextInput
                 {...inputProps}
                 aria-label={label}
@@ -97,8 +104,15 @@ const useStyles = createStyleHook(({colors}) => ({
   labels: {flexGrow: 100, flexBasis: 104},
   controls: {flexGrow: 1, flexBasis: 212},
   valueBox: {flex: 1},
-  editor: {paddingHorizontal: SPACING.md, borderRadius: RADII.field},
+  editor: {
+    paddingHorizontal: SPACING.sm,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADII.field,
+  },
   visibleEditor: {backgroundColor: colors.fill},
+  focused: {borderColor: colors.accentText},
+  invalid: {borderColor: colors.danger},
   input: {
     flex: 1,
     minWidth: 0,

@@ -8,7 +8,7 @@ import fieldBounds from '../../domain/fieldBounds.json';
 const START_TEMP_C = 20;
 const START_HUMIDITY_PCT = 50;
 
-export function ConditionFields({control, isPrefilled}) {
+export function ConditionFields({control, isPrefilled, isPast}) {
   const {t} = useTranslation('rides');
   const units = useUnits();
   return (
@@ -32,7 +32,9 @@ export function ConditionFields({control, isPrefilled}) {
         startValue={START_HUMIDITY_PCT}
       />
       <Text variant="caption" color="secondaryText">
-        {t(isPrefilled ? 'edit.conditionsPrefilled' : 'edit.conditionsHint')}
+        {t(isPrefilled ? 'edit.conditionsPrefilled' : 'edit.conditionsHint', {
+          context: isPast ? 'past' : undefined,
+        })}
       </Text>
     </Card>
   );

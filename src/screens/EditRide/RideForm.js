@@ -40,7 +40,8 @@ export function RideForm({ride, draft}) {
     name: ['type', 'dateTime', 'plannedMin'],
   });
 
-  const needsResult = !ride && hasRideEnded({dateTime, plannedMin}, now);
+  const isPast = hasRideEnded({dateTime, plannedMin}, now);
+  const needsResult = !ride && isPast;
 
   const saveRide = values =>
     ride
@@ -87,7 +88,11 @@ export function RideForm({ride, draft}) {
           </Card>
         </>
       )}
-      <ConditionFields control={control} isPrefilled={!ride && draft.tempC != null} />
+      <ConditionFields
+        control={control}
+        isPrefilled={!ride && draft.tempC != null}
+        isPast={isPast}
+      />
       <DiscardGuard control={control} />
     </Screen>
   );

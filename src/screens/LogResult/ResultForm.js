@@ -41,7 +41,12 @@ export function ResultForm({ride}) {
     toast.showUndo(t('result.saved'), undo);
   };
   const handleSave = handleSubmit(values => {
-    const fields = {...pickDirtyValues(values, formState), raceOutcome, status: 'completed'};
+    const fields = {
+      status: 'completed',
+      // The preselected outcome is not dirty, but saving confirms it.
+      raceOutcome: createResultDraft(ride).raceOutcome,
+      ...pickDirtyValues(values, formState),
+    };
     return updateRide.mutateAsync({rideId: ride.id, fields}).then(handleSaved, toast.showError);
   });
 

@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CardList} from '../../components/Card';
-import {formatElapsedTime} from '../../components/rides/rideText';
+import {formatElapsedTime, formatPosition} from '../../components/rides/rideText';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/intakeSchedule';
-import {formatNumber} from '../../i18n/format';
+import {formatDuration, formatNumber} from '../../i18n/format';
 import {getIntakeUnit} from './intakeAppearance';
 
-const COLUMN_WEIGHTS = {time: 4, fluidMl: 4.4, sodiumMg: 5.2, potassiumMg: 6.6, magnesiumMg: 7.4};
+const COLUMN_WEIGHTS = {time: 4.4, fluidMl: 4.4, sodiumMg: 5.2, potassiumMg: 6.6, magnesiumMg: 7.4};
 
 export function HourlyTable({plan}) {
   const {t} = useTranslation('rides');
@@ -29,19 +29,19 @@ export function HourlyTable({plan}) {
 
   return (
     <CardList>
-      <Row aria-hidden style={styles.row}>
-        <Cell column="time" isHeading>
-          {`${t('intake.until')}\n${units.hours.symbol}`}
+      <Row aria-hidden align="flex-start" style={styles.row}>
+        <Cell column="time" isSmall>
+          {t('intake.hour')}
         </Cell>
         {INTAKE_FIELDS.map(field => (
-          <Cell key={field} column={field} isHeading>
+          <Cell key={field} column={field} isSmall>
             {`${t(`intake.${field}`)}\n${getSymbol(field)}`}
           </Cell>
         ))}
       </Row>
-      {hours.map(hour => (
+      {hours.map((hour, index) => (
         <Row key={hour.startMin} accessible aria-label={describeHour(hour)} style={styles.row}>
-          <Cell column="time">{formatElapsedTime(hour.endMin)}</Cell>
+          <HourCell hourNumber={index + 1} lengthMin={hour.endMin - hour.startMin} />
           {INTAKE_FIELDS.map(field => (
             <Cell key={field} column={field}>
               {formatNumber(hour[field])}
@@ -53,16 +53,26 @@ export function HourlyTable({plan}) {
   );
 }
 
-function Cell({column, isHeading, children}) {
+function HourCell({hourNumber, lengthMin}) {
+  const isPartial = lengthMin < 60;
+  const name = formatPosition(hourNumber);
+  return (
+    <Cell column="time" isSmall={isPartial}>
+      {isPartial ? `${name}\n${formatDuration(lengthMin)}` : name}
+    </Cell>
+  );
+}
+
+function Cell({column, isSmall, children}) {
   const isTime = column === 'time';
   return (
     <Text
-      variant={isHeading ? 'caption' : 'label'}
-      color={isHeading || isTime ? 'secondaryText' : 'text'}
+      variant={isSmall ? 'caption' : 'label'}
+      color={isSmall || isTime ? 'secondaryText' : 'text'}
       align={isTime ? 'left' : 'right'}
-      numberOfLines={isHeading ? 2 : 1}
+      numberOfLines={isSmall ? 2 : 1}
       adjustsFontSizeToFit
-      style={[{flex: COLUMN_WEIGHTS[column]}, isHeading && styles.heading]}>
+      style={[{flex: COLUMN_WEIGHTS[column]}, isSmall && styles.small]}>
       {children}
     </Text>
   );
@@ -70,5 +80,5 @@ function Cell({column, isHeading, children}) {
 
 const styles = StyleSheet.create({
   row: {gap: 0},
-  heading: {fontSize: 11, lineHeight: 15},
+  small: {fontSize: 11, lineHeight: 15},
 });

@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {formatElapsedTime, formatOptionalValue} from '../../components/rides/rideText';
-import {Stat, StatRow} from '../../components/Stat';
+import {HeroStats} from '../../components/rides/HeroStats';
+import {
+  formatElapsedTime,
+  formatOptionalValue,
+  MISSING_VALUE_TEXT,
+} from '../../components/rides/rideText';
 import {useUnits} from '../../data/hooks/useRiderProfile';
+import {formatQuantity} from '../../i18n/format';
 
 /** `inputs` is a ride or its hydration plan. */
 export function PlanInputStats({inputs}) {
@@ -16,16 +21,12 @@ export function PlanInputStats({inputs}) {
       value: formatOptionalValue(inputs.tempC, temperature),
     },
     {
-      label: t('stats.humidity'),
-      unit: percent.symbol,
-      value: formatOptionalValue(inputs.humidityPct, percent),
+      label: t('fields.humidityPct'),
+      value:
+        inputs.humidityPct == null
+          ? MISSING_VALUE_TEXT
+          : formatQuantity(inputs.humidityPct, percent),
     },
   ];
-  return (
-    <StatRow>
-      {stats.map(stat => (
-        <Stat key={stat.label} variant="numeralSmall" {...stat} />
-      ))}
-    </StatRow>
-  );
+  return <HeroStats stats={stats} isSmall />;
 }

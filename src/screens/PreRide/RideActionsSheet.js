@@ -36,6 +36,7 @@ export function RideActionsSheet({ride, actions, onClose}) {
           icon={icon}
           color={color}
           title={t(`menu.${name}`)}
+          trailing={false}
           onPress={() => handlePress(name)}
         />
       ))}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
 import {ProgressBar} from '../../components/ProgressBar';
+import {HeroStats} from '../../components/rides/HeroStats';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
 import {
   formatElapsedTime,
@@ -10,7 +11,6 @@ import {
   joinDetails,
 } from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
-import {Stat, StatRow} from '../../components/Stat';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
@@ -31,9 +31,7 @@ export function SummaryHero({ride}) {
         <StatusChip label={t(`types.${ride.type}`)} color={RIDE_TYPE_COLORS[ride.type]} />
       </Row>
       {isRace ? <RaceResult race={ride} /> : null}
-      {isNonStarter(ride) ? null : (
-        <Measurements ride={ride} variant={isRace ? 'numeralSmall' : 'numeral'} />
-      )}
+      {isNonStarter(ride) ? null : <Measurements ride={ride} isSmall={isRace} />}
     </HeroCard>
   );
 }
@@ -66,30 +64,26 @@ function RaceResult({race}) {
   );
 }
 
-function Measurements({ride, variant}) {
+function Measurements({ride, isSmall}) {
   const {t} = useTranslation('rides');
   const {distance, elevation, hours} = useUnits();
   const {distanceKm, elevationM, durationMin} = getRideResult(ride);
-  return (
-    <StatRow>
-      <Stat
-        variant={variant}
-        label={t('fields.distanceKm')}
-        unit={distance.symbol}
-        value={formatOptionalValue(distanceKm, distance)}
-      />
-      <Stat
-        variant={variant}
-        label={t('fields.elevationM')}
-        unit={elevation.symbol}
-        value={formatOptionalValue(elevationM, elevation)}
-      />
-      <Stat
-        variant={variant}
-        label={t(durationMin == null ? 'stats.plannedTime' : 'stats.time')}
-        unit={hours.symbol}
-        value={formatElapsedTime(durationMin ?? ride.plannedMin)}
-      />
-    </StatRow>
-  );
+  const stats = [
+    {
+      label: t('fields.distanceKm'),
+      unit: distance.symbol,
+      value: formatOptionalValue(distanceKm, distance),
+    },
+    {
+      label: t('fields.elevationM'),
+      unit: elevation.symbol,
+      value: formatOptionalValue(elevationM, elevation),
+    },
+    {
+      label: t(durationMin == null ? 'stats.plannedTime' : 'stats.time'),
+      unit: hours.symbol,
+      value: formatElapsedTime(durationMin ?? ride.plannedMin),
+    },
+  ];
+  return <HeroStats stats={stats} isSmall={isSmall} />;
 }

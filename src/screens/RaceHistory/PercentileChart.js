@@ -13,6 +13,7 @@ const Y_TICKS = [0, 50, 100];
 const MAX_DAY_LABEL_SPAN_DAYS = 300;
 
 const getPointDate = point => getRideDate(point.races[0]);
+const formatMonth = date => `${formatDate(date, 'monthShort')} ${date.slice(0, 4)}`;
 
 function createAxisLabels(points) {
   const dates = points.map(getPointDate);
@@ -22,9 +23,7 @@ function createAxisLabels(points) {
   const indexes = new Set([0, hasCenter ? Math.round(lastIndex / 2) : 0, lastIndex]);
   const isShortSpan = countDaysBetween(dates[0], dates[lastIndex]) <= MAX_DAY_LABEL_SPAN_DAYS;
   return [...indexes].map(index =>
-    isShortSpan
-      ? formatDate(dates[index], 'short')
-      : `${formatDate(dates[index], 'monthShort')} ${dates[index].slice(0, 4)}`,
+    isShortSpan ? formatDate(dates[index], 'short') : formatMonth(dates[index]),
   );
 }
 
@@ -36,7 +35,7 @@ function describePoint(point, t) {
     position: formatPosition(race.position),
     fieldSize: race.fieldSize,
     percentile: Math.round(point.y),
-    month: formatDate(getPointDate(point), 'monthYear'),
+    month: formatMonth(getPointDate(point)),
   });
 }
 

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
+import {HeroStats} from '../../components/rides/HeroStats';
 import {formatPosition, MISSING_VALUE_TEXT} from '../../components/rides/rideText';
-import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {createPercentileSeries, summarizeRaces} from '../../domain/races';
 import {PercentileChart} from './PercentileChart';
@@ -11,16 +11,17 @@ export function PercentileHero({races}) {
   const {t} = useTranslation('rides');
   const points = useMemo(() => createPercentileSeries(races), [races]);
   const {raceCount, bestPosition, lastPercentile} = summarizeRaces(races);
+  const stats = [
+    {label: t('races.count'), value: raceCount},
+    {
+      label: t('races.bestFinish'),
+      value: bestPosition ? formatPosition(bestPosition) : MISSING_VALUE_TEXT,
+    },
+    {label: t('races.lastPercentile'), value: lastPercentile ?? MISSING_VALUE_TEXT},
+  ];
   return (
     <HeroCard>
-      <StatRow>
-        <Stat label={t('races.count')} value={raceCount} />
-        <Stat
-          label={t('races.bestFinish')}
-          value={bestPosition ? formatPosition(bestPosition) : MISSING_VALUE_TEXT}
-        />
-        <Stat label={t('races.lastPercentile')} value={lastPercentile ?? MISSING_VALUE_TEXT} />
-      </StatRow>
+      <HeroStats stats={stats} />
       {points.length > 0 ? (
         <PercentileChart key={points.length} points={points} />
       ) : (

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
 import {HeroCard} from '../../components/HeroCard';
+import {HeroStats} from '../../components/rides/HeroStats';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Column, Row} from '../../components/Stack';
-import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useRideAnswer} from '../../data/hooks/useGroupMutations';
@@ -95,19 +95,14 @@ function PlannedRide({ride}) {
 function PlanStats({plan}) {
   const {t} = useTranslation('rides');
   const {percent, largeVolume, milligrams} = useUnits();
-  return (
-    <StatRow>
-      <Stat label={t('risk.title')} unit={percent.symbol} value={plan.riskPct} />
-      <Stat
-        label={t('intake.fluidMl')}
-        unit={largeVolume.symbol}
-        value={formatValue(plan.fluidMl, largeVolume)}
-      />
-      <Stat
-        label={t('intake.sodiumMg')}
-        unit={milligrams.symbol}
-        value={formatNumber(plan.sodiumMg)}
-      />
-    </StatRow>
-  );
+  const stats = [
+    {label: t('risk.title'), unit: percent.symbol, value: plan.riskPct},
+    {
+      label: t('intake.fluidMl'),
+      unit: largeVolume.symbol,
+      value: formatValue(plan.fluidMl, largeVolume),
+    },
+    {label: t('intake.sodiumMg'), unit: milligrams.symbol, value: formatNumber(plan.sodiumMg)},
+  ];
+  return <HeroStats stats={stats} />;
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
@@ -19,13 +19,13 @@ export function PastRidesHeading({isEmpty}) {
           <SectionTitle>{t('list.pastRides')}</SectionTitle>
         </Column>
         {isEmpty ? null : (
-          <IconButton icon={ListPlus} label={t('list.logPastRide')} onPress={handleLogRide} />
+          <IconButton icon={Plus} label={t('list.logPastRide')} onPress={handleLogRide} />
         )}
       </Row>
       {isEmpty ? (
         <Card>
           <ListRow
-            icon={ListPlus}
+            icon={Plus}
             title={t('list.logPastRide')}
             subtitle={t('list.noPastRides')}
             onPress={handleLogRide}

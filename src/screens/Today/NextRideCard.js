@@ -11,7 +11,7 @@ import {useToday} from '../../data/hooks/useClock';
 import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
 import {useNextRide} from '../../data/hooks/useRideRecords';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {formatDuration, formatQuantity} from '../../i18n/format';
+import {formatDuration, formatValue} from '../../i18n/format';
 
 export function NextRideCard() {
   const ride = useNextRide();
@@ -51,11 +51,11 @@ function PlannedRide({ride}) {
   const {t} = useTranslation('rides');
   const navigation = useNavigation();
   const today = useToday();
-  const units = useUnits();
+  const {largeVolume} = useUnits();
   const {plan, isLocked} = useHydrationPlan(ride);
 
   const detail = plan
-    ? t('next.pack', {volume: formatQuantity(plan.fluidMl, units.largeVolume)})
+    ? t('next.pack', {volume: formatValue(plan.fluidMl, largeVolume), unit: largeVolume.symbol})
     : formatDuration(ride.plannedMin);
 
   return (
