@@ -139,6 +139,9 @@ module.exports = [
     files: TEST_FILES,
     plugins: {jest: jestPlugin},
     languageOptions: {globals: {...globals.jest, ...globals.node}},
-    rules: jestPlugin.configs['flat/recommended'].rules,
+    rules: {
+      ...jestPlugin.configs['flat/recommended'].rules,
+      'jest/expect-expect': ['error', {assertFunctionNames: ['expect*']}],
+    },
   },
 ];

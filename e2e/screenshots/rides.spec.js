@@ -4,22 +4,16 @@ import {
   chooseOption,
   fillField,
   getVisibleText,
-  openApp,
   openTab,
   pressButton,
   switchStandIns,
 } from '../support/app';
-import {createRider} from '../support/riders';
+import {openRideTab} from '../support/rides';
 import {captureScreen} from './captureScreen';
 
 const LONG_NAME = 'Black Ridge Extreme Hard Enduro Championship, round 4: the Devil’s Staircase';
 const LONG_CLASS = 'Veteran Expert over 40, two-stroke 250–300 cc';
 const NO_CONDITIONS = {tempC: undefined, humidityPct: undefined};
-
-async function openRideTab(page, riderOptions) {
-  await openApp(page, {rider: await createRider(riderOptions)});
-  await openTab(page, 'Ride');
-}
 
 function scrollToText(page, text) {
   return getVisibleText(page, text).evaluate(element => element.scrollIntoView());
@@ -115,6 +109,25 @@ test('long names, caps, imperial units and offline', async ({page}) => {
   await switchStandIns(page, {isOffline: true});
   await pressButton(page, 'Open pre-ride plan');
   await captureScreen(page, 'rides-plan-capped-offline');
+  await scrollToText(page, 'What to pack');
+  await captureScreen(page, 'rides-plan-capped-totals');
+  await scrollToText(page, '4th');
+  await captureScreen(page, 'rides-plan-capped-hours');
+});
+
+test('no conditions, an empty result and a DNF', async ({page}) => {
+  await openRideTab(page, {records: [buildRide(1, {type: 'race', ...NO_CONDITIONS})]});
+  await captureScreen(page, 'rides-tab-no-conditions');
+  await pressButton(page, 'Open ride');
+  await pressButton(page, 'Log result');
+  await chooseOption(page, 'DNF');
+  await scrollToText(page, 'Distance');
+  await captureScreen(page, 'rides-result-empty');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'rides-result-discard');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save result');
+  await captureScreen(page, 'rides-summary-dnf');
 });
 
 test('200 races', async ({page}) => {

@@ -1,0 +1,142 @@
+import {screen} from '@testing-library/react-native';
+import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
+import {buildRaceResult, buildRide} from '../../../test/rideRecords';
+import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {toLocalDate} from '../../domain/dates';
+
+async function renderPlan(rideFields, {records = [], ...options} = {}) {
+  const result = await renderRideTab([buildRide(2, rideFields), ...records], options);
+  await pressButton('Open pre-ride plan');
+  return result;
+}
+
+describe('the plan', () => {
+  test('lists a partial last hour', async () => {
+    await renderPlan({plannedMin: 150});
+
+    expect(
+      await screen.findByLabelText(/^2:00 to 2:30: Fluid 520 ml, Sodium 416 mg/),
+    ).toBeVisible();
+  });
+
+  test('adds 15 points after a check-in with low recovery', async () => {
+    const checkIn = buildCheckIn(toLocalDate(Date.now()), 'morning', {
+      ...OPTIMAL_READINGS,
+      soreness: 5,
+    });
+    await renderPlan({}, {records: [checkIn]});
+
+    expect(await screen.findByLabelText('Moderate cramp risk, 56%')).toBeVisible();
+  });
+
+  test('says when a cap applies and advises an easier ride', async () => {
+    await renderPlan({}, {profile: {sweatRateLph: 1.5}});
+
+    expect(
+      await screen.findByText(/capped at 1,400 ml an hour.*shorter or easier ride/),
+    ).toBeVisible();
+  });
+
+  test('warns when the unreplaced loss exceeds 2% of body weight', async () => {
+    await renderPlan({plannedMin: 600, tempC: 20});
+
+    expect(await screen.findByText(/2 L down, 2.5% of your body weight/)).toBeVisible();
+  });
+
+  test('counts refills for a pack size that it keeps in the profile', async () => {
+    const {api} = await renderPlan();
+    await pressButton(/260 ml every 15 minutes/);
+    await chooseOption('2 L');
+    await pressButton('Save pack size');
+
+    expect(await screen.findByText('Refill your 2 L pack once.')).toBeVisible();
+    await expectSyncedRecord(api, 'profiles', {packSizeMl: 2000});
+  });
+
+  test('says when the pack needs no refill', async () => {
+    await renderPlan({}, {profile: {packSizeMl: 3000}});
+
+    expect(await screen.findByText('Fits your 3 L pack. No refill needed.')).toBeVisible();
+  });
+});
+
+describe('the sweat test', () => {
+  async function submitReadings(weightAfter) {
+    await pressButton(/Measure your sweat rate/);
+    await fillField('Weight before', '75');
+    await fillField('Weight after', weightAfter);
+    await fillField('Fluid drunk', '500');
+    await pressButton('Work out my sweat rate');
+  }
+
+  test('updates the profile on confirmation, without the heat of the ride', async () => {
+    const {api} = await renderPlan({plannedMin: 60});
+    await submitReadings('73,5');
+    await pressButton('Update my sweat rate');
+
+    await expectSyncedRecord(api, 'profiles', {sweatRateLph: 1.54});
+  });
+
+  test('leaves the profile alone when the rider declines', async () => {
+    const {api} = await renderPlan({plannedMin: 60});
+    await submitReadings('73.5');
+    await pressButton('Keep my current rate');
+
+    await expectSyncedRecord(api, 'rides', {weightAfterKg: 73.5});
+    await expectSyncedRecord(api, 'profiles', {sweatRateLph: 1});
+  });
+
+  test('rejects readings that give an implausible rate', async () => {
+    await renderPlan();
+    await submitReadings('57');
+
+    expect(await screen.findByText(/unlikely sweat rate/)).toBeVisible();
+  });
+
+  test('keeps the first weight for after the ride', async () => {
+    await renderPlan();
+    await pressButton(/Measure your sweat rate/);
+    await fillField('Weight before', '75');
+    await pressButton('Save for after the ride');
+
+    expect(await screen.findByText('75 kg before. Weigh in again after the ride.')).toBeVisible();
+  });
+});
+
+describe('ride options', () => {
+  test('a cancelled ride can be restored', async () => {
+    await renderPlan();
+    await pressButton('Ride options');
+    await pressButton('Cancel ride');
+    await pressButton('Restore ride');
+
+    expect(await screen.findByText('What to pack')).toBeVisible();
+  });
+
+  test('a repeat opens Add ride with the same name', async () => {
+    await renderPlan();
+    await pressButton('Ride options');
+    await pressButton('Repeat ride');
+
+    expect(await screen.findByRole('heading', {name: 'Add ride'})).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Quarry loop');
+  });
+
+  test('the planned copy of a group ride cannot be cancelled or deleted', async () => {
+    await renderPlan({type: 'group', groupRideId: 'a'});
+    await pressButton('Ride options');
+    await screen.findByRole('button', {name: 'Repeat ride'});
+
+    expect(screen.queryByRole('button', {name: /Cancel ride|Delete ride/})).toBeNull();
+  });
+
+  test('deleting leads a lapsed rider to the Paywall', async () => {
+    await renderRideTab([buildRaceResult(-1)], {entitlement: 'expired'});
+    await pressButton(/Pine Hollow Enduro/);
+    await pressButton('Ride options');
+    await pressButton('Delete ride');
+
+    expect(await screen.findByRole('radio', {name: /Monthly/})).toBeVisible();
+  });
+});

@@ -1,0 +1,47 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
+import {buildRaceResult, buildRide} from '../../../test/rideRecords';
+import {renderRideTab} from '../../../test/rideScreens';
+
+test('without rides, the hero leads to Add ride', async () => {
+  await renderRideTab([]);
+  await pressButton('Plan a ride');
+
+  expect(await screen.findByRole('heading', {name: 'Add ride'})).toBeVisible();
+});
+
+test('the hero shows the risk and fluid of the next ride', async () => {
+  await renderRideTab([buildRide(2), buildRide(5, {plannedMin: 300})]);
+
+  expect(await screen.findByLabelText('Cramp risk 41 %')).toBeVisible();
+  expect(screen.getByLabelText('Fluid 2.1 L')).toBeVisible();
+});
+
+test('a ride without humidity asks for conditions in place of a risk', async () => {
+  await renderRideTab([buildRide(2, {humidityPct: null})]);
+
+  expect(await screen.findByRole('button', {name: 'Add conditions'})).toBeVisible();
+  expect(screen.queryByLabelText(/^Cramp risk/)).toBeNull();
+});
+
+test('a past ride without a result prompts for one', async () => {
+  await renderRideTab([buildRide(-1)]);
+
+  expect(await screen.findByText('How did it go?')).toBeVisible();
+});
+
+test('a past race shows its measurements and position', async () => {
+  await renderRideTab([
+    buildRaceResult(-1, {distanceKm: 64.2, elevationM: 1860, durationMin: 228}),
+  ]);
+
+  expect(await screen.findByText('64.2 km · 1,860 m · 3:48')).toBeVisible();
+  expect(screen.getByText('7th')).toBeVisible();
+});
+
+test('a lapsed rider sees the next ride without its risk', async () => {
+  await renderRideTab([buildRide(2)], {entitlement: 'expired'});
+
+  expect(await screen.findByRole('heading', {name: 'Quarry loop'})).toBeVisible();
+  expect(screen.queryByLabelText(/^Cramp risk/)).toBeNull();
+});
