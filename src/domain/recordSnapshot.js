@@ -1,12 +1,14 @@
-// Each collection has two indexes, both split into small maps: `idBuckets` (hash of the id -> id ->
-// record) and `months` (month -> date -> records). A change copies only the maps that it touches,
-// so its cost does not depend on the length of the history.
+// Each collection is indexed as `months`: month -> date -> records. A change copies only the month
+// and day that it touches, so its cost does not depend on the length of the history.
+//
+// `datesById` lists every date that an id has had. It is never copied: related snapshots share it,
+// which is safe because it only grows and a lookup confirms each date in its own `months`.
+import {groupItems} from './groupItems';
 import {applyChangeToFields, getRecordDate} from './recordFields';
 
-const ID_BUCKET_COUNT = 127;
 const UNDATED = '';
 const NO_RECORDS = Object.freeze([]);
-const EMPTY_INDEX = {idBuckets: new Map(), months: new Map()};
+const EMPTY_INDEX = {months: new Map(), datesById: new Map()};
 
 const allRecordsByIndex = new WeakMap();
 
@@ -14,12 +16,27 @@ const getDateKey = record => getRecordDate(record) ?? UNDATED;
 const getMonth = date => date.slice(0, 7);
 const compareIds = (first, second) => (first.id < second.id ? -1 : 1);
 
-function hashId(id) {
-  let hash = 0;
-  for (let index = 0; index < id.length; index += 1) {
-    hash = (hash * 31 + id.charCodeAt(index)) % ID_BUCKET_COUNT;
+function getDayRecords(index, date) {
+  return index.months.get(getMonth(date))?.get(date) ?? NO_RECORDS;
+}
+
+function findRecord(index, id) {
+  for (const date of index.datesById.get(id) ?? []) {
+    const record = getDayRecords(index, date).find(candidate => candidate.id === id);
+    if (record) {
+      return record;
+    }
   }
-  return hash;
+  return undefined;
+}
+
+function addDateForId({datesById}, id, date) {
+  const dates = datesById.get(id);
+  if (!dates) {
+    datesById.set(id, [date]);
+  } else if (!dates.includes(date)) {
+    dates.push(date);
+  }
 }
 
 /** Copy-on-write: returns `parent.get(key)`, copied first if `originalParent` still shares it. */
@@ -31,8 +48,8 @@ function getWritableChild(parent, originalParent, key, copyChild) {
 }
 
 function applyChangesToIndex(original, changes) {
-  const idBuckets = new Map(original.idBuckets);
   const months = new Map(original.months);
+  const index = {months, datesById: original === EMPTY_INDEX ? new Map() : original.datesById};
   const changedDays = [];
 
   const copyMap = map => new Map(map);
@@ -49,23 +66,21 @@ function applyChangesToIndex(original, changes) {
   };
 
   changes.forEach(change => {
-    const bucket = getWritableChild(idBuckets, original.idBuckets, hashId(change.id), copyMap);
-    const previousRecord = bucket.get(change.id);
+    const previousRecord = findRecord(index, change.id);
     const record = applyChangeToFields(previousRecord, change);
     if (previousRecord) {
       const day = getWritableDay(previousRecord);
       day.splice(day.indexOf(previousRecord), 1);
-      bucket.delete(change.id);
     }
     if (record) {
       record.id = change.id;
       getWritableDay(record).push(record);
-      bucket.set(change.id, record);
+      addDateForId(index, change.id, getDateKey(record));
     }
   });
 
   changedDays.forEach(day => day.sort(compareIds));
-  return changedDays.length > 0 ? {idBuckets, months} : original;
+  return changedDays.length > 0 ? index : original;
 }
 
 function listValuesInKeyOrder(map, isKeyIncluded) {
@@ -81,29 +96,18 @@ function listRecords(index, isMonthIncluded, isDateIncluded) {
     .flat();
 }
 
-function groupByCollection(changes) {
-  const groups = new Map();
-  changes.forEach(change => {
-    if (!groups.has(change.collection)) {
-      groups.set(change.collection, []);
-    }
-    groups.get(change.collection).push(change);
-  });
-  return groups;
-}
-
 function createSnapshotFromIndexes(indexes) {
   const getIndex = collection => indexes.get(collection) ?? EMPTY_INDEX;
 
   const snapshot = {
-    /** Returns the record, or undefined if there is none or `id` is null. */
+    /** Returns the record, or undefined if there is none. */
     getRecord(collection, id) {
-      return id == null ? undefined : getIndex(collection).idBuckets.get(hashId(id))?.get(id);
+      return findRecord(getIndex(collection), id);
     },
 
     /** Returns the same array until a record of that collection and date changes. */
     listOnDate(collection, date) {
-      return getIndex(collection).months.get(getMonth(date))?.get(date) ?? NO_RECORDS;
+      return getDayRecords(getIndex(collection), date);
     },
 
     /** Returns a new array of the records from `startDate` to `endDate`, both included. */
@@ -131,7 +135,8 @@ function createSnapshotFromIndexes(indexes) {
         return snapshot;
       }
       const nextIndexes = new Map(indexes);
-      groupByCollection(changes).forEach((collectionChanges, collection) => {
+      const changesByCollection = groupItems(changes, change => change.collection);
+      changesByCollection.forEach((collectionChanges, collection) => {
         nextIndexes.set(collection, applyChangesToIndex(getIndex(collection), collectionChanges));
       });
       return createSnapshotFromIndexes(nextIndexes);

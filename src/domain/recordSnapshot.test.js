@@ -72,6 +72,14 @@ test('applying changes leaves the original snapshot unchanged', () => {
   expect(listIds(snapshot.listOnDate('drinks', '2027-06-15'))).toEqual(['b', 'c']);
 });
 
+test('two snapshots derived from one do not see the changes of the other', () => {
+  const moved = snapshot.applyChanges(changeDrink('update', 'a', {date: '2027-08-01'}));
+  const extended = snapshot.applyChanges(changeDrink('create', 'e', {date: '2027-08-01'}));
+  expect(moved.getRecord('drinks', 'a').date).toBe('2027-08-01');
+  expect(moved.getRecord('drinks', 'e')).toBeUndefined();
+  expect(extended.getRecord('drinks', 'a').date).toBe('2027-05-31');
+});
+
 test('unchanged records, days and collections keep their identity', () => {
   const changed = snapshot.applyChanges(changeDrink('update', 'b', {volumeMl: 500}));
   expect(changed.getRecord('drinks', 'c')).toBe(snapshot.getRecord('drinks', 'c'));

@@ -1,5 +1,6 @@
 // Confirmed records are kept as the server sent them: {collection, id, version, isDeleted, fields}.
 // A shard is one month of them, stored in chunks under the keys `shard:<name>:<chunk index>`.
+import {groupItems} from '../../domain/groupItems';
 import {getRecordDate} from '../../domain/recordFields';
 import {splitIntoChunks} from './chunks';
 import {CORRUPT_VALUE} from './jsonStorage';
@@ -19,18 +20,6 @@ function getShardName(record) {
     return TOMBSTONE_SHARD_PREFIX + Math.floor(record.version / VERSIONS_PER_TOMBSTONE_SHARD);
   }
   return getRecordDate(record.fields)?.slice(0, 7) ?? UNDATED_SHARD;
-}
-
-function groupByShard(records) {
-  const groups = new Map();
-  records.forEach(record => {
-    const name = getShardName(record);
-    if (!groups.has(name)) {
-      groups.set(name, []);
-    }
-    groups.get(name).push(record);
-  });
-  return groups;
 }
 
 /**
@@ -65,7 +54,7 @@ export function createShards(jsonStorage, storedKeys) {
 
   /** Rewrites the shards in `names` without `removedRecords` and with `addedRecords`. */
   function stageShards(names, removedRecords, addedRecords) {
-    const addedByShard = groupByShard(addedRecords);
+    const addedByShard = groupItems(addedRecords, getShardName);
     const changedShards = new Map();
     new Set([...names, ...addedByShard.keys()]).forEach(name => {
       const keptRecords = listShardRecords(name).filter(record => !removedRecords.has(record));
