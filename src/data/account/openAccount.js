@@ -57,7 +57,7 @@ export async function openAccount({services, session, onUnauthorized}) {
 
   async function eraseAccount() {
     await closeAccount();
-    await storage.clear();
+    await records.erase();
   }
 
   return {
