@@ -1,5 +1,7 @@
 import {connectivity} from '../src/platform/connectivity';
 import {links} from '../src/platform/links';
+import {createPhotoFile} from '../src/platform/photoFile';
+import {createFakeCameraServices} from './camera/fakeCamera';
 import {devSettings} from './devSettings';
 import {fakeBilling} from './fakeBilling';
 import {fakeIdentity} from './fakeIdentity';
@@ -17,6 +19,7 @@ export const fakeServices = {
 
 /** The stand-ins for native modules, which the browser preview and Jest do not have. */
 export const fakeNativeServices = {
+  ...createFakeCameraServices(async () => createPhotoFile('file:///meal.jpg')),
   config: {
     apiUrl: 'http://localhost:8000',
     termsUrl: 'https://roost.example/terms',

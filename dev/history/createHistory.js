@@ -1,9 +1,15 @@
+import {createFoodHistory} from './food';
 import {createDerivedHistory, createReadinessHistory} from './readiness';
 import {createRideHistory} from './rides';
 import {createProfileRecord} from './sampleProfile';
 import {createTrainingHistory} from './training';
 
-const HISTORY_BUILDERS = [createReadinessHistory, createRideHistory, createTrainingHistory];
+const HISTORY_BUILDERS = [
+  createFoodHistory,
+  createReadinessHistory,
+  createRideHistory,
+  createTrainingHistory,
+];
 
 /** A Park–Miller generator, so that a history is the same on every run. */
 function createRandomSource(seed) {

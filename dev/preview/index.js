@@ -3,6 +3,7 @@ import './fastRefresh';
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../../app.json';
 import {createSocket} from '../../src/platform/socket';
+import {createFakeCameraServices} from '../camera/fakeCamera';
 import {DevApp} from '../DevApp';
 import {devSettings} from '../devSettings';
 import {simulateForeground} from '../fakeLifecycle';
@@ -10,10 +11,12 @@ import {createFakeConnectivity} from '../fakeNetwork';
 import {fakeNativeServices, fakeServices} from '../fakeServices';
 import {browserConnectivity} from './browserConnectivity';
 import {FakeDateTimeInput} from './FakeDateTimeInput';
+import {renderMealPhoto} from './renderMealPhoto';
 
 const services = {
   ...fakeNativeServices,
   ...fakeServices,
+  ...createFakeCameraServices(renderMealPhoto),
   config: {...fakeNativeServices.config, ...globalThis.previewConfig},
   connectivity: createFakeConnectivity(browserConnectivity),
   createSocket,

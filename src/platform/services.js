@@ -1,4 +1,5 @@
 import {billing} from './billing';
+import {camera} from './camera';
 import {config} from './config';
 import {connectivity} from './connectivity';
 import {DateTimeInput} from './DateTimeInput';
@@ -7,12 +8,14 @@ import {identity} from './identity';
 import {keepAwake} from './keepAwake';
 import {lifecycle} from './lifecycle';
 import {links} from './links';
+import {photoPicker} from './photoPicker';
 import {share} from './share';
 import {createSocket} from './socket';
 import {tokenStorage} from './tokenStorage';
 
 export const platformServices = {
   billing,
+  camera,
   config,
   connectivity,
   createSocket,
@@ -23,6 +26,7 @@ export const platformServices = {
   keepAwake,
   lifecycle,
   links,
+  photoPicker,
   share,
   tokenStorage,
 };

@@ -1,8 +1,86 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Scale from 'lucide-react-native/icons/scale';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
+import {useToday} from '../../data/hooks/useClock';
+import {useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useRefresh} from '../../data/hooks/useRefresh';
+import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {MEALS} from '../../domain/meals';
+import {formatDate, formatQuantity} from '../../i18n/format';
+import {AddFoodBar} from './AddFoodBar';
+import {DaySheet} from './DaySheet';
+import {DayStepper} from './DayStepper';
+import {EntrySheet} from './EntrySheet';
+import {IntakeCard} from './IntakeCard';
+import {MealCard} from './MealCard';
+import {TargetSheet} from './TargetSheet';
 
-export function FoodScreen() {
-  const {t} = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Food')} />} />;
+export function FoodScreen({navigation}) {
+  const {t} = useTranslation('food');
+  const today = useToday();
+  const {weightKg} = useRiderProfile();
+  const units = useUnits();
+  const refreshData = useRefresh();
+  const requireEntitlement = useEntitlementGate();
+  // Null follows the clock past midnight.
+  const [pastDate, setPastDate] = useState(null);
+  const [sheet, setSheet] = useState(null);
+
+  const date = pastDate ?? today;
+  const weight = formatQuantity(weightKg, units.weight);
+
+  const selectDate = nextDate => setPastDate(nextDate < today ? nextDate : null);
+  const closeSheet = () => setSheet(null);
+  const openAddFood = params => navigation.navigate('AddFood', {date, ...params});
+
+  const header = (
+    <>
+      <TabHeader overline={formatDate(date, 'full')} title={t('tabs.Food')}>
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Scale}
+          label={weight}
+          aria-label={t('weight.open', {weight})}
+          onPress={() => navigation.navigate('Weight')}
+        />
+        <IconButton
+          icon={Calendar}
+          label={t('days.title')}
+          onPress={() => setSheet({name: 'day'})}
+        />
+      </TabHeader>
+      {pastDate ? <DayStepper date={date} today={today} onSelect={selectDate} /> : null}
+    </>
+  );
+  return (
+    <>
+      <Screen
+        header={header}
+        footer={<AddFoodBar date={date} onOpen={openAddFood} />}
+        onRefresh={refreshData}>
+        <IntakeCard date={date} onExplain={() => setSheet({name: 'target'})} />
+        {MEALS.map(meal => (
+          <MealCard
+            key={meal}
+            date={date}
+            meal={meal}
+            isToday={!pastDate}
+            onAdd={() => openAddFood({meal})}
+            onEdit={requireEntitlement(entry => setSheet({name: 'entry', entry}))}
+          />
+        ))}
+      </Screen>
+      {sheet?.name === 'day' ? (
+        <DaySheet date={date} today={today} onSelect={selectDate} onClose={closeSheet} />
+      ) : null}
+      {sheet?.name === 'target' ? <TargetSheet date={date} onClose={closeSheet} /> : null}
+      {sheet?.name === 'entry' ? <EntrySheet entry={sheet.entry} onClose={closeSheet} /> : null}
+    </>
+  );
 }

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import fieldBounds from '../../domain/fieldBounds.json';
+import {convertToPer100g, MACRO_NAMES, PER_100G_FIELDS} from '../../domain/nutrients';
+import {FIXED_UNITS} from '../../domain/units';
+import {NumberField} from '../form/NumberField';
+import {Row} from '../Stack';
+
+const MIN_FIELD_WIDTH = 84;
+
+/**
+ * The `kcal` field, after the field in `children` if any, above the three macronutrient fields.
+ * In a form with `servingGrams`, each value must be possible in that weight.
+ */
+export function NutrientFields({control, children}) {
+  const {t} = useTranslation('food');
+  const {fontScale} = useWindowDimensions();
+
+  const getFieldProps = name => ({
+    control,
+    name,
+    label: t(`nutrients.${name}`),
+    bounds: fieldBounds.FoodEntry[name],
+    validate(_value, values) {
+      const field = PER_100G_FIELDS[name];
+      const isPossible =
+        !values.servingGrams ||
+        convertToPer100g(values, values.servingGrams)[field] <= fieldBounds.FoodEntry[field].max;
+      return isPossible || t('details.tooHigh', {context: name});
+    },
+  });
+
+  return (
+    <>
+      <Row align="flex-start">
+        {children}
+        <NumberField {...getFieldProps('kcal')} unit={FIXED_UNITS.kcal} isRequired isFlexible />
+      </Row>
+      <Row isWrapping align="flex-start">
+        {MACRO_NAMES.map(name => (
+          <View key={name} style={{flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale}}>
+            <NumberField {...getFieldProps(name)} unit={FIXED_UNITS.grams} placeholder="0" />
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import {toLocalDate} from './dates';
+import {findPortionLabel, pickFoodFields} from './foods';
+import {scaleNutrients} from './nutrients';
+import {buildCreateChange, buildUpdateChanges} from './recordChanges';
+import {buildSavedFoodChange} from './savedFoods';
+
+/** Returns the FoodEntry fields of `item`, without its date and meal. */
+export function buildEntryFields(item) {
+  return {
+    ...pickFoodFields(item.food),
+    ...scaleNutrients(item.food, item.grams),
+    grams: item.grams,
+    portionLabel: findPortionLabel(item),
+  };
+}
+
+function buildLastUseChange({food, grams}, now) {
+  return buildSavedFoodChange(food, {date: toLocalDate(now), lastGrams: grams});
+}
+
+/** Creates `entries`, given as fields or as records to copy, in `meal` on `date`. */
+export function buildEntryCreations({entries, date, meal, now, createId}) {
+  return entries.map(({id: _id, ...fields}, index) => {
+    // One millisecond apart, which preserves the order of entries that are saved together.
+    const loggedAt = new Date(now.getTime() + index).toISOString();
+    return buildCreateChange('foodEntries', createId(), {...fields, date, meal, loggedAt});
+  });
+}
+
+/** Like buildEntryCreations, for `items`, whose foods are also saved. */
+export function buildItemCreations({items, ...options}) {
+  return [
+    ...buildEntryCreations({entries: items.map(buildEntryFields), ...options}),
+    ...items.map(item => buildLastUseChange(item, options.now)),
+  ];
+}
+
+/** Sets `fields` of `entry`. `item` is passed when its food or amount was edited. */
+export function buildEntryUpdate({entry, fields, item, now}) {
+  return [
+    ...buildUpdateChanges('foodEntries', entry, {...fields, ...(item && buildEntryFields(item))}),
+    ...(item ? [buildLastUseChange(item, now)] : []),
+  ];
+}

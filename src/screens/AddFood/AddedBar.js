@@ -1,0 +1,51 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
+import {Button} from '../../components/Button';
+import {formatKcal} from '../../components/food/foodText';
+import {Column, Row} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useMealEntries} from '../../data/hooks/useFoodDay';
+import {sumNutrients} from '../../domain/nutrients';
+import {createStyleHook, RADII, SPACING, ThemeScope} from '../../theme';
+
+/** Confirms the latest addition. Unlike a toast, it stays above the keyboard and covers no row. */
+export function AddedBar({target: {date, meal}, name, onUndo, onDone}) {
+  const {t} = useTranslation('food');
+  const styles = useStyles();
+  const {kcal} = sumNutrients(useMealEntries(date, meal));
+  const message = t('added', {name});
+  const total = `${t(`meals.${meal}`)} · ${formatKcal(kcal)}`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${message}, ${total}`);
+  }, [message, total]);
+
+  return (
+    <ThemeScope scheme="dark">
+      <Row role="status" gap="xs" style={styles.bar}>
+        <Column isFlexible>
+          <Text variant="label" numberOfLines={1}>
+            {message}
+          </Text>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {total}
+          </Text>
+        </Column>
+        <Button variant="link" label={t('actions.undo')} onPress={onUndo} />
+        <Button isCompact label={t('actions.done')} onPress={onDone} />
+      </Row>
+    </ThemeScope>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  bar: {
+    padding: 6,
+    paddingLeft: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: RADII.hero,
+    backgroundColor: colors.hero,
+  },
+}));

@@ -1,0 +1,55 @@
+import Star from 'lucide-react-native/icons/star';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ErrorBanner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {AmountFields} from '../../components/food/AmountFields';
+import {formatKcal} from '../../components/food/foodText';
+import {IconButton} from '../../components/IconButton';
+import {Sheet} from '../../components/Sheet';
+import {useFoodDay} from '../../data/hooks/useFoodDay';
+import {useFavoriteFood} from '../../data/hooks/useSavedFoods';
+import {getDefaultGrams} from '../../domain/foods';
+import {useItemLogging} from './useItemLogging';
+
+export function AmountSheet({initialFood, target, onAdded, onClose}) {
+  const {t} = useTranslation('food');
+  const form = useForm({defaultValues: {food: initialFood, grams: getDefaultGrams(initialFood)}});
+  const food = useWatch({control: form.control, name: 'food'});
+  const {totals, targets} = useFoodDay(target.date);
+  const favorite = useFavoriteFood(food);
+  const {logItems, isPending, error} = useItemLogging({target, onAdded});
+
+  const density = t('amount.density', {energy: formatKcal(food.kcalPer100g)});
+
+  return (
+    <Sheet
+      overline={food.brand ? `${food.brand} · ${density}` : density}
+      title={food.name}
+      isDirty={form.formState.isDirty}
+      headerAction={
+        <IconButton
+          icon={Star}
+          label={t('amount.favorite')}
+          role="switch"
+          aria-checked={favorite.isFavorite}
+          isPrimary={favorite.isFavorite}
+          onPress={favorite.toggleFavorite}
+        />
+      }
+      onShow={() => form.setFocus('grams')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorBanner error={error ?? favorite.error} />
+          <Button
+            label={t(`addTo.${target.meal}`)}
+            isLoading={isPending}
+            onPress={form.handleSubmit(item => logItems([item]))}
+          />
+        </>
+      }>
+      <AmountFields form={form} remainingKcal={targets.kcal - totals.kcal} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import {View} from 'react-native';
+import {Text} from '../../components/Text';
+import {createStyleHook, RADII, SPACING, ThemeScope} from '../../theme';
+
+/** Fills the free height with `preview`, under a `hint` and the controls in `children`. */
+export function ViewfinderFrame({preview, hint, children}) {
+  const styles = useStyles();
+  return (
+    <ThemeScope scheme="dark">
+      <View style={styles.frame}>
+        {preview}
+        <View style={styles.hint}>
+          <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
+            {hint}
+          </Text>
+        </View>
+        <View style={styles.controls}>{children}</View>
+      </View>
+    </ThemeScope>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  frame: {
+    flexGrow: 1,
+    minHeight: 260,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: SPACING.lg,
+    borderRadius: RADII.hero,
+    backgroundColor: colors.hero,
+    overflow: 'hidden',
+  },
+  hint: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+    backgroundColor: colors.hero,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: 6,
+    borderRadius: RADII.full,
+    backgroundColor: colors.hero,
+  },
+}));

@@ -1,0 +1,111 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {formatGrams, formatKcal} from '../../components/food/foodText';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Column, Row} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {Touchable} from '../../components/Touchable';
+import {useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useMealEntries} from '../../data/hooks/useFoodDay';
+import {useCreateFoodEntries} from '../../data/hooks/useFoodMutations';
+import {addDays} from '../../domain/dates';
+import {sumNutrients} from '../../domain/nutrients';
+import {formatNumber} from '../../i18n/format';
+import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
+
+export function MealCard({date, meal, isToday, onAdd, onEdit}) {
+  const {t} = useTranslation('food');
+  const styles = useStyles();
+  const toast = useToast();
+  const requireEntitlement = useEntitlementGate();
+  const entries = useMealEntries(date, meal);
+  const previousEntries = useMealEntries(addDays(date, -1), meal);
+  const createEntries = useCreateFoodEntries();
+
+  const handleCopy = requireEntitlement(() =>
+    createEntries.mutate(
+      {entries: previousEntries, date, meal},
+      {
+        onSuccess: undo => toast.showUndo(t('copy.done', {meal: t(`meals.${meal}`)}), undo),
+        onError: toast.showError,
+      },
+    ),
+  );
+
+  return (
+    <Card role="group" aria-label={t(`meals.${meal}`)} style={styles.card}>
+      <Row gap="md" style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {t(`meals.${meal}`)}
+        </Text>
+        <Text variant="caption" color="secondaryText" align="right" style={styles.flexible}>
+          {entries.length > 0 ? formatKcal(sumNutrients(entries).kcal) : t('nothingLogged')}
+        </Text>
+        <IconButton icon={Plus} label={t(`addTo.${meal}`)} onPress={onAdd} />
+      </Row>
+      {entries.map(entry => (
+        <EntryRow key={entry.id} entry={entry} onPress={() => onEdit(entry)} />
+      ))}
+      {entries.length === 0 && previousEntries.length > 0 ? (
+        <Touchable disabled={createEntries.isPending} style={styles.row} onPress={handleCopy}>
+          <Icon icon={Copy} color="accentText" size={18} />
+          <Column isFlexible>
+            <Text variant="label" color="accentText">
+              {t(isToday ? 'copy.yesterday' : 'copy.previousDay')}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+              {[
+                formatKcal(sumNutrients(previousEntries).kcal),
+                ...previousEntries.map(entry => entry.name),
+              ].join(' · ')}
+            </Text>
+          </Column>
+        </Touchable>
+      ) : null}
+    </Card>
+  );
+}
+
+function EntryRow({entry: {name, grams, portionLabel, kcal}, onPress}) {
+  const styles = useStyles();
+  const amounts = [portionLabel, grams && formatGrams(grams)].filter(Boolean);
+  return (
+    <Touchable
+      aria-label={[name, ...amounts, formatKcal(kcal)].join(', ')}
+      style={styles.row}
+      onPress={onPress}>
+      <Row isWrapping align="baseline" style={styles.description}>
+        <Text numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {amounts.join(' · ')}
+        </Text>
+      </Row>
+      <Text style={styles.energy}>{formatNumber(kcal)}</Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  card: {gap: 0, paddingVertical: 2},
+  header: {marginRight: -6, paddingVertical: SPACING.sm},
+  title: {fontSize: 18},
+  flexible: {flex: 1},
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+  },
+  description: {flex: 1, rowGap: 0},
+  name: {flexShrink: 1, fontWeight: '600'},
+  energy: {fontWeight: '700'},
+}));

@@ -1,0 +1,43 @@
+import {StyleSheet} from 'react-native';
+import {DatedRow} from '../../components/DatedRow';
+import {formatSignedNumber} from '../../components/food/foodText';
+import {Column} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {useToday} from '../../data/hooks/useClock';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {formatDate, formatQuantity} from '../../i18n/format';
+import {SPACING} from '../../theme';
+
+/** The latest entry of a month carries that month's heading. */
+export function WeightRow({entry, previousEntry, nextEntry, onPress}) {
+  const unit = useUnits().weight;
+  const today = useToday();
+  const change = previousEntry ? (
+    <Text variant="caption" color="secondaryText">
+      {`${formatSignedNumber(unit.toDisplay(entry.kg - previousEntry.kg), 1)} ${unit.symbol}`}
+    </Text>
+  ) : null;
+
+  return (
+    <Column gap="sm" style={styles.row}>
+      {nextEntry?.date.slice(0, 7) === entry.date.slice(0, 7) ? null : (
+        <Text role="heading" variant="heading" style={styles.month}>
+          {formatDate(entry.date, 'monthYear')}
+        </Text>
+      )}
+      <DatedRow
+        date={entry.date}
+        isToday={entry.date === today}
+        color="nutrition"
+        title={formatQuantity(entry.kg, unit)}
+        trailing={change}
+        onPress={onPress}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingTop: SPACING.sm},
+  month: {marginTop: SPACING.md, paddingHorizontal: SPACING.xs},
+});

@@ -1,0 +1,53 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Screen, SCREEN_PADDING} from '../../components/Screen';
+import {StackHeader} from '../../components/ScreenHeader';
+import {Skeleton} from '../../components/Skeleton';
+import {usePullToRefresh} from '../../components/usePullToRefresh';
+import {useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useIsHistoryLoaded, useRecords} from '../../data/hooks/useRecords';
+import {useRefresh} from '../../data/hooks/useRefresh';
+import {WeightRow} from './WeightRow';
+import {WeightSheet} from './WeightSheet';
+import {WeightTrend} from './WeightTrend';
+
+export function WeightScreen({navigation}) {
+  const {t} = useTranslation('food');
+  const entries = useRecords(snapshot => snapshot.listAll('weightEntries'));
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const refreshProps = usePullToRefresh(useRefresh());
+  const requireEntitlement = useEntitlementGate();
+  const [sheet, setSheet] = useState(null);
+
+  const latestFirstEntries = useMemo(() => [...entries].reverse(), [entries]);
+  const openSheet = requireEntitlement(entry => setSheet({entry}));
+
+  const renderEntry = ({item, index}) => (
+    <WeightRow
+      entry={item}
+      previousEntry={latestFirstEntries[index + 1]}
+      nextEntry={latestFirstEntries[index - 1]}
+      onPress={() => openSheet(item)}
+    />
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title={t('weight.title')} onBack={navigation.goBack} />}
+      footer={<Button label={t('weight.log')} onPress={() => openSheet()} />}>
+      <FlashList
+        data={latestFirstEntries}
+        keyExtractor={entry => entry.id}
+        renderItem={renderEntry}
+        ListHeaderComponent={WeightTrend}
+        ListFooterComponent={isHistoryLoaded ? null : <Skeleton count={3} />}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={SCREEN_PADDING}
+        {...refreshProps}
+      />
+      {sheet ? <WeightSheet entry={sheet.entry} onClose={() => setSheet(null)} /> : null}
+    </Screen>
+  );
+}
