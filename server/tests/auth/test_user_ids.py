@@ -15,7 +15,7 @@ async def test_rider_missing_from_a_restored_backup_gets_the_same_id(create_ride
 
 async def test_rider_who_deleted_the_account_gets_a_new_id(create_rider):
     rider = await create_rider("rider")
-    await rider.client.delete("/account")
+    await rider.delete("/account")
 
     assert (await create_rider("rider")).user_id != rider.user_id
 
