@@ -47,9 +47,9 @@ function DoneMark() {
 function WorkoutDayRow({workout, isPast, trailing, ...rowProps}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const {date, kind, status, volumeReductionPct, isLighter} = workout;
+  const {date, kind, focus, status, volumeReductionPct, isLighter} = workout;
   const trailingByStatus = {
-    planned: isPast ? <StatusChip label={t('status.notLogged')} color="warning" /> : trailing,
+    planned: isPast ? <StatusChip label={t('status.missed')} color="warning" /> : trailing,
     done: <DoneMark />,
     skipped: <StatusChip label={t('status.skipped')} />,
   };
@@ -59,7 +59,7 @@ function WorkoutDayRow({workout, isPast, trailing, ...rowProps}) {
       color={status === 'skipped' ? 'decorativeText' : WORKOUT_COLORS[kind]}
       title={getWorkoutTitle(workout)}
       subtitle={joinDetails(
-        t(isLighter ? 'status.lighter' : `kind.${kind}`),
+        isLighter ? t('status.lighter') : focus && t(`kind.${kind}`),
         formatDuration(getWorkoutDurationMin(workout)),
         volumeReductionPct && t('volumeReduction', {percent: volumeReductionPct}),
       )}

@@ -107,8 +107,8 @@ function NextExercise({exercise}) {
 
 const styles = StyleSheet.create({
   clock: {fontVariant: ['tabular-nums']},
-  pictures: {flexGrow: 1, minHeight: 140, padding: SPACING.md},
-  description: {marginBottom: -SPACING.lg},
+  pictures: {flexGrow: 10, minHeight: 140, padding: SPACING.md},
+  description: {flexGrow: 1, marginBottom: -SPACING.lg},
   // One height for the timer and the set's figures, so the pictures keep their size.
   panel: {minHeight: 100, justifyContent: 'space-between', paddingBottom: SPACING.xs},
 });

@@ -2,11 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {BrandBackdrop} from '../../components/BrandBackdrop';
 import {Button} from '../../components/Button';
 import {Card, CardList} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
@@ -18,6 +21,7 @@ import {WorkoutStats} from '../../components/training/WorkoutStats';
 import {useUpdateWorkout} from '../../data/hooks/useWorkout';
 import {getWorkoutResult} from '../../domain/workoutProgress';
 import {countSets} from '../../domain/workouts';
+import {SPACING} from '../../theme';
 
 export function WorkoutSummary({workout, exercises, progress, clearProgress, onUndo, onClose}) {
   const {t} = useTranslation('training');
@@ -38,7 +42,11 @@ export function WorkoutSummary({workout, exercises, progress, clearProgress, onU
   return (
     <Screen
       backdrop={<BrandBackdrop />}
-      header={<StackHeader title={getWorkoutTitle(workout)} onBack={onUndo} />}
+      header={
+        <StackHeader title={getWorkoutTitle(workout)} onClose={onClose}>
+          <IconButton icon={Undo2} label={t('guided.undo')} onPress={onUndo} />
+        </StackHeader>
+      }
       footer={
         <Button
           label={t(hasSets ? 'summary.save' : 'summary.leave')}
@@ -46,7 +54,7 @@ export function WorkoutSummary({workout, exercises, progress, clearProgress, onU
           onPress={() => finishWorkout().catch(toast.showError)}
         />
       }>
-      <Column gap="md" align="center">
+      <Column gap="lg" align="center" style={styles.headline}>
         <ProgressRing
           size={112}
           color="positive"
@@ -57,9 +65,7 @@ export function WorkoutSummary({workout, exercises, progress, clearProgress, onU
           <Text role="heading" variant="title" align="center">
             {t(hasSets ? 'summary.title' : 'summary.emptyTitle')}
           </Text>
-          <Text color="secondaryText" align="center">
-            {t(hasSets ? 'summary.message' : 'summary.emptyMessage')}
-          </Text>
+          <Text align="center">{t(hasSets ? 'summary.message' : 'summary.emptyMessage')}</Text>
         </Column>
       </Column>
       {hasSets ? (
@@ -104,3 +110,7 @@ function ExerciseResult({exercise, doneCount}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: {paddingVertical: SPACING.md},
+});

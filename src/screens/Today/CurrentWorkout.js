@@ -45,6 +45,7 @@ export function CurrentWorkout({workout}) {
           <Button
             isCompact
             label={t(progress ? 'workout.resume' : 'workout.start')}
+            style={styles.start}
             onPress={() => navigation.navigate('GuidedWorkout', {date})}
           />
         ) : null}
@@ -92,6 +93,7 @@ function LoadChoice({workout}) {
 }
 
 const styles = StyleSheet.create({
+  start: {paddingHorizontal: SPACING.xl},
   offer: {marginTop: SPACING.xs},
   choice: {flexGrow: 1, paddingHorizontal: SPACING.sm},
 });

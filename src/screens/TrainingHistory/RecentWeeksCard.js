@@ -43,13 +43,18 @@ export function RecentWeeksCard({snapshot, today}) {
           />
         </StatRow>
       </Column>
-      <DurationBars
-        accessible
-        role="img"
-        aria-label={t('history.chart', {values: bars.map(bar => bar.caption).join(', ')})}
-        bars={bars}
-        height={64}
-      />
+      <Column gap="sm">
+        <Text variant="caption" color="secondaryText">
+          {t('history.chartTitle')}
+        </Text>
+        <DurationBars
+          accessible
+          role="img"
+          aria-label={t('history.chart', {values: bars.map(bar => bar.caption).join(', ')})}
+          bars={bars}
+          height={64}
+        />
+      </Column>
     </HeroCard>
   );
 }

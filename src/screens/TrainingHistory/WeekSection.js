@@ -25,7 +25,7 @@ export function WeekSection({days, today}) {
         <Text variant="caption" color="secondaryText">
           {joinDetails(
             workoutCount && t('doneCount', {doneCount, count: workoutCount}),
-            t('rideCount', {count: rideCount}),
+            rideCount && t('rideCount', {count: rideCount}),
             durationMin && formatDuration(durationMin),
           )}
         </Text>

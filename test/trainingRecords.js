@@ -1,0 +1,53 @@
+// Builders for plans and sessions. `dayOffset` counts days from today, as in rideRecords.js.
+import {createProfileRecord} from '../dev/history/sampleProfile';
+import {addDays, toLocalDate} from '../src/domain/dates';
+import {getPlanSettings} from '../src/domain/trainingPlan';
+import {buildRide} from './rideRecords';
+
+export const SQUATS = {
+  exerciseId: 'bodyweight_squat',
+  block: 'main',
+  sets: 2,
+  reps: 10,
+  restSec: 90,
+};
+export const PLANK = {exerciseId: 'plank', block: 'main', sets: 1, seconds: 40, restSec: 30};
+export const REST_DAY = {kind: 'rest', focus: null, exercises: []};
+
+export function getOffsetDate(dayOffset) {
+  return addDays(toLocalDate(Date.now()), dayOffset);
+}
+
+export function buildPlan(dayOffset, overrides) {
+  const weekStart = getOffsetDate(dayOffset);
+  const fields = {
+    createdAt: `${weekStart}T00:00:00Z`,
+    weekStart,
+    endDate: addDays(weekStart, 6),
+    status: 'active',
+    source: 'ai',
+    raceDates: [],
+    settings: getPlanSettings(createProfileRecord().fields),
+    ...overrides,
+  };
+  return {collection: 'plans', id: 'plan-1', fields};
+}
+
+export function buildSession(dayOffset, overrides) {
+  const date = getOffsetDate(dayOffset);
+  const fields = {
+    date,
+    planId: 'plan-1',
+    kind: 'strength',
+    focus: 'full_body',
+    taper: false,
+    status: 'planned',
+    exercises: [SQUATS, PLANK],
+    ...overrides,
+  };
+  return {collection: 'sessions', id: date, fields};
+}
+
+export function buildRace(dayOffset, overrides) {
+  return buildRide(dayOffset, {type: 'race', name: 'Black Ridge Extreme', ...overrides});
+}
