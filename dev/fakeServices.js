@@ -1,11 +1,12 @@
 import {connectivity} from '../src/platform/connectivity';
-import {links} from '../src/platform/links';
 import {createPhotoFile} from '../src/platform/photoFile';
 import {createFakeCameraServices} from './camera/fakeCamera';
 import {devSettings} from './devSettings';
 import {fakeBilling} from './fakeBilling';
+import {fakeHealth} from './fakeHealth';
 import {fakeIdentity} from './fakeIdentity';
 import {fakeLifecycle} from './fakeLifecycle';
+import {fakeLinks} from './fakeLinks';
 import {createFakeConnectivity, fetchWithModelMode} from './fakeNetwork';
 
 /** The stand-ins of every dev build, on a phone too. */
@@ -28,8 +29,9 @@ export const fakeNativeServices = {
     defaultUnitSystem: 'metric',
   },
   haptics: {playSuccess() {}, playTick() {}, playAlert() {}},
+  health: fakeHealth,
   keepAwake: {activate() {}, deactivate() {}},
-  links,
+  links: fakeLinks,
   share: {async shareText() {}},
   tokenStorage: {
     loadSession: async () => devSettings.getState().session,

@@ -25,6 +25,7 @@ export async function createFakeApi({records, entitlement, routes}) {
   const handlers = {
     'POST /sync': ({body}) => syncServer.handleRequest(body),
     'GET /groups': () => [],
+    'GET /strava/connection': () => ({status: 'off', isAvailable: true}),
     'GET /entitlement': () => currentEntitlement,
     'PUT /entitlement': ({body}) => {
       currentEntitlement = {...body, isTrialAvailable: false};

@@ -4,6 +4,7 @@ import {FieldFrame} from '../../src/components/form/FieldFrame';
 import {Sheet} from '../../src/components/Sheet';
 import {SwitchRow} from '../../src/components/SwitchRow';
 import {devSettings} from '../devSettings';
+import {HEALTH_MODES} from '../fakeHealth';
 import {createFakeEntitlement} from '../fakeReceipts';
 
 const CHOICES = [
@@ -14,7 +15,7 @@ const CHOICES = [
     values: ['normal', 'invalid', 'slow', 'refusing', 'no_food'],
   },
   {setting: 'cameraPermission', label: 'Camera', values: ['granted', 'denied']},
-  {setting: 'healthPermission', label: 'Health', values: ['granted', 'denied']},
+  {setting: 'healthPermission', label: 'Health', values: HEALTH_MODES},
   {setting: 'notificationPermission', label: 'Notifications', values: ['granted', 'denied']},
 ];
 

@@ -10,6 +10,7 @@ import {simulateForeground} from '../fakeLifecycle';
 import {createFakeConnectivity} from '../fakeNetwork';
 import {fakeNativeServices, fakeServices} from '../fakeServices';
 import {browserConnectivity} from './browserConnectivity';
+import {fakeBrowserLinks} from './fakeBrowser';
 import {FakeDateTimeInput} from './FakeDateTimeInput';
 import {renderMealPhoto} from './renderMealPhoto';
 
@@ -21,6 +22,7 @@ const services = {
   connectivity: createFakeConnectivity(browserConnectivity),
   createSocket,
   DateTimeInput: FakeDateTimeInput,
+  links: fakeBrowserLinks,
   share: {shareText: async text => window.prompt('Share sheet', text)},
 };
 

@@ -20,3 +20,4 @@ class DevSettings(Settings):
     plan_rate_limit: RateLimit = "1000/day"
     meal_rate_limit: RateLimit = "1000/day"
     socket_event_rate_limit: RateLimit = "100000/minute"
+    strava_rate_limit: RateLimit = "1000/minute"

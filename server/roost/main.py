@@ -35,6 +35,8 @@ from roost.meals.router import router as meals_router
 from roost.plans.router import router as plans_router
 from roost.providers.container import Providers
 from roost.providers.production import create_production_providers
+from roost.strava.router import router as strava_router
+from roost.strava.service import revoke_strava_access
 from roost.sync.records.collections import RECORD_SCHEMAS
 from roost.sync.router import router as sync_router
 
@@ -49,9 +51,10 @@ ROUTERS = [
     health_router,
     meals_router,
     plans_router,
+    strava_router,
     sync_router,
 ]
-ACCOUNT_DELETION_HOOKS: list[AccountDeletionHook] = [leave_all_groups]
+ACCOUNT_DELETION_HOOKS: list[AccountDeletionHook] = [leave_all_groups, revoke_strava_access]
 SIGN_OUT_HOOKS: list[SignOutHook] = [close_session_sockets]
 # Overrides of the default body size limit.
 MAX_BODY_BYTES_BY_PATH: dict[str, int] = {MEAL_PATH: MAX_MEAL_BODY_BYTES}

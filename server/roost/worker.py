@@ -14,11 +14,19 @@ from roost.accounts.jobs import revoke_apple_token
 from roost.context import AppContext
 from roost.groups.invitations import send_invitation
 from roost.providers.job_queue import Job, create_arq_client
+from roost.strava.jobs import (
+    confirm_activity_deletion,
+    confirm_deauthorization,
+    revoke_strava_token,
+)
 
 logger = logging.getLogger(__name__)
 
 JOBS: list[Job[...]] = [
+    confirm_activity_deletion,
+    confirm_deauthorization,
     revoke_apple_token,
+    revoke_strava_token,
     send_invitation,
 ]
 

@@ -13,6 +13,7 @@ import pytest
 
 from dev.app import create_dev_app, create_fake_providers
 from dev.database import drop_database, prepare_database, replace_database_name
+from dev.fake_strava.state import FakeStrava
 from dev.settings import DevSettings
 from roost.core.database import Base
 from roost.core.settings import DatabaseSettings
@@ -21,6 +22,7 @@ from tests.support.identity import PRODUCTION_ENVIRONMENT
 from tests.support.language_model import FakeScriptedModel, grant_consent
 from tests.support.processes import ServerProcess
 from tests.support.riders import Rider
+from tests.support.strava import serve_fake_strava
 
 BASE_URL = "http://roost.test"
 
@@ -38,10 +40,24 @@ def database_url():
     drop_database(database_settings)
 
 
+@pytest.fixture(scope="session")
+def fake_strava_app():
+    with serve_fake_strava() as app:
+        yield app
+
+
 @pytest.fixture
-def settings(database_url):
+def fake_strava(fake_strava_app):
+    """The state of the fake Strava server, which starts empty in each test."""
+    fake_strava_app.state.strava = FakeStrava()
+    return fake_strava_app.state.strava
+
+
+@pytest.fixture
+def settings(database_url, fake_strava_app, fake_strava):
     return DevSettings(
         _env_file=None,
+        port=fake_strava_app.state.port,
         database_url=database_url,
         redis_url=None,
         language_model_url=None,

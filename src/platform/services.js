@@ -4,6 +4,7 @@ import {config} from './config';
 import {connectivity} from './connectivity';
 import {DateTimeInput} from './DateTimeInput';
 import {haptics} from './haptics';
+import {health} from './health';
 import {identity} from './identity';
 import {keepAwake} from './keepAwake';
 import {lifecycle} from './lifecycle';
@@ -22,6 +23,7 @@ export const platformServices = {
   DateTimeInput,
   fetch: request => fetch(request),
   haptics,
+  health,
   identity,
   keepAwake,
   lifecycle,

@@ -74,6 +74,7 @@ class Settings(DatabaseSettings):
     join_rate_limit: RateLimit = "20/hour"
     invitation_rate_limit: RateLimit = "30/day"
     socket_event_rate_limit: RateLimit = "60/minute"
+    strava_rate_limit: RateLimit = "15 per 15 minutes"
     smtp_host: str | None = None
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
@@ -111,6 +112,19 @@ class ProductionSettings(Settings):
     apple_key_id: RequiredText
     apple_private_key: Annotated[SecretStr, AfterValidator(_validate_private_key)]
     google_client_ids: CommaSeparated[RequiredText]
+    strava_client_id: str = ""
+    strava_client_secret: SecretStr = SecretStr("")
+    strava_webhook_verify_token: SecretStr = SecretStr("")
+    strava_callback_url: HttpUrl | None = None
+    strava_oauth_url: HttpUrl = HttpUrl("https://www.strava.com/oauth")
+    strava_api_url: HttpUrl = HttpUrl("https://api-v3.strava.com")
+
+    @field_validator("strava_client_secret", "strava_webhook_verify_token", "strava_callback_url")
+    @classmethod
+    def validate_strava_setting(cls, value: object, info: ValidationInfo) -> object:
+        if bool(value) != bool(info.data.get("strava_client_id")):
+            raise ValueError("it must be set together with STRAVA_CLIENT_ID")
+        return value
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

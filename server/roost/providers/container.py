@@ -6,6 +6,7 @@ from roost.providers.job_queue import JobQueue
 from roost.providers.language_model import LanguageModel
 from roost.providers.mail import Mailer
 from roost.providers.receipts import ReceiptVerifier
+from roost.providers.strava.client import StravaClient
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -18,5 +19,6 @@ class Providers:
     job_queue: JobQueue
     language_model: LanguageModel | None
     mailer: Mailer | None
+    strava: StravaClient | None
     # Closes the providers' connections at shutdown.
     exit_stack: AsyncExitStack = field(default_factory=AsyncExitStack)

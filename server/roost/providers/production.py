@@ -10,9 +10,26 @@ from roost.providers.job_queue import ArqJobQueue
 from roost.providers.language_model import create_language_model
 from roost.providers.mail import create_mailer
 from roost.providers.receipts import RejectingReceiptVerifier
+from roost.providers.strava.client import StravaClient, StravaConfig
 
 # Two sequential provider calls fit inside the app's 10-second request timeout.
 HTTP_TIMEOUT_SECONDS = 4
+
+
+def _create_strava_client(
+    settings: ProductionSettings, http_client: httpx.AsyncClient
+) -> StravaClient | None:
+    if not settings.strava_client_id:
+        return None
+    config = StravaConfig(
+        oauth_url=str(settings.strava_oauth_url).rstrip("/"),
+        api_url=str(settings.strava_api_url).rstrip("/"),
+        callback_url=str(settings.strava_callback_url),
+        client_id=settings.strava_client_id,
+        client_secret=settings.strava_client_secret.get_secret_value(),
+        webhook_verify_token=settings.strava_webhook_verify_token.get_secret_value(),
+    )
+    return StravaClient(http_client, config)
 
 
 def create_production_providers(settings: ProductionSettings) -> Providers:
@@ -34,5 +51,6 @@ def create_production_providers(settings: ProductionSettings) -> Providers:
         job_queue=job_queue,
         language_model=create_language_model(settings, exit_stack),
         mailer=create_mailer(settings),
+        strava=_create_strava_client(settings, http_client),
         exit_stack=exit_stack,
     )

@@ -1,1 +1,3 @@
-export const CONNECTION_ROUTES = [];
+import {ConnectionsScreen} from '../../screens/Connections/ConnectionsScreen';
+
+export const CONNECTION_ROUTES = [{name: 'Connections', component: ConnectionsScreen}];

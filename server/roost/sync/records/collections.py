@@ -1,5 +1,6 @@
 from roost.sync.records.base import RecordSchema
 from roost.sync.records.food import FoodEntry, SavedFood, Targets, WeightEntry
+from roost.sync.records.imports import ActivityLink
 from roost.sync.records.profile import Profile
 from roost.sync.records.readiness import CheckIn, Drink, Score
 from roost.sync.records.rides import Ride
@@ -15,6 +16,7 @@ RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "foodEntries": FoodEntry,
     "savedFoods": SavedFood,
     "rides": Ride,
+    "activityLinks": ActivityLink,
     "plans": Plan,
     "sessions": Session,
 }

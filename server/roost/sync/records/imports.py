@@ -1,8 +1,8 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field
 
-from roost.sync.records.base import DateTimeText, Identifier, RecordSchema
+from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
 
 DistanceKm = Annotated[float, Field(ge=0, le=2000)]
 ElevationM = Annotated[float, Field(ge=0, le=30_000)]
@@ -14,8 +14,19 @@ class ImportedActivity(RecordSchema):
 
     external_id: Identifier
     start_time: DateTimeText
+    end_time: DateTimeText | None = None
     distance_km: DistanceKm | None = None
     elevation_m: ElevationM | None = None
-    duration_min: float | None = Field(default=None, ge=0, le=100_000)
+    duration_min: float | None = Field(default=None, ge=0, le=1440)
     avg_hr: AverageHr | None = None
-    is_manual_match: bool | None = None
+
+
+class ActivityLink(RecordSchema):
+    """Marks a recording as used. It outlives its ride, and its id is `provider:externalId`."""
+
+    date: DateText
+    provider: Literal["strava", "health"]
+    external_id: Identifier
+    start_time: DateTimeText
+    end_time: DateTimeText
+    ride_id: Identifier

@@ -38,6 +38,8 @@ class Ride(RecordSchema):
     attendance: Literal["going", "not_going"] | None = None
     strava_activity: ImportedActivity | None = None
     health_activity: ImportedActivity | None = None
+    is_manual_match: bool | None = None
+    is_manual_intensity: bool | None = None
 
     @model_validator(mode="after")
     def validate_position(self) -> Self:

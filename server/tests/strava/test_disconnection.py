@@ -1,0 +1,82 @@
+import pytest
+
+from roost.core.errors import ServiceUnavailableError
+from tests.support.strava import (
+    TIMES,
+    connect_strava,
+    get_connection_status,
+    list_imported_ride_ids,
+    sync_imported_ride,
+)
+from tests.support.sync import RIDE, post_sync
+
+
+@pytest.mark.parametrize("path", ["/strava/connection", "/account"])
+async def test_revocation_is_retried_until_strava_accepts_it(
+    connected_rider, providers, fake_strava, athlete, path
+):
+    fake_strava.failure_count = 2
+
+    response = await connected_rider.delete(path)
+    await providers.job_queue.wait_until_idle()
+
+    assert response.status_code == 204
+    assert athlete.refresh_token is None
+
+
+async def test_phones_pull_their_rides_without_strava_values(connected_rider):
+    other_fields = {"elevationM": 900, "healthActivity": {"externalId": "workout"} | TIMES}
+    cursor = (await sync_imported_ride(connected_rider, "ride", "3", **other_fields))["cursor"]
+
+    await connected_rider.delete("/strava/connection")
+
+    records = (await post_sync(connected_rider, cursor=cursor))["records"]
+    assert {record["id"]: (record["isDeleted"], record["fields"]) for record in records} == {
+        "ride": (False, RIDE | other_fields),
+        "strava:3": (True, {}),
+    }
+
+
+async def test_other_riders_keep_their_values(connected_rider, create_rider):
+    other_rider = await create_rider()
+    await sync_imported_ride(other_rider, "ride", "3")
+
+    await connected_rider.delete("/strava/connection")
+
+    assert await list_imported_ride_ids(other_rider) == ["ride"]
+
+
+async def test_lapsed_rider_can_disconnect(connected_rider):
+    await connected_rider.expire_entitlement()
+
+    await connected_rider.delete("/strava/connection")
+
+    assert await get_connection_status(connected_rider) == "off"
+
+
+async def test_disconnecting_twice_succeeds(connected_rider):
+    await connected_rider.delete("/strava/connection")
+
+    assert (await connected_rider.delete("/strava/connection")).status_code == 204
+
+
+async def test_revocation_spares_a_later_grant(connected_rider, create_rider, providers):
+    later_rider = await create_rider(is_entitled=True)
+    await connect_strava(later_rider)
+
+    await connected_rider.delete("/strava/connection")
+    await providers.job_queue.wait_until_idle()
+
+    assert (await later_rider.get("/strava/activities")).status_code == 200
+
+
+async def test_unreachable_job_queue_changes_nothing(connected_rider, providers):
+    async def refuse_job(*_):
+        raise ServiceUnavailableError("The job queue is unreachable")
+
+    await sync_imported_ride(connected_rider, "ride", "3")
+    providers.job_queue.enqueue = refuse_job
+
+    assert (await connected_rider.delete("/strava/connection")).status_code == 503
+    assert await get_connection_status(connected_rider) == "connected"
+    assert await list_imported_ride_ids(connected_rider) == ["ride"]

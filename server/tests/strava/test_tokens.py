@@ -1,0 +1,64 @@
+import asyncio
+from dataclasses import replace
+
+import pytest
+
+from tests.support.strava import connect_strava, get_connection_status
+
+
+@pytest.fixture
+async def expiring_rider(entitled_rider, fake_strava):
+    """A connected rider whose access tokens last one minute, so that each use refreshes."""
+    fake_strava.token_lifetime_seconds = 60
+    await connect_strava(entitled_rider)
+    fake_strava.request_paths.clear()
+    return entitled_rider
+
+
+async def test_rotated_refresh_token_is_stored(expiring_rider, fake_strava):
+    responses = [await expiring_rider.get("/strava/activities") for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [200, 200]
+    assert fake_strava.request_paths.count("/oauth/token") == 2
+
+
+async def test_concurrent_imports_refresh_once(expiring_rider, fake_strava):
+    fake_strava.token_lifetime_seconds = 21_600
+
+    responses = await asyncio.gather(*[expiring_rider.get("/strava/activities") for _ in range(4)])
+
+    assert [response.status_code for response in responses] == [200, 200, 200, 200]
+    assert fake_strava.request_paths.count("/oauth/token") == 1
+
+
+async def test_strava_401_expires_the_connection_without_signing_out(connected_rider, athlete):
+    athlete.revoke_tokens()
+
+    response = await connected_rider.get("/strava/activities")
+
+    assert (response.status_code, response.json()["code"]) == (409, "strava_expired")
+    assert await get_connection_status(connected_rider) == "expired"
+
+
+async def test_refused_refresh_token_expires_the_connection(expiring_rider, athlete):
+    athlete.revoke_tokens()
+
+    await expiring_rider.get("/strava/activities")
+
+    assert await get_connection_status(expiring_rider) == "expired"
+
+
+async def test_wrong_client_secret_does_not_expire_the_connection(expiring_rider, providers):
+    providers.strava.config = replace(providers.strava.config, client_secret="wrong")
+
+    assert (await expiring_rider.get("/strava/activities")).status_code == 503
+    assert await get_connection_status(expiring_rider) == "connected"
+
+
+async def test_reconnecting_restores_an_expired_connection(connected_rider, athlete):
+    athlete.revoke_tokens()
+    await connected_rider.get("/strava/activities")
+
+    await connect_strava(connected_rider)
+
+    assert (await connected_rider.get("/strava/activities")).status_code == 200

@@ -1,0 +1,30 @@
+import {t} from 'i18next';
+import {toLocalDate, toLocalTime} from '../../domain/dates';
+import {formatDuration, formatQuantity} from '../../i18n/format';
+import {formatRelativeDay, joinDetails} from '../rides/rideText';
+
+/** Formats `instant` in the device's time zone, as "Today, 07:02". */
+export function formatDayAndTime(instant, today) {
+  const day = formatRelativeDay(toLocalDate(instant), today);
+  return t('connections:dayAndTime', {day, time: toLocalTime(instant)});
+}
+
+export function getConnectionName(connection) {
+  return t(`connections:names.${connection.name}`);
+}
+
+/** Returns null for a connection that has never synced. */
+export function formatLastSync({lastSyncAt}, today) {
+  return lastSyncAt ? t('connections:lastSync', {time: formatDayAndTime(lastSyncAt, today)}) : null;
+}
+
+/** Formats as "38.4 km · 1,120 m · 2 h 35 min · 152 bpm". Lines break only between values. */
+export function formatMeasurements({distanceKm, elevationM, durationMin, avgHr}, units) {
+  const parts = [
+    distanceKm != null && formatQuantity(distanceKm, units.distance),
+    elevationM != null && formatQuantity(elevationM, units.elevation),
+    durationMin != null && formatDuration(durationMin),
+    avgHr != null && formatQuantity(avgHr, units.bpm),
+  ];
+  return joinDetails(...parts.filter(Boolean).map(part => part.replaceAll(' ', '\u00A0')));
+}

@@ -1,0 +1,28 @@
+import {getStateFromPath, useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useServices} from '../data/hooks/useServices';
+
+const URL_PREFIX = 'roost://';
+const LINK_CONFIG = {screens: {Connections: 'connections'}};
+
+/**
+ * Opens the screen that a roost:// link names, with the link's query as its params. It runs inside
+ * the main navigator, so a link that launched the app waits until the account is open.
+ */
+export function useDeepLinks() {
+  const {links} = useServices();
+  const navigation = useNavigation();
+
+  useEffect(
+    () =>
+      links.subscribe(url => {
+        const state =
+          url.startsWith(URL_PREFIX) && getStateFromPath(url.slice(URL_PREFIX.length), LINK_CONFIG);
+        if (state) {
+          const [{name, params}] = state.routes;
+          navigation.navigate(name, params);
+        }
+      }),
+    [links, navigation],
+  );
+}
