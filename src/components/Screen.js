@@ -26,12 +26,13 @@ export function Screen({header, footer, backdrop, onRefresh, isScrollable = true
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshProps = usePullToRefresh(onRefresh);
 
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Content with nothing below it scrolls under the home indicator and ends clear of it.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
+
   return (
     <View
-      style={[
-        styles.screen,
-        {paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom},
-      ]}>
+      style={[styles.screen, {paddingTop: insets.top, paddingBottom: bottomInset - scrollInset}]}>
       {isFocused ? (
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       ) : null}
@@ -43,7 +44,10 @@ export function Screen({header, footer, backdrop, onRefresh, isScrollable = true
         </View>
         {isScrollable ? (
           <ScrollView
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              {paddingBottom: SCREEN_PADDING.paddingBottom + scrollInset},
+            ]}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh ? <RefreshControl {...refreshProps} /> : undefined}>
             {children}
