@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {test} from '@playwright/test';
 import {buildRaceResult, buildRide} from '../../test/rideRecords';
 import {
@@ -141,6 +142,20 @@ test('200 races', async ({page}) => {
   await openRideTab(page, {records});
   await pressButton(page, 'Race history');
   await captureScreen(page, 'rides-races-200');
+  await page.mouse.move(200, 700);
+  await page.mouse.wheel(0, 6000);
+  await captureScreen(page, 'rides-races-200-scrolled');
+});
+
+test('a ride deleted on another phone', async ({page}) => {
+  const ride = buildRide(1);
+  const {api} = await openRideTab(page, {records: [ride]});
+  await pressButton(page, 'Open pre-ride plan');
+  const deletion = {...ride, fields: {}, operation: 'delete', mutationId: randomUUID()};
+  await api.post('/sync', {body: {cursor: 0, mutations: [deletion]}});
+  await switchStandIns(page, {});
+  await getVisibleText(page, 'This ride is gone').waitFor();
+  await captureScreen(page, 'rides-not-found');
 });
 
 test('lapsed rider', async ({page}) => {

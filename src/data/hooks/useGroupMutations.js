@@ -3,6 +3,7 @@ import {GROUPS_KEY, refetchGroupQueries, updateCachedData} from './groupCache';
 import {useAccount} from './useAccount';
 import {useEntitlementGate} from './useEntitlement';
 import {useServices} from './useServices';
+import {useShareText} from './useShareText';
 
 /** A mutation that calls `sendRequest(api, variables)` and then refetches the group queries. */
 export function useGroupMutation(sendRequest) {
@@ -70,12 +71,11 @@ export function useRemoveMember(groupId, userId) {
 
 /** Returns `{emailInvitation, shareInvitation}`: mutations that take an address and a text. */
 export function useInvitations(groupId) {
-  const {share} = useServices();
   return {
     emailInvitation: useGroupMutation((api, email) =>
       api.post('/groups/{groupId}/invitations', {params: {path: {groupId}}, body: {email}}),
     ),
-    shareInvitation: useMutation({mutationFn: text => share.shareText(text)}),
+    shareInvitation: useShareText(),
   };
 }
 

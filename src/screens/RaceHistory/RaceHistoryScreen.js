@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {HeroCard} from '../../components/HeroCard';
-import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
@@ -13,6 +12,7 @@ import {useIsHistoryLoaded} from '../../data/hooks/useRecords';
 import {useAllRides} from '../../data/hooks/useRideRecords';
 import {listRaces} from '../../domain/races';
 import {RaceTable} from './RaceTable';
+import {ShareSeasonButton} from './ShareSeasonButton';
 
 const HERO_HEIGHT = 320;
 
@@ -25,9 +25,7 @@ export function RaceHistoryScreen({navigation}) {
   const handleLogRace = () => navigation.navigate('EditRide', {type: 'race', isPast: true});
   const header = (
     <StackHeader title={t('races.title')} onBack={navigation.goBack}>
-      {races.length > 0 ? (
-        <IconButton icon={Plus} label={t('races.logPastRace')} onPress={handleLogRace} />
-      ) : null}
+      {races.length > 0 ? <ShareSeasonButton races={races} /> : null}
     </StackHeader>
   );
 
@@ -57,7 +55,17 @@ export function RaceHistoryScreen({navigation}) {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <RaceTable races={races} />
+      <RaceTable
+        races={races}
+        footer={
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('races.logPastRace')}
+            onPress={handleLogRace}
+          />
+        }
+      />
     </Screen>
   );
 }

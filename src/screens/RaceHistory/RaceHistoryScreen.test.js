@@ -14,8 +14,8 @@ const SEASON = [
   }),
 ];
 
-async function renderRaceHistory(records) {
-  await renderRideTab(records);
+async function renderRaceHistory(records, options) {
+  await renderRideTab(records, options);
   await pressButton('Race history');
 }
 
@@ -47,6 +47,22 @@ test('the class filter applies to the figures and the table', async () => {
 
   expect(await screen.findByLabelText('Best finish 29th')).toBeVisible();
   expect(screen.queryByText('Pine Hollow Enduro')).toBeNull();
+});
+
+test('sharing sends the latest season as text', async () => {
+  const shareText = jest.fn();
+  const earlierRace = buildRaceResult(-3, {dateTime: '2023-09-03T10:00:00+02:00'});
+  await renderRaceHistory([...SEASON, earlierRace], {services: {share: {shareText}}});
+  await pressButton('Share latest season');
+
+  expect(shareText).toHaveBeenCalledWith(
+    [
+      '2 races in 2024 · best 7th · average 68%',
+      '',
+      '6 Jun · Pine Hollow Enduro · Silver · 7th of 48',
+      '21 Mar · Clay Pit Classic · Bronze · 29th of 56',
+    ].join('\n'),
+  );
 });
 
 test('a screen reader steps through the races of the chart', async () => {

@@ -1,28 +1,24 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
-import {SCREEN_PADDING} from '../../components/Screen';
+import {SectionedList} from '../../components/rides/SectionedList';
 import {Column} from '../../components/Stack';
-import {usePullToRefresh} from '../../components/usePullToRefresh';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {filterRacesByClass, listRaceClasses} from '../../domain/races';
 import {groupRidesByPeriod} from '../../domain/rideSchedule';
+import {SPACING} from '../../theme';
 import {ALL_CLASSES, ClassFilter} from './ClassFilter';
 import {PercentileHero} from './PercentileHero';
 import {RaceResultRow} from './RaceResultRow';
 import {SeasonHeading} from './SeasonHeading';
 
-// The default would scroll to keep a row in place when the class filter changes.
-const SCROLL_ANCHORING = {disabled: true};
-
-const getItemKey = item => item.race?.id ?? item.year;
-const getItemType = item => (item.race ? 'race' : 'season');
 const renderItem = ({item}) =>
-  item.race ? <RaceResultRow {...item} /> : <SeasonHeading {...item} />;
+  item.type === 'race' ? <RaceResultRow {...item} /> : <SeasonHeading {...item} />;
 
 function createSeasonItems({period, rides}) {
   return [
-    {year: period, races: rides},
+    {type: 'season', id: period, year: period, races: rides},
     ...rides.map((race, index) => ({
+      type: 'race',
+      id: race.id,
       race,
       isFirst: index === 0,
       isLast: index === rides.length - 1,
@@ -30,8 +26,8 @@ function createSeasonItems({period, rides}) {
   ];
 }
 
-export function RaceTable({races}) {
-  const refreshProps = usePullToRefresh(useRefresh());
+export function RaceTable({races, footer}) {
+  const refreshData = useRefresh();
   const [selectedClass, setSelectedClass] = useState(ALL_CLASSES);
 
   const raceClasses = useMemo(() => listRaceClasses(races), [races]);
@@ -47,13 +43,9 @@ export function RaceTable({races}) {
   );
 
   return (
-    <FlashList
+    <SectionedList
       data={items}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
       renderItem={renderItem}
-      contentContainerStyle={SCREEN_PADDING}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={
         <Column gap="md">
           <PercentileHero key={raceClass} races={visibleRaces} />
@@ -62,7 +54,9 @@ export function RaceTable({races}) {
           ) : null}
         </Column>
       }
-      {...refreshProps}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={{paddingTop: SPACING.lg}}
+      onRefresh={refreshData}
     />
   );
 }

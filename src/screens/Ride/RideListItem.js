@@ -20,7 +20,7 @@ const ITEM_COMPONENTS = {
 };
 
 export function RideListItem({item}) {
-  const {type, key: _key, ...props} = item;
+  const {type, ...props} = item;
   const Component = ITEM_COMPONENTS[type];
   return (
     <View style={type === 'hero' ? styles.hero : styles.item}>

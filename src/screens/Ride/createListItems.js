@@ -6,12 +6,12 @@ function createSectionItems(type, sectionRides, currentMonth) {
   return groupRidesByPeriod(sectionRides, 'month').flatMap(({period, rides}, index) => [
     ...(index === 0 && period === currentMonth
       ? []
-      : [{type: 'month', key: `${type}:${period}`, month: period, rides}]),
-    ...rides.map(ride => ({type, key: ride.id, ride})),
+      : [{type: 'month', id: `${type}:${period}`, month: period, rides}]),
+    ...rides.map(ride => ({type, id: ride.id, ride})),
   ]);
 }
 
-/** Returns the Ride tab as a flat list of `{type, key, ...}` for RideListItem. */
+/** Returns the Ride tab as a flat list of `{type, id, ...}` for RideListItem. */
 export function createListItems(rides, now) {
   const {nextRide, upcomingRides, pastRides} = partitionRides(rides, now);
   const currentMonth = toLocalDate(now).slice(0, 7);
@@ -19,12 +19,10 @@ export function createListItems(rides, now) {
     ride => ride.status === 'completed' || isAwaitingResult(ride, now),
   );
   return [
-    {type: 'hero', key: 'hero', ride: nextRide},
-    ...(latestRide?.status === 'planned'
-      ? [{type: 'prompt', key: 'prompt', ride: latestRide}]
-      : []),
+    {type: 'hero', id: 'hero', ride: nextRide},
+    ...(latestRide?.status === 'planned' ? [{type: 'prompt', id: 'prompt', ride: latestRide}] : []),
     ...createSectionItems('upcoming', upcomingRides, currentMonth),
-    {type: 'pastHeading', key: 'pastHeading', isEmpty: pastRides.length === 0},
+    {type: 'pastHeading', id: 'pastHeading', isEmpty: pastRides.length === 0},
     ...createSectionItems('past', pastRides, currentMonth),
   ];
 }
