@@ -34,6 +34,7 @@ test('diary', async ({page}) => {
   await page.getByRole('img', {name: /kcal over/}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'food-past-day-over');
   await pressButton(page, /^Weight/);
+  await page.getByRole('slider').click({position: {x: 150, y: 60}});
   await captureScreen(page, 'food-weight');
   await pressButton(page, 'Log weight');
   await captureScreen(page, 'food-weight-sheet');
@@ -124,7 +125,7 @@ test('estimate', async ({page}) => {
   await captureScreen(page, 'food-photo');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Allow');
-  await captureWithText(page, 'Does this look right?', 'food-estimate');
+  await captureWithText(page, 'Check your meal', 'food-estimate');
   await discardSheet(page);
   await switchStandIns(page, {modelMode: 'no_food'});
   await pressButton(page, 'Choose from library');

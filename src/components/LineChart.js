@@ -43,9 +43,9 @@ export function LineChart({
   );
 
   const lineColor = colors[color];
+  const hasAllMarkers = points.length <= MAX_MARKER_COUNT && scatterPoints.length === 0;
   const markers = geometry.markers.filter(
-    marker =>
-      points.length <= MAX_MARKER_COUNT || marker.isIsolated || marker.index === selectedIndex,
+    marker => hasAllMarkers || marker.isIsolated || marker.index === selectedIndex,
   );
 
   const handleTouch = event => onSelect(geometry.findNearestIndex(event.nativeEvent.locationX));
@@ -114,7 +114,7 @@ export function LineChart({
                   key={x}
                   cx={geometry.scaleX(x)}
                   cy={geometry.scaleY(y)}
-                  r={2}
+                  r={2.5}
                   color={colors.secondaryText}
                 />
               ))}

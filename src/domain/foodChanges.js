@@ -2,7 +2,7 @@ import {toLocalDate} from './dates';
 import {findPortionLabel, pickFoodFields} from './foods';
 import {scaleNutrients} from './nutrients';
 import {buildCreateChange, buildUpdateChanges} from './recordChanges';
-import {buildSavedFoodChange} from './savedFoods';
+import {buildSavedFoodChange, findSavedFood} from './savedFoods';
 
 /** Returns the FoodEntry fields of `item`, without its date and meal. */
 export function buildEntryFields(item) {
@@ -35,10 +35,26 @@ export function buildItemCreations({items, ...options}) {
   ];
 }
 
+/**
+ * A correction is saved for the next use of the food. Otherwise the saved values stay, since they
+ * can be newer than the entry's, and the saved amount follows the entry that set it.
+ */
+function buildSavedFoodUpdate({snapshot, entry, item, now}) {
+  const isCorrected =
+    buildUpdateChanges('foodEntries', entry, pickFoodFields(item.food)).length > 0;
+  if (isCorrected) {
+    return [buildLastUseChange(item, now)];
+  }
+  const savedFood = findSavedFood(snapshot, entry);
+  return savedFood && savedFood.lastGrams === entry.grams
+    ? buildUpdateChanges('savedFoods', savedFood, {lastGrams: item.grams})
+    : [];
+}
+
 /** Sets `fields` of `entry`. `item` is passed when its food or amount was edited. */
-export function buildEntryUpdate({entry, fields, item, now}) {
+export function buildEntryUpdate({snapshot, entry, fields, item, now}) {
   return [
     ...buildUpdateChanges('foodEntries', entry, {...fields, ...(item && buildEntryFields(item))}),
-    ...(item ? [buildLastUseChange(item, now)] : []),
+    ...(item ? buildSavedFoodUpdate({snapshot, entry, item, now}) : []),
   ];
 }

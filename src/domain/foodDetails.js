@@ -24,7 +24,7 @@ export function convertDetailsToItem({details, initialDetails, food = NEW_FOOD})
   return {
     food: {
       ...food,
-      ...(isNutritionEdited && convertToPer100g(details, details.servingGrams)),
+      ...(isNutritionEdited && {...convertToPer100g(details, details.servingGrams), dataset: null}),
       name: details.name.trim(),
     },
     grams: details.grams ?? details.servingGrams,

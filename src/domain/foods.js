@@ -25,10 +25,14 @@ export function findPortionLabel({food, grams}) {
   return food.portions.find(portion => portion.grams === grams)?.label ?? null;
 }
 
+export function isValidAmount(grams) {
+  const {min, max} = fieldBounds.FoodEntry.grams;
+  return grams >= min && grams <= max;
+}
+
 /** Returns the nutrients of an item in a form, which are 0 while its amount is invalid. */
 export function calculateItemNutrients({food, grams}) {
-  const {min, max} = fieldBounds.FoodEntry.grams;
-  return scaleNutrients(food, grams >= min && grams <= max ? grams : 0);
+  return scaleNutrients(food, isValidAmount(grams) ? grams : 0);
 }
 
 /** `response` is from the food API, whose `source` names the data set. */

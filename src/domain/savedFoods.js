@@ -9,9 +9,6 @@ const ID_NAMESPACE = '0b0f6f0e-6c1d-4a53-9d0a-5f1e7c2b8a44';
 const RECENT_DAY_COUNT = 30;
 const MAX_RECENT_COUNT = 20;
 const SAME_MEAL_WEIGHT = 4;
-const WORD_SEPARATOR_PATTERN = /[\s,.()/&-]+/g;
-
-const searchTextByRecord = new WeakMap();
 
 // A key can be longer than a record id may be.
 const getSavedFoodId = food => createNameUuid(getFoodKey(food), ID_NAMESPACE);
@@ -63,34 +60,6 @@ export function listRecentFoods({snapshot, meal, today}) {
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_RECENT_COUNT)
     .map(({entry}) => findSavedFood(snapshot, entry) ?? getEntryFood(snapshot, entry));
-}
-
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(WORD_SEPARATOR_PATTERN, ' ')
-    .toLowerCase()
-    .trim();
-}
-
-function getSearchText(food) {
-  if (!searchTextByRecord.has(food)) {
-    searchTextByRecord.set(food, ` ${normalizeText(`${food.name} ${food.brand ?? ''}`)}`);
-  }
-  return searchTextByRecord.get(food);
-}
-
-/** Lists the saved foods in which each word of `query` starts a word: favourites, then latest. */
-export function searchSavedFoods(snapshot, query) {
-  const prefixes = normalizeText(query)
-    .split(' ')
-    .map(word => ` ${word.replace(/^(.{3,}?)(ies|es|s)$/, '$1')}`);
-  const matches = snapshot
-    .listAll('savedFoods')
-    .filter(food => prefixes.every(prefix => getSearchText(food).includes(prefix)))
-    .reverse();
-  return [...matches.filter(food => food.isFavorite), ...matches.filter(food => !food.isFavorite)];
 }
 
 export function excludeFoods(foods, excludedFoods) {

@@ -3,7 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {calculateItemNutrients, REFERENCE_GRAMS} from '../../domain/foods';
+import {calculateItemNutrients, isValidAmount, REFERENCE_GRAMS} from '../../domain/foods';
 import {FIXED_UNITS} from '../../domain/units';
 import {formatNumber} from '../../i18n/format';
 import {SPACING} from '../../theme';
@@ -13,7 +13,7 @@ import {SegmentedControl} from '../SegmentedControl';
 import {Row} from '../Stack';
 import {Text} from '../Text';
 import {FoodDetailsSheet} from './FoodDetailsSheet';
-import {formatCredit, formatGrams, formatKcal} from './foodText';
+import {formatCredit, formatGrams, formatKcal, splitFoodName} from './foodText';
 import {NutrientStats} from './NutrientStats';
 
 const GRAMS_STEP = 10;
@@ -26,8 +26,13 @@ export function AmountFields({form: {control, setValue}, remainingKcal}) {
   const [food, grams] = useWatch({control, name: ['food', 'grams']});
   const [isEditingFood, setIsEditingFood] = useState(false);
   const portions = food.portions.slice(0, MAX_PORTION_COUNT);
-  const [portion, setPortion] = useState(() => portions.find(option => grams % option.grams === 0));
+  const [portion, setPortion] = useState(
+    () =>
+      portions.find(option => option.grams === grams) ??
+      portions.find(option => grams % option.grams === 0),
+  );
 
+  const {qualifiers} = splitFoodName(food.name);
   const nutrients = calculateItemNutrients({food, grams});
   const kcalAfter = remainingKcal - nutrients.kcal;
   // The stepper moves by half of the chosen portion, whose label then shows the multiple.
@@ -56,15 +61,8 @@ export function AmountFields({form: {control, setValue}, remainingKcal}) {
 
   return (
     <>
-      <NutrientStats nutrients={nutrients} />
-      {options.length > 1 ? (
-        <SegmentedControl
-          label={t('amount.portion')}
-          options={options}
-          value={isPortionSelected ? portion.grams : grams}
-          onChange={handlePortionChange}
-        />
-      ) : null}
+      {qualifiers ? <Text color="secondaryText">{qualifiers}</Text> : null}
+      <NutrientStats nutrients={isValidAmount(grams) ? nutrients : null} />
       <StepperField
         control={control}
         name="grams"
@@ -78,6 +76,14 @@ export function AmountFields({form: {control, setValue}, remainingKcal}) {
         startValue={REFERENCE_GRAMS}
         isRequired
       />
+      {options.length > 1 ? (
+        <SegmentedControl
+          label={t('amount.portion')}
+          options={options}
+          value={isPortionSelected ? portion.grams : grams}
+          onChange={handlePortionChange}
+        />
+      ) : null}
       <Row style={styles.source}>
         <Text variant="caption" color="secondaryText" style={styles.credit}>
           {formatCredit([food]) ?? t('amount.ownFood', {context: food.source})}

@@ -2,23 +2,21 @@ import {useTranslation} from 'react-i18next';
 import {MACRO_NAMES} from '../../domain/nutrients';
 import {formatNumber} from '../../i18n/format';
 import {Stat, StatRow} from '../Stat';
+import {useIsCompactWindow} from '../useIsCompactWindow';
 
+/** Shows dashes when `nutrients` is null. */
 export function NutrientStats({nutrients}) {
   const {t} = useTranslation('food');
+  const variant = useIsCompactWindow() ? 'numeralSmall' : 'title';
   return (
     <StatRow>
-      <Stat
-        variant="numeralSmall"
-        label={t('nutrients.kcal')}
-        value={formatNumber(nutrients.kcal)}
-      />
-      {MACRO_NAMES.map(name => (
+      {['kcal', ...MACRO_NAMES].map(name => (
         <Stat
           key={name}
-          variant="numeralSmall"
+          variant={variant}
           label={t(`nutrients.${name}`)}
-          unit="g"
-          value={formatNumber(nutrients[name], nutrients[name] < 10 ? 1 : 0)}
+          unit={name === 'kcal' ? null : 'g'}
+          value={nutrients ? formatNumber(nutrients[name], nutrients[name] < 10 ? 1 : 0) : '–'}
         />
       ))}
     </StatRow>

@@ -3,6 +3,8 @@ import {addDays} from '../../domain/dates';
 import {FIXED_UNITS} from '../../domain/units';
 import {formatDate, formatNumber, formatQuantity} from '../../i18n/format';
 
+const MAX_TITLE_LENGTH = 36;
+
 export const formatKcal = kcal => formatQuantity(kcal, FIXED_UNITS.kcal);
 
 export const formatGrams = grams => t('food:grams', {grams: formatNumber(grams, 1)});
@@ -17,6 +19,14 @@ export function getSignContext(value) {
   return ['negative', 'none', 'positive'][Math.sign(value) + 1];
 }
 
+/** Formats as "Sat 9 Jan", which fits beside the header's buttons, with the year of an older date. */
+export function formatDayHeading(date, today) {
+  const year = date.slice(0, 4);
+  return today.startsWith(year)
+    ? formatDate(date, 'medium')
+    : `${formatDate(date, 'short')} ${year}`;
+}
+
 export function formatDayName(date, today) {
   if (date === today) {
     return t('food:days.today');
@@ -24,7 +34,18 @@ export function formatDayName(date, today) {
   if (date === addDays(today, -1)) {
     return t('food:days.yesterday');
   }
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'dayMonthYear');
+  return formatDayHeading(date, today);
+}
+
+/**
+ * Splits a long name at a comma into `{title, qualifiers}`. USDA names often differ only in their
+ * last words, which a truncated title would hide.
+ */
+export function splitFoodName(name) {
+  const index = name.length > MAX_TITLE_LENGTH ? name.lastIndexOf(', ', MAX_TITLE_LENGTH) : -1;
+  return index > 0
+    ? {title: name.slice(0, index), qualifiers: name.slice(index + 2)}
+    : {title: name, qualifiers: null};
 }
 
 /** Returns the attribution of the data sets of `foods`, or null if none is from a data set. */

@@ -21,7 +21,7 @@ export function useUpdateFoodEntry() {
     if (!entry) {
       throw new CodedError({code: 'not_found', message: `Food entry ${entryId} does not exist`});
     }
-    return buildEntryUpdate({entry, fields, item, now: new Date()});
+    return buildEntryUpdate({snapshot, entry, fields, item, now: new Date()});
   });
 }
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {AmountFields} from '../../components/food/AmountFields';
-import {formatKcal} from '../../components/food/foodText';
+import {formatKcal, splitFoodName} from '../../components/food/foodText';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
@@ -25,7 +25,7 @@ export function AmountSheet({initialFood, target, onAdded, onClose}) {
   return (
     <Sheet
       overline={food.brand ? `${food.brand} · ${density}` : density}
-      title={food.name}
+      title={splitFoodName(food.name).title}
       isDirty={form.formState.isDirty}
       headerAction={
         <IconButton

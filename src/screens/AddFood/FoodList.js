@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CardList} from '../../components/Card';
-import {formatGrams, formatKcal} from '../../components/food/foodText';
+import {formatGrams, formatKcal, splitFoodName} from '../../components/food/foodText';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Spinner} from '../../components/Spinner';
@@ -44,17 +44,20 @@ export function FoodList({title, foods, isLoading, addedKeys, onSelect, onAdd}) 
 function FoodRow({food, addedCount, onSelect, onAdd}) {
   const {t} = useTranslation('food');
   const grams = getDefaultGrams(food);
+  const {title, qualifiers} = splitFoodName(food.name);
   const details = [
     food.source === 'ai' ? t('estimate.title') : food.brand,
     findPortionLabel({food, grams}) ?? formatGrams(grams),
     formatKcal(scaleNutrients(food, grams).kcal),
     addedCount > 1 ? t('search.addedCount', {addedCount}) : null,
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Row style={styles.row}>
       <ListRow
-        title={food.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        title={title}
+        subtitle={qualifiers ? `${qualifiers}\n${details}` : details}
         trailing={false}
         style={styles.description}
         onPress={onSelect}

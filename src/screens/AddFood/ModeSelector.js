@@ -4,22 +4,21 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useServices} from '../../data/hooks/useServices';
 
 export const CAMERA_MODES = ['scan', 'photo'];
 
 const MODE_ICONS = {search: Search, scan: ScanBarcode, photo: Camera, describe: Sparkles};
-const MIN_WIDTH_WITH_ICONS = 375;
 
 export function ModeSelector({mode, isCameraDenied, onChange}) {
   const {t} = useTranslation('food');
   const {links} = useServices();
-  const {width, fontScale} = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
 
-  const hasIcons = isCameraDenied || width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const hasIcons = isCameraDenied || !isCompact;
   const options = Object.entries(MODE_ICONS)
     .filter(([value]) => !(isCameraDenied && CAMERA_MODES.includes(value)))
     .map(([value, icon]) => ({value, label: t(`modes.${value}`), icon: hasIcons ? icon : null}));

@@ -2,7 +2,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountFields} from '../../components/food/AmountFields';
 import {EditActions} from '../../components/food/EditActions';
-import {formatDayName} from '../../components/food/foodText';
+import {formatDayHeading, splitFoodName} from '../../components/food/foodText';
 import {NutrientFields} from '../../components/food/NutrientFields';
 import {PastDateRow} from '../../components/food/PastDateRow';
 import {ChoiceField} from '../../components/form/ChoiceField';
@@ -46,7 +46,7 @@ export function EntrySheet({entry, onClose}) {
     const item = {food: values.food, grams: values.grams};
     const isItemEdited = Object.keys(pickDirtyValues(item, formState)).length > 0;
     const message = fields.date
-      ? t('entry.moved', {day: formatDayName(date, today)})
+      ? t('entry.moved', {day: formatDayHeading(date, today)})
       : t('entry.saved');
     updateEntry.mutate(
       {entryId: entry.id, fields, item: isItemEdited ? item : null},
@@ -61,7 +61,7 @@ export function EntrySheet({entry, onClose}) {
   return (
     <Sheet
       overline={entry.brand}
-      title={editedFood?.name ?? entry.name}
+      title={editedFood ? splitFoodName(editedFood.name).title : entry.name}
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={

@@ -3,6 +3,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {formatDayHeading} from '../../components/food/foodText';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
@@ -11,7 +12,7 @@ import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {MEALS} from '../../domain/meals';
-import {formatDate, formatQuantity} from '../../i18n/format';
+import {formatQuantity} from '../../i18n/format';
 import {AddFoodBar} from './AddFoodBar';
 import {DaySheet} from './DaySheet';
 import {DayStepper} from './DayStepper';
@@ -40,7 +41,7 @@ export function FoodScreen({navigation}) {
 
   const header = (
     <>
-      <TabHeader overline={formatDate(date, 'full')} title={t('tabs.Food')}>
+      <TabHeader overline={formatDayHeading(date, today)} title={t('tabs.Food')}>
         <Button
           isCompact
           variant="secondary"

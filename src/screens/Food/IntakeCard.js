@@ -7,21 +7,21 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
 import {MACRO_NAMES} from '../../domain/nutrients';
 import {formatNumber} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 const MACRO_COLORS = {proteinG: 'sleep', carbsG: 'hydration', fatG: 'fat'};
-const COMPACT_WINDOW_WIDTH = 375;
 const MIN_MACRO_WIDTH = 128;
 
 export function IntakeCard({date, onExplain}) {
   const {t} = useTranslation('food');
   const {totals, targets} = useFoodDay(date);
-  const {width, fontScale} = useWindowDimensions();
+  const {fontScale} = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
 
-  const isCompact = width < COMPACT_WINDOW_WIDTH;
   const isOver = totals.kcal > targets.kcal;
   const difference = formatNumber(Math.abs(targets.kcal - totals.kcal));
   const caption = t(isOver ? 'intake.over' : 'intake.left');

@@ -9,20 +9,20 @@ import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {ScoreRing} from './ScoreRing';
 import {SubScoreBars} from './SubScoreBars';
 
 const SLOT_ICONS = {morning: Sunrise, evening: Sunset};
-const COMPACT_WINDOW_WIDTH = 375;
 const MIN_SUMMARY_WIDTH = 120;
 
 export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
   const {t} = useTranslation('today');
   const {isEntitled} = useEntitlement();
-  const {width, fontScale} = useWindowDimensions();
+  const {fontScale} = useWindowDimensions();
   const {slot, score, adviceTopic, easeOffReason, isCheckedIn} = evaluation;
-  const isCompact = width < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsCompactWindow();
 
   return (
     <HeroCard>
