@@ -26,7 +26,6 @@ test('acceptance check 4: a race in five days tapers the plan and ends strength 
   await pressButton(page, /^Racing soon/);
   await page.getByLabel('Date', {exact: true}).fill(getOffsetDate(5));
   await pressButton(page, 'Save ride');
-  await pressButton(page, 'Back');
   await generateFirstPlan(page);
 
   const days = await page.getByRole('listitem').allTextContents();

@@ -1,7 +1,7 @@
 import {test} from '@playwright/test';
 import {buildCheckIn} from '../../test/readinessRecords';
 import {buildRide} from '../../test/rideRecords';
-import {buildPlan, buildRace, buildSession} from '../../test/trainingRecords';
+import {buildPlan, buildRace, buildSession, REST_DAY} from '../../test/trainingRecords';
 import {
   chooseOption,
   fillField,
@@ -155,4 +155,35 @@ test('exercise library', async ({page}) => {
   await pressButton(page, 'Close');
   await fillField(page, 'Search exercises', 'wheelie');
   await captureScreen(page, 'training-library-empty');
+});
+
+test('a workout with no swap and no completed set', async ({page}) => {
+  const exercises = ['steady_run', 'brisk_walk'].map(exerciseId => ({
+    exerciseId,
+    sets: 1,
+    seconds: 2100,
+    restSec: 0,
+  }));
+  const records = [buildPlan(0), buildSession(0, {kind: 'cardio', focus: null, exercises})];
+  await openApp(page, {rider: await createRider({records})});
+  await pressButton(page, /^Cardio/);
+  await page.getByRole('button', {name: /^Swap/}).first().click();
+  await captureScreen(page, 'training-swap-empty');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Skip exercise');
+  await captureScreen(page, 'training-guided-last');
+  await pressButton(page, 'Skip exercise');
+  await captureScreen(page, 'training-guided-summary-empty');
+  for (const name of ['Leave workout', 'Skip', 'Back']) {
+    await pressButton(page, name);
+  }
+  await captureScreen(page, 'training-today-skipped');
+});
+
+test('rest day', async ({page}) => {
+  await openApp(page, {
+    rider: await createRider({records: [buildPlan(0), buildSession(0, REST_DAY)]}),
+  });
+  await captureScreen(page, 'training-today-rest');
 });
