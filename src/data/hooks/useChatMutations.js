@@ -35,8 +35,11 @@ export function useBlockRider(userId) {
   return useGroupMutation(api => api.put('/blocks/{userId}', {params: {path: {userId}}}));
 }
 
-export function useUnblockRider(userId) {
-  return useGroupMutation(api => api.delete('/blocks/{userId}', {params: {path: {userId}}}));
+/** Takes the blocked rider's `userId`. */
+export function useUnblockRider() {
+  return useGroupMutation((api, userId) =>
+    api.delete('/blocks/{userId}', {params: {path: {userId}}}),
+  );
 }
 
 export function useBlockedRiders() {

@@ -1,20 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
+import {BlockedRiders} from '../../components/groups/BlockedRiders';
 import {GroupNotFound} from '../../components/groups/GroupNotFound';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
+import {useBlockedRiders, useUnblockRider} from '../../data/hooks/useChatMutations';
 import {useNow} from '../../data/hooks/useClock';
 import {useGroup} from '../../data/hooks/useGroups';
 import {useRefresh} from '../../data/hooks/useRefresh';
-import {BlockedRiders} from './BlockedRiders';
 import {GroupHero} from './GroupHero';
 import {GroupSettings} from './GroupSettings';
 import {MemberRow} from './MemberRow';
 
 export function GroupDetailsScreen({navigation, route}) {
   const {t} = useTranslation('groups');
+  const blockedRiders = useBlockedRiders();
+  const unblockRider = useUnblockRider();
   const now = useNow();
   const refreshData = useRefresh();
   const group = useGroup(route.params.groupId);
@@ -37,7 +40,7 @@ export function GroupDetailsScreen({navigation, route}) {
       <Text variant="caption" color="secondaryText" align="center">
         {t('privacy')}
       </Text>
-      <BlockedRiders />
+      <BlockedRiders riders={blockedRiders} unblockRider={unblockRider} />
       <SectionTitle>{t('details.settings')}</SectionTitle>
       <GroupSettings group={group} />
     </Screen>

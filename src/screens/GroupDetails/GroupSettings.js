@@ -6,7 +6,9 @@ import User from 'lucide-react-native/icons/user';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
+import {DisplayNameSheet} from '../../components/groups/DisplayNameSheet';
 import {MutationConfirmSheet} from '../../components/groups/MutationConfirmSheet';
+import {NameSheet} from '../../components/groups/NameSheet';
 import {ListRow} from '../../components/ListRow';
 import {
   useDeleteGroup,
@@ -16,7 +18,6 @@ import {
 } from '../../data/hooks/useGroupMutations';
 import {useDisplayName} from '../../data/hooks/useGroups';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {NameSheet} from './NameSheet';
 
 export function GroupSettings({group}) {
   const {t} = useTranslation('groups');
@@ -65,11 +66,7 @@ export function GroupSettings({group}) {
         ) : null}
       </CardList>
       {sheetName === 'displayName' ? (
-        <NameSheet
-          title={t('displayName.title')}
-          label={t('displayName.label')}
-          hint={t('displayName.hint')}
-          bounds={fieldBounds.DisplayNameRequest.displayName}
+        <DisplayNameSheet
           initialName={displayName}
           saveName={saveDisplayName}
           onClose={closeSheet}

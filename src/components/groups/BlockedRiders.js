@@ -1,16 +1,15 @@
 import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {CardList} from '../../components/Card';
-import {getRiderName} from '../../components/groups/groupText';
-import {ListRow} from '../../components/ListRow';
-import {SectionTitle} from '../../components/SectionTitle';
-import {useToast} from '../../components/Toast';
-import {useBlockedRiders, useUnblockRider} from '../../data/hooks/useChatMutations';
+import {Button} from '../Button';
+import {CardList} from '../Card';
+import {ListRow} from '../ListRow';
+import {SectionTitle} from '../SectionTitle';
+import {useToast} from '../Toast';
+import {getRiderName} from './groupText';
 
-export function BlockedRiders() {
+/** `unblockRider` is the mutation of useUnblockRider. */
+export function BlockedRiders({riders, unblockRider}) {
   const {t} = useTranslation('groups');
-  const riders = useBlockedRiders();
   if (riders.length === 0) {
     return null;
   }
@@ -19,18 +18,18 @@ export function BlockedRiders() {
       <SectionTitle>{t('details.blocked')}</SectionTitle>
       <CardList>
         {riders.map(rider => (
-          <BlockedRiderRow key={rider.userId} rider={rider} />
+          <BlockedRiderRow key={rider.userId} rider={rider} unblockRider={unblockRider} />
         ))}
       </CardList>
     </>
   );
 }
 
-function BlockedRiderRow({rider}) {
+function BlockedRiderRow({rider, unblockRider}) {
   const {t} = useTranslation('groups');
   const toast = useToast();
-  const unblockRider = useUnblockRider(rider.userId);
   const name = getRiderName(rider);
+  const isPending = unblockRider.isPending && unblockRider.variables === rider.userId;
   return (
     <ListRow
       icon={Ban}
@@ -42,8 +41,8 @@ function BlockedRiderRow({rider}) {
           variant="link"
           label={t('details.unblock')}
           aria-label={t('details.unblockNamed', {name})}
-          isLoading={unblockRider.isPending}
-          onPress={() => unblockRider.mutate(undefined, {onError: toast.showError})}
+          isLoading={isPending}
+          onPress={() => unblockRider.mutateAsync(rider.userId).catch(toast.showError)}
         />
       }
     />

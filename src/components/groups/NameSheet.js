@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {TextField} from '../../components/form/TextField';
-import {Sheet} from '../../components/Sheet';
 import {getErrorMessage} from '../../i18n';
+import {Button} from '../Button';
+import {TextField} from '../form/TextField';
+import {Sheet} from '../Sheet';
 
 /** Edits one name. `saveName` is a mutation that takes it. */
 export function NameSheet({title, initialName, saveName, onClose, ...fieldProps}) {

@@ -1,16 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorBanner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {ChipGroup} from '../../components/ChipGroup';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
-import {useSaveProfile} from '../../data/hooks/useRiderProfile';
 import {EQUIPMENT_TYPES} from '../../domain/exercises';
+import {ErrorBanner} from '../Banner';
+import {Button} from '../Button';
+import {ChipGroup} from '../ChipGroup';
+import {Sheet} from '../Sheet';
+import {Text} from '../Text';
 
-export function EquipmentSheet({equipment, onClose}) {
+export function EquipmentSheet({equipment, saveProfile, onClose}) {
   const {t} = useTranslation('training');
-  const saveProfile = useSaveProfile();
   const [selection, setSelection] = useState(equipment);
   const isDirty = EQUIPMENT_TYPES.some(
     type => selection.includes(type) !== equipment.includes(type),
