@@ -8,6 +8,7 @@ import {fakeIdentity} from './fakeIdentity';
 import {fakeLifecycle} from './fakeLifecycle';
 import {fakeLinks} from './fakeLinks';
 import {createFakeConnectivity, fetchWithModelMode} from './fakeNetwork';
+import {fakeNotifications} from './fakeNotifications';
 
 /** The stand-ins of every dev build, on a phone too. */
 export const fakeServices = {
@@ -26,13 +27,15 @@ export const fakeNativeServices = {
     termsUrl: 'https://roost.example/terms',
     privacyUrl: 'https://roost.example/privacy',
     supportEmail: 'support@roost.example',
+    manageSubscriptionUrl: 'https://store.example/subscriptions',
     defaultUnitSystem: 'metric',
   },
   haptics: {playSuccess() {}, playTick() {}, playAlert() {}},
   health: fakeHealth,
   keepAwake: {activate() {}, deactivate() {}},
   links: fakeLinks,
-  share: {async shareText() {}},
+  notifications: fakeNotifications,
+  share: {async shareText() {}, async shareFiles() {}},
   tokenStorage: {
     loadSession: async () => devSettings.getState().session,
     saveSession: async session => devSettings.setState({session}),

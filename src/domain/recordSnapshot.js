@@ -130,6 +130,11 @@ function createSnapshotFromIndexes(indexes) {
       return allRecordsByIndex.get(index);
     },
 
+    /** Returns the names of the collections that have records, sorted. */
+    listCollections() {
+      return [...indexes.keys()].filter(name => snapshot.listAll(name).length > 0).sort();
+    },
+
     applyChanges(changes) {
       if (changes.length === 0) {
         return snapshot;

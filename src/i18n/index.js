@@ -6,6 +6,7 @@ import connections from './en/connections.json';
 import entry from './en/entry.json';
 import exercises from './en/exercises.json';
 import food from './en/food.json';
+import formulas from './en/formulas.json';
 import groups from './en/groups.json';
 import profile from './en/profile.json';
 import rides from './en/rides.json';
@@ -20,6 +21,7 @@ const en = {
   entry,
   exercises,
   food,
+  formulas,
   groups,
   profile,
   rides,

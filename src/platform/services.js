@@ -9,6 +9,7 @@ import {identity} from './identity';
 import {keepAwake} from './keepAwake';
 import {lifecycle} from './lifecycle';
 import {links} from './links';
+import {notifications} from './notifications';
 import {photoPicker} from './photoPicker';
 import {share} from './share';
 import {createSocket} from './socket';
@@ -28,6 +29,7 @@ export const platformServices = {
   keepAwake,
   lifecycle,
   links,
+  notifications,
   photoPicker,
   share,
   tokenStorage,

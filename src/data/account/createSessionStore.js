@@ -1,30 +1,30 @@
 import {createStore} from 'zustand/vanilla';
+import {CodedError} from '../../domain/CodedError';
 import {createApiClient} from '../api/createApiClient';
 import {openAccount} from './openAccount';
 
 /** The sign-in state. `account` is null while signed out. */
 export function createSessionStore(services) {
-  const {identity, tokenStorage} = services;
+  const {identity, notifications, tokenStorage} = services;
 
   return createStore((set, get) => {
     async function startSession(session) {
       const account = await openAccount({
         services,
         session,
-        onUnauthorized: error => endSession({shouldErase: error.code === 'account_deleted', error}),
+        onUnauthorized: error =>
+          endSession(account, {shouldErase: error.code === 'account_deleted', error}),
       });
       set({account, signOutError: null});
     }
 
-    async function endSession({shouldErase, error = null}) {
-      const {account} = get();
-      if (!account) {
-        return;
-      }
+    // A 401 can end the session while sign-out is in flight, so this can run twice for `account`.
+    async function endSession(account, {shouldErase, error = null}) {
       set({account: null, signOutError: error});
       await Promise.all([
         shouldErase ? account.erase() : account.close(),
         tokenStorage.clearSession(),
+        notifications.cancelAll(),
       ]);
     }
 
@@ -58,16 +58,20 @@ export function createSessionStore(services) {
       },
 
       async signOut() {
+        const {account} = get();
         // Sign-out must work offline. The token is erased either way, and expires unless renewed.
-        await get()
-          .account.api.delete('/auth/session')
-          .catch(() => {});
-        await endSession({shouldErase: true});
+        await account.api.delete('/auth/session').catch(() => {});
+        await endSession(account, {shouldErase: true});
       },
 
       async deleteAccount() {
-        await get().account.api.delete('/account');
-        await endSession({shouldErase: true});
+        const {account} = get();
+        await account.api.delete('/account');
+        const error = new CodedError({
+          code: 'account_deleted',
+          message: 'DELETE /account succeeded',
+        });
+        await endSession(account, {shouldErase: true, error});
       },
     };
   });

@@ -14,6 +14,14 @@ export function useSyncStatus() {
   };
 }
 
+/** Whether any record change or chat message exists only on this phone. */
+export function useHasUnsentChanges() {
+  const {records, chatQueue} = useAccount();
+  const hasPendingRecords = useStore(records.state, state => state.pendingCount > 0);
+  const hasQueuedMessages = useStore(chatQueue.state, messages => messages.length > 0);
+  return hasPendingRecords || hasQueuedMessages;
+}
+
 /** Whether this phone has received the account's records from the server at least once. */
 export function useHasRestoredRecords() {
   return useStore(useAccount().records.state, state => state.hasCompletedFirstPull);

@@ -1,0 +1,44 @@
+import {devSettings} from './devSettings';
+
+let scheduledReminders = [];
+let hasUnhandledPress = false;
+let pressListener = null;
+
+function deliverPress() {
+  if (hasUnhandledPress && pressListener) {
+    hasUnhandledPress = false;
+    pressListener();
+  }
+}
+
+/** Acts as a press on a reminder. Before the tabs are mounted, it acts as a launch from one. */
+export function simulateReminderPress() {
+  hasUnhandledPress = true;
+  deliverPress();
+}
+
+export function listScheduledReminders() {
+  return scheduledReminders;
+}
+
+export const fakeNotifications = {
+  getPermission: async () => devSettings.getState().notificationPermission,
+  async requestPermission() {
+    if (devSettings.getState().notificationPermission === 'undetermined') {
+      devSettings.setState({notificationPermission: 'granted'});
+    }
+  },
+  async replaceReminders(reminders) {
+    scheduledReminders = reminders;
+  },
+  async cancelAll() {
+    scheduledReminders = [];
+  },
+  subscribeToPress(listener) {
+    pressListener = listener;
+    Promise.resolve().then(deliverPress);
+    return () => {
+      pressListener = null;
+    };
+  },
+};

@@ -1,0 +1,24 @@
+import {HeroCard} from '../HeroCard';
+import {IconTile} from '../IconTile';
+import {Column, Row} from '../Stack';
+import {Text} from '../Text';
+
+/** The hero of a screen that Settings opens. `children` follow the message. */
+export function TopicHero({icon, color, title, message, children}) {
+  return (
+    <HeroCard>
+      <Column gap="md">
+        <Row gap="md">
+          <IconTile icon={icon} color={color} />
+          <Column isFlexible>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+          </Column>
+        </Row>
+        <Text color="secondaryText">{message}</Text>
+      </Column>
+      {children}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,58 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Zap from 'lucide-react-native/icons/zap';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CardList} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Column} from '../../components/Stack';
+import {Text} from '../../components/Text';
+
+const TOPICS = [
+  {name: 'score', icon: Gauge, color: 'positive'},
+  {name: 'crampRisk', icon: Zap, color: 'warning'},
+  {name: 'hydration', icon: Droplets, color: 'hydration'},
+  {name: 'targets', icon: Utensils, color: 'nutrition'},
+  {name: 'training', icon: Dumbbell, color: 'accentText'},
+  {name: 'races', icon: Trophy, color: 'sleep'},
+];
+
+export function FormulaCards() {
+  return TOPICS.map(topic => <FormulaCard key={topic.name} {...topic} />);
+}
+
+function FormulaCard({name, icon, color}) {
+  const {t} = useTranslation('formulas');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const terms = isExpanded ? t(`${name}.terms`, {returnObjects: true}) : [];
+
+  return (
+    <CardList>
+      <ListRow
+        icon={icon}
+        color={color}
+        title={t(`${name}.title`)}
+        subtitle={t(`${name}.summary`)}
+        aria-expanded={isExpanded}
+        trailing={
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {terms.map(({label, text}) => (
+        <Column key={label} accessible gap="xs">
+          <Text variant="overline" color="secondaryText">
+            {label}
+          </Text>
+          <Text>{text}</Text>
+        </Column>
+      ))}
+    </CardList>
+  );
+}
