@@ -7,6 +7,7 @@ import {createFakeCameraServices} from '../camera/fakeCamera';
 import {DevApp} from '../DevApp';
 import {devSettings} from '../devSettings';
 import {simulateForeground} from '../fakeLifecycle';
+import {simulateDeepLink} from '../fakeLinks';
 import {createFakeConnectivity} from '../fakeNetwork';
 import {fakeNativeServices, fakeServices} from '../fakeServices';
 import {browserConnectivity} from './browserConnectivity';
@@ -27,7 +28,7 @@ const services = {
 };
 
 // End-to-end tests switch the stand-ins through this, as the dev menu does.
-globalThis.standIns = {devSettings, simulateForeground};
+globalThis.standIns = {devSettings, simulateDeepLink, simulateForeground};
 
 AppRegistry.registerComponent(appName, () => DevApp);
 AppRegistry.runApplication(appName, {

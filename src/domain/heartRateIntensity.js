@@ -7,7 +7,7 @@ const RECENT_DAY_COUNT = 14;
 /** The percentages of maximum heart rate at which intensities 2 to 5 start. */
 const INTENSITY_THRESHOLDS_PCT = [60, 70, 80, 90];
 
-export function getImportedHeartRate(ride) {
+function getImportedHeartRate(ride) {
   return getRideActivity(ride).find(recording => recording.avgHr != null)?.avgHr;
 }
 
@@ -26,4 +26,9 @@ export function findHeartRateRide({snapshot, type, today}) {
 export function calculateHeartRateIntensity(avgHr, age) {
   const maxHr = 208 - 0.7 * age;
   return 1 + INTENSITY_THRESHOLDS_PCT.filter(percent => avgHr * 100 >= percent * maxHr).length;
+}
+
+export function evaluateHeartRate(sourceRide, age) {
+  const avgHr = getImportedHeartRate(sourceRide);
+  return {sourceRide, avgHr, intensity: calculateHeartRateIntensity(avgHr, age)};
 }

@@ -13,6 +13,10 @@ export function getConnectionName(connection) {
   return t(`connections:names.${connection.name}`);
 }
 
+export function formatProviders(activity) {
+  return t(`connections:names.${activity.length > 1 ? 'both' : activity[0].provider}`);
+}
+
 /** Returns null for a connection that has never synced. */
 export function formatLastSync({lastSyncAt}, today) {
   return lastSyncAt ? t('connections:lastSync', {time: formatDayAndTime(lastSyncAt, today)}) : null;

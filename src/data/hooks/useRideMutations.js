@@ -1,14 +1,16 @@
+import {buildManualMatchChanges} from '../../domain/activityChanges';
 import {CodedError} from '../../domain/CodedError';
 import {buildDeleteChange, buildUpdateChanges} from '../../domain/recordChanges';
 import {buildRideCreation, buildRideUpdate} from '../../domain/rideChanges';
 import {useRecordMutation} from './useRecordMutation';
 
-function buildStoredRideUpdate({rideId, fields}, snapshot) {
+function buildStoredRideUpdate({rideId, fields, activity}, snapshot) {
   const ride = snapshot.getRecord('rides', rideId);
   if (!ride) {
     throw new CodedError({code: 'not_found', message: `Ride ${rideId} does not exist`});
   }
-  return buildRideUpdate(ride, fields);
+  const matchChanges = activity ? buildManualMatchChanges(ride, activity) : [];
+  return [...buildRideUpdate(ride, fields), ...matchChanges];
 }
 
 /** A mutation that takes `{rideId, fields}` and creates a planned ride. */
@@ -16,7 +18,7 @@ export function useCreateRide() {
   return useRecordMutation(({rideId, fields}) => buildRideCreation(rideId, fields));
 }
 
-/** A mutation that takes `{rideId, fields}`. */
+/** A mutation that takes `{rideId, fields}` and, to replace the ride's recordings, `activity`. */
 export function useUpdateRide() {
   return useRecordMutation(buildStoredRideUpdate);
 }

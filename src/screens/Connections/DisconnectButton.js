@@ -28,8 +28,8 @@ export function DisconnectButton({connection, mutation}) {
       {isConfirming ? (
         <ConfirmSheet
           title={t('disconnect.title', {name})}
-          message={t(`disconnect.${connection.provider}`, {name})}
-          confirmLabel={t('disconnect.action')}
+          message={t(`disconnect.${connection.provider}.message`, {name})}
+          confirmLabel={t(`disconnect.${connection.provider}.confirm`)}
           isPending={mutation.isPending}
           error={mutation.error}
           onConfirm={() => mutation.mutate(undefined, {onSuccess: handleClose})}

@@ -1,3 +1,4 @@
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {NumberField} from '../../components/form/NumberField';
@@ -5,6 +6,7 @@ import {StepperField} from '../../components/form/StepperField';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
+import {getActivityFields} from '../../domain/activityChanges';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {getRideResult} from '../../domain/rides';
 import {formatDuration, formatValue} from '../../i18n/format';
@@ -15,8 +17,9 @@ const DURATION_STEP_MIN = 5;
 export function MeasurementFields({control, ride}) {
   const {t} = useTranslation('rides');
   const units = useUnits();
+  const activity = useWatch({control, name: 'activity'});
 
-  const {stravaActivity, healthActivity} = ride;
+  const {stravaActivity, healthActivity} = activity ? getActivityFields(activity) : ride;
   const imported = getRideResult({stravaActivity, healthActivity});
   const fallbackMin = imported.durationMin ?? ride.plannedMin;
   const unitsByField = {distanceKm: units.distance, elevationM: units.elevation};

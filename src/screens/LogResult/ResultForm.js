@@ -16,6 +16,7 @@ import {useUpdateRide} from '../../data/hooks/useRideMutations';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {createResultDraft} from '../../domain/rideDrafts';
 import {getRideDate} from '../../domain/rides';
+import {ActivityField} from './ActivityField';
 import {MeasurementFields} from './MeasurementFields';
 import {RaceFields} from './RaceFields';
 
@@ -26,7 +27,7 @@ export function ResultForm({ride}) {
   const today = useToday();
   const updateRide = useUpdateRide();
   const {control, formState, handleSubmit, setValue} = useForm({
-    defaultValues: createResultDraft(ride),
+    defaultValues: {...createResultDraft(ride), activity: null},
   });
   const raceOutcome = useWatch({control, name: 'raceOutcome'});
 
@@ -40,14 +41,16 @@ export function ResultForm({ride}) {
     navigation.goBack();
     toast.showUndo(t('result.saved'), undo);
   };
-  const handleSave = handleSubmit(values => {
+  const handleSave = handleSubmit(({activity, ...values}) => {
     const fields = {
       status: 'completed',
       // The preselected outcome is not dirty, but saving confirms it.
       raceOutcome: createResultDraft(ride).raceOutcome,
       ...pickDirtyValues(values, formState),
     };
-    return updateRide.mutateAsync({rideId: ride.id, fields}).then(handleSaved, toast.showError);
+    return updateRide
+      .mutateAsync({rideId: ride.id, fields, activity})
+      .then(handleSaved, toast.showError);
   });
 
   return (
@@ -62,6 +65,7 @@ export function ResultForm({ride}) {
         note={getRideDate(ride) > today ? t('result.futureRide') : null}
       />
       {ride.type === 'race' ? <RaceFields control={control} setValue={setValue} /> : null}
+      {hasStarted ? <ActivityField control={control} ride={ride} /> : null}
       {hasStarted ? <MeasurementFields control={control} ride={ride} /> : null}
       <Card>
         {hasStarted ? (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
 import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
+import {HeartRateCard} from './HeartRateCard';
 import {HourlyTable} from './HourlyTable';
 import {NoPlanHero} from './NoPlanHero';
 import {PackCard} from './PackCard';
@@ -13,7 +14,7 @@ import {SweatTestCard} from './SweatTestCard';
 
 export function RidePlan({ride}) {
   const {t} = useTranslation('rides');
-  const {plan, isLocked} = useHydrationPlan(ride);
+  const {plan, heartRate, isLocked} = useHydrationPlan(ride);
 
   if (!plan || ride.status === 'cancelled') {
     return <NoPlanHero ride={ride} isLocked={isLocked} />;
@@ -22,6 +23,7 @@ export function RidePlan({ride}) {
     <>
       <RiskHero ride={ride} plan={plan} />
       <PlanWarnings plan={plan} />
+      {heartRate ? <HeartRateCard ride={ride} heartRate={heartRate} /> : null}
       <PackingTable plan={plan} />
       <PackCard plan={plan} />
       <SweatTestCard ride={ride} />

@@ -10,6 +10,7 @@ import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {getRideResult, isNonStarter} from '../../domain/rides';
 import {formatQuantity} from '../../i18n/format';
+import {RecordingList} from './RecordingList';
 import {SummaryHero} from './SummaryHero';
 import {SweatTestCard} from './SweatTestCard';
 
@@ -19,6 +20,7 @@ export function RideSummary({ride}) {
   return (
     <>
       <SummaryHero ride={ride} />
+      {hasStarted ? <RecordingList ride={ride} /> : null}
       {ride.notes ? (
         <Card>
           <Text variant="overline" color="secondaryText">

@@ -3,14 +3,15 @@ import {formatElapsedTime, formatPosition, joinDetails} from '../../components/r
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {isRanked} from '../../domain/races';
+import {getRaceOutcome, isRanked} from '../../domain/races';
 import {getRideResult, isRideCounted} from '../../domain/rides';
 import {formatQuantity} from '../../i18n/format';
 import {DatedRideItem} from './DatedRideItem';
 import {RowAction} from './RowAction';
 
 function renderOutcome(ride, t) {
-  if (ride.status === 'planned') {
+  // An import completes a race without its outcome.
+  if (ride.status === 'planned' || (ride.type === 'race' && !getRaceOutcome(ride))) {
     return isRideCounted(ride) ? <RowAction label={t('list.noResult')} /> : null;
   }
   if (isRanked(ride)) {
