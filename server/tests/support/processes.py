@@ -28,6 +28,10 @@ class ServerProcess:
         self._environment = environment
         self.url = f"{scheme}://127.0.0.1:{self._port}"
 
+    @property
+    def pid(self):
+        return self._process.pid
+
     async def __aenter__(self):
         await self.start()
         return self
