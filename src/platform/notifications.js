@@ -47,7 +47,7 @@ async function replaceReminders(reminders) {
   await notifee.cancelTriggerNotifications();
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: t('settings:reminders.title'),
+    name: t('settings:reminders.channelName'),
     sound: 'default',
   });
   for (const reminder of reminders) {

@@ -55,8 +55,8 @@ function ReminderStatusRow() {
       <ListRow
         icon={BellOff}
         color="secondaryText"
-        title={t('reminders.title')}
-        subtitle={t('reminders.lapsed')}
+        title={t('reminders.lapsed')}
+        subtitle={t('reminders.lapsedHint')}
       />
     );
   }

@@ -11,8 +11,8 @@ export function StatusRow({icon, color, title, subtitle, chip, onPress}) {
     <Touchable onPress={onPress}>
       <Row gap="md">
         <IconTile icon={icon} color={color} />
-        <Column isFlexible gap="xs">
-          <Row isSpread isWrapping gap="xs">
+        <Column isFlexible>
+          <Row isWrapping>
             <Text variant="rowTitle">{title}</Text>
             {chip}
           </Row>
