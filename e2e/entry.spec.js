@@ -3,6 +3,7 @@ import {
   chooseOption,
   getVisibleText,
   openApp,
+  openTab,
   pressButton,
   signInByName,
   switchStandIns,
@@ -11,6 +12,24 @@ import {completeOnboarding, signInAsNewRider} from './support/onboarding';
 import {createRider} from './support/riders';
 
 const getTodayTab = page => page.getByRole('tab', {name: 'Today'});
+
+test('acceptance check 1: a fresh install leads through Onboarding to no rides, food or plan', async ({
+  page,
+}) => {
+  await openApp(page);
+  await signInAsNewRider(page);
+  await expect(getVisibleText(page, 'What do you ride?')).toBeVisible();
+  await completeOnboarding(page);
+  await pressButton(page, 'Start free trial');
+
+  await openTab(page, 'Ride');
+  await expect(page.getByRole('heading', {name: 'No ride planned'})).toBeVisible();
+  await expect(getVisibleText(page, /^No rides yet/)).toBeVisible();
+  await openTab(page, 'Food');
+  await expect(getVisibleText(page, '0 eaten of 2,492 kcal')).toBeVisible();
+  await openTab(page, 'Train');
+  await expect(page.getByRole('button', {name: 'Generate plan', exact: true})).toBeVisible();
+});
 
 test('a refused purchase can be retried and leads to Today', async ({page}) => {
   await openApp(page, {settings: {billingMode: 'failing'}});

@@ -1,10 +1,13 @@
 import {useStore} from 'zustand';
 import {ChipGroup} from '../../src/components/ChipGroup';
 import {FieldFrame} from '../../src/components/form/FieldFrame';
+import {ListRow} from '../../src/components/ListRow';
 import {Sheet} from '../../src/components/Sheet';
 import {SwitchRow} from '../../src/components/SwitchRow';
+import {toLocalTime} from '../../src/domain/dates';
 import {devSettings} from '../devSettings';
 import {HEALTH_MODES} from '../fakeHealth';
+import {listScheduledReminders, simulateReminderPress} from '../fakeNotifications';
 import {createFakeEntitlement} from '../fakeReceipts';
 
 const CHOICES = [
@@ -16,7 +19,11 @@ const CHOICES = [
   },
   {setting: 'cameraPermission', label: 'Camera', values: ['granted', 'denied']},
   {setting: 'healthPermission', label: 'Health', values: HEALTH_MODES},
-  {setting: 'notificationPermission', label: 'Notifications', values: ['granted', 'denied']},
+  {
+    setting: 'notificationPermission',
+    label: 'Notifications',
+    values: ['undetermined', 'granted', 'denied'],
+  },
 ];
 
 export function DevMenu({onClose}) {
@@ -42,8 +49,24 @@ export function DevMenu({onClose}) {
           onChange={value => devSettings.setState({[setting]: value})}
         />
       ))}
+      <ReminderRow onClose={onClose} />
     </Sheet>
   );
+}
+
+function ReminderRow({onClose}) {
+  const [reminder] = listScheduledReminders();
+  const handlePress = () => {
+    onClose();
+    simulateReminderPress();
+  };
+  return reminder ? (
+    <ListRow
+      title="Press the next reminder"
+      subtitle={`Scheduled for ${toLocalTime(reminder.timestampMs)}`}
+      onPress={handlePress}
+    />
+  ) : null;
 }
 
 function Choice({values, ...groupProps}) {

@@ -22,6 +22,10 @@
     textarea {
       field-sizing: content;
     }
+    /* react-native-web ignores thumbColor while a switch is on. */
+    :has(+ input[role='switch']) {
+      background-color: #fff !important;
+    }
     html,
     body,
     #root {

@@ -13,6 +13,7 @@ import {fakeNativeServices, fakeServices} from '../fakeServices';
 import {browserConnectivity} from './browserConnectivity';
 import {fakeBrowserLinks} from './fakeBrowser';
 import {FakeDateTimeInput} from './FakeDateTimeInput';
+import {fakeShare} from './fakeShare';
 import {renderMealPhoto} from './renderMealPhoto';
 
 const services = {
@@ -24,7 +25,7 @@ const services = {
   createSocket,
   DateTimeInput: FakeDateTimeInput,
   links: fakeBrowserLinks,
-  share: {shareText: async text => window.prompt('Share sheet', text)},
+  share: fakeShare,
 };
 
 // End-to-end tests switch the stand-ins through this, as the dev menu does.
