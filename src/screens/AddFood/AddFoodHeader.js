@@ -30,7 +30,7 @@ export function AddFoodHeader({target: {date, meal}, onMealChange, onClose}) {
     <Row>
       <IconButton icon={X} label={t('actions.close')} onPress={() => onClose()} />
       <Touchable
-        aria-label={t('changeMeal', {meal: t(`meals.${meal}`), day: formatDayName(date, today)})}
+        aria-label={t('changeMeal', {title: t(`addTo.${meal}`), day: formatDayName(date, today)})}
         style={styles.title}
         onPress={() => setIsChoosingMeal(true)}>
         {date === today ? null : (

@@ -1,0 +1,95 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import {fakeNativeServices} from '../../../dev/fakeServices';
+import {buildFoodEntry} from '../../../test/foodRecords';
+import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {buildMeal} from '../../../test/readinessRecords';
+import {renderFoodTab, TODAY, YESTERDAY} from '../../../test/renderFoodTab';
+
+const records = [buildFoodEntry({date: TODAY})];
+
+const pickDate = (label, date) =>
+  fireEventAsync(screen.getByLabelText(label), 'change', new Date(`${date}T12:00`));
+
+afterEach(() => jest.useRealTimers());
+
+test('intake above the target reads as calories over', async () => {
+  await renderFoodTab({records: [buildMeal(TODAY, 2600)]});
+  expect(await screen.findByLabelText('108 kcal over')).toBeOnTheScreen();
+});
+
+test('the target is itemised', async () => {
+  await renderFoodTab({profile: {goal: 'lose'}});
+  await pressButton('Why this target?');
+  ['1,780', '+712', '−400'].forEach(term => expect(screen.getByText(term)).toBeOnTheScreen());
+  expect(screen.getByLabelText('Calories 2,092')).toBeOnTheScreen();
+});
+
+test('a new amount rescales the entry', async () => {
+  await renderFoodTab({records});
+  await pressButton(/^Oat bar/);
+  await fillField('Amount', '37,5');
+  await pressButton('Save');
+  expect(await screen.findByLabelText('Oat bar, 37.5 g, 154 kcal')).toBeOnTheScreen();
+});
+
+test('the calories of a quick-add entry can be edited', async () => {
+  await renderFoodTab({records: [buildMeal(TODAY, 500)]});
+  await pressButton('Dinner, 500 kcal');
+  await fillField('Calories', '650');
+  await pressButton('Save');
+  expect(await screen.findByLabelText('Dinner, 650 kcal')).toBeOnTheScreen();
+});
+
+test('an entry moves to another meal and day', async () => {
+  const {waitForRecords} = await renderFoodTab({records});
+  await pressButton(/^Oat bar/);
+  await chooseOption('Lunch');
+  await pickDate('Day', YESTERDAY);
+  await pressButton('Save');
+  expect(await waitForRecords('foodEntries', {meal: 'lunch'})).toMatchObject([
+    {date: YESTERDAY, kcal: 205},
+  ]);
+});
+
+test('Undo restores a deleted entry', async () => {
+  await renderFoodTab({records});
+  await pressButton(/^Oat bar/);
+  await pressButton('Delete');
+  await screen.findByLabelText('2,492 kcal left');
+  await pressButton('Undo');
+  expect(await screen.findByLabelText('2,287 kcal left')).toBeOnTheScreen();
+});
+
+test('an empty meal can be copied from yesterday', async () => {
+  const {waitForRecords} = await renderFoodTab({records: [buildFoodEntry({date: YESTERDAY})]});
+  await pressButton(/^Copy from yesterday/);
+  expect(await waitForRecords('foodEntries', {date: TODAY})).toMatchObject([
+    {date: YESTERDAY},
+    {date: TODAY, meal: 'snack', name: 'Oat bar', kcal: 205},
+  ]);
+});
+
+test('a day of an earlier year can be opened', async () => {
+  await renderFoodTab({records: [buildFoodEntry({date: '2024-02-29'})]});
+  await pressButton('Choose a day');
+  await pickDate('Go to date', '2024-02-29');
+  await pressButton('Close');
+  expect(await screen.findByLabelText('Oat bar, 1 bar, 50 g, 205 kcal')).toBeOnTheScreen();
+  expect(screen.getByText('29 Feb 2024')).toBeOnTheScreen();
+});
+
+test('Open Settings opens the settings of the system', async () => {
+  const links = {...fakeNativeServices.links, openSettings: jest.fn()};
+  await renderFoodTab({settings: {cameraPermission: 'denied'}, services: {links}});
+  await pressButton('Open Settings');
+  expect(links.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each([/^Oat bar/, 'Quick add', 'Search food', /^Copy from/])(
+  'a lapsed rider reaches the Paywall from %s',
+  async name => {
+    await renderFoodTab({records: [...records, buildMeal(YESTERDAY, 500)], entitlement: 'expired'});
+    await pressButton(name);
+    expect(await screen.findByRole('button', {name: /^Restore/})).toBeOnTheScreen();
+  },
+);

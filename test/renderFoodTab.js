@@ -1,0 +1,22 @@
+import {waitFor} from '@testing-library/react-native';
+import {openTab} from './interactions';
+import {renderApp} from './renderApp';
+
+export const TODAY = '2027-06-15';
+export const YESTERDAY = '2027-06-14';
+
+/** Opens the Food tab at snack time, on fake timers. `options` are those of renderApp. */
+export async function renderFoodTab(options) {
+  jest.useFakeTimers({now: new Date(`${TODAY}T15:30`), advanceTimers: true});
+  const {api} = await renderApp(options);
+  await openTab('Food');
+  return {
+    /** Resolves to the synced records of `collection` once one of them has `expectedFields`. */
+    waitForRecords: (collection, expectedFields = {}) =>
+      waitFor(async () => {
+        const records = await api.listRecords(collection);
+        expect(records).toContainEqual(expect.objectContaining(expectedFields));
+        return records;
+      }),
+  };
+}
