@@ -46,5 +46,5 @@ export function ErrorBanner({error, onRetry}) {
 const useStyles = createStyleHook(({colors}) => ({
   surface: {borderRadius: RADII.row, backgroundColor: colors.surface, overflow: 'hidden'},
   content: {paddingHorizontal: SPACING.lg},
-  message: {flex: 1, paddingVertical: SPACING.md, fontWeight: '600'},
+  message: {flex: 1, minWidth: 0, paddingVertical: SPACING.md, fontWeight: '600'},
 }));

@@ -32,9 +32,9 @@ export function markChatRead(chat, messageId) {
 }
 
 /**
- * Returns the rows of a chat, oldest first, with the queued messages last. Each row is a message
- * with `key`, `isOwn`, `delivery` ('sent', 'pending' or 'failed'), and flags for the first row of a
- * day and the first and last of a run: consecutive messages of one rider within five minutes.
+ * Returns the rows of a chat, newest first, starting with the queued messages. Each is a message
+ * with `key`, `isOwn`, `delivery` ('sent', 'pending' or 'failed'), and flags for the earliest of a
+ * day and the earliest and latest of a run: consecutive messages of one rider within five minutes.
  */
 export function createChatRows({pages, queuedMessages, userId}) {
   const messagesByKey = new Map();
@@ -62,10 +62,11 @@ export function createChatRows({pages, queuedMessages, userId}) {
     messages[index].delivery === messages[index - 1].delivery &&
     times[index] - times[index - 1] <= MAX_RUN_GAP_MS;
 
-  return messages.map((message, index) => ({
+  const rows = messages.map((message, index) => ({
     ...message,
     isFirstOfDay: days[index] !== days[index - 1],
     isFirstOfRun: !continuesRun(index),
     isLastOfRun: !continuesRun(index + 1),
   }));
+  return rows.reverse();
 }

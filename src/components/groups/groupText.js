@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {countDaysBetween} from '../../domain/dates';
+import {getMemberBand} from '../../domain/memberStatus';
 import {formatDate, formatDuration} from '../../i18n/format';
 import {joinDetails} from '../rides/rideText';
 
@@ -12,6 +13,11 @@ export function getRiderName(rider) {
 
 export function getMemberLabel(member) {
   return member.isSelf ? t('groups:member.self') : getRiderName(member);
+}
+
+export function formatMemberBand(member, now) {
+  const band = getMemberBand(member, now);
+  return t(band ? `today:bands.${band}` : 'groups:member.noBand');
 }
 
 export function formatLastWorkout({lastWorkoutDate}, today) {

@@ -9,6 +9,9 @@ import {useAccount} from './useAccount';
 import {useHasActiveGroups} from './useGroups';
 import {useServices} from './useServices';
 
+// A Redis outage drops events between server processes without closing the phone's socket.
+const HISTORY_REFETCH_INTERVAL_MS = 60_000;
+
 function useChats(selectValue) {
   const {api} = useAccount();
   const hasActiveGroups = useHasActiveGroups();
@@ -48,6 +51,7 @@ export function useChatHistory(groupId) {
     getNextPageParam: page => (page.hasMore ? page.messages.at(-1)?.id : undefined),
     initialData: recentChat && {pages: [recentChat], pageParams: [null]},
     gcTime: 0,
+    refetchInterval: HISTORY_REFETCH_INTERVAL_MS,
   });
 
   const pages = query.data?.pages;

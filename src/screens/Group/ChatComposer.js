@@ -13,7 +13,7 @@ import {createStyleHook, MIN_TOUCH_SIZE, SPACING, useTheme} from '../../theme';
 
 const {maxLength} = fieldBounds.MessageRequest.text;
 
-export function ChatComposer({groupId, onFocus, onQueued}) {
+export function ChatComposer({groupId, onFocus}) {
   const {t} = useTranslation('groups');
   const styles = useStyles();
   const {colors, scheme} = useTheme();
@@ -25,7 +25,7 @@ export function ChatComposer({groupId, onFocus, onQueued}) {
 
   const handleSend = () => {
     saveDraft('');
-    sendMessage.mutate(text, {onSuccess: onQueued, onError: () => saveDraft(draft)});
+    sendMessage.mutate(text, {onError: () => saveDraft(draft)});
   };
 
   return (

@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {ErrorBanner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
 import {Skeleton} from '../../components/Skeleton';
@@ -14,21 +13,17 @@ import {SPACING} from '../../theme';
 import {ChatRow} from './ChatRow';
 import {EmptyChat} from './EmptyChat';
 import {MessageActionsSheet} from './MessageActionsSheet';
-
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+import {useChatScroll} from './useChatScroll';
 
 const getRowKey = row => row.key;
 
-export function ChatThread({group, listRef, onInvite}) {
+/** An inverted FlatList opens exactly at the newest message; FlashList estimates that offset. */
+export function ChatThread({group, onInvite}) {
   const {t} = useTranslation('groups');
   const today = useToday();
   const {rows, query} = useChatHistory(group.id);
   const [selectedKey, setSelectedKey] = useState(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const {listProps, isScrolledBack, scrollToNewest} = useChatScroll(rows[0]);
   useReadMarker(group.id);
 
   const renderRow = useCallback(
@@ -52,22 +47,22 @@ export function ChatThread({group, listRef, onInvite}) {
   const selectedRow = selectedKey && rows.find(row => row.key === selectedKey);
 
   const loadOlderMessages = () => query.fetchNextPage({cancelRefetch: false});
-  const handleScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) =>
-    setIsScrolledBack(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height);
 
   return (
     <Column isFlexible>
-      <FlashList
-        ref={listRef}
+      <FlatList
+        {...listProps}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialNumToRender={12}
+        windowSize={7}
+        showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListHeaderComponent={
+        ListFooterComponent={
           query.hasNextPage ? (
-            <View style={styles.listHeader}>
+            <View style={styles.olderMessages}>
               {query.error ? (
                 <ErrorBanner error={query.error} onRetry={loadOlderMessages} />
               ) : (
@@ -76,9 +71,8 @@ export function ChatThread({group, listRef, onInvite}) {
             </View>
           ) : null
         }
-        onStartReached={query.hasNextPage ? loadOlderMessages : undefined}
-        onStartReachedThreshold={1}
-        onScroll={handleScroll}
+        onEndReached={query.hasNextPage ? loadOlderMessages : undefined}
+        onEndReachedThreshold={1}
       />
       {isScrolledBack ? (
         <View style={styles.latestButton}>
@@ -86,7 +80,7 @@ export function ChatThread({group, listRef, onInvite}) {
             isPrimary
             icon={ArrowDown}
             label={t('chat.scrollToLatest')}
-            onPress={() => listRef.current.scrollToEnd()}
+            onPress={scrollToNewest}
           />
         </View>
       ) : null}
@@ -100,6 +94,6 @@ export function ChatThread({group, listRef, onInvite}) {
 const styles = StyleSheet.create({
   placeholder: {justifyContent: 'center', paddingHorizontal: SPACING.lg, overflow: 'hidden'},
   list: {paddingHorizontal: SPACING.lg},
-  listHeader: {minHeight: 52, justifyContent: 'center'},
+  olderMessages: {minHeight: 52, justifyContent: 'center'},
   latestButton: {position: 'absolute', bottom: SPACING.sm, alignSelf: 'center'},
 });

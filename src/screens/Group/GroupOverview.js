@@ -35,10 +35,12 @@ export function GroupOverview({group, onInvite, onCollapse}) {
       <ScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <FlatList
           horizontal
+          role="list"
           showsHorizontalScrollIndicator={false}
           data={group.members}
           keyExtractor={member => member.userId}
           renderItem={({item}) => <MemberCard member={item} now={now} />}
+          CellRendererComponent={GrowingCell}
           windowSize={5}
           contentContainerStyle={styles.members}
         />
@@ -59,9 +61,19 @@ export function GroupOverview({group, onInvite, onCollapse}) {
   );
 }
 
+/** Lets the cards of a small group fill the width. */
+function GrowingCell({style, onLayout, children}) {
+  return (
+    <View style={[style, styles.cell]} onLayout={onLayout}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   overview: {flexShrink: 1},
-  members: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
+  cell: {flexGrow: 1},
+  members: {flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg},
   rides: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm},
   mainAction: {flex: 1},
 });

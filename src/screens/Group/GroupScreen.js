@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {GroupNotFound} from '../../components/groups/GroupNotFound';
@@ -24,7 +24,6 @@ export function GroupScreen({navigation, route}) {
   const group = useGroup(groupId);
   const invitations = useInvitations(groupId);
   const {fontScale} = useWindowDimensions();
-  const listRef = useRef(null);
   const [hasRoom, setHasRoom] = useState(true);
   const [isExpandedByRider, setIsExpandedByRider] = useState(null);
   const [isInviting, setIsInviting] = useState(false);
@@ -50,20 +49,14 @@ export function GroupScreen({navigation, route}) {
           />
         </StackHeader>
       }
-      footer={
-        <ChatComposer
-          groupId={groupId}
-          onFocus={collapseOverview}
-          onQueued={() => listRef.current?.scrollToEnd()}
-        />
-      }>
+      footer={<ChatComposer groupId={groupId} onFocus={collapseOverview} />}>
       <Column isFlexible gap="sm" onLayout={handleLayout}>
         {(isExpandedByRider ?? hasRoom) ? (
           <GroupOverview group={group} onInvite={openInviteSheet} onCollapse={collapseOverview} />
         ) : (
           <CollapsedOverview group={group} onExpand={() => setIsExpandedByRider(true)} />
         )}
-        <ChatThread group={group} listRef={listRef} onInvite={openInviteSheet} />
+        <ChatThread group={group} onInvite={openInviteSheet} />
       </Column>
       {isInviting ? (
         <InviteSheet group={group} {...invitations} onClose={() => setIsInviting(false)} />

@@ -2,7 +2,11 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
-import {formatLastWorkout, getMemberLabel} from '../../components/groups/groupText';
+import {
+  formatLastWorkout,
+  formatMemberBand,
+  getMemberLabel,
+} from '../../components/groups/groupText';
 import {MemberAvatar} from '../../components/groups/MemberAvatar';
 import {MemberBandChip} from '../../components/groups/MemberBandChip';
 import {Icon} from '../../components/Icon';
@@ -14,14 +18,20 @@ import {RADII, SPACING} from '../../theme';
 export function MemberCard({member, now}) {
   const {t} = useTranslation('groups');
   const workoutText = formatLastWorkout(member, toLocalDate(now));
+  const description = [
+    getMemberLabel(member),
+    formatMemberBand(member, now),
+    t('member.lastWorkout', {workoutText}),
+  ].join(', ');
+
   return (
-    <Card accessible role="listitem" style={styles.card}>
+    <Card accessible role="listitem" aria-label={description} style={styles.card}>
       <MemberAvatar member={member} now={now} size={48} />
       <Text variant="label" numberOfLines={1} style={styles.name}>
         {getMemberLabel(member)}
       </Text>
       <MemberBandChip member={member} now={now} />
-      <Row gap="xs" aria-label={t('member.lastWorkout', {workoutText})}>
+      <Row gap="xs">
         <Icon icon={Dumbbell} color="secondaryText" size={12} />
         <Text variant="caption" color="secondaryText" style={styles.workout}>
           {workoutText}
@@ -33,6 +43,7 @@ export function MemberCard({member, now}) {
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     minWidth: 98,
     alignItems: 'center',
     gap: SPACING.xs,

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
 import {formatRideEffort, getMemberLabel} from '../../components/groups/groupText';
+import {HeroCard} from '../../components/HeroCard';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {formatRideStart} from '../../components/rides/rideText';
@@ -15,15 +16,16 @@ import {useToday} from '../../data/hooks/useClock';
 import {useRideAnswer} from '../../data/hooks/useGroupMutations';
 import {getRideCopyId, listGoingMembers} from '../../domain/groupRides';
 
-export function GroupRideCard({group, ride}) {
+export function GroupRideCard({group, ride, isNext}) {
   const {t} = useTranslation('groups');
   const navigation = useNavigation();
   const today = useToday();
   const rideAnswer = useRideAnswer(group.id, ride.id);
   const goingMembers = listGoingMembers(group, ride);
+  const Container = isNext ? HeroCard : Card;
 
   return (
-    <Card>
+    <Container>
       <Row align="flex-start">
         <Column isFlexible gap="xs">
           <Text variant="overline" color="accentText">
@@ -56,6 +58,6 @@ export function GroupRideCard({group, ride}) {
         onPress={() => navigation.navigate('PreRide', {rideId: getRideCopyId(ride.id)})}
       />
       <AttendanceButtons attendance={ride.attendance} {...rideAnswer} />
-    </Card>
+    </Container>
   );
 }

@@ -35,8 +35,8 @@ export function GroupRidesScreen({navigation, route}) {
         ) : null
       }
       onRefresh={refreshData}>
-      {rides.map(ride => (
-        <GroupRideCard key={ride.id} group={group} ride={ride} />
+      {rides.map((ride, index) => (
+        <GroupRideCard key={ride.id} group={group} ride={ride} isNext={index === 0} />
       ))}
       {rides.length === 0 ? (
         <EmptyState

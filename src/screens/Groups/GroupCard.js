@@ -21,6 +21,11 @@ function formatMessageTime({createdAt}, today) {
   return toLocalDate(createdAt) === today ? toLocalTime(createdAt) : formatDate(createdAt, 'short');
 }
 
+/** Uses the author's first name, which leaves room for the text. */
+function formatPreview(author, message) {
+  return `${getMemberLabel(author).split(' ')[0]}: ${message.text}`;
+}
+
 export function GroupCard({group, onPress}) {
   const {t} = useTranslation('groups');
   const styles = useStyles();
@@ -50,7 +55,7 @@ export function GroupCard({group, onPress}) {
             color={chat?.unreadCount ? 'text' : 'secondaryText'}
             numberOfLines={1}
             style={styles.flexible}>
-            {message ? `${getMemberLabel(author)}: ${message.text}` : t('chat.emptyTitle')}
+            {message ? formatPreview(author, message) : t('chat.emptyTitle')}
           </Text>
           <UnreadBadge count={chat?.unreadCount} />
         </Row>

@@ -8,6 +8,7 @@ import {HeroCard} from '../../components/HeroCard';
 import {ListRow} from '../../components/ListRow';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {CrewIllustration} from './CrewIllustration';
 
 const FEATURES = [
   {name: 'status', icon: Gauge, color: 'positive'},
@@ -20,6 +21,7 @@ export function GroupsIntroduction({onCreate, onJoin}) {
   return (
     <>
       <HeroCard>
+        <CrewIllustration />
         <Column gap="sm">
           <Text role="heading" variant="title">
             {t('introduction.title')}

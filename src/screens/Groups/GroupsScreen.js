@@ -1,8 +1,10 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
@@ -11,6 +13,7 @@ import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {useGroups} from '../../data/hooks/useGroups';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {useRefresh} from '../../data/hooks/useRefresh';
+import {getErrorMessage} from '../../i18n';
 import {CreateGroupSheet, JoinGroupSheet} from './AddGroupSheets';
 import {CrewStatusHero} from './CrewStatusHero';
 import {GroupCard} from './GroupCard';
@@ -46,7 +49,12 @@ export function GroupsScreen({navigation}) {
           <IconButton isPrimary icon={Plus} label={t('create.open')} onPress={openCreateSheet} />
         </TabHeader>
       }>
-      {isOffline ? null : <ErrorBanner error={error} onRetry={refetch} />}
+      {groups && !isOffline ? <ErrorBanner error={error} onRetry={refetch} /> : null}
+      {error && !groups ? (
+        <EmptyState icon={CloudOff} title={t('list.loadFailed')} message={getErrorMessage(error)}>
+          <Button label={t('actions.retry')} onPress={() => refetch()} />
+        </EmptyState>
+      ) : null}
       {isPending ? <Skeleton height={150} count={3} /> : null}
       {groups?.length === 0 ? (
         <GroupsIntroduction onCreate={openCreateSheet} onJoin={openJoinSheet} />

@@ -21,8 +21,9 @@ export function DatedRideItem({ride, subtitle, trailing}) {
   const today = useToday();
 
   const inactiveReason = getInactiveReason(ride);
+  const typeKey = ride.attendance === 'going' ? 'groups:rides.going' : `types.${ride.type}`;
   const schedule = joinDetails(
-    t(inactiveReason ? `list.${inactiveReason}` : `types.${ride.type}`),
+    t(inactiveReason ? `list.${inactiveReason}` : typeKey),
     getRideTime(ride),
     ride.meetPoint || formatDuration(ride.plannedMin),
   );

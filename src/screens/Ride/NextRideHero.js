@@ -66,7 +66,7 @@ function PlannedRide({ride}) {
           </Text>
         ) : null}
       </Column>
-      {isScheduledByGroup(ride) ? (
+      {isScheduledByGroup(ride) && !ride.attendance ? (
         <AttendanceButtons attendance={ride.attendance} {...rideAnswer} />
       ) : null}
       {plan ? (
