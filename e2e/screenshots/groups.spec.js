@@ -65,6 +65,8 @@ test('crew and chat', async ({page}) => {
   await sendChatMessage(page, 'North trail it is. See you at 9.');
   await captureWhenVisible(page, 'Sends when you’re back online', 'chat-offline');
   await switchStandIns(page, {isOffline: false});
+  await pressButton(page, 'Show crew and rides');
+  await captureScreen(page, 'groups-group-expanded');
   await pressButton(page, 'North trail instead?');
   await captureWhenVisible(page, 'Block rider', 'message-actions');
 });

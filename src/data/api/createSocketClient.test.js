@@ -1,0 +1,67 @@
+import {createStore} from 'zustand/vanilla';
+import {createFakeSocket} from '../../../test/fakeSocket';
+import {createSocketClient} from './createSocketClient';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function openClient() {
+  const socket = createFakeSocket();
+  const isOnlineStore = createStore(() => true);
+  const connectivity = {isOnline: isOnlineStore.getState, subscribe: isOnlineStore.subscribe};
+  const onError = jest.fn();
+  const client = createSocketClient(
+    {config: {}, connectivity, createSocket: () => socket},
+    {onError},
+  );
+  client.open();
+  const refuseHandshake = code => {
+    socket.disconnect();
+    socket.receiveEvent('connect_error', {data: {code}});
+  };
+  return {client, socket, setIsOnline: isOnlineStore.setState, onError, refuseHandshake};
+}
+
+test('the socket disconnects when the phone goes offline', () => {
+  const {socket, setIsOnline} = openClient();
+
+  setIsOnline(false);
+
+  expect(socket.connected).toBe(false);
+});
+
+test('the socket connects when the phone is online again', () => {
+  const {socket, setIsOnline} = openClient();
+  setIsOnline(false);
+
+  setIsOnline(true);
+
+  expect(socket.connected).toBe(true);
+});
+
+test('a closed client ignores connectivity', () => {
+  const {client, socket, setIsOnline} = openClient();
+  setIsOnline(false);
+  client.close();
+
+  setIsOnline(true);
+
+  expect(socket.connected).toBe(false);
+});
+
+test('a handshake that the server could not check is repeated', () => {
+  const {socket, refuseHandshake} = openClient();
+  refuseHandshake('service_unavailable');
+
+  jest.runOnlyPendingTimers();
+
+  expect(socket.connected).toBe(true);
+});
+
+test('a refused token is reported like an HTTP 401', () => {
+  const {onError, refuseHandshake} = openClient();
+
+  refuseHandshake('unauthorized');
+
+  expect(onError.mock.calls[0][0].status).toBe(401);
+});

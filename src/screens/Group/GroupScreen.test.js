@@ -1,0 +1,100 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createErrorResponse} from '../../../test/fakeApi';
+import {buildMessage} from '../../../test/groupResponses';
+import {fillField, openTab, pressButton} from '../../../test/interactions';
+import {renderAppWithGroup} from '../../../test/renderGroups';
+
+async function openGroup(options) {
+  const app = await renderAppWithGroup(options);
+  await openTab(/^Groups/);
+  await pressButton(/Mud Hounds/);
+  return app;
+}
+
+test('status:update changes a member’s chip', async () => {
+  const {receiveEvent} = await openGroup();
+  const updatedAt = new Date().toISOString();
+
+  await receiveEvent('status:update', {
+    groupId: 'group-1',
+    userId: 'Jo',
+    band: 'steady',
+    updatedAt,
+  });
+
+  expect(await screen.findByRole('listitem', {name: /^Jo, Steady/})).toBeOnTheScreen();
+});
+
+test('a member is not offered Schedule ride', async () => {
+  await openGroup();
+  await screen.findByText('Group rides');
+
+  expect(screen.queryByText('Schedule ride')).not.toBeOnTheScreen();
+});
+
+test('the owner shares the code through the share sheet', async () => {
+  const shareText = jest.fn();
+  await openGroup({isOwner: true, services: {share: {shareText}}});
+  await pressButton('Invite riders');
+
+  await pressButton('Share code');
+
+  expect(shareText).toHaveBeenCalledWith(
+    'Join Mud Hounds on Roost. Open Groups, tap Join and enter the code ACD347',
+  );
+});
+
+test('the recent messages stay readable when the history cannot be fetched', async () => {
+  await openGroup({
+    chat: {messages: [buildMessage(1)]},
+    routes: {'GET /groups/group-1/messages': () => createErrorResponse(503, 'service_unavailable')},
+  });
+
+  expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+});
+
+test('a message that arrives during a fetch survives the older response', async () => {
+  let sendResponse;
+  const response = new Promise(resolve => {
+    sendResponse = resolve;
+  });
+  const {receiveEvent} = await openGroup({
+    routes: {'GET /groups/group-1/messages': () => response},
+  });
+
+  await receiveEvent('chat:message', buildMessage(2));
+  sendResponse({messages: [buildMessage(1)], hasMore: false});
+
+  await screen.findByText('Message 1');
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
+test('a message over 2,000 characters gets an error', async () => {
+  await openGroup();
+
+  await fillField('Message the crew', 'x'.repeat(2001));
+
+  expect(screen.getByText('Use at most 2,000 characters.')).toBeOnTheScreen();
+});
+
+test('a draft survives leaving the chat', async () => {
+  await openGroup();
+  await fillField('Message the crew', 'Half a thought');
+
+  await pressButton('Back');
+  await pressButton(/Mud Hounds/);
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('a failed message can be sent again', async () => {
+  const {socket} = await openGroup({acknowledgeEvent: () => ({error: {code: 'internal_error'}})});
+  await fillField('Message the crew', 'See you at 9');
+  await pressButton('Send');
+  await screen.findByText('Not sent. Tap the message to retry.');
+
+  await pressButton('See you at 9');
+  await pressButton('Send again');
+
+  await waitFor(() => expect(socket.sentEvents).toHaveLength(2));
+});

@@ -1,0 +1,72 @@
+import {screen, waitFor, within} from '@testing-library/react-native';
+import {createErrorResponse} from '../../../test/fakeApi';
+import {buildGroupRide, buildMessage} from '../../../test/groupResponses';
+import {fillField, openTab, pressButton} from '../../../test/interactions';
+import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
+import {renderApp} from '../../../test/renderApp';
+import {renderAppWithGroup} from '../../../test/renderGroups';
+import {toLocalDate} from '../../domain/dates';
+
+test.each([
+  ['unknown_code', 'No group has that code. Check it with the group’s owner.'],
+  ['validation_failed', 'A code has 6 letters and numbers.'],
+  ['group_full', 'That group is full. It has 100 riders.'],
+])('joining explains %s', async (code, expectedText) => {
+  await renderApp({
+    routes: {
+      'PUT /account/display-name': () => ({}),
+      'POST /memberships': () => createErrorResponse(400, code),
+    },
+  });
+  await openTab('Groups');
+  await pressButton('Join with a code');
+  await fillField('Group code', 'acd 347');
+  await fillField('Your name', 'Sam');
+
+  await pressButton('Join group');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the tab shows the number of unread messages', async () => {
+  await renderAppWithGroup({chat: {messages: [buildMessage(1)], unreadCount: 100}});
+
+  const tab = screen.getByRole('tab', {name: /^Groups/});
+
+  expect(await within(tab).findByText('99+')).toBeOnTheScreen();
+});
+
+test('a check-in is shared as its band alone', async () => {
+  const records = [buildCheckIn(toLocalDate(Date.now()), 'morning', OPTIMAL_READINGS)];
+
+  const {socket} = await renderAppWithGroup({records});
+
+  await waitFor(() =>
+    expect(socket.sentEvents).toContainEqual({
+      event: 'status:update',
+      payload: {band: 'push', lastWorkoutDate: null},
+    }),
+  );
+});
+
+test('a group ride asks for conditions on the Ride tab', async () => {
+  await renderAppWithGroup({group: {rides: [buildGroupRide()]}});
+
+  await openTab('Ride');
+
+  expect(await screen.findByRole('button', {name: 'Add conditions'})).toBeOnTheScreen();
+});
+
+test('a lapsed rider can leave a group by name', async () => {
+  const groups = [{id: 'group-1', name: 'Mud Hounds'}];
+  await renderApp({
+    entitlement: 'expired',
+    routes: {'GET /memberships': () => groups, 'DELETE /memberships/group-1': () => groups.pop()},
+  });
+  await openTab('Groups');
+  await pressButton('Leave Mud Hounds');
+
+  await pressButton('Leave group');
+
+  await waitFor(() => expect(screen.queryByText('Mud Hounds')).not.toBeOnTheScreen());
+});

@@ -1,0 +1,34 @@
+import {randomUUID} from 'node:crypto';
+import {act} from '@testing-library/react-native';
+import {createFakeSocket} from './fakeSocket';
+import {buildGroup, buildMember} from './groupResponses';
+import {renderApp} from './renderApp';
+
+/** Renders the app for a member of Mud Hounds. `group` and `chat` override the server's bodies. */
+export async function renderAppWithGroup({
+  group,
+  chat,
+  isOwner,
+  acknowledgeEvent,
+  ...options
+} = {}) {
+  const userId = randomUUID();
+  const socket = createFakeSocket(acknowledgeEvent);
+  const groupBody = buildGroup({...group, ...(isOwner && {ownerId: userId, code: 'ACD347'})});
+  groupBody.members.push(buildMember(userId, {displayName: 'Sam'}));
+  const chatBody = {groupId: 'group-1', messages: [], hasMore: false, unreadCount: 0, ...chat};
+
+  await renderApp({
+    ...options,
+    settings: {session: {userId, token: 'test-token'}},
+    services: {createSocket: () => socket, ...options.services},
+    routes: {
+      'GET /groups': () => [groupBody],
+      'GET /chats': () => [chatBody],
+      'GET /groups/group-1/messages': () => chatBody,
+      ...options.routes,
+    },
+  });
+  const receiveEvent = (event, payload) => act(async () => socket.receiveEvent(event, payload));
+  return {socket, receiveEvent};
+}
