@@ -3,6 +3,7 @@ import {buildMatchChanges} from './activityChanges';
 import {addDays} from './dates';
 import {
   createActivity,
+  getRecordingId,
   getRideActivity,
   hasSameId,
   isOverlapping,
@@ -16,7 +17,7 @@ import {hasRideStarted} from './rideSchedule';
 
 const MAX_START_DIFFERENCE_MS = 3 * 3_600_000;
 
-/** Returns the links around the dates of `recordings`, and the rides on those dates or linked. */
+/** Returns the links of `recordings` and around their dates, and the nearby or linked rides. */
 function listNearbyRecords(snapshot, recordings) {
   if (recordings.length === 0) {
     return {rides: [], links: []};
@@ -24,7 +25,11 @@ function listNearbyRecords(snapshot, recordings) {
   // A local date differs from the date in `startTime` by at most one day.
   const dates = recordings.map(({startTime}) => startTime.slice(0, 10)).sort();
   const range = [addDays(dates[0], -1), addDays(dates.at(-1), 1)];
-  const links = snapshot.listBetween('activityLinks', ...range);
+  const links = [
+    ...snapshot.listBetween('activityLinks', ...range),
+    // A link keeps its date when the provider corrects `startTime`.
+    ...recordings.map(recording => snapshot.getRecord('activityLinks', getRecordingId(recording))),
+  ].filter(Boolean);
   const rideIds = new Set([
     ...snapshot.listBetween('rides', ...range).map(ride => ride.id),
     ...links.map(link => link.rideId),
@@ -90,16 +95,37 @@ function findClosestPair({snapshot, recordings, now}) {
     );
 }
 
+/**
+ * Splits `recordings` at each gap so long that no ride can match a recording on both sides of it.
+ * Pairing takes cubic time in the size of a cluster.
+ */
+function splitIntoClusters(recordings) {
+  const clusters = [];
+  [...recordings]
+    .sort((first, second) => Date.parse(first.startTime) - Date.parse(second.startTime))
+    .forEach(recording => {
+      const isNearby = ({endTime}) =>
+        Date.parse(recording.startTime) - Date.parse(endTime) <= 2 * MAX_START_DIFFERENCE_MS;
+      if (!clusters.at(-1)?.some(isNearby)) {
+        clusters.push([]);
+      }
+      clusters.at(-1).push(recording);
+    });
+  return clusters;
+}
+
 /** Terminates because each match brings one ride's activity strictly closer to its start. */
-function buildPairingChanges({snapshot, recordings, now}) {
-  const pair = findClosestPair({snapshot, recordings, now});
-  if (!pair) {
+function buildPairingChanges({snapshot, clusters, now}) {
+  const changes = clusters
+    .map(recordings => findClosestPair({snapshot, recordings, now}))
+    .filter(Boolean)
+    .flatMap(({ride, activity}) => buildMatchChanges(ride, activity, {status: 'completed'}));
+  if (changes.length === 0) {
     return [];
   }
-  const changes = buildMatchChanges(pair.ride, pair.activity, {status: 'completed'});
   return [
     ...changes,
-    ...buildPairingChanges({snapshot: snapshot.applyChanges(changes), recordings, now}),
+    ...buildPairingChanges({snapshot: snapshot.applyChanges(changes), clusters, now}),
   ];
 }
 
@@ -108,9 +134,10 @@ export function buildImportChanges({snapshot, recordings: allRecordings, now}) {
   const recordings = allRecordings.filter(isRideRecording);
   const {rides, links} = listNearbyRecords(snapshot, recordings);
   const updates = rides.flatMap(ride => buildRecordingUpdates(ride, recordings, links));
+  const clusters = splitIntoClusters(recordings);
   return [
     ...updates,
-    ...buildPairingChanges({snapshot: snapshot.applyChanges(updates), recordings, now}),
+    ...buildPairingChanges({snapshot: snapshot.applyChanges(updates), clusters, now}),
   ];
 }
 

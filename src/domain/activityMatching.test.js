@@ -2,7 +2,7 @@ import {buildRecording} from '../../test/recordings';
 import {REFERENCE_RIDE} from '../../test/rideRecords';
 import {buildManualMatchChanges, buildStravaRemovalChanges} from './activityChanges';
 import {buildImportChanges, listSelectableActivities} from './activityMatching';
-import {buildDeleteChange} from './recordChanges';
+import {buildCreateChange, buildDeleteChange} from './recordChanges';
 import {getRideActivity} from './recordings';
 import {createSnapshot} from './recordSnapshot';
 import {getRideResult} from './rides';
@@ -170,6 +170,13 @@ describe('a later import', () => {
   test('replaces an automatic match with a closer activity, which frees the first', () => {
     const result = runImport(snapshot, recording, buildStrava('closer', '11:05'));
     expect(getMatches(result)).toEqual({'11:00': ['closer'], '13:30': ['a']});
+  });
+
+  test('does not reuse a recording whose start was moved by several days', () => {
+    const fields = {...REFERENCE_RIDE, dateTime: toDateTime('12:00', 10)};
+    const withEarlierRide = snapshot.applyChanges([buildCreateChange('rides', 'earlier', fields)]);
+    const result = runImport(withEarlierRide, buildRecording('a', toDateTime('12:00', 10)));
+    expect(getMatches(result)).toEqual({earlier: [], '11:00': ['a'], '13:30': []});
   });
 
   test('keeps a manual match', () => {

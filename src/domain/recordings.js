@@ -45,20 +45,21 @@ export function getRecordingId({provider, externalId}) {
 }
 
 export function hasSameId(first, second) {
-  return getRecordingId(first) === getRecordingId(second);
+  return first.provider === second.provider && first.externalId === second.externalId;
 }
 
-/** For each of two `recordings`, whether more than half of its time is shared with the other. */
-function compareTimes(...recordings) {
-  const starts = recordings.map(({startTime}) => Date.parse(startTime));
-  const ends = recordings.map(({endTime}) => Date.parse(endTime));
-  const overlapMs = Math.min(...ends) - Math.max(...starts);
-  return starts.map((startMs, index) => overlapMs > (ends[index] - startMs) * MIN_OVERLAP_RATIO);
+/** Whether more than half of the time of `recording` is shared with `other`. */
+function isMostlyInside(recording, other) {
+  const startMs = Date.parse(recording.startTime);
+  const endMs = Date.parse(recording.endTime);
+  const overlapMs =
+    Math.min(endMs, Date.parse(other.endTime)) - Math.max(startMs, Date.parse(other.startTime));
+  return overlapMs > (endMs - startMs) * MIN_OVERLAP_RATIO;
 }
 
 /** Whether either recording lies mostly inside the other. */
 export function isOverlapping(first, second) {
-  return compareTimes(first, second).some(Boolean);
+  return isMostlyInside(first, second) || isMostlyInside(second, first);
 }
 
 /** A value of 0 comes from a device without the sensor, so it contradicts nothing. */
@@ -70,7 +71,8 @@ function isWithinTolerance(first, second, {ratio, absolute}) {
 export function isSameRide(first, second) {
   return (
     hasSameId(first, second) ||
-    (compareTimes(first, second).every(Boolean) &&
+    (isMostlyInside(first, second) &&
+      isMostlyInside(second, first) &&
       Object.entries(TOLERANCES).every(([name, tolerance]) =>
         isWithinTolerance(first[name], second[name], tolerance),
       ))
