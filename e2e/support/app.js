@@ -14,7 +14,10 @@ export async function openApp(page, {rider, time, settings} = {}) {
   }
   await page.addInitScript(
     state => {
-      localStorage['roost-dev-settings'] ??= JSON.stringify({state, version: 0});
+      // The script also runs in the frame of the fake Strava page, which has no storage access.
+      if (window === window.top) {
+        localStorage['roost-dev-settings'] ??= JSON.stringify({state, version: 0});
+      }
     },
     {...settings, session: rider?.session ?? null},
   );
