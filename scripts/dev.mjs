@@ -6,11 +6,7 @@ const python = JSON.stringify(getPythonPath());
 
 const commands = [
   {name: 'server', command: `${python} -m dev`, cwd: SERVER_DIRECTORY},
-  {
-    name: 'metro',
-    command: `metro serve --config dev/metro.config.js --port ${METRO_PORT}`,
-    cwd: ROOT_DIRECTORY,
-  },
+  {name: 'metro', command: 'node dev/startMetro.js', cwd: ROOT_DIRECTORY},
 ];
 if (REDIS_URL) {
   commands.push({name: 'worker', command: `${python} -m dev.worker`, cwd: SERVER_DIRECTORY});
@@ -18,7 +14,7 @@ if (REDIS_URL) {
 
 console.log(`Roost preview: http://localhost:${METRO_PORT}\nAPI: http://localhost:${PORT}`);
 const {result} = concurrently(
-  commands.map(command => ({...command, env: {PORT}})),
+  commands.map(command => ({...command, env: {PORT, METRO_PORT}})),
   {killOthersOn: ['failure', 'success']},
 );
 await result.catch(() => process.exit(1));

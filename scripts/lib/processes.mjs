@@ -35,6 +35,18 @@ export function runCommand(command, args, options) {
   }
 }
 
+/** Returns the stdout of `command`, or exits this process with all its output if it fails. */
+export function readCommandOutput(command, args) {
+  const {status, error, stdout, stderr} = spawnSync(command, args, {
+    cwd: ROOT_DIRECTORY,
+    encoding: 'utf8',
+  });
+  if (status !== 0) {
+    exitWithMessage(error ?? stdout + stderr);
+  }
+  return stdout;
+}
+
 export function runPythonModule(moduleName, args = []) {
   runCommand(getPythonPath(), ['-m', moduleName, ...args], {cwd: SERVER_DIRECTORY});
 }

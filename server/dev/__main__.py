@@ -1,4 +1,4 @@
-"""`python -m dev` prepares the dev database and serves the API on loopback."""
+"""`python -m dev` prepares the dev database and serves the API, by default on loopback."""
 
 import asyncio
 import logging
@@ -29,7 +29,7 @@ def run_dev_server() -> None:
         allow_headers=["*"],
         expose_headers=[SESSION_TOKEN_HEADER, "Retry-After"],
     )
-    uvicorn.run(app, host="127.0.0.1", port=settings.port, log_config=None, access_log=False)
+    uvicorn.run(app, host=settings.dev_host, port=settings.port, log_config=None, access_log=False)
 
 
 if __name__ == "__main__":

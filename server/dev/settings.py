@@ -10,6 +10,7 @@ DEV_ENCRYPTION_KEY = SecretStr(urlsafe_b64encode(bytes(32)).decode())
 class DevSettings(Settings):
     """Defaults under which the server starts with an empty environment."""
 
+    dev_host: str = "127.0.0.1"
     port: int = 8000
     database_url: DatabaseUrl = "postgresql:///roost_dev"
     session_secret: SecretStr = SecretStr("roost-development-only-session-secret")
