@@ -3,9 +3,11 @@ import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import {App} from './src/App';
 import {platformServices} from './src/platform/services';
+import {trackDeviceTimeZone} from './src/platform/timeZone';
 
 function Root() {
   return <App services={platformServices} />;
 }
 
+trackDeviceTimeZone();
 AppRegistry.registerComponent(appName, () => Root);

@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../app.json';
 import {platformServices} from '../src/platform/services';
+import {trackDeviceTimeZone} from '../src/platform/timeZone';
 import {DevApp} from './DevApp';
 import {fakeServices} from './fakeServices';
 
@@ -12,4 +13,5 @@ function Root() {
   return <DevApp services={services} />;
 }
 
+trackDeviceTimeZone();
 AppRegistry.registerComponent(appName, () => Root);

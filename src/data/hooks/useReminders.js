@@ -1,4 +1,5 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
+import moment from 'moment';
 import {useEffect} from 'react';
 import {listReminders} from '../../domain/reminders';
 import {isCheckInAnswered} from '../../domain/scoreInputs';
@@ -51,7 +52,7 @@ export function useReminderScheduling() {
   const {mutate: setRemindersEnabled} = useSetRemindersEnabled();
   const {entitlement, isEntitled} = useEntitlement();
   const today = useToday();
-  const utcOffsetMin = useClockValue(timestampMs => new Date(timestampMs).getTimezoneOffset());
+  const utcOffsetMin = useClockValue(timestampMs => moment(timestampMs).utcOffset());
   const answeredIds = useRecords(snapshot =>
     snapshot
       .listOnDate('checkIns', today)

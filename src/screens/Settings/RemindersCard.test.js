@@ -1,4 +1,5 @@
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import moment from 'moment-timezone';
 import {devSettings} from '../../../dev/devSettings';
 import {simulateForeground} from '../../../dev/fakeLifecycle';
 import {listScheduledReminders, simulateReminderPress} from '../../../dev/fakeNotifications';
@@ -32,6 +33,10 @@ function resumeApp(settings) {
   });
 }
 
+afterEach(() => {
+  moment.tz.setDefault();
+});
+
 test('an entitled rider is asked for the permission and gets the default reminders', async () => {
   await renderApp({settings: {notificationPermission: 'undetermined'}});
 
@@ -45,6 +50,14 @@ test('reminders follow a changed time', async () => {
   await pressButton('Save');
 
   await expectScheduledTimes(['05:45', '20:00']);
+});
+
+test('reminders follow a changed time zone', async () => {
+  await openSettings();
+  moment.tz.setDefault('Pacific/Chatham');
+  await resumeApp({});
+
+  await expectScheduledTimes(['07:00', '20:00']);
 });
 
 test('a morning time in the evening slot cannot be saved', async () => {
