@@ -119,6 +119,9 @@ test('long names, caps, imperial units and offline', async ({page}) => {
 test('no conditions, an empty result and a DNF', async ({page}) => {
   await openRideTab(page, {records: [buildRide(1, {type: 'race', ...NO_CONDITIONS})]});
   await captureScreen(page, 'rides-tab-no-conditions');
+  await pressButton(page, 'Add conditions');
+  await captureScreen(page, 'rides-edit-conditions');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Open ride');
   await pressButton(page, 'Log result');
   await chooseOption(page, 'DNF');

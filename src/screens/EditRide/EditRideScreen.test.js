@@ -1,7 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {fillField, pressButton} from '../../../test/interactions';
 import {buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord, renderGroupRideCopy, renderRideTab} from '../../../test/rideScreens';
 
 test('a bad value gets an error and the rest of the form is kept', async () => {
   await renderRideTab([]);
@@ -53,7 +53,7 @@ test('closing a changed form asks before discarding it', async () => {
 });
 
 test('the copy of a group ride offers conditions and no schedule', async () => {
-  await renderRideTab([buildRide(2, {type: 'group', groupRideId: 'a', tempC: null})]);
+  await renderGroupRideCopy({tempC: null});
   await pressButton('Add conditions');
 
   expect(await screen.findByLabelText('Temperature')).toBeVisible();

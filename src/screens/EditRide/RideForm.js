@@ -17,7 +17,7 @@ import {useToast} from '../../components/Toast';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {useCreateRide, useUpdateRide} from '../../data/hooks/useRideMutations';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {isScheduledByGroup} from '../../domain/rides';
+import {hasRideConditions, isScheduledByGroup} from '../../domain/rides';
 import {hasRideEnded} from '../../domain/rideSchedule';
 import {ConditionFields} from './ConditionFields';
 
@@ -42,6 +42,11 @@ export function RideForm({ride, draft}) {
 
   const isPast = hasRideEnded({dateTime, plannedMin}, now);
   const needsResult = !ride && isPast;
+  // "Add conditions" opens this form, so missing conditions come first, above the fold.
+  const lacksConditions = Boolean(ride) && !hasRideConditions(draft);
+  const conditionFields = (
+    <ConditionFields control={control} isPrefilled={!ride && draft.tempC != null} isPast={isPast} />
+  );
 
   const saveRide = values =>
     ride
@@ -63,6 +68,7 @@ export function RideForm({ride, draft}) {
           onPress={handleSave}
         />
       }>
+      {lacksConditions ? conditionFields : null}
       {ride && isScheduledByGroup(ride) ? (
         <RideHeadingCard ride={ride} today={today} note={t('edit.groupSchedule')} />
       ) : (
@@ -88,11 +94,7 @@ export function RideForm({ride, draft}) {
           </Card>
         </>
       )}
-      <ConditionFields
-        control={control}
-        isPrefilled={!ride && draft.tempC != null}
-        isPast={isPast}
-      />
+      {lacksConditions ? null : conditionFields}
       <DiscardGuard control={control} />
     </Screen>
   );

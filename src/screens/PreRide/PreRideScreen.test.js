@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {buildRaceResult, buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord, renderGroupRideCopy, renderRideTab} from '../../../test/rideScreens';
 import {toLocalDate} from '../../domain/dates';
 
 async function renderPlan(rideFields, {records = [], ...options} = {}) {
@@ -52,6 +52,13 @@ describe('the plan', () => {
 
     expect(await screen.findByText('Refill your 2 L pack once.')).toBeVisible();
     await expectSyncedRecord(api, 'profiles', {packSizeMl: 2000});
+  });
+
+  test('names the meeting point of a group ride', async () => {
+    await renderGroupRideCopy({meetPoint: 'Old mill'});
+    await pressButton('Open pre-ride plan');
+
+    expect(await screen.findByText('Old mill')).toBeVisible();
   });
 
   test('says when the pack needs no refill', async () => {
@@ -124,7 +131,8 @@ describe('ride options', () => {
   });
 
   test('the planned copy of a group ride cannot be cancelled or deleted', async () => {
-    await renderPlan({type: 'group', groupRideId: 'a'});
+    await renderGroupRideCopy();
+    await pressButton('Open pre-ride plan');
     await pressButton('Ride options');
     await screen.findByRole('button', {name: 'Repeat ride'});
 
