@@ -3,8 +3,8 @@ import {DiscardSheet} from './ConfirmSheet';
 import {SheetFrame} from './SheetFrame';
 
 /**
- * A bottom sheet, open while mounted. With `isDirty`, closing it asks first. iOS presents one modal
- * per parent, so a sheet that opens over another is rendered among that one's children.
+ * A bottom sheet, open while mounted. With `isDirty`, closing it asks first. A sheet that opens over
+ * another must be among that one's children, because iOS presents one modal at a time.
  */
 export function Sheet({isDirty, onClose, children, ...frameProps}) {
   const [isConfirming, setIsConfirming] = useState(false);

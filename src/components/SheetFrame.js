@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, RADII, SPACING} from '../theme';
 import {IconButton} from './IconButton';
+import {SheetModal} from './SheetModal';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 
@@ -25,57 +26,48 @@ export function SheetFrame({overline, title, headerAction, footer, onShow, onClo
   }, [offset]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onShow={onShow}
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
-          onPress={onClose}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, {paddingBottom: Math.max(insets.bottom, SPACING.lg)}, slideStyle]}>
-          <Row style={styles.header}>
-            <Column isFlexible>
-              {overline ? (
-                <Text variant="overline" color="secondaryText">
-                  {overline}
-                </Text>
-              ) : null}
-              <Text
-                role="heading"
-                variant="heading"
-                numberOfLines={3}
-                maxFontSizeMultiplier={1.3}
-                style={styles.title}>
-                {title}
+    <SheetModal label={title} onShow={onShow} onClose={onClose}>
+      <Pressable
+        accessible={false}
+        focusable={false}
+        style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
+        onPress={onClose}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, {paddingBottom: Math.max(insets.bottom, SPACING.lg)}, slideStyle]}>
+        <Row style={styles.header}>
+          <Column isFlexible>
+            {overline ? (
+              <Text variant="overline" color="secondaryText">
+                {overline}
               </Text>
-            </Column>
-            {headerAction}
-            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-          </Row>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+            ) : null}
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}>
+              {title}
+            </Text>
+          </Column>
+          {headerAction}
+          <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+        </Row>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </SheetModal>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  scrim: {flex: 1, backgroundColor: colors.scrim},
   backdrop: {flexGrow: 1},
   panel: {
     flexShrink: 1,

@@ -8,7 +8,7 @@ import {Sheet} from '../Sheet';
 /** Edits one name. `saveName` is a mutation that takes it. */
 export function NameSheet({title, initialName, saveName, onClose, ...fieldProps}) {
   const {t} = useTranslation();
-  const {control, formState, handleSubmit, setError} = useForm({
+  const {control, formState, handleSubmit, setError, setFocus} = useForm({
     defaultValues: {name: initialName},
   });
 
@@ -21,6 +21,7 @@ export function NameSheet({title, initialName, saveName, onClose, ...fieldProps}
     <Sheet
       title={title}
       isDirty={formState.isDirty}
+      onShow={() => setFocus('name')}
       onClose={onClose}
       footer={
         <Button label={t('actions.save')} isLoading={saveName.isPending} onPress={handleSave} />
@@ -29,7 +30,6 @@ export function NameSheet({title, initialName, saveName, onClose, ...fieldProps}
         control={control}
         name="name"
         isRequired
-        autoFocus
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={handleSave}

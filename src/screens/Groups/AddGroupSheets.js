@@ -31,7 +31,7 @@ export function JoinGroupSheet(props) {
 
 function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
   const {t} = useTranslation('groups');
-  const {control, formState, handleSubmit, setError} = useForm({
+  const {control, formState, handleSubmit, setError, setFocus} = useForm({
     values: {[field.name]: '', displayName: useDisplayName()},
     resetOptions: {keepDirtyValues: true},
   });
@@ -49,6 +49,7 @@ function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
     <Sheet
       title={t(`${textKey}.title`)}
       isDirty={Object.keys(formState.dirtyFields).length > 0}
+      onShow={() => setFocus(field.name)}
       onClose={onClose}
       footer={
         <>
@@ -67,7 +68,6 @@ function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
         label={t(`${textKey}.label`)}
         placeholder={t(`${textKey}.placeholder`)}
         isRequired
-        autoFocus
         returnKeyType="done"
         {...field}
       />
