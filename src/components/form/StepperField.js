@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {stepQuantity} from '../../domain/numberInput';
 import {formatDuration, formatQuantity} from '../../i18n/format';
-import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../../theme';
+import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../../theme';
 import {IconButton} from '../IconButton';
 import {Row} from '../Stack';
 import {Text} from '../Text';
@@ -123,7 +123,8 @@ const useStyles = createStyleHook(({colors}) => ({
     textAlign: 'center',
     color: colors.text,
   },
-  hiddenText: {color: 'transparent'},
+  // Android reads 'transparent', whose value is 0, as no color and draws the default one.
+  hiddenText: {color: applyAlpha(colors.text, 0)},
   summary: {
     position: 'absolute',
     inset: 0,
