@@ -26,7 +26,8 @@ async def get_current_user(
     )
     if renewed_token := renew_token_if_due(context, user):
         response.headers[SESSION_TOKEN_HEADER] = renewed_token
-        response.headers["Cache-Control"] = "no-store"
+    # The HTTP cache of a phone is on disk, where a response would outlast sign-out.
+    response.headers["Cache-Control"] = "no-store"
     return user
 
 

@@ -59,6 +59,10 @@ async def test_new_token_is_not_renewed(rider):
     assert "X-Session-Token" not in (await rider.get("/entitlement")).headers
 
 
+async def test_authenticated_response_is_not_cached(rider):
+    assert (await rider.get("/entitlement")).headers["Cache-Control"] == "no-store"
+
+
 async def test_old_token_is_replaced_by_a_new_one(rider, settings):
     backdate_token(rider, settings, days=89)
 
