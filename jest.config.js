@@ -8,8 +8,10 @@ const UI_DIRECTORIES = [
 ].map(directory => `<rootDir>/${directory}/`);
 const ES_MODULE_PACKAGES = [
   'react-native',
+  '@invertase',
   '@react-native',
   '@react-navigation',
+  '@sayem314',
   '@shopify',
   'd3-',
   'internmap',
@@ -37,6 +39,7 @@ const createPlatformProject = platform => ({
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   testMatch: UI_DIRECTORIES.map(directory => `${directory}**/*.test.js`),
+  testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.js$' : '\\.ios\\.test\\.js$'],
   testEnvironment: '<rootDir>/test/environment.js',
   resolver: '<rootDir>/test/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],

@@ -1,3 +1,4 @@
+import {Button} from '../src/components/Button';
 import {connectivity} from '../src/platform/connectivity';
 import {createPhotoFile} from '../src/platform/photoFile';
 import {createFakeCameraServices} from './camera/fakeCamera';
@@ -36,6 +37,7 @@ export const fakeNativeServices = {
   links: fakeLinks,
   notifications: fakeNotifications,
   share: {async shareText() {}, async shareFiles() {}},
+  SignInButton: props => <Button variant="inverse" {...props} />,
   tokenStorage: {
     loadSession: async () => devSettings.getState().session,
     saveSession: async session => devSettings.setState({session}),

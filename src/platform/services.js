@@ -12,6 +12,7 @@ import {links} from './links';
 import {notifications} from './notifications';
 import {photoPicker} from './photoPicker';
 import {share} from './share';
+import {SignInButton} from './SignInButton';
 import {createSocket} from './socket';
 import {tokenStorage} from './tokenStorage';
 
@@ -32,5 +33,6 @@ export const platformServices = {
   notifications,
   photoPicker,
   share,
+  SignInButton,
   tokenStorage,
 };

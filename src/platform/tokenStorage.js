@@ -9,7 +9,8 @@ const service = 'app.roost.rider.session';
 
 export const tokenStorage = {
   async loadSession() {
-    const credentials = await getGenericPassword({service});
+    // Android's Keystore can lose its key. Signing in again replaces the entry and keeps all records.
+    const credentials = await getGenericPassword({service}).catch(console.error);
     return credentials ? {userId: credentials.username, token: credentials.password} : null;
   },
   saveSession: ({userId, token}) =>

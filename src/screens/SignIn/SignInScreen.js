@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ErrorBanner} from '../../components/Banner';
 import {BrandBackdrop} from '../../components/BrandBackdrop';
-import {Button} from '../../components/Button';
 import {LegalLinks} from '../../components/LegalLinks';
 import {LogoMark} from '../../components/LogoMark';
 import {Screen} from '../../components/Screen';
@@ -14,7 +13,7 @@ import {SPACING, ThemeScope} from '../../theme';
 
 export function SignInScreen() {
   const {t} = useTranslation('entry');
-  const {config, links} = useServices();
+  const {config, links, SignInButton} = useServices();
   const {provider, signIn, isPending, error} = useSignIn();
 
   return (
@@ -33,12 +32,7 @@ export function SignInScreen() {
           </Text>
         </Column>
         <ErrorBanner error={error} />
-        <Button
-          variant="inverse"
-          label={t(`signIn.${provider}`)}
-          isLoading={isPending}
-          onPress={signIn}
-        />
+        <SignInButton label={t(`signIn.${provider}`)} isLoading={isPending} onPress={signIn} />
         <Column style={styles.legal}>
           <Text variant="caption" color="secondaryText" align="center">
             {t('signIn.consent')}

@@ -1,0 +1,14 @@
+import {trigger} from 'react-native-haptic-feedback';
+import {haptics} from './haptics';
+
+jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
+
+test.each([
+  ['playSuccess', 'notificationSuccess'],
+  ['playTick', 'impactLight'],
+  ['playAlert', 'notificationWarning'],
+])('%s triggers %s', (methodName, expectedType) => {
+  haptics[methodName]();
+
+  expect(trigger).toHaveBeenLastCalledWith(expectedType);
+});
