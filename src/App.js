@@ -11,6 +11,7 @@ import {useServices} from './data/hooks/useServices';
 import {initializeI18n} from './i18n';
 import {RootNavigator} from './navigation/RootNavigator';
 import {ThemeScope} from './theme';
+import {DARK_COLORS, LIGHT_COLORS} from './theme/colors';
 
 initializeI18n();
 
@@ -18,7 +19,7 @@ initializeI18n();
 export function App({services}) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={styles[scheme]}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeScope scheme={scheme}>
           <CrashBoundary>
@@ -43,6 +44,8 @@ function DeviceProvider({children}) {
   return <DeviceContext value={device}>{children}</DeviceContext>;
 }
 
+// The root is opaque because the native launch screen stays behind it.
 const styles = StyleSheet.create({
-  root: {flex: 1},
+  light: {flex: 1, backgroundColor: LIGHT_COLORS.background},
+  dark: {flex: 1, backgroundColor: DARK_COLORS.background},
 });
