@@ -1,8 +1,10 @@
-// Builds the release bundle of each platform, compiles it to Hermes bytecode and checks its sources.
+// Builds the release bundle of each platform, checks its sources and compiles it to Hermes bytecode.
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
+import nativeConfig from '../react-native.config.js';
 import {exitWithMessage, ROOT_DIRECTORY, runCommand} from './lib/processes.mjs';
 
+const MAX_BYTECODE_SIZE_MB = 6;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const HERMESC_PATH = path.join(
   ROOT_DIRECTORY,
@@ -10,6 +12,17 @@ const HERMESC_PATH = path.join(
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
 );
+
+/** Lists dev code, and libraries whose native module is not linked on `platform`. */
+function listForbiddenSources(sourceMapPath, platform) {
+  const unlinkedDirectories = Object.entries(nativeConfig.dependencies)
+    .filter(([, {platforms}]) => platforms[platform] === null)
+    .map(([name]) => `node_modules/${name}/`);
+  const directories = ['dev/', 'test/', 'e2e/', ...unlinkedDirectories];
+  return JSON.parse(readFileSync(sourceMapPath, 'utf8'))
+    .sources.map(source => path.relative(ROOT_DIRECTORY, source))
+    .filter(source => directories.some(directory => source.startsWith(directory)));
+}
 
 mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
 
@@ -23,12 +36,11 @@ for (const platform of ['ios', 'android']) {
     '--entry-file=index.js',
     `--bundle-output=${outputPath}.jsbundle`,
     `--sourcemap-output=${outputPath}.map`,
+    `--assets-dest=${outputPath}`,
   ]);
-  const devSources = JSON.parse(readFileSync(`${outputPath}.map`, 'utf8'))
-    .sources.map(source => path.relative(ROOT_DIRECTORY, source))
-    .filter(source => /^(dev|test|e2e)\//.test(source));
-  if (devSources.length > 0) {
-    exitWithMessage(`The ${platform} release bundle contains ${devSources.join(', ')}`);
+  const forbiddenSources = listForbiddenSources(`${outputPath}.map`, platform);
+  if (forbiddenSources.length > 0) {
+    exitWithMessage(`The ${platform} release bundle contains ${forbiddenSources.join(', ')}`);
   }
   // The flags of the React Native Gradle plugin's release build.
   runCommand(HERMESC_PATH, [
@@ -39,7 +51,9 @@ for (const platform of ['ios', 'android']) {
     `-out=${outputPath}.hbc`,
     `${outputPath}.jsbundle`,
   ]);
-  console.log(
-    `${platform}: ${(statSync(`${outputPath}.hbc`).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
-  );
+  const sizeMb = statSync(`${outputPath}.hbc`).size / 1e6;
+  console.log(`${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode`);
+  if (sizeMb >= MAX_BYTECODE_SIZE_MB) {
+    exitWithMessage(`The ${platform} bytecode must be under ${MAX_BYTECODE_SIZE_MB} MB`);
+  }
 }
