@@ -30,6 +30,7 @@ test('diary', async ({page}) => {
   await captureScreen(page, 'food-days');
   await chooseOption(page, /^Yesterday/);
   await quickAddCalories(page, '600');
+  await page.getByText('Added Quick calories').waitFor();
   await page.clock.fastForward(6000);
   await page.getByRole('img', {name: /kcal over/}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'food-past-day-over');

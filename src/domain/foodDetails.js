@@ -1,6 +1,6 @@
 // The details of a food are what its label prints: `{name, servingGrams, kcal, proteinG, carbsG,
 // fatG}`, with the `grams` eaten.
-import {REFERENCE_GRAMS} from './foods';
+import {isValidAmount, REFERENCE_GRAMS} from './foods';
 import {convertToPer100g, PER_100G_FIELDS, scaleNutrients} from './nutrients';
 
 const NO_NUTRIENTS = {kcal: null, proteinG: null, carbsG: null, fatG: null};
@@ -12,7 +12,7 @@ export function getFoodDetails({item, servingGrams = REFERENCE_GRAMS, name = ''}
     name: item?.food.name ?? name,
     servingGrams,
     ...(item ? scaleNutrients(item.food, servingGrams) : NO_NUTRIENTS),
-    grams: item && item.grams !== servingGrams ? item.grams : null,
+    grams: isValidAmount(item?.grams) && item.grams !== servingGrams ? item.grams : null,
   };
 }
 
