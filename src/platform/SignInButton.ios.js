@@ -1,4 +1,5 @@
 import {AppleButton} from '@invertase/react-native-apple-authentication';
+import {View} from 'react-native';
 import {Button} from '../components/Button';
 
 const HEIGHT = 56;
@@ -8,13 +9,17 @@ export function SignInButton({label, isLoading, onPress}) {
   if (isLoading) {
     return <Button variant="inverse" label={label} isLoading />;
   }
+  // Fabric can draw this legacy view at its native parent's origin, so it gets its own parent.
   return (
-    <AppleButton
-      buttonStyle={AppleButton.Style.WHITE}
-      buttonType={AppleButton.Type.CONTINUE}
-      cornerRadius={HEIGHT / 2}
-      style={{height: HEIGHT}}
-      onPress={onPress}
-    />
+    <View collapsable={false}>
+      <AppleButton
+        accessibilityLabel={label}
+        buttonStyle={AppleButton.Style.WHITE}
+        buttonType={AppleButton.Type.CONTINUE}
+        cornerRadius={HEIGHT / 2}
+        style={{width: '100%', height: HEIGHT}}
+        onPress={onPress}
+      />
+    </View>
   );
 }

@@ -8,7 +8,7 @@ test('reports a press', () => {
   const onPress = jest.fn();
   render(<SignInButton label="Continue" onPress={onPress} />);
 
-  fireEvent.press(screen.root);
+  fireEvent.press(screen.getByLabelText('Continue'));
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });
