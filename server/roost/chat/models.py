@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, func
+from sqlalchemy import BigInteger, Identity, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roost.auth.models import create_user_foreign_key
@@ -11,10 +11,11 @@ from roost.groups.models import create_group_foreign_key
 
 class ChatMessage(Base):
     __tablename__ = "chat_messages"
-    __table_args__ = (UniqueConstraint("user_id", "client_id"), Index(None, "group_id", "id"))
+    __table_args__ = (UniqueConstraint("user_id", "client_id"),)
 
+    # Given an index on `id` alone, the planner pages a long chat by scanning every group's rows.
+    group_id: Mapped[UUID] = mapped_column(create_group_foreign_key(), primary_key=True)
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    group_id: Mapped[UUID] = mapped_column(create_group_foreign_key())
     user_id: Mapped[UUID] = mapped_column(create_user_foreign_key())
     client_id: Mapped[str]
     text: Mapped[str]

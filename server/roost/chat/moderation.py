@@ -32,7 +32,7 @@ async def resolve_reports(session: AsyncSession, message_id: int, *, should_dele
     """Remove the reports of a message and return their count."""
     statement = delete(MessageReport).where(MessageReport.message_id == message_id)
     reporter_ids = (await session.scalars(statement.returning(MessageReport.reporter_id))).all()
-    message = await session.get(ChatMessage, message_id)
+    message = await session.scalar(select(ChatMessage).where(ChatMessage.id == message_id))
     if should_delete and reporter_ids and message:
         erase_message(message)
     return len(reporter_ids)

@@ -84,8 +84,8 @@ async def advance_read_marker(session: AsyncSession, member: GroupMember, messag
 
 
 async def get_message(session: AsyncSession, member: GroupMember, message_id: int) -> ChatMessage:
-    message = await session.get(ChatMessage, message_id)
-    if message is None or message.is_deleted or message.group_id != member.group_id:
+    message = await session.get(ChatMessage, (member.group_id, message_id))
+    if message is None or message.is_deleted:
         raise MessageNotFoundError("The group has no message with this messageId")
     return message
 

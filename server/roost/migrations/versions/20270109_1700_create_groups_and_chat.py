@@ -103,13 +103,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_chat_messages_user_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.PrimaryKeyConstraint("group_id", "id", name=op.f("pk_chat_messages")),
         sa.UniqueConstraint(
             "user_id", "client_id", name=op.f("uq_chat_messages_user_id_client_id")
         ),
-    )
-    op.create_index(
-        op.f("ix_chat_messages_group_id_id"), "chat_messages", ["group_id", "id"], unique=False
     )
     op.create_table(
         "group_members",
@@ -190,7 +187,6 @@ def downgrade() -> None:
     op.drop_table("group_rides")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
     op.drop_table("group_members")
-    op.drop_index(op.f("ix_chat_messages_group_id_id"), table_name="chat_messages")
     op.drop_table("chat_messages")
     op.drop_index(op.f("ix_user_blocks_blocked_user_id"), table_name="user_blocks")
     op.drop_table("user_blocks")
