@@ -18,6 +18,8 @@ class Entitlement(Base):
     state: Mapped[EntitlementState] = mapped_column(Text)
     expires_at: Mapped[datetime | None]
     has_used_trial: Mapped[bool]
+    # The store subscription that set `state`. Null for the server's own trial.
+    transaction_id: Mapped[str | None]
 
 
 class StoreTransaction(Base):

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -86,15 +86,21 @@ async def _start_trial(session: AsyncSession, user_id: UUID) -> None:
     entitlement.state = "trial"
     entitlement.expires_at = datetime.now(UTC) + TRIAL_DURATION
     entitlement.has_used_trial = True
+    entitlement.transaction_id = None
 
 
 async def _apply_receipt(session: AsyncSession, user_id: UUID, receipt: VerifiedReceipt) -> None:
     statement = insert(StoreTransaction).values(id=receipt.transaction_id, user_id=user_id)
-    await session.execute(statement.on_conflict_do_nothing())
+    is_new = await session.scalar(statement.on_conflict_do_nothing().returning(true()))
     transaction = await session.get_one(StoreTransaction, receipt.transaction_id)
     if transaction.user_id != user_id:
         raise ReceiptInvalidError("The receipt belongs to another account")
     entitlement = await _lock_entitlement(session, user_id)
+    # A phone keeps reporting an expired subscription after a trial or another store's has begun.
+    is_superseded = not is_new and receipt.transaction_id != entitlement.transaction_id
+    if is_superseded and receipt.state == "expired":
+        return
+    entitlement.transaction_id = receipt.transaction_id
     entitlement.state = receipt.state
     entitlement.expires_at = receipt.expires_at
     entitlement.has_used_trial |= receipt.state == "trial"

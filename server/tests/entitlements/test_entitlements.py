@@ -98,6 +98,17 @@ async def test_receipt_can_expire_a_subscription_early(rider):
     assert await get_state(rider) == "expired"
 
 
+@pytest.mark.parametrize("later_body", [{"state": "trial"}, create_receipt_body("active")])
+async def test_expired_earlier_subscription_does_not_end_a_later_entitlement(rider, later_body):
+    expired_body = create_receipt_body("expired")
+    await rider.put("/entitlement", json=expired_body)
+    await rider.put("/entitlement", json=later_body)
+
+    await rider.put("/entitlement", json=expired_body)
+
+    assert await get_state(rider) == later_body["state"]
+
+
 async def test_receipt_belongs_to_one_account(rider, create_rider):
     body = create_receipt_body("active")
     await rider.put("/entitlement", json=body)
