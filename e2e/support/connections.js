@@ -19,7 +19,8 @@ export function createAthlete() {
     id,
     setActivities: activities => sendRequest('PUT', `${devPath}/activities`, activities),
     revokeAccess: () => sendRequest('DELETE', `${devPath}/tokens`),
-    sendEvent: event => sendRequest('POST', '/strava/webhook', {owner_id: id, ...event}),
+    sendEvent: event =>
+      sendRequest('POST', '/strava/webhook/fake-verify-token', {owner_id: id, ...event}),
   };
 }
 

@@ -30,7 +30,7 @@ async def revoke_strava_token(
 
 
 async def _limit_confirmations(context: AppContext, user_id: UUID) -> None:
-    """Defer the job above the limit, so that forged events cannot exhaust Strava's quota."""
+    """Defer the job above the limit, so that one athlete cannot exhaust Strava's quota."""
     limit = context.settings.strava_rate_limit
     await context.rate_limiter.enforce_limit(limit, scope="strava_event", key=user_id)
 

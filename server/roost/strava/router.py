@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 from urllib.parse import urlencode
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Path, Query
 from fastapi.responses import RedirectResponse
 
 from roost.auth.dependencies import CurrentUser
@@ -21,6 +21,9 @@ from roost.strava.schemas import (
 DEEP_LINK_URL = "roost://connections"
 
 router = APIRouter(tags=["strava"])
+
+# Events carry no signature or token, so the secret is part of the subscribed URL.
+VerifyToken = Annotated[str, Path(alias="verifyToken")]
 
 
 @router.post("/strava/authorization")
@@ -66,16 +69,19 @@ async def list_strava_activities(
     return await activities.list_recordings(context, user.id, day_count)
 
 
-@router.get("/strava/webhook")
+@router.get("/strava/webhook/{verifyToken}")
 async def validate_strava_webhook(
-    context: Context,
-    verify_token: Annotated[str, Query(alias="hub.verify_token")],
+    verify_token: VerifyToken,
     challenge: Annotated[str, Query(alias="hub.challenge")],
+    context: Context,
 ) -> dict[str, str]:
     service.check_verify_token(context, verify_token)
     return {"hub.challenge": challenge}
 
 
-@router.post("/strava/webhook")
-async def receive_strava_event(body: StravaEvent, context: Context) -> None:
+@router.post("/strava/webhook/{verifyToken}")
+async def receive_strava_event(
+    verify_token: VerifyToken, body: StravaEvent, context: Context
+) -> None:
+    service.check_verify_token(context, verify_token)
     await service.enqueue_event(context, body)

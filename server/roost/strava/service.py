@@ -55,7 +55,7 @@ def check_verify_token(context: AppContext, verify_token: str) -> None:
     if client is None or not secrets.compare_digest(
         verify_token.encode(), client.config.webhook_verify_token.encode()
     ):
-        raise ForbiddenError("hub.verify_token does not match STRAVA_WEBHOOK_VERIFY_TOKEN")
+        raise ForbiddenError("verifyToken does not match STRAVA_WEBHOOK_VERIFY_TOKEN")
 
 
 async def enqueue_event(context: AppContext, event: StravaEvent) -> None:

@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.context import AppContext
 from roost.providers.strava.client import StravaClient
@@ -33,25 +34,45 @@ def encrypt_tokens(context: AppContext, tokens: Tokens) -> dict[str, object]:
 @asynccontextmanager
 async def use_access_token(context: AppContext, user_id: UUID) -> AsyncIterator[str]:
     """Yield a current access token. A `StravaExpiredError` marks the connection expired."""
-    update_connection = update(StravaConnection).where(StravaConnection.user_id == user_id)
+    async with context.database.open_session() as session:
+        connection = _check_connection(await session.get(StravaConnection, user_id))
     try:
-        # A refresh invalidates the previous refresh token, so the lock lasts until the commit.
-        async with context.database.open_session() as session:
-            connection = await session.get(StravaConnection, user_id, with_for_update=True)
-            if connection is None:
-                raise StravaNotConnectedError("The account has no Strava connection")
-            grant_id = connection.grant_id
-            if connection.is_expired:
-                raise StravaExpiredError("The Strava connection has expired")
-            access_token = context.token_cipher.decrypt(connection.encrypted_access_token)
-            if connection.access_token_expires_at < datetime.now(UTC) + REFRESH_MARGIN:
-                refresh_token = context.token_cipher.decrypt(connection.encrypted_refresh_token)
-                tokens = await get_client(context).refresh_tokens(refresh_token)
-                await session.execute(update_connection.values(encrypt_tokens(context, tokens)))
-                access_token = tokens.access_token
-        yield access_token
+        if _is_refresh_due(connection):
+            # A refresh waits for Strava on a pooled connection, so only one runs at a time.
+            async with get_client(context).refresh_lock, context.database.open_session() as session:
+                connection = await _refresh_tokens(context, session, user_id)
+        yield context.token_cipher.decrypt(connection.encrypted_access_token)
     except StravaExpiredError:
+        statement = update(StravaConnection).filter_by(
+            user_id=user_id, grant_id=connection.grant_id
+        )
         async with context.database.open_session() as session:
-            update_grant = update_connection.where(StravaConnection.grant_id == grant_id)
-            await session.execute(update_grant.values(is_expired=True))
+            await session.execute(statement.values(is_expired=True))
         raise
+
+
+async def _refresh_tokens(
+    context: AppContext, session: AsyncSession, user_id: UUID
+) -> StravaConnection:
+    # A refresh invalidates the previous refresh token, so the row lock lasts until the commit.
+    connection = _check_connection(
+        await session.get(StravaConnection, user_id, with_for_update=True)
+    )
+    if _is_refresh_due(connection):
+        refresh_token = context.token_cipher.decrypt(connection.encrypted_refresh_token)
+        tokens = await get_client(context).refresh_tokens(refresh_token)
+        for column_name, value in encrypt_tokens(context, tokens).items():
+            setattr(connection, column_name, value)
+    return connection
+
+
+def _check_connection(connection: StravaConnection | None) -> StravaConnection:
+    if connection is None:
+        raise StravaNotConnectedError("The account has no Strava connection")
+    if connection.is_expired:
+        raise StravaExpiredError("The Strava connection has expired")
+    return connection
+
+
+def _is_refresh_due(connection: StravaConnection) -> bool:
+    return connection.access_token_expires_at < datetime.now(UTC) + REFRESH_MARGIN

@@ -10,8 +10,8 @@ PUBLIC_ROUTES = {
     "GET /health",
     "POST /auth/session",
     "GET /strava/callback",
-    "GET /strava/webhook",
-    "POST /strava/webhook",
+    "GET /strava/webhook/{verifyToken}",
+    "POST /strava/webhook/{verifyToken}",
 }
 
 

@@ -1,8 +1,10 @@
 import asyncio
 from dataclasses import replace
 
+import httpx
 import pytest
 
+from roost.providers.strava.client import StravaClient
 from tests.support.strava import connect_strava, get_connection_status
 
 
@@ -29,6 +31,29 @@ async def test_concurrent_imports_refresh_once(expiring_rider, fake_strava):
 
     assert [response.status_code for response in responses] == [200, 200, 200, 200]
     assert fake_strava.request_paths.count("/oauth/token") == 1
+
+
+async def test_stalled_refreshes_leave_database_connections_for_other_routes(
+    expiring_rider, context
+):
+    refresh_started, refresh_released = asyncio.Event(), asyncio.Event()
+
+    async def stall_request(request):
+        refresh_started.set()
+        await refresh_released.wait()
+        return httpx.Response(504)
+
+    http_client = httpx.AsyncClient(transport=httpx.MockTransport(stall_request))
+    strava = StravaClient(http_client, context.providers.strava.config)
+    context.providers = replace(context.providers, strava=strava)
+    imports = asyncio.gather(*[expiring_rider.get("/strava/activities") for _ in range(10)])
+    await refresh_started.wait()
+
+    response = await expiring_rider.get("/entitlement")
+    refresh_released.set()
+    await imports
+
+    assert response.status_code == 200
 
 
 async def test_strava_401_expires_the_connection_without_signing_out(connected_rider, athlete):

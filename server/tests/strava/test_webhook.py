@@ -29,7 +29,7 @@ async def importing_rider(connected_rider, athlete):
 def send_event(client, providers):
     async def send_event(event):
         body = {"owner_id": ATHLETE_ID, "subscription_id": 1, "event_time": 1813000000} | event
-        assert (await client.post("/strava/webhook", json=body)).status_code == 200
+        (await client.post("/strava/webhook/fake-verify-token", json=body)).raise_for_status()
         await providers.job_queue.wait_until_idle()
 
     return send_event
@@ -37,7 +37,7 @@ def send_event(client, providers):
 
 async def validate_subscription(client, verify_token):
     params = {"hub.mode": "subscribe", "hub.challenge": "abc", "hub.verify_token": verify_token}
-    return await client.get("/strava/webhook", params=params)
+    return await client.get(f"/strava/webhook/{verify_token}", params=params)
 
 
 async def test_validation_echoes_the_challenge(client):
@@ -48,6 +48,12 @@ async def test_validation_echoes_the_challenge(client):
 
 async def test_validation_refuses_another_verify_token(client):
     assert (await validate_subscription(client, "other")).status_code == 403
+
+
+async def test_event_with_another_verify_token_is_refused(client):
+    body = DEAUTHORIZATION | {"owner_id": ATHLETE_ID}
+
+    assert (await client.post("/strava/webhook/other", json=body)).status_code == 403
 
 
 async def test_deauthorization_removes_the_connection_and_all_values(

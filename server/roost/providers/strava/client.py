@@ -1,3 +1,4 @@
+import asyncio
 import time
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -45,6 +46,7 @@ class StravaClient:
 
     def __init__(self, http_client: httpx.AsyncClient, config: StravaConfig) -> None:
         self.config = config
+        self.refresh_lock = asyncio.Lock()
         self._http_client = http_client
         self._quota = RequestQuota()
 
