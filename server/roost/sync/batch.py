@@ -33,6 +33,8 @@ def parse_mutation(payload: object) -> Mutation | MalformedMutation:
 def _merge_fields(mutation: Mutation, stored_fields: dict[str, Any]) -> dict[str, Any]:
     merged_fields = stored_fields | (mutation.fields or {})
     fields = {name: value for name, value in merged_fields.items() if value is not None}
+    if fields.get("id") == mutation.id:
+        del fields["id"]
     try:
         RECORD_SCHEMAS[mutation.collection].model_validate(fields)
     except ValidationError as error:

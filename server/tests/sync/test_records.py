@@ -103,6 +103,21 @@ async def test_rejection_names_the_invalid_field(rider, collection, field, value
     assert [item["field"] for item in error["details"]["fields"]] == [field]
 
 
+async def test_ride_accepts_an_external_id(rider):
+    mutation = create_mutation("create", "rides", "ride", RIDE | {"externalId": "17"})
+
+    assert get_statuses(await post_sync(rider, mutation)) == ["applied"]
+
+
+@pytest.mark.parametrize(("field_id", "expected_fields"), [("drink", [DRINK]), ("other", [])])
+async def test_fields_may_repeat_only_the_records_own_id(rider, field_id, expected_fields):
+    mutation = create_mutation("create", "drinks", "drink", DRINK | {"id": field_id})
+
+    response = await post_sync(rider, mutation)
+
+    assert [record["fields"] for record in response["records"]] == expected_fields
+
+
 async def test_position_is_checked_against_the_stored_field_size(rider):
     await post_sync(rider, create_mutation("create", "rides", "race", RIDE | {"fieldSize": 10}))
 

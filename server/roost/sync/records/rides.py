@@ -36,6 +36,7 @@ class Ride(RecordSchema):
     group_id: Identifier | None = None
     meet_point: str | None = Field(default=None, max_length=200)
     attendance: Literal["going", "not_going"] | None = None
+    external_id: Identifier | None = None
     strava_activity: ImportedActivity | None = None
     health_activity: ImportedActivity | None = None
     is_manual_match: bool | None = None
