@@ -1,20 +1,9 @@
-from collections.abc import Awaitable, Callable
-from uuid import UUID
-
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from roost.core.database import Database
 from roost.core.encryption import TokenCipher
 from roost.core.rate_limits import RateLimiter
 from roost.core.settings import Settings
 from roost.core.sockets import Sockets
 from roost.providers.container import Providers
-
-# Called with the user id inside the deleting transaction, while the user's rows still exist.
-# An exception cancels the deletion. Use `run_after_commit` for notifications.
-AccountDeletionHook = Callable[["AppContext", AsyncSession, UUID], Awaitable[None]]
-# Called with the id of the auth session, after its revocation has committed.
-SignOutHook = Callable[["AppContext", UUID], Awaitable[None]]
 
 
 class AppContext:
@@ -27,8 +16,6 @@ class AppContext:
         self.rate_limiter = RateLimiter(settings.redis_url)
         self.sockets = Sockets(settings.redis_url)
         self.token_cipher = TokenCipher(settings.token_encryption_keys)
-        self.account_deletion_hooks: list[AccountDeletionHook] = []
-        self.sign_out_hooks: list[SignOutHook] = []
 
     async def close(self) -> None:
         await self.sockets.server.shutdown()

@@ -11,12 +11,12 @@ from pydantic.json_schema import models_json_schema
 
 from roost.accounts.router import router as accounts_router
 from roost.auth.router import router as auth_router
-from roost.auth.sockets import close_session_sockets, register_event, register_handshake
+from roost.auth.sockets import register_event, register_handshake
 from roost.chat.delivery import send_message
 from roost.chat.router import router as chat_router
 from roost.chat.schemas import MessageRequest
 from roost.consent.router import router as consent_router
-from roost.context import AccountDeletionHook, AppContext, SignOutHook
+from roost.context import AppContext
 from roost.core.errors import ErrorBody
 from roost.core.logging import configure_logging
 from roost.core.settings import ProductionSettings, Settings, load_settings
@@ -24,7 +24,6 @@ from roost.entitlements.router import router as entitlements_router
 from roost.foods.router import router as foods_router
 from roost.groups.router import router as groups_router
 from roost.groups.schemas import StatusRequest
-from roost.groups.service import leave_all_groups
 from roost.groups.statuses import update_status
 from roost.health.router import router as health_router
 from roost.http.access_log import AccessLogMiddleware
@@ -36,7 +35,6 @@ from roost.plans.router import router as plans_router
 from roost.providers.container import Providers
 from roost.providers.production import create_production_providers
 from roost.strava.router import router as strava_router
-from roost.strava.service import revoke_strava_access
 from roost.sync.records.collections import RECORD_SCHEMAS
 from roost.sync.router import router as sync_router
 
@@ -54,8 +52,6 @@ ROUTERS = [
     strava_router,
     sync_router,
 ]
-ACCOUNT_DELETION_HOOKS: list[AccountDeletionHook] = [leave_all_groups, revoke_strava_access]
-SIGN_OUT_HOOKS: list[SignOutHook] = [close_session_sockets]
 # Overrides of the default body size limit.
 MAX_BODY_BYTES_BY_PATH: dict[str, int] = {MEAL_PATH: MAX_MEAL_BODY_BYTES}
 
@@ -82,8 +78,6 @@ def _create_api() -> FastAPI:
 
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
     context = AppContext(settings, providers)
-    context.account_deletion_hooks.extend(ACCOUNT_DELETION_HOOKS)
-    context.sign_out_hooks.extend(SIGN_OUT_HOOKS)
     register_handshake(context)
     register_event(context, "chat:send", MessageRequest, send_message)
     register_event(context, "status:update", StatusRequest, update_status)

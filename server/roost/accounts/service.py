@@ -6,15 +6,19 @@ from roost.accounts.jobs import revoke_apple_token
 from roost.auth.models import DeletedAccount, User
 from roost.auth.user_ids import hash_user_id
 from roost.context import AppContext
+from roost.groups.service import leave_all_groups, lock_user_groups
+from roost.strava.service import revoke_strava_access
 
 
 async def delete_account(context: AppContext, session: AsyncSession, user_id: UUID) -> None:
-    # The lock blocks new rows that reference the user, so the hooks see all of them.
+    # Group operations lock a group before its members' user rows. The reverse order deadlocks.
+    await lock_user_groups(session, user_id)
+    # This lock blocks new rows that reference the user, so the steps below see all of them.
     user = await session.get(User, user_id, with_for_update=True)
     if user is None:
         return
-    for hook in context.account_deletion_hooks:
-        await hook(context, session, user_id)
+    await leave_all_groups(context, session, user_id)
+    await revoke_strava_access(context, session, user_id)
     await session.delete(user)
     session.add(DeletedAccount(user_id_digest=hash_user_id(user_id)))
     await session.flush()

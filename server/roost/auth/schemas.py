@@ -5,6 +5,8 @@ from pydantic import Field
 
 from roost.core.schemas import Schema
 
+MAX_DISPLAY_NAME_LENGTH = 40
+
 
 class SignInRequest(Schema):
     provider: Literal["apple", "google"]

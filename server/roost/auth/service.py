@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.auth.models import AuthSession, DeletedAccount, User
-from roost.auth.schemas import SignInRequest, SignInResponse
+from roost.auth.schemas import MAX_DISPLAY_NAME_LENGTH, SignInRequest, SignInResponse
 from roost.auth.tokens import (
     TOKEN_LIFETIME,
     TOKEN_RENEWAL_AGE,
@@ -20,6 +20,7 @@ from roost.auth.user_ids import derive_user_id, hash_user_id
 from roost.context import AppContext
 from roost.core.database import run_after_commit
 from roost.core.errors import UnauthorizedError
+from roost.core.schemas import collapse_whitespace
 from roost.providers.identity.protocols import IdentityCredential, VerifiedIdentity
 
 # Built once, because every request runs it.
@@ -52,12 +53,13 @@ async def _upsert_user(
 ) -> UUID:
     refresh_token = identity.refresh_token
     encrypted_token = context.token_cipher.encrypt(refresh_token) if refresh_token else None
+    display_name = collapse_whitespace(request.display_name or identity.display_name or "")
     secret = context.settings.session_secret
     statement = insert(User).values(
         id=await derive_user_id(session, secret, request.provider, identity.subject),
         provider=request.provider,
         subject=identity.subject,
-        display_name=(request.display_name or "").strip() or identity.display_name,
+        display_name=display_name[:MAX_DISPLAY_NAME_LENGTH] or None,
         encrypted_apple_refresh_token=encrypted_token,
     )
     upsert = statement.on_conflict_do_update(
@@ -96,5 +98,5 @@ def renew_token_if_due(context: AppContext, user: AuthenticatedUser) -> str | No
 
 async def sign_out(context: AppContext, session: AsyncSession, session_id: UUID) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.id == session_id))
-    for hook in context.sign_out_hooks:
-        run_after_commit(session, partial(hook, context, session_id))
+    # Withholds even the events whose recipients were read before this commit.
+    run_after_commit(session, partial(context.sockets.close_session, session_id))

@@ -4,7 +4,6 @@ import logging
 from collections.abc import Awaitable, Callable
 from http import HTTPStatus
 from typing import Any, TypeVar
-from uuid import UUID
 
 from pydantic import BaseModel, ValidationError
 from socketio import exceptions
@@ -68,8 +67,3 @@ def register_event(
         return {"data": result.model_dump(mode="json")}
 
     context.sockets.server.on(event, handle_event)
-
-
-async def close_session_sockets(context: AppContext, session_id: UUID) -> None:
-    """Withhold even the events whose recipients were read before the sign-out committed."""
-    await context.sockets.close_session(session_id)

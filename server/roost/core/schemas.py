@@ -15,6 +15,10 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
 def reject_unstorable_text(value: ValueT) -> ValueT:
     if isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
         raise ValueError("text must not contain NUL or a lone surrogate")

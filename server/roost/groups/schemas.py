@@ -4,19 +4,17 @@ from uuid import UUID
 
 from pydantic import AfterValidator, BeforeValidator, ConfigDict, EmailStr, Field
 
-from roost.core.schemas import Schema
+from roost.auth.schemas import MAX_DISPLAY_NAME_LENGTH
+from roost.core.schemas import Schema, collapse_whitespace
 from roost.groups.codes import normalize_code
 from roost.groups.models import Attendance
 from roost.sync.records.base import DateTimeText, Rating
 from roost.sync.records.readiness import Band
 from roost.sync.records.rides import PlannedMin
 
-
-def _collapse_whitespace(value: object) -> object:
-    return " ".join(value.split()) if isinstance(value, str) else value
-
-
-SINGLE_LINE = BeforeValidator(_collapse_whitespace)
+SINGLE_LINE = BeforeValidator(
+    lambda value: collapse_whitespace(value) if isinstance(value, str) else value
+)
 
 
 class RowSchema(Schema):
@@ -38,7 +36,9 @@ class InvitationRequest(Schema):
 
 
 class DisplayNameRequest(Schema):
-    display_name: Annotated[str, Field(min_length=1, max_length=40), SINGLE_LINE]
+    display_name: Annotated[
+        str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), SINGLE_LINE
+    ]
 
 
 class DisplayNameResponse(Schema):

@@ -74,8 +74,12 @@ async def leave_group(
     await _delete_membership(context, session, group, user_id)
 
 
+async def lock_user_groups(session: AsyncSession, user_id: UUID) -> None:
+    statement = select(Group.id).join(GroupMember).where(GroupMember.user_id == user_id)
+    await session.execute(statement.order_by(Group.id).with_for_update(of=Group, key_share=True))
+
+
 async def leave_all_groups(context: AppContext, session: AsyncSession, user_id: UUID) -> None:
-    """The account deletion hook. The user's messages go with the cascade of the user row."""
     for group_id in await list_user_group_ids(session, user_id):
         # The owner may have removed the user since the list was read.
         with suppress(GroupNotFoundError):

@@ -4,6 +4,7 @@ from typing import Self
 
 from pydantic import model_validator
 
+from roost.core.schemas import collapse_whitespace
 from roost.meals.schemas import MealItem
 from roost.providers.language_model import InvalidModelOutputError
 from roost.providers.structured_output import ModelOutput
@@ -51,7 +52,7 @@ def _round_item(item: MealItemOutput) -> MealItem:
     grams = max(1, round(item.grams))
     # The app derives per-100 g values from the rounded weight, and those have bounds too.
     return MealItem(
-        name=" ".join(item.name.split())[:MAX_FOOD_NAME_LENGTH],
+        name=collapse_whitespace(item.name)[:MAX_FOOD_NAME_LENGTH],
         grams=grams,
         kcal=min(round(item.kcal), grams * MAX_KCAL_PER_100G // 100),
         protein_g=min(round(item.protein_g, 1), grams),

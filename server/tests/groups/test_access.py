@@ -1,6 +1,8 @@
 import pytest
 from socketio import exceptions
 
+from roost.auth.service import authenticate_token
+from roost.groups.schemas import GroupEvent
 from roost.main import create_openapi_document
 from tests.support.groups import (
     RecordingSocket,
@@ -150,6 +152,18 @@ async def test_an_open_socket_stops_sending(group, member_socket, revoke_access,
     acknowledgement = await member_socket.send_message(group.id, "Hello")
 
     assert acknowledgement["error"]["code"] == expected_code
+
+
+async def test_sign_out_withholds_an_event_whose_recipients_were_already_read(
+    group, member_socket, context
+):
+    user = await authenticate_token(context, group.member.token)
+
+    await sign_out_member(group)
+    payload = GroupEvent(group_id=group.id)
+    await context.sockets.emit_event("group:update", payload, [user.session_id])
+
+    assert await member_socket.list_event_names() == []
 
 
 async def test_a_removed_member_is_told_to_refetch(group, member_socket):

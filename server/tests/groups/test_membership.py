@@ -139,3 +139,20 @@ async def test_a_lapsed_rider_can_leave(group):
     await group.member.delete(f"/memberships/{group.id}")
 
     assert await get_json(group.member, "/memberships") == []
+
+
+async def test_owner_and_successor_can_delete_their_accounts_concurrently(group):
+    responses = await asyncio.gather(
+        group.owner.delete("/account"), group.member.delete("/account")
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_name"), [("Sam\n\nRider", "Sam Rider"), ("x" * 200, "x" * 40)], ids=range(2)
+)
+async def test_name_from_sign_in_has_the_bounds_of_a_display_name(rider, name, expected_name):
+    await rider.sign_in("named", displayName=name)
+
+    assert await get_json(rider, "/account/display-name") == {"displayName": expected_name}

@@ -10,8 +10,8 @@ class Rider(httpx.AsyncClient):
     user_id: UUID
     token: str
 
-    async def sign_in(self, name, provider="apple"):
-        body = {"provider": provider, "identityToken": f"dev:{name}"}
+    async def sign_in(self, name, provider="apple", **fields):
+        body = {"provider": provider, "identityToken": f"dev:{name}"} | fields
         if provider == "apple":
             body["authorizationCode"] = "code"
         session = (await self.post("/auth/session", json=body)).raise_for_status().json()
