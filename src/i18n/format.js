@@ -1,7 +1,11 @@
 import {t} from 'i18next';
 import moment from 'moment';
+import {countDaysBetween} from '../domain/dates';
 import {roundToDecimals} from '../domain/units';
 
+export const MISSING_VALUE_TEXT = '–';
+
+const RELATIVE_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
 const DATE_FORMATS = {
   full: 'dddd D MMMM',
   medium: 'ddd D MMM',
@@ -22,9 +26,18 @@ export function formatNumber(value, decimals = 0) {
     .replace('-', '−');
 }
 
+export function formatSignedNumber(value, decimals) {
+  const text = formatNumber(value, decimals);
+  return value > 0 && text !== '0' ? `+${text}` : text;
+}
+
 /** Formats a metric value in `unit`, without the symbol. */
 export function formatValue(metricValue, unit) {
   return formatNumber(unit.toDisplay(metricValue), unit.decimals);
+}
+
+export function formatOptionalValue(metricValue, unit) {
+  return metricValue == null ? MISSING_VALUE_TEXT : formatValue(metricValue, unit);
 }
 
 /** Formats a metric value in `unit`, with the symbol: "2,080 ml". */
@@ -46,4 +59,21 @@ export function formatDuration(totalMinutes) {
 /** Formats a YYYY-MM-DD date or an instant. `formatName` is a key of DATE_FORMATS. */
 export function formatDate(date, formatName) {
   return moment(date).format(DATE_FORMATS[formatName]);
+}
+
+/** Formats as "Yesterday", "Today", "Tomorrow", a weekday of the coming week, or a date. */
+export function formatRelativeDay(date, today) {
+  const dayOffset = countDaysBetween(today, date);
+  if (dayOffset in RELATIVE_DAY_KEYS) {
+    return t(`relativeDays.${RELATIVE_DAY_KEYS[dayOffset]}`);
+  }
+  if (dayOffset > 0 && dayOffset < 7) {
+    return formatDate(date, 'weekday');
+  }
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'dayMonthYear');
+}
+
+/** Joins the `parts` that are not empty with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
 }

@@ -1,7 +1,6 @@
 import {t} from 'i18next';
 import {toLocalDate, toLocalTime} from '../../domain/dates';
-import {formatDuration, formatQuantity} from '../../i18n/format';
-import {formatRelativeDay, joinDetails} from '../rides/rideText';
+import {formatDuration, formatQuantity, formatRelativeDay, joinDetails} from '../../i18n/format';
 
 /** Formats `instant` in the device's time zone, as "Today, 07:02". */
 export function formatDayAndTime(instant, today) {

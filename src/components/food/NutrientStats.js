@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {MACRO_NAMES} from '../../domain/nutrients';
-import {formatNumber} from '../../i18n/format';
+import {formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {Stat, StatRow} from '../Stat';
 import {useIsCompactWindow} from '../useIsCompactWindow';
 
@@ -16,7 +16,11 @@ export function NutrientStats({nutrients}) {
           variant={variant}
           label={t(`nutrients.${name}`)}
           unit={name === 'kcal' ? null : 'g'}
-          value={nutrients ? formatNumber(nutrients[name], nutrients[name] < 10 ? 1 : 0) : '–'}
+          value={
+            nutrients
+              ? formatNumber(nutrients[name], nutrients[name] < 10 ? 1 : 0)
+              : MISSING_VALUE_TEXT
+          }
         />
       ))}
     </StatRow>

@@ -1,5 +1,4 @@
 import {t} from 'i18next';
-import {addDays} from '../../domain/dates';
 import {FIXED_UNITS} from '../../domain/units';
 import {formatDate, formatNumber, formatQuantity} from '../../i18n/format';
 
@@ -8,11 +7,6 @@ const MAX_TITLE_LENGTH = 36;
 export const formatKcal = kcal => formatQuantity(kcal, FIXED_UNITS.kcal);
 
 export const formatGrams = grams => t('food:grams', {grams: formatNumber(grams, 1)});
-
-export function formatSignedNumber(value, decimals) {
-  const text = formatNumber(value, decimals);
-  return value > 0 && text !== '0' ? `+${text}` : text;
-}
 
 /** Returns the i18next context that words `value` by its sign. */
 export function getSignContext(value) {
@@ -25,16 +19,6 @@ export function formatDayHeading(date, today) {
   return today.startsWith(year)
     ? formatDate(date, 'medium')
     : `${formatDate(date, 'short')} ${year}`;
-}
-
-export function formatDayName(date, today) {
-  if (date === today) {
-    return t('food:days.today');
-  }
-  if (date === addDays(today, -1)) {
-    return t('food:days.yesterday');
-  }
-  return formatDayHeading(date, today);
 }
 
 /**

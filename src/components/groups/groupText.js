@@ -1,8 +1,7 @@
 import {t} from 'i18next';
 import {countDaysBetween} from '../../domain/dates';
 import {getMemberBand} from '../../domain/memberStatus';
-import {formatDate, formatDuration} from '../../i18n/format';
-import {joinDetails} from '../rides/rideText';
+import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
 
 const MAX_RELATIVE_DAY_COUNT = 30;
 
@@ -27,7 +26,7 @@ export function formatLastWorkout({lastWorkoutDate}, today) {
   // A rider in a later time zone can be a day ahead.
   const dayCount = Math.max(0, countDaysBetween(lastWorkoutDate, today));
   if (dayCount <= 1) {
-    return t(dayCount === 0 ? 'rides:days.today' : 'rides:days.yesterday');
+    return t(dayCount === 0 ? 'relativeDays.today' : 'relativeDays.yesterday');
   }
   return dayCount <= MAX_RELATIVE_DAY_COUNT
     ? t('groups:member.daysAgo', {dayCount})

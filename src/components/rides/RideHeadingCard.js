@@ -1,9 +1,9 @@
-import {formatDuration} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 import {Card} from '../Card';
 import {ListRow} from '../ListRow';
 import {Text} from '../Text';
 import {RIDE_TYPE_COLORS, RIDE_TYPE_ICONS} from './rideAppearance';
-import {formatRideStart, getRideTitle, joinDetails} from './rideText';
+import {formatRideStart, getRideTitle} from './rideText';
 
 /** Identifies the ride that a form is about. */
 export function RideHeadingCard({ride, today, note}) {

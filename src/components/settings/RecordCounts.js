@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {formatNumber} from '../../i18n/format';
-import {HeroStats} from '../rides/HeroStats';
-import {MISSING_VALUE_TEXT} from '../rides/rideText';
+import {formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
+import {HeroStats} from '../HeroStats';
 
 const COUNTED_COLLECTIONS = ['rides', 'checkIns', 'foodEntries'];
 

@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {formatDayName} from '../../components/food/foodText';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {OptionCards} from '../../components/OptionCards';
@@ -13,6 +12,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useToday} from '../../data/hooks/useClock';
 import {MEALS} from '../../domain/meals';
+import {formatRelativeDay} from '../../i18n/format';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
 
 /** A stack header whose title changes the meal. */
@@ -30,12 +30,15 @@ export function AddFoodHeader({target: {date, meal}, onMealChange, onClose}) {
     <Row>
       <IconButton icon={X} label={t('actions.close')} onPress={() => onClose()} />
       <Touchable
-        aria-label={t('changeMeal', {title: t(`addTo.${meal}`), day: formatDayName(date, today)})}
+        aria-label={t('changeMeal', {
+          title: t(`addTo.${meal}`),
+          day: formatRelativeDay(date, today),
+        })}
         style={styles.title}
         onPress={() => setIsChoosingMeal(true)}>
         {date === today ? null : (
           <Text variant="overline" color="secondaryText">
-            {formatDayName(date, today)}
+            {formatRelativeDay(date, today)}
           </Text>
         )}
         <Row gap="xs">

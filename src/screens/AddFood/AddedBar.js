@@ -7,6 +7,7 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useMealEntries} from '../../data/hooks/useFoodDay';
 import {sumNutrients} from '../../domain/nutrients';
+import {joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../../theme';
 
 /** Confirms the latest addition. Unlike a toast, it stays above the keyboard and covers no row. */
@@ -15,7 +16,7 @@ export function AddedBar({target: {date, meal}, name, onUndo, onDone}) {
   const styles = useStyles();
   const {kcal} = sumNutrients(useMealEntries(date, meal));
   const message = t('added', {name});
-  const total = `${t(`meals.${meal}`)} · ${formatKcal(kcal)}`;
+  const total = joinDetails(t(`meals.${meal}`), formatKcal(kcal));
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${message}, ${total}`);

@@ -10,6 +10,7 @@ import {Sheet} from '../../components/Sheet';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
 import {useFavoriteFood} from '../../data/hooks/useSavedFoods';
 import {getDefaultGrams} from '../../domain/foods';
+import {joinDetails} from '../../i18n/format';
 import {useItemLogging} from './useItemLogging';
 
 export function AmountSheet({initialFood, target, onAdded, onClose}) {
@@ -24,7 +25,7 @@ export function AmountSheet({initialFood, target, onAdded, onClose}) {
 
   return (
     <Sheet
-      overline={food.brand ? `${food.brand} · ${density}` : density}
+      overline={joinDetails(food.brand, density)}
       title={splitFoodName(food.name).title}
       isDirty={form.formState.isDirty}
       headerAction={

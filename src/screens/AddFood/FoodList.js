@@ -11,6 +11,7 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {findPortionLabel, getDefaultGrams, getFoodKey} from '../../domain/foods';
 import {scaleNutrients} from '../../domain/nutrients';
+import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 /** `addedKeys` has the key of each food added since the screen opened, once per addition. */
@@ -45,14 +46,12 @@ function FoodRow({food, addedCount, onSelect, onAdd}) {
   const {t} = useTranslation('food');
   const grams = getDefaultGrams(food);
   const {title, qualifiers} = splitFoodName(food.name);
-  const details = [
+  const details = joinDetails(
     food.source === 'ai' ? t('estimate.title') : food.brand,
     findPortionLabel({food, grams}) ?? formatGrams(grams),
     formatKcal(scaleNutrients(food, grams).kcal),
     addedCount > 1 ? t('search.addedCount', {addedCount}) : null,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <Row style={styles.row}>
       <ListRow

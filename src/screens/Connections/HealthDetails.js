@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {formatRelativeDay, joinDetails} from '../../components/rides/rideText';
 import {Column} from '../../components/Stack';
 import {useToday} from '../../data/hooks/useClock';
 import {HEALTH_DATA_TYPES} from '../../domain/healthReadings';
 import {IMPORT_DAY_COUNT} from '../../domain/recordings';
 import {FIXED_UNITS} from '../../domain/units';
-import {formatDuration, formatQuantity} from '../../i18n/format';
+import {formatDuration, formatQuantity, formatRelativeDay, joinDetails} from '../../i18n/format';
 import {DetailRow} from './DetailRow';
 
 /** The latest value of each data type, or the reason why there is none. */

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {formatDayName, formatKcal} from '../../components/food/foodText';
+import {formatKcal} from '../../components/food/foodText';
 import {PastDateRow} from '../../components/food/PastDateRow';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Sheet} from '../../components/Sheet';
@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
 import {addDays, listDates} from '../../domain/dates';
-import {formatNumber} from '../../i18n/format';
+import {formatNumber, formatRelativeDay} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING} from '../../theme';
 
 const LISTED_DAY_COUNT = 7;
@@ -29,7 +29,7 @@ export function DaySheet({date, today, onSelect, onClose}) {
             <DayOption
               key={listedDate}
               date={listedDate}
-              label={formatDayName(listedDate, today)}
+              label={formatRelativeDay(listedDate, today)}
               isSelected={listedDate === date}
               onPress={() => handleDayPress(listedDate)}
             />

@@ -14,7 +14,7 @@ import {useMealEntries} from '../../data/hooks/useFoodDay';
 import {useCreateFoodEntries} from '../../data/hooks/useFoodMutations';
 import {addDays} from '../../domain/dates';
 import {sumNutrients} from '../../domain/nutrients';
-import {formatNumber} from '../../i18n/format';
+import {formatNumber, joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
 
 export function MealCard({date, meal, isToday, onAdd, onEdit}) {
@@ -58,10 +58,10 @@ export function MealCard({date, meal, isToday, onAdd, onEdit}) {
               {t(isToday ? 'copy.yesterday' : 'copy.previousDay')}
             </Text>
             <Text variant="caption" color="secondaryText" numberOfLines={1}>
-              {[
+              {joinDetails(
                 formatKcal(sumNutrients(previousEntries).kcal),
                 ...previousEntries.map(entry => entry.name),
-              ].join(' · ')}
+              )}
             </Text>
           </Column>
         </Touchable>
@@ -83,7 +83,7 @@ function EntryRow({entry: {name, grams, portionLabel, kcal}, onPress}) {
           {name}
         </Text>
         <Text variant="caption" color="secondaryText">
-          {amounts.join(' · ')}
+          {joinDetails(...amounts)}
         </Text>
       </Row>
       <Text style={styles.energy}>{formatNumber(kcal)}</Text>

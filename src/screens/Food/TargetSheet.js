@@ -5,14 +5,14 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import {useTranslation} from 'react-i18next';
-import {formatSignedNumber, getSignContext} from '../../components/food/foodText';
+import {getSignContext} from '../../components/food/foodText';
 import {NutrientStats} from '../../components/food/NutrientStats';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
-import {formatDate, formatNumber} from '../../i18n/format';
+import {formatDate, formatNumber, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
 function listTerms({breakdown, restingKcal}) {

@@ -3,12 +3,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {getRiderName} from '../../components/groups/groupText';
 import {Icon} from '../../components/Icon';
-import {formatRelativeDay, joinDetails} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {toLocalDate, toLocalTime} from '../../domain/dates';
+import {formatRelativeDay, joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 
 /** A message with the day separator and captions that createChatRows assigned to it. */

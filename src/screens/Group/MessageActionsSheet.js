@@ -8,7 +8,6 @@ import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {getRiderName} from '../../components/groups/groupText';
 import {MutationConfirmSheet} from '../../components/groups/MutationConfirmSheet';
-import {joinDetails} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
@@ -19,7 +18,7 @@ import {
   useRetryMessage,
 } from '../../data/hooks/useChatMutations';
 import {toLocalTime} from '../../domain/dates';
-import {formatDate} from '../../i18n/format';
+import {formatDate, joinDetails} from '../../i18n/format';
 
 export function MessageActionsSheet({message, onClose}) {
   const {t} = useTranslation('groups');

@@ -4,13 +4,14 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {formatRideEffort} from '../../components/groups/groupText';
 import {HeroCard} from '../../components/HeroCard';
-import {formatRideStart, joinDetails} from '../../components/rides/rideText';
+import {formatRideStart} from '../../components/rides/rideText';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
 import {useToday} from '../../data/hooks/useClock';
 import {useRideAnswer} from '../../data/hooks/useGroupMutations';
 import {listGoingMembers} from '../../domain/groupRides';
+import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 const ANSWER_APPEARANCES = {going: {icon: Check}, not_going: {variant: 'secondary'}};

@@ -7,11 +7,11 @@ import {MemberAvatar} from '../../components/groups/MemberAvatar';
 import {MemberBandChip} from '../../components/groups/MemberBandChip';
 import {MutationConfirmSheet} from '../../components/groups/MutationConfirmSheet';
 import {IconButton} from '../../components/IconButton';
-import {joinDetails} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useRemoveMember} from '../../data/hooks/useGroupMutations';
 import {toLocalDate} from '../../domain/dates';
+import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 export function MemberRow({group, member, now}) {

@@ -5,14 +5,14 @@ import {getMemberLabel} from '../../components/groups/groupText';
 import {MemberAvatar} from '../../components/groups/MemberAvatar';
 import {UnreadBadge} from '../../components/groups/UnreadBadge';
 import {Icon} from '../../components/Icon';
-import {formatRideStart, joinDetails} from '../../components/rides/rideText';
+import {formatRideStart} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useRecentChat} from '../../data/hooks/useChat';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {toLocalDate, toLocalTime} from '../../domain/dates';
 import {listUpcomingGroupRides} from '../../domain/groupRides';
-import {formatDate} from '../../i18n/format';
+import {formatDate, joinDetails} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
 const MAX_AVATAR_COUNT = 5;

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
-import {joinDetails} from '../../components/rides/rideText';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Column, Row} from '../../components/Stack';
@@ -16,6 +15,7 @@ import {
 } from '../../components/training/trainingText';
 import {getSetNumber} from '../../domain/workoutProgress';
 import {getExerciseBlock} from '../../domain/workouts';
+import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {SetStats} from './SetStats';
 import {StepControls} from './StepControls';

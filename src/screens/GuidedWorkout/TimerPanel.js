@@ -6,11 +6,11 @@ import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
-import {joinDetails} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {formatClock} from '../../components/training/trainingText';
 import {extendRest, REST_EXTENSION_SEC, togglePause} from '../../domain/workoutProgress';
+import {joinDetails} from '../../i18n/format';
 
 const PHASE_COLORS = {
   preparation: 'warning',

@@ -5,13 +5,13 @@ import {
   formatProviders,
 } from '../../components/connections/connectionText';
 import {OptionCards} from '../../components/OptionCards';
-import {joinDetails} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {getActivityFields} from '../../domain/activityChanges';
 import {getRecordingId} from '../../domain/recordings';
 import {getRideResult} from '../../domain/rides';
+import {joinDetails} from '../../i18n/format';
 
 const NO_ACTIVITY_ID = 'none';
 

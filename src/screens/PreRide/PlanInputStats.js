@@ -1,12 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {HeroStats} from '../../components/rides/HeroStats';
-import {
-  formatElapsedTime,
-  formatOptionalValue,
-  MISSING_VALUE_TEXT,
-} from '../../components/rides/rideText';
+import {HeroStats} from '../../components/HeroStats';
+import {formatElapsedTime} from '../../components/rides/rideText';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {formatQuantity} from '../../i18n/format';
+import {formatOptionalValue, formatQuantity, MISSING_VALUE_TEXT} from '../../i18n/format';
 
 /** `inputs` is a ride or its hydration plan. */
 export function PlanInputStats({inputs}) {

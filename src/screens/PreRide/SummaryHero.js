@@ -1,15 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
+import {HeroStats} from '../../components/HeroStats';
 import {ProgressBar} from '../../components/ProgressBar';
-import {HeroStats} from '../../components/rides/HeroStats';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
-import {
-  formatElapsedTime,
-  formatOptionalValue,
-  formatPosition,
-  formatRideStart,
-  joinDetails,
-} from '../../components/rides/rideText';
+import {formatElapsedTime, formatPosition, formatRideStart} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
@@ -17,6 +11,7 @@ import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/races';
 import {getRideResult, isNonStarter} from '../../domain/rides';
+import {formatOptionalValue, joinDetails} from '../../i18n/format';
 
 export function SummaryHero({ride}) {
   const {t} = useTranslation('rides');

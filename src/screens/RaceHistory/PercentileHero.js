@@ -1,10 +1,11 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
-import {HeroStats} from '../../components/rides/HeroStats';
-import {formatPosition, MISSING_VALUE_TEXT} from '../../components/rides/rideText';
+import {HeroStats} from '../../components/HeroStats';
+import {formatPosition} from '../../components/rides/rideText';
 import {Text} from '../../components/Text';
 import {createPercentileSeries, summarizeRaces} from '../../domain/races';
+import {MISSING_VALUE_TEXT} from '../../i18n/format';
 import {PercentileChart} from './PercentileChart';
 
 export function PercentileHero({races}) {

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListRow} from '../../components/ListRow';
 import {ProgressBar} from '../../components/ProgressBar';
-import {formatPosition, getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {formatPosition, getRideTitle} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/races';
 import {getRideDate} from '../../domain/rides';
-import {formatDate} from '../../i18n/format';
+import {formatDate, joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING} from '../../theme';
 
 /** `isFirst` and `isLast` round the corners, so that a season's rows form one card. */

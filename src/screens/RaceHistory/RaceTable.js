@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {SectionedList} from '../../components/rides/SectionedList';
+import {SectionedList} from '../../components/SectionedList';
 import {Column} from '../../components/Stack';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {filterRacesByClass, listRaceClasses} from '../../domain/races';

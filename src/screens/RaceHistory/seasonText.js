@@ -1,8 +1,8 @@
 import {t} from 'i18next';
-import {formatPosition, getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {formatPosition, getRideTitle} from '../../components/rides/rideText';
 import {getRaceOutcome, isRanked, summarizeRaces} from '../../domain/races';
 import {getRideDate} from '../../domain/rides';
-import {formatDate} from '../../i18n/format';
+import {formatDate, joinDetails} from '../../i18n/format';
 
 /** Formats as "7 races in 2027 · 1 podium · best 3rd · average 64%". */
 export function describeSeason(year, races) {

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {DatedRow} from '../../components/DatedRow';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
-import {getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {getRideTitle} from '../../components/rides/rideText';
 import {useToday} from '../../data/hooks/useClock';
 import {getRideDate, getRideTime} from '../../domain/rides';
-import {formatDuration} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 
 function getInactiveReason(ride) {
   if (ride.status === 'cancelled') {

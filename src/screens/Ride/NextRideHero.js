@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
 import {HeroCard} from '../../components/HeroCard';
-import {HeroStats} from '../../components/rides/HeroStats';
+import {HeroStats} from '../../components/HeroStats';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Column, Row} from '../../components/Stack';

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {formatElapsedTime, formatPosition, joinDetails} from '../../components/rides/rideText';
+import {formatElapsedTime, formatPosition} from '../../components/rides/rideText';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {getRaceOutcome, isRanked} from '../../domain/races';
 import {getRideResult, isRideCounted} from '../../domain/rides';
-import {formatQuantity} from '../../i18n/format';
+import {formatQuantity, joinDetails} from '../../i18n/format';
 import {DatedRideItem} from './DatedRideItem';
 import {RowAction} from './RowAction';
 

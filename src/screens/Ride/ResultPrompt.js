@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {formatRideStart, getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {useToday} from '../../data/hooks/useClock';
+import {joinDetails} from '../../i18n/format';
 
 export function ResultPrompt({ride}) {
   const {t} = useTranslation('rides');

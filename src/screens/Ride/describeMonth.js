@@ -1,7 +1,6 @@
 import {t} from 'i18next';
-import {joinDetails} from '../../components/rides/rideText';
 import {summarizeRides} from '../../domain/rides';
-import {formatNumber} from '../../i18n/format';
+import {formatNumber, joinDetails} from '../../i18n/format';
 
 /** Formats as "June · 3 rides · 131 km", without the totals that are zero. */
 export function describeMonth(monthName, rides, {distance}) {

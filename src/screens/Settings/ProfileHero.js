@@ -2,12 +2,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {HeroCard} from '../../components/HeroCard';
-import {HeroStats} from '../../components/rides/HeroStats';
-import {joinDetails} from '../../components/rides/rideText';
+import {HeroStats} from '../../components/HeroStats';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {formatValue} from '../../i18n/format';
+import {formatValue, joinDetails} from '../../i18n/format';
 
 export function ProfileHero({onEdit}) {
   const {t} = useTranslation('settings');

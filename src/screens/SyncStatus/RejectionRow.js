@@ -2,10 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
-import {joinDetails} from '../../components/rides/rideText';
 import {useRecords} from '../../data/hooks/useRecords';
 import {getRecordDate} from '../../domain/recordFields';
-import {formatDate} from '../../i18n/format';
+import {formatDate, joinDetails} from '../../i18n/format';
 
 /** The rejection of a corrupt outbox entry has no `collection`, `operation` or `fields`. */
 export function RejectionRow({rejection, onDismiss}) {

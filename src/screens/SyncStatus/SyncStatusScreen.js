@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {CardList} from '../../components/Card';
-import {formatRelativeDay} from '../../components/rides/rideText';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {describeSyncStatus} from '../../components/settings/describeSyncStatus';
@@ -14,7 +13,7 @@ import {useToday} from '../../data/hooks/useClock';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {useSyncStatus} from '../../data/hooks/useSyncStatus';
 import {toLocalDate, toLocalTime} from '../../domain/dates';
-import {formatNumber} from '../../i18n/format';
+import {formatNumber, formatRelativeDay} from '../../i18n/format';
 import {RejectionRow} from './RejectionRow';
 
 export function SyncStatusScreen({navigation}) {

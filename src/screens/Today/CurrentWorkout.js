@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
-import {joinDetails} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
@@ -15,7 +14,7 @@ import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useLighterWorkoutReason, useUpdateWorkout} from '../../data/hooks/useWorkout';
 import {useWorkoutProgress} from '../../data/hooks/useWorkoutProgress';
 import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/workouts';
-import {formatDuration} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 /** Today's workout with Start and, on a day to back off, the lighter version or rest. */

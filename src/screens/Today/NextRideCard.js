@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {RIDE_TYPE_ICONS} from '../../components/rides/rideAppearance';
-import {formatRideStart, getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -11,7 +11,7 @@ import {useToday} from '../../data/hooks/useClock';
 import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
 import {useNextRide} from '../../data/hooks/useRideRecords';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {formatDuration, formatValue} from '../../i18n/format';
+import {formatDuration, formatValue, joinDetails} from '../../i18n/format';
 
 export function NextRideCard() {
   const ride = useNextRide();

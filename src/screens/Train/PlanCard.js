@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
-import {getRideTitle, joinDetails} from '../../components/rides/rideText';
+import {getRideTitle} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {DurationBars} from '../../components/training/DurationBars';
@@ -10,7 +10,7 @@ import {WORKOUT_COLORS} from '../../components/training/workoutAppearance';
 import {countDaysBetween} from '../../domain/dates';
 import {getRideDate} from '../../domain/rides';
 import {getDayDurationMin, isRace, summarizeDays} from '../../domain/trainingDays';
-import {formatDate} from '../../i18n/format';
+import {formatDate, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 // Rides last hours and would flatten the workouts on a common scale, so bars stop at this length.

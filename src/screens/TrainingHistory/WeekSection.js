@@ -1,13 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {joinDetails} from '../../components/rides/rideText';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {TrainingDayRows} from '../../components/training/TrainingDayRows';
 import {formatDateRange} from '../../components/training/trainingText';
 import {addDays} from '../../domain/dates';
 import {summarizeDays} from '../../domain/trainingDays';
-import {formatDuration} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 export function WeekSection({days, today}) {

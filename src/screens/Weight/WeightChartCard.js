@@ -1,7 +1,6 @@
 import {scaleLinear} from 'd3-scale';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatDayName, formatSignedNumber} from '../../components/food/foodText';
 import {HeroCard} from '../../components/HeroCard';
 import {LineChart} from '../../components/LineChart';
 import {Stat, StatRow} from '../../components/Stat';
@@ -9,7 +8,13 @@ import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {useWeightHistory} from '../../data/hooks/useWeights';
-import {formatDate, formatQuantity, formatValue} from '../../i18n/format';
+import {
+  formatDate,
+  formatQuantity,
+  formatRelativeDay,
+  formatSignedNumber,
+  formatValue,
+} from '../../i18n/format';
 
 const TICK_COUNT = 3;
 // In the display unit. It keeps the axis from collapsing when all weights are equal.
@@ -39,7 +44,7 @@ export function WeightChartCard({dayCount}) {
   );
 
   const selected = points.find(point => point.date === selectedDate) ?? points.at(-1);
-  const dayName = selected ? formatDayName(selected.date, today) : t('weight.latest');
+  const dayName = selected ? formatRelativeDay(selected.date, today) : t('weight.latest');
 
   return (
     <HeroCard>

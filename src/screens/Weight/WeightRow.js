@@ -1,11 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {DatedRow} from '../../components/DatedRow';
-import {formatSignedNumber} from '../../components/food/foodText';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {formatDate, formatQuantity} from '../../i18n/format';
+import {formatDate, formatQuantity, formatSignedNumber} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 /** The latest entry of a month carries that month's heading. */

@@ -2,12 +2,13 @@ import Target from 'lucide-react-native/icons/target';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {formatSignedNumber, getSignContext} from '../../components/food/foodText';
+import {getSignContext} from '../../components/food/foodText';
 import {ListRow} from '../../components/ListRow';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Column} from '../../components/Stack';
 import {useToday} from '../../data/hooks/useClock';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
+import {formatSignedNumber} from '../../i18n/format';
 import {WeightChartCard} from './WeightChartCard';
 
 const RANGE_DAY_COUNTS = {month: 30, quarter: 91, year: 365};

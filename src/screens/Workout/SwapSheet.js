@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
-import {joinDetails} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
 import {ExerciseThumbnail} from '../../components/training/ExercisePictures';
@@ -12,6 +11,7 @@ import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {useUpdateWorkout} from '../../data/hooks/useWorkout';
 import {listSimilarEntries, replaceExercise} from '../../domain/exercises';
 import {listKnownExercises} from '../../domain/workouts';
+import {joinDetails} from '../../i18n/format';
 
 export function SwapSheet({workout, index, onClose}) {
   const {t} = useTranslation('training');

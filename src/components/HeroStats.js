@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Stat, StatRow} from '../Stat';
+import {Stat, StatRow} from './Stat';
 
 // The width that three large numerals with their captions need.
 const MIN_LARGE_WIDTH = 290;

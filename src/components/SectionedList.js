@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
-import {SCREEN_PADDING} from '../Screen';
-import {usePullToRefresh} from '../usePullToRefresh';
+import {SCREEN_PADDING} from './Screen';
+import {usePullToRefresh} from './usePullToRefresh';
 
 // The default keeps the visible rows in place, which scrolls the hero away when rows are inserted.
 const SCROLL_ANCHORING = {disabled: true};
