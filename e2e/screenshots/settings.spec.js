@@ -1,7 +1,7 @@
 import {test} from '@playwright/test';
 import {setEntitlement} from '../../dev/testRiders';
 import {fillField, getVisibleText, openApp, pressButton, switchStandIns} from '../support/app';
-import {createTwoRiderGroup} from '../support/groups';
+import {createTwoRiderGroup, seedMessages} from '../support/groups';
 import {createRider} from '../support/riders';
 import {corruptSyncedDrinks, openAppAtSettings} from '../support/settings';
 import {captureScreen} from './captureScreen';
@@ -53,7 +53,8 @@ test('profile, reminder times and formulas', async ({page}) => {
 });
 
 test('a lapsed rider with a blocked rider', async ({page}) => {
-  const {owner, member} = await createTwoRiderGroup();
+  const {owner, member, group} = await createTwoRiderGroup();
+  await seedMessages(member, group, ['Hello']);
   await owner.api.put(`/blocks/${member.session.userId}`);
   await setEntitlement(owner, 'expired');
   await openAppAtSettings(page, {rider: owner});
@@ -89,5 +90,6 @@ test('offline on trial with notifications denied, then a rejected change', async
   await getVisibleText(page, '1 change was not saved').waitFor();
   await captureScreen(page, 'settings-sync-rejected');
   await pressButton(page, 'Back');
-  await captureSection(page, '1 change was not saved', 'settings-top-rejected');
+  await page.getByRole('button', {name: 'Review'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-top-rejected');
 });
