@@ -36,7 +36,7 @@ export const fakeNativeServices = {
   keepAwake: {activate() {}, deactivate() {}},
   links: fakeLinks,
   notifications: fakeNotifications,
-  share: {async shareText() {}, async shareFiles() {}},
+  share: {async shareText() {}, async shareFiles() {}, async deleteSharedFiles() {}},
   SignInButton: props => <Button variant="inverse" {...props} />,
   tokenStorage: {
     loadSession: async () => devSettings.getState().session,

@@ -14,4 +14,6 @@ export const fakeShare = {
       URL.revokeObjectURL(link.href);
     }
   },
+
+  async deleteSharedFiles() {},
 };

@@ -1,16 +1,34 @@
-import {Base64} from 'js-base64';
+import {Dirs, FileSystem} from 'react-native-file-access';
 import Share from 'react-native-share';
+
+// On Android, react-native-share's FileProvider serves the cache directory.
+const SHARED_DIRECTORY = `${Dirs.CacheDir}/exports`;
+
+async function deleteSharedFiles() {
+  if (await FileSystem.exists(SHARED_DIRECTORY)) {
+    await FileSystem.unlink(SHARED_DIRECTORY);
+  }
+}
+
+async function writeSharedFile({name, text}) {
+  const path = `${SHARED_DIRECTORY}/${name}`;
+  await FileSystem.writeFile(path, text);
+  return `file://${path}`;
+}
 
 export const share = {
   shareText: message => Share.open({message, failOnCancel: false}),
 
-  /** Shares `files` ({name, mimeType, text}), which the library writes to the app's cache. */
-  shareFiles: files =>
-    Share.open({
-      urls: files.map(({mimeType, text}) => `data:${mimeType};base64,${Base64.encode(text)}`),
-      filenames: files.map(file => file.name),
-      // On Android the library's FileProvider serves only the internal cache directory.
-      useInternalStorage: true,
-      failOnCancel: false,
-    }),
+  /**
+   * Shares `files` ({name, mimeType, text}), which have one MIME type. They stay until the next call
+   * or `deleteSharedFiles()`, because an Android app reads them after the share sheet has closed.
+   */
+  async shareFiles(files) {
+    await deleteSharedFiles();
+    await FileSystem.mkdir(SHARED_DIRECTORY);
+    const urls = await Promise.all(files.map(writeSharedFile));
+    await Share.open({urls, type: files[0].mimeType, failOnCancel: false});
+  },
+
+  deleteSharedFiles,
 };

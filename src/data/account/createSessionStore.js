@@ -5,7 +5,7 @@ import {openAccount} from './openAccount';
 
 /** The sign-in state. `account` is null while signed out. */
 export function createSessionStore(services) {
-  const {identity, notifications, tokenStorage} = services;
+  const {identity, notifications, share, tokenStorage} = services;
 
   return createStore((set, get) => {
     async function startSession(session) {
@@ -25,6 +25,7 @@ export function createSessionStore(services) {
         shouldErase ? account.erase() : account.close(),
         tokenStorage.clearSession(),
         notifications.cancelAll(),
+        share.deleteSharedFiles(),
       ]);
     }
 
