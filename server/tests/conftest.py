@@ -9,6 +9,7 @@ from dataclasses import replace
 from uuid import uuid4
 
 import httpx
+import hypothesis
 import pytest
 
 from dev.app import create_dev_app, create_fake_providers
@@ -16,15 +17,30 @@ from dev.database import drop_database, prepare_database, replace_database_name
 from dev.fake_strava.state import FakeStrava
 from dev.settings import DevSettings
 from roost.core.database import Base
-from roost.core.settings import DatabaseSettings
+from roost.core.settings import DatabaseSettings, ProductionSettings
 from roost.sync.models import SyncEpoch
+from tests.support.http import BASE_URL
 from tests.support.identity import PRODUCTION_ENVIRONMENT
 from tests.support.language_model import FakeScriptedModel, grant_consent
 from tests.support.processes import ServerProcess
 from tests.support.riders import Rider
 from tests.support.strava import serve_fake_strava
 
-BASE_URL = "http://roost.test"
+# No result may depend on the machine's load or on a random seed.
+hypothesis.settings.register_profile(
+    "deterministic",
+    deadline=None,
+    derandomize=True,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("deterministic")
+
+
+@pytest.fixture(autouse=True)
+def clear_settings_environment(monkeypatch):
+    """Keep tests away from the Redis, mail server and language model of a developer's shell."""
+    for name in ProductionSettings.model_fields.keys() - {"database_url"}:
+        monkeypatch.delenv(name.upper(), raising=False)
 
 
 @pytest.fixture(scope="session")
@@ -55,14 +71,7 @@ def fake_strava(fake_strava_app):
 
 @pytest.fixture
 def settings(database_url, fake_strava_app, fake_strava):
-    return DevSettings(
-        _env_file=None,
-        port=fake_strava_app.state.port,
-        database_url=database_url,
-        redis_url=None,
-        language_model_url=None,
-        language_model_name="",
-    )
+    return DevSettings(_env_file=None, port=fake_strava_app.state.port, database_url=database_url)
 
 
 @pytest.fixture

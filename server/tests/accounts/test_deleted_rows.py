@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
@@ -7,10 +9,14 @@ from roost.chat.schemas import MessageRequest
 from roost.core.database import Base
 from roost.groups.schemas import StatusRequest
 from roost.groups.statuses import update_status
-from tests.support.groups import SampleGroup, create_group, join_group, schedule_ride
+from tests.support.groups import (
+    create_sample_group,
+    schedule_ride,
+)
 from tests.support.language_model import grant_consent
 from tests.support.riders import create_receipt_body
 from tests.support.strava import connect_strava, sync_imported_ride
+from tests.support.sync import create_drink_mutations
 
 TABLES_WITHOUT_RIDER_DATA = {"deleted_accounts", "food_terms", "foods", "sync_epoch"}
 
@@ -46,13 +52,10 @@ async def add_rider_data(context, group, rider, other_rider, ride_id):
 @pytest.fixture
 async def group(context, create_rider):
     """A group whose owner and member both have rows in every table that holds rider data."""
-    owner, member = await create_rider(is_entitled=True), await create_rider(is_entitled=True)
-    created = await create_group(owner)
-    group = SampleGroup(created["id"], created["code"], owner, member)
-    await join_group(member, group.code)
+    group = await create_sample_group(create_rider)
     ride = await schedule_ride(group)
-    await add_rider_data(context, group, member, owner, ride["id"])
-    await add_rider_data(context, group, owner, member, ride["id"])
+    await add_rider_data(context, group, group.member, group.owner, ride["id"])
+    await add_rider_data(context, group, group.owner, group.member, ride["id"])
     return group
 
 
@@ -72,4 +75,16 @@ async def test_deleting_every_account_leaves_only_anonymous_markers(group, datab
     await group.owner.delete("/account")
     await group.member.delete("/account")
 
+    assert await list_tables_containing(database, "") == {"deleted_accounts", "sync_epoch"}
+
+
+async def test_writes_during_deletion_leave_no_rows(rider, database):
+    requests = [
+        rider.post("/sync", json={"cursor": 0, "mutations": create_drink_mutations(5)})
+        for _ in range(6)
+    ]
+
+    responses = await asyncio.gather(*requests[:3], rider.delete("/account"), *requests[3:])
+
+    assert {response.status_code for response in responses} <= {200, 204, 401}
     assert await list_tables_containing(database, "") == {"deleted_accounts", "sync_epoch"}

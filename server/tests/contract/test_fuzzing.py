@@ -6,7 +6,7 @@ from urllib.parse import quote
 import pytest
 import requests
 import schemathesis
-from hypothesis import HealthCheck, Phase, given, seed
+from hypothesis import HealthCheck, Phase, given
 from hypothesis import settings as hypothesis_settings
 from hypothesis.errors import Unsatisfiable
 from schemathesis import GenerationMode
@@ -14,9 +14,9 @@ from schemathesis import GenerationMode
 from roost.core.rate_limits import RateLimiter
 from roost.main import create_openapi_document
 from tests.support.groups import create_group
+from tests.support.http import BASE_URL
 from tests.support.language_model import grant_consent
 
-BASE_URL = "http://roost.test"
 EXAMPLE_COUNT = 15
 EXTREME_STRINGS = ["a\0", "\ud83d", "0001-01-01T00:00:00+23:59", "9999-12-31", "9" * 30]
 EXTREME_NUMBERS = [float("nan"), float("inf"), 1e308, 2**31, 2**63, -(10**400)]
@@ -35,12 +35,9 @@ def list_operations():
 def generate_cases(operation, generation_mode):
     cases = []
 
-    @seed(1)
     @hypothesis_settings(
         max_examples=EXAMPLE_COUNT,
         phases=[Phase.generate],
-        database=None,
-        deadline=None,
         suppress_health_check=list(HealthCheck),
     )
     @given(operation.as_strategy(generation_mode=generation_mode))

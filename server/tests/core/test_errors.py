@@ -10,6 +10,7 @@ from roost.auth.models import User
 from roost.core.logging import JsonFormatter
 from roost.core.schemas import Schema
 from roost.http.dependencies import DatabaseSession
+from tests.support.http import BASE_URL, get_error
 
 
 class Sample(Schema):
@@ -69,7 +70,7 @@ async def test_unparsable_body_is_a_validation_error(rider, content):
 
     response = await rider.post("/sync", content=content, headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
 async def test_unexpected_exception_reveals_no_detail(app):
@@ -79,7 +80,7 @@ async def test_unexpected_exception_reveals_no_detail(app):
 
     transport = httpx.ASGITransport(app, raise_app_exceptions=False)
     async with httpx.AsyncClient(transport=transport) as client:
-        response = await client.get("http://roost.test/failure")
+        response = await client.get(f"{BASE_URL}/failure")
 
     assert response.json() == {
         "code": "internal_error",

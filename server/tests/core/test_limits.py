@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.http import get_error
+
 MEBIBYTE = 1024 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -31,7 +33,7 @@ async def test_oversized_content_length_is_refused_before_the_body_is_read(rider
 
     response = await rider.post("/sync", content=body, headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
     assert body.sent_mebibytes == 0
 
 
@@ -54,7 +56,7 @@ async def test_failed_sign_ins_count_towards_the_rate_limit(client):
 async def test_rate_limited_response_says_when_to_retry(rider):
     *_, response = [await rider.get("/entitlement") for _ in range(3)]
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
     assert response.json()["details"] == {"retryAfterSeconds": int(response.headers["Retry-After"])}
 
 

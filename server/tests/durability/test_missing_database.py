@@ -4,20 +4,21 @@ import pytest
 from dev.app import create_dev_app
 from dev.database import prepare_database
 from dev.settings import DevSettings
+from tests.support.http import BASE_URL, get_error
 
 
 @pytest.fixture
 def settings(tmp_path):
     """Names a socket directory in which no PostgreSQL listens."""
-    return DevSettings(database_url=f"postgresql:///roost?host={tmp_path}", redis_url=None)
+    return DevSettings(_env_file=None, database_url=f"postgresql:///roost?host={tmp_path}")
 
 
 async def test_health_reports_unavailable(settings, providers):
     transport = httpx.ASGITransport(create_dev_app(settings, providers))
     async with httpx.AsyncClient(transport=transport) as client:
-        response = await client.get("http://roost.test/health")
+        response = await client.get(f"{BASE_URL}/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_dev_server_exits_naming_the_fix(settings):

@@ -6,6 +6,7 @@ from sqlalchemy import update
 
 from roost.entitlements.dependencies import EntitledUser
 from roost.entitlements.models import Entitlement
+from tests.support.http import get_error
 from tests.support.riders import create_receipt_body
 
 
@@ -62,7 +63,7 @@ async def test_second_trial_is_refused(entitled_rider, database):
 
     response = await entitled_rider.put("/entitlement", json={"state": "trial"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "trial_already_used")
+    assert get_error(response) == (409, "trial_already_used")
 
 
 async def test_trial_request_does_not_replace_a_subscription(rider):
@@ -78,7 +79,7 @@ async def test_trial_request_does_not_replace_a_subscription(rider):
 async def test_change_without_a_confirmed_receipt_is_refused(entitled_rider, state, receipt):
     response = await entitled_rider.put("/entitlement", json={"state": state, "receipt": receipt})
 
-    assert (response.status_code, response.json()["code"]) == (403, "receipt_invalid")
+    assert get_error(response) == (403, "receipt_invalid")
     assert await get_state(entitled_rider) == "trial"
 
 
@@ -123,7 +124,7 @@ async def test_receipt_belongs_to_one_account(rider, create_rider):
 async def test_one_riders_trial_does_not_unlock_another(entitled_rider, rider):
     response = await rider.get("/locked")
 
-    assert (response.status_code, response.json()["code"]) == (402, "entitlement_required")
+    assert get_error(response) == (402, "entitlement_required")
 
 
 async def test_locked_route_refuses_an_elapsed_trial(entitled_rider, database):

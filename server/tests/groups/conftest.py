@@ -5,7 +5,10 @@ from contextlib import AsyncExitStack
 import pytest
 import uvicorn
 
-from tests.support.groups import RecordingSocket, SampleGroup, create_group, join_group
+from tests.support.groups import (
+    RecordingSocket,
+    create_sample_group,
+)
 from tests.support.processes import wait_until
 
 
@@ -36,12 +39,7 @@ async def connect_socket(server_url):
 
 @pytest.fixture
 async def group(create_rider):
-    """A group with an owner called Owner and one other member called Member."""
-    owner = await create_rider("Owner", is_entitled=True)
-    member = await create_rider("Member", is_entitled=True)
-    created = await create_group(owner)
-    (await join_group(member, created["code"])).raise_for_status()
-    return SampleGroup(created["id"], created["code"], owner, member)
+    return await create_sample_group(create_rider)
 
 
 @pytest.fixture

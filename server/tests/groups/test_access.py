@@ -66,7 +66,7 @@ async def get_visible_state(rider):
         ("emit status:update", None),
     ],
 )
-async def test_a_non_member_reads_and_changes_nothing(
+async def test_non_member_reads_and_changes_nothing(
     group, entitled_rider, run_operation, operation, expected_code
 ):
     state_before = await get_visible_state(group.member)
@@ -88,11 +88,11 @@ async def test_another_groups_items_are_not_found_under_an_own_group(
 
 
 @pytest.mark.parametrize("route", OWNER_ROUTES)
-async def test_a_member_cannot_act_as_the_owner(group, run_operation, route):
+async def test_member_cannot_act_as_the_owner(group, run_operation, route):
     assert await run_operation(group.member, route) == "forbidden"
 
 
-async def test_a_lapsed_owner_can_only_leave(group, run_operation):
+async def test_lapsed_owner_can_only_leave(group, run_operation):
     await group.owner.expire_entitlement()
 
     unlocked_routes = [
@@ -105,7 +105,7 @@ async def test_a_lapsed_owner_can_only_leave(group, run_operation):
 
 
 @pytest.mark.parametrize("token", [None, "invalid"])
-async def test_a_handshake_without_a_valid_token_is_refused(server_url, token):
+async def test_handshake_without_a_valid_token_is_refused(server_url, token):
     client = RecordingSocket()
 
     with pytest.raises(exceptions.ConnectionError):
@@ -127,7 +127,7 @@ async def sign_out_member(group):
 
 
 @pytest.mark.parametrize("revoke_access", [remove_member, expire_member, sign_out_member])
-async def test_an_open_socket_stops_receiving(group, owner_socket, member_socket, revoke_access):
+async def test_open_socket_stops_receiving(group, owner_socket, member_socket, revoke_access):
     await revoke_access(group)
     earlier_event_names = await member_socket.list_event_names()
 
@@ -146,7 +146,7 @@ async def test_an_open_socket_stops_receiving(group, owner_socket, member_socket
         (sign_out_member, "unauthorized"),
     ],
 )
-async def test_an_open_socket_stops_sending(group, member_socket, revoke_access, expected_code):
+async def test_open_socket_stops_sending(group, member_socket, revoke_access, expected_code):
     await revoke_access(group)
 
     acknowledgement = await member_socket.send_message(group.id, "Hello")
@@ -166,7 +166,7 @@ async def test_sign_out_withholds_an_event_whose_recipients_were_already_read(
     assert await member_socket.list_event_names() == []
 
 
-async def test_a_removed_member_is_told_to_refetch(group, member_socket):
+async def test_removed_member_is_told_to_refetch(group, member_socket):
     await remove_member(group)
 
     assert await member_socket.wait_for_payload("group:update") == {"groupId": group.id}

@@ -21,14 +21,14 @@ async def get_unread_count(rider):
     return chat["unreadCount"]
 
 
-async def test_a_message_is_broadcast_with_its_authors_name(group, owner_socket, member_socket):
+async def test_message_is_broadcast_with_its_authors_name(group, owner_socket, member_socket):
     await owner_socket.send_message(group.id, " North trail? ")
 
     message = await member_socket.wait_for_payload("chat:message")
     assert (message["displayName"], message["text"]) == ("Owner", "North trail?")
 
 
-async def test_an_acknowledged_message_is_committed(group, owner_socket):
+async def test_acknowledged_message_is_committed(group, owner_socket):
     await owner_socket.send_message(group.id, "<b>50%</b>; 'ok'")
 
     assert await list_texts(group.member, group) == ["<b>50%</b>; 'ok'"]
@@ -58,7 +58,7 @@ async def test_invalid_text_is_acknowledged_with_an_error(group, owner_socket, t
 
 
 async def test_messages_are_rate_limited(group, owner_socket, settings):
-    settings.socket_event_rate_limit = "1/minute"
+    settings.socket_event_rate_limit = "1/day"
     await owner_socket.send_message(group.id, "First")
 
     acknowledgement = await owner_socket.send_message(group.id, "Second")
@@ -78,7 +78,7 @@ async def test_history_is_paged_newest_first(group):
 
 
 @pytest.mark.usefixtures("long_chat")
-async def test_the_chat_list_is_bounded(group):
+async def test_chat_list_is_bounded(group):
     [chat] = await get_json(group.member, "/chats")
 
     assert (len(chat["messages"]), chat["unreadCount"]) == (20, 100)
@@ -97,7 +97,7 @@ async def test_messages_from_before_joining_are_not_unread(group, entitled_rider
 
 
 @pytest.mark.usefixtures("long_chat")
-async def test_the_read_marker_only_advances(group):
+async def test_read_marker_only_advances(group):
     messages = (await get_json(group.member, f"{group.path}/messages"))["messages"]
 
     for message in (messages[2], messages[10]):
@@ -106,14 +106,14 @@ async def test_the_read_marker_only_advances(group):
     assert await get_unread_count(group.member) == 2
 
 
-async def test_a_deleted_message_disappears_for_everyone(group, message_path, member_socket):
+async def test_deleted_message_disappears_for_everyone(group, message_path, member_socket):
     await group.owner.delete(message_path)
 
     assert await member_socket.list_event_names() == ["chat:delete"]
     assert await list_texts(group.member, group) == []
 
 
-async def test_a_retry_does_not_restore_a_deleted_message(group, message_path, owner_socket):
+async def test_retry_does_not_restore_a_deleted_message(group, message_path, owner_socket):
     await group.owner.delete(message_path)
 
     await owner_socket.send_message(group.id, "Hello", "hello")
@@ -126,7 +126,7 @@ async def test_only_the_author_deletes_a_message(group, message_path):
 
 
 @pytest.mark.usefixtures("message_path")
-async def test_a_lapsed_rider_exports_only_their_own_messages(group, member_socket):
+async def test_lapsed_rider_exports_only_their_own_messages(group, member_socket):
     await member_socket.send_message(group.id, "Mine")
     await group.member.expire_entitlement()
 

@@ -4,7 +4,7 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.support.processes import find_free_port
+from tests.support.processes import WAIT_TIMEOUT_SECONDS, find_free_port
 
 
 class FakeSmtpHandler:
@@ -25,7 +25,13 @@ class FakeSmtpHandler:
 @pytest.fixture
 def smtp_server():
     handler = FakeSmtpHandler()
-    controller = Controller(handler, "127.0.0.1", handler.port, server_hostname="localhost")
+    controller = Controller(
+        handler,
+        "127.0.0.1",
+        handler.port,
+        server_hostname="localhost",
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+    )
     controller.start()
     yield handler
     controller.stop()
@@ -53,7 +59,7 @@ def invite_rider(group, providers):
     return invite_rider
 
 
-async def test_an_invitation_carries_the_code(group, invite_rider, smtp_server):
+async def test_invitation_carries_the_code(group, invite_rider, smtp_server):
     await invite_rider(" rider@Example.com ")
 
     [message] = smtp_server.messages
@@ -61,7 +67,7 @@ async def test_an_invitation_carries_the_code(group, invite_rider, smtp_server):
     assert group.code in message.get_content()
 
 
-async def test_a_group_name_stays_plain_text(group, invite_rider, smtp_server):
+async def test_group_name_stays_plain_text(group, invite_rider, smtp_server):
     await group.owner.patch(group.path, json={"name": "<b>Örebro</b> {code}"})
 
     await invite_rider()
@@ -71,7 +77,7 @@ async def test_a_group_name_stays_plain_text(group, invite_rider, smtp_server):
     assert 'Owner invited you to "<b>Örebro</b> {code}"' in message.get_content()
 
 
-async def test_a_list_of_addresses_is_rejected(invite_rider):
+async def test_list_of_addresses_is_rejected(invite_rider):
     assert (await invite_rider("a@example.com, b@example.com")).status_code == 422
 
 
@@ -98,7 +104,7 @@ async def test_invitations_are_rate_limited_per_recipient(invite_rider):
     assert [response.status_code for response in responses] == [204, 204, 204, 429]
 
 
-async def test_a_server_without_smtp_reports_it(invite_rider, context):
+async def test_server_without_smtp_reports_it(invite_rider, context):
     context.providers = replace(context.providers, mailer=None)
 
     assert (await invite_rider()).json()["code"] == "mail_unavailable"

@@ -9,34 +9,34 @@ from roost.groups.models import GroupMember
 from tests.support.groups import create_group, get_json, get_only_group, join_group, list_texts
 
 
-async def test_the_creator_is_the_owner_and_only_member(entitled_rider):
+async def test_creator_is_the_owner_and_only_member(entitled_rider):
     group = await create_group(entitled_rider)
 
     assert group["ownerId"] == str(entitled_rider.user_id)
     assert [member["userId"] for member in group["members"]] == [group["ownerId"]]
 
 
-async def test_a_code_has_six_characters_without_look_alikes(group):
+async def test_code_has_six_characters_without_look_alikes(group):
     assert re.fullmatch("[ACDEFHJKMNPRTWXY3479]{6}", group.code)
 
 
-async def test_a_name_is_stored_on_one_line(entitled_rider):
+async def test_name_is_stored_on_one_line(entitled_rider):
     assert (await create_group(entitled_rider, " Mud \n Hounds "))["name"] == "Mud Hounds"
 
 
 @pytest.mark.parametrize("name", ["   ", "x" * 51])
-async def test_a_blank_or_long_name_is_rejected(entitled_rider, name):
+async def test_blank_or_long_name_is_rejected(entitled_rider, name):
     assert (await entitled_rider.post("/groups", json={"name": name})).status_code == 422
 
 
 @pytest.mark.parametrize("separator", ["", " ", "-", "\u00a0"])
-async def test_a_code_is_accepted_in_lower_case_with_separators(group, entitled_rider, separator):
+async def test_code_is_accepted_in_lower_case_with_separators(group, entitled_rider, separator):
     typed_code = f" {group.code[:3]}{separator}{group.code[3:]} ".lower()
 
     assert (await join_group(entitled_rider, typed_code)).json()["id"] == group.id
 
 
-async def test_an_unknown_code_is_reported(entitled_rider):
+async def test_unknown_code_is_reported(entitled_rider):
     assert (await join_group(entitled_rider, "000000")).json()["code"] == "unknown_code"
 
 
@@ -64,7 +64,7 @@ async def test_concurrent_joins_stop_at_100_members(group, database, create_ride
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
 
 
-async def test_a_rider_is_in_at_most_20_groups(entitled_rider):
+async def test_rider_is_in_at_most_20_groups(entitled_rider):
     for _ in range(20):
         await create_group(entitled_rider)
 
@@ -73,7 +73,7 @@ async def test_a_rider_is_in_at_most_20_groups(entitled_rider):
     assert response.json()["code"] == "too_many_groups"
 
 
-async def test_a_member_does_not_see_the_code(group):
+async def test_member_does_not_see_the_code(group):
     assert (await get_only_group(group.member))["code"] is None
 
 
@@ -89,21 +89,21 @@ async def test_members_see_a_changed_display_name(group):
     assert (await get_only_group(group.member))["members"][0]["displayName"] == "Sweeper"
 
 
-async def test_a_removed_member_cannot_rejoin_with_the_old_code(group):
+async def test_removed_member_cannot_rejoin_with_the_old_code(group):
     await group.owner.delete(f"{group.path}/members/{group.member.user_id}")
 
     assert (await join_group(group.member, group.code)).json()["code"] == "unknown_code"
     assert await get_json(group.member, "/groups") == []
 
 
-async def test_a_deleted_group_disappears_for_its_members(group):
+async def test_deleted_group_disappears_for_its_members(group):
     await group.owner.delete(group.path)
 
     assert await get_json(group.member, "/groups") == []
 
 
 @pytest.mark.parametrize("path", ["/memberships/{id}", "/account"])
-async def test_a_departing_owner_is_succeeded_by_the_earliest_member(group, entitled_rider, path):
+async def test_departing_owner_is_succeeded_by_the_earliest_member(group, entitled_rider, path):
     await join_group(entitled_rider, group.code)
 
     await group.owner.delete(path.format(id=group.id))
@@ -112,7 +112,7 @@ async def test_a_departing_owner_is_succeeded_by_the_earliest_member(group, enti
 
 
 @pytest.mark.parametrize("path", ["/memberships/{id}", "/account"])
-async def test_the_last_departure_deletes_the_group(group, entitled_rider, path):
+async def test_last_departure_deletes_the_group(group, entitled_rider, path):
     await group.member.delete(path.format(id=group.id))
     await group.owner.delete(path.format(id=group.id))
 
@@ -126,14 +126,14 @@ async def test_account_deletion_removes_the_riders_messages(group):
     assert await list_texts(group.member, group) == []
 
 
-async def test_a_lapsed_rider_sees_only_the_names_of_their_groups(group):
+async def test_lapsed_rider_sees_only_the_names_of_their_groups(group):
     await group.member.expire_entitlement()
 
     assert (await group.member.get("/groups")).status_code == 402
     assert await get_json(group.member, "/memberships") == [{"id": group.id, "name": "Mud Hounds"}]
 
 
-async def test_a_lapsed_rider_can_leave(group):
+async def test_lapsed_rider_can_leave(group):
     await group.member.expire_entitlement()
 
     await group.member.delete(f"/memberships/{group.id}")

@@ -22,7 +22,7 @@ def run_reports_command(database_url):
     return run_reports_command
 
 
-async def test_a_blocked_riders_messages_are_neither_delivered_nor_listed(
+async def test_blocked_riders_messages_are_neither_delivered_nor_listed(
     group, owner_socket, member_socket
 ):
     await group.member.put(f"/blocks/{group.owner.user_id}")
@@ -47,13 +47,11 @@ async def test_unblocking_restores_the_messages(group):
     assert await list_texts(group.member, group) == ["Hello"]
 
 
-async def test_a_rider_outside_the_users_groups_cannot_be_blocked(group, entitled_rider):
+async def test_rider_outside_the_users_groups_cannot_be_blocked(group, entitled_rider):
     assert (await entitled_rider.put(f"/blocks/{group.owner.user_id}")).status_code == 404
 
 
-async def test_a_report_keeps_the_text_of_a_deleted_message(
-    group, message_path, run_reports_command
-):
+async def test_report_keeps_the_text_of_a_deleted_message(group, message_path, run_reports_command):
     await group.member.put(f"{message_path}/report")
     await group.owner.delete(message_path)
 
@@ -63,7 +61,7 @@ async def test_a_report_keeps_the_text_of_a_deleted_message(
 
 
 @pytest.mark.parametrize(("options", "expected_texts"), [([], ["Hello"]), (["--delete"], [])])
-async def test_an_operator_resolves_a_report(
+async def test_operator_resolves_a_report(
     group, message_path, run_reports_command, options, expected_texts
 ):
     await group.member.put(f"{message_path}/report")

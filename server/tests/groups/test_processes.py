@@ -12,9 +12,7 @@ def test_each_redis_database_has_its_own_channel():
     assert [get_channel_name(url) for url in urls] == ["roost:socketio:0", "roost:socketio:3"]
 
 
-async def test_a_message_crosses_server_processes(
-    group, connect_socket, database_url, redis_server
-):
+async def test_message_crosses_server_processes(group, connect_socket, database_url, redis_server):
     servers = [create_api_process(database_url, redis_server.url) for _ in range(2)]
     try:
         await asyncio.gather(*(server.start() for server in servers))

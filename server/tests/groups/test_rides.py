@@ -12,14 +12,14 @@ async def list_rides(rider):
     return (await get_only_group(rider))["rides"]
 
 
-async def test_a_scheduled_ride_is_listed_with_its_utc_offset(group):
+async def test_scheduled_ride_is_listed_with_its_utc_offset(group):
     await schedule_ride(group)
 
     [ride] = await list_rides(group.member)
     assert ride["dateTime"].endswith("T09:00:00+02:00")
 
 
-async def test_a_scheduled_ride_is_broadcast(group, member_socket):
+async def test_scheduled_ride_is_broadcast(group, member_socket):
     await schedule_ride(group)
 
     assert (await member_socket.wait_for_payload("group:ride"))["meetPoint"] == "Old mill car park"
@@ -31,7 +31,7 @@ async def test_members_see_an_edit(group, ride_path):
     assert [ride["meetPoint"] for ride in await list_rides(group.member)] == ["North gate"]
 
 
-async def test_a_cancelled_ride_is_broadcast_and_no_longer_listed(group, ride_path, member_socket):
+async def test_cancelled_ride_is_broadcast_and_no_longer_listed(group, ride_path, member_socket):
     await group.owner.delete(ride_path)
 
     assert (await member_socket.wait_for_payload("group:ride"))["isCancelled"] is True
@@ -39,7 +39,7 @@ async def test_a_cancelled_ride_is_broadcast_and_no_longer_listed(group, ride_pa
 
 
 @pytest.mark.parametrize("date_time", ["0001-01-01T00:00+14:00", "9999-12-31T23:59-12:00"])
-async def test_a_past_or_distant_ride_is_rejected(group, date_time):
+async def test_past_or_distant_ride_is_rejected(group, date_time):
     body = create_ride_body(dateTime=date_time)
 
     response = await group.owner.post(f"{group.path}/rides", json=body)
@@ -47,7 +47,7 @@ async def test_a_past_or_distant_ride_is_rejected(group, date_time):
     assert response.json()["code"] == "ride_date_out_of_range"
 
 
-async def test_a_second_answer_replaces_the_first(group, ride_path):
+async def test_second_answer_replaces_the_first(group, ride_path):
     await group.member.put(f"{ride_path}/answer", json={"attendance": "going"})
     await group.member.put(f"{ride_path}/answer", json={"attendance": "not_going"})
 

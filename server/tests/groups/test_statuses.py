@@ -19,13 +19,13 @@ async def test_only_the_band_and_the_last_workout_date_are_relayed(
     }
 
 
-async def test_a_status_is_stored_for_members_who_are_offline(group, owner_socket):
+async def test_status_is_stored_for_members_who_are_offline(group, owner_socket):
     await owner_socket.call("status:update", STATUS)
 
     assert (await get_only_group(group.member))["members"][0]["band"] == "push"
 
 
-async def test_a_workout_alone_keeps_the_band_and_its_age(owner_socket):
+async def test_workout_alone_keeps_the_band_and_its_age(owner_socket):
     first = (await owner_socket.call("status:update", STATUS))["data"]
 
     second = (await owner_socket.call("status:update", {"lastWorkoutDate": "2027-01-09"}))["data"]
@@ -33,13 +33,13 @@ async def test_a_workout_alone_keeps_the_band_and_its_age(owner_socket):
     assert second == first | {"lastWorkoutDate": "2027-01-09"}
 
 
-async def test_a_score_in_place_of_a_band_is_rejected(owner_socket):
+async def test_score_in_place_of_a_band_is_rejected(owner_socket):
     acknowledgement = await owner_socket.call("status:update", {"band": 82})
 
     assert acknowledgement["error"]["code"] == "validation_failed"
 
 
-async def test_a_lapsed_rider_cannot_update_a_status(group, member_socket):
+async def test_lapsed_rider_cannot_update_a_status(group, member_socket):
     await group.member.expire_entitlement()
 
     acknowledgement = await member_socket.call("status:update", STATUS)

@@ -3,6 +3,7 @@ import pytest
 
 from roost.providers.identity.google import CERTIFICATES_URL
 from roost.providers.identity.signing_keys import SigningKeyCache
+from tests.support.http import get_error
 from tests.support.identity import (
     CLAIMS_BY_PROVIDER,
     UNPUBLISHED_KEY,
@@ -42,7 +43,7 @@ async def test_invalid_identity_token_is_rejected(client, provider, token_option
 
     response = await client.post("/auth/session", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
 async def test_token_signed_with_a_symmetric_algorithm_is_rejected(client, provider):
@@ -58,7 +59,7 @@ async def test_provider_outage_is_not_reported_as_a_bad_token(client, provider, 
 
     response = await client.post("/auth/session", json=create_sign_in_body(provider))
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 async def test_signing_keys_are_downloaded_once(client, provider, identity_server):

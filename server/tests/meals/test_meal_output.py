@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from roost.meals.model_output import convert_meal_output
@@ -41,7 +41,6 @@ def test_name_is_reduced_to_one_line():
     assert item.name == "Fried rice"
 
 
-@settings(deadline=None)
 @given(st.floats(0.01, 3000), st.floats(0, 1), st.integers(1, 400))
 def test_every_estimate_is_a_valid_food_entry(grams, fat_share, name_length):
     fat_g = grams * fat_share

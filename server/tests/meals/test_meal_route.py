@@ -3,6 +3,7 @@ from dataclasses import replace
 
 import pytest
 
+from tests.support.http import get_error
 from tests.support.language_model import create_meal_json
 from tests.support.photos import create_photo, open_photo
 
@@ -16,10 +17,6 @@ async def post_meal(rider, *, text=None, photo=None):
     if photo is not None:
         parts["photo"] = ("meal.jpg", photo, "image/jpeg")
     return await rider.post("/ai/meal", files=parts)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 async def test_description_gives_an_estimate_per_item(consenting_rider, scripted_model):
@@ -70,10 +67,9 @@ async def test_nothing_reaches_the_model_without_consent(entitled_rider, scripte
 async def test_server_without_a_model_says_so(consenting_rider, context):
     context.providers = replace(context.providers, language_model=None)
 
-    assert get_error(await post_meal(consenting_rider, text="rice")) == (
-        503,
-        "model_not_configured",
-    )
+    response = await post_meal(consenting_rider, text="rice")
+
+    assert get_error(response) == (503, "model_not_configured")
 
 
 async def test_photo_without_food_is_reported(consenting_rider, scripted_model):
@@ -93,10 +89,9 @@ async def test_invalid_estimate_is_retried(consenting_rider, scripted_model):
 async def test_two_invalid_estimates_fail(consenting_rider, scripted_model):
     scripted_model.outputs = [create_meal_json(grams=9000)] * 2
 
-    assert get_error(await post_meal(consenting_rider, text="rice")) == (
-        502,
-        "model_output_invalid",
-    )
+    response = await post_meal(consenting_rider, text="rice")
+
+    assert get_error(response) == (502, "model_output_invalid")
 
 
 @pytest.mark.parametrize("text", [None, " \n", "x" * 2001], ids=["absent", "blank", "too long"])

@@ -4,21 +4,22 @@ from dataclasses import replace
 import pytest
 
 from roost.providers.language_model import ModelRefusedError, ModelUnavailableError
-from tests.support.language_model import PLAN_BODY, create_plan_json, create_session_output
+from tests.support.http import get_error
+from tests.support.language_model import (
+    create_plan_json,
+    create_session_output,
+    post_plan,
+)
 from tests.support.plans import create_races
 from tests.support.sync import create_mutation, get_statuses, post_sync
 
 VALID_OUTPUT = create_plan_json(create_session_output(focus="full_body"))
 
 
-async def post_plan(rider, **overrides):
-    return await rider.post("/ai/plan", json=PLAN_BODY | overrides)
-
-
 async def test_plan_needs_an_entitlement(rider):
     response = await post_plan(rider)
 
-    assert (response.status_code, response.json()["code"]) == (402, "entitlement_required")
+    assert get_error(response) == (402, "entitlement_required")
 
 
 async def test_valid_output_becomes_the_plan(consenting_rider, scripted_model):
@@ -70,7 +71,7 @@ async def test_failed_call_returns_no_plan(consenting_rider, scripted_model, err
 
     response = await post_plan(consenting_rider)
 
-    assert (response.status_code, response.json()["code"]) == expected
+    assert get_error(response) == expected
 
 
 async def test_rider_without_consent_gets_the_template_without_a_model_call(

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import NamedTuple, get_args
 
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from roost.plans.catalog import EXERCISE_CATALOG
@@ -22,8 +22,6 @@ from tests.support.plans import (
     create_template_sessions,
     get_date,
 )
-
-without_deadline = settings(deadline=None)
 
 
 def sample_literal(literal_type):
@@ -105,7 +103,6 @@ def generate_cases(draw):
     return Case(train_days, equipment, races, rides, recorded_days, sessions_by_day)
 
 
-@without_deadline
 @given(generate_cases())
 def test_every_open_day_has_a_session(case):
     day_count = 8 if 7 in case.races else 7
@@ -113,28 +110,24 @@ def test_every_open_day_has_a_session(case):
     assert list(case.sessions) == [day for day in range(day_count) if day not in case.recorded_days]
 
 
-@without_deadline
 @given(generate_cases())
 def test_ride_sessions_are_exactly_the_ride_days(case):
     for day, session in case.sessions.items():
         assert (session.kind == "ride") == (day in case.rides | case.races)
 
 
-@without_deadline
 @given(generate_cases())
 def test_no_workout_is_part_of_four_consecutive_training_days(case):
     for window in case.list_windows_with_a_workout(4):
         assert len(window & case.training_days) <= 3
 
 
-@without_deadline
 @given(generate_cases())
 def test_any_seven_days_with_a_workout_have_two_rest_days(case):
     for window in case.list_windows_with_a_workout(7):
         assert len(window & case.training_days) <= 5
 
 
-@without_deadline
 @given(generate_cases())
 def test_no_workout_exceeds_the_available_days(case):
     training_day_count = len(case.training_days & {0, *case.sessions})
@@ -142,13 +135,11 @@ def test_no_workout_exceeds_the_available_days(case):
     assert not case.workouts or training_day_count <= case.train_days
 
 
-@without_deadline
 @given(generate_cases())
 def test_no_workout_follows_a_race(case):
     assert not case.workouts & {race + 1 for race in case.races}
 
 
-@without_deadline
 @given(generate_cases())
 def test_taper_follows_the_next_race(case):
     reduction_by_distance = {1: 60, 2: 60, 3: 60, 4: 40, 5: 40, 6: 40, 7: 40}
@@ -158,7 +149,6 @@ def test_taper_follows_the_next_race(case):
         assert session.taper == (distance in reduction_by_distance)
 
 
-@without_deadline
 @given(generate_cases())
 def test_last_two_days_before_a_race_have_no_strength_work(case):
     for day, session in case.sessions.items():
@@ -168,7 +158,6 @@ def test_last_two_days_before_a_race_have_no_strength_work(case):
             assert categories <= {"cardio", "mobility"}
 
 
-@without_deadline
 @given(generate_cases())
 def test_exercises_need_only_the_riders_equipment(case):
     for session in case.sessions.values():
@@ -176,7 +165,6 @@ def test_exercises_need_only_the_riders_equipment(case):
             assert EXERCISE_CATALOG[exercise.exercise_id].equipment in {"none", *case.equipment}
 
 
-@without_deadline
 @given(generate_cases())
 def test_every_session_is_a_valid_record(case):
     for session in case.sessions.values():
@@ -184,7 +172,6 @@ def test_every_session_is_a_valid_record(case):
         assert Session.model_validate(fields).model_dump(mode="json") == fields
 
 
-@without_deadline
 @given(st.integers(1, 6), st.integers(1, 30), st.sampled_from([40, 60]))
 def test_tapered_volume_is_exact_to_the_nearest_rep(sets, reps, reduction_pct):
     exercise = create_exercise("push_up", "main", sets=sets, set_length=reps, rest_sec=60)

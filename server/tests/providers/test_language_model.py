@@ -8,7 +8,8 @@ from aiohttp.test_utils import TestServer as LoopbackServer
 from pydantic import ValidationError
 
 from dev.settings import DevSettings
-from tests.support.language_model import PLAN_BODY, create_meal_json
+from tests.support.http import get_error
+from tests.support.language_model import create_meal_json, post_plan
 from tests.support.photos import create_photo
 from tests.support.processes import wait_until
 
@@ -63,10 +64,6 @@ def settings(settings, model_server):
 
 async def post_description(rider):
     return await rider.post("/ai/meal", data={"text": "rice"})
-
-
-async def post_plan(rider):
-    return await rider.post("/ai/plan", json=PLAN_BODY)
 
 
 async def test_completion_content_becomes_the_result(consenting_rider):
@@ -128,7 +125,7 @@ async def test_vendor_error_is_not_forwarded(consenting_rider, model_server, sta
 
     response = await post_plan(consenting_rider)
 
-    assert (response.status_code, response.json()["code"]) == (503, "model_unavailable")
+    assert get_error(response) == (503, "model_unavailable")
     assert "test-key" not in response.text
 
 
@@ -148,7 +145,7 @@ async def test_deadline_ends_either_attempt(
 
     response = await post_plan(consenting_rider)
 
-    assert (response.status_code, response.json()["code"]) == (504, "model_timeout")
+    assert get_error(response) == (504, "model_timeout")
 
 
 @pytest.mark.parametrize("send_request", [post_description, post_plan])

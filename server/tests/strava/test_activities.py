@@ -1,6 +1,9 @@
+import time
+
 import pytest
 
 from dev.fake_strava.state import create_activity
+from tests.support.http import get_error
 from tests.support.strava import get_connection_status
 
 
@@ -97,11 +100,14 @@ async def test_strava_outage_keeps_the_connection(connected_rider, fake_strava):
 
     response = await connected_rider.get("/strava/activities")
 
-    assert (response.status_code, response.json()["code"]) == (503, "strava_unavailable")
+    assert get_error(response) == (503, "strava_unavailable")
     assert await get_connection_status(connected_rider) == "connected"
 
 
-async def test_exhausted_quota_stops_requests_to_strava(connected_rider, fake_strava):
+async def test_exhausted_quota_stops_requests_to_strava(connected_rider, fake_strava, monkeypatch):
+    # The clock is stopped, because the quota resets at midnight UTC.
+    now = time.time()
+    monkeypatch.setattr(time, "time", lambda: now)
     fake_strava.read_limits = (100, 0)
 
     responses = [await connected_rider.get("/strava/activities") for _ in range(3)]
@@ -116,4 +122,4 @@ async def test_one_rider_cannot_use_the_whole_quota(connected_rider, settings):
 
     response = await connected_rider.get("/strava/activities")
 
-    assert (response.status_code, response.json()["code"]) == (429, "strava_rate_limited")
+    assert get_error(response) == (429, "strava_rate_limited")

@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 from sqlalchemy import select, update
 
 from roost.strava.models import StravaAuthorization, StravaConnection
+from tests.support.http import get_error
 from tests.support.strava import authorize_on_strava, connect_strava, get_connection_status
 
 
@@ -66,7 +67,7 @@ async def test_unknown_code_is_refused(entitled_rider):
 
     response = await entitled_rider.put("/strava/connection", json=query | {"code": "unknown"})
 
-    assert (response.status_code, response.json()["code"]) == (403, "strava_authorization_invalid")
+    assert get_error(response) == (403, "strava_authorization_invalid")
 
 
 async def test_grant_without_an_activity_scope_is_refused(entitled_rider):

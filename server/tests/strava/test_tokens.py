@@ -5,6 +5,7 @@ import httpx
 import pytest
 
 from roost.providers.strava.client import StravaClient
+from tests.support.http import get_error
 from tests.support.strava import connect_strava, get_connection_status
 
 
@@ -61,7 +62,7 @@ async def test_strava_401_expires_the_connection_without_signing_out(connected_r
 
     response = await connected_rider.get("/strava/activities")
 
-    assert (response.status_code, response.json()["code"]) == (409, "strava_expired")
+    assert get_error(response) == (409, "strava_expired")
     assert await get_connection_status(connected_rider) == "expired"
 
 

@@ -62,6 +62,15 @@ async def join_group(rider, code):
     return await rider.post("/memberships", json={"code": code})
 
 
+async def create_sample_group(create_rider):
+    """Create a group with an owner called Owner and one other member called Member."""
+    owner = await create_rider("Owner", is_entitled=True)
+    member = await create_rider("Member", is_entitled=True)
+    group = await create_group(owner)
+    (await join_group(member, group["code"])).raise_for_status()
+    return SampleGroup(group["id"], group["code"], owner, member)
+
+
 async def get_only_group(rider):
     [group] = await get_json(rider, "/groups")
     return group

@@ -28,6 +28,10 @@ async def grant_consent(rider):
     (await rider.put("/ai/consent", json={"isGranted": True})).raise_for_status()
 
 
+async def post_plan(rider, **overrides):
+    return await rider.post("/ai/plan", json=PLAN_BODY | overrides)
+
+
 def create_exercise_output(**overrides):
     return {"exerciseId": "push_up", "sets": 5, "reps": 10, "restSec": 60} | overrides
 
