@@ -6,21 +6,21 @@ from fastapi import APIRouter, Path, Query
 from roost.auth.dependencies import CurrentUser
 from roost.chat import moderation, service
 from roost.chat.schemas import (
-    MAX_MESSAGE_ID,
     BlockResponse,
     ChatResponse,
     MessagePage,
     OwnMessageResponse,
     ReadMarkerRequest,
 )
+from roost.core.schemas import MAX_SAFE_INTEGER
 from roost.entitlements.dependencies import EntitledUser
 from roost.groups.dependencies import Membership, UserId
 from roost.http.dependencies import Context, DatabaseSession
 
 router = APIRouter(tags=["chat"])
 
-MessageId = Annotated[int, Path(alias="messageId", ge=1, le=MAX_MESSAGE_ID)]
-BeforeId = Annotated[int | None, Query(alias="beforeId", ge=1, le=MAX_MESSAGE_ID)]
+MessageId = Annotated[int, Path(alias="messageId", ge=1, le=MAX_SAFE_INTEGER)]
+BeforeId = Annotated[int | None, Query(alias="beforeId", ge=1, le=MAX_SAFE_INTEGER)]
 
 
 @router.get("/chats")

@@ -4,11 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from roost.core.schemas import Schema
+from roost.core.schemas import MAX_SAFE_INTEGER, Schema
 from roost.groups.schemas import RowSchema
-
-# The largest integer that JavaScript represents exactly.
-MAX_MESSAGE_ID = 2**53 - 1
 
 
 class MessageRequest(Schema):
@@ -45,7 +42,7 @@ class ChatResponse(MessagePage):
 
 
 class ReadMarkerRequest(Schema):
-    message_id: int = Field(ge=1, le=MAX_MESSAGE_ID)
+    message_id: int = Field(ge=1, le=MAX_SAFE_INTEGER)
 
 
 class OwnMessageResponse(RowSchema):

@@ -1,8 +1,9 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 
 import asyncpg
 from sqlalchemy import DateTime, MetaData, Text, exc
@@ -14,7 +15,7 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
-from roost.core.settings import DatabaseSettings
+from roost.core.settings import DatabaseSettings, load_settings
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +24,8 @@ CONNECTION_LIFETIME_SECONDS = 300
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 # Connection failure, deadlock, exhausted resources, shutdown and a concurrently deleted parent row.
 TRANSIENT_SQLSTATE_PREFIXES = ("08", "40", "53", "57", "23503")
+
+ResultT = TypeVar("ResultT")
 
 
 class Base(DeclarativeBase):
@@ -86,6 +89,17 @@ async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
         yield database
     finally:
         await database.close()
+
+
+def run_command_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    """Run a command's `operation` in one transaction on DATABASE_URL. Starts an event loop."""
+    settings = load_settings(DatabaseSettings)
+
+    async def run_operation() -> ResultT:
+        async with open_database(settings) as database, database.open_session() as session:
+            return await operation(session)
+
+    return asyncio.run(run_operation())
 
 
 def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:

@@ -6,7 +6,7 @@ from typing import Any, ClassVar, Self
 
 from pydantic import Field
 
-from roost.core.schemas import CamelCaseModel
+from roost.core.schemas import CamelCaseModel, is_none
 
 MAX_REPORTED_FIELD_COUNT = 20
 MAX_FIELD_PATH_LENGTH = 100
@@ -17,7 +17,7 @@ class ErrorBody(CamelCaseModel):
 
     code: str
     message: str
-    details: dict[str, Any] | None = Field(default=None, exclude_if=lambda value: value is None)
+    details: dict[str, Any] | None = Field(default=None, exclude_if=is_none)
 
 
 class AppError(Exception):

@@ -1,12 +1,12 @@
 import re
-from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, field_validator
+from pydantic import BaseModel, ConfigDict, field_validator
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
-ValueT = TypeVar("ValueT")
+# The largest integer that JavaScript represents exactly.
+MAX_SAFE_INTEGER = 2**53 - 1
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -19,17 +19,17 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-def reject_unstorable_text(value: ValueT) -> ValueT:
+def is_none(value: object) -> bool:
+    """For `Field(exclude_if=...)`, which then omits the key instead of writing null."""
+    return value is None
+
+
+def _reject_unstorable_text(value: object) -> None:
     if isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
         raise ValueError("text must not contain NUL or a lone surrogate")
     if isinstance(value, list):
         for item in value:
-            reject_unstorable_text(item)
-    return value
-
-
-# For path, query and form parameters. The fields of a `Schema` are checked without it.
-StorableText = Annotated[str, AfterValidator(reject_unstorable_text)]
+            _reject_unstorable_text(item)
 
 
 class CamelCaseModel(BaseModel):
@@ -50,4 +50,5 @@ class Schema(CamelCaseModel):
     @field_validator("*")
     @classmethod
     def validate_text(cls, value: object) -> object:
-        return reject_unstorable_text(value)
+        _reject_unstorable_text(value)
+        return value

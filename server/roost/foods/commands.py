@@ -1,12 +1,10 @@
-import asyncio
 from pathlib import Path
 from typing import Annotated
 
 import typer
 
-from roost.core.database import open_database
-from roost.core.settings import DatabaseSettings, load_settings
-from roost.foods.importer import ImportReport, import_foods
+from roost.core.database import run_command_transaction
+from roost.foods.importer import import_foods
 from roost.foods.models import FoodSource
 from roost.foods.readers.files import FoodFileError
 
@@ -20,16 +18,12 @@ def run_food_import(
 ) -> None:
     """Add or update foods from a data set. A failed import changes nothing."""
     try:
-        report = asyncio.run(_import_in_transaction(source, path))
+        report = run_command_transaction(
+            lambda session: import_foods(session, source, path, on_progress=_print_progress)
+        )
     except FoodFileError as error:
         raise SystemExit(f"{error}\nThe food table is unchanged.") from None
     typer.echo(report.format_counts())
-
-
-async def _import_in_transaction(source: FoodSource, path: Path) -> ImportReport:
-    settings = load_settings(DatabaseSettings)
-    async with open_database(settings) as database, database.open_session() as session:
-        return await import_foods(session, source, path, on_progress=_print_progress)
 
 
 def _print_progress(row_count: int) -> None:

@@ -2,10 +2,10 @@ from typing import Annotated, Self
 
 from pydantic import Field
 
-from roost.core.schemas import CamelCaseModel
+from roost.core.schemas import CamelCaseModel, is_none
 from roost.foods.models import Food, FoodSource, SearchTier
 
-OptionalText = Annotated[str | None, Field(exclude_if=lambda value: value is None)]
+OptionalText = Annotated[str | None, Field(exclude_if=is_none)]
 
 
 class FoodPortion(CamelCaseModel):

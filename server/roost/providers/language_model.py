@@ -53,7 +53,6 @@ class Prompt:
 class LanguageModel(Protocol):
     async def generate_json(self, prompt: Prompt) -> str:
         """Return unvalidated output, or raise one of this module's errors."""
-        ...
 
 
 class _Message(BaseModel):

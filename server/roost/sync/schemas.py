@@ -3,12 +3,11 @@ from typing import Any, Literal
 from pydantic import Field, SkipValidation
 
 from roost.core.errors import ErrorBody
-from roost.core.schemas import CamelCaseModel, Schema
+from roost.core.schemas import MAX_SAFE_INTEGER, CamelCaseModel, Schema, is_none
 from roost.sync.records.base import Identifier
 from roost.sync.records.collections import RECORD_SCHEMAS
 
 MAX_MUTATION_COUNT = 500
-MAX_SAFE_INTEGER = 2**53 - 1
 
 
 class MutationHeader(Schema):
@@ -34,7 +33,7 @@ class SyncRequest(Schema):
 class MutationResult(CamelCaseModel):
     mutation_id: str | None = Field(description="Null if the mutation had no valid mutationId.")
     status: Literal["applied", "rejected"]
-    error: ErrorBody | None = Field(default=None, exclude_if=lambda value: value is None)
+    error: ErrorBody | None = Field(default=None, exclude_if=is_none)
 
 
 class SyncedRecord(CamelCaseModel):

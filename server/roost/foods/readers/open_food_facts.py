@@ -82,12 +82,11 @@ def read_open_food_facts(path: Path) -> DataSet[str]:
     lines = (line for line in read_lines(path) if not line.isspace())
     decode_line: _LineDecoder
     if path.name.lower().removesuffix(".gz").endswith((".jsonl", ".json")):
-        decode_line, batch_row_count = _decode_json_line, JSONL_BATCH_ROW_COUNT
+        decode_line = _decode_json_line
+        batch_row_count = JSONL_BATCH_ROW_COUNT
     else:
-        decode_line, batch_row_count = (
-            _create_tsv_decoder(path, next(lines, "")),
-            TSV_BATCH_ROW_COUNT,
-        )
+        decode_line = _create_tsv_decoder(path, next(lines, ""))
+        batch_row_count = TSV_BATCH_ROW_COUNT
     return DataSet(
         rows=_reject_truncation(path, lines, decode_line),
         parse_row=partial(_parse_product, decode_line),

@@ -2,6 +2,7 @@ from typing import Literal
 
 from pydantic import Field
 
+from roost.core.schemas import is_none
 from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
 from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek
 
@@ -27,10 +28,6 @@ ExerciseBlock = Literal["warm_up", "main", "cool_down"]
 VolumeReductionPct = Literal[0, 40, 60]
 
 
-def _is_none(value: object) -> bool:
-    return value is None
-
-
 class PlanSettings(RecordSchema):
     """The profile fields that a plan was generated from."""
 
@@ -54,8 +51,8 @@ class Plan(RecordSchema):
 class Exercise(RecordSchema):
     exercise_id: Identifier
     sets: int = Field(ge=1, le=50)
-    reps: int | None = Field(default=None, ge=1, le=500, exclude_if=_is_none)
-    seconds: int | None = Field(default=None, ge=1, le=14_400, exclude_if=_is_none)
+    reps: int | None = Field(default=None, ge=1, le=500, exclude_if=is_none)
+    seconds: int | None = Field(default=None, ge=1, le=14_400, exclude_if=is_none)
     rest_sec: int = Field(ge=0, le=3600)
     block: ExerciseBlock | None = None
 
