@@ -39,6 +39,8 @@ from roost.sync.records.collections import RECORD_SCHEMAS
 from roost.sync.router import router as sync_router
 
 ROUTERS = [
+    # Routes are matched in order, and sync is the most frequent.
+    sync_router,
     accounts_router,
     auth_router,
     chat_router,
@@ -50,7 +52,6 @@ ROUTERS = [
     meals_router,
     plans_router,
     strava_router,
-    sync_router,
 ]
 # Overrides of the default body size limit.
 MAX_BODY_BYTES_BY_PATH: dict[str, int] = {MEAL_PATH: MAX_MEAL_BODY_BYTES}

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -10,6 +10,7 @@ from roost.core.errors import UnauthorizedError
 
 TOKEN_LIFETIME = timedelta(days=90)
 TOKEN_RENEWAL_AGE = timedelta(days=1)
+DECODED_TOKEN_CACHE_SIZE = 10_000
 
 
 @dataclass(frozen=True)
@@ -36,6 +37,7 @@ def encode_session_token(user: AuthenticatedUser, secret: SecretStr) -> str:
     return jwt.encode(claims, _load_key(secret))
 
 
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
 def decode_session_token(token: str, secret: SecretStr) -> AuthenticatedUser:
     """Verify the signature only. `authenticate_token` checks expiry and revocation."""
     try:

@@ -1,4 +1,7 @@
-"""The SQL of sync. Each function is one statement, whatever the number of rows."""
+"""The SQL of sync. Each function is one statement, whatever the number of rows.
+
+The statements of a request are built once, because building one takes longer than running it.
+"""
 
 from collections.abc import Iterable
 from typing import Any
@@ -71,6 +74,32 @@ SELECT_VERSION = select(VersionCounter.version).where(
 SELECT_EPOCH_AND_VERSION = select(
     SyncEpoch.epoch, func.coalesce(SELECT_VERSION.scalar_subquery(), 0)
 )
+SELECT_PAGE = (
+    SELECT_RECORDS.where(Record.user_id == bindparam("user_id"))
+    .where(Record.version > bindparam("cursor"), VERSION_INDEX_PREDICATE)
+    .order_by(Record.version)
+    .limit(bindparam("limit"))
+)
+# Locks the user row before the counter, as account deletion does, so the two cannot deadlock.
+SELECT_INITIAL_COUNTER = (
+    select(User.id, literal(0))
+    .where(User.id == bindparam("owner_id"))
+    .with_for_update(read=True, key_share=True)
+)
+LOCK_COUNTER = (
+    insert(VersionCounter)
+    .from_select(["user_id", "version"], SELECT_INITIAL_COUNTER)
+    .on_conflict_do_update(
+        index_elements=[VersionCounter.user_id], set_={"version": VersionCounter.version}
+    )
+    .returning(VersionCounter.version)
+)
+UPDATE_COUNTER = update(VersionCounter).where(VersionCounter.user_id == bindparam("owner_id"))
+INSERT_RECORD = insert(Record)
+UPSERT_RECORD = INSERT_RECORD.on_conflict_do_update(
+    index_elements=[Record.user_id, Record.collection, Record.id],
+    set_={name: INSERT_RECORD.excluded[name] for name in ("version", "is_deleted", "fields")},
+)
 
 
 async def get_epoch_and_version(connection: AsyncConnection, user_id: UUID) -> tuple[str, int]:
@@ -81,25 +110,14 @@ async def get_epoch_and_version(connection: AsyncConnection, user_id: UUID) -> t
 
 async def lock_version(connection: AsyncConnection, user_id: UUID) -> int:
     """Create or lock the user's counter until the transaction ends, and return its value."""
-    # Locks the user row before the counter, as account deletion does, so the two cannot deadlock.
-    user = select(User.id, literal(0)).where(User.id == user_id)
-    statement = (
-        insert(VersionCounter)
-        .from_select(["user_id", "version"], user.with_for_update(read=True, key_share=True))
-        .on_conflict_do_update(
-            index_elements=[VersionCounter.user_id], set_={"version": VersionCounter.version}
-        )
-        .returning(VersionCounter.version)
-    )
-    version = await connection.scalar(statement)
+    version = await connection.scalar(LOCK_COUNTER, {"owner_id": user_id})
     if version is None:
         raise AccountDeletedError("The account was deleted during the request")
     return version
 
 
 async def save_version(connection: AsyncConnection, user_id: UUID, version: int) -> None:
-    statement = update(VersionCounter).where(VersionCounter.user_id == user_id)
-    await connection.execute(statement.values(version=version))
+    await connection.execute(UPDATE_COUNTER, {"owner_id": user_id, "version": version})
 
 
 async def advance_all_versions(connection: AsyncConnection, min_version: int) -> None:
@@ -115,10 +133,8 @@ async def advance_all_versions(connection: AsyncConnection, min_version: int) ->
 async def list_records_after(
     connection: AsyncConnection, user_id: UUID, cursor: int, limit: int
 ) -> list[SyncedRecord]:
-    statement = SELECT_RECORDS.where(
-        Record.user_id == user_id, Record.version > cursor, VERSION_INDEX_PREDICATE
-    )
-    result = await connection.execute(statement.order_by(Record.version).limit(limit))
+    parameters = {"user_id": user_id, "cursor": cursor, "limit": limit}
+    result = await connection.execute(SELECT_PAGE, parameters)
     return RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
 
 
@@ -137,12 +153,7 @@ async def list_mutated_records(
 async def save_records(
     connection: AsyncConnection, user_id: UUID, records: Iterable[SyncedRecord]
 ) -> None:
-    statement = insert(Record)
-    upsert = statement.on_conflict_do_update(
-        index_elements=[Record.user_id, Record.collection, Record.id],
-        set_={name: statement.excluded[name] for name in ("version", "is_deleted", "fields")},
-    )
-    await connection.execute(upsert, [dict(record, user_id=user_id) for record in records])
+    await connection.execute(UPSERT_RECORD, [dict(record, user_id=user_id) for record in records])
 
 
 async def get_outcomes(
