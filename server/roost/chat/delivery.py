@@ -48,7 +48,7 @@ async def send_message(
         row = (await connection.execute(INSERT_MESSAGE, parameters)).one_or_none()
         if row is None:
             stored_row = (await connection.execute(SELECT_STORED_MESSAGE, parameters)).one()
-            return MessageResponse.model_validate(stored_row)
-    message = MessageResponse.model_validate(row)
+            return MessageResponse.from_row(stored_row)
+    message = MessageResponse.from_row(row)
     await context.sockets.emit_event("chat:message", message, session_ids)
     return message

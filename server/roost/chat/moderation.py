@@ -25,7 +25,7 @@ async def report_message(session: AsyncSession, member: GroupMember, message_id:
 
 async def list_reports(session: AsyncSession) -> list[ReportResponse]:
     reports = await session.scalars(select(MessageReport).order_by(MessageReport.reported_at))
-    return [ReportResponse.model_validate(report) for report in reports]
+    return [ReportResponse.from_row(report) for report in reports]
 
 
 async def resolve_reports(session: AsyncSession, message_id: int, *, should_delete: bool) -> int:
@@ -66,4 +66,4 @@ async def list_blocks(session: AsyncSession, user_id: UUID) -> list[BlockRespons
         .where(UserBlock.user_id == user_id)
         .order_by(User.display_name)
     )
-    return [BlockResponse.model_validate(row) for row in await session.execute(statement)]
+    return [BlockResponse.from_row(row) for row in await session.execute(statement)]

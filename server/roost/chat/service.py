@@ -44,7 +44,7 @@ async def list_messages(
     if before_id is not None:
         statement = statement.where(ChatMessage.id < before_id)
     rows = (await session.execute(statement.limit(page_size + 1))).all()
-    messages = [MessageResponse.model_validate(row) for row in rows[:page_size]]
+    messages = [MessageResponse.from_row(row) for row in rows[:page_size]]
     return MessagePage(messages=messages, has_more=len(rows) > page_size)
 
 
@@ -102,7 +102,7 @@ async def delete_own_message(
     if message.user_id != member.user_id:
         raise ForbiddenError("Only the author can delete a message")
     erase_message(message)
-    payload = MessageDeletionEvent.model_validate(message)
+    payload = MessageDeletionEvent.from_row(message)
     await emit_after_commit(context, session, member.group_id, "chat:delete", payload)
 
 
@@ -114,4 +114,4 @@ async def list_own_messages(session: AsyncSession, user_id: UUID) -> list[OwnMes
         .where(ChatMessage.user_id == user_id, ~ChatMessage.is_deleted)
         .order_by(ChatMessage.id)
     )
-    return [OwnMessageResponse.model_validate(row) for row in await session.execute(statement)]
+    return [OwnMessageResponse.from_row(row) for row in await session.execute(statement)]

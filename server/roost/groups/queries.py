@@ -58,7 +58,7 @@ async def describe_groups(
         .order_by(GroupMember.joined_at)
     )
     for row in await session.execute(select_members):
-        responses[row.group_id].members.append(MemberResponse.model_validate(row))
+        responses[row.group_id].members.append(MemberResponse.from_row(row))
     select_rides = (
         select(GroupRide)
         .options(selectinload(GroupRide.answers))
@@ -66,7 +66,7 @@ async def describe_groups(
         .order_by(GroupRide.starts_at)
     )
     for ride in await session.scalars(select_rides):
-        responses[ride.group_id].rides.append(GroupRideResponse.model_validate(ride))
+        responses[ride.group_id].rides.append(GroupRideResponse.from_row(ride))
     return list(responses.values())
 
 

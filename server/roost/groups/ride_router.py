@@ -20,7 +20,7 @@ async def schedule_group_ride(
     body: GroupRideRequest, group: OwnedGroup, context: Context, session: DatabaseSession
 ) -> GroupRideResponse:
     ride = await rides.schedule_ride(context, session, group, body)
-    return GroupRideResponse.model_validate(ride)
+    return GroupRideResponse.from_row(ride)
 
 
 @router.put("/{rideId}", status_code=HTTPStatus.NO_CONTENT)

@@ -80,6 +80,6 @@ async def answer_ride(
 async def _announce_ride(
     context: AppContext, session: AsyncSession, ride: GroupRide, *, is_cancelled: bool = False
 ) -> None:
-    payload = GroupRideEvent.model_validate(ride)
+    payload = GroupRideEvent.from_row(ride)
     payload.is_cancelled = is_cancelled
     await emit_after_commit(context, session, ride.group_id, "group:ride", payload)

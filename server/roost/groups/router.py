@@ -65,7 +65,7 @@ async def remove_member(
 async def list_group_names(user: CurrentUser, session: DatabaseSession) -> list[GroupNameResponse]:
     """List the user's groups by name only. Needs no entitlement."""
     groups = await queries.list_user_groups(session, user.id)
-    return [GroupNameResponse.model_validate(group) for group in groups]
+    return [GroupNameResponse.from_row(group) for group in groups]
 
 
 @router.post("/memberships")

@@ -26,7 +26,7 @@ async def update_status(
         .returning(MemberStatus)
     )
     async with context.database.open_session() as session:
-        status = StatusResponse.model_validate(await session.scalar(upsert))
+        status = StatusResponse.from_row(await session.scalar(upsert))
         for group_id in await list_user_group_ids(session, user.id):
             payload = StatusEvent(group_id=group_id, **dict(status))
             await emit_after_commit(context, session, group_id, "status:update", payload)
