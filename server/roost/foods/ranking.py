@@ -22,6 +22,7 @@ GENERIC_FOOD_BONUS = 0.3
 POPULARITY_WEIGHT = 0.25
 CATEGORY_PENALTY = 0.4
 RARELY_LOGGED_PENALTY = 1.5
+REGIONAL_FOOD_PENALTY = 3.0
 
 # Some USDA names put a category before the food: "Fish, sardine", "Beverages, almond milk".
 _CATEGORY_PATTERN = re.compile(
@@ -29,8 +30,12 @@ _CATEGORY_PATTERN = re.compile(
     "|Fast foods|Fish|Melons|Mollusks|Nuts|Sauce|Seeds|Snacks|Spices|Squash), "
 )
 _RARELY_LOGGED_PATTERN = re.compile(
-    "^Babyfood|^Infant formula|^Fish oil|unprepared|dry mix|concentrate|dehydrated|imitation"
-    "|substitute|sprouted"
+    "^Babyfood|^Infant formula|^Fish oil|unprepared|dry,? mix|concentrate|dehydrated|imitation"
+    "|substitute|sprouted|meatless|extender|condensed|ready-to-bake|industrial"
+)
+# USDA's surveys of Native American communities: "Melon, banana (Navajo)".
+_REGIONAL_FOOD_PATTERN = re.compile(
+    r"\((Alaska Native|Apache|Hopi|Navajo|Northern Plains Indians|Shoshone Bannock)\)"
 )
 
 
@@ -83,6 +88,8 @@ def _calculate_prior_score(food: Food) -> float:
         return score
     if food.popularity:
         return score + COMMON_FOOD_BONUS
+    if _REGIONAL_FOOD_PATTERN.search(food.name):
+        return score - REGIONAL_FOOD_PENALTY
     if _RARELY_LOGGED_PATTERN.search(food.name):
         return score - RARELY_LOGGED_PENALTY
     return score if food.brand else score + GENERIC_FOOD_BONUS

@@ -43,10 +43,21 @@ async def seeded_session(database_url):
         ("cup of tea", "Tea, black"),
         ("gatorade", "Sports drink"),
         ("oat bar", "Oat bar"),
+        ("stew", "Beef stew, canned"),
+        ("cake", "Chocolate cake"),
+        ("fruit", "Banana"),
+        ("moose stew", "Stew, moose (Alaska Native)"),
     ],
 )
 async def test_everyday_query_ranks_the_expected_food_first(seeded_session, query, expected_name):
     assert (await search_foods(seeded_session, query))[0].name == expected_name
+
+
+@pytest.mark.parametrize("query", ["banana", "tea", "corn", "tortilla"])
+async def test_everyday_query_has_no_regional_food_in_its_top_five(seeded_session, query):
+    foods = await search_foods(seeded_session, query)
+
+    assert [food.name for food in foods[:5] if food.name.endswith(("(Navajo)", "(Hopi)"))] == []
 
 
 async def test_common_food_has_usda_nutrients_and_everyday_portions(seeded_session):
