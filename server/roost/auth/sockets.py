@@ -29,11 +29,12 @@ def _describe_error(error: Exception) -> dict[str, Any]:
 
 
 def register_handshake(context: AppContext) -> None:
-    async def accept_socket(socket_id: str, _environ: object, auth: object) -> None:
+    async def accept_socket(socket_id: str, environ: dict[str, Any], auth: object) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
+        token = token or environ.get("HTTP_AUTHORIZATION")
         try:
             if not isinstance(token, str):
-                raise UnauthorizedError("auth.token must hold a session token")
+                raise UnauthorizedError("auth.token or the Authorization header must hold a token")
             user = await authenticate_token(context, token.removeprefix("Bearer "))
         except Exception as error:
             body = _describe_error(error)

@@ -114,6 +114,17 @@ async def test_handshake_without_a_valid_token_is_refused(server_url, token):
     assert client.refusal["data"]["code"] == "unauthorized"
 
 
+async def test_handshake_accepts_a_bearer_header(server_url, group):
+    client = RecordingSocket()
+    headers = {"Authorization": f"Bearer {group.owner.token}"}
+    await client.connect(server_url, headers, transports=["websocket"], wait_timeout=30)
+
+    acknowledgement = await client.send_message(group.id, "Hello")
+    await client.disconnect()
+
+    assert acknowledgement["data"]["displayName"] == "Owner"
+
+
 async def remove_member(group):
     await group.owner.delete(f"{group.path}/members/{group.member.user_id}")
 
