@@ -28,7 +28,8 @@ export async function createFakeApi({records, entitlement, routes}) {
     'GET /strava/connection': () => ({status: 'off', isAvailable: true}),
     'GET /entitlement': () => currentEntitlement,
     'PUT /entitlement': ({body}) => {
-      currentEntitlement = {...body, isTrialAvailable: false};
+      const isTrialAvailable = currentEntitlement.isTrialAvailable && body.state !== 'trial';
+      currentEntitlement = {...body, isTrialAvailable};
       return currentEntitlement;
     },
     ...routes,

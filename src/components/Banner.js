@@ -1,25 +1,43 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {createContext, useContext, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getErrorMessage} from '../i18n';
-import {applyAlpha, createStyleHook, RADII, SPACING, useTheme} from '../theme';
+import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Button} from './Button';
 import {Icon} from './Icon';
-import {Row} from './Stack';
+import {Column, Row} from './Stack';
 import {Text} from './Text';
 
+/** The setter of a Screen's count of inline offline errors, which replace its own banner. */
+export const SetOfflineErrorCountContext = createContext(() => {});
+
 /** A tinted notice. `color` is a color token name. */
-export function Banner({message, icon = CircleAlert, color = 'warning', actionLabel, onAction}) {
+export function Banner({
+  message,
+  detail,
+  icon = CircleAlert,
+  color = 'warning',
+  actionLabel,
+  onAction,
+}) {
   const styles = useStyles();
   const {colors} = useTheme();
   return (
     <View role="alert" style={styles.surface}>
-      <Row gap="md" style={[styles.content, {backgroundColor: applyAlpha(colors[color], 0.11)}]}>
+      <Row style={[styles.content, {backgroundColor: applyAlpha(colors[color], 0.11)}]}>
         <Icon icon={icon} color={color} size={18} />
-        <Text variant="label" color={color} style={styles.message}>
-          {message}
-        </Text>
+        <Column isFlexible style={styles.lines}>
+          <Text variant="caption" color={color} maxFontSizeMultiplier={1.5} style={styles.message}>
+            {message}
+          </Text>
+          {detail ? (
+            <Text variant="caption" maxFontSizeMultiplier={1.5}>
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
         {onAction ? <Button variant="link" label={actionLabel} onPress={onAction} /> : null}
       </Row>
     </View>
@@ -29,10 +47,21 @@ export function Banner({message, icon = CircleAlert, color = 'warning', actionLa
 /** Shows a CodedError in the rider's words, and nothing when `error` is absent. */
 export function ErrorBanner({error, onRetry}) {
   const {t} = useTranslation();
+  const setOfflineErrorCount = useContext(SetOfflineErrorCountContext);
+  const isOfflineError = error?.code === 'offline';
+
+  useLayoutEffect(() => {
+    if (!isOfflineError) {
+      return undefined;
+    }
+    setOfflineErrorCount(count => count + 1);
+    return () => setOfflineErrorCount(count => count - 1);
+  }, [isOfflineError, setOfflineErrorCount]);
+
   if (!error) {
     return null;
   }
-  const appearance = error.code === 'offline' ? {icon: WifiOff} : {color: 'danger'};
+  const appearance = isOfflineError ? {icon: WifiOff} : {color: 'danger'};
   return (
     <Banner
       {...appearance}
@@ -45,6 +74,7 @@ export function ErrorBanner({error, onRetry}) {
 
 const useStyles = createStyleHook(({colors}) => ({
   surface: {borderRadius: RADII.row, backgroundColor: colors.surface, overflow: 'hidden'},
-  content: {paddingHorizontal: SPACING.lg},
-  message: {flex: 1, minWidth: 0, paddingVertical: SPACING.md, fontWeight: '600'},
+  content: {paddingHorizontal: SPACING.md},
+  lines: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.sm},
+  message: {fontWeight: '600'},
 }));

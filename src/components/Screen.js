@@ -1,31 +1,41 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {KeyboardAvoidingView, RefreshControl, ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, SPACING, useTheme} from '../theme';
-import {ErrorBanner} from './Banner';
-import {DeviceContext} from './DeviceContext';
+import {SetOfflineErrorCountContext} from './Banner';
+import {OfflineBanner} from './OfflineBanner';
+import {ToastOutlet} from './Toast';
 import {usePullToRefresh} from './usePullToRefresh';
-
-const OFFLINE_ERROR = {code: 'offline'};
 
 /** The `contentContainerStyle` of a list inside a Screen with `isScrollable={false}`. */
 export const SCREEN_PADDING = {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl};
 
 /**
- * The frame of every screen: safe areas, keyboard avoidance, a fixed `header` with the offline
- * banner under it, scrolling content and a fixed `footer` for the primary action.
+ * The frame of every screen: safe areas, keyboard avoidance, a fixed `header`, scrolling content and
+ * a fixed `footer` for the primary action. Tabs and screens with `requiresConnection` show the
+ * offline banner; the others work the same without a connection.
  */
-export function Screen({header, footer, backdrop, onRefresh, isScrollable = true, children}) {
+export function Screen({
+  header,
+  footer,
+  backdrop,
+  onRefresh,
+  requiresConnection,
+  isScrollable = true,
+  children,
+}) {
   const styles = useStyles();
   const {scheme} = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const {isOffline} = useContext(DeviceContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshProps = usePullToRefresh(onRefresh);
+  const [offlineErrorCount, setOfflineErrorCount] = useState(0);
 
+  const hasOfflineBanner =
+    isFocused && (requiresConnection || hasTabBar) && offlineErrorCount === 0;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   // Content with nothing below it scrolls under the home indicator and ends clear of it.
   const scrollInset = isScrollable && !footer ? bottomInset : 0;
@@ -37,26 +47,31 @@ export function Screen({header, footer, backdrop, onRefresh, isScrollable = true
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       ) : null}
       {backdrop}
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <View style={styles.header}>
-          {header}
-          {isOffline && isFocused ? <ErrorBanner error={OFFLINE_ERROR} /> : null}
-        </View>
-        {isScrollable ? (
-          <ScrollView
-            contentContainerStyle={[
-              styles.content,
-              {paddingBottom: SCREEN_PADDING.paddingBottom + scrollInset},
-            ]}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={onRefresh ? <RefreshControl {...refreshProps} /> : undefined}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.body}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      <SetOfflineErrorCountContext value={setOfflineErrorCount}>
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          <View style={styles.header}>
+            {header}
+            {hasOfflineBanner ? <OfflineBanner savesLocally={!requiresConnection} /> : null}
+          </View>
+          <View style={styles.body}>
+            {isScrollable ? (
+              <ScrollView
+                contentContainerStyle={[
+                  styles.content,
+                  {paddingBottom: SCREEN_PADDING.paddingBottom + scrollInset},
+                ]}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={onRefresh ? <RefreshControl {...refreshProps} /> : undefined}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {isFocused ? <ToastOutlet bottomInset={scrollInset} /> : null}
+          </View>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </KeyboardAvoidingView>
+      </SetOfflineErrorCountContext>
     </View>
   );
 }

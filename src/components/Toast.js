@@ -1,21 +1,19 @@
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getErrorMessage} from '../i18n';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../theme';
 import {Button} from './Button';
 import {Text} from './Text';
 
 const VISIBLE_DURATION_MS = 5000;
-// Clears the tab bar together with a screen's footer button.
-const BOTTOM_OFFSET = 140;
 
-const ToastContext = createContext(null);
+const ToastActionsContext = createContext(null);
+const CurrentToastContext = createContext(null);
 
-/** Returns `{showMessage(text), showUndo(text, undo), showError(error)}`. */
+/** Returns `{showMessage(text), showUndo(text, undo), showError(error), hideToast()}`. */
 export function useToast() {
-  return useContext(ToastContext);
+  return useContext(ToastActionsContext);
 }
 
 export function ToastProvider({children}) {
@@ -25,6 +23,7 @@ export function ToastProvider({children}) {
       showMessage: message => setToast({message}),
       showUndo: (message, undo) => setToast({message, undo}),
       showError: error => setToast({message: getErrorMessage(error)}),
+      hideToast: () => setToast(null),
     }),
     [],
   );
@@ -38,33 +37,39 @@ export function ToastProvider({children}) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const handleUndo = () => {
-    setToast(null);
-    toast.undo().catch(actions.showError);
-  };
-
   return (
-    <ToastContext value={actions}>
-      {children}
-      {toast ? (
-        <ThemeScope scheme="dark">
-          <ToastBar message={toast.message} onUndo={toast.undo ? handleUndo : undefined} />
-        </ThemeScope>
-      ) : null}
-    </ToastContext>
+    <ToastActionsContext value={actions}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ToastActionsContext>
   );
 }
 
-function ToastBar({message, onUndo}) {
+/** Shows the current toast at the bottom of its parent. A tap on the message dismisses it. */
+export function ToastOutlet({bottomInset}) {
+  const toast = useContext(CurrentToastContext);
+  return toast ? (
+    <ThemeScope scheme="dark">
+      <ToastBar {...toast} bottomInset={bottomInset} />
+    </ThemeScope>
+  ) : null;
+}
+
+function ToastBar({message, undo, bottomInset}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const {hideToast, showError} = useToast();
+
+  const handleUndo = () => {
+    hideToast();
+    undo().catch(showError);
+  };
+
   return (
-    <View role="status" style={[styles.bar, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-      <Text variant="label" numberOfLines={3} style={styles.message}>
+    <View role="status" style={[styles.bar, {bottom: bottomInset + SPACING.sm}]}>
+      <Text variant="label" numberOfLines={3} style={styles.message} onPress={hideToast}>
         {message}
       </Text>
-      {onUndo ? <Button variant="link" label={t('actions.undo')} onPress={onUndo} /> : null}
+      {undo ? <Button variant="link" label={t('actions.undo')} onPress={handleUndo} /> : null}
     </View>
   );
 }

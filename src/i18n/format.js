@@ -6,6 +6,7 @@ import {roundToDecimals} from '../domain/units';
 export const MISSING_VALUE_TEXT = '–';
 
 const RELATIVE_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
+const QUANTITY_PATTERN = /\d (fl oz|ml|L|kg|lb|km|mi|ft|cm|m|mg|g|kcal|bpm|h|min|s|°[CF])\b|fl oz/g;
 const DATE_FORMATS = {
   full: 'dddd D MMMM',
   medium: 'ddd D MMM',
@@ -44,6 +45,11 @@ export function formatOptionalValue(metricValue, unit) {
 export function formatQuantity(metricValue, unit) {
   const separator = ['', '%'].includes(unit.symbol) ? '' : ' ';
   return formatValue(metricValue, unit) + separator + unit.symbol;
+}
+
+/** Replaces the spaces inside each quantity in `text`, such as "16 fl oz", with no-break spaces. */
+export function preventQuantityBreaks(text) {
+  return text.replace(QUANTITY_PATTERN, quantity => quantity.replaceAll(' ', '\u00A0'));
 }
 
 /** Formats as "2 h 30 min", "2 h" or "45 min". */

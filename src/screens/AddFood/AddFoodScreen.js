@@ -46,6 +46,7 @@ export function AddFoodScreen({navigation, route: {params}}) {
 
   return (
     <Screen
+      requiresConnection
       header={
         <>
           <AddFoodHeader target={target} onMealChange={setMeal} onClose={navigation.goBack} />

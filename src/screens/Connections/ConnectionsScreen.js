@@ -32,6 +32,7 @@ export function ConnectionsScreen({navigation}) {
   );
   return (
     <Screen
+      requiresConnection
       header={<StackHeader title={t('title')} onBack={navigation.goBack} />}
       footer={isConnected && isEntitled ? syncButton : null}
       onRefresh={refreshData}>

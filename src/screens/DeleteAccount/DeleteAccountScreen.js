@@ -32,6 +32,7 @@ export function DeleteAccountScreen({navigation}) {
 
   return (
     <Screen
+      requiresConnection
       header={<StackHeader title={t('deletion.title')} onBack={navigation.goBack} />}
       footer={
         <Button

@@ -39,6 +39,7 @@ export function EditGroupRideScreen({navigation, route}) {
 
   return (
     <Screen
+      requiresConnection
       header={
         <StackHeader
           title={t(ride ? 'rides.edit' : 'rides.schedule')}

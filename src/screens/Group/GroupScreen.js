@@ -39,6 +39,7 @@ export function GroupScreen({navigation, route}) {
 
   return (
     <Screen
+      requiresConnection
       isScrollable={false}
       header={
         <StackHeader title={group.name} onBack={navigation.goBack}>

@@ -28,6 +28,7 @@ export function GroupDetailsScreen({navigation, route}) {
 
   return (
     <Screen
+      requiresConnection
       header={<StackHeader title={t('details.title')} onBack={navigation.goBack} />}
       onRefresh={refreshData}>
       <GroupHero group={group} />

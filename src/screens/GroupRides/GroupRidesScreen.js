@@ -28,6 +28,7 @@ export function GroupRidesScreen({navigation, route}) {
 
   return (
     <Screen
+      requiresConnection
       header={<StackHeader title={t('rides.title')} onBack={navigation.goBack} />}
       footer={
         group.isOwner ? (

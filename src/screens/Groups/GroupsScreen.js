@@ -42,6 +42,7 @@ export function GroupsScreen({navigation}) {
 
   return (
     <Screen
+      requiresConnection
       onRefresh={refreshData}
       header={
         <TabHeader overline={t('list.overline')} title={t('tabs.Groups')}>

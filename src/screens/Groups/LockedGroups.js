@@ -29,6 +29,7 @@ export function LockedGroups() {
 
   return (
     <Screen
+      requiresConnection
       header={<TabHeader overline={t('list.overline')} title={t('tabs.Groups')} />}
       onRefresh={refreshData}>
       <HeroCard>

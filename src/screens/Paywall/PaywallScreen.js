@@ -48,6 +48,7 @@ export function PaywallScreen({onClose}) {
   return (
     <ThemeScope scheme="dark">
       <Screen
+        requiresConnection
         backdrop={<BrandBackdrop />}
         header={
           <StackHeader onClose={onClose}>

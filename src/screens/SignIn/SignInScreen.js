@@ -18,7 +18,7 @@ export function SignInScreen() {
 
   return (
     <ThemeScope scheme="dark">
-      <Screen backdrop={<BrandBackdrop />}>
+      <Screen requiresConnection backdrop={<BrandBackdrop />}>
         <Column gap="lg" style={styles.intro}>
           <Row>
             <LogoMark />

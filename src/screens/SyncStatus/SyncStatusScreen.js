@@ -26,6 +26,7 @@ export function SyncStatusScreen({navigation}) {
 
   return (
     <Screen
+      requiresConnection
       header={<StackHeader title={t('sync.title')} onBack={navigation.goBack} />}
       footer={
         <>

@@ -3,21 +3,21 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {isInputRecorded} from '../../domain/scoreInputs';
-import {formatDuration} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 
 export function CheckInCard({evaluation: {slot, inputs}, onEdit}) {
   const {t} = useTranslation('today');
   const {sleepHours, soreness} = inputs;
-  const summaryParts = [
+  const summary = joinDetails(
     isInputRecorded(sleepHours) &&
       t('checkIn.sleepSummary', {duration: formatDuration(sleepHours.value * 60)}),
     isInputRecorded(soreness) && t(`ratings.soreness.${soreness.value}`),
-  ];
+  );
   return (
     <Card>
       <ListRow
         title={t(`checkIn.title.${slot}`)}
-        subtitle={summaryParts.filter(Boolean).join(' · ')}
+        subtitle={summary}
         trailing={
           <Button
             variant="link"

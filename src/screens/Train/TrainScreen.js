@@ -69,7 +69,7 @@ export function TrainScreen({navigation}) {
 
   return (
     <>
-      <Screen header={header} footer={renderFooter()} onRefresh={refreshData}>
+      <Screen requiresConnection header={header} footer={renderFooter()} onRefresh={refreshData}>
         {plan ? (
           <>
             <PlanCard plan={plan} days={days} nextRace={nextRace} today={today} />

@@ -19,9 +19,6 @@ export function usePlanGeneration() {
   const handleError = requestError => {
     if (requestError.code === 'entitlement_required') {
       navigation.navigate('Paywall');
-    } else if (requestError.code === 'offline') {
-      // The screen has its own offline banner, which clears on reconnection.
-      toast.showError(requestError);
     } else if (requestError.code !== 'cancelled') {
       setError(requestError);
     }
