@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {act} from '@testing-library/react-native';
 import {createFakeSocket} from './fakeSocket';
 import {buildGroup, buildMember} from './groupResponses';
 import {renderApp} from './renderApp';
@@ -29,6 +28,5 @@ export async function renderAppWithGroup({
       ...options.routes,
     },
   });
-  const receiveEvent = (event, payload) => act(async () => socket.receiveEvent(event, payload));
-  return {socket, receiveEvent};
+  return {socket};
 }

@@ -12,10 +12,10 @@ async function openGroup(options) {
 }
 
 test('status:update changes a member’s chip', async () => {
-  const {receiveEvent} = await openGroup();
+  const {socket} = await openGroup();
   const updatedAt = new Date().toISOString();
 
-  await receiveEvent('status:update', {
+  socket.receiveEvent('status:update', {
     groupId: 'group-1',
     userId: 'Jo',
     band: 'steady',
@@ -39,8 +39,10 @@ test('the owner shares the code through the share sheet', async () => {
 
   await pressButton('Share code');
 
-  expect(shareText).toHaveBeenCalledWith(
-    'Join Mud Hounds on Roost. Open Groups, tap Join and enter the code ACD347',
+  await waitFor(() =>
+    expect(shareText).toHaveBeenCalledWith(
+      'Join Mud Hounds on Roost. Open Groups, tap Join and enter the code ACD347',
+    ),
   );
 });
 
@@ -58,11 +60,11 @@ test('a message that arrives during a fetch survives the older response', async 
   const response = new Promise(resolve => {
     sendResponse = resolve;
   });
-  const {receiveEvent} = await openGroup({
+  const {socket} = await openGroup({
     routes: {'GET /groups/group-1/messages': () => response},
   });
 
-  await receiveEvent('chat:message', buildMessage(2));
+  socket.receiveEvent('chat:message', buildMessage(2));
   sendResponse({messages: [buildMessage(1)], hasMore: false});
 
   await screen.findByText('Message 1');

@@ -32,7 +32,7 @@ export function NextGroupRideHero({group, rides, onOpen}) {
         <Text variant="overline" color="secondaryText">
           {joinDetails(formatRideStart(ride, today), laterText)}
         </Text>
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="heading" numberOfLines={2}>
           {ride.meetPoint}
         </Text>
         <Text variant="caption" color="secondaryText">
