@@ -26,6 +26,11 @@
     :has(+ input[role='switch']) {
       background-color: #fff !important;
     }
+    /* A covered screen keeps its layout, as on a phone. At zero height FlashList mounts every row. */
+    [aria-hidden='true'][style*='display: none'] {
+      display: flex !important;
+      visibility: hidden;
+    }
     html,
     body,
     #root {
