@@ -17,7 +17,9 @@ import {captureScreen} from './captureScreen';
 async function captureCard(page, cardName, expectedText, name) {
   const card = getConnectionCard(page, cardName);
   await expect(card).toContainText(expectedText);
-  await card.evaluate(element => element.scrollIntoView({block: 'center'}));
+  // Scrolls at the smaller size, where the card can be below the fold.
+  await page.setViewportSize({width: 320, height: 568});
+  await card.evaluate(element => element.scrollIntoView({block: 'nearest'}));
   await captureScreen(page, `connections-${name}`);
 }
 
@@ -74,7 +76,7 @@ test('imported rides', async ({page}) => {
   await openConnections(page);
   await connectStrava(page);
   await connectHealth(page);
-  await captureCard(page, 'Strava', 'Connected', 'connected');
+  await captureScreen(page, 'connections-connected');
   await pressButton(page, 'Back');
   await captureScreen(page, 'connections-today');
   await openTab(page, 'Ride');

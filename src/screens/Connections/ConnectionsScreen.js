@@ -1,7 +1,5 @@
-import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
@@ -22,8 +20,12 @@ export function ConnectionsScreen({navigation}) {
   const activeConnections = [strava, health].filter(({status}) => status === 'connected');
   const isConnected = activeConnections.length > 0;
 
-  const syncButton = (
+  const plansButton = (
+    <Button label={t('seePlans')} onPress={() => navigation.navigate('Paywall')} />
+  );
+  const syncButton = isConnected && (
     <Button
+      variant={activeConnections.length > 1 ? 'primary' : 'secondary'}
       icon={RefreshCw}
       label={t('syncNow')}
       isLoading={activeConnections.some(connection => connection.isSyncing)}
@@ -34,17 +36,9 @@ export function ConnectionsScreen({navigation}) {
     <Screen
       requiresConnection
       header={<StackHeader title={t('title')} onBack={navigation.goBack} />}
-      footer={isConnected && isEntitled ? syncButton : null}
+      footer={isEntitled ? syncButton : plansButton}
       onRefresh={refreshData}>
-      <ImportsHero isConnected={isConnected} />
-      {isEntitled ? null : (
-        <Banner
-          icon={Lock}
-          message={t('locked')}
-          actionLabel={t('seePlans')}
-          onAction={() => navigation.navigate('Paywall')}
-        />
-      )}
+      <ImportsHero isConnected={isConnected} isLocked={!isEntitled} />
       <StravaCard connection={strava} />
       <HealthCard connection={health} />
       <Text variant="caption" color="secondaryText" align="center">

@@ -8,23 +8,16 @@ import {useUnits} from '../../data/hooks/useRiderProfile';
 import {IMPORT_DAY_COUNT} from '../../domain/recordings';
 import {formatNumber} from '../../i18n/format';
 
-export function ImportsHero({isConnected}) {
+export function ImportsHero({isConnected, isLocked}) {
   const {t} = useTranslation('connections');
   const {distance} = useUnits();
   const {rideCount, distanceKm, nightCount} = useImportTotals();
 
-  if (!isConnected || rideCount + nightCount === 0) {
-    const state = isConnected ? 'empty' : 'off';
-    return (
-      <HeroCard>
-        <Column gap="sm">
-          <Text role="heading" variant="title">
-            {t(`hero.${state}.title`)}
-          </Text>
-          <Text color="secondaryText">{t(`hero.${state}.message`)}</Text>
-        </Column>
-      </HeroCard>
-    );
+  if (isLocked) {
+    return <MessageHero state="locked" />;
+  }
+  if (rideCount + nightCount === 0) {
+    return <MessageHero state={isConnected ? 'empty' : 'off'} />;
   }
   return (
     <HeroCard>
@@ -45,6 +38,20 @@ export function ImportsHero({isConnected}) {
         />
         <Stat label={t('hero.nights')} value={nightCount} />
       </StatRow>
+    </HeroCard>
+  );
+}
+
+function MessageHero({state}) {
+  const {t} = useTranslation('connections');
+  return (
+    <HeroCard>
+      <Column gap="sm">
+        <Text role="heading" variant="title">
+          {t(`hero.${state}.title`)}
+        </Text>
+        <Text color="secondaryText">{t(`hero.${state}.message`)}</Text>
+      </Column>
     </HeroCard>
   );
 }
