@@ -51,6 +51,11 @@ export function createResultDraft(ride) {
   return {...pickFields(ride, RESULT_DRAFT_FIELDS), raceOutcome};
 }
 
+/** Returns the fields that make a completed ride a planned one again. */
+export function createClearedResult() {
+  return {...createResultDraft({}), status: 'planned'};
+}
+
 /** Returns the latest ride that has started, else the nearest upcoming one. */
 function findLastRide(rides, now) {
   const sortedRides = sortRidesByStart(rides.filter(isRideCounted));

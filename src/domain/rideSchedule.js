@@ -1,3 +1,5 @@
+import {groupItems} from './groupItems';
+import {getRideActivity} from './recordings';
 import {isRideCounted} from './rides';
 
 const MINUTE_MS = 60_000;
@@ -14,10 +16,20 @@ export function hasRideStarted(ride, now) {
   return Date.parse(ride.dateTime) <= now.getTime();
 }
 
+function isPlannedEndReached(ride, now) {
+  return Date.parse(ride.dateTime) + ride.plannedMin * MINUTE_MS <= now.getTime();
+}
+
 export function hasRideEnded(ride, now) {
+  return ride.status === 'completed' || isPlannedEndReached(ride, now);
+}
+
+/** Whether a result was logged before the planned end, with no recording to confirm it. */
+export function hasPrematureResult(ride, now) {
   return (
-    ride.status === 'completed' ||
-    Date.parse(ride.dateTime) + ride.plannedMin * MINUTE_MS <= now.getTime()
+    ride.status === 'completed' &&
+    !isPlannedEndReached(ride, now) &&
+    getRideActivity(ride).length === 0
   );
 }
 
@@ -47,13 +59,6 @@ export function partitionRides(rides, now) {
 
 /** Groups sorted `rides` as `[{period, rides}]`. `unit` is 'year' (YYYY) or 'month' (YYYY-MM). */
 export function groupRidesByPeriod(rides, unit) {
-  const groups = [];
-  rides.forEach(ride => {
-    const period = ride.dateTime.slice(0, unit === 'year' ? 4 : 7);
-    if (groups.at(-1)?.period !== period) {
-      groups.push({period, rides: []});
-    }
-    groups.at(-1).rides.push(ride);
-  });
-  return groups;
+  const groups = groupItems(rides, ride => ride.dateTime.slice(0, unit === 'year' ? 4 : 7));
+  return [...groups].map(([period, periodRides]) => ({period, rides: periodRides}));
 }

@@ -11,6 +11,7 @@ import {pickDirtyValues} from '../../components/form/pickDirtyValues';
 import {TextField} from '../../components/form/TextField';
 import {RideHeadingCard} from '../../components/rides/RideHeadingCard';
 import {RideScheduleFields} from '../../components/rides/RideScheduleFields';
+import {formatRideStart} from '../../components/rides/rideText';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {useToast} from '../../components/Toast';
@@ -48,13 +49,21 @@ export function RideForm({ride, draft}) {
     <ConditionFields control={control} isPrefilled={!ride && draft.tempC != null} isPast={isPast} />
   );
 
-  const saveRide = values =>
-    ride
-      ? updateRide.mutateAsync({rideId, fields: pickDirtyValues(values, formState)})
-      : createRide.mutateAsync({rideId, fields: values});
-  const handleSaved = () =>
-    needsResult ? navigation.replace('LogResult', {rideId}) : navigation.goBack();
-  const handleSave = handleSubmit(values => saveRide(values).then(handleSaved, toast.showError));
+  const saveEdit = async values => {
+    await updateRide.mutateAsync({rideId, fields: pickDirtyValues(values, formState)});
+    navigation.goBack();
+  };
+  const saveNewRide = async values => {
+    const undo = await createRide.mutateAsync({rideId, fields: values});
+    if (needsResult) {
+      navigation.replace('LogResult', {rideId});
+      return;
+    }
+    navigation.goBack();
+    toast.showUndo(t('edit.added', {start: formatRideStart(values, today)}), undo);
+  };
+  const saveRide = ride ? saveEdit : saveNewRide;
+  const handleSave = handleSubmit(values => saveRide(values).catch(toast.showError));
 
   return (
     <Screen

@@ -55,7 +55,12 @@ export function ResultForm({ride}) {
 
   return (
     <Screen
-      header={<StackHeader title={t('result.title')} onClose={navigation.goBack} />}
+      header={
+        <StackHeader
+          title={t(ride.status === 'completed' ? 'result.edit' : 'result.title')}
+          onClose={navigation.goBack}
+        />
+      }
       footer={
         <Button label={t('result.save')} isLoading={formState.isSubmitting} onPress={handleSave} />
       }>

@@ -1,14 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {HeroCard} from '../../components/HeroCard';
+import {MeetPoint} from '../../components/rides/MeetPoint';
 import {formatRideStart} from '../../components/rides/rideText';
+import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useToday} from '../../data/hooks/useClock';
+import {useNow, useToday} from '../../data/hooks/useClock';
+import {hasRideEnded} from '../../domain/rideSchedule';
 import {PlanInputStats} from './PlanInputStats';
 
 /** Shows a ride's schedule and why it has no hydration plan. */
@@ -16,9 +20,10 @@ export function NoPlanHero({ride, isLocked}) {
   const today = useToday();
   return (
     <HeroCard>
-      <Text variant="overline" color="secondaryText">
-        {formatRideStart(ride, today)}
-      </Text>
+      <Column>
+        <Text variant="label">{formatRideStart(ride, today)}</Text>
+        <MeetPoint ride={ride} selectable />
+      </Column>
       <PlanInputStats inputs={ride} />
       <NoPlanReason ride={ride} isLocked={isLocked} />
     </HeroCard>
@@ -28,11 +33,15 @@ export function NoPlanHero({ride, isLocked}) {
 function NoPlanReason({ride, isLocked}) {
   const {t} = useTranslation('rides');
   const navigation = useNavigation();
+  const now = useNow();
 
   if (ride.status === 'cancelled') {
     return (
       <EmptyState icon={CalendarX} title={t('list.cancelled')} message={t('risk.cancelled')} />
     );
+  }
+  if (hasRideEnded(ride, now)) {
+    return <EmptyState icon={Flag} title={t('list.resultPrompt')} message={t('risk.ended')} />;
   }
   if (isLocked) {
     return (

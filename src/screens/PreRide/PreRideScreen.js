@@ -11,7 +11,6 @@ import {useRefresh} from '../../data/hooks/useRefresh';
 import {useRide} from '../../data/hooks/useRideRecords';
 import {isScheduledByGroup} from '../../domain/rides';
 import {AttendanceCard} from './AttendanceCard';
-import {MeetPointCard} from './MeetPointCard';
 import {RideActionsSheet} from './RideActionsSheet';
 import {RidePlan} from './RidePlan';
 import {RideSummary} from './RideSummary';
@@ -45,9 +44,6 @@ export function PreRideScreen({navigation, route}) {
       footer={<Button {...footerPropsByStatus[ride.status]} />}
       onRefresh={refreshData}>
       {isScheduledByGroup(ride) ? <AttendanceCard ride={ride} /> : null}
-      {ride.meetPoint && ride.status === 'planned' ? (
-        <MeetPointCard meetPoint={ride.meetPoint} />
-      ) : null}
       {ride.status === 'completed' ? <RideSummary ride={ride} /> : <RidePlan ride={ride} />}
       {isMenuOpen ? (
         <RideActionsSheet ride={ride} actions={actions} onClose={() => setIsMenuOpen(false)} />

@@ -58,7 +58,7 @@ describe('the plan', () => {
     await renderGroupRideCopy({meetPoint: 'Old mill'});
     await pressButton('Open pre-ride plan');
 
-    expect(await screen.findByText('Old mill')).toBeVisible();
+    expect(await screen.findByText('Meet at Old mill')).toBeVisible();
   });
 
   test('says when the pack needs no refill', async () => {
@@ -66,6 +66,13 @@ describe('the plan', () => {
 
     expect(await screen.findByText('Fits your 3 L pack. No refill needed.')).toBeVisible();
   });
+});
+
+test('a past ride without conditions asks for its result, not for a forecast', async () => {
+  await renderRideTab([buildRide(-1, {tempC: null})]);
+  await pressButton(/Needs result/);
+
+  expect(await screen.findByText(/^Log the result/)).toBeVisible();
 });
 
 describe('the sweat test', () => {
@@ -83,6 +90,15 @@ describe('the sweat test', () => {
     await pressButton('Update my sweat rate');
 
     await expectSyncedRecord(api, 'profiles', {sweatRateLph: 1.54});
+  });
+
+  test('divides by the intensity from heart rate when the plan uses it', async () => {
+    const stravaActivity = {externalId: '1', startTime: buildRide(-2).fields.dateTime, avgHr: 175};
+    const records = [buildRide(-2, {status: 'completed', stravaActivity})];
+    await renderPlan({plannedMin: 60, tempC: 20}, {records});
+    await submitReadings('73.1');
+
+    expect(await screen.findByLabelText('Your base rate 2 L/h')).toBeVisible();
   });
 
   test('leaves the profile alone when the rider declines', async () => {
@@ -119,6 +135,24 @@ describe('ride options', () => {
     await pressButton('Restore ride');
 
     expect(await screen.findByText('What to pack')).toBeVisible();
+  });
+
+  test('removing a result that was saved before the start brings the plan back', async () => {
+    await renderRideTab([buildRaceResult(2)]);
+    await pressButton(/Pine Hollow Enduro/);
+    await pressButton('Ride options');
+    await pressButton('Remove result');
+
+    expect(await screen.findByText('What to pack')).toBeVisible();
+  });
+
+  test('a saved repeat is confirmed with its start', async () => {
+    await renderPlan({dateTime: '2099-06-17T17:30:00+02:00'});
+    await pressButton('Ride options');
+    await pressButton('Repeat ride');
+    await pressButton('Save ride');
+
+    expect(await screen.findByText('Ride added: 24 June 2099 · 17:30')).toBeVisible();
   });
 
   test('a repeat opens Add ride with the same name', async () => {

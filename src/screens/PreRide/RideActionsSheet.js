@@ -2,22 +2,26 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
-import {useToday} from '../../data/hooks/useClock';
+import {useNow, useToday} from '../../data/hooks/useClock';
 import {isScheduledByGroup} from '../../domain/rides';
+import {hasPrematureResult} from '../../domain/rideSchedule';
 
 /** `actions` is the result of useRideActions. */
 export function RideActionsSheet({ride, actions, onClose}) {
   const {t} = useTranslation('rides');
+  const now = useNow();
   const today = useToday();
 
   const isOwnRide = !isScheduledByGroup(ride);
   const items = [
     {name: 'editRide', icon: Pencil},
     {name: 'repeatRide', icon: Repeat},
+    hasPrematureResult(ride, now) && {name: 'removeResult', icon: Undo, color: 'warning'},
     isOwnRide &&
       ride.status === 'planned' && {name: 'cancelRide', icon: CalendarX, color: 'warning'},
     isOwnRide && {name: 'deleteRide', icon: Trash, color: 'danger'},

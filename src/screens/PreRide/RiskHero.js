@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
 import {IconButton} from '../../components/IconButton';
+import {MeetPoint} from '../../components/rides/MeetPoint';
 import {formatRideStart} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Column, Row} from '../../components/Stack';
@@ -41,7 +42,10 @@ export function RiskHero({ride, plan}) {
         <RiskScale plan={plan} />
       </Column>
       <Column gap="sm">
-        <Text variant="label">{formatRideStart(ride, today)}</Text>
+        <Column>
+          <Text variant="label">{formatRideStart(ride, today)}</Text>
+          <MeetPoint ride={ride} selectable />
+        </Column>
         <PlanInputStats inputs={plan} />
       </Column>
     </HeroCard>

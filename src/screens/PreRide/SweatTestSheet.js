@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {pickDirtyValues} from '../../components/form/pickDirtyValues';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
+import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
 import {useSaveSweatTest} from '../../data/hooks/useRideMutations';
 import {getRideResult} from '../../domain/rides';
 import {evaluateSweatTest} from '../../domain/sweatTest';
@@ -17,6 +18,7 @@ export function SweatTestSheet({ride, onClose}) {
   const {t} = useTranslation('rides');
   const toast = useToast();
   const saveSweatTest = useSaveSweatTest();
+  const {plan} = useHydrationPlan(ride);
   const [result, setResult] = useState(null);
   const {control, formState, getValues, handleSubmit, setError} = useForm({
     defaultValues: {
@@ -37,7 +39,9 @@ export function SweatTestSheet({ride, onClose}) {
     saveSweatTest.mutate({rideId: ride.id, fields, sweatRateLph}, {onSuccess});
   };
   const showResult = values => {
-    const evaluation = evaluateSweatTest({...ride, ...values});
+    // The plan's intensity can come from heart rate, and is the one that plans multiply by.
+    const {tempC, intensity} = plan ?? ride;
+    const evaluation = evaluateSweatTest({...values, tempC, intensity});
     if (evaluation.isPlausible) {
       setResult(evaluation);
     } else {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useDeleteRide, useUpdateRide} from '../../data/hooks/useRideMutations';
+import {createClearedResult} from '../../domain/rideDrafts';
 
 /** Returns the handlers for one ride. Each leads a lapsed rider to the Paywall. */
 export function useRideActions(rideId) {
@@ -15,14 +16,16 @@ export function useRideActions(rideId) {
 
   const offerUndo = (savePromise, message) =>
     savePromise.then(undo => toast.showUndo(message, undo), toast.showError);
-  const saveStatus = status => updateRide.mutateAsync({rideId, fields: {status}});
+  const createUpdateHandler = (fields, message) =>
+    requireEntitlement(() => offerUndo(updateRide.mutateAsync({rideId, fields}), message));
 
   return {
     editRide: () => navigation.navigate('EditRide', {rideId}),
     repeatRide: () => navigation.navigate('EditRide', {repeatRideId: rideId}),
     logResult: () => navigation.navigate('LogResult', {rideId}),
-    cancelRide: requireEntitlement(() => offerUndo(saveStatus('cancelled'), t('menu.cancelled'))),
-    restoreRide: requireEntitlement(() => offerUndo(saveStatus('planned'), t('menu.restored'))),
+    cancelRide: createUpdateHandler({status: 'cancelled'}, t('menu.cancelled')),
+    restoreRide: createUpdateHandler({status: 'planned'}, t('menu.restored')),
+    removeResult: createUpdateHandler(createClearedResult(), t('menu.resultRemoved')),
     deleteRide: requireEntitlement(() => {
       offerUndo(deleteRide.mutateAsync(rideId), t('menu.deleted'));
       navigation.goBack();

@@ -31,6 +31,7 @@ export function RaceTable({races, footer}) {
   const [selectedClass, setSelectedClass] = useState(ALL_CLASSES);
 
   const raceClasses = useMemo(() => listRaceClasses(races), [races]);
+  const isFilterable = filterRacesByClass(races, raceClasses[0]).length < races.length;
   // The selected class disappears when its last race is edited or deleted.
   const raceClass = raceClasses.includes(selectedClass) ? selectedClass : ALL_CLASSES;
   const visibleRaces = useMemo(
@@ -49,7 +50,7 @@ export function RaceTable({races, footer}) {
       ListHeaderComponent={
         <Column gap="md">
           <PercentileHero key={raceClass} races={visibleRaces} />
-          {raceClasses.length > 0 && races.length > 1 ? (
+          {isFilterable ? (
             <ClassFilter raceClasses={raceClasses} value={raceClass} onChange={setSelectedClass} />
           ) : null}
         </Column>

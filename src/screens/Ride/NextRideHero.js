@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
 import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
+import {MeetPoint} from '../../components/rides/MeetPoint';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Column, Row} from '../../components/Stack';
@@ -60,11 +61,7 @@ function PlannedRide({ride}) {
         <Text role="heading" variant="heading" numberOfLines={2}>
           {getRideTitle(ride)}
         </Text>
-        {ride.meetPoint ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {t('next.meetAt', {meetPoint: ride.meetPoint})}
-          </Text>
-        ) : null}
+        <MeetPoint ride={ride} numberOfLines={2} />
       </Column>
       {isScheduledByGroup(ride) && !ride.attendance ? (
         <AttendanceButtons attendance={ride.attendance} {...rideAnswer} />

@@ -27,7 +27,10 @@ export function RideScreen({navigation}) {
   const units = useUnits();
   const isHistoryLoaded = useIsHistoryLoaded();
   const refreshData = useRefresh();
-  const items = useMemo(() => createListItems(rides, now), [rides, now]);
+  const items = useMemo(
+    () => createListItems({rides, now, isHistoryLoaded}),
+    [rides, now, isHistoryLoaded],
+  );
 
   const currentMonth = toLocalDate(now).slice(0, 7);
   const monthRides = rides.filter(ride => ride.dateTime.startsWith(currentMonth));

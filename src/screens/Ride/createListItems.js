@@ -12,7 +12,7 @@ function createSectionItems(type, sectionRides, currentMonth) {
 }
 
 /** Returns the Ride tab as a flat list of `{type, id, ...}` for RideListItem. */
-export function createListItems(rides, now) {
+export function createListItems({rides, now, isHistoryLoaded}) {
   const {nextRide, upcomingRides, pastRides} = partitionRides(rides, now);
   const currentMonth = toLocalDate(now).slice(0, 7);
   const latestRide = pastRides.find(
@@ -22,7 +22,7 @@ export function createListItems(rides, now) {
     {type: 'hero', id: 'hero', ride: nextRide},
     ...(latestRide?.status === 'planned' ? [{type: 'prompt', id: 'prompt', ride: latestRide}] : []),
     ...createSectionItems('upcoming', upcomingRides, currentMonth),
-    {type: 'pastHeading', id: 'pastHeading', isEmpty: pastRides.length === 0},
+    {type: 'pastHeading', id: 'pastHeading', isEmpty: isHistoryLoaded && pastRides.length === 0},
     ...createSectionItems('past', pastRides, currentMonth),
   ];
 }
