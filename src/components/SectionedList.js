@@ -8,7 +8,7 @@ const SCROLL_ANCHORING = {disabled: true};
 const getItemKey = item => item.id;
 const getItemType = item => item.type;
 
-/** A screen's FlashList whose `data` mixes headings and rows, each `{id, type, ...}`. */
+/** A screen's FlashList of items with an `id`, and a `type` where headings and rows are mixed. */
 export function SectionedList({onRefresh, ...listProps}) {
   const refreshProps = usePullToRefresh(onRefresh);
   return (

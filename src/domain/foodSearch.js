@@ -2,34 +2,34 @@ import {convertFoodResponse, getFoodKey} from './foods';
 import {excludeFoods, findSavedFood} from './savedFoods';
 
 const MAX_SAVED_COUNT = 8;
-const WORD_SEPARATOR_PATTERN = /[\s,.()/&-]+/g;
+const WORD_SEPARATOR_PATTERN = /[\s,.()/&-]+/;
 
-const searchTextByRecord = new WeakMap();
+const wordsByRecord = new WeakMap();
 
-function normalizeText(text) {
-  return text
+/** Returns `{text, stem}` for each word. A singular and its plural have the same `stem`. */
+function splitWords(phrase) {
+  return phrase
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(WORD_SEPARATOR_PATTERN, ' ')
     .toLowerCase()
-    .trim();
+    .split(WORD_SEPARATOR_PATTERN)
+    .filter(Boolean)
+    .map(text => ({text, stem: text.replace(/e?s?$/, '').replace(/i$/, 'y')}));
 }
 
-function getSearchText(food) {
-  if (!searchTextByRecord.has(food)) {
-    searchTextByRecord.set(food, ` ${normalizeText(`${food.name} ${food.brand ?? ''}`)}`);
+function hasMatchingWord(food, {text, stem}) {
+  if (!wordsByRecord.has(food)) {
+    wordsByRecord.set(food, splitWords(`${food.name} ${food.brand ?? ''}`));
   }
-  return searchTextByRecord.get(food);
+  return wordsByRecord.get(food).some(word => word.text.startsWith(text) || word.stem === stem);
 }
 
-/** Lists the saved foods in which each word of `query` starts a word: favourites, then latest. */
+/** Lists the saved foods that match each word of `query`: favourites, then latest. */
 function searchSavedFoods(snapshot, query) {
-  const prefixes = normalizeText(query)
-    .split(' ')
-    .map(word => ` ${word.replace(/^(.{3,}?)(ies|es|s)$/, '$1')}`);
+  const queryWords = splitWords(query);
   const matches = snapshot
     .listAll('savedFoods')
-    .filter(food => prefixes.every(prefix => getSearchText(food).includes(prefix)))
+    .filter(food => queryWords.every(word => hasMatchingWord(food, word)))
     .reverse();
   return [...matches.filter(food => food.isFavorite), ...matches.filter(food => !food.isFavorite)];
 }

@@ -25,6 +25,24 @@ test.each([
   expect(listNames(searchFoods(records, query).savedFoods)).toEqual(expectedNames);
 });
 
+test.each([
+  ['peas', ['Pea soup']],
+  ['fries', ['French fries']],
+  ['strawberry', ['Strawberries']],
+  ['cookies', ['Cookie']],
+])('the singular or plural "%s" matches only the whole word in %j', (query, expectedNames) => {
+  const names = [
+    'Pea soup',
+    'Peanut butter',
+    'French fries',
+    'Egg, fried',
+    'Strawberries',
+    'Cookie',
+  ];
+  const records = names.map(name => buildSavedFood(buildFood(name)));
+  expect(listNames(searchFoods(records, query).savedFoods)).toEqual(expectedNames);
+});
+
 test('favourites come first, then the latest', () => {
   const records = [
     buildSavedFood(buildFood('Rice cake'), {date: '2027-01-01', isFavorite: true}),

@@ -4,8 +4,8 @@ import {createStyleHook, RADII, SPACING, useTheme} from '../../theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 
-/** A filled TextInput with an optional leading `icon` and trailing `suffix` text. */
-export function InputBox({label, icon, suffix, hasError, style, onBlur, ...inputProps}) {
+/** A filled TextInput with an optional leading `icon` and a trailing `suffix` text or `children`. */
+export function InputBox({label, icon, suffix, hasError, style, onBlur, children, ...inputProps}) {
   const styles = useStyles();
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -29,6 +29,7 @@ export function InputBox({label, icon, suffix, hasError, style, onBlur, ...input
         {...inputProps}
       />
       {suffix ? <Text color="secondaryText">{suffix}</Text> : null}
+      {children}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {useModelConsentRequest} from './useModelConsent';
  * A mutation that takes `{photo}` or `{text}` and resolves to items, with `cancelRequest()` and the
  * props of the consent sheet. It saves nothing. `photo` is a FormData file: `{uri, name, type}`.
  */
-export function useMealEstimate({onError}) {
+export function useMealEstimate() {
   const {api} = useAccount();
   const {requestConsent, sheetProps} = useModelConsentRequest();
   const controllerRef = useRef(null);
@@ -28,9 +28,9 @@ export function useMealEstimate({onError}) {
       const {items} = await api.post('/ai/meal', {body, signal});
       return items.map(convertEstimateItem);
     },
-    onError,
   });
 
   const cancelRequest = () => controllerRef.current?.abort();
-  return {...mutation, cancelRequest, consentSheetProps: sheetProps};
+  const error = mutation.error?.code === 'cancelled' ? null : mutation.error;
+  return {...mutation, error, cancelRequest, consentSheetProps: sheetProps};
 }

@@ -12,21 +12,22 @@ import {CAMERA_MODES, ModeSelector} from './ModeSelector';
 import {PhotoPanel} from './PhotoPanel';
 import {ScanPanel} from './ScanPanel';
 import {SearchPanel} from './SearchPanel';
+import {useEntryTarget} from './useEntryTarget';
 
-/** The route params are `{date, meal, mode?}`. Without `mode`, Search opens without a keyboard. */
+/** The route params are `{meal, pastDate?, mode?}`. Without `mode`, no keyboard opens. */
 export function AddFoodScreen({navigation, route: {params}}) {
   const {t} = useTranslation('food');
   const toast = useToast();
   const {permission, requestPermission} = useCameraPermission();
-  const [meal, setMeal] = useState(params.meal);
+  const [target, setMeal] = useEntryTarget(params);
   const [selectedMode, setSelectedMode] = useState(params.mode ?? 'search');
-  const [additions, setAdditions] = useState([]);
+  const [allAdditions, setAllAdditions] = useState([]);
   // Held here, so that a description survives a change of mode.
   const descriptionForm = useForm({defaultValues: {text: ''}});
 
   const needsCamera = CAMERA_MODES.includes(selectedMode);
   const mode = needsCamera && permission === 'denied' ? 'search' : selectedMode;
-  const target = {date: params.date, meal};
+  const additions = allAdditions.filter(addition => addition.target.date === target.date);
 
   useEffect(() => {
     if (needsCamera && permission === 'undetermined') {
@@ -34,14 +35,21 @@ export function AddFoodScreen({navigation, route: {params}}) {
     }
   }, [needsCamera, permission, requestPermission]);
 
-  const recordAddition = addition => setAdditions(previous => [...previous, addition]);
+  const recordAddition = addition =>
+    setAllAdditions(previous => [...previous, {...addition, target}]);
   const undoAddition = addition => {
-    setAdditions(previous => previous.filter(other => other !== addition));
+    setAllAdditions(previous => previous.filter(other => other !== addition));
     addition.undo().catch(toast.showError);
   };
   const closeWithAddition = ({name, undo}) => {
     toast.showUndo(t('added', {name}), undo);
     navigation.goBack();
+  };
+  const openDescription = text => {
+    if (!descriptionForm.getValues('text')) {
+      descriptionForm.setValue('text', text);
+    }
+    setSelectedMode('describe');
   };
 
   return (
@@ -60,8 +68,7 @@ export function AddFoodScreen({navigation, route: {params}}) {
       footer={
         additions.length > 0 ? (
           <AddedBar
-            target={target}
-            name={additions.at(-1).name}
+            addition={additions.at(-1)}
             onUndo={() => undoAddition(additions.at(-1))}
             onDone={() => navigation.goBack()}
           />
@@ -72,6 +79,7 @@ export function AddFoodScreen({navigation, route: {params}}) {
           target={target}
           autoFocus={params.mode === 'search'}
           additions={additions}
+          onDescribe={openDescription}
           onAdded={recordAddition}
         />
       ) : null}

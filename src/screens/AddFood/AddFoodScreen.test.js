@@ -1,5 +1,6 @@
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {devSettings} from '../../../dev/devSettings';
+import {simulateForeground} from '../../../dev/fakeLifecycle';
 import {fakeNativeServices} from '../../../dev/fakeServices';
 import {createErrorResponse} from '../../../test/fakeApi';
 import {
@@ -75,6 +76,31 @@ describe('Search', () => {
     await screen.findByText(/added ×2$/);
     await pressButton('Undo');
     expect(await screen.findByText('Snacks · 205 kcal')).toBeOnTheScreen();
+  });
+
+  test('confirms an addition with its own meal after the meal is changed', async () => {
+    await openAddFood('Search food', {records: [buildFoodEntry({date: YESTERDAY})]});
+    await pressButton('Add Oat bar');
+    await pressButton(/Change meal/);
+    await chooseOption('Dinner');
+    expect(await screen.findByText('Snacks · 205 kcal')).toBeOnTheScreen();
+  });
+
+  test('left open overnight adds to the breakfast of the new day', async () => {
+    const records = [buildFoodEntry({date: YESTERDAY})];
+    const {waitForRecords} = await openAddFood('Search food', {records});
+    jest.setSystemTime(new Date('2027-06-16T07:00'));
+    await act(async () => simulateForeground());
+    await pressButton('Add Oat bar');
+    const entries = await waitForRecords('foodEntries', {date: '2027-06-16'});
+    expect(entries.at(-1).meal).toBe('breakfast');
+  });
+
+  test('passes a query without results on to Describe', async () => {
+    await openAddFood('Search food', {routes: {'GET /food/search': () => []}});
+    await fillField('Search food', 'lamb kebab');
+    await pressButton('Estimate it');
+    expect(screen.getByLabelText('What did you eat?')).toHaveDisplayValue('lamb kebab');
   });
 
   test('lists a starred food under Favourites', async () => {

@@ -11,12 +11,12 @@ import {joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../../theme';
 
 /** Confirms the latest addition. Unlike a toast, it stays above the keyboard and covers no row. */
-export function AddedBar({target: {date, meal}, name, onUndo, onDone}) {
+export function AddedBar({addition: {name, target}, onUndo, onDone}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
-  const {kcal} = sumNutrients(useMealEntries(date, meal));
+  const {kcal} = sumNutrients(useMealEntries(target.date, target.meal));
   const message = t('added', {name});
-  const total = joinDetails(t(`meals.${meal}`), formatKcal(kcal));
+  const total = joinDetails(t(`meals.${target.meal}`), formatKcal(kcal));
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${message}, ${total}`);

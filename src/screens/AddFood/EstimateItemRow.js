@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatKcal} from '../../components/food/foodText';

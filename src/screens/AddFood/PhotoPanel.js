@@ -6,10 +6,10 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Spinner} from '../../components/Spinner';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
+import {useMealEstimate} from '../../data/hooks/useMealEstimate';
 import {SPACING} from '../../theme';
 import {EstimateSheets} from './EstimateSheets';
 import {PhotoCapture} from './PhotoCapture';
-import {useEstimateRequest} from './useEstimateRequest';
 import {ViewfinderFrame} from './ViewfinderFrame';
 
 /** Sending the same photo again cannot resolve these errors. */
@@ -18,7 +18,7 @@ const PHOTO_ERROR_CODES = ['no_food_found', 'photo_invalid', 'payload_too_large'
 export function PhotoPanel({target, onAdded, onSearch}) {
   const {t} = useTranslation('food');
   const isOffline = useIsOffline();
-  const estimate = useEstimateRequest();
+  const estimate = useMealEstimate();
 
   const {error, variables} = estimate;
   const hasPhoto = estimate.isPending || estimate.isSuccess;

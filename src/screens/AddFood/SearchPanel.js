@@ -1,10 +1,13 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {InputBox} from '../../components/form/InputBox';
+import {Icon} from '../../components/Icon';
 import {useToast} from '../../components/Toast';
+import {Touchable} from '../../components/Touchable';
 import {getDefaultGrams} from '../../domain/foods';
-import {createStyleHook, RADII} from '../../theme';
+import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 import {AmountSheet} from './AmountSheet';
 import {ManualActions} from './ManualActions';
 import {SearchResults} from './SearchResults';
@@ -13,7 +16,7 @@ import {useItemLogging} from './useItemLogging';
 
 const MAX_QUERY_LENGTH = 200;
 
-export function SearchPanel({target, autoFocus, additions, onAdded}) {
+export function SearchPanel({target, autoFocus, additions, onAdded, onDescribe}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
   const toast = useToast();
@@ -30,12 +33,15 @@ export function SearchPanel({target, autoFocus, additions, onAdded}) {
     onAdd: food => logItems([{food, grams: getDefaultGrams(food)}]),
   };
 
+  const resetSearch = () => {
+    setText('');
+    setSearchIndex(searchIndex + 1);
+  };
   const handleSheetAdded = addition => {
     onAdded(addition);
     setSelectedFood(null);
     if (query) {
-      setText('');
-      setSearchIndex(searchIndex + 1);
+      resetSearch();
     }
   };
 
@@ -51,12 +57,16 @@ export function SearchPanel({target, autoFocus, additions, onAdded}) {
         autoFocus={autoFocus || searchIndex > 0}
         autoCapitalize="none"
         autoCorrect={false}
-        clearButtonMode="always"
         returnKeyType="search"
         style={styles.input}
-        onChangeText={setText}
-      />
-      {query ? <SearchResults query={query} listProps={listProps} /> : null}
+        onChangeText={setText}>
+        {text ? (
+          <Touchable aria-label={t('search.clear')} style={styles.clear} onPress={resetSearch}>
+            <Icon icon={CircleX} color="secondaryText" />
+          </Touchable>
+        ) : null}
+      </InputBox>
+      {query ? <SearchResults query={query} listProps={listProps} onDescribe={onDescribe} /> : null}
       <ManualActions target={target} name={query} onAdded={handleSheetAdded} />
       {query ? null : <SuggestedFoods meal={target.meal} listProps={listProps} />}
       {selectedFood ? (
@@ -73,4 +83,11 @@ export function SearchPanel({target, autoFocus, additions, onAdded}) {
 
 const useStyles = createStyleHook(({colors}) => ({
   input: {borderRadius: RADII.full, backgroundColor: colors.surface},
+  clear: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -SPACING.md,
+  },
 }));

@@ -1,6 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {formatCredit} from '../../components/food/foodText';
 import {Skeleton} from '../../components/Skeleton';
@@ -9,7 +11,7 @@ import {useFoodSearch} from '../../data/hooks/useFoodSearch';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {FoodList} from './FoodList';
 
-export function SearchResults({query, listProps}) {
+export function SearchResults({query, listProps, onDescribe}) {
   const {t} = useTranslation('food');
   const {savedFoods, databaseFoods, isLoading, error, refetch} = useFoodSearch(query);
   // The screen has its own offline banner, and the search runs again on reconnection.
@@ -21,8 +23,9 @@ export function SearchResults({query, listProps}) {
       <EmptyState
         icon={SearchX}
         title={t('search.noMatchTitle')}
-        message={t('search.noMatchMessage')}
-      />
+        message={t('search.noMatchMessage')}>
+        <Button icon={Sparkles} label={t('search.estimate')} onPress={() => onDescribe(query)} />
+      </EmptyState>
     );
   }
   return (

@@ -37,7 +37,7 @@ export function FoodScreen({navigation}) {
 
   const selectDate = nextDate => setPastDate(nextDate < today ? nextDate : null);
   const closeSheet = () => setSheet(null);
-  const openAddFood = params => navigation.navigate('AddFood', {date, ...params});
+  const openAddFood = params => navigation.navigate('AddFood', {pastDate, ...params});
 
   const header = (
     <>

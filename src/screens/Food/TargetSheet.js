@@ -12,6 +12,8 @@ import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
+import {useRiderProfile} from '../../data/hooks/useRiderProfile';
+import {ADULT_AGE} from '../../domain/targets';
 import {formatDate, formatNumber, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
@@ -32,7 +34,13 @@ export function TargetSheet({date, onClose}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
   const {targets} = useFoodDay(date);
+  const {age, goal} = useRiderProfile();
+
   const terms = targets.breakdown ? listTerms(targets) : [];
+  const describeTerm = (name, kcal) =>
+    name === 'goal' && kcal === 0 && goal === 'lose' && age < ADULT_AGE
+      ? t('target.goal.underage')
+      : t(`target.${name}.detail`, {context: getSignContext(kcal)});
 
   return (
     <Sheet overline={formatDate(date, 'full')} title={t('target.title')} onClose={onClose}>
@@ -43,7 +51,7 @@ export function TargetSheet({date, onClose}) {
           icon={icon}
           color={color}
           title={t(`target.${name}.title`)}
-          subtitle={t(`target.${name}.detail`, {context: getSignContext(kcal)})}
+          subtitle={describeTerm(name, kcal)}
           trailing={
             <Text variant="rowTitle" color={kcal === 0 ? 'secondaryText' : 'text'}>
               {index === 0 ? formatNumber(kcal) : formatSignedNumber(kcal)}

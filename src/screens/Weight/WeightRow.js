@@ -20,7 +20,7 @@ export function WeightRow({entry, previousEntry, nextEntry, onPress}) {
   return (
     <Column gap="sm" style={styles.row}>
       {nextEntry?.date.slice(0, 7) === entry.date.slice(0, 7) ? null : (
-        <Text role="heading" variant="heading" style={styles.month}>
+        <Text role="heading" variant="overline" color="secondaryText" style={styles.month}>
           {formatDate(entry.date, 'monthYear')}
         </Text>
       )}

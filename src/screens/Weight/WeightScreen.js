@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {Screen, SCREEN_PADDING} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
+import {SectionedList} from '../../components/SectionedList';
 import {Skeleton} from '../../components/Skeleton';
-import {usePullToRefresh} from '../../components/usePullToRefresh';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useIsHistoryLoaded, useRecords} from '../../data/hooks/useRecords';
 import {useRefresh} from '../../data/hooks/useRefresh';
@@ -17,7 +16,7 @@ export function WeightScreen({navigation}) {
   const {t} = useTranslation('food');
   const entries = useRecords(snapshot => snapshot.listAll('weightEntries'));
   const isHistoryLoaded = useIsHistoryLoaded();
-  const refreshProps = usePullToRefresh(useRefresh());
+  const refreshData = useRefresh();
   const requireEntitlement = useEntitlementGate();
   const [sheet, setSheet] = useState(null);
 
@@ -37,15 +36,12 @@ export function WeightScreen({navigation}) {
       isScrollable={false}
       header={<StackHeader title={t('weight.title')} onBack={navigation.goBack} />}
       footer={<Button label={t('weight.log')} onPress={() => openSheet()} />}>
-      <FlashList
+      <SectionedList
         data={latestFirstEntries}
-        keyExtractor={entry => entry.id}
         renderItem={renderEntry}
         ListHeaderComponent={WeightTrend}
         ListFooterComponent={isHistoryLoaded ? null : <Skeleton count={3} />}
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={SCREEN_PADDING}
-        {...refreshProps}
+        onRefresh={refreshData}
       />
       {sheet ? <WeightSheet entry={sheet.entry} onClose={() => setSheet(null)} /> : null}
     </Screen>
