@@ -5,6 +5,11 @@ export function createErrorResponse(status, code) {
   return Response.json({code, message: `HTTP ${status}`}, {status});
 }
 
+/** A `fetch` for a server that never answers. */
+export function fetchUntilAborted({signal}) {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+}
+
 /**
  * An in-memory API with sync and entitlement. `routes` adds or replaces handlers, such as
  * `{'GET /food/search': ({body, url}) => responseBody}`; a handler may also return a Response.

@@ -11,3 +11,6 @@ export class CodedError extends Error {
     this.status = status;
   }
 }
+
+/** The codes by which the server refuses a session token. */
+export const SIGNED_OUT_CODES = ['unauthorized', 'account_deleted'];

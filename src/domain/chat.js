@@ -1,5 +1,7 @@
 // A page is `{messages, hasMore}` with the newest message first. A chat is the newest page of a
 // group with its `unreadCount`. Each update is idempotent, because an event can race with a fetch.
+import {toLocalDate} from './dates';
+
 const RECENT_MESSAGE_COUNT = 20;
 const MAX_RUN_GAP_MS = 5 * 60_000;
 
@@ -54,8 +56,8 @@ export function createChatRows({pages, queuedMessages, userId}) {
   );
 
   const messages = [...messagesByKey.values()];
-  const times = messages.map(message => new Date(message.createdAt));
-  const days = times.map(time => time.toDateString());
+  const times = messages.map(message => Date.parse(message.createdAt));
+  const days = times.map(toLocalDate);
   const continuesRun = index =>
     days[index] === days[index - 1] &&
     messages[index].userId === messages[index - 1].userId &&

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import {buildMessage} from '../../test/groupResponses';
 import {addMessageToChat, createChatRows, markChatRead} from './chat';
 
@@ -13,6 +14,10 @@ const createRows = (messages, queuedMessages = []) =>
     queuedMessages,
     userId: 'Sam',
   }).reverse();
+
+afterEach(() => {
+  moment.tz.setDefault();
+});
 
 test('messages that arrive out of order are sorted newest first', () => {
   expect(receiveMessages([1, 3, 2]).messages.map(({id}) => id)).toEqual([3, 2, 1]);
@@ -59,6 +64,15 @@ test('each local day starts with a separator', () => {
   const rows = createRows(times.map((createdAt, index) => buildMessage(index, {createdAt})));
 
   expect(rows.map(row => row.isFirstOfDay)).toEqual([true, false, true]);
+});
+
+test('separators follow a time zone that changed while the app was running', () => {
+  moment.tz.setDefault('Pacific/Chatham');
+  const times = ['2026-06-15T11:14:00Z', '2026-06-15T11:16:00Z'];
+
+  const rows = createRows(times.map((createdAt, index) => buildMessage(index, {createdAt})));
+
+  expect(rows.map(row => row.isFirstOfDay)).toEqual([true, true]);
 });
 
 test('another author or a gap over five minutes starts a new run', () => {

@@ -1,3 +1,5 @@
+import {callStorage} from '../records/jsonStorage';
+
 /**
  * Key-value text that belongs to one account and is not synced, such as the query cache. Writes
  * after `close()` are dropped, so a late one cannot bring back data that sign-out erased.
@@ -5,11 +7,11 @@
 export function createDeviceStorage(storage) {
   let isClosed = false;
   return {
-    getItem: key => storage.getItem(`device:${key}`),
-    removeItem: key => storage.removeItem(`device:${key}`),
+    getItem: key => callStorage(() => storage.getItem(`device:${key}`)),
+    removeItem: key => callStorage(() => storage.removeItem(`device:${key}`)),
     async setItem(key, value) {
       if (!isClosed) {
-        await storage.setItem(`device:${key}`, value);
+        await callStorage(() => storage.setItem(`device:${key}`, value));
       }
     },
     close() {

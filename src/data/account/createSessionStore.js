@@ -8,6 +8,8 @@ export function createSessionStore(services) {
   const {identity, notifications, share, tokenStorage} = services;
 
   return createStore((set, get) => {
+    let lastCleanup;
+
     async function startSession(session) {
       const account = await openAccount({
         services,
@@ -18,15 +20,17 @@ export function createSessionStore(services) {
       set({account, signOutError: null});
     }
 
-    // A 401 can end the session while sign-out is in flight, so this can run twice for `account`.
+    /** Never rejects, because no screen of `account` remains to show a failure. */
     async function endSession(account, {shouldErase, error = null}) {
       set({account: null, signOutError: error});
-      await Promise.all([
+      const steps = [
         shouldErase ? account.erase() : account.close(),
         tokenStorage.clearSession(),
         notifications.cancelAll(),
         share.deleteSharedFiles(),
-      ]);
+      ];
+      lastCleanup = Promise.all(steps.map(step => step.catch(console.error)));
+      await lastCleanup;
     }
 
     return {
@@ -53,6 +57,8 @@ export function createSessionStore(services) {
           const {userId, token} = await createApiClient(services).post('/auth/session', {
             body: credential,
           });
+          // The end of the previous session would otherwise clear this token or these records.
+          await lastCleanup;
           await tokenStorage.saveSession({userId, token});
           await startSession({userId, token});
         }
@@ -60,8 +66,8 @@ export function createSessionStore(services) {
 
       async signOut() {
         const {account} = get();
-        // Sign-out must work offline. The token is erased either way, and expires unless renewed.
-        await account.api.delete('/auth/session').catch(() => {});
+        // Sign-out does not wait for the server. An unrevoked token is erased here, and expires.
+        account.revokeToken().catch(() => {});
         await endSession(account, {shouldErase: true});
       },
 

@@ -12,7 +12,8 @@ import {ENTITLEMENT_QUERY_KEY, openQueryCache} from './openQueryCache';
 export async function openAccount({services, session, onUnauthorized}) {
   const {userId} = session;
   let {token} = session;
-  let isClosed = false;
+  const closeController = new AbortController();
+  const isOpen = () => !closeController.signal.aborted;
 
   const storage = createAsyncStorage(`roost-${userId}`);
   const deviceStorage = createDeviceStorage(storage);
@@ -25,28 +26,36 @@ export async function openAccount({services, session, onUnauthorized}) {
 
   const sessionHandlers = {
     getToken: () => token,
-    async onTokenRenewed(renewedToken) {
-      if (!isClosed) {
+    onTokenRenewed(renewedToken) {
+      if (isOpen()) {
         token = renewedToken;
-        await services.tokenStorage.saveSession({userId, token});
+        // After a failure, the stored token is renewed again at the next start.
+        services.tokenStorage.saveSession({userId, token}).catch(console.error);
+      }
+    },
+    onSuccess() {
+      // The app counts as offline until a sync succeeds, and the next retry can be minutes away.
+      const {error, isSyncing} = sync.state.getState();
+      if (error?.code === 'offline' && !isSyncing) {
+        sync.requestSync();
       }
     },
     onError(error) {
-      if (error.status === 401 && !isClosed) {
+      if (error.status === 401 && isOpen()) {
         onUnauthorized(error);
       } else if (error.code === 'entitlement_required') {
         queryClient.invalidateQueries({queryKey: ENTITLEMENT_QUERY_KEY});
       }
     },
   };
-  const api = createApiClient(services, sessionHandlers);
+  const api = createApiClient(services, {...sessionHandlers, signal: closeController.signal});
   const socket = createSocketClient(services, sessionHandlers);
   const chatQueue = await openChatQueue({deviceStorage, socket});
   const sync = createSyncEngine({records, sendSyncRequest: body => api.post('/sync', {body})});
 
   /** Stops all activity and keeps the stored data, unsent changes included. */
   async function closeAccount() {
-    isClosed = true;
+    closeController.abort();
     sync.stop();
     chatQueue.close();
     socket.close();
@@ -69,6 +78,8 @@ export async function openAccount({services, session, onUnauthorized}) {
     sync,
     queryClient,
     deviceStorage,
+    /** Unlike the requests of `api`, this one continues after `close()`. */
+    revokeToken: () => createApiClient(services, sessionHandlers).delete('/auth/session'),
     close: closeAccount,
     erase: eraseAccount,
   };

@@ -1,6 +1,5 @@
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
-import {createStorageError} from '../records/jsonStorage';
 
 const STORAGE_KEY = 'chatQueue';
 const RETRY_DELAY_SECONDS = 5;
@@ -33,9 +32,7 @@ export async function openChatQueue({deviceStorage, socket}) {
   function writeMessages(updateMessages) {
     const write = lastWrite.then(async () => {
       const messages = updateMessages(state.getState());
-      await deviceStorage.setItem(STORAGE_KEY, JSON.stringify(messages)).catch(cause => {
-        throw createStorageError(`Failed to write ${STORAGE_KEY}`, cause);
-      });
+      await deviceStorage.setItem(STORAGE_KEY, JSON.stringify(messages));
       state.setState(messages, true);
     });
     lastWrite = write.catch(() => {});

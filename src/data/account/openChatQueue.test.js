@@ -1,16 +1,18 @@
 import {createFakeSocket} from '../../../test/fakeSocket';
 import {createSocketClient} from '../api/createSocketClient';
+import {createDeviceStorage} from './createDeviceStorage';
 import {openChatQueue} from './openChatQueue';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function createFakeDeviceStorage() {
+function createFakeDeviceStorage(overrides) {
   const values = new Map();
-  return {
+  return createDeviceStorage({
     getItem: async key => values.get(key) ?? null,
     setItem: async (key, value) => values.set(key, value),
-  };
+    ...overrides,
+  });
 }
 
 /** `failures` answer the first events: an Error is a lost acknowledgement, an object a refusal. */
@@ -92,7 +94,7 @@ test('a refused message is kept as failed and does not block the next', async ()
 
 test('a message that cannot be stored is rejected', async () => {
   const setItem = () => Promise.reject(new Error('disk full'));
-  const queue = await openQueue({deviceStorage: {...createFakeDeviceStorage(), setItem}});
+  const queue = await openQueue({deviceStorage: createFakeDeviceStorage({setItem})});
 
   await expect(queue.addTexts('First')).rejects.toMatchObject({code: 'storage_failed'});
 });

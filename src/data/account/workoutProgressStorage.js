@@ -1,5 +1,3 @@
-import {CodedError} from '../../domain/CodedError';
-
 const getStorageKey = date => `workoutProgress:${date}`;
 
 /** Resolves to the guided workout progress stored for `date`, or null. */
@@ -8,13 +6,9 @@ export async function loadWorkoutProgress(deviceStorage, date) {
 }
 
 /** A null `progress` removes the stored one. */
-export async function storeWorkoutProgress(deviceStorage, date, progress) {
+export function storeWorkoutProgress(deviceStorage, date, progress) {
   const key = getStorageKey(date);
-  try {
-    await (progress
-      ? deviceStorage.setItem(key, JSON.stringify(progress))
-      : deviceStorage.removeItem(key));
-  } catch (cause) {
-    throw new CodedError({code: 'storage_failed', message: `Writing ${key} failed`, cause});
-  }
+  return progress
+    ? deviceStorage.setItem(key, JSON.stringify(progress))
+    : deviceStorage.removeItem(key);
 }

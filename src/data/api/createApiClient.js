@@ -12,29 +12,35 @@ function createResponseError(path, {status}, body) {
 
 /**
  * Each method takes an OpenAPI path and openapi-fetch options (`params`, `body`, `signal`), and
- * resolves to the response body or throws a CodedError. `session` is absent before sign-in.
+ * resolves to the response body or throws a CodedError. `session` is absent before sign-in, and its
+ * `signal` cancels every request.
  */
 export function createApiClient({config, connectivity, fetch}, session) {
   /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
   const client = createClient({baseUrl: config.apiUrl, fetch});
 
   async function fetchWithTimeout(method, path, {signal, ...options}) {
+    const signals = [signal, session?.signal].filter(Boolean);
+    const isCancelled = () => signals.some(({aborted}) => aborted);
+    if (isCancelled()) {
+      throw new CodedError({code: 'cancelled', message: `${method} ${path} was not sent`});
+    }
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     const timer = setTimeout(
       abortRequest,
       path.startsWith('/ai/') ? MODEL_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
     );
-    signal?.addEventListener('abort', abortRequest);
+    signals.forEach(source => source.addEventListener('abort', abortRequest));
     try {
       const headers = session && {Authorization: `Bearer ${session.getToken()}`};
       return await client.request(method, path, {...options, headers, signal: controller.signal});
     } catch (cause) {
-      const code = signal?.aborted ? 'cancelled' : 'offline';
+      const code = isCancelled() ? 'cancelled' : 'offline';
       throw new CodedError({code, message: `${method} ${path} got no response`, cause});
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', abortRequest);
+      signals.forEach(source => source.removeEventListener('abort', abortRequest));
     }
   }
 
@@ -45,9 +51,10 @@ export function createApiClient({config, connectivity, fetch}, session) {
     const {data, error, response} = await fetchWithTimeout(method, path, options);
     const renewedToken = response.headers.get('X-Session-Token');
     if (renewedToken) {
-      await session.onTokenRenewed(renewedToken);
+      session.onTokenRenewed(renewedToken);
     }
     if (response.ok) {
+      session?.onSuccess?.();
       return data;
     }
     const responseError = createResponseError(path, response, error);

@@ -1,3 +1,4 @@
+import {fetchUntilAborted} from '../../../test/fakeApi';
 import {createApiClient} from './createApiClient';
 
 function createClient(fetch, {isOnline = true, ...session} = {}) {
@@ -6,9 +7,6 @@ function createClient(fetch, {isOnline = true, ...session} = {}) {
     {getToken: () => 'token-1', onError() {}, ...session},
   );
 }
-
-const fetchUntilAborted = ({signal}) =>
-  new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
 
 /** Returns the error code of a request that gets no response, after `elapsedMs`. */
 async function getCodeAfter(path, elapsedMs) {

@@ -1,8 +1,7 @@
-import {CodedError} from '../../domain/CodedError';
+import {CodedError, SIGNED_OUT_CODES} from '../../domain/CodedError';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const HANDSHAKE_RETRY_DELAY_MS = 5000;
-const UNAUTHORIZED_CODES = ['unauthorized', 'account_deleted'];
 
 /** The Socket.IO connection of one account. `session` is the one that createApiClient takes. */
 export function createSocketClient({config, connectivity, createSocket}, session) {
@@ -19,7 +18,7 @@ export function createSocketClient({config, connectivity, createSocket}, session
   }
 
   function reportError(body) {
-    const status = UNAUTHORIZED_CODES.includes(body.code) ? 401 : undefined;
+    const status = SIGNED_OUT_CODES.includes(body.code) ? 401 : undefined;
     const error = new CodedError({...body, status});
     session.onError(error);
     return error;
@@ -28,6 +27,7 @@ export function createSocketClient({config, connectivity, createSocket}, session
   // Socket.IO reconnects after a transport error, but not after a refused handshake.
   socket.on('connect_error', ({data}) => {
     if (data) {
+      clearTimeout(retryTimer);
       retryTimer = setTimeout(applyConnectivity, HANDSHAKE_RETRY_DELAY_MS);
       reportError(data);
     }

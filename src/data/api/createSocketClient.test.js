@@ -58,6 +58,17 @@ test('a handshake that the server could not check is repeated', () => {
   expect(socket.connected).toBe(true);
 });
 
+test('a closed client repeats no handshake after several were refused', () => {
+  const {client, socket, refuseHandshake} = openClient();
+  refuseHandshake('service_unavailable');
+  refuseHandshake('service_unavailable');
+  client.close();
+
+  jest.runOnlyPendingTimers();
+
+  expect(socket.connected).toBe(false);
+});
+
 test('a refused token is reported like an HTTP 401', () => {
   const {onError, refuseHandshake} = openClient();
 

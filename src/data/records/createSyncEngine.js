@@ -1,10 +1,9 @@
 import {createStore} from 'zustand/vanilla';
-import {CodedError} from '../../domain/CodedError';
+import {CodedError, SIGNED_OUT_CODES} from '../../domain/CodedError';
 import {getRecordKey} from './recordKey';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
-const SIGNED_OUT_CODES = ['unauthorized', 'account_deleted'];
 
 /** Exponential backoff, with jitter so that phones do not all return at once after an outage. */
 function getRetryDelayMs(failureCount) {

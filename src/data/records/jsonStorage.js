@@ -12,7 +12,8 @@ export function createStorageError(message, cause) {
   return new CodedError({code: 'storage_failed', message, cause});
 }
 
-async function callStorage(operation) {
+/** Runs the AsyncStorage call `operation`, and reports its failure as `storage_failed`. */
+export async function callStorage(operation) {
   try {
     return await operation();
   } catch (error) {
