@@ -1,7 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState} from 'react';
-import {useEntitlement} from '../data/hooks/useEntitlement';
+import {useEntitlement, useHasBeenEntitled} from '../data/hooks/useEntitlement';
 import {useRiderProfile} from '../data/hooks/useRiderProfile';
 import {useSession} from '../data/hooks/useSession';
 import {useHasRestoredRecords} from '../data/hooks/useSyncStatus';
@@ -42,7 +42,8 @@ export function RootNavigator() {
 function SignedInStages() {
   const hasRestoredRecords = useHasRestoredRecords();
   const profile = useRiderProfile();
-  const {entitlement, isEntitled} = useEntitlement();
+  const {entitlement} = useEntitlement();
+  const hasBeenEntitled = useHasBeenEntitled();
   const [isPaywallDismissed, setIsPaywallDismissed] = useState(false);
 
   if (!hasRestoredRecords || !entitlement) {
@@ -55,7 +56,7 @@ function SignedInStages() {
   if (!profile) {
     return <OnboardingFlow />;
   }
-  if (!isEntitled && entitlement.isTrialAvailable && !isPaywallDismissed) {
+  if (!hasBeenEntitled && entitlement.isTrialAvailable && !isPaywallDismissed) {
     return (
       <SingleScreen name="TrialOffer">
         <PaywallScreen onClose={() => setIsPaywallDismissed(true)} />

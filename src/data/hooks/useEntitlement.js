@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {isEntitlementValid} from '../../domain/entitlement';
 import {EntitlementContext} from '../account/contexts';
 import {useClockValue} from './useClock';
@@ -9,6 +9,16 @@ export function useEntitlement() {
   const entitlementState = useContext(EntitlementContext);
   const isEntitled = useClockValue(now => isEntitlementValid(entitlementState.entitlement, now));
   return {...entitlementState, isEntitled};
+}
+
+/** Whether the rider has been entitled at any time since the calling component mounted. */
+export function useHasBeenEntitled() {
+  const {isEntitled} = useEntitlement();
+  const [hasBeenEntitled, setHasBeenEntitled] = useState(isEntitled);
+  if (isEntitled && !hasBeenEntitled) {
+    setHasBeenEntitled(true);
+  }
+  return hasBeenEntitled;
 }
 
 /** Returns `requireEntitlement(handler)`: a handler that opens the Paywall for a lapsed rider. */
