@@ -7,6 +7,8 @@ import {roundToDecimals} from '../../domain/units';
 import {formatNumber, formatQuantity} from '../../i18n/format';
 
 const INPUT_DECIMALS = 2;
+// The form stores these keys and not their messages, so that a message follows a change of unit.
+const ERROR_KEYS = ['invalid', 'ambiguous', 'outOfRange', 'notInteger'];
 
 function getKeyboardType(bounds) {
   if (bounds.min < 0) {
@@ -35,16 +37,16 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
   };
   const validateNumber = (value, formValues) => {
     if (value == null) {
-      return isRequired ? describeError('outOfRange') : validate?.(null, formValues);
+      return isRequired ? 'outOfRange' : validate?.(null, formValues);
     }
     if (Number.isNaN(value)) {
-      return describeError(parseErrorRef.current);
+      return parseErrorRef.current;
     }
     if (value < bounds.min || value > bounds.max) {
-      return describeError('outOfRange');
+      return 'outOfRange';
     }
     if (bounds.isInteger && !Number.isInteger(value)) {
-      return describeError('notInteger');
+      return 'notInteger';
     }
     return validate?.(value, formValues);
   };
@@ -54,6 +56,7 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
     rules: {validate: validateNumber, deps},
   });
 
+  const errorKey = ERROR_KEYS.find(key => key === fieldState.error?.message);
   const formattedText = Number.isFinite(field.value)
     ? String(roundToDecimals(unit.toDisplay(field.value), INPUT_DECIMALS))
     : '';
@@ -61,7 +64,7 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
 
   const handleChangeText = text => {
     const {value = NaN, error} = parseQuantity(text, unit);
-    parseErrorRef.current = error;
+    parseErrorRef.current = error ?? 'invalid';
     setDraft({text, value});
     field.onChange(value);
   };
@@ -69,7 +72,7 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
   return {
     value: field.value,
     setValue: field.onChange,
-    error: fieldState.error,
+    error: errorKey ? {message: describeError(errorKey)} : fieldState.error,
     inputProps: {
       ref: field.ref,
       value: isDraftCurrent ? draft.text : formattedText,

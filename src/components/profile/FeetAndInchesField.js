@@ -31,7 +31,7 @@ export function FeetAndInchesField({control, name, label, bounds, unit}) {
     min: t('height.value', splitInches(min)),
     max: t('height.value', splitInches(max)),
   });
-  const validate = value => (value >= bounds.min && value <= bounds.max) || rangeMessage;
+  const validate = value => (value >= bounds.min && value <= bounds.max) || 'outOfRange';
   const {field, fieldState} = useController({control, name, rules: {validate}});
   const [texts, setTexts] = useState(
     field.value ? splitInches(unit.toDisplay(field.value)) : {feet: '', inches: ''},
@@ -44,7 +44,7 @@ export function FeetAndInchesField({control, name, label, bounds, unit}) {
   };
 
   return (
-    <FieldFrame label={label} error={fieldState.error}>
+    <FieldFrame label={label} error={fieldState.invalid ? {message: rangeMessage} : null}>
       <Row>
         {Object.keys(texts).map(part => (
           <InputBox

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 
@@ -65,4 +65,26 @@ test('going back and forward keeps the answers', async () => {
   await pressButton('Continue');
 
   expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('93.5');
+});
+
+test('a double tap on Continue opens the next step once', async () => {
+  await renderApp({profile: null});
+  await chooseOption(/Motocross/);
+  const button = screen.getByRole('button', {name: 'Continue'});
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await pressButton('Back');
+
+  expect(screen.getByText('What do you ride?')).toBeVisible();
+});
+
+test('a range error follows a change of units', async () => {
+  await openBodyStep();
+  await pressButton('Continue');
+  await screen.findByText('Enter 35 to 200 kg.');
+  await chooseOption('Imperial');
+
+  expect(screen.getByText('Enter 77.2 to 440.9 lb.')).toBeVisible();
 });
