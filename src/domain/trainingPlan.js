@@ -31,7 +31,10 @@ function toRecordedDay({date, workout}) {
   return {date, kind: workout && workout.status !== 'skipped' ? workout.kind : 'rest'};
 }
 
-const isResolved = session => session !== undefined && session.status !== 'planned';
+function isSessionKept({snapshot, date, today, isWorkoutStarted}) {
+  const status = snapshot.getRecord('sessions', date)?.status ?? 'planned';
+  return status !== 'planned' || (isWorkoutStarted && date === today);
+}
 
 /** Returns the body of POST /ai/plan. `isWorkoutStarted` keeps today's workout. */
 export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
@@ -43,7 +46,7 @@ export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
     rides: rides.map(ride => ({date: getRideDate(ride), type: ride.type})),
     previousDays: listTrainingDays(snapshot, firstDate, addDays(today, -1)).map(toRecordedDay),
     keptDays: listTrainingDays(snapshot, today, addDays(today, MAX_PLAN_DAY_OFFSET))
-      .filter(day => isResolved(day.session) || (isWorkoutStarted && day.date === today))
+      .filter(({date}) => isSessionKept({snapshot, date, today, isWorkoutStarted}))
       .map(toRecordedDay),
   };
 }
@@ -65,8 +68,10 @@ function buildPlanFields({snapshot, request, response, now}) {
   };
 }
 
-/** Returns the changes that replace the active plan and keep done and skipped sessions. */
-export function buildPlanChanges({snapshot, request, response, planId, now}) {
+/** Returns the changes that replace the active plan and keep done, skipped and started sessions. */
+export function buildPlanChanges({snapshot, request, response, planId, isWorkoutStarted, now}) {
+  const isKept = date =>
+    isSessionKept({snapshot, date, today: request.startDate, isWorkoutStarted});
   const planFields = buildPlanFields({snapshot, request, response, now});
   const sessionsAfterEnd = snapshot.listBetween(
     'sessions',
@@ -79,7 +84,7 @@ export function buildPlanChanges({snapshot, request, response, planId, now}) {
     ),
     buildCreateChange('plans', planId, planFields),
     ...response.sessions
-      .filter(({date}) => !isResolved(snapshot.getRecord('sessions', date)))
+      .filter(({date}) => !isKept(date))
       .map(session =>
         buildCreateChange('sessions', session.date, {
           ...session,
@@ -89,7 +94,7 @@ export function buildPlanChanges({snapshot, request, response, planId, now}) {
         }),
       ),
     ...sessionsAfterEnd
-      .filter(session => !isResolved(session))
+      .filter(({date}) => !isKept(date))
       .map(session => buildDeleteChange('sessions', session.id)),
   ];
 }

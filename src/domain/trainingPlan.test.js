@@ -69,7 +69,7 @@ describe('buildPlanRequest', () => {
 });
 
 describe('buildPlanChanges', () => {
-  function applyNewPlan(records) {
+  function applyNewPlan(records, options) {
     const snapshot = createRiderSnapshot(records);
     return snapshot.applyChanges(
       buildPlanChanges({
@@ -78,6 +78,7 @@ describe('buildPlanChanges', () => {
         response: {source: 'ai', sessions: [{...REST_DAY, date: today, taper: false}]},
         planId: 'plan-2',
         now: new Date(),
+        ...options,
       }),
     );
   }
@@ -110,6 +111,14 @@ describe('buildPlanChanges', () => {
   it('keeps a session that was marked done during the request', () => {
     const snapshot = applyNewPlan([buildSession(0, {status: 'done'})]);
     expect(snapshot.getRecord('sessions', today)).toMatchObject({kind: 'strength', status: 'done'});
+  });
+
+  it('keeps a workout that was started during the request', () => {
+    const snapshot = applyNewPlan([buildSession(0)], {isWorkoutStarted: true});
+    expect(snapshot.getRecord('sessions', today)).toMatchObject({
+      kind: 'strength',
+      planId: 'plan-1',
+    });
   });
 
   it('deletes the eighth day of the superseded plan', () => {

@@ -18,9 +18,15 @@ export function useGeneratePlan() {
   const {api, records, deviceStorage} = useAccount();
   const {requestConsent, sheetProps} = useModelConsentRequest();
   const controllerRef = useRef(null);
-  const savePlan = useRecordMutation(({request, response}, snapshot) =>
-    buildPlanChanges({snapshot, request, response, planId: createUuid(), now: new Date()}),
+  const savePlan = useRecordMutation((result, snapshot) =>
+    buildPlanChanges({...result, snapshot, planId: createUuid(), now: new Date()}),
   );
+
+  async function checkWorkoutStarted(date) {
+    const progress = await loadWorkoutProgress(deviceStorage, date);
+    const {snapshot} = records.state.getState();
+    return isProgressValid(progress, getTrainingDay(snapshot, date).workout);
+  }
 
   const mutation = useMutation({
     async mutationFn() {
@@ -29,12 +35,16 @@ export function useGeneratePlan() {
       await requestConsent({isOptional: true, signal});
 
       const today = toLocalDate(Date.now());
-      const progress = await loadWorkoutProgress(deviceStorage, today);
+      const isWorkoutStarted = await checkWorkoutStarted(today);
       const {snapshot} = records.state.getState();
-      const isWorkoutStarted = isProgressValid(progress, getTrainingDay(snapshot, today).workout);
       const request = buildPlanRequest({snapshot, today, isWorkoutStarted});
       const response = await api.post('/ai/plan', {body: request, signal});
-      return savePlan.mutateAsync({request, response});
+      // The rider can start today's workout while the request is pending.
+      return savePlan.mutateAsync({
+        request,
+        response,
+        isWorkoutStarted: await checkWorkoutStarted(today),
+      });
     },
   });
 

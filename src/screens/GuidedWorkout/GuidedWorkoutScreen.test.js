@@ -30,6 +30,16 @@ it('plays a haptic at the start and the end of a rest', async () => {
   expect(haptics.playAlert).toHaveBeenCalledTimes(2);
 });
 
+it('saves a finished workout when its summary is closed', async () => {
+  await startWorkout();
+  await pressButton('Set done');
+  await screen.findByText('End rest');
+  await pressButton('Skip exercise');
+  await screen.findByText('Workout complete');
+  await pressButton('Close');
+  expect(await screen.findByText('Done')).toBeOnTheScreen();
+});
+
 it('summarizes the completed sets', async () => {
   await startWorkout();
   await pressButton('Set done');

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
@@ -17,6 +18,8 @@ import {
 } from '../../domain/workoutProgress';
 import {SPACING} from '../../theme';
 
+const DOUBLE_TAP_MS = 350;
+
 function getPrimaryControl(exercise, timer) {
   if (timer?.phase === 'rest') {
     return {icon: SkipForward, labelKey: 'guided.endRest', action: endRest};
@@ -29,6 +32,19 @@ function getPrimaryControl(exercise, timer) {
 export function StepControls({exercise, progress, onAction}) {
   const {t} = useTranslation('training');
   const {icon, labelKey, action} = getPrimaryControl(exercise, progress.timers[0]);
+  // Each press changes what the controls do, so a double tap would skip a rest, set or exercise.
+  const [isThrottled, setIsThrottled] = useState(false);
+
+  useEffect(() => {
+    const timer = isThrottled ? setTimeout(() => setIsThrottled(false), DOUBLE_TAP_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [isThrottled]);
+
+  const handleThrottledAction = applyAction => {
+    setIsThrottled(true);
+    onAction(applyAction);
+  };
+
   return (
     <Row isWrapping>
       <IconButton
@@ -41,13 +57,15 @@ export function StepControls({exercise, progress, onAction}) {
         variant="secondary"
         label={t('workout.skip')}
         aria-label={t('guided.skip')}
-        onPress={() => onAction(skipExercise)}
+        isDisabled={isThrottled}
+        onPress={() => handleThrottledAction(skipExercise)}
       />
       <Button
         icon={icon}
         label={t(labelKey)}
         style={styles.primary}
-        onPress={() => onAction(action)}
+        isDisabled={isThrottled}
+        onPress={() => handleThrottledAction(action)}
       />
     </Row>
   );

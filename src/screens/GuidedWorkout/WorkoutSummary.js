@@ -38,12 +38,13 @@ export function WorkoutSummary({workout, exercises, progress, clearProgress, onU
     onClose();
     await clearProgress();
   };
+  const handleFinish = () => finishWorkout().catch(toast.showError);
 
   return (
     <Screen
       backdrop={<BrandBackdrop />}
       header={
-        <StackHeader title={getWorkoutTitle(workout)} onClose={onClose}>
+        <StackHeader title={getWorkoutTitle(workout)} onClose={handleFinish}>
           <IconButton icon={Undo2} label={t('guided.undo')} onPress={onUndo} />
         </StackHeader>
       }
@@ -51,7 +52,7 @@ export function WorkoutSummary({workout, exercises, progress, clearProgress, onU
         <Button
           label={t(hasSets ? 'summary.save' : 'summary.leave')}
           isLoading={updateWorkout.isPending}
-          onPress={() => finishWorkout().catch(toast.showError)}
+          onPress={handleFinish}
         />
       }>
       <Column gap="lg" align="center" style={styles.headline}>

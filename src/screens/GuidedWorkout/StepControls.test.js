@@ -1,0 +1,18 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {SQUATS} from '../../../test/trainingRecords';
+import {createProgress} from '../../domain/workoutProgress';
+import {initializeI18n} from '../../i18n';
+import {StepControls} from './StepControls';
+
+beforeAll(initializeI18n);
+
+it.each(['Set done', 'Skip exercise'])('dispatches one action for a double tap on %s', name => {
+  const onAction = jest.fn();
+  const progress = createProgress({planId: 'plan-1', exercises: [SQUATS], now: 0});
+  render(<StepControls exercise={SQUATS} progress={progress} onAction={onAction} />);
+
+  fireEvent.press(screen.getByRole('button', {name}));
+  fireEvent.press(screen.getByRole('button', {name}));
+
+  expect(onAction).toHaveBeenCalledTimes(1);
+});
