@@ -1,6 +1,7 @@
 import {test} from '@playwright/test';
 import {chooseOption, fillField, openApp, pressButton, switchStandIns} from '../support/app';
 import {completeOnboarding, signInAsNewRider} from '../support/onboarding';
+import {createRider} from '../support/riders';
 import {captureScreen} from './captureScreen';
 
 test('sign-in, onboarding and paywall', async ({page}) => {
@@ -41,4 +42,19 @@ test('first pull failed', async ({page}) => {
   await signInAsNewRider(page);
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen(page, 'entry-restore-failed');
+});
+
+test('sign-in while offline', async ({page}) => {
+  await openApp(page, {settings: {isOffline: true}});
+  await signInAsNewRider(page);
+  await captureScreen(page, 'entry-sign-in-offline');
+});
+
+test('paywall of a lapsed rider', async ({page}) => {
+  const rider = await createRider({entitlement: 'expired'});
+  await openApp(page, {rider, settings: {billingMode: 'slow'}});
+  await pressButton(page, 'See plans');
+  await captureScreen(page, 'entry-paywall-loading');
+  await page.getByText('Subscribe yearly').waitFor();
+  await captureScreen(page, 'entry-paywall-lapsed');
 });

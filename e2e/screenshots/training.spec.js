@@ -26,6 +26,8 @@ test('first plan', async ({page}) => {
   await captureScreen(page, 'training-empty');
   await switchStandIns(page, {isOffline: true});
   await captureScreen(page, 'training-offline');
+  await pressButton(page, 'Generate plan');
+  await captureScreen(page, 'training-offline-failed');
   await switchStandIns(page, {isOffline: false});
   await pressButton(page, /^Your equipment/);
   await page.getByRole('checkbox', {name: 'Dumbbells'}).click();

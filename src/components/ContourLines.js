@@ -14,7 +14,7 @@ export const ContourLines = memo(function ContourLines() {
         height="100%"
         viewBox={`0 0 ${contourLines.width} ${contourLines.height}`}
         preserveAspectRatio="xMidYMin slice">
-        <Path d={contourLines.path} fill="none" stroke={colors.text} strokeOpacity={0.06} />
+        <Path d={contourLines.path} fill="none" stroke={colors.text} strokeOpacity={0.08} />
       </Svg>
     </View>
   );

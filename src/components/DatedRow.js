@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {formatDate} from '../i18n/format';
-import {createStyleHook, RADII, SPACING, useTheme} from '../theme';
+import {applyAlpha, createStyleHook, RADII, SPACING, useTheme} from '../theme';
 import {ListRow} from './ListRow';
 import {Row} from './Stack';
 import {Text} from './Text';
@@ -34,15 +34,16 @@ const useStyles = createStyleHook(({colors}) => ({
   gutter: {width: 38, alignItems: 'center'},
   card: {
     flex: 1,
-    minHeight: 64,
-    padding: SPACING.md,
+    minHeight: 57,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.row,
     backgroundColor: colors.surface,
   },
   outlined: {
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colors.decorativeText,
+    borderColor: applyAlpha(colors.secondaryText, 0.3),
     backgroundColor: 'transparent',
   },
   stripe: {width: 4, alignSelf: 'stretch', borderRadius: RADII.full},

@@ -33,6 +33,6 @@ export function Benefits() {
 }
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 1, gap: 10, paddingBottom: SPACING.xs},
+  list: {flexGrow: 1, gap: 10, paddingVertical: SPACING.xs},
   text: {flex: 1, fontSize: 16},
 });

@@ -11,6 +11,7 @@ import {StackHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useOffers, usePurchase, useRestorePurchase} from '../../data/hooks/useBilling';
 import {useToday} from '../../data/hooks/useClock';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
@@ -27,6 +28,8 @@ export function PaywallScreen({onClose}) {
   const offers = useOffers();
   const purchase = usePurchase();
   const restore = useRestorePurchase();
+  // On a small phone the benefits would push the paid plans out of view, so they come last.
+  const isCompact = useIsCompactWindow();
   const [planId, setPlanId] = useState(null);
 
   const options = (offers.data ?? [])
@@ -87,19 +90,20 @@ export function PaywallScreen({onClose}) {
         <Text role="heading" variant="title">
           {t(isTrialAvailable ? 'paywall.trialTitle' : 'paywall.title')}
         </Text>
-        <Benefits />
+        {isCompact ? null : <Benefits />}
         {offers.isPending ? <Skeleton count={isTrialAvailable ? 3 : 2} height={74} /> : null}
         <ErrorBanner error={offers.error} onRetry={offers.refetch} />
         {hasNoPaidPlan ? (
           <Banner color="accentText" message={t('errors.purchases_unavailable')} />
         ) : null}
-        <Column style={styles.plans}>
-          <OptionCards
-            label={t('paywall.plans')}
-            options={options}
-            value={selectedOption?.value}
-            onChange={setPlanId}
-          />
+        <OptionCards
+          label={t('paywall.plans')}
+          options={options}
+          value={selectedOption?.value}
+          onChange={setPlanId}
+        />
+        {isCompact ? <Benefits /> : null}
+        <Column style={styles.legal}>
           <LegalLinks config={config} links={links} />
         </Column>
       </Screen>
@@ -108,5 +112,5 @@ export function PaywallScreen({onClose}) {
 }
 
 const styles = StyleSheet.create({
-  plans: {marginBottom: -SPACING.xl},
+  legal: {marginTop: -SPACING.md, marginBottom: -SPACING.xl},
 });

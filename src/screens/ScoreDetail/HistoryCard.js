@@ -6,7 +6,7 @@ import {LineChart} from '../../components/LineChart';
 import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {BAND_MINIMUMS} from '../../domain/score';
-import {formatDate, formatNumber} from '../../i18n/format';
+import {formatDate, formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 const Y_TICKS = [BAND_MINIMUMS.steady, BAND_MINIMUMS.push, 100];
@@ -29,11 +29,11 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
     <HeroCard>
       <StatRow>
         <View style={styles.selectedDay}>
-          <Stat label={dayLabel} value={total ?? t('noValue')} />
+          <Stat label={dayLabel} value={total ?? MISSING_VALUE_TEXT} />
         </View>
         <Stat
           label={t('detail.average')}
-          value={meanTotal === null ? t('noValue') : formatNumber(meanTotal)}
+          value={meanTotal === null ? MISSING_VALUE_TEXT : formatNumber(meanTotal)}
         />
         <Stat label={t('detail.pushDays')} value={pushDayCount} />
       </StatRow>

@@ -10,7 +10,13 @@ import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {getEffectiveWeight} from '../../domain/score';
 import {calculateWaterTargetMl} from '../../domain/water';
-import {formatDuration, formatNumber, formatQuantity, formatValue} from '../../i18n/format';
+import {
+  formatDuration,
+  formatNumber,
+  formatQuantity,
+  formatValue,
+  MISSING_VALUE_TEXT,
+} from '../../i18n/format';
 
 const SUB_SCORES = {
   sleep: {icon: Moon, inputNames: ['sleepHours', 'sleepQuality']},
@@ -71,7 +77,7 @@ export function InputRow({name, evaluation: {slot, score, inputs, values}, isTod
       trailing={
         <Column align="flex-end">
           <Text variant="numeralSmall" color={isCounted ? 'text' : 'secondaryText'}>
-            {score[name] ?? t('noValue')}
+            {score[name] ?? MISSING_VALUE_TEXT}
           </Text>
           <Text variant="caption" color="secondaryText">
             {isCounted ? t('detail.weight', {percent: weightPercent}) : t('detail.notCounted')}

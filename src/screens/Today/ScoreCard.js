@@ -11,6 +11,7 @@ import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
+import {SPACING} from '../../theme';
 import {ScoreRing} from './ScoreRing';
 import {SubScoreBars} from './SubScoreBars';
 
@@ -25,7 +26,7 @@ export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
   const isCompact = useIsCompactWindow();
 
   return (
-    <HeroCard>
+    <HeroCard style={isCompact ? styles.compactCard : null}>
       <Row isWrapping gap={isCompact ? 'md' : 'xl'} style={styles.top}>
         <ScoreRing
           score={score}
@@ -74,6 +75,7 @@ export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
 }
 
 const styles = StyleSheet.create({
+  compactCard: {paddingHorizontal: SPACING.lg},
   top: {justifyContent: 'center'},
   tag: {marginTop: 2},
   advice: {fontSize: 14, lineHeight: 19},

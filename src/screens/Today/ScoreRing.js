@@ -6,6 +6,7 @@ import {ProgressRing} from '../../components/ProgressRing';
 import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {MISSING_VALUE_TEXT} from '../../i18n/format';
 
 export function ScoreRing({score, isLocked, isCompact, onPress}) {
   const {t} = useTranslation('today');
@@ -26,7 +27,7 @@ export function ScoreRing({score, isLocked, isCompact, onPress}) {
             color={score ? 'text' : 'secondaryText'}
             allowFontScaling={false}
             style={styles.total}>
-            {score?.total ?? t('noValue')}
+            {score?.total ?? MISSING_VALUE_TEXT}
           </Text>
         )}
         <Text

@@ -4,8 +4,10 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Stat} from '../../components/Stat';
 import {SUB_SCORE_NAMES} from '../../domain/score';
+import {MISSING_VALUE_TEXT} from '../../i18n/format';
 
 const TWO_COLUMN_FONT_SCALE = 1.15;
+const MIN_COLUMN_WIDTH = 56;
 
 export function SubScoreBars({score, isCompact}) {
   const {t} = useTranslation('today');
@@ -19,11 +21,15 @@ export function SubScoreBars({score, isCompact}) {
         <Column
           key={name}
           gap="xs"
-          style={{flexGrow: 1, flexBasis: hasTwoColumns ? '40%' : singleRowBasis}}>
+          style={{
+            flexGrow: 1,
+            minWidth: MIN_COLUMN_WIDTH,
+            flexBasis: hasTwoColumns ? '40%' : singleRowBasis,
+          }}>
           <Stat
             variant="numeralSmall"
             label={t(`subScores.${name}`)}
-            value={score?.[name] ?? t('noValue')}
+            value={score?.[name] ?? MISSING_VALUE_TEXT}
             color={score?.[name] == null ? 'secondaryText' : 'text'}
           />
           <ProgressBar progress={(score?.[name] ?? 0) / 100} color={name} />
