@@ -1,3 +1,4 @@
+import {getProfile} from './profile';
 import {calculateTargets, calculateTargetsFromTerms, getTargetBreakdown} from './targets';
 import {getAdjustmentKcal} from './weightTrend';
 
@@ -17,7 +18,7 @@ export function getTargetFields({snapshot, date, today}) {
     return {date, ...calculateTargetsFromTerms(stored, rides)};
   }
 
-  const profile = snapshot.getRecord('profiles', 'me');
+  const profile = getProfile(snapshot);
   const weightKg = (date < today ? findWeightKgOnDate(snapshot, date) : null) ?? profile.weightKg;
   if (stored) {
     const {kcal, proteinG, carbsG, fatG} = stored;

@@ -2,6 +2,7 @@
 // derive the same values and neither has anything left to write.
 import {addDays, listDates, toLocalDate} from './dates';
 import {getTargetFields} from './dayTargets';
+import {getProfile} from './profile';
 import {createProfileChanges} from './profileChanges';
 import {getRecordDate} from './recordFields';
 import {BASELINE_DAY_COUNT, listSlotCheckIns, MEAN_DAY_COUNT} from './scoreInputs';
@@ -108,7 +109,7 @@ function mergeRanges(ranges) {
 }
 
 function createChangesForRanges({previousSnapshot, snapshot, ranges, now}) {
-  const profile = snapshot.getRecord('profiles', 'me');
+  const profile = getProfile(snapshot);
   if (!profile || ranges.length === 0) {
     return [];
   }

@@ -1,5 +1,12 @@
-const getProfile = snapshot => snapshot.getRecord('profiles', 'me');
-const updateProfile = fields => ({operation: 'update', collection: 'profiles', id: 'me', fields});
+import {getProfile, PROFILE_ID} from './profile';
+import {buildCreateChange} from './recordChanges';
+
+const updateProfile = fields => ({
+  operation: 'update',
+  collection: 'profiles',
+  id: PROFILE_ID,
+  fields,
+});
 
 function createWeightChanges({previousSnapshot, snapshot, today}) {
   const {weightKg} = getProfile(snapshot);
@@ -12,8 +19,7 @@ function createWeightChanges({previousSnapshot, snapshot, today}) {
   }
   // After a change of time zone the latest entry can be dated tomorrow, and would undo the edit.
   const date = latestEntry?.date > today ? latestEntry.date : today;
-  const fields = {date, kg: weightKg};
-  return [{operation: 'create', collection: 'weightEntries', id: date, fields}];
+  return [buildCreateChange('weightEntries', date, {date, kg: weightKg})];
 }
 
 /**

@@ -1,6 +1,7 @@
 // An evaluation is `{date, slot, inputs, values, score}`: the inputs with their sources, the plain
 // values passed to calculateScore, and the Score fields, which are null when there is no data.
 import {addDays, toLocalDate} from './dates';
+import {getProfile} from './profile';
 import {calculateScore} from './score';
 import {createInputGatherer, listSlotCheckIns, MEAN_DAY_COUNT} from './scoreInputs';
 import {getCurrentSlot, getSlotId} from './slots';
@@ -33,7 +34,7 @@ export function evaluateSlot({snapshot, date, slot, today}) {
 /** Returns the Score fields for the slot that contains `now`, or null when there is no data. */
 export function getCurrentScore({snapshot, now}) {
   const today = toLocalDate(now);
-  const slot = getCurrentSlot(snapshot.getRecord('profiles', 'me'), now);
+  const slot = getCurrentSlot(getProfile(snapshot), now);
   return evaluateSlot({snapshot, date: today, slot, today}).score;
 }
 

@@ -1,4 +1,5 @@
 import {addDays} from './dates';
+import {getProfile} from './profile';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from './recordChanges';
 import {getRideDate} from './rides';
 import {findNextRace, isRace, listCountedRides, listTrainingDays} from './trainingDays';
@@ -42,7 +43,7 @@ export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
   const rides = listCountedRides(snapshot, firstDate, addDays(today, MAX_RACE_DAY_OFFSET));
   return {
     startDate: today,
-    ...getPlanSettings(snapshot.getRecord('profiles', 'me')),
+    ...getPlanSettings(getProfile(snapshot)),
     rides: rides.map(ride => ({date: getRideDate(ride), type: ride.type})),
     previousDays: listTrainingDays(snapshot, firstDate, addDays(today, -1)).map(toRecordedDay),
     keptDays: listTrainingDays(snapshot, today, addDays(today, MAX_PLAN_DAY_OFFSET))
@@ -126,7 +127,7 @@ function haveRidesChanged({snapshot, plan, today}) {
 }
 
 function haveSettingsChanged({snapshot, plan}) {
-  const profile = snapshot.getRecord('profiles', 'me');
+  const profile = getProfile(snapshot);
   const serializeSettings = fields => JSON.stringify(getPlanSettings(fields));
   return serializeSettings(plan.settings ?? profile) !== serializeSettings(profile);
 }

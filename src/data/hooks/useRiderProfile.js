@@ -1,14 +1,13 @@
+import {getProfile, PROFILE_ID} from '../../domain/profile';
 import {buildCreateChange, buildUpdateChanges} from '../../domain/recordChanges';
 import {getUnits} from '../../domain/units';
 import {useRecordMutation} from './useRecordMutation';
 import {useRecords} from './useRecords';
 import {useServices} from './useServices';
 
-const PROFILE_ID = 'me';
-
 /** Returns the rider's profile, which exists on every screen after Onboarding. */
 export function useRiderProfile() {
-  return useRecords(snapshot => snapshot.getRecord('profiles', PROFILE_ID));
+  return useRecords(getProfile);
 }
 
 /** Returns the rider's display units; see src/domain/units.js. */
@@ -20,7 +19,7 @@ export function useUnits() {
 /** A mutation that takes the profile fields to set. */
 export function useSaveProfile() {
   return useRecordMutation((fields, snapshot) => {
-    const profile = snapshot.getRecord('profiles', PROFILE_ID);
+    const profile = getProfile(snapshot);
     return profile
       ? buildUpdateChanges('profiles', profile, fields)
       : [buildCreateChange('profiles', PROFILE_ID, fields)];
