@@ -29,7 +29,7 @@ export function getEaseOffReason({snapshot, date}) {
 /**
  * Returns the topic of the advice sentence for an evaluation with a score: `easeOffReason`,
  * 'estimate' when sleep and soreness are both unrecorded, the name of the recorded sub-score under
- * 80 that loses most points, or 'balanced'.
+ * 80 that loses most points, 'unrated' when soreness is unrecorded, or 'balanced'.
  */
 export function getAdviceTopic({score, inputs}, easeOffReason) {
   if (easeOffReason) {
@@ -42,7 +42,7 @@ export function getAdviceTopic({score, inputs}, easeOffReason) {
   const [weakestName] = SUB_SCORE_NAMES.filter(
     name => isInputRecorded(inputs[PRIMARY_INPUTS[name]]) && score[name] < LOW_SUB_SCORE,
   ).sort((first, second) => getLostPoints(second) - getLostPoints(first));
-  return weakestName ?? 'balanced';
+  return weakestName ?? (isInputRecorded(inputs.soreness) ? 'balanced' : 'unrated');
 }
 
 /**

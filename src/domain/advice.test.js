@@ -40,6 +40,7 @@ test.each([
   [{waterMl: 2000}, 'hydration'],
   [{waterMl: 1500, sleepHours: 5.5}, 'sleep'],
   [{date: YESTERDAY}, 'estimate'],
+  [{soreness: null}, 'unrated'],
 ])('the advice topic for %j is %s', (overrides, expected) => {
   expect(getAdviceTopic(evaluateWith(overrides), null)).toBe(expected);
 });
