@@ -14,6 +14,7 @@ from roost.providers.strava.errors import StravaExpiredError
 from roost.strava.errors import StravaAuthorizationInvalidError, StravaScopeMissingError
 from roost.strava.models import StravaAuthorization, StravaConnection
 from roost.strava.schemas import StravaConnectionRequest
+from roost.strava.service import revoke_strava_access
 from roost.strava.tokens import encrypt_tokens, get_client
 
 STATE_LIFETIME = timedelta(minutes=30)
@@ -61,6 +62,9 @@ async def complete_authorization(
         raise StravaAuthorizationInvalidError("Strava refused the code") from error
 
     async with context.database.open_session() as session:
+        previous = await session.get(StravaConnection, user_id)
+        if previous and previous.athlete_id != grant.athlete.id:
+            await revoke_strava_access(context, session, user_id)
         # Strava keeps one refresh token per athlete, so two accounts cannot both use it.
         await session.execute(
             update(StravaConnection)

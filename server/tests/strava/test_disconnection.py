@@ -80,3 +80,10 @@ async def test_unreachable_job_queue_changes_nothing(connected_rider, providers)
     assert (await connected_rider.delete("/strava/connection")).status_code == 503
     assert await get_connection_status(connected_rider) == "connected"
     assert await list_imported_ride_ids(connected_rider) == ["ride"]
+
+
+async def test_connecting_another_athlete_revokes_the_first(connected_rider, providers, athlete):
+    (await connect_strava(connected_rider, athlete_id=777)).raise_for_status()
+    await providers.job_queue.wait_until_idle()
+
+    assert athlete.refresh_token is None
