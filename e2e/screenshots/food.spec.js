@@ -137,3 +137,8 @@ test('estimate', async ({page}) => {
   await chooseOption(page, 'Describe');
   await captureScreen(page, 'food-describe');
 });
+
+test('lapsed rider', async ({page}) => {
+  await openFoodTab(page, {historyDayCount: 3, entitlement: 'expired'});
+  await captureScreen(page, 'food-lapsed');
+});

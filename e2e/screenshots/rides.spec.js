@@ -134,6 +134,34 @@ test('no conditions, an empty result and a DNF', async ({page}) => {
   await captureScreen(page, 'rides-summary-dnf');
 });
 
+test('a meeting point, and a past ride without a result', async ({page}) => {
+  const records = [buildRide(1, {meetPoint: 'Old mill car park'}), buildRide(-1, NO_CONDITIONS)];
+  await openRideTab(page, {records});
+  await pressButton(page, 'Open pre-ride plan');
+  await captureScreen(page, 'rides-plan-meet-point');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Needs result/);
+  await captureScreen(page, 'rides-plan-ended');
+});
+
+test('older months still loading', async ({page}) => {
+  await openRideTab(page, {
+    records: [buildRide(1), buildRaceResult(-1, {dateTime: '2020-06-06T10:00:00+02:00'})],
+  });
+  await getVisibleText(page, 'Pine Hollow Enduro').waitFor();
+  await page.addInitScript(() => {
+    const {get} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function getUnlessOldShard(key) {
+      return key.startsWith('shard:2020') ? new Promise(() => {}) : get.call(this, key);
+    };
+  });
+  await page.reload();
+  await openTab(page, 'Ride');
+  await captureScreen(page, 'rides-tab-loading');
+  await pressButton(page, 'Race history');
+  await captureScreen(page, 'rides-races-loading');
+});
+
 test('200 races', async ({page}) => {
   const raceClasses = ['Silver', 'Bronze', LONG_CLASS, 'Gold', 'Clubman'];
   const records = Array.from({length: 200}, (_, index) =>

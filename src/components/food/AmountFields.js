@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {calculateItemNutrients, isValidAmount, REFERENCE_GRAMS} from '../../domain/foods';
-import {FIXED_UNITS} from '../../domain/units';
+import {FIXED_UNITS, roundToDecimals} from '../../domain/units';
 import {formatNumber} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
@@ -19,6 +19,27 @@ import {NutrientStats} from './NutrientStats';
 const GRAMS_STEP = 10;
 const MAX_PORTION_COUNT = 3;
 const EDIT_OPTIONS = {shouldDirty: true, shouldValidate: true};
+
+/** Returns `grams` as a multiple of `portion`, or null if it is not a whole number of halves. */
+function countPortions(grams, portion) {
+  const count = roundToDecimals(grams / portion.grams, 3);
+  return count > 0 && Number.isInteger(count * 2) ? count : null;
+}
+
+/** The label of `selectedPortion` shows its multiple, such as "1.5 × bar". */
+function listPortionOptions(portions, selectedPortion, portionCount) {
+  const isMultiple = portionCount !== null && portionCount !== 1;
+  const options = portions.map(({label, grams}) => ({
+    value: grams,
+    label:
+      isMultiple && grams === selectedPortion.grams
+        ? `${formatNumber(portionCount, 1)} × ${label.replace(/^1 (?=\D)/, '')}`
+        : label,
+  }));
+  return options.some(({value}) => value === REFERENCE_GRAMS)
+    ? options
+    : [...options, {value: REFERENCE_GRAMS, label: formatGrams(REFERENCE_GRAMS)}];
+}
 
 /** Edits the `food` and `grams` of `form`. `remainingKcal` is the day's budget without this item. */
 export function AmountFields({form: {control, setValue}, remainingKcal}) {
@@ -35,19 +56,8 @@ export function AmountFields({form: {control, setValue}, remainingKcal}) {
   const {qualifiers} = splitFoodName(food.name);
   const nutrients = calculateItemNutrients({food, grams});
   const kcalAfter = remainingKcal - nutrients.kcal;
-  // The stepper moves by half of the chosen portion, whose label then shows the multiple.
-  const portionCount = portion ? Number((grams / portion.grams).toFixed(3)) : 0;
-  const isPortionSelected = portionCount > 0 && Number.isInteger(portionCount * 2);
-  const options = portions.map(({label, grams: value}) => ({
-    value,
-    label:
-      isPortionSelected && value === portion.grams && portionCount !== 1
-        ? `${formatNumber(portionCount, 1)} × ${label.replace(/^1 (?=\D)/, '')}`
-        : label,
-  }));
-  if (options.every(({value}) => value !== REFERENCE_GRAMS)) {
-    options.push({value: REFERENCE_GRAMS, label: formatGrams(REFERENCE_GRAMS)});
-  }
+  const portionCount = portion ? countPortions(grams, portion) : null;
+  const options = listPortionOptions(portions, portion, portionCount);
 
   const handlePortionChange = value => {
     setPortion(portions.find(option => option.grams === value));
@@ -72,7 +82,7 @@ export function AmountFields({form: {control, setValue}, remainingKcal}) {
         })}
         unit={FIXED_UNITS.grams}
         bounds={fieldBounds.FoodEntry.grams}
-        step={isPortionSelected ? portion.grams / 2 : GRAMS_STEP}
+        step={portionCount ? portion.grams / 2 : GRAMS_STEP}
         startValue={REFERENCE_GRAMS}
         isRequired
       />
@@ -80,7 +90,7 @@ export function AmountFields({form: {control, setValue}, remainingKcal}) {
         <SegmentedControl
           label={t('amount.portion')}
           options={options}
-          value={isPortionSelected ? portion.grams : grams}
+          value={portionCount ? portion.grams : grams}
           onChange={handlePortionChange}
         />
       ) : null}

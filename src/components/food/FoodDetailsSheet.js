@@ -9,6 +9,7 @@ import {Button} from '../Button';
 import {NumberField} from '../form/NumberField';
 import {TextField} from '../form/TextField';
 import {Sheet} from '../Sheet';
+import {useSingleFlight} from '../useSingleFlight';
 import {formatKcal} from './foodText';
 import {NutrientFields} from './NutrientFields';
 
@@ -34,6 +35,7 @@ export function FoodDetailsSheet({
   const convertDetails = details =>
     convertDetailsToItem({details, initialDetails: formState.defaultValues, food: item?.food});
   const {kcal} = calculateItemNutrients(convertDetails(useWatch({control})));
+  const handleSave = useSingleFlight(handleSubmit(details => onSubmit(convertDetails(details))));
 
   return (
     <Sheet
@@ -44,11 +46,7 @@ export function FoodDetailsSheet({
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button
-            label={submitLabel}
-            isLoading={isPending}
-            onPress={handleSubmit(details => onSubmit(convertDetails(details)))}
-          />
+          <Button label={submitLabel} isLoading={isPending} onPress={handleSave} />
         </>
       }>
       {children}
@@ -67,7 +65,6 @@ export function FoodDetailsSheet({
           label={t('details.serving')}
           deps={['kcal', 'proteinG', 'carbsG', 'fatG']}
           isRequired
-          isFlexible
         />
       </NutrientFields>
       <NumberField

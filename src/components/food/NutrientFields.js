@@ -1,12 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {convertToPer100g, MACRO_NAMES, PER_100G_FIELDS} from '../../domain/nutrients';
 import {FIXED_UNITS} from '../../domain/units';
+import {FieldRow} from '../form/FieldRow';
 import {NumberField} from '../form/NumberField';
-import {Row} from '../Stack';
-
-const MIN_FIELD_WIDTH = 84;
 
 /**
  * The `kcal` field, after the field in `children` if any, above the three macronutrient fields.
@@ -14,7 +11,6 @@ const MIN_FIELD_WIDTH = 84;
  */
 export function NutrientFields({control, children}) {
   const {t} = useTranslation('food');
-  const {fontScale} = useWindowDimensions();
 
   const getFieldProps = name => ({
     control,
@@ -32,17 +28,20 @@ export function NutrientFields({control, children}) {
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldRow>
         {children}
-        <NumberField {...getFieldProps('kcal')} unit={FIXED_UNITS.kcal} isRequired isFlexible />
-      </Row>
-      <Row isWrapping align="flex-start">
+        <NumberField {...getFieldProps('kcal')} unit={FIXED_UNITS.kcal} isRequired />
+      </FieldRow>
+      <FieldRow>
         {MACRO_NAMES.map(name => (
-          <View key={name} style={{flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale}}>
-            <NumberField {...getFieldProps(name)} unit={FIXED_UNITS.grams} placeholder="0" />
-          </View>
+          <NumberField
+            key={name}
+            {...getFieldProps(name)}
+            unit={FIXED_UNITS.grams}
+            placeholder="0"
+          />
         ))}
-      </Row>
+      </FieldRow>
     </>
   );
 }

@@ -6,6 +6,7 @@ import {ErrorBanner} from '../Banner';
 import {Button} from '../Button';
 import {TextField} from '../form/TextField';
 import {Sheet} from '../Sheet';
+import {useSingleFlight} from '../useSingleFlight';
 import {NutrientFields} from './NutrientFields';
 
 const DEFAULT_VALUES = {name: '', kcal: null, proteinG: null, carbsG: null, fatG: null};
@@ -15,11 +16,16 @@ export function QuickAddSheet({date, meal, createEntries, onAdded, onClose}) {
   const {t} = useTranslation('food');
   const {control, formState, handleSubmit, setFocus} = useForm({defaultValues: DEFAULT_VALUES});
 
-  const handleAdd = handleSubmit(values => {
+  const saveEntry = values => {
     const name = values.name.trim() || t('quickAdd.defaultName');
     const entries = [{name, source: 'manual', ...pickNutrients(values)}];
-    createEntries.mutate({entries, date, meal}, {onSuccess: undo => onAdded({name, undo})});
-  });
+    // The banner in the footer shows a failure.
+    return createEntries.mutateAsync({entries, date, meal}).then(
+      undo => onAdded({name, undo}),
+      () => {},
+    );
+  };
+  const handleAdd = useSingleFlight(handleSubmit(saveEntry));
 
   return (
     <Sheet

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 import {stepQuantity} from '../../domain/numberInput';
 import {formatDuration, formatQuantity} from '../../i18n/format';
 import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../../theme';
@@ -12,6 +12,8 @@ import {Text} from '../Text';
 import {FieldFrame} from './FieldFrame';
 import {useNumberInput} from './useNumberInput';
 
+const MIN_LABEL_WIDTH = 104;
+
 /**
  * A number between minus and plus buttons; tapping the number types it. `step` is in `unit`.
  * `startValue` is the metric value that an empty field takes on the first press.
@@ -20,6 +22,7 @@ export function StepperField({label, hint, step, startValue, ...options}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {scheme} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const {value, setValue, error, inputProps} = useNumberInput(options);
 
@@ -35,7 +38,7 @@ export function StepperField({label, hint, step, startValue, ...options}) {
   return (
     <FieldFrame error={error}>
       <Row isWrapping gap="xs">
-        <View style={styles.labels}>
+        <View style={[styles.labels, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
           <Text variant="rowTitle">{label}</Text>
           {hint ? (
             <Text variant="caption" color="secondaryText">
@@ -101,7 +104,7 @@ export function StepperField({label, hint, step, startValue, ...options}) {
 
 const useStyles = createStyleHook(({colors}) => ({
   // The labels take the spare width; when the controls wrap to their own line they take all of it.
-  labels: {flexGrow: 100, flexBasis: 104},
+  labels: {flexGrow: 100, flexShrink: 1},
   controls: {flexGrow: 1, flexBasis: 212},
   valueBox: {flex: 1},
   editor: {

@@ -26,10 +26,14 @@ export function AddedBar({addition: {name, target}, onUndo, onDone}) {
     <ThemeScope scheme="dark">
       <Row role="status" gap="xs" style={styles.bar}>
         <Column isFlexible>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {message}
           </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}>
             {total}
           </Text>
         </Column>

@@ -7,6 +7,7 @@ import {AmountFields} from '../../components/food/AmountFields';
 import {formatKcal, splitFoodName} from '../../components/food/foodText';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
+import {useSingleFlight} from '../../components/useSingleFlight';
 import {useFoodDay} from '../../data/hooks/useFoodDay';
 import {useFavoriteFood} from '../../data/hooks/useSavedFoods';
 import {getDefaultGrams} from '../../domain/foods';
@@ -20,6 +21,7 @@ export function AmountSheet({initialFood, target, onAdded, onClose}) {
   const {totals, targets} = useFoodDay(target.date);
   const favorite = useFavoriteFood(food);
   const {logItems, isPending, error} = useItemLogging({target, onAdded});
+  const handleAdd = useSingleFlight(form.handleSubmit(item => logItems([item])));
 
   const density = t('amount.density', {energy: formatKcal(food.kcalPer100g)});
 
@@ -43,11 +45,7 @@ export function AmountSheet({initialFood, target, onAdded, onClose}) {
       footer={
         <>
           <ErrorBanner error={error ?? favorite.error} />
-          <Button
-            label={t(`addTo.${target.meal}`)}
-            isLoading={isPending}
-            onPress={form.handleSubmit(item => logItems([item]))}
-          />
+          <Button label={t(`addTo.${target.meal}`)} isLoading={isPending} onPress={handleAdd} />
         </>
       }>
       <AmountFields form={form} remainingKcal={targets.kcal - totals.kcal} />

@@ -8,6 +8,7 @@ import {NutrientStats} from '../../components/food/NutrientStats';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useSingleFlight} from '../../components/useSingleFlight';
 import {calculateItemNutrients} from '../../domain/foods';
 import {sumNutrients} from '../../domain/nutrients';
 import {EstimateItemRow} from './EstimateItemRow';
@@ -21,6 +22,7 @@ export function EstimateReviewSheet({initialItems, target, onAdded, onClose}) {
   const {logItems, isPending, error} = useItemLogging({target, onAdded});
   const [editedIndex, setEditedIndex] = useState(null);
 
+  const handleAdd = useSingleFlight(handleSubmit(values => logItems(values.items)));
   const handleItemEdit = item => {
     update(editedIndex, item);
     setEditedIndex(null);
@@ -35,11 +37,7 @@ export function EstimateReviewSheet({initialItems, target, onAdded, onClose}) {
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button
-            label={t(`addTo.${target.meal}`)}
-            isLoading={isPending}
-            onPress={handleSubmit(values => logItems(values.items))}
-          />
+          <Button label={t(`addTo.${target.meal}`)} isLoading={isPending} onPress={handleAdd} />
         </>
       }>
       <NutrientStats nutrients={sumNutrients(items.map(calculateItemNutrients))} />

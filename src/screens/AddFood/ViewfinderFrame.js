@@ -38,11 +38,14 @@ const useStyles = createStyleHook(({colors}) => ({
     backgroundColor: colors.hero,
   },
   controls: {
+    maxWidth: '100%',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: 6,
-    borderRadius: RADII.full,
+    borderRadius: RADII.hero,
     backgroundColor: colors.hero,
   },
 }));

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 import {fakeNativeServices} from '../../../dev/fakeServices';
 import {buildFoodEntry} from '../../../test/foodRecords';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
@@ -67,6 +67,19 @@ test('an empty meal can be copied from yesterday', async () => {
     {date: YESTERDAY},
     {date: TODAY, meal: 'snack', name: 'Oat bar', kcal: 205},
   ]);
+});
+
+test('a double tap on Add logs quick calories once', async () => {
+  await renderFoodTab();
+  await pressButton('Quick add');
+  await fillField('Calories', '500');
+  const button = screen.getByText('Add to snacks');
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await screen.findByText('Added Quick calories');
+  expect(screen.getByLabelText('1,992 kcal left')).toBeOnTheScreen();
 });
 
 test('a day of an earlier year can be opened', async () => {

@@ -9,6 +9,7 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
+import {useSingleFlight} from '../../components/useSingleFlight';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useMealEntries} from '../../data/hooks/useFoodDay';
 import {useCreateFoodEntries} from '../../data/hooks/useFoodMutations';
@@ -26,25 +27,26 @@ export function MealCard({date, meal, isToday, onAdd, onEdit}) {
   const previousEntries = useMealEntries(addDays(date, -1), meal);
   const createEntries = useCreateFoodEntries();
 
-  const handleCopy = requireEntitlement(() =>
-    createEntries.mutate(
-      {entries: previousEntries, date, meal},
-      {
-        onSuccess: undo => toast.showUndo(t('copy.done', {meal: t(`meals.${meal}`)}), undo),
-        onError: toast.showError,
-      },
-    ),
-  );
+  const copyEntries = () =>
+    createEntries
+      .mutateAsync({entries: previousEntries, date, meal})
+      .then(
+        undo => toast.showUndo(t('copy.done', {meal: t(`meals.${meal}`)}), undo),
+        toast.showError,
+      );
+  const handleCopy = useSingleFlight(requireEntitlement(copyEntries));
 
   return (
     <Card role="group" aria-label={t(`meals.${meal}`)} style={styles.card}>
       <Row gap="md" style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {t(`meals.${meal}`)}
-        </Text>
-        <Text variant="caption" color="secondaryText" align="right" style={styles.flexible}>
-          {entries.length > 0 ? formatKcal(sumNutrients(entries).kcal) : t('nothingLogged')}
-        </Text>
+        <Row isSpread isWrapping align="baseline" style={styles.description}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {t(`meals.${meal}`)}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {entries.length > 0 ? formatKcal(sumNutrients(entries).kcal) : t('nothingLogged')}
+          </Text>
+        </Row>
         <IconButton icon={Plus} label={t(`addTo.${meal}`)} onPress={onAdd} />
       </Row>
       {entries.map(entry => (
@@ -95,7 +97,6 @@ const useStyles = createStyleHook(({colors}) => ({
   card: {gap: 0, paddingVertical: 2},
   header: {marginRight: -6, paddingVertical: SPACING.sm},
   title: {fontSize: 18},
-  flexible: {flex: 1},
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

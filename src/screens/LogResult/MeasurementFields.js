@@ -1,9 +1,9 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {FieldRow} from '../../components/form/FieldRow';
 import {NumberField} from '../../components/form/NumberField';
 import {StepperField} from '../../components/form/StepperField';
-import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {getActivityFields} from '../../domain/activityChanges';
@@ -26,7 +26,7 @@ export function MeasurementFields({control, ride}) {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         {Object.entries(unitsByField).map(([name, unit]) => (
           <NumberField
             key={name}
@@ -36,10 +36,9 @@ export function MeasurementFields({control, ride}) {
             placeholder={imported[name] == null ? undefined : formatValue(imported[name], unit)}
             unit={unit}
             bounds={fieldBounds.Ride[name]}
-            isFlexible
           />
         ))}
-      </Row>
+      </FieldRow>
       <StepperField
         control={control}
         name="durationMin"

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ChipGroup} from '../../components/ChipGroup';
 import {ChoiceField} from '../../components/form/ChoiceField';
+import {FieldRow} from '../../components/form/FieldRow';
 import {NumberField} from '../../components/form/NumberField';
 import {TextField} from '../../components/form/TextField';
-import {Row} from '../../components/Stack';
 import {useAllRides} from '../../data/hooks/useRideRecords';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {listRaceClasses, listRaces} from '../../domain/races';
@@ -39,7 +39,7 @@ export function RaceFields({control, setValue}) {
         hint={raceOutcome === 'finished' ? null : t(`outcomeNames.${raceOutcome}`)}
         options={BOUNDS.raceOutcome.values.map(value => ({value, label: t(`outcomes.${value}`)}))}
       />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         {raceOutcome === 'finished' ? (
           <NumberField
             control={control}
@@ -48,7 +48,6 @@ export function RaceFields({control, setValue}) {
             bounds={BOUNDS.position}
             validate={validatePosition}
             deps="fieldSize"
-            isFlexible
           />
         ) : null}
         <NumberField
@@ -58,9 +57,8 @@ export function RaceFields({control, setValue}) {
           bounds={BOUNDS.fieldSize}
           validate={validateFieldSize}
           deps="position"
-          isFlexible
         />
-      </Row>
+      </FieldRow>
       <TextField
         control={control}
         name="raceClass"

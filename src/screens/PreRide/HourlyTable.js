@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {CardList} from '../../components/Card';
 import {formatElapsedTime, formatPosition} from '../../components/rides/rideText';
 import {Row} from '../../components/Stack';
@@ -10,10 +10,13 @@ import {formatDuration, formatNumber} from '../../i18n/format';
 import {getIntakeUnit} from './intakeAppearance';
 
 const COLUMN_WEIGHTS = {time: 4.4, fluidMl: 4.4, sodiumMg: 5.2, potassiumMg: 6.6, magnesiumMg: 7.4};
+const MIN_TABLE_WIDTH = 288;
 
+/** Scrolls sideways at text sizes where its five columns do not fit. */
 export function HourlyTable({plan}) {
   const {t} = useTranslation('rides');
   const units = useUnits();
+  const {fontScale} = useWindowDimensions();
 
   // Converted before the split, so that the rounded rows also sum to the total in fluid ounces.
   const hours = splitIntakeByHour({...plan, fluidMl: units.volume.toDisplay(plan.fluidMl)});
@@ -28,28 +31,36 @@ export function HourlyTable({plan}) {
     });
 
   return (
-    <CardList>
-      <Row aria-hidden align="flex-start" style={styles.row}>
-        <Cell column="time" isSmall>
-          {t('intake.hour')}
-        </Cell>
-        {INTAKE_FIELDS.map(field => (
-          <Cell key={field} column={field} isSmall>
-            {`${t(`intake.${field}`)}\n${getSymbol(field)}`}
-          </Cell>
-        ))}
-      </Row>
-      {hours.map((hour, index) => (
-        <Row key={hour.startMin} accessible aria-label={describeHour(hour)} style={styles.row}>
-          <HourCell hourNumber={index + 1} lengthMin={hour.endMin - hour.startMin} />
-          {INTAKE_FIELDS.map(field => (
-            <Cell key={field} column={field}>
-              {formatNumber(hour[field])}
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.table}>
+      <View style={[styles.table, {width: MIN_TABLE_WIDTH * Math.min(2, fontScale)}]}>
+        <CardList>
+          <Row aria-hidden align="flex-start" style={styles.row}>
+            <Cell column="time" isSmall>
+              {t('intake.hour')}
             </Cell>
+            {INTAKE_FIELDS.map(field => (
+              <Cell key={field} column={field} isSmall>
+                {`${t(`intake.${field}`)}\n${getSymbol(field)}`}
+              </Cell>
+            ))}
+          </Row>
+          {hours.map((hour, index) => (
+            <Row key={hour.startMin} accessible aria-label={describeHour(hour)} style={styles.row}>
+              <HourCell hourNumber={index + 1} lengthMin={hour.endMin - hour.startMin} />
+              {INTAKE_FIELDS.map(field => (
+                <Cell key={field} column={field}>
+                  {formatNumber(hour[field])}
+                </Cell>
+              ))}
+            </Row>
           ))}
-        </Row>
-      ))}
-    </CardList>
+        </CardList>
+      </View>
+    </ScrollView>
   );
 }
 
@@ -79,6 +90,8 @@ function Cell({column, isSmall, children}) {
 }
 
 const styles = StyleSheet.create({
+  scroller: {flexGrow: 0},
+  table: {flexGrow: 1},
   row: {gap: 0},
   small: {fontSize: 11, lineHeight: 15},
 });

@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/intakeSchedule';
 import {formatQuantity, formatValue} from '../../i18n/format';
-import {RADII, useTheme} from '../../theme';
+import {RADII, SPACING, useTheme} from '../../theme';
 import {getIntakeUnit, INTAKE_COLORS} from './intakeAppearance';
 
 export function PackingTable({plan}) {
@@ -71,6 +71,6 @@ function PackingRow({field, total, perHour}) {
 const styles = StyleSheet.create({
   name: {flexGrow: 1},
   amounts: {marginLeft: 'auto'},
-  total: {minWidth: 100, justifyContent: 'flex-end'},
+  total: {minWidth: 100, paddingLeft: SPACING.sm, justifyContent: 'flex-end'},
   stripe: {width: 4, height: 22, borderRadius: RADII.full},
 });

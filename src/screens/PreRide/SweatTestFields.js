@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {FieldRow} from '../../components/form/FieldRow';
 import {NumberField} from '../../components/form/NumberField';
-import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import fieldBounds from '../../domain/fieldBounds.json';
@@ -14,24 +14,23 @@ export function SweatTestFields({control, isFluidRequired}) {
     name,
     label: t(`sweatTest.fields.${name}`),
     bounds: fieldBounds.Ride[name],
-    isFlexible: true,
   });
 
   return (
     <>
       <Text color="secondaryText">{t('sweatTest.instructions')}</Text>
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <NumberField {...getFieldProps('weightBeforeKg')} unit={units.weight} isRequired />
         <NumberField {...getFieldProps('weightAfterKg')} unit={units.weight} />
-      </Row>
-      <Row gap="md" align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <NumberField
           {...getFieldProps('fluidDrunkMl')}
           unit={units.volume}
           isRequired={isFluidRequired}
         />
         <NumberField {...getFieldProps('durationMin')} unit={units.minutes} isRequired />
-      </Row>
+      </FieldRow>
     </>
   );
 }
