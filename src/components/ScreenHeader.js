@@ -36,7 +36,12 @@ export function StackHeader({title, onBack, onClose, children}) {
       )}
       <Column isFlexible>
         {title ? (
-          <Text role="heading" variant="rowTitle" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="rowTitle"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         ) : null}

@@ -62,6 +62,11 @@ export function formatDuration(totalMinutes) {
   return t(minutes === 0 ? 'duration.hours' : 'duration.hoursMinutes', {hours, minutes});
 }
 
+/** Formats whole seconds as m:ss, or whole minutes as h:mm: 90 is "1:30". */
+export function formatClock(unitCount) {
+  return `${Math.floor(unitCount / 60)}:${String(unitCount % 60).padStart(2, '0')}`;
+}
+
 /** Formats a YYYY-MM-DD date or an instant. `formatName` is a key of DATE_FORMATS. */
 export function formatDate(date, formatName) {
   return moment(date).format(DATE_FORMATS[formatName]);

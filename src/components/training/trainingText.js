@@ -26,11 +26,6 @@ export function formatSeconds(totalSeconds) {
   return seconds === 0 ? formatDuration(minutes) : t('training:minutesSeconds', {minutes, seconds});
 }
 
-/** Formats as minutes and seconds: "1:30". */
-export function formatClock(totalSeconds) {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}
-
 /** Formats as "3 × 10" or "2 × 40 s each side". */
 export function formatVolume({exerciseId, sets, reps, seconds}) {
   const key = getCatalogEntry(exerciseId).isPerSide ? 'volumePerSide' : 'volume';

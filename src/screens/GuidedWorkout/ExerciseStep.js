@@ -8,14 +8,13 @@ import {StepIndicator} from '../../components/StepIndicator';
 import {Text} from '../../components/Text';
 import {ExercisePictures} from '../../components/training/ExercisePictures';
 import {
-  formatClock,
   formatVolume,
   getExerciseName,
   getWorkoutTitle,
 } from '../../components/training/trainingText';
 import {getSetNumber} from '../../domain/workoutProgress';
 import {getExerciseBlock} from '../../domain/workouts';
-import {joinDetails} from '../../i18n/format';
+import {formatClock, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {SetStats} from './SetStats';
 import {StepControls} from './StepControls';
@@ -95,7 +94,7 @@ function NextExercise({exercise}) {
         {t('guided.upNext')}
       </Text>
       <Column isFlexible>
-        <Text variant="label" align="right" numberOfLines={1}>
+        <Text variant="label" align="right" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {exercise
             ? joinDetails(getExerciseName(exercise.exerciseId), formatVolume(exercise))
             : t('guided.finish')}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Stat, StatRow} from '../../components/Stat';
-import {formatClock} from '../../components/training/trainingText';
 import {getCatalogEntry} from '../../domain/exercises';
+import {formatClock} from '../../i18n/format';
 
 export function SetStats({exercise, setNumber}) {
   const {t} = useTranslation('training');

@@ -8,9 +8,8 @@ import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {formatClock} from '../../components/training/trainingText';
 import {extendRest, REST_EXTENSION_SEC, togglePause} from '../../domain/workoutProgress';
-import {joinDetails} from '../../i18n/format';
+import {formatClock, joinDetails} from '../../i18n/format';
 
 const PHASE_COLORS = {
   preparation: 'warning',

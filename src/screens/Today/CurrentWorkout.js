@@ -44,7 +44,6 @@ export function CurrentWorkout({workout}) {
           <Button
             isCompact
             label={t(progress ? 'workout.resume' : 'workout.start')}
-            style={styles.start}
             onPress={() => navigation.navigate('GuidedWorkout', {date})}
           />
         ) : null}
@@ -92,7 +91,6 @@ function LoadChoice({workout}) {
 }
 
 const styles = StyleSheet.create({
-  start: {paddingHorizontal: SPACING.xl},
   offer: {marginTop: SPACING.xs},
   choice: {flexGrow: 1, paddingHorizontal: SPACING.sm},
 });
