@@ -31,6 +31,11 @@ export function getRideResult(ride) {
   );
 }
 
+/** Returns the actual duration once there is one, else the planned duration. */
+export function getRideDurationMin(ride) {
+  return getRideResult(ride).durationMin ?? ride.plannedMin;
+}
+
 export function isNonStarter(ride) {
   return ride.type === 'race' && ride.raceOutcome === 'dns';
 }

@@ -1,4 +1,4 @@
-import {getRideResult, isRideCounted} from './rides';
+import {getRideDurationMin, isRideCounted} from './rides';
 import {sumValues} from './statistics';
 
 const ACTIVITY_FACTOR = 1.4;
@@ -19,8 +19,7 @@ function calculateRestingKcal({weightKg, heightCm, age, sex}) {
 }
 
 function calculateRideKcal(ride) {
-  const durationMin = getRideResult(ride).durationMin ?? ride.plannedMin;
-  return (durationMin * RIDE_KCAL_PER_MIN * ride.intensity) / REFERENCE_INTENSITY;
+  return (getRideDurationMin(ride) * RIDE_KCAL_PER_MIN * ride.intensity) / REFERENCE_INTENSITY;
 }
 
 /**

@@ -1,5 +1,5 @@
 import {addDays, getWeekStart, listDates} from './dates';
-import {getRideResult, isRideCounted} from './rides';
+import {getRideDurationMin, isRideCounted} from './rides';
 import {sortRidesByStart} from './rideSchedule';
 import {sumValues} from './statistics';
 import {getWorkoutDurationMin, isWorkout} from './workouts';
@@ -34,10 +34,7 @@ export function findNextRace(snapshot, today) {
 }
 
 function sumDurationsMin(workouts, rides) {
-  return sumValues([
-    ...workouts.map(getWorkoutDurationMin),
-    ...rides.map(ride => getRideResult(ride).durationMin ?? ride.plannedMin),
-  ]);
+  return sumValues([...workouts.map(getWorkoutDurationMin), ...rides.map(getRideDurationMin)]);
 }
 
 /** Returns the minutes of riding and training on a day, planned or done. */

@@ -5,8 +5,8 @@ import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getRideTime} from '../../domain/rides';
-import {getDayDurationMin, isRace} from '../../domain/trainingDays';
+import {getRideDurationMin, getRideTime} from '../../domain/rides';
+import {isRace} from '../../domain/trainingDays';
 import {getWorkoutDurationMin} from '../../domain/workouts';
 import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
 import {DatedRow} from '../DatedRow';
@@ -81,7 +81,7 @@ function RideDayRow({ride, trailing, ...rowProps}) {
       subtitle={joinDetails(
         t(`rideType.${ride.type}`),
         getRideTime(ride),
-        formatDuration(getDayDurationMin({rides: [ride]})),
+        formatDuration(getRideDurationMin(ride)),
       )}
       trailing={ride.status === 'completed' ? <DoneMark /> : plannedTrailing}
       onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
