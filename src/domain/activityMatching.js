@@ -10,6 +10,7 @@ import {
   isRideRecording,
   isSameRide,
   mergeRecordings,
+  PROVIDER_FIELDS,
   sortByCompleteness,
 } from './recordings';
 import {isRideCounted} from './rides';
@@ -66,6 +67,7 @@ function buildRecordingUpdates(ride, recordings, links) {
   );
   const otherRecordings = recordings.filter(
     recording =>
+      !ride[PROVIDER_FIELDS[recording.provider]] &&
       storedActivity.some(stored => isSameRide(stored, recording)) &&
       !isUsedByOtherRide(recording, ride, links),
   );
