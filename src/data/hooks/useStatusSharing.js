@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useMemo} from 'react';
+import {useStore} from 'zustand';
 import {buildStatusUpdate, findLastWorkoutDate, getShareableBand} from '../../domain/memberStatus';
 import {useAccount} from './useAccount';
 import {useToday} from './useClock';
@@ -7,9 +8,10 @@ import {useIsHistoryLoaded, useRecords} from './useRecords';
 import {useRiderProfile} from './useRiderProfile';
 import {useCurrentSlot} from './useScores';
 
-/** Sends the rider's band and last workout date when they change, and after each reconnection. */
+/** Sends the rider's band and last workout date when they change, and after a sync or reconnect. */
 export function useStatusSharing() {
-  const {socket} = useAccount();
+  const {socket, sync} = useAccount();
+  const isSyncing = useStore(sync.state, state => state.isSyncing);
   const today = useToday();
   const slot = useCurrentSlot();
   const profile = useRiderProfile();
@@ -24,16 +26,17 @@ export function useStatusSharing() {
     const update =
       sharedStatus && buildStatusUpdate({status, sharedStatus, profile, now: new Date()});
     if (update) {
-      // The next connection repeats a failed update.
+      // The next sync or connection repeats a failed update.
       socket.sendEvent('status:update', update).catch(() => {});
     }
   });
 
   useEffect(() => {
-    if (!isHistoryLoaded) {
+    // Until a sync ends, this phone can lack a check-in whose band another phone has shared.
+    if (!isHistoryLoaded || isSyncing) {
       return undefined;
     }
     sendStatus({band, lastWorkoutDate});
     return socket.subscribe('connect', () => sendStatus({band, lastWorkoutDate}));
-  }, [socket, isHistoryLoaded, band, lastWorkoutDate, today, slot]);
+  }, [socket, isHistoryLoaded, isSyncing, band, lastWorkoutDate, today, slot]);
 }

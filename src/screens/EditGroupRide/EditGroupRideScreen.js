@@ -32,10 +32,10 @@ export function EditGroupRideScreen({navigation, route}) {
 
   const validateStart = value =>
     value === ride?.dateTime || !hasRideStarted({dateTime: value}, now) || t('rides.startInPast');
+  // If the rider closed the form during a slow request, goBack would close the screen under it.
+  const closeForm = () => navigation.isFocused() && navigation.goBack();
   // The footer shows a failure.
-  const handleSave = handleSubmit(values =>
-    saveRide.mutateAsync(values).then(navigation.goBack, () => {}),
-  );
+  const handleSave = handleSubmit(values => saveRide.mutateAsync(values).then(closeForm, () => {}));
 
   return (
     <Screen
@@ -79,7 +79,7 @@ export function EditGroupRideScreen({navigation, route}) {
         <MutationConfirmSheet
           textKey="cancelRide"
           mutation={cancelRide}
-          onSuccess={navigation.goBack}
+          onSuccess={closeForm}
           onClose={() => setIsCancelling(false)}
         />
       ) : (

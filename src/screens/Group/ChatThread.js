@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {ErrorBanner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
 import {Skeleton} from '../../components/Skeleton';
@@ -9,7 +9,7 @@ import {Spinner} from '../../components/Spinner';
 import {Column} from '../../components/Stack';
 import {useChatHistory, useReadMarker} from '../../data/hooks/useChat';
 import {useToday} from '../../data/hooks/useClock';
-import {SPACING} from '../../theme';
+import {createStyleHook, SPACING} from '../../theme';
 import {ChatRow} from './ChatRow';
 import {EmptyChat} from './EmptyChat';
 import {MessageActionsSheet} from './MessageActionsSheet';
@@ -20,6 +20,7 @@ const getRowKey = row => row.key;
 /** An inverted FlatList opens exactly at the newest message; FlashList estimates that offset. */
 export function ChatThread({group, onInvite}) {
   const {t} = useTranslation('groups');
+  const styles = useStyles();
   const today = useToday();
   const {rows, query} = useChatHistory(group.id);
   const [selectedKey, setSelectedKey] = useState(null);
@@ -49,7 +50,7 @@ export function ChatThread({group, onInvite}) {
   const loadOlderMessages = () => query.fetchNextPage({cancelRefetch: false});
 
   return (
-    <Column isFlexible>
+    <Column isFlexible style={styles.thread}>
       <FlatList
         {...listProps}
         data={rows}
@@ -91,9 +92,10 @@ export function ChatThread({group, onInvite}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({colors}) => ({
+  thread: {borderTopWidth: 1, borderTopColor: colors.separator},
   placeholder: {justifyContent: 'center', paddingHorizontal: SPACING.lg, overflow: 'hidden'},
   list: {paddingHorizontal: SPACING.lg},
   olderMessages: {minHeight: 52, justifyContent: 'center'},
   latestButton: {position: 'absolute', bottom: SPACING.sm, alignSelf: 'center'},
-});
+}));

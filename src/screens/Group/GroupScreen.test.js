@@ -1,6 +1,6 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../test/fakeApi';
-import {buildMessage} from '../../../test/groupResponses';
+import {buildGroupRide, buildMessage} from '../../../test/groupResponses';
 import {fillField, openTab, pressButton} from '../../../test/interactions';
 import {renderAppWithGroup} from '../../../test/renderGroups';
 
@@ -9,6 +9,14 @@ async function openGroup(options) {
   await openTab(/^Groups/);
   await pressButton(/Mud Hounds/);
   return app;
+}
+
+function createDeferredResponse() {
+  const response = {};
+  response.promise = new Promise(resolve => {
+    response.resolve = resolve;
+  });
+  return response;
 }
 
 test('status:update changes a member’s chip', async () => {
@@ -56,16 +64,13 @@ test('the recent messages stay readable when the history cannot be fetched', asy
 });
 
 test('a message that arrives during a fetch survives the older response', async () => {
-  let sendResponse;
-  const response = new Promise(resolve => {
-    sendResponse = resolve;
-  });
+  const response = createDeferredResponse();
   const {socket} = await openGroup({
-    routes: {'GET /groups/group-1/messages': () => response},
+    routes: {'GET /groups/group-1/messages': () => response.promise},
   });
 
   socket.receiveEvent('chat:message', buildMessage(2));
-  sendResponse({messages: [buildMessage(1)], hasMore: false});
+  response.resolve({messages: [buildMessage(1)], hasMore: false});
 
   await screen.findByText('Message 1');
   expect(await screen.findByText('Message 2')).toBeOnTheScreen();
@@ -99,4 +104,22 @@ test('a failed message can be sent again', async () => {
   await pressButton('Send again');
 
   await waitFor(() => expect(socket.sentEvents).toHaveLength(2));
+});
+
+test('a ride that is saved after its form was closed leaves the chat open', async () => {
+  const group = {rides: []};
+  const response = createDeferredResponse();
+  const saveRide = jest.fn(() => response.promise);
+  await openGroup({isOwner: true, group, routes: {'POST /groups/group-1/rides': saveRide}});
+  await pressButton('Schedule ride');
+  await fillField('Meeting point', 'Old mill car park');
+  // The handler stays pending until the response, so it is not awaited.
+  fireEvent.press(screen.getByRole('button', {name: 'Send to the crew'}));
+  await waitFor(() => expect(saveRide).toHaveBeenCalled());
+  await pressButton('Close');
+
+  group.rides.push(buildGroupRide());
+  response.resolve({});
+
+  expect(await screen.findByText('Old mill car park')).toBeOnTheScreen();
 });

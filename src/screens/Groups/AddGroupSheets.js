@@ -44,6 +44,10 @@ function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
   const handleAdd = handleSubmit(values =>
     addGroup.mutateAsync(values).then(onAdded, showFieldError),
   );
+  const returnKeyProps = {
+    returnKeyType: 'go',
+    onSubmitEditing: addGroup.isPending ? undefined : handleAdd,
+  };
 
   return (
     <Sheet
@@ -68,7 +72,7 @@ function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
         label={t(`${textKey}.label`)}
         placeholder={t(`${textKey}.placeholder`)}
         isRequired
-        returnKeyType="done"
+        {...returnKeyProps}
         {...field}
       />
       <TextField
@@ -79,7 +83,7 @@ function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
         bounds={fieldBounds.DisplayNameRequest.displayName}
         isRequired
         autoCapitalize="words"
-        returnKeyType="done"
+        {...returnKeyProps}
       />
       <Text variant="caption" color="secondaryText">
         {t('privacy')}

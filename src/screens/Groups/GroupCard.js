@@ -73,7 +73,7 @@ export function GroupCard({group, onPress}) {
       {nextRide ? (
         <Row style={styles.ride}>
           <Icon icon={CalendarDays} color="accentText" size={18} />
-          <Text variant="label" numberOfLines={1} style={styles.flexible}>
+          <Text variant="label" numberOfLines={2} style={styles.flexible}>
             {joinDetails(formatRideStart(nextRide, today), nextRide.meetPoint)}
           </Text>
         </Row>

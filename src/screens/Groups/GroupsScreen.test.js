@@ -1,4 +1,5 @@
-import {screen, waitFor, within} from '@testing-library/react-native';
+import {act, screen, waitFor, within} from '@testing-library/react-native';
+import {simulateForeground} from '../../../dev/fakeLifecycle';
 import {createErrorResponse} from '../../../test/fakeApi';
 import {buildGroupRide, buildMessage} from '../../../test/groupResponses';
 import {fillField, openTab, pressButton} from '../../../test/interactions';
@@ -47,6 +48,19 @@ test('a check-in is shared as its band alone', async () => {
       payload: {band: 'push', lastWorkoutDate: null},
     }),
   );
+});
+
+test('a refused status is sent again after the next sync', async () => {
+  const {socket} = await renderAppWithGroup({
+    records: [buildCheckIn(toLocalDate(Date.now()), 'morning', OPTIMAL_READINGS)],
+    acknowledgeEvent: () => ({error: {code: 'service_unavailable'}}),
+  });
+  await waitFor(() => expect(socket.sentEvents).not.toHaveLength(0));
+  socket.sentEvents.length = 0;
+
+  await act(async () => simulateForeground());
+
+  await waitFor(() => expect(socket.sentEvents[0]?.event).toBe('status:update'));
 });
 
 test('a group ride asks for conditions on the Ride tab', async () => {
