@@ -33,6 +33,7 @@ export function ConfirmSheet({
           <Button
             variant="secondary"
             label={cancelLabel ?? t('actions.cancel')}
+            isDisabled={isPending}
             onPress={() => onClose()}
           />
         </>

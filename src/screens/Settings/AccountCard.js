@@ -8,7 +8,7 @@ import {CardList} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
 import {describeSyncStatus} from '../../components/settings/describeSyncStatus';
-import {useSignOut} from '../../data/hooks/useAccountMutations';
+import {useSession} from '../../data/hooks/useSession';
 import {useHasUnsentChanges, useSyncStatus} from '../../data/hooks/useSyncStatus';
 
 export function AccountCard() {
@@ -53,7 +53,7 @@ export function AccountCard() {
 
 function SignOutSheet({onClose}) {
   const {t} = useTranslation('settings');
-  const signOut = useSignOut();
+  const {signOut} = useSession();
   const state = useHasUnsentChanges() ? 'unsent' : 'synced';
   return (
     <ConfirmSheet
@@ -61,8 +61,7 @@ function SignOutSheet({onClose}) {
       message={t(`signOut.${state}.message`)}
       confirmLabel={t(`signOut.${state}.action`)}
       cancelLabel={t('signOut.cancel')}
-      isPending={signOut.isPending}
-      onConfirm={signOut.mutate}
+      onConfirm={signOut}
       onClose={onClose}
     />
   );

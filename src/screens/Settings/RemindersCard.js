@@ -73,7 +73,7 @@ function ReminderStatusRow() {
           isCompact
           variant="secondary"
           label={t('reminders.openSettings')}
-          onPress={() => links.openSettings()}
+          onPress={() => links.openSettings().catch(toast.showError)}
         />
       </Column>
     );

@@ -34,7 +34,6 @@ export function SyncStatusScreen({navigation}) {
           <Button
             label={t('sync.action')}
             isLoading={status.isSyncing}
-            isDisabled={isOffline}
             onPress={status.requestSync}
           />
         </>
