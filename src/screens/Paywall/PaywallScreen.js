@@ -68,6 +68,7 @@ export function PaywallScreen({onClose}) {
         footer={
           <>
             <ErrorBanner error={purchase.error ?? restore.error} />
+            {offers.isPending ? <Skeleton height={100} /> : null}
             {selectedOption ? (
               <>
                 <Button
@@ -91,17 +92,20 @@ export function PaywallScreen({onClose}) {
           {t(isTrialAvailable ? 'paywall.trialTitle' : 'paywall.title')}
         </Text>
         {isCompact ? null : <Benefits />}
-        {offers.isPending ? <Skeleton count={isTrialAvailable ? 3 : 2} height={74} /> : null}
         <ErrorBanner error={offers.error} onRetry={offers.refetch} />
         {hasNoPaidPlan ? (
           <Banner color="accentText" message={t('errors.purchases_unavailable')} />
         ) : null}
-        <OptionCards
-          label={t('paywall.plans')}
-          options={options}
-          value={selectedOption?.value}
-          onChange={setPlanId}
-        />
+        {offers.isPending ? (
+          <Skeleton count={isTrialAvailable ? 3 : 2} height={69} />
+        ) : (
+          <OptionCards
+            label={t('paywall.plans')}
+            options={options}
+            value={selectedOption?.value}
+            onChange={setPlanId}
+          />
+        )}
         {isCompact ? <Benefits /> : null}
         <Column style={styles.legal}>
           <LegalLinks config={config} links={links} />
