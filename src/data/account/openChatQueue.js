@@ -90,6 +90,9 @@ export async function openChatQueue({deviceStorage, socket}) {
     state,
     removeMessage,
 
+    removeGroupMessages: groupId =>
+      writeMessages(messages => messages.filter(message => message.groupId !== groupId)),
+
     /** Resolves once the message is stored on the phone. */
     async addMessage({groupId, text}) {
       const message = {clientId: createUuid(), groupId, text, createdAt: new Date().toISOString()};

@@ -92,6 +92,16 @@ test('a refused message is kept as failed and does not block the next', async ()
   expect(queue.state.getState()).toMatchObject([{text: 'First', errorCode: 'validation_failed'}]);
 });
 
+test('removing the messages of one group keeps those of another', async () => {
+  const queue = await openQueue();
+  await queue.addMessage({groupId: 'group-1', text: 'First'});
+  await queue.addMessage({groupId: 'group-2', text: 'Second'});
+
+  await queue.removeGroupMessages('group-1');
+
+  expect(queue.state.getState()).toMatchObject([{text: 'Second'}]);
+});
+
 test('a message that cannot be stored is rejected', async () => {
   const setItem = () => Promise.reject(new Error('disk full'));
   const queue = await openQueue({deviceStorage: createFakeDeviceStorage({setItem})});

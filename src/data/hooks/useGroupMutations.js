@@ -55,12 +55,21 @@ export function useRenameGroup(groupId) {
   );
 }
 
+/** Also drops the group's queued messages, which no screen could show or delete afterwards. */
+function useRemoveGroup(path, groupId) {
+  const {chatQueue} = useAccount();
+  return useGroupMutation(async api => {
+    await api.delete(path, {params: {path: {groupId}}});
+    await chatQueue.removeGroupMessages(groupId).catch(console.error);
+  });
+}
+
 export function useDeleteGroup(groupId) {
-  return useGroupMutation(api => api.delete('/groups/{groupId}', {params: {path: {groupId}}}));
+  return useRemoveGroup('/groups/{groupId}', groupId);
 }
 
 export function useLeaveGroup(groupId) {
-  return useGroupMutation(api => api.delete('/memberships/{groupId}', {params: {path: {groupId}}}));
+  return useRemoveGroup('/memberships/{groupId}', groupId);
 }
 
 export function useRemoveMember(groupId, userId) {
