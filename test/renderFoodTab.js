@@ -1,15 +1,18 @@
-import {waitFor} from '@testing-library/react-native';
+import {act, waitFor} from '@testing-library/react-native';
 import {openTab} from './interactions';
 import {renderApp} from './renderApp';
 
 export const TODAY = '2027-06-15';
 export const YESTERDAY = '2027-06-14';
 
+const TAB_TRANSITION_MS = 100;
+
 /** Opens the Food tab at snack time, on fake timers. `options` are those of renderApp. */
 export async function renderFoodTab(options) {
   jest.useFakeTimers({now: new Date(`${TODAY}T15:30`), advanceTimers: true});
   const {api} = await renderApp(options);
   await openTab('Food');
+  await act(() => jest.advanceTimersByTimeAsync(TAB_TRANSITION_MS));
   return {
     /** Resolves to the synced records of `collection` once one of them has `expectedFields`. */
     waitForRecords: (collection, expectedFields = {}) =>

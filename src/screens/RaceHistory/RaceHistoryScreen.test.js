@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {chooseOption, pressButton} from '../../../test/interactions';
 import {buildRaceResult} from '../../../test/rideRecords';
 import {renderRideTab} from '../../../test/rideScreens';
@@ -54,6 +54,8 @@ test('sharing sends the latest season as text', async () => {
   const earlierRace = buildRaceResult(-3, {dateTime: '2023-09-03T10:00:00+02:00'});
   await renderRaceHistory([...SEASON, earlierRace], {services: {share: {shareText}}});
   await pressButton('Share latest season');
+  // TanStack Query publishes the mutation's state in a zero-delay timer.
+  await act(() => new Promise(resolve => setTimeout(resolve)));
 
   expect(shareText).toHaveBeenCalledWith(
     [
