@@ -45,7 +45,7 @@ test('acceptance check 8: position 12 in a field of 10 is rejected', async ({pag
   await expect.poll(() => fetchServerRecords(rider, 'rides')).toMatchObject([{status: 'planned'}]);
 });
 
-test('acceptance check 12: past rides remain visible to a lapsed rider', async ({page}) => {
+test('a lapsed rider can open the summary of a past ride', async ({page}) => {
   const ride = buildRide(-3, {status: 'completed', distanceKm: 38.4, notes: 'Dusty'});
   await openRideTab(page, {records: [ride], entitlement: 'expired'});
   await pressButton(page, /^Quarry loop/);

@@ -18,7 +18,7 @@ class FakeJobQueue:
         self.context: AppContext | None = None
         self._tasks: set[asyncio.Task[None]] = set()
 
-    async def enqueue(
+    async def enqueue_job(
         self, job: Job[JobParameters], *args: JobParameters.args, **kwargs: JobParameters.kwargs
     ) -> None:
         if job not in JOBS:

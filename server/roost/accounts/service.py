@@ -24,4 +24,4 @@ async def delete_account(context: AppContext, session: AsyncSession, user_id: UU
     await session.flush()
     # Enqueued before the commit: if the queue is unreachable, the only copy of the token survives.
     if encrypted_token := user.encrypted_apple_refresh_token:
-        await context.providers.job_queue.enqueue(revoke_apple_token, encrypted_token)
+        await context.providers.job_queue.enqueue_job(revoke_apple_token, encrypted_token)

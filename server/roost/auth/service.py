@@ -52,7 +52,7 @@ async def _upsert_user(
     context: AppContext, session: AsyncSession, request: SignInRequest, identity: VerifiedIdentity
 ) -> UUID:
     refresh_token = identity.refresh_token
-    encrypted_token = context.token_cipher.encrypt(refresh_token) if refresh_token else None
+    encrypted_token = context.token_cipher.encrypt_token(refresh_token) if refresh_token else None
     display_name = collapse_whitespace(request.display_name or identity.display_name or "")
     secret = context.settings.session_secret
     statement = insert(User).values(

@@ -10,8 +10,8 @@ class TokenCipher:
     def __init__(self, keys: Sequence[SecretStr]) -> None:
         self._fernet = MultiFernet([Fernet(key.get_secret_value()) for key in keys])
 
-    def encrypt(self, plaintext: str) -> str:
+    def encrypt_token(self, plaintext: str) -> str:
         return self._fernet.encrypt(plaintext.encode()).decode()
 
-    def decrypt(self, ciphertext: str) -> str:
+    def decrypt_token(self, ciphertext: str) -> str:
         return self._fernet.decrypt(ciphertext).decode()

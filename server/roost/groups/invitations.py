@@ -34,7 +34,7 @@ async def invite_by_email(context: AppContext, group: Group, email: str) -> None
     await context.rate_limiter.enforce_limit(
         RECIPIENT_RATE_LIMIT, scope="invitation_recipient", key=email_digest
     )
-    await context.providers.job_queue.enqueue(send_invitation, group.id, email)
+    await context.providers.job_queue.enqueue_job(send_invitation, group.id, email)
 
 
 async def send_invitation(context: AppContext, group_id: UUID, email: str) -> None:

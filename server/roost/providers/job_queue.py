@@ -18,7 +18,7 @@ Job = Callable[Concatenate[Any, JobParameters], Awaitable[None]]
 
 
 class JobQueue(Protocol):
-    async def enqueue(
+    async def enqueue_job(
         self, job: Job[JobParameters], *args: JobParameters.args, **kwargs: JobParameters.kwargs
     ) -> None:
         """Run `job(context, *args, **kwargs)` in the background, retrying while it raises.
@@ -44,7 +44,7 @@ class ArqJobQueue:
     def __init__(self, redis_url: str) -> None:
         self._redis = create_arq_client(redis_url)
 
-    async def enqueue(
+    async def enqueue_job(
         self, job: Job[JobParameters], *args: JobParameters.args, **kwargs: JobParameters.kwargs
     ) -> None:
         try:

@@ -26,7 +26,9 @@ async def revoke_strava_token(
     async with context.database.open_session() as session:
         if await session.scalar(select(later_grant)):
             return
-    await get_client(context).revoke_token(context.token_cipher.decrypt(encrypted_refresh_token))
+    await get_client(context).revoke_token(
+        context.token_cipher.decrypt_token(encrypted_refresh_token)
+    )
 
 
 async def _limit_confirmations(context: AppContext, user_id: UUID) -> None:

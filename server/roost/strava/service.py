@@ -37,7 +37,7 @@ async def revoke_strava_access(context: AppContext, session: AsyncSession, user_
         return
     await session.delete(connection)
     await session.flush()
-    await context.providers.job_queue.enqueue(
+    await context.providers.job_queue.enqueue_job(
         revoke_strava_token,
         connection.encrypted_refresh_token,
         connection.athlete_id,
@@ -71,6 +71,6 @@ async def enqueue_event(context: AppContext, event: StravaEvent) -> None:
     job_queue = context.providers.job_queue
     for user_id in user_ids:
         if is_deauthorization:
-            await job_queue.enqueue(confirm_deauthorization, user_id)
+            await job_queue.enqueue_job(confirm_deauthorization, user_id)
         else:
-            await job_queue.enqueue(confirm_activity_deletion, user_id, event.object_id)
+            await job_queue.enqueue_job(confirm_activity_deletion, user_id, event.object_id)

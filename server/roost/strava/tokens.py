@@ -25,8 +25,8 @@ def get_client(context: AppContext) -> StravaClient:
 def encrypt_tokens(context: AppContext, tokens: Tokens) -> dict[str, object]:
     """Return the token columns of a `StravaConnection`."""
     return {
-        "encrypted_access_token": context.token_cipher.encrypt(tokens.access_token),
-        "encrypted_refresh_token": context.token_cipher.encrypt(tokens.refresh_token),
+        "encrypted_access_token": context.token_cipher.encrypt_token(tokens.access_token),
+        "encrypted_refresh_token": context.token_cipher.encrypt_token(tokens.refresh_token),
         "access_token_expires_at": tokens.expires_at,
     }
 
@@ -41,7 +41,7 @@ async def use_access_token(context: AppContext, user_id: UUID) -> AsyncIterator[
             # A refresh waits for Strava on a pooled connection, so only one runs at a time.
             async with get_client(context).refresh_lock, context.database.open_session() as session:
                 connection = await _refresh_tokens(context, session, user_id)
-        yield context.token_cipher.decrypt(connection.encrypted_access_token)
+        yield context.token_cipher.decrypt_token(connection.encrypted_access_token)
     except StravaExpiredError:
         statement = update(StravaConnection).filter_by(
             user_id=user_id, grant_id=connection.grant_id
@@ -59,7 +59,7 @@ async def _refresh_tokens(
         await session.get(StravaConnection, user_id, with_for_update=True)
     )
     if _is_refresh_due(connection):
-        refresh_token = context.token_cipher.decrypt(connection.encrypted_refresh_token)
+        refresh_token = context.token_cipher.decrypt_token(connection.encrypted_refresh_token)
         tokens = await get_client(context).refresh_tokens(refresh_token)
         for column_name, value in encrypt_tokens(context, tokens).items():
             setattr(connection, column_name, value)

@@ -67,7 +67,7 @@ async def test_refresh_token_is_stored_encrypted(client, context):
     async with context.database.open_session() as session:
         stored_token = await session.scalar(select(User.encrypted_apple_refresh_token))
     assert "apple-refresh" not in stored_token
-    assert context.token_cipher.decrypt(stored_token) == "apple-refresh"
+    assert context.token_cipher.decrypt_token(stored_token) == "apple-refresh"
 
 
 async def test_account_deletion_revokes_the_refresh_token(client, providers, identity_server):

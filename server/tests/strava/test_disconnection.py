@@ -75,7 +75,7 @@ async def test_unreachable_job_queue_changes_nothing(connected_rider, providers)
         raise ServiceUnavailableError("The job queue is unreachable")
 
     await sync_imported_ride(connected_rider, "ride", "3")
-    providers.job_queue.enqueue = refuse_job
+    providers.job_queue.enqueue_job = refuse_job
 
     assert (await connected_rider.delete("/strava/connection")).status_code == 503
     assert await get_connection_status(connected_rider) == "connected"
