@@ -9,7 +9,10 @@ export function SwitchRow({value, onChange, ...rowProps}) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          // Unlike View, the native Switch does not translate aria-* props.
+          accessibilityLabel={rowProps.title}
+          accessibilityState={{checked: value}}
           value={value}
           trackColor={{true: colors.accent, false: colors.secondaryText}}
           thumbColor={colors.onAccent}
