@@ -1,5 +1,5 @@
+import {HEALTH_DATA_TYPES} from '../src/domain/connections/healthReadings';
 import {addDays, listDates, toLocalDate} from '../src/domain/dates';
-import {HEALTH_DATA_TYPES} from '../src/domain/healthReadings';
 import {devSettings} from './devSettings';
 import {simulateForeground} from './fakeLifecycle';
 

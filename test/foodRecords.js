@@ -1,7 +1,7 @@
 // Foods, and builders for the `{collection, id, fields}` records that logging them creates.
-import {buildEntryFields} from '../src/domain/foodChanges';
-import {convertFoodResponse} from '../src/domain/foods';
-import {buildSavedFoodChange} from '../src/domain/savedFoods';
+import {buildEntryFields} from '../src/domain/food/foodChanges';
+import {convertFoodResponse} from '../src/domain/food/foods';
+import {buildSavedFoodChange} from '../src/domain/food/savedFoods';
 
 export const OAT_BAR_RESPONSE = {
   name: 'Oat bar',

@@ -1,7 +1,7 @@
 // Builders for plans and sessions. `dayOffset` counts days from today, as in rideRecords.js.
 import {createProfileRecord} from '../dev/history/sampleProfile';
 import {addDays, toLocalDate} from '../src/domain/dates';
-import {getPlanSettings} from '../src/domain/trainingPlan';
+import {getPlanSettings} from '../src/domain/training/trainingPlan';
 import {buildRide} from './rideRecords';
 
 export const SQUATS = {

@@ -1,10 +1,10 @@
 import {addDays, listDates} from '../../src/domain/dates';
-import {buildEntryFields} from '../../src/domain/foodChanges';
-import {findPortionLabel} from '../../src/domain/foods';
-import {sumNutrients} from '../../src/domain/nutrients';
-import {applyChangeToFields} from '../../src/domain/recordFields';
-import {createSnapshot} from '../../src/domain/recordSnapshot';
-import {buildSavedFoodChange} from '../../src/domain/savedFoods';
+import {buildEntryFields} from '../../src/domain/food/foodChanges';
+import {findPortionLabel} from '../../src/domain/food/foods';
+import {sumNutrients} from '../../src/domain/food/nutrients';
+import {buildSavedFoodChange} from '../../src/domain/food/savedFoods';
+import {applyChangeToFields} from '../../src/domain/records/recordFields';
+import {createSnapshot} from '../../src/domain/records/recordSnapshot';
 import {clamp} from '../../src/domain/statistics';
 import {calculateTargets} from '../../src/domain/targets';
 import {createRideHistory} from './rides';

@@ -1,7 +1,7 @@
 import {addDays, listDates} from '../../src/domain/dates';
-import {createRangeChanges} from '../../src/domain/derivedRecords';
-import {createSnapshot} from '../../src/domain/recordSnapshot';
-import {getSlotId} from '../../src/domain/slots';
+import {getSlotId} from '../../src/domain/readiness/slots';
+import {createRangeChanges} from '../../src/domain/records/derivedRecords';
+import {createSnapshot} from '../../src/domain/records/recordSnapshot';
 import {clamp} from '../../src/domain/statistics';
 
 const WEIGHT_KG = 80;

@@ -1,4 +1,4 @@
-import {getCatalogEntry} from '../../src/domain/exercises';
+import {getCatalogEntry} from '../../src/domain/training/exercises';
 
 /** Each row is `[exerciseId, sets, reps or seconds, restSec]`. */
 function createBlock(block, rows) {

@@ -1,6 +1,6 @@
 import {addDays, listDates, toOffsetDateTime} from '../../src/domain/dates';
-import {getRideDate} from '../../src/domain/rides';
-import {getPlanSettings} from '../../src/domain/trainingPlan';
+import {getRideDate} from '../../src/domain/rides/rides';
+import {getPlanSettings} from '../../src/domain/training/trainingPlan';
 import {createRideHistory} from './rides';
 import {createProfileRecord} from './sampleProfile';
 import {CARDIO_WORKOUTS, RACE_OPENERS, STRENGTH_WORKOUTS} from './sampleWorkouts';

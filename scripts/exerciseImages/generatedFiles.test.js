@@ -1,6 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import sharp from 'sharp';
-import catalog from '../../src/domain/exerciseCatalog.json';
+import catalog from '../../src/domain/training/exerciseCatalog.json';
 import {formatImageIndex} from './imageIndex.mjs';
 import {getImagePath, IMAGE_DIRECTORY, IMAGE_INDEX_PATH, SERVER_CATALOG_PATH} from './paths.mjs';
 

@@ -1,5 +1,5 @@
 // Relative to the repository root, which is the working directory of npm scripts and Jest.
-export const CATALOG_PATH = 'src/domain/exerciseCatalog.json';
+export const CATALOG_PATH = 'src/domain/training/exerciseCatalog.json';
 export const SERVER_CATALOG_PATH = 'server/roost/plans/exercise_catalog.json';
 export const IMAGE_DIRECTORY = 'src/assets/exercises';
 export const IMAGE_INDEX_PATH = `${IMAGE_DIRECTORY}/index.js`;

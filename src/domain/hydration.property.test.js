@@ -7,7 +7,7 @@ import {
   countRefills,
   INTAKE_FIELDS,
   splitIntakeByHour,
-} from './intakeSchedule';
+} from './rides/intakeSchedule';
 import {sumValues} from './statistics';
 
 const {Profile, Ride} = fieldBounds;

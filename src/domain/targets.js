@@ -1,4 +1,4 @@
-import {getRideDurationMin, isRideCounted} from './rides';
+import {getRideDurationMin, isRideCounted} from './rides/rides';
 import {sumValues} from './statistics';
 
 const ACTIVITY_FACTOR = 1.4;

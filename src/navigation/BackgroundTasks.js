@@ -1,8 +1,8 @@
-import {useImports} from '../data/hooks/useConnections';
-import {useDerivedRecordRefresh} from '../data/hooks/useDerivedRecordRefresh';
-import {useGroupEvents} from '../data/hooks/useGroupEvents';
-import {useReminderScheduling} from '../data/hooks/useReminders';
-import {useStatusSharing} from '../data/hooks/useStatusSharing';
+import {useReminderScheduling} from '../data/hooks/account/useReminders';
+import {useImports} from '../data/hooks/connections/useConnections';
+import {useGroupEvents} from '../data/hooks/groups/useGroupEvents';
+import {useStatusSharing} from '../data/hooks/groups/useStatusSharing';
+import {useDerivedRecordRefresh} from '../data/hooks/readiness/useDerivedRecordRefresh';
 import {useDeepLinks} from './useDeepLinks';
 import {useReminderPresses} from './useReminderPresses';
 

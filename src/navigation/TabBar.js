@@ -9,7 +9,7 @@ import {UnreadBadge} from '../components/groups/UnreadBadge';
 import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
-import {useTotalUnreadCount} from '../data/hooks/useChat';
+import {useTotalUnreadCount} from '../data/hooks/groups/useChat';
 import {createStyleHook} from '../theme';
 
 const TAB_ICONS = {Today: Gauge, Train: Dumbbell, Ride: Motorbike, Food: Utensils, Groups: Users};

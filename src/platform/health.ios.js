@@ -11,7 +11,7 @@ import {
   WorkoutActivityType,
 } from '@kingstinct/react-native-healthkit';
 import {Linking} from 'react-native';
-import {HEALTH_DATA_TYPES} from '../domain/healthReadings';
+import {HEALTH_DATA_TYPES} from '../domain/connections/healthReadings';
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 const RESTING_HEART_RATE = 'HKQuantityTypeIdentifierRestingHeartRate';

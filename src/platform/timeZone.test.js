@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import {getTimeZone} from 'react-native-localize';
+import {toLocalInstant} from '../domain/account/reminders';
 import {toOffsetDateTime} from '../domain/dates';
-import {toLocalInstant} from '../domain/reminders';
 import {trackDeviceTimeZone} from './timeZone';
 
 jest.mock('react-native-localize', () => ({getTimeZone: jest.fn()}));

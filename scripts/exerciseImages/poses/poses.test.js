@@ -1,4 +1,4 @@
-import catalog from '../../../src/domain/exerciseCatalog.json';
+import catalog from '../../../src/domain/training/exerciseCatalog.json';
 import {createFigure} from '../body/figure.mjs';
 import {computeExtent, listShapes} from '../geometry/shapes.mjs';
 import {createScenes} from '../scene.mjs';

@@ -3,7 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {calculateItemNutrients, isValidAmount, REFERENCE_GRAMS} from '../../domain/foods';
+import {calculateItemNutrients, isValidAmount, REFERENCE_GRAMS} from '../../domain/food/foods';
 import {FIXED_UNITS, roundToDecimals} from '../../domain/units';
 import {formatNumber} from '../../i18n/format';
 import {SPACING} from '../../theme';

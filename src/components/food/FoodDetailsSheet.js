@@ -1,8 +1,8 @@
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {convertDetailsToItem, getFoodDetails} from '../../domain/foodDetails';
-import {calculateItemNutrients} from '../../domain/foods';
+import {convertDetailsToItem, getFoodDetails} from '../../domain/food/foodDetails';
+import {calculateItemNutrients} from '../../domain/food/foods';
 import {FIXED_UNITS} from '../../domain/units';
 import {ErrorBanner} from '../Banner';
 import {Button} from '../Button';

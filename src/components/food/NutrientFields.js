@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {convertToPer100g, MACRO_NAMES, PER_100G_FIELDS} from '../../domain/nutrients';
+import {convertToPer100g, MACRO_NAMES, PER_100G_FIELDS} from '../../domain/food/nutrients';
 import {FIXED_UNITS} from '../../domain/units';
 import {FieldRow} from '../form/FieldRow';
 import {NumberField} from '../form/NumberField';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {MACRO_NAMES} from '../../domain/nutrients';
+import {MACRO_NAMES} from '../../domain/food/nutrients';
 import {formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {Stat, StatRow} from '../Stat';
 import {useIsCompactWindow} from '../useIsCompactWindow';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {getMemberBand} from '../../domain/memberStatus';
+import {getMemberBand} from '../../domain/groups/memberStatus';
 import {createStyleHook, RADII, useTheme} from '../../theme';
 import {BAND_COLORS} from '../readiness/bandColors';
 import {Text} from '../Text';

@@ -1,4 +1,4 @@
-import {getMemberBand} from '../../domain/memberStatus';
+import {getMemberBand} from '../../domain/groups/memberStatus';
 import {BAND_COLORS} from '../readiness/bandColors';
 import {StatusChip} from '../StatusChip';
 import {formatMemberBand} from './groupText';

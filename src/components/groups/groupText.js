@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {countDaysBetween} from '../../domain/dates';
-import {getMemberBand} from '../../domain/memberStatus';
+import {getMemberBand} from '../../domain/groups/memberStatus';
 import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
 
 const MAX_RELATIVE_DAY_COUNT = 30;

@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import moment from 'moment';
-import {getRideDate, getRideTime} from '../../domain/rides';
+import {getRideDate, getRideTime} from '../../domain/rides/rides';
 import {formatClock, formatRelativeDay, joinDetails} from '../../i18n/format';
 
 export function getRideTitle(ride) {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EQUIPMENT_TYPES} from '../../domain/exercises';
+import {EQUIPMENT_TYPES} from '../../domain/training/exercises';
 import {ErrorBanner} from '../Banner';
 import {Button} from '../Button';
 import {ChipGroup} from '../ChipGroup';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {getCatalogEntry} from '../../domain/exercises';
+import {getCatalogEntry} from '../../domain/training/exercises';
 import {HeroCard} from '../HeroCard';
 import {Sheet} from '../Sheet';
 import {Row} from '../Stack';

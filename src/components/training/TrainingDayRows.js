@@ -5,9 +5,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getRideDurationMin, getRideTime} from '../../domain/rides';
-import {isRace} from '../../domain/trainingDays';
-import {getWorkoutDurationMin} from '../../domain/workouts';
+import {getRideDurationMin, getRideTime} from '../../domain/rides/rides';
+import {isRace} from '../../domain/training/trainingDays';
+import {getWorkoutDurationMin} from '../../domain/training/workouts';
 import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
 import {DatedRow} from '../DatedRow';
 import {Icon} from '../Icon';
@@ -20,7 +20,7 @@ import {TaperChip} from './SessionChips';
 import {getRestAdvice, getWorkoutTitle} from './trainingText';
 import {WORKOUT_COLORS} from './workoutAppearance';
 
-/** The workout, rides or rest of one day of domain/trainingDays.js. */
+/** The workout, rides or rest of one day of domain/training/trainingDays.js. */
 export function TrainingDayRows({day, today}) {
   const {date, session, workout, rides} = day;
   const rowProps = {date, isToday: date === today, trailing: session?.taper ? <TaperChip /> : null};

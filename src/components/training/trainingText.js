@@ -1,5 +1,5 @@
 import {t} from 'i18next';
-import {getCatalogEntry} from '../../domain/exercises';
+import {getCatalogEntry} from '../../domain/training/exercises';
 import {formatDate, formatDuration} from '../../i18n/format';
 
 const MAX_PLAIN_SECONDS = 119;

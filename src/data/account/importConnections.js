@@ -1,13 +1,13 @@
-import {buildStravaRemovalChanges} from '../../domain/activityChanges';
-import {buildImportChanges} from '../../domain/activityMatching';
-import {toLocalDate} from '../../domain/dates';
+import {buildStravaRemovalChanges} from '../../domain/connections/activityChanges';
+import {buildImportChanges} from '../../domain/connections/activityMatching';
 import {
   buildReadingChanges,
   calculateReadings,
   getRecentRange,
   getSampleRange,
-} from '../../domain/healthReadings';
-import {IMPORT_DAY_COUNT, isRideRecording} from '../../domain/recordings';
+} from '../../domain/connections/healthReadings';
+import {IMPORT_DAY_COUNT, isRideRecording} from '../../domain/connections/recordings';
+import {toLocalDate} from '../../domain/dates';
 
 // The system grants Health access to the app, so each account on a phone opts in separately.
 const HEALTH_ENABLED_KEY = 'isHealthEnabled';

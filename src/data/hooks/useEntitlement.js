@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useContext, useState} from 'react';
-import {isEntitlementValid} from '../../domain/entitlement';
+import {isEntitlementValid} from '../../domain/account/entitlement';
 import {EntitlementContext} from '../account/contexts';
 import {useClockValue} from './useClock';
 

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {buildUndoChanges} from '../../domain/recordChanges';
+import {buildUndoChanges} from '../../domain/records/recordChanges';
 import {useSaveRecords} from './useSaveRecords';
 import {useServices} from './useServices';
 

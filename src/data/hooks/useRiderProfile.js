@@ -1,5 +1,5 @@
 import {getProfile, PROFILE_ID} from '../../domain/profile';
-import {buildCreateChange, buildUpdateChanges} from '../../domain/recordChanges';
+import {buildCreateChange, buildUpdateChanges} from '../../domain/records/recordChanges';
 import {getUnits} from '../../domain/units';
 import {useRecordMutation} from './useRecordMutation';
 import {useRecords} from './useRecords';

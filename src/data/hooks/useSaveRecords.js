@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {createDerivedChanges} from '../../domain/derivedRecords';
+import {createDerivedChanges} from '../../domain/records/derivedRecords';
 import {useAccount} from './useAccount';
 
 /**

@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
-import {createSnapshot} from '../../domain/recordSnapshot';
+import {createSnapshot} from '../../domain/records/recordSnapshot';
 import {createJsonStorage, createStorageError} from './jsonStorage';
 import {loadReplica} from './replica';
 

@@ -1,5 +1,5 @@
 import {shallow} from 'zustand/vanilla/shallow';
-import {applyChangeToFields} from '../../domain/recordFields';
+import {applyChangeToFields} from '../../domain/records/recordFields';
 import {getRecordKey} from './recordKey';
 
 const getLiveFields = record => (record && !record.isDeleted ? record.fields : undefined);

@@ -1,5 +1,5 @@
 import {addDays} from '../../domain/dates';
-import {createSnapshot} from '../../domain/recordSnapshot';
+import {createSnapshot} from '../../domain/records/recordSnapshot';
 import {loadCheckpoint} from './checkpoint';
 import {loadOutbox} from './outbox';
 import {rebaseSnapshot} from './rebaseSnapshot';

@@ -1,7 +1,7 @@
 // Confirmed records are kept as the server sent them: {collection, id, version, isDeleted, fields}.
 // A shard is one month of them, stored in chunks under the keys `shard:<name>:<chunk index>`.
 import {groupItems} from '../../domain/groupItems';
-import {getRecordDate} from '../../domain/recordFields';
+import {getRecordDate} from '../../domain/records/recordFields';
 import {splitIntoChunks} from './chunks';
 import {CORRUPT_VALUE} from './jsonStorage';
 import {getRecordKey} from './recordKey';

@@ -11,7 +11,7 @@ import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useToday} from '../../data/hooks/useClock';
-import {MEALS} from '../../domain/meals';
+import {MEALS} from '../../domain/food/meals';
 import {formatRelativeDay} from '../../i18n/format';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
 

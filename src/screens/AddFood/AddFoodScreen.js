@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
-import {useCameraPermission} from '../../data/hooks/useCameraPermission';
+import {useCameraPermission} from '../../data/hooks/food/useCameraPermission';
 import {AddedBar} from './AddedBar';
 import {AddFoodHeader} from './AddFoodHeader';
 import {DescribePanel} from './DescribePanel';

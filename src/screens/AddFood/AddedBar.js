@@ -5,8 +5,8 @@ import {Button} from '../../components/Button';
 import {formatKcal} from '../../components/food/foodText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useMealEntries} from '../../data/hooks/useFoodDay';
-import {sumNutrients} from '../../domain/nutrients';
+import {useMealEntries} from '../../data/hooks/food/useFoodDay';
+import {sumNutrients} from '../../domain/food/nutrients';
 import {joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../../theme';
 

@@ -8,9 +8,9 @@ import {formatKcal, splitFoodName} from '../../components/food/foodText';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
 import {useSingleFlight} from '../../components/useSingleFlight';
-import {useFoodDay} from '../../data/hooks/useFoodDay';
-import {useFavoriteFood} from '../../data/hooks/useSavedFoods';
-import {getDefaultGrams} from '../../domain/foods';
+import {useFoodDay} from '../../data/hooks/food/useFoodDay';
+import {useFavoriteFood} from '../../data/hooks/food/useSavedFoods';
+import {getDefaultGrams} from '../../domain/food/foods';
 import {joinDetails} from '../../i18n/format';
 import {useItemLogging} from './useItemLogging';
 

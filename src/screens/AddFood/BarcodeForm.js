@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FieldFrame} from '../../components/form/FieldFrame';
 import {InputBox} from '../../components/form/InputBox';
-import {normalizeBarcode} from '../../domain/barcode';
+import {normalizeBarcode} from '../../domain/food/barcode';
 
 /** `lookup` is the mutation of useBarcodeLookup. */
 export function BarcodeForm({lookup, onUseCamera}) {

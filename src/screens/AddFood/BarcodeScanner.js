@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
-import {useCameraPermission} from '../../data/hooks/useCameraPermission';
+import {useCameraPermission} from '../../data/hooks/food/useCameraPermission';
 import {useServices} from '../../data/hooks/useServices';
-import {normalizeBarcode} from '../../domain/barcode';
+import {normalizeBarcode} from '../../domain/food/barcode';
 import {createStyleHook, RADII} from '../../theme';
 import {ViewfinderFrame} from './ViewfinderFrame';
 

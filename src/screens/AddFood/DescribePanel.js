@@ -6,7 +6,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {TextField} from '../../components/form/TextField';
 import {Text} from '../../components/Text';
-import {useMealEstimate} from '../../data/hooks/useMealEstimate';
+import {useMealEstimate} from '../../data/hooks/food/useMealEstimate';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {EstimateSheets} from './EstimateSheets';
 

@@ -9,7 +9,7 @@ import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Row} from '../../components/Stack';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {calculateItemNutrients} from '../../domain/foods';
+import {calculateItemNutrients} from '../../domain/food/foods';
 import {FIXED_UNITS} from '../../domain/units';
 import {createStyleHook, SPACING} from '../../theme';
 

@@ -9,8 +9,8 @@ import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useSingleFlight} from '../../components/useSingleFlight';
-import {calculateItemNutrients} from '../../domain/foods';
-import {sumNutrients} from '../../domain/nutrients';
+import {calculateItemNutrients} from '../../domain/food/foods';
+import {sumNutrients} from '../../domain/food/nutrients';
 import {EstimateItemRow} from './EstimateItemRow';
 import {useItemLogging} from './useItemLogging';
 

@@ -9,8 +9,8 @@ import {ListRow} from '../../components/ListRow';
 import {Spinner} from '../../components/Spinner';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {findPortionLabel, getDefaultGrams, getFoodKey} from '../../domain/foods';
-import {scaleNutrients} from '../../domain/nutrients';
+import {findPortionLabel, getDefaultGrams, getFoodKey} from '../../domain/food/foods';
+import {scaleNutrients} from '../../domain/food/nutrients';
 import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {QuickAddSheet} from '../../components/food/QuickAddSheet';
 import {Row} from '../../components/Stack';
-import {useCreateFoodEntries} from '../../data/hooks/useFoodMutations';
+import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
 import {NewFoodSheet} from './NewFoodSheet';
 
 const BUTTON_PROPS = {isCompact: true, variant: 'secondary', style: {flexGrow: 1}};

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {useToast} from '../../components/Toast';
-import {useCameraPermission} from '../../data/hooks/useCameraPermission';
+import {useCameraPermission} from '../../data/hooks/food/useCameraPermission';
 import {useServices} from '../../data/hooks/useServices';
 import {ViewfinderFrame} from './ViewfinderFrame';
 

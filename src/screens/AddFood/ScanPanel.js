@@ -2,7 +2,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, ErrorBanner} from '../../components/Banner';
-import {useBarcodeLookup} from '../../data/hooks/useBarcodeLookup';
+import {useBarcodeLookup} from '../../data/hooks/food/useBarcodeLookup';
 import {AmountSheet} from './AmountSheet';
 import {BarcodeForm} from './BarcodeForm';
 import {BarcodeScanner} from './BarcodeScanner';

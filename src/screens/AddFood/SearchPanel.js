@@ -6,7 +6,7 @@ import {InputBox} from '../../components/form/InputBox';
 import {Icon} from '../../components/Icon';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
-import {getDefaultGrams} from '../../domain/foods';
+import {getDefaultGrams} from '../../domain/food/foods';
 import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 import {AmountSheet} from './AmountSheet';
 import {ManualActions} from './ManualActions';

@@ -7,7 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {formatCredit} from '../../components/food/foodText';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
-import {useFoodSearch} from '../../data/hooks/useFoodSearch';
+import {useFoodSearch} from '../../data/hooks/food/useFoodSearch';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {FoodList} from './FoodList';
 

@@ -1,7 +1,7 @@
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
-import {useSuggestedFoods} from '../../data/hooks/useSavedFoods';
+import {useSuggestedFoods} from '../../data/hooks/food/useSavedFoods';
 import {FoodList} from './FoodList';
 
 export function SuggestedFoods({meal, listProps}) {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useNow} from '../../data/hooks/useClock';
 import {toLocalDate} from '../../domain/dates';
-import {getDefaultMeal} from '../../domain/meals';
+import {getDefaultMeal} from '../../domain/food/meals';
 
 /**
  * Returns `[target, setMeal]`, where `target` is the `{date, meal}` of new entries. Without

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useLogFoodItems} from '../../data/hooks/useFoodMutations';
-import {getFoodKey} from '../../domain/foods';
+import {useLogFoodItems} from '../../data/hooks/food/useFoodMutations';
+import {getFoodKey} from '../../domain/food/foods';
 
 /** Returns `logItems(items)`, which saves to `target` and calls `onAdded({name, foodKeys, undo})`. */
 export function useItemLogging({target, onAdded, onError}) {

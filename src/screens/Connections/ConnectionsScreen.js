@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
-import {useConnections} from '../../data/hooks/useConnections';
+import {useConnections} from '../../data/hooks/connections/useConnections';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {HealthCard} from './HealthCard';

@@ -4,7 +4,10 @@ import {Button} from '../../components/Button';
 import {getConnectionName} from '../../components/connections/connectionText';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
-import {useConnectHealth, useDisconnectHealth} from '../../data/hooks/useConnectionMutations';
+import {
+  useConnectHealth,
+  useDisconnectHealth,
+} from '../../data/hooks/connections/useConnectionMutations';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useServices} from '../../data/hooks/useServices';
 import {ConnectionCard} from './ConnectionCard';

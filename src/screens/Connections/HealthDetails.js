@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Column} from '../../components/Stack';
 import {useToday} from '../../data/hooks/useClock';
-import {HEALTH_DATA_TYPES} from '../../domain/healthReadings';
-import {IMPORT_DAY_COUNT} from '../../domain/recordings';
+import {HEALTH_DATA_TYPES} from '../../domain/connections/healthReadings';
+import {IMPORT_DAY_COUNT} from '../../domain/connections/recordings';
 import {FIXED_UNITS} from '../../domain/units';
 import {formatDuration, formatQuantity, formatRelativeDay, joinDetails} from '../../i18n/format';
 import {DetailRow} from './DetailRow';

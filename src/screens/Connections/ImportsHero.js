@@ -3,9 +3,9 @@ import {HeroCard} from '../../components/HeroCard';
 import {Column} from '../../components/Stack';
 import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
-import {useImportTotals} from '../../data/hooks/useImportedRecords';
+import {useImportTotals} from '../../data/hooks/connections/useImportedRecords';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {IMPORT_DAY_COUNT} from '../../domain/recordings';
+import {IMPORT_DAY_COUNT} from '../../domain/connections/recordings';
 import {formatNumber} from '../../i18n/format';
 
 export function ImportsHero({isConnected, isLocked}) {

@@ -1,6 +1,9 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useAuthorizeStrava, useConnectStrava} from '../../data/hooks/useConnectionMutations';
+import {
+  useAuthorizeStrava,
+  useConnectStrava,
+} from '../../data/hooks/connections/useConnectionMutations';
 
 /** Starts the OAuth flow, and completes it when the deep link puts `state` in the route params. */
 export function useStravaAuthorization() {

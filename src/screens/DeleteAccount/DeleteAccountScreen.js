@@ -14,7 +14,7 @@ import {StackHeader} from '../../components/ScreenHeader';
 import {ExternalLinkRow} from '../../components/settings/ExternalLinkRow';
 import {RecordCounts} from '../../components/settings/RecordCounts';
 import {TopicHero} from '../../components/settings/TopicHero';
-import {useDeleteAccount} from '../../data/hooks/useDeleteAccount';
+import {useDeleteAccount} from '../../data/hooks/account/useDeleteAccount';
 import {useIsHistoryLoaded, useSnapshot} from '../../data/hooks/useRecords';
 import {useServices} from '../../data/hooks/useServices';
 

@@ -11,11 +11,11 @@ import {RideScheduleFields} from '../../components/rides/RideScheduleFields';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
+import {useCancelGroupRide, useSaveGroupRide} from '../../data/hooks/groups/useGroupMutations';
 import {useNow} from '../../data/hooks/useClock';
-import {useCancelGroupRide, useSaveGroupRide} from '../../data/hooks/useGroupMutations';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {createScheduleDraft} from '../../domain/rideDrafts';
-import {hasRideStarted} from '../../domain/rideSchedule';
+import {createScheduleDraft} from '../../domain/rides/rideDrafts';
+import {hasRideStarted} from '../../domain/rides/rideSchedule';
 
 /** `route.params.ride` is undefined for a new ride. */
 export function EditGroupRideScreen({navigation, route}) {

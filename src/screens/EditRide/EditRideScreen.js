@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {RideNotFound} from '../../components/rides/RideNotFound';
+import {useAllRides, useRide} from '../../data/hooks/rides/useRideRecords';
 import {useNow} from '../../data/hooks/useClock';
-import {useAllRides, useRide} from '../../data/hooks/useRideRecords';
-import {createEditDraft, createNewDraft, createRepeatDraft} from '../../domain/rideDrafts';
+import {createEditDraft, createNewDraft, createRepeatDraft} from '../../domain/rides/rideDrafts';
 import {RideForm} from './RideForm';
 
 /**

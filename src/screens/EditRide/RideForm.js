@@ -15,11 +15,11 @@ import {formatRideStart} from '../../components/rides/rideText';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {useToast} from '../../components/Toast';
+import {useCreateRide, useUpdateRide} from '../../data/hooks/rides/useRideMutations';
 import {useNow, useToday} from '../../data/hooks/useClock';
-import {useCreateRide, useUpdateRide} from '../../data/hooks/useRideMutations';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {hasRideConditions, isScheduledByGroup} from '../../domain/rides';
-import {hasRideEnded} from '../../domain/rideSchedule';
+import {hasRideConditions, isScheduledByGroup} from '../../domain/rides/rides';
+import {hasRideEnded} from '../../domain/rides/rideSchedule';
 import {ConditionFields} from './ConditionFields';
 
 const BOUNDS = fieldBounds.Ride;

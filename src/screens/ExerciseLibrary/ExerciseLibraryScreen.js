@@ -12,7 +12,7 @@ import {StackHeader} from '../../components/ScreenHeader';
 import {ExerciseSheet} from '../../components/training/ExerciseSheet';
 import {getExerciseName} from '../../components/training/trainingText';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
-import {EXERCISE_CATEGORIES, hasEquipmentFor, searchCatalog} from '../../domain/exercises';
+import {EXERCISE_CATEGORIES, hasEquipmentFor, searchCatalog} from '../../domain/training/exercises';
 import {SPACING} from '../../theme';
 import {ExerciseTile, TILE_MARGIN} from './ExerciseTile';
 

@@ -12,7 +12,7 @@ import {StackHeader} from '../../components/ScreenHeader';
 import {RecordCounts} from '../../components/settings/RecordCounts';
 import {TopicHero} from '../../components/settings/TopicHero';
 import {Text} from '../../components/Text';
-import {useExport} from '../../data/hooks/useExport';
+import {useExport} from '../../data/hooks/account/useExport';
 import {useIsHistoryLoaded, useSnapshot} from '../../data/hooks/useRecords';
 
 const FORMAT_ICONS = {json: FileBraces, csv: Table};

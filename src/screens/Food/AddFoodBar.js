@@ -11,12 +11,12 @@ import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
-import {useCameraPermission} from '../../data/hooks/useCameraPermission';
+import {useCameraPermission} from '../../data/hooks/food/useCameraPermission';
+import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
 import {useClockValue} from '../../data/hooks/useClock';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
-import {useCreateFoodEntries} from '../../data/hooks/useFoodMutations';
 import {useServices} from '../../data/hooks/useServices';
-import {getDefaultMeal} from '../../domain/meals';
+import {getDefaultMeal} from '../../domain/food/meals';
 import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 
 /** Calls `onOpen({meal, mode})` with the meal of the current time of day. */

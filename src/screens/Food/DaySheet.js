@@ -6,7 +6,7 @@ import {Sheet} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useFoodDay} from '../../data/hooks/useFoodDay';
+import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {addDays, listDates} from '../../domain/dates';
 import {formatNumber, formatRelativeDay} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING} from '../../theme';

@@ -10,14 +10,14 @@ import {pickDirtyValues} from '../../components/form/pickDirtyValues';
 import {TextField} from '../../components/form/TextField';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
+import {useFoodDay} from '../../data/hooks/food/useFoodDay';
+import {useDeleteFoodEntry, useUpdateFoodEntry} from '../../data/hooks/food/useFoodMutations';
 import {useToday} from '../../data/hooks/useClock';
-import {useFoodDay} from '../../data/hooks/useFoodDay';
-import {useDeleteFoodEntry, useUpdateFoodEntry} from '../../data/hooks/useFoodMutations';
 import {useSnapshot} from '../../data/hooks/useRecords';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {MEALS} from '../../domain/meals';
-import {pickNutrients} from '../../domain/nutrients';
-import {getEntryFood} from '../../domain/savedFoods';
+import {MEALS} from '../../domain/food/meals';
+import {pickNutrients} from '../../domain/food/nutrients';
+import {getEntryFood} from '../../domain/food/savedFoods';
 
 function pickEntryFields({date, meal, name, ...values}) {
   return {date, meal, name: name.trim(), ...pickNutrients(values)};

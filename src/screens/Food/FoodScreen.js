@@ -11,7 +11,7 @@ import {useToday} from '../../data/hooks/useClock';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {MEALS} from '../../domain/meals';
+import {MEALS} from '../../domain/food/meals';
 import {formatQuantity} from '../../i18n/format';
 import {AddFoodBar} from './AddFoodBar';
 import {DaySheet} from './DaySheet';

@@ -8,8 +8,8 @@ import {ProgressRing} from '../../components/ProgressRing';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
-import {useFoodDay} from '../../data/hooks/useFoodDay';
-import {MACRO_NAMES} from '../../domain/nutrients';
+import {useFoodDay} from '../../data/hooks/food/useFoodDay';
+import {MACRO_NAMES} from '../../domain/food/nutrients';
 import {formatNumber} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

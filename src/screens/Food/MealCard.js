@@ -10,11 +10,11 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
 import {useSingleFlight} from '../../components/useSingleFlight';
+import {useMealEntries} from '../../data/hooks/food/useFoodDay';
+import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
-import {useMealEntries} from '../../data/hooks/useFoodDay';
-import {useCreateFoodEntries} from '../../data/hooks/useFoodMutations';
 import {addDays} from '../../domain/dates';
-import {sumNutrients} from '../../domain/nutrients';
+import {sumNutrients} from '../../domain/food/nutrients';
 import {formatNumber, joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
 

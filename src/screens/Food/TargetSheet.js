@@ -11,7 +11,7 @@ import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useFoodDay} from '../../data/hooks/useFoodDay';
+import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {ADULT_AGE} from '../../domain/targets';
 import {formatDate, formatNumber, formatSignedNumber} from '../../i18n/format';

@@ -7,7 +7,7 @@ import {IconButton} from '../../components/IconButton';
 import {Skeleton} from '../../components/Skeleton';
 import {Spinner} from '../../components/Spinner';
 import {Column} from '../../components/Stack';
-import {useChatHistory, useReadMarker} from '../../data/hooks/useChat';
+import {useChatHistory, useReadMarker} from '../../data/hooks/groups/useChat';
 import {useToday} from '../../data/hooks/useClock';
 import {createStyleHook, SPACING} from '../../theme';
 import {ChatRow} from './ChatRow';

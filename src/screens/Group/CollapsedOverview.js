@@ -8,7 +8,7 @@ import {formatRideStart} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useNow, useToday} from '../../data/hooks/useClock';
-import {listUpcomingGroupRides} from '../../domain/groupRides';
+import {listUpcomingGroupRides} from '../../domain/groups/groupRides';
 import {SPACING} from '../../theme';
 
 const MAX_AVATAR_COUNT = 3;

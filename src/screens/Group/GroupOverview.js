@@ -11,7 +11,7 @@ import {Column, Row} from '../../components/Stack';
 import {usePullToRefresh} from '../../components/usePullToRefresh';
 import {useNow} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
-import {listUpcomingGroupRides} from '../../domain/groupRides';
+import {listUpcomingGroupRides} from '../../domain/groups/groupRides';
 import {SPACING} from '../../theme';
 import {MemberCard} from './MemberCard';
 import {NextGroupRideHero} from './NextGroupRideHero';

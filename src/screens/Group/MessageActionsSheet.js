@@ -16,7 +16,7 @@ import {
   useDeleteMessage,
   useReportMessage,
   useRetryMessage,
-} from '../../data/hooks/useChatMutations';
+} from '../../data/hooks/groups/useChatMutations';
 import {toLocalTime} from '../../domain/dates';
 import {formatDate, joinDetails} from '../../i18n/format';
 

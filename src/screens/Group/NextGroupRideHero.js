@@ -8,9 +8,9 @@ import {formatRideStart} from '../../components/rides/rideText';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
+import {useRideAnswer} from '../../data/hooks/groups/useGroupMutations';
 import {useToday} from '../../data/hooks/useClock';
-import {useRideAnswer} from '../../data/hooks/useGroupMutations';
-import {listGoingMembers} from '../../domain/groupRides';
+import {listGoingMembers} from '../../domain/groups/groupRides';
 import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

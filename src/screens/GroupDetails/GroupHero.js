@@ -8,7 +8,7 @@ import {JoinCode} from '../../components/groups/JoinCode';
 import {HeroCard} from '../../components/HeroCard';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useInvitations} from '../../data/hooks/useGroupMutations';
+import {useInvitations} from '../../data/hooks/groups/useGroupMutations';
 
 export function GroupHero({group}) {
   const {t} = useTranslation('groups');

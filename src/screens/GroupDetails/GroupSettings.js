@@ -15,8 +15,8 @@ import {
   useLeaveGroup,
   useRenameGroup,
   useSaveDisplayName,
-} from '../../data/hooks/useGroupMutations';
-import {useDisplayName} from '../../data/hooks/useGroups';
+} from '../../data/hooks/groups/useGroupMutations';
+import {useDisplayName} from '../../data/hooks/groups/useGroups';
 import fieldBounds from '../../domain/fieldBounds.json';
 
 export function GroupSettings({group}) {

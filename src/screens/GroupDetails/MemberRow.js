@@ -9,7 +9,7 @@ import {MutationConfirmSheet} from '../../components/groups/MutationConfirmSheet
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useRemoveMember} from '../../data/hooks/useGroupMutations';
+import {useRemoveMember} from '../../data/hooks/groups/useGroupMutations';
 import {toLocalDate} from '../../domain/dates';
 import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';

@@ -7,10 +7,10 @@ import {GroupNotFound} from '../../components/groups/GroupNotFound';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
+import {useGroup} from '../../data/hooks/groups/useGroups';
 import {useNow} from '../../data/hooks/useClock';
-import {useGroup} from '../../data/hooks/useGroups';
 import {useRefresh} from '../../data/hooks/useRefresh';
-import {listUpcomingGroupRides} from '../../domain/groupRides';
+import {listUpcomingGroupRides} from '../../domain/groups/groupRides';
 import {GroupRideCard} from './GroupRideCard';
 
 export function GroupRidesScreen({navigation, route}) {

@@ -5,8 +5,8 @@ import {Button} from '../../components/Button';
 import {TextField} from '../../components/form/TextField';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
-import {useCreateGroup, useJoinGroup} from '../../data/hooks/useGroupMutations';
-import {useDisplayName} from '../../data/hooks/useGroups';
+import {useCreateGroup, useJoinGroup} from '../../data/hooks/groups/useGroupMutations';
+import {useDisplayName} from '../../data/hooks/groups/useGroups';
 import fieldBounds from '../../domain/fieldBounds.json';
 
 const FIELD_ERROR_CODES = ['unknown_code', 'validation_failed'];

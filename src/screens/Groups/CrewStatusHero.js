@@ -6,7 +6,7 @@ import {Column, Row} from '../../components/Stack';
 import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useNow} from '../../data/hooks/useClock';
-import {countRidersByBand} from '../../domain/memberStatus';
+import {countRidersByBand} from '../../domain/groups/memberStatus';
 import {RADII, useTheme} from '../../theme';
 
 export function CrewStatusHero({groups}) {

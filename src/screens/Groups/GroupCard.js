@@ -8,10 +8,10 @@ import {Icon} from '../../components/Icon';
 import {formatRideStart} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useRecentChat} from '../../data/hooks/useChat';
+import {useRecentChat} from '../../data/hooks/groups/useChat';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {toLocalDate, toLocalTime} from '../../domain/dates';
-import {listUpcomingGroupRides} from '../../domain/groupRides';
+import {listUpcomingGroupRides} from '../../domain/groups/groupRides';
 import {formatDate, joinDetails} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 

@@ -14,8 +14,8 @@ import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useLeaveGroup} from '../../data/hooks/useGroupMutations';
-import {useGroupNames} from '../../data/hooks/useGroups';
+import {useLeaveGroup} from '../../data/hooks/groups/useGroupMutations';
+import {useGroupNames} from '../../data/hooks/groups/useGroups';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {useRefresh} from '../../data/hooks/useRefresh';
 

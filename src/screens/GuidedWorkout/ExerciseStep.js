@@ -12,8 +12,8 @@ import {
   getExerciseName,
   getWorkoutTitle,
 } from '../../components/training/trainingText';
-import {getSetNumber} from '../../domain/workoutProgress';
-import {getExerciseBlock} from '../../domain/workouts';
+import {getSetNumber} from '../../domain/training/workoutProgress';
+import {getExerciseBlock} from '../../domain/training/workouts';
 import {formatClock, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {SetStats} from './SetStats';

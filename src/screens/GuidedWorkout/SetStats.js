@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Stat, StatRow} from '../../components/Stat';
-import {getCatalogEntry} from '../../domain/exercises';
+import {getCatalogEntry} from '../../domain/training/exercises';
 import {formatClock} from '../../i18n/format';
 
 export function SetStats({exercise, setNumber}) {

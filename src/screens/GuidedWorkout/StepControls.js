@@ -15,7 +15,7 @@ import {
   skipExercise,
   startWorkTimer,
   undoStep,
-} from '../../domain/workoutProgress';
+} from '../../domain/training/workoutProgress';
 import {SPACING} from '../../theme';
 
 const DOUBLE_TAP_MS = 350;

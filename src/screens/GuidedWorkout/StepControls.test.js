@@ -1,6 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {SQUATS} from '../../../test/trainingRecords';
-import {createProgress} from '../../domain/workoutProgress';
+import {createProgress} from '../../domain/training/workoutProgress';
 import {initializeI18n} from '../../i18n';
 import {StepControls} from './StepControls';
 

@@ -8,7 +8,7 @@ import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {extendRest, REST_EXTENSION_SEC, togglePause} from '../../domain/workoutProgress';
+import {extendRest, REST_EXTENSION_SEC, togglePause} from '../../domain/training/workoutProgress';
 import {formatClock, joinDetails} from '../../i18n/format';
 
 const PHASE_COLORS = {

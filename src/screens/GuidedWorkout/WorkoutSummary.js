@@ -18,9 +18,9 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {getExerciseName, getWorkoutTitle} from '../../components/training/trainingText';
 import {WorkoutStats} from '../../components/training/WorkoutStats';
-import {useUpdateWorkout} from '../../data/hooks/useWorkout';
-import {getWorkoutResult} from '../../domain/workoutProgress';
-import {countSets} from '../../domain/workouts';
+import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
+import {getWorkoutResult} from '../../domain/training/workoutProgress';
+import {countSets} from '../../domain/training/workouts';
 import {SPACING} from '../../theme';
 
 export function WorkoutSummary({workout, exercises, progress, clearProgress, onUndo, onClose}) {

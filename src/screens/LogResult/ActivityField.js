@@ -7,9 +7,9 @@ import {Card} from '../../components/Card';
 import {formatDayAndTime, formatProviders} from '../../components/connections/connectionText';
 import {PROVIDER_APPEARANCE} from '../../components/connections/providerAppearance';
 import {ListRow} from '../../components/ListRow';
+import {useSelectableActivities} from '../../data/hooks/connections/useImportedRecords';
 import {useToday} from '../../data/hooks/useClock';
-import {useSelectableActivities} from '../../data/hooks/useImportedRecords';
-import {getRideActivity} from '../../domain/recordings';
+import {getRideActivity} from '../../domain/connections/recordings';
 import {ActivitySheet} from './ActivitySheet';
 
 /** Sets the form's `activity`, which stays null until the rider chooses. */

@@ -8,9 +8,9 @@ import {OptionCards} from '../../components/OptionCards';
 import {Sheet} from '../../components/Sheet';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getActivityFields} from '../../domain/activityChanges';
-import {getRecordingId} from '../../domain/recordings';
-import {getRideResult} from '../../domain/rides';
+import {getActivityFields} from '../../domain/connections/activityChanges';
+import {getRecordingId} from '../../domain/connections/recordings';
+import {getRideResult} from '../../domain/rides/rides';
 import {joinDetails} from '../../i18n/format';
 
 const NO_ACTIVITY_ID = 'none';

@@ -1,5 +1,5 @@
 import {RideNotFound} from '../../components/rides/RideNotFound';
-import {useRide} from '../../data/hooks/useRideRecords';
+import {useRide} from '../../data/hooks/rides/useRideRecords';
 import {ResultForm} from './ResultForm';
 
 export function LogResultScreen({navigation, route}) {

@@ -6,9 +6,9 @@ import {NumberField} from '../../components/form/NumberField';
 import {StepperField} from '../../components/form/StepperField';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getActivityFields} from '../../domain/activityChanges';
+import {getActivityFields} from '../../domain/connections/activityChanges';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {getRideResult} from '../../domain/rides';
+import {getRideResult} from '../../domain/rides/rides';
 import {formatDuration, formatValue} from '../../i18n/format';
 
 const DURATION_STEP_MIN = 5;

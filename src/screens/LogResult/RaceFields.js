@@ -7,9 +7,9 @@ import {ChoiceField} from '../../components/form/ChoiceField';
 import {FieldRow} from '../../components/form/FieldRow';
 import {NumberField} from '../../components/form/NumberField';
 import {TextField} from '../../components/form/TextField';
-import {useAllRides} from '../../data/hooks/useRideRecords';
+import {useAllRides} from '../../data/hooks/rides/useRideRecords';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {listRaceClasses, listRaces} from '../../domain/races';
+import {listRaceClasses, listRaces} from '../../domain/rides/races';
 
 const BOUNDS = fieldBounds.Ride;
 const MAX_SUGGESTION_COUNT = 4;

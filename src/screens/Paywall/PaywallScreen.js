@@ -12,7 +12,7 @@ import {Skeleton} from '../../components/Skeleton';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
-import {useOffers, usePurchase, useRestorePurchase} from '../../data/hooks/useBilling';
+import {useOffers, usePurchase, useRestorePurchase} from '../../data/hooks/account/useBilling';
 import {useToday} from '../../data/hooks/useClock';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {useServices} from '../../data/hooks/useServices';

@@ -3,8 +3,8 @@ import {Card} from '../../components/Card';
 import {getRideTitle} from '../../components/rides/rideText';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useToast} from '../../components/Toast';
-import {useUpdateRide} from '../../data/hooks/useRideMutations';
-import {getRideDate} from '../../domain/rides';
+import {useUpdateRide} from '../../data/hooks/rides/useRideMutations';
+import {getRideDate} from '../../domain/rides/rides';
 import {FIXED_UNITS} from '../../domain/units';
 import {formatDate, formatQuantity} from '../../i18n/format';
 

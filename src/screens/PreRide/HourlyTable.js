@@ -5,7 +5,7 @@ import {formatElapsedTime, formatPosition} from '../../components/rides/rideText
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/intakeSchedule';
+import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/rides/intakeSchedule';
 import {formatDuration, formatNumber} from '../../i18n/format';
 import {getIntakeUnit} from './intakeAppearance';
 

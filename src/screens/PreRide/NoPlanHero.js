@@ -12,7 +12,7 @@ import {formatRideStart} from '../../components/rides/rideText';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useNow, useToday} from '../../data/hooks/useClock';
-import {hasRideEnded} from '../../domain/rideSchedule';
+import {hasRideEnded} from '../../domain/rides/rideSchedule';
 import {PlanInputStats} from './PlanInputStats';
 
 /** Shows a ride's schedule and why it has no hydration plan. */

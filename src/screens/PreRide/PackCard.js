@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {PackSizeSheet} from '../../components/rides/PackSizeSheet';
 import {useRiderProfile, useSaveProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {calculateDrinkInterval, countRefills} from '../../domain/intakeSchedule';
+import {calculateDrinkInterval, countRefills} from '../../domain/rides/intakeSchedule';
 import {formatQuantity} from '../../i18n/format';
 
 export function PackCard({plan}) {

@@ -4,7 +4,7 @@ import {CardList} from '../../components/Card';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/intakeSchedule';
+import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/rides/intakeSchedule';
 import {formatQuantity, formatValue} from '../../i18n/format';
 import {RADII, SPACING, useTheme} from '../../theme';
 import {getIntakeUnit, INTAKE_COLORS} from './intakeAppearance';

@@ -8,7 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {useToast} from '../../components/Toast';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {useServices} from '../../data/hooks/useServices';
-import {getRideActivity} from '../../domain/recordings';
+import {getRideActivity} from '../../domain/connections/recordings';
 
 const STRAVA_ACTIVITY_URL = 'https://www.strava.com/activities/';
 

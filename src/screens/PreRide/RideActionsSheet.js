@@ -8,8 +8,8 @@ import {ListRow} from '../../components/ListRow';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
 import {useNow, useToday} from '../../data/hooks/useClock';
-import {isScheduledByGroup} from '../../domain/rides';
-import {hasPrematureResult} from '../../domain/rideSchedule';
+import {isScheduledByGroup} from '../../domain/rides/rides';
+import {hasPrematureResult} from '../../domain/rides/rideSchedule';
 
 /** `actions` is the result of useRideActions. */
 export function RideActionsSheet({ride, actions, onClose}) {

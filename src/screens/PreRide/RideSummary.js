@@ -7,7 +7,7 @@ import {Card, CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getRideResult, isNonStarter} from '../../domain/rides';
+import {getRideResult, isNonStarter} from '../../domain/rides/rides';
 import {formatQuantity, joinDetails} from '../../i18n/format';
 import {RecordingList} from './RecordingList';
 import {SummaryHero} from './SummaryHero';

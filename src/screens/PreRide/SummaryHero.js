@@ -9,8 +9,8 @@ import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/races';
-import {getRideResult, isNonStarter} from '../../domain/rides';
+import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/rides/races';
+import {getRideResult, isNonStarter} from '../../domain/rides/rides';
 import {formatOptionalValue, joinDetails} from '../../i18n/format';
 
 export function SummaryHero({ride}) {

@@ -6,10 +6,10 @@ import {Button} from '../../components/Button';
 import {pickDirtyValues} from '../../components/form/pickDirtyValues';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
-import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
-import {useSaveSweatTest} from '../../data/hooks/useRideMutations';
-import {getRideResult} from '../../domain/rides';
-import {evaluateSweatTest} from '../../domain/sweatTest';
+import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
+import {useSaveSweatTest} from '../../data/hooks/rides/useRideMutations';
+import {getRideResult} from '../../domain/rides/rides';
+import {evaluateSweatTest} from '../../domain/rides/sweatTest';
 import {SweatTestFields} from './SweatTestFields';
 import {SweatTestResult} from './SweatTestResult';
 

@@ -5,7 +5,7 @@ import {formatPosition, getRideTitle} from '../../components/rides/rideText';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {countDaysBetween} from '../../domain/dates';
-import {getRideDate} from '../../domain/rides';
+import {getRideDate} from '../../domain/rides/rides';
 import {formatDate} from '../../i18n/format';
 
 const Y_DOMAIN = [0, 100];

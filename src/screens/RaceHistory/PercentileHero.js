@@ -4,7 +4,7 @@ import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
 import {formatPosition} from '../../components/rides/rideText';
 import {Text} from '../../components/Text';
-import {createPercentileSeries, summarizeRaces} from '../../domain/races';
+import {createPercentileSeries, summarizeRaces} from '../../domain/rides/races';
 import {MISSING_VALUE_TEXT} from '../../i18n/format';
 import {PercentileChart} from './PercentileChart';
 

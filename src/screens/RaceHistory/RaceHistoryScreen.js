@@ -8,9 +8,9 @@ import {HeroCard} from '../../components/HeroCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
+import {useAllRides} from '../../data/hooks/rides/useRideRecords';
 import {useIsHistoryLoaded} from '../../data/hooks/useRecords';
-import {useAllRides} from '../../data/hooks/useRideRecords';
-import {listRaces} from '../../domain/races';
+import {listRaces} from '../../domain/rides/races';
 import {RaceTable} from './RaceTable';
 import {ShareSeasonButton} from './ShareSeasonButton';
 

@@ -7,8 +7,8 @@ import {formatPosition, getRideTitle} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
-import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/races';
-import {getRideDate} from '../../domain/rides';
+import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/rides/races';
+import {getRideDate} from '../../domain/rides/rides';
 import {formatDate, joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING} from '../../theme';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {useToast} from '../../components/Toast';
 import {useShareText} from '../../data/hooks/useShareText';
-import {groupRidesByPeriod} from '../../domain/rideSchedule';
+import {groupRidesByPeriod} from '../../domain/rides/rideSchedule';
 import {createSeasonReport} from './seasonText';
 
 /** Shares the latest season of `races`, which must not be empty. */

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {formatPosition, getRideTitle} from '../../components/rides/rideText';
-import {getRaceOutcome, isRanked, summarizeRaces} from '../../domain/races';
-import {getRideDate} from '../../domain/rides';
+import {getRaceOutcome, isRanked, summarizeRaces} from '../../domain/rides/races';
+import {getRideDate} from '../../domain/rides/rides';
 import {formatDate, joinDetails} from '../../i18n/format';
 
 /** Formats as "7 races in 2027 · 1 podium · best 3rd · average 64%". */

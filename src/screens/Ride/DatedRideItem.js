@@ -4,7 +4,7 @@ import {DatedRow} from '../../components/DatedRow';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
 import {getRideTitle} from '../../components/rides/rideText';
 import {useToday} from '../../data/hooks/useClock';
-import {getRideDate, getRideTime} from '../../domain/rides';
+import {getRideDate, getRideTime} from '../../domain/rides/rides';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
 function getInactiveReason(ride) {

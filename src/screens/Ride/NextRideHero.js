@@ -9,11 +9,11 @@ import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useRideAnswer} from '../../data/hooks/groups/useGroupMutations';
+import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {useToday} from '../../data/hooks/useClock';
-import {useRideAnswer} from '../../data/hooks/useGroupMutations';
-import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {isScheduledByGroup} from '../../domain/rides';
+import {isScheduledByGroup} from '../../domain/rides/rides';
 import {formatNumber, formatValue} from '../../i18n/format';
 
 export function NextRideHero({ride}) {

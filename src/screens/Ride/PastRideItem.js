@@ -3,8 +3,8 @@ import {formatElapsedTime, formatPosition} from '../../components/rides/rideText
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getRaceOutcome, isRanked} from '../../domain/races';
-import {getRideResult, isRideCounted} from '../../domain/rides';
+import {getRaceOutcome, isRanked} from '../../domain/rides/races';
+import {getRideResult, isRideCounted} from '../../domain/rides/rides';
 import {formatQuantity, joinDetails} from '../../i18n/format';
 import {DatedRideItem} from './DatedRideItem';
 import {RowAction} from './RowAction';

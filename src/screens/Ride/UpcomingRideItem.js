@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {RiskChip} from '../../components/rides/RiskChip';
-import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
+import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {DatedRideItem} from './DatedRideItem';
 import {RowAction} from './RowAction';
 

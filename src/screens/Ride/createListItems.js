@@ -1,5 +1,9 @@
 import {toLocalDate} from '../../domain/dates';
-import {groupRidesByPeriod, isAwaitingResult, partitionRides} from '../../domain/rideSchedule';
+import {
+  groupRidesByPeriod,
+  isAwaitingResult,
+  partitionRides,
+} from '../../domain/rides/rideSchedule';
 
 /** Rows show only the day, so every month except a leading current one gets a heading. */
 function createSectionItems(type, sectionRides, currentMonth) {

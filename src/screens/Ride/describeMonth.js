@@ -1,5 +1,5 @@
 import {t} from 'i18next';
-import {summarizeRides} from '../../domain/rides';
+import {summarizeRides} from '../../domain/rides/rides';
 import {formatNumber, joinDetails} from '../../i18n/format';
 
 /** Formats as "June · 3 rides · 131 km", without the totals that are zero. */

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {findBestImprovement} from '../../domain/advice';
+import {findBestImprovement} from '../../domain/readiness/advice';
 import {formatDuration, formatQuantity} from '../../i18n/format';
 
 const UNIT_NAMES = {waterMl: 'volume', consumedKcal: 'kcal'};

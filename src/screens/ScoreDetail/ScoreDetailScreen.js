@@ -7,12 +7,16 @@ import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
-import {useCheckInSheet} from '../../data/hooks/useCheckInSheet';
+import {useCheckInSheet} from '../../data/hooks/readiness/useCheckInSheet';
+import {
+  useCurrentSlot,
+  useScoreHistory,
+  useSlotEvaluation,
+} from '../../data/hooks/readiness/useScores';
 import {useToday} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
-import {useCurrentSlot, useScoreHistory, useSlotEvaluation} from '../../data/hooks/useScores';
+import {SLOTS} from '../../domain/readiness/slots';
 import {SUB_SCORE_NAMES} from '../../domain/score';
-import {SLOTS} from '../../domain/slots';
 import {DaySelector} from './DaySelector';
 import {HistoryCard} from './HistoryCard';
 import {ImprovementCard} from './ImprovementCard';

@@ -3,8 +3,8 @@ import {CardList} from '../../components/Card';
 import {ConnectionChip} from '../../components/connections/ConnectionChip';
 import {formatLastSync, getConnectionName} from '../../components/connections/connectionText';
 import {PROVIDER_APPEARANCE} from '../../components/connections/providerAppearance';
+import {useConnections} from '../../data/hooks/connections/useConnections';
 import {useToday} from '../../data/hooks/useClock';
-import {useConnections} from '../../data/hooks/useConnections';
 import {StatusRow} from './StatusRow';
 
 export function ConnectionsCard({onOpen}) {

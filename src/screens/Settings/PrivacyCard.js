@@ -9,10 +9,10 @@ import {ListRow} from '../../components/ListRow';
 import {ModelConsentSheet} from '../../components/ModelConsentSheet';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useToast} from '../../components/Toast';
-import {useBlockedRiders, useUnblockRider} from '../../data/hooks/useChatMutations';
+import {useBlockedRiders, useUnblockRider} from '../../data/hooks/groups/useChatMutations';
+import {useSaveDisplayName} from '../../data/hooks/groups/useGroupMutations';
+import {useDisplayName} from '../../data/hooks/groups/useGroups';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
-import {useSaveDisplayName} from '../../data/hooks/useGroupMutations';
-import {useDisplayName} from '../../data/hooks/useGroups';
 import {
   useModelConsent,
   useModelConsentRequest,

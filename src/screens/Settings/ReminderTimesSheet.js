@@ -9,8 +9,8 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useSaveProfile} from '../../data/hooks/useRiderProfile';
+import {findConflictingSlot, toLocalInstant} from '../../domain/account/reminders';
 import {toLocalTime} from '../../domain/dates';
-import {findConflictingSlot, toLocalInstant} from '../../domain/reminders';
 
 const FIELDS = [
   {slot: 'morning', name: 'morningTime', icon: Sunrise, color: 'nutrition'},

@@ -12,7 +12,7 @@ import {ExternalLinkRow} from '../../components/settings/ExternalLinkRow';
 import {Spinner} from '../../components/Spinner';
 import {Column} from '../../components/Stack';
 import {useToast} from '../../components/Toast';
-import {useRestorePurchase} from '../../data/hooks/useBilling';
+import {useRestorePurchase} from '../../data/hooks/account/useBilling';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {useServices} from '../../data/hooks/useServices';
 import {formatDate} from '../../i18n/format';

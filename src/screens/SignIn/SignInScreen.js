@@ -7,8 +7,8 @@ import {LogoMark} from '../../components/LogoMark';
 import {Screen} from '../../components/Screen';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useSignIn} from '../../data/hooks/account/useSignIn';
 import {useServices} from '../../data/hooks/useServices';
-import {useSignIn} from '../../data/hooks/useSignIn';
 import {SPACING, ThemeScope} from '../../theme';
 
 export function SignInScreen() {

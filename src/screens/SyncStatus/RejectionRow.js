@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {useRecords} from '../../data/hooks/useRecords';
-import {getRecordDate} from '../../domain/recordFields';
+import {getRecordDate} from '../../domain/records/recordFields';
 import {formatDate, joinDetails} from '../../i18n/format';
 
 /** The rejection of a corrupt outbox entry has no `collection`, `operation` or `fields`. */

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {isInputRecorded} from '../../domain/scoreInputs';
+import {isInputRecorded} from '../../domain/readiness/scoreInputs';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
 export function CheckInCard({evaluation: {slot, inputs}, onEdit}) {

@@ -10,10 +10,10 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WORKOUT_COLORS, WORKOUT_ICONS} from '../../components/training/workoutAppearance';
+import {useLighterWorkoutReason, useUpdateWorkout} from '../../data/hooks/training/useWorkout';
+import {useWorkoutProgress} from '../../data/hooks/training/useWorkoutProgress';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
-import {useLighterWorkoutReason, useUpdateWorkout} from '../../data/hooks/useWorkout';
-import {useWorkoutProgress} from '../../data/hooks/useWorkoutProgress';
-import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/workouts';
+import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/training/workouts';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

@@ -7,9 +7,9 @@ import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
+import {useNextRide} from '../../data/hooks/rides/useRideRecords';
 import {useToday} from '../../data/hooks/useClock';
-import {useHydrationPlan} from '../../data/hooks/useHydrationPlan';
-import {useNextRide} from '../../data/hooks/useRideRecords';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatDuration, formatValue, joinDetails} from '../../i18n/format';
 

@@ -6,9 +6,9 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
+import {useDayWater, useDeleteDrink, useLogDrink} from '../../data/hooks/readiness/useWater';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {useDayWater, useDeleteDrink, useLogDrink} from '../../data/hooks/useWater';
 import {formatQuantity, formatValue} from '../../i18n/format';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
 

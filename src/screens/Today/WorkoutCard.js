@@ -11,8 +11,8 @@ import {Text} from '../../components/Text';
 import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
 import {SessionChips} from '../../components/training/SessionChips';
 import {getRestAdvice} from '../../components/training/trainingText';
-import {useTrainingPlan} from '../../data/hooks/useTrainingPlan';
-import {isRace} from '../../domain/trainingDays';
+import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
+import {isRace} from '../../domain/training/trainingDays';
 import {CurrentWorkout} from './CurrentWorkout';
 
 export function WorkoutCard() {

@@ -8,8 +8,8 @@ import {Text} from '../../components/Text';
 import {DurationBars} from '../../components/training/DurationBars';
 import {WORKOUT_COLORS} from '../../components/training/workoutAppearance';
 import {countDaysBetween} from '../../domain/dates';
-import {getRideDate} from '../../domain/rides';
-import {getDayDurationMin, isRace, summarizeDays} from '../../domain/trainingDays';
+import {getRideDate} from '../../domain/rides/rides';
+import {getDayDurationMin, isRace, summarizeDays} from '../../domain/training/trainingDays';
 import {formatDate, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

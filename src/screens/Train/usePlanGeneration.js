@@ -2,8 +2,8 @@ import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast';
+import {useGeneratePlan} from '../../data/hooks/training/useGeneratePlan';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
-import {useGeneratePlan} from '../../data/hooks/useGeneratePlan';
 
 /** Adds the Paywall, the Undo toast and error reporting to useGeneratePlan. */
 export function usePlanGeneration() {

@@ -5,7 +5,7 @@ import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {DurationBars} from '../../components/training/DurationBars';
 import {addDays, getWeekStart} from '../../domain/dates';
-import {listElapsedWeekDays, summarizeDays} from '../../domain/trainingDays';
+import {listElapsedWeekDays, summarizeDays} from '../../domain/training/trainingDays';
 import {formatNumber} from '../../i18n/format';
 
 const WEEK_COUNT = 8;

@@ -8,7 +8,7 @@ import {StackHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
 import {useToday} from '../../data/hooks/useClock';
 import {useIsHistoryLoaded, useSnapshot} from '../../data/hooks/useRecords';
-import {listElapsedWeekDays, listPastWeekStarts} from '../../domain/trainingDays';
+import {listElapsedWeekDays, listPastWeekStarts} from '../../domain/training/trainingDays';
 import {RecentWeeksCard} from './RecentWeeksCard';
 import {WeekSection} from './WeekSection';
 

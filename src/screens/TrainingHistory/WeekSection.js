@@ -5,7 +5,7 @@ import {Text} from '../../components/Text';
 import {TrainingDayRows} from '../../components/training/TrainingDayRows';
 import {formatDateRange} from '../../components/training/trainingText';
 import {addDays} from '../../domain/dates';
-import {summarizeDays} from '../../domain/trainingDays';
+import {summarizeDays} from '../../domain/training/trainingDays';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

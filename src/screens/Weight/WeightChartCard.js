@@ -5,9 +5,9 @@ import {HeroCard} from '../../components/HeroCard';
 import {LineChart} from '../../components/LineChart';
 import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
+import {useWeightHistory} from '../../data/hooks/food/useWeights';
 import {useToday} from '../../data/hooks/useClock';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {useWeightHistory} from '../../data/hooks/useWeights';
 import {
   formatDate,
   formatQuantity,

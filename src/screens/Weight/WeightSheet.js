@@ -5,10 +5,10 @@ import {PastDateRow} from '../../components/food/PastDateRow';
 import {StepperField} from '../../components/form/StepperField';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
+import {useDeleteWeight, useSaveWeight} from '../../data/hooks/food/useWeights';
 import {useToday} from '../../data/hooks/useClock';
 import {useRecords} from '../../data/hooks/useRecords';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {useDeleteWeight, useSaveWeight} from '../../data/hooks/useWeights';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {formatDate, formatQuantity} from '../../i18n/format';
 

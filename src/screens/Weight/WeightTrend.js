@@ -6,8 +6,8 @@ import {getSignContext} from '../../components/food/foodText';
 import {ListRow} from '../../components/ListRow';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Column} from '../../components/Stack';
+import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useToday} from '../../data/hooks/useClock';
-import {useFoodDay} from '../../data/hooks/useFoodDay';
 import {formatSignedNumber} from '../../i18n/format';
 import {WeightChartCard} from './WeightChartCard';
 

@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {ExerciseThumbnail} from '../../components/training/ExercisePictures';
 import {formatSeconds, formatVolume, getExerciseName} from '../../components/training/trainingText';
-import {estimateDurationMin, getExerciseBlock} from '../../domain/workouts';
+import {estimateDurationMin, getExerciseBlock} from '../../domain/training/workouts';
 import {formatDuration} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

@@ -7,10 +7,10 @@ import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
 import {ExerciseThumbnail} from '../../components/training/ExercisePictures';
 import {getExerciseName} from '../../components/training/trainingText';
+import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
-import {useUpdateWorkout} from '../../data/hooks/useWorkout';
-import {listSimilarEntries, replaceExercise} from '../../domain/exercises';
-import {listKnownExercises} from '../../domain/workouts';
+import {listSimilarEntries, replaceExercise} from '../../domain/training/exercises';
+import {listKnownExercises} from '../../domain/training/workouts';
 import {joinDetails} from '../../i18n/format';
 
 export function SwapSheet({workout, index, onClose}) {

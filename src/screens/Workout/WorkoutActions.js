@@ -5,8 +5,8 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Row} from '../../components/Stack';
 import {useToast} from '../../components/Toast';
+import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {useEntitlementGate} from '../../data/hooks/useEntitlement';
-import {useUpdateWorkout} from '../../data/hooks/useWorkout';
 
 const REOPENED_FIELDS = {status: 'planned', durationMin: null, completedSetCount: null};
 

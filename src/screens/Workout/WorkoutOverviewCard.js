@@ -7,8 +7,12 @@ import {Text} from '../../components/Text';
 import {SessionChips} from '../../components/training/SessionChips';
 import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WorkoutStats} from '../../components/training/WorkoutStats';
-import {countCompletedSets} from '../../domain/workoutProgress';
-import {countSets, getWorkoutDurationMin, listWorkoutExercises} from '../../domain/workouts';
+import {countCompletedSets} from '../../domain/training/workoutProgress';
+import {
+  countSets,
+  getWorkoutDurationMin,
+  listWorkoutExercises,
+} from '../../domain/training/workouts';
 
 export function WorkoutOverviewCard({workout, progress, onReset}) {
   const {t} = useTranslation('training');

@@ -1,0 +1,37 @@
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {mergeSearchResults} from '../../../domain/food/foodSearch';
+import {useAccount} from '../useAccount';
+
+const DEBOUNCE_MS = 200;
+
+/**
+ * Returns the rider's `savedFoods` and the server's `databaseFoods` for a non-empty `query`. A new
+ * query cancels the request of the previous one, so a late response never replaces a newer one.
+ */
+export function useFoodSearch(query) {
+  const {api, records} = useAccount();
+  const {
+    data: responses,
+    error,
+    isPending,
+    isPlaceholderData,
+    refetch,
+  } = useQuery({
+    queryKey: ['foodSearch', query],
+    async queryFn({signal}) {
+      await new Promise(resolve => setTimeout(resolve, DEBOUNCE_MS));
+      return signal.aborted ? [] : api.get('/food/search', {params: {query: {q: query}}, signal});
+    },
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  // Not subscribed to the snapshot: logging a result would move its row to the saved foods.
+  const results = useMemo(
+    () => mergeSearchResults({snapshot: records.state.getState().snapshot, query, responses}),
+    [records, query, responses],
+  );
+  return {...results, isLoading: isPending || isPlaceholderData, error, refetch};
+}

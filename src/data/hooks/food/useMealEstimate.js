@@ -1,0 +1,36 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {CodedError} from '../../../domain/CodedError';
+import {convertEstimateItem} from '../../../domain/food/foods';
+import {useAccount} from '../useAccount';
+import {useModelConsentRequest} from '../useModelConsent';
+
+/**
+ * A mutation that takes `{photo}` or `{text}` and resolves to items, with `cancelRequest()` and the
+ * props of the consent sheet. It saves nothing. `photo` is a FormData file: `{uri, name, type}`.
+ */
+export function useMealEstimate() {
+  const {api} = useAccount();
+  const {requestConsent, sheetProps} = useModelConsentRequest();
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const mutation = useMutation({
+    async mutationFn(parts) {
+      controllerRef.current = new AbortController();
+      const {signal} = controllerRef.current;
+      if (!(await requestConsent({signal}))) {
+        throw new CodedError({code: 'cancelled', message: 'Model consent was declined'});
+      }
+      const body = new FormData();
+      Object.entries(parts).forEach(([name, value]) => body.append(name, value));
+      const {items} = await api.post('/ai/meal', {body, signal});
+      return items.map(convertEstimateItem);
+    },
+  });
+
+  const cancelRequest = () => controllerRef.current?.abort();
+  const error = mutation.error?.code === 'cancelled' ? null : mutation.error;
+  return {...mutation, error, cancelRequest, consentSheetProps: sheetProps};
+}

@@ -1,0 +1,105 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {useStore} from 'zustand';
+import {createChatRows, markChatRead} from '../../../domain/groups/chat';
+import {PERSISTED_QUERY} from '../../account/openQueryCache';
+import {useAccount} from '../useAccount';
+import {useServices} from '../useServices';
+import {CHATS_KEY, getMessagesKey, LIVE_QUERY, updateCachedChat} from './groupCache';
+import {useHasActiveGroups} from './useGroups';
+
+// A Redis outage drops events between server processes without closing the phone's socket.
+const HISTORY_REFETCH_INTERVAL_MS = 60_000;
+
+function useChats(selectValue) {
+  const {api} = useAccount();
+  const hasActiveGroups = useHasActiveGroups();
+  const {data} = useQuery({
+    ...PERSISTED_QUERY,
+    ...LIVE_QUERY,
+    queryKey: CHATS_KEY,
+    queryFn: ({signal}) => api.get('/chats', {signal}),
+    select: selectValue,
+    enabled: hasActiveGroups,
+  });
+  return hasActiveGroups ? data : undefined;
+}
+
+/** Returns the recent `messages` and the `unreadCount` of a group, which are kept for offline use. */
+export function useRecentChat(groupId) {
+  return useChats(chats => chats.find(chat => chat.groupId === groupId));
+}
+
+export function useTotalUnreadCount() {
+  return useChats(chats => chats.reduce((total, chat) => total + chat.unreadCount, 0)) ?? 0;
+}
+
+/** Returns the `rows` of a chat and the query of its pages, which exist only while it is open. */
+export function useChatHistory(groupId) {
+  const {api, chatQueue, userId} = useAccount();
+  const recentChat = useRecentChat(groupId);
+  const allQueuedMessages = useStore(chatQueue.state);
+  const query = useInfiniteQuery({
+    queryKey: getMessagesKey(groupId),
+    queryFn: ({pageParam, signal}) =>
+      api.get('/groups/{groupId}/messages', {
+        params: {path: {groupId}, query: {beforeId: pageParam}},
+        signal,
+      }),
+    initialPageParam: null,
+    getNextPageParam: page => (page.hasMore ? page.messages.at(-1)?.id : undefined),
+    initialData: recentChat && {pages: [recentChat], pageParams: [null]},
+    gcTime: 0,
+    refetchInterval: HISTORY_REFETCH_INTERVAL_MS,
+  });
+
+  const pages = query.data?.pages;
+  const rows = useMemo(() => {
+    const queuedMessages = allQueuedMessages.filter(message => message.groupId === groupId);
+    return createChatRows({pages: pages ?? [], queuedMessages, userId});
+  }, [pages, allQueuedMessages, groupId, userId]);
+  return {rows, query};
+}
+
+/** Marks a chat as read for as long as its screen is visible. */
+export function useReadMarker(groupId) {
+  const {api, queryClient} = useAccount();
+  const {lifecycle} = useServices();
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(
+    lifecycle.subscribeToForeground,
+    lifecycle.isForeground,
+  );
+  const chat = useRecentChat(groupId);
+  const messageId = isFocused && isForeground && chat?.unreadCount ? chat.messages[0]?.id : null;
+
+  useEffect(() => {
+    if (messageId) {
+      updateCachedChat(queryClient, groupId, cachedChat => markChatRead(cachedChat, messageId));
+      // After a failure the next fetch restores the unread count, which repeats this request.
+      api
+        .put('/groups/{groupId}/read-marker', {params: {path: {groupId}}, body: {messageId}})
+        .catch(() => {});
+    }
+  }, [api, queryClient, groupId, messageId]);
+}
+
+/** Returns `[draft, saveDraft]` for unsent text, which survives leaving the chat. */
+export function useChatDraft(groupId) {
+  const {deviceStorage} = useAccount();
+  const [draft, setDraft] = useState(null);
+  const storageKey = `chatDraft:${groupId}`;
+
+  useEffect(() => {
+    deviceStorage
+      .getItem(storageKey)
+      .then(storedDraft => setDraft(typedDraft => typedDraft ?? storedDraft), console.error);
+  }, [deviceStorage, storageKey]);
+
+  const saveDraft = text => {
+    setDraft(text);
+    deviceStorage.setItem(storageKey, text).catch(console.error);
+  };
+  return [draft ?? '', saveDraft];
+}

@@ -1,0 +1,33 @@
+import {useState} from 'react';
+import {toLocalDate} from '../../../domain/dates';
+import {buildCheckInChanges, createCheckInDraft} from '../../../domain/readiness/checkIns';
+import {getCurrentSlot} from '../../../domain/readiness/slots';
+import {useEntitlementGate} from '../useEntitlement';
+import {useRecordMutation} from '../useRecordMutation';
+import {useSnapshot} from '../useRecords';
+import {useRiderProfile, useUnits} from '../useRiderProfile';
+
+/**
+ * Returns `openCheckIn({date, slot})`, which defaults to the current slot, and the props of
+ * CheckInSheet, or null while it is closed. An open sheet keeps its date and slot past midnight.
+ */
+export function useCheckInSheet() {
+  const snapshot = useSnapshot();
+  const profile = useRiderProfile();
+  const units = useUnits();
+  const requireEntitlement = useEntitlementGate();
+  const {mutate, reset, isPending, error} = useRecordMutation(buildCheckInChanges);
+  const [draft, setDraft] = useState(null);
+
+  const openCheckIn = requireEntitlement(selection => {
+    const now = new Date();
+    const today = toLocalDate(now);
+    const {date, slot} = selection ?? {date: today, slot: getCurrentSlot(profile, now)};
+    reset();
+    setDraft(draft ?? createCheckInDraft({snapshot, date, slot, today}));
+  });
+  const onClose = () => setDraft(null);
+  const onSubmit = editedValues => mutate({draft, editedValues}, {onSuccess: onClose});
+
+  return {openCheckIn, sheetProps: draft && {draft, units, isPending, error, onSubmit, onClose}};
+}

@@ -1,0 +1,39 @@
+import {CodedError} from '../../../domain/CodedError';
+import {buildManualMatchChanges} from '../../../domain/connections/activityChanges';
+import {buildDeleteChange, buildUpdateChanges} from '../../../domain/records/recordChanges';
+import {buildRideCreation, buildRideUpdate} from '../../../domain/rides/rideChanges';
+import {useRecordMutation} from '../useRecordMutation';
+
+function buildStoredRideUpdate({rideId, fields, activity}, snapshot) {
+  const ride = snapshot.getRecord('rides', rideId);
+  if (!ride) {
+    throw new CodedError({code: 'not_found', message: `Ride ${rideId} does not exist`});
+  }
+  const matchChanges = activity ? buildManualMatchChanges(ride, activity) : [];
+  return [...buildRideUpdate(ride, fields), ...matchChanges];
+}
+
+/** A mutation that takes `{rideId, fields}` and creates a planned ride. */
+export function useCreateRide() {
+  return useRecordMutation(({rideId, fields}) => buildRideCreation(rideId, fields));
+}
+
+/** A mutation that takes `{rideId, fields}` and, to replace the ride's recordings, `activity`. */
+export function useUpdateRide() {
+  return useRecordMutation(buildStoredRideUpdate);
+}
+
+/** A mutation that takes the ride's id. */
+export function useDeleteRide() {
+  return useRecordMutation(rideId => [buildDeleteChange('rides', rideId)]);
+}
+
+/** A mutation that takes `{rideId, fields}` and, to update the profile, `sweatRateLph`. */
+export function useSaveSweatTest() {
+  return useRecordMutation(({sweatRateLph, ...rideUpdate}, snapshot) => [
+    ...buildStoredRideUpdate(rideUpdate, snapshot),
+    ...(sweatRateLph
+      ? buildUpdateChanges('profiles', snapshot.getRecord('profiles', 'me'), {sweatRateLph})
+      : []),
+  ]);
+}

@@ -1,0 +1,60 @@
+import {toLocalDate} from '../dates';
+import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
+import {findPortionLabel, pickFoodFields} from './foods';
+import {scaleNutrients} from './nutrients';
+import {buildSavedFoodChange, findSavedFood} from './savedFoods';
+
+/** Returns the FoodEntry fields of `item`, without its date and meal. */
+export function buildEntryFields(item) {
+  return {
+    ...pickFoodFields(item.food),
+    ...scaleNutrients(item.food, item.grams),
+    grams: item.grams,
+    portionLabel: findPortionLabel(item),
+  };
+}
+
+function buildLastUseChange({food, grams}, now) {
+  return buildSavedFoodChange(food, {date: toLocalDate(now), lastGrams: grams});
+}
+
+/** Creates `entries`, given as fields or as records to copy, in `meal` on `date`. */
+export function buildEntryCreations({entries, date, meal, now, createId}) {
+  return entries.map(({id: _id, ...fields}, index) => {
+    // One millisecond apart, which preserves the order of entries that are saved together.
+    const loggedAt = new Date(now.getTime() + index).toISOString();
+    return buildCreateChange('foodEntries', createId(), {...fields, date, meal, loggedAt});
+  });
+}
+
+/** Like buildEntryCreations, for `items`, whose foods are also saved. */
+export function buildItemCreations({items, ...options}) {
+  return [
+    ...buildEntryCreations({entries: items.map(buildEntryFields), ...options}),
+    ...items.map(item => buildLastUseChange(item, options.now)),
+  ];
+}
+
+/**
+ * A correction is saved for the next use of the food. Otherwise the saved values stay, since they
+ * can be newer than the entry's, and the saved amount follows the entry that set it.
+ */
+function buildSavedFoodUpdate({snapshot, entry, item, now}) {
+  const isCorrected =
+    buildUpdateChanges('foodEntries', entry, pickFoodFields(item.food)).length > 0;
+  if (isCorrected) {
+    return [buildLastUseChange(item, now)];
+  }
+  const savedFood = findSavedFood(snapshot, entry);
+  return savedFood && savedFood.lastGrams === entry.grams
+    ? buildUpdateChanges('savedFoods', savedFood, {lastGrams: item.grams})
+    : [];
+}
+
+/** Sets `fields` of `entry`. `item` is passed when its food or amount was edited. */
+export function buildEntryUpdate({snapshot, entry, fields, item, now}) {
+  return [
+    ...buildUpdateChanges('foodEntries', entry, {...fields, ...(item && buildEntryFields(item))}),
+    ...(item ? buildSavedFoodUpdate({snapshot, entry, item, now}) : []),
+  ];
+}

@@ -1,0 +1,27 @@
+import {addDays, countDaysBetween} from '../dates';
+import {calculateMean} from '../statistics';
+import {calculateWeightChangeKg} from './weightTrend';
+
+const MEAN_DAY_COUNT = 7;
+
+/**
+ * Returns the weights of the `dayCount` days up to `today` as `{points, changeKg}`. A point is an
+ * entry with its `dayIndex` and `meanKg`, the mean of the seven days that end on its date.
+ * `changeKg` is the fitted change over the range, or null (see calculateWeightChangeKg).
+ */
+export function getWeightHistory({snapshot, today, dayCount}) {
+  const startDate = addDays(today, 1 - dayCount);
+  const entries = snapshot
+    .listBetween('weightEntries', addDays(startDate, 1 - MEAN_DAY_COUNT), today)
+    .map(entry => ({...entry, dayIndex: countDaysBetween(startDate, entry.date)}));
+  const points = entries
+    .map((entry, index) => {
+      const weights = entries
+        .slice(Math.max(0, index + 1 - MEAN_DAY_COUNT), index + 1)
+        .filter(({dayIndex}) => entry.dayIndex - dayIndex < MEAN_DAY_COUNT)
+        .map(({kg}) => kg);
+      return {...entry, meanKg: calculateMean(weights)};
+    })
+    .filter(({dayIndex}) => dayIndex >= 0);
+  return {points, changeKg: calculateWeightChangeKg(points)};
+}

@@ -1,0 +1,68 @@
+import {buildWeightEntry} from '../../../test/readinessRecords';
+import {listDates} from '../dates';
+import {createSnapshot} from '../records/recordSnapshot';
+import {getAdjustmentKcal} from './weightTrend';
+
+const MONDAY = '2027-06-14';
+
+const buildTrend = changeKg => [
+  buildWeightEntry('2027-06-01', 80),
+  buildWeightEntry('2027-06-13', 80 + changeKg),
+];
+const buildTarget = (date, adjustmentKcal) => ({
+  collection: 'targets',
+  id: date,
+  fields: {date, adjustmentKcal},
+});
+const getAdjustment = (records, profile, date = MONDAY) =>
+  getAdjustmentKcal({snapshot: createSnapshot(records), profile, date});
+
+test.each([
+  ['lose', 0.4, -100],
+  ['lose', 0.3, 0],
+  ['lose', -1, 0],
+  ['gain', -0.4, 100],
+  ['gain', 1, 0],
+  ['maintain', 0.4, -100],
+  ['maintain', -0.4, 100],
+])('the goal %s with a change of %d kg adjusts by %i kcal', (goal, changeKg, expected) => {
+  expect(getAdjustment(buildTrend(changeKg), {goal})).toBe(expected);
+});
+
+test('weights that span fewer than seven days adjust nothing', () => {
+  const records = [buildWeightEntry('2027-06-07', 80), buildWeightEntry('2027-06-13', 83)];
+  expect(getAdjustment(records, {goal: 'lose'})).toBe(0);
+});
+
+test('the fitted line absorbs a single outlier', () => {
+  const records = listDates('2027-05-31', '2027-06-13').map(date =>
+    buildWeightEntry(date, date === '2027-06-13' ? 80.6 : 80),
+  );
+  expect(getAdjustment(records, {goal: 'lose'})).toBe(0);
+});
+
+test('weights entered after Monday do not affect that week', () => {
+  const records = [buildWeightEntry('2027-06-08', 80), buildWeightEntry('2027-06-18', 82)];
+  expect(getAdjustment(records, {goal: 'lose'}, '2027-06-20')).toBe(0);
+});
+
+test('a step adds to the adjustment stored in the previous week', () => {
+  const records = [...buildTrend(1), buildTarget('2027-06-10', -100)];
+  expect(getAdjustment(records, {goal: 'lose'})).toBe(-200);
+});
+
+test('adjustments stop at 300 kcal', () => {
+  const records = listDates('2027-04-01', '2027-06-13').map((date, index) =>
+    buildWeightEntry(date, 80 + index * 0.1),
+  );
+  expect(getAdjustment(records, {goal: 'lose'})).toBe(-300);
+});
+
+test('the adjustment persists through weeks without records', () => {
+  expect(getAdjustment([buildTarget('2027-04-06', -200)], {goal: 'lose'})).toBe(-200);
+});
+
+test('targets and weights from before the goal started are ignored', () => {
+  const records = [...buildTrend(1), buildTarget('2027-06-10', -200)];
+  expect(getAdjustment(records, {goal: 'lose', goalStartDate: '2027-06-12'})).toBe(0);
+});

@@ -1,0 +1,175 @@
+import {createProfileRecord} from '../../../dev/history/sampleProfile';
+import {
+  buildCheckIn,
+  buildDrink,
+  buildMeal,
+  buildWeightEntry,
+  OPTIMAL_READINGS,
+} from '../../../test/readinessRecords';
+import {getDayTargets} from '../food/dayTargets';
+import {createDerivedChanges, createRefreshChanges} from './derivedRecords';
+import {createSnapshot} from './recordSnapshot';
+
+const TUESDAY = '2027-06-15';
+const WEDNESDAY = '2027-06-16';
+const TUESDAY_CHECK_IN = buildCheckIn(TUESDAY, 'morning', {...OPTIMAL_READINGS, waterMl: 2800});
+
+const toInstant = (date, time = '07:00') => new Date(`${date}T${time}`);
+const buildUpdate = (collection, id, fields) => ({operation: 'update', collection, id, fields});
+const getScore = (snapshot, date, slot) => snapshot.getRecord('scores', `${date}:${slot}`);
+const getWeightKg = snapshot => snapshot.getRecord('profiles', 'me').weightKg;
+
+/** Applies `records` (created unless they name an operation) and their derived changes. */
+function saveRecords(snapshot, date, records) {
+  const changes = records.map(record => ({operation: 'create', ...record}));
+  const derivedChanges = createDerivedChanges({snapshot, changes, now: toInstant(date)});
+  return snapshot.applyChanges([...changes, ...derivedChanges]);
+}
+
+const refreshSnapshot = (snapshot, now) =>
+  snapshot.applyChanges(createRefreshChanges({snapshot, now}));
+
+const onboarded = saveRecords(createSnapshot(), '2027-06-01', [createProfileRecord()]);
+const checkedIn = saveRecords(onboarded, TUESDAY, [TUESDAY_CHECK_IN]);
+
+describe('a local save', () => {
+  test('a morning check-in stores only the morning score', () => {
+    expect(checkedIn.listAll('scores')).toMatchObject([{id: '2027-06-15:morning', total: 100}]);
+  });
+
+  test('a change that alters no value derives nothing', () => {
+    const changes = [{operation: 'create', ...buildDrink(TUESDAY, 250)}];
+    expect(createDerivedChanges({snapshot: checkedIn, changes, now: toInstant(TUESDAY)})).toEqual(
+      [],
+    );
+  });
+
+  test('food added to yesterday updates the morning score', () => {
+    const snapshot = saveRecords(checkedIn, TUESDAY, [buildMeal('2027-06-14', 1246)]);
+    expect(getScore(snapshot, TUESDAY, 'morning')).toMatchObject({nutrition: 50, total: 90});
+  });
+
+  test('deleting the only meal clears the nutrition sub-score', () => {
+    const meal = buildMeal('2027-06-14', 1246);
+    const withMeal = saveRecords(checkedIn, TUESDAY, [meal]);
+    const snapshot = saveRecords(withMeal, TUESDAY, [{...meal, operation: 'delete'}]);
+    expect(getScore(snapshot, TUESDAY, 'morning').nutrition).toBeUndefined();
+  });
+
+  test('deleting the only check-in deletes its score', () => {
+    const snapshot = saveRecords(checkedIn, TUESDAY, [{...TUESDAY_CHECK_IN, operation: 'delete'}]);
+    expect(snapshot.listAll('scores')).toEqual([]);
+  });
+
+  test('a ride moved to another day leaves the target of its old day', () => {
+    const ride = {
+      dateTime: `${TUESDAY}T17:00:00Z`,
+      status: 'planned',
+      plannedMin: 60,
+      intensity: 3,
+    };
+    const planned = saveRecords(checkedIn, TUESDAY, [
+      {collection: 'rides', id: 'r1', fields: ride},
+    ]);
+    const moved = saveRecords(planned, WEDNESDAY, [
+      buildUpdate('rides', 'r1', {dateTime: '2027-06-19T10:00:00Z'}),
+    ]);
+    expect(planned.getRecord('targets', TUESDAY).kcal).toBe(2972);
+    expect(moved.getRecord('targets', TUESDAY).kcal).toBe(2492);
+  });
+});
+
+describe('weight and goal', () => {
+  const edited = saveRecords(checkedIn, WEDNESDAY, [
+    buildUpdate('profiles', 'me', {weightKg: 100, goal: 'lose'}),
+  ]);
+
+  test('the latest weight entry becomes the weight of the profile', () => {
+    expect(getWeightKg(saveRecords(onboarded, TUESDAY, [buildWeightEntry(TUESDAY, 82)]))).toBe(82);
+  });
+
+  test('an older weight entry leaves the profile unchanged', () => {
+    const snapshot = saveRecords(onboarded, TUESDAY, [buildWeightEntry('2027-05-20', 90)]);
+    expect(getWeightKg(snapshot)).toBe(80);
+  });
+
+  test('a weight edited in the profile becomes the entry of that day', () => {
+    expect(edited.getRecord('weightEntries', WEDNESDAY).kg).toBe(100);
+  });
+
+  test('deleting the latest entry restores the previous weight', () => {
+    const deletion = {operation: 'delete', collection: 'weightEntries', id: WEDNESDAY};
+    expect(getWeightKg(saveRecords(edited, WEDNESDAY, [deletion]))).toBe(80);
+  });
+
+  test('a new weight and goal apply from that day', () => {
+    expect(edited.listBetween('targets', TUESDAY, WEDNESDAY)).toMatchObject([
+      {kcal: 2492},
+      {kcal: 2372},
+    ]);
+  });
+
+  test('a past check-in edited afterwards is scored with the weight and goal of its day', () => {
+    const snapshot = saveRecords(edited, WEDNESDAY, [
+      buildUpdate('checkIns', TUESDAY_CHECK_IN.id, {soreness: 3}),
+      buildMeal('2027-06-14', 2492),
+    ]);
+    expect(getScore(snapshot, TUESDAY, 'morning')).toMatchObject({
+      recovery: 70,
+      hydration: 100,
+      nutrition: 100,
+    });
+  });
+
+  test('a past day without a stored target is computed from the weight of that day', () => {
+    const targets = getDayTargets({snapshot: edited, date: '2027-06-05', today: WEDNESDAY});
+    expect(targets.proteinG).toBe(144);
+  });
+
+  test('a changed goal resets the weight-trend adjustment', () => {
+    const gained = saveRecords(checkedIn, TUESDAY, [buildWeightEntry('2027-06-13', 81)]);
+    const reset = saveRecords(gained, TUESDAY, [buildUpdate('profiles', 'me', {goal: 'lose'})]);
+    expect(gained.getRecord('targets', TUESDAY).adjustmentKcal).toBe(-100);
+    expect(reset.getRecord('targets', TUESDAY).adjustmentKcal).toBe(0);
+  });
+});
+
+describe('createRefreshChanges', () => {
+  const EVENING = toInstant(TUESDAY, '18:00');
+
+  test('stores the evening score once its slot has started', () => {
+    expect(getScore(refreshSnapshot(checkedIn, EVENING), TUESDAY, 'evening').total).toBe(100);
+  });
+
+  test('stores no score for a day without a check-in', () => {
+    const snapshot = refreshSnapshot(checkedIn, toInstant(WEDNESDAY));
+    expect(snapshot.listOnDate('scores', WEDNESDAY)).toEqual([]);
+  });
+
+  test('adds a drink pulled from a second phone to a past score', () => {
+    const local = saveRecords(checkedIn, TUESDAY, [buildDrink(TUESDAY, 700)]);
+    const pulled = refreshSnapshot(local, EVENING).applyChanges([
+      {operation: 'create', ...buildDrink(TUESDAY, 1400)},
+    ]);
+    const snapshot = refreshSnapshot(pulled, toInstant('2027-06-20'));
+    expect(getScore(snapshot, TUESDAY, 'evening').hydration).toBe(75);
+  });
+
+  test('takes the weight of the profile from a pulled entry', () => {
+    const pulled = checkedIn.applyChanges([
+      {operation: 'create', ...buildWeightEntry(TUESDAY, 78)},
+    ]);
+    expect(getWeightKg(refreshSnapshot(pulled, EVENING))).toBe(78);
+  });
+
+  test('a phone in the morning slot keeps the evening score of a phone further east', () => {
+    const snapshot = refreshSnapshot(checkedIn, EVENING);
+    expect(createRefreshChanges({snapshot, now: toInstant(TUESDAY)})).toEqual([]);
+  });
+
+  test('two phones on different dates converge after one exchange', () => {
+    const east = saveRecords(checkedIn, WEDNESDAY, [buildWeightEntry(WEDNESDAY, 90)]);
+    const snapshot = refreshSnapshot(east, EVENING);
+    expect(createRefreshChanges({snapshot, now: toInstant(WEDNESDAY)})).toEqual([]);
+  });
+});

@@ -1,0 +1,58 @@
+import {sumValues} from '../statistics';
+
+const RESULT_FIELDS = ['distanceKm', 'elevationM', 'durationMin', 'avgHr'];
+
+/** Returns the calendar day of the ride in the UTC offset that it was planned in. */
+export function getRideDate(ride) {
+  return ride.dateTime.slice(0, 10);
+}
+
+/** Returns the start as HH:mm in the UTC offset that the ride was planned in. */
+export function getRideTime(ride) {
+  return ride.dateTime.slice(11, 16);
+}
+
+export function hasRideConditions(ride) {
+  return ride.tempC != null && ride.humidityPct != null;
+}
+
+/** Whether the group owns the ride's schedule. A logged result makes the ride the rider's own. */
+export function isScheduledByGroup(ride) {
+  return Boolean(ride.groupRideId) && ride.status === 'planned';
+}
+
+/** Returns each measurement as typed by the rider, else as imported, else null. */
+export function getRideResult(ride) {
+  return Object.fromEntries(
+    RESULT_FIELDS.map(field => [
+      field,
+      ride[field] ?? ride.stravaActivity?.[field] ?? ride.healthActivity?.[field] ?? null,
+    ]),
+  );
+}
+
+/** Returns the actual duration once there is one, else the planned duration. */
+export function getRideDurationMin(ride) {
+  return getRideResult(ride).durationMin ?? ride.plannedMin;
+}
+
+export function isNonStarter(ride) {
+  return ride.type === 'race' && ride.raceOutcome === 'dns';
+}
+
+/** Whether the ride counts in targets and plans. */
+export function isRideCounted(ride) {
+  if (ride.status !== 'planned') {
+    return ride.status === 'completed' && !isNonStarter(ride);
+  }
+  return !ride.groupRideId || ride.attendance === 'going';
+}
+
+/** Returns the count and total distance of those `rides` that took place. */
+export function summarizeRides(rides) {
+  const riddenRides = rides.filter(ride => ride.status === 'completed' && !isNonStarter(ride));
+  return {
+    rideCount: riddenRides.length,
+    distanceKm: sumValues(riddenRides.map(ride => getRideResult(ride).distanceKm ?? 0)),
+  };
+}

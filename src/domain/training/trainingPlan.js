@@ -1,0 +1,155 @@
+import {addDays} from '../dates';
+import {getProfile} from '../profile';
+import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
+import {getRideDate} from '../rides/rides';
+import {findNextRace, isRace, listCountedRides, listTrainingDays} from './trainingDays';
+
+const PREVIOUS_DAY_COUNT = 3;
+// A plan has at most eight days, and a race up to seven days after its end still tapers it.
+const MAX_PLAN_DAY_OFFSET = 7;
+const MAX_RACE_DAY_OFFSET = 14;
+
+export function getPlanSettings({discipline, skill, trainDaysPerWeek, equipment = []}) {
+  return {discipline, skill, trainDaysPerWeek, equipment: [...equipment].sort()};
+}
+
+export function getPlanEndDate(plan) {
+  return plan.endDate ?? addDays(plan.weekStart, 6);
+}
+
+const listActivePlans = snapshot =>
+  snapshot.listAll('plans').filter(plan => plan.status === 'active');
+
+/** Two phones can each leave an active plan; the later one wins. */
+export function findActivePlan(snapshot) {
+  return listActivePlans(snapshot)
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
+    .at(-1);
+}
+
+/** A workout that is not marked counts as trained, since the rider can still mark it done. */
+function toRecordedDay({date, workout}) {
+  return {date, kind: workout && workout.status !== 'skipped' ? workout.kind : 'rest'};
+}
+
+function isSessionKept({snapshot, date, today, isWorkoutStarted}) {
+  const status = snapshot.getRecord('sessions', date)?.status ?? 'planned';
+  return status !== 'planned' || (isWorkoutStarted && date === today);
+}
+
+/** Returns the body of POST /ai/plan. `isWorkoutStarted` keeps today's workout. */
+export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
+  const firstDate = addDays(today, -PREVIOUS_DAY_COUNT);
+  const rides = listCountedRides(snapshot, firstDate, addDays(today, MAX_RACE_DAY_OFFSET));
+  return {
+    startDate: today,
+    ...getPlanSettings(getProfile(snapshot)),
+    rides: rides.map(ride => ({date: getRideDate(ride), type: ride.type})),
+    previousDays: listTrainingDays(snapshot, firstDate, addDays(today, -1)).map(toRecordedDay),
+    keptDays: listTrainingDays(snapshot, today, addDays(today, MAX_PLAN_DAY_OFFSET))
+      .filter(({date}) => isSessionKept({snapshot, date, today, isWorkoutStarted}))
+      .map(toRecordedDay),
+  };
+}
+
+function buildPlanFields({snapshot, request, response, now}) {
+  const {startDate} = request;
+  const raceDates = [...new Set(request.rides.filter(isRace).map(ride => ride.date))];
+  const nextRace = findNextRace(snapshot, startDate);
+  const dates = [addDays(startDate, 6), ...response.sessions.map(session => session.date)];
+  return {
+    createdAt: now.toISOString(),
+    weekStart: startDate,
+    endDate: dates.sort().at(-1),
+    status: 'active',
+    source: response.source,
+    settings: getPlanSettings(request),
+    raceDates,
+    raceId: nextRace && raceDates.includes(getRideDate(nextRace)) ? nextRace.id : null,
+  };
+}
+
+/** Returns the changes that replace the active plan and keep done, skipped and started sessions. */
+export function buildPlanChanges({snapshot, request, response, planId, isWorkoutStarted, now}) {
+  const isKept = date =>
+    isSessionKept({snapshot, date, today: request.startDate, isWorkoutStarted});
+  const planFields = buildPlanFields({snapshot, request, response, now});
+  const sessionsAfterEnd = snapshot.listBetween(
+    'sessions',
+    addDays(planFields.endDate, 1),
+    addDays(planFields.endDate, MAX_PLAN_DAY_OFFSET),
+  );
+  return [
+    ...listActivePlans(snapshot).flatMap(plan =>
+      buildUpdateChanges('plans', plan, {status: 'superseded'}),
+    ),
+    buildCreateChange('plans', planId, planFields),
+    ...response.sessions
+      .filter(({date}) => !isKept(date))
+      .map(session =>
+        buildCreateChange('sessions', session.date, {
+          ...session,
+          planId,
+          status: 'planned',
+          isLighter: null,
+        }),
+      ),
+    ...sessionsAfterEnd
+      .filter(({date}) => !isKept(date))
+      .map(session => buildDeleteChange('sessions', session.id)),
+  ];
+}
+
+function getRaceChange({snapshot, plan, today}) {
+  // Yesterday's race matters too: it makes today a rest day.
+  const firstDate = addDays(today, -1);
+  const currentDates = listCountedRides(
+    snapshot,
+    firstDate,
+    addDays(plan.weekStart, MAX_RACE_DAY_OFFSET),
+  )
+    .filter(isRace)
+    .map(getRideDate);
+  const plannedDates = plan.raceDates?.filter(date => date >= firstDate) ?? currentDates;
+  const isAdded = currentDates.some(date => !plannedDates.includes(date));
+  const isRemoved = plannedDates.some(date => !currentDates.includes(date));
+  if (isAdded) {
+    return isRemoved ? 'race_moved' : 'race_added';
+  }
+  return isRemoved ? 'race_removed' : null;
+}
+
+function haveRidesChanged({snapshot, plan, today}) {
+  return listTrainingDays(snapshot, today, getPlanEndDate(plan)).some(({session, rides}) => {
+    const hasRide = rides.length > 0;
+    return session?.status === 'planned' && hasRide !== (session.kind === 'ride');
+  });
+}
+
+function haveSettingsChanged({snapshot, plan}) {
+  const profile = getProfile(snapshot);
+  const serializeSettings = fields => JSON.stringify(getPlanSettings(fields));
+  return serializeSettings(plan.settings ?? profile) !== serializeSettings(profile);
+}
+
+/**
+ * Returns why `plan` should be generated again: 'ended', 'race_added', 'race_moved',
+ * 'race_removed', 'rides_changed', 'settings_changed', 'last_day' or null.
+ */
+export function getPlanUpdateReason({snapshot, plan, today}) {
+  const endDate = getPlanEndDate(plan);
+  if (today > endDate) {
+    return 'ended';
+  }
+  const raceChange = getRaceChange({snapshot, plan, today});
+  if (raceChange) {
+    return raceChange;
+  }
+  if (haveRidesChanged({snapshot, plan, today})) {
+    return 'rides_changed';
+  }
+  if (haveSettingsChanged({snapshot, plan})) {
+    return 'settings_changed';
+  }
+  return today === endDate ? 'last_day' : null;
+}
