@@ -25,6 +25,23 @@ async def get_ride(session: AsyncSession, group: Group, ride_id: UUID) -> GroupR
 async def schedule_ride(
     context: AppContext, session: AsyncSession, group: Group, request: GroupRideRequest
 ) -> GroupRide:
+    """Update the ride with this start and meeting point if it exists, so a retry adds none."""
+    same_ride_id = await session.scalar(
+        select(GroupRide.id).where(
+            GroupRide.group_id == group.id,
+            GroupRide.date_time == request.date_time,
+            GroupRide.meet_point == request.meet_point,
+        )
+    )
+    if same_ride_id:
+        ride = await get_ride(session, group, same_ride_id)
+    else:
+        ride = await _add_ride(session, group)
+    await update_ride(context, session, ride, request)
+    return ride
+
+
+async def _add_ride(session: AsyncSession, group: Group) -> GroupRide:
     count_upcoming = select(func.count()).where(
         GroupRide.group_id == group.id, GroupRide.starts_at > func.now()
     )
@@ -35,7 +52,6 @@ async def schedule_ride(
         )
     ride = GroupRide(group_id=group.id, created_by=group.owner_id, answers=[])
     session.add(ride)
-    await update_ride(context, session, ride, request)
     return ride
 
 

@@ -26,6 +26,10 @@ MAX_GROUPS_PER_USER = 20
 async def create_group(
     context: AppContext, session: AsyncSession, user_id: UUID, name: str
 ) -> Group:
+    """Return the user's own group of this name if it exists, so that a retry adds no second one."""
+    statement = select(Group).where(Group.owner_id == user_id, Group.name == name)
+    if existing_group := await session.scalar(statement):
+        return existing_group
     group = Group(name=name, owner_id=user_id, code=await _generate_unused_code(session))
     session.add(group)
     await session.flush()

@@ -65,8 +65,8 @@ async def test_concurrent_joins_stop_at_100_members(group, database, create_ride
 
 
 async def test_rider_is_in_at_most_20_groups(entitled_rider):
-    for _ in range(20):
-        await create_group(entitled_rider)
+    for index in range(20):
+        await create_group(entitled_rider, f"Group {index}")
 
     response = await entitled_rider.post("/groups", json={"name": "One more"})
 
@@ -156,3 +156,9 @@ async def test_name_from_sign_in_has_the_bounds_of_a_display_name(rider, name, e
     await rider.sign_in("named", displayName=name)
 
     assert await get_json(rider, "/account/display-name") == {"displayName": expected_name}
+
+
+async def test_retried_creation_returns_the_same_group(entitled_rider):
+    group = await create_group(entitled_rider)
+
+    assert (await create_group(entitled_rider))["id"] == group["id"]

@@ -62,3 +62,10 @@ async def test_leaving_withdraws_the_riders_answers(group, ride_path):
 
     [ride] = await list_rides(group.owner)
     assert ride["answers"] == []
+
+
+async def test_retried_scheduling_adds_one_ride(group):
+    await schedule_ride(group)
+    await schedule_ride(group)
+
+    assert len(await list_rides(group.member)) == 1
