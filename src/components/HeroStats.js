@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Stat, StatRow} from './Stat';
+import {Stat, StatGroup} from './Stat';
 
 // The width that three large numerals with their captions need.
 const MIN_LARGE_WIDTH = 290;
@@ -11,11 +11,11 @@ export function HeroStats({stats, isSmall}) {
   const variant = isSmall || width < MIN_LARGE_WIDTH ? 'numeralSmall' : 'numeral';
   return (
     <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
-      <StatRow>
+      <StatGroup>
         {stats.map(stat => (
           <Stat key={stat.label} variant={variant} {...stat} />
         ))}
-      </StatRow>
+      </StatGroup>
     </View>
   );
 }

@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, SPACING} from '../theme';
 import {Icon} from './Icon';
-import {IconTile} from './IconTile';
 import {Column} from './Stack';
 import {Text} from './Text';
+import {TintedIcon} from './TintedIcon';
 import {Touchable} from './Touchable';
 
 /** A row for a Card or CardList. With `onPress` and no `trailing`, it ends in a chevron. */
@@ -24,7 +24,7 @@ export function ListRow({
 
   return (
     <Container style={[styles.row, style]} {...(onPress && {onPress})} {...props}>
-      {icon ? <IconTile icon={icon} color={color} /> : leading}
+      {icon ? <TintedIcon icon={icon} color={color} /> : leading}
       <Column isFlexible>
         <Text variant="rowTitle" numberOfLines={3}>
           {title}

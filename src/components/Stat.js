@@ -17,7 +17,7 @@ export function Stat({label, unit, value, variant = 'numeral', color}) {
 }
 
 /** Spreads Stats across the width and wraps them when they do not fit. */
-export function StatRow({children}) {
+export function StatGroup({children}) {
   return (
     <Row isWrapping gap="md" align="flex-end">
       {children}

@@ -16,7 +16,7 @@ const ROUNDING_EPSILON = 1e-9;
 const clampScore = value => clamp(value, 0, 100);
 const roundScore = value => (value === null ? null : Math.round(value + ROUNDING_EPSILON));
 
-function calculateSleep({sleepHours, sleepQuality}) {
+function calculateSleepScore({sleepHours, sleepQuality}) {
   if (sleepHours == null) {
     return null;
   }
@@ -24,7 +24,7 @@ function calculateSleep({sleepHours, sleepQuality}) {
   return clampScore((sleepHours / FULL_SLEEP_HOURS) * 80 + qualityPoints);
 }
 
-function calculateRecovery({soreness, restingHr, restingHrBaseline}) {
+function calculateRecoveryScore({soreness, restingHr, restingHrBaseline}) {
   if (soreness == null) {
     return null;
   }
@@ -34,11 +34,11 @@ function calculateRecovery({soreness, restingHr, restingHrBaseline}) {
   return clampScore(100 - (soreness - 1) * 15 + adjustment);
 }
 
-function calculateHydration({waterMl, weightKg}) {
+function calculateHydrationScore({waterMl, weightKg}) {
   return waterMl == null ? null : clampScore((waterMl / calculateWaterTargetMl(weightKg)) * 100);
 }
 
-function calculateNutrition({consumedKcal, targetKcal}) {
+function calculateNutritionScore({consumedKcal, targetKcal}) {
   if (consumedKcal == null || targetKcal == null) {
     return null;
   }
@@ -58,10 +58,10 @@ function getBand(total) {
  */
 export function calculateScore(values) {
   const subScores = {
-    sleep: calculateSleep(values),
-    recovery: calculateRecovery(values),
-    hydration: calculateHydration(values),
-    nutrition: calculateNutrition(values),
+    sleep: calculateSleepScore(values),
+    recovery: calculateRecoveryScore(values),
+    hydration: calculateHydrationScore(values),
+    nutrition: calculateNutritionScore(values),
   };
   const names = SUB_SCORE_NAMES.filter(name => subScores[name] !== null);
   if (names.length === 0) {

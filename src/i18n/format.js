@@ -63,7 +63,7 @@ export function formatDuration(totalMinutes) {
 }
 
 /** Formats whole seconds as m:ss, or whole minutes as h:mm: 90 is "1:30". */
-export function formatClock(unitCount) {
+export function formatDigitalDuration(unitCount) {
   return `${Math.floor(unitCount / 60)}:${String(unitCount % 60).padStart(2, '0')}`;
 }
 

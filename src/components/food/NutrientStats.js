@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {MACRO_NAMES} from '../../domain/food/nutrients';
 import {formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
-import {Stat, StatRow} from '../Stat';
+import {Stat, StatGroup} from '../Stat';
 import {useIsCompactWindow} from '../useIsCompactWindow';
 
 /** Shows dashes when `nutrients` is null. */
@@ -9,7 +9,7 @@ export function NutrientStats({nutrients}) {
   const {t} = useTranslation('food');
   const variant = useIsCompactWindow() ? 'numeralSmall' : 'title';
   return (
-    <StatRow>
+    <StatGroup>
       {['kcal', ...MACRO_NAMES].map(name => (
         <Stat
           key={name}
@@ -23,6 +23,6 @@ export function NutrientStats({nutrients}) {
           }
         />
       ))}
-    </StatRow>
+    </StatGroup>
   );
 }

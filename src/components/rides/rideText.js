@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import moment from 'moment';
 import {getRideDate, getRideTime} from '../../domain/rides/rides';
-import {formatClock, formatRelativeDay, joinDetails} from '../../i18n/format';
+import {formatDigitalDuration, formatRelativeDay, joinDetails} from '../../i18n/format';
 
 export function getRideTitle(ride) {
   return ride.name || t(`rides:untitled.${ride.type}`);
@@ -14,7 +14,7 @@ export function formatRideStart(ride, today) {
 
 /** Formats as hours and minutes: "2:35". */
 export function formatElapsedTime(totalMinutes) {
-  return formatClock(Math.round(totalMinutes));
+  return formatDigitalDuration(Math.round(totalMinutes));
 }
 
 /** Formats as "7th". i18next's ordinals need Intl.PluralRules, which Hermes lacks. */

@@ -1,7 +1,7 @@
 import {HeroCard} from '../HeroCard';
-import {IconTile} from '../IconTile';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
+import {TintedIcon} from '../TintedIcon';
 
 /** The hero of a screen that Settings opens. `children` follow the message. */
 export function TopicHero({icon, color, title, message, children}) {
@@ -9,7 +9,7 @@ export function TopicHero({icon, color, title, message, children}) {
     <HeroCard>
       <Column gap="md">
         <Row gap="md">
-          <IconTile icon={icon} color={color} />
+          <TintedIcon icon={icon} color={color} />
           <Column isFlexible>
             <Text role="heading" variant="heading">
               {title}

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {Stat, StatRow} from '../Stat';
+import {Stat, StatGroup} from '../Stat';
 
 export function WorkoutStats({durationMin, exerciseCount, setCount}) {
   const {t} = useTranslation('training');
   return (
-    <StatRow>
+    <StatGroup>
       <Stat label={t('stats.time')} unit={t('units.minutes')} value={durationMin} />
       <Stat label={t('stats.exercises')} value={exerciseCount} />
       <Stat label={t('stats.sets')} value={setCount} />
-    </StatRow>
+    </StatGroup>
   );
 }

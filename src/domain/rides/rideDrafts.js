@@ -57,16 +57,16 @@ export function createClearedResult() {
 }
 
 /** Returns the latest ride that has started, else the nearest upcoming one. */
-function findLastRide(rides, now) {
+function findPrefillRide(rides, now) {
   const sortedRides = sortRidesByStart(rides.filter(isRideCounted));
   return sortedRides.findLast(ride => hasRideStarted(ride, now)) ?? sortedRides[0];
 }
 
 /** Prefills from the last of `rides`. With `isPast`, the draft is a ride that has just ended. */
 export function createNewDraft({rides, now, type = 'training', isPast}) {
-  const schedule = createScheduleDraft(now, findLastRide(rides, now));
+  const schedule = createScheduleDraft(now, findPrefillRide(rides, now));
   const {tempC = null, humidityPct = null} =
-    findLastRide(rides.filter(hasRideConditions), now) ?? {};
+    findPrefillRide(rides.filter(hasRideConditions), now) ?? {};
   const pastStart = moment(now).subtract(schedule.plannedMin, 'minutes').startOf('hour');
   const dateTime = isPast ? toOffsetDateTime(pastStart) : schedule.dateTime;
   return {name: null, type, ...schedule, dateTime, tempC, humidityPct};

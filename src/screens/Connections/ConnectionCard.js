@@ -3,10 +3,10 @@ import {Card} from '../../components/Card';
 import {ConnectionChip} from '../../components/connections/ConnectionChip';
 import {formatLastSync, getConnectionName} from '../../components/connections/connectionText';
 import {PROVIDER_APPEARANCE} from '../../components/connections/providerAppearance';
-import {IconTile} from '../../components/IconTile';
 import {Skeleton} from '../../components/Skeleton';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {TintedIcon} from '../../components/TintedIcon';
 import {useToday} from '../../data/hooks/useClock';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 
@@ -25,7 +25,7 @@ export function ConnectionCard({connection, children}) {
   return (
     <Card role="group" aria-label={getConnectionName(connection)}>
       <Row gap="md">
-        <IconTile {...PROVIDER_APPEARANCE[provider]} />
+        <TintedIcon {...PROVIDER_APPEARANCE[provider]} />
         <Column isFlexible>
           <Row isSpread isWrapping gap="xs">
             <Text role="heading" variant="rowTitle">

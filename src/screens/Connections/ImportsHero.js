@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
 import {Column} from '../../components/Stack';
-import {Stat, StatRow} from '../../components/Stat';
+import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useImportTotals} from '../../data/hooks/connections/useImportedRecords';
 import {useUnits} from '../../data/hooks/useRiderProfile';
@@ -29,7 +29,7 @@ export function ImportsHero({isConnected, isLocked}) {
           {t('hero.title')}
         </Text>
       </Column>
-      <StatRow>
+      <StatGroup>
         <Stat label={t('hero.rides')} value={rideCount} />
         <Stat
           label={t('hero.distance')}
@@ -37,7 +37,7 @@ export function ImportsHero({isConnected, isLocked}) {
           value={formatNumber(distance.toDisplay(distanceKm))}
         />
         <Stat label={t('hero.nights')} value={nightCount} />
-      </StatRow>
+      </StatGroup>
     </HeroCard>
   );
 }

@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {formatGrams, formatKcal} from '../../components/food/foodText';
 import {HeroCard} from '../../components/HeroCard';
 import {ProgressBar} from '../../components/ProgressBar';
-import {ProgressRing} from '../../components/ProgressRing';
+import {RingChart} from '../../components/RingChart';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
@@ -30,7 +30,7 @@ export function IntakeCard({date, onExplain}) {
     <HeroCard style={styles.card}>
       <Row isWrapping gap={isCompact ? 'md' : 'xl'} style={styles.charts}>
         <Column accessible role="img" aria-label={`${difference} ${caption}`}>
-          <ProgressRing
+          <RingChart
             progress={totals.kcal / targets.kcal}
             color="nutrition"
             size={isCompact ? 108 : 140}>
@@ -43,7 +43,7 @@ export function IntakeCard({date, onExplain}) {
               maxFontSizeMultiplier={1.2}>
               {caption}
             </Text>
-          </ProgressRing>
+          </RingChart>
         </Column>
         <Column gap="md" style={{flexGrow: 1, flexBasis: MIN_MACRO_WIDTH * Math.min(2, fontScale)}}>
           {MACRO_NAMES.map(name => (

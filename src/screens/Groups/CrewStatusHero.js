@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
 import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {Column, Row} from '../../components/Stack';
-import {Stat, StatRow} from '../../components/Stat';
+import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useNow} from '../../data/hooks/useClock';
 import {countRidersByBand} from '../../domain/groups/memberStatus';
@@ -28,11 +28,11 @@ export function CrewStatusHero({groups}) {
         </Text>
       </Column>
       <BandDistribution counts={counts} />
-      <StatRow>
+      <StatGroup>
         {Object.entries(BAND_COLORS).map(([band, color]) => (
           <Stat key={band} label={t(`today:bands.${band}`)} value={counts[band]} color={color} />
         ))}
-      </StatRow>
+      </StatGroup>
     </HeroCard>
   );
 }

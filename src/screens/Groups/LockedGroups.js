@@ -8,12 +8,12 @@ import {Button} from '../../components/Button';
 import {CardList} from '../../components/Card';
 import {MutationConfirmSheet} from '../../components/groups/MutationConfirmSheet';
 import {HeroCard} from '../../components/HeroCard';
-import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {TintedIcon} from '../../components/TintedIcon';
 import {useLeaveGroup} from '../../data/hooks/groups/useGroupMutations';
 import {useGroupNames} from '../../data/hooks/groups/useGroups';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
@@ -33,7 +33,7 @@ export function LockedGroups() {
       header={<TabHeader overline={t('list.overline')} title={t('tabs.Groups')} />}
       onRefresh={refreshData}>
       <HeroCard>
-        <IconTile icon={Lock} />
+        <TintedIcon icon={Lock} />
         <Column gap="sm">
           <Text role="heading" variant="heading">
             {t('locked.title')}

@@ -14,7 +14,7 @@ import {
 } from '../../components/training/trainingText';
 import {getSetNumber} from '../../domain/training/workoutProgress';
 import {getExerciseBlock} from '../../domain/training/workouts';
-import {formatClock, joinDetails} from '../../i18n/format';
+import {formatDigitalDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {SetStats} from './SetStats';
 import {StepControls} from './StepControls';
@@ -25,7 +25,7 @@ export function ExerciseStep({workout, exercises, progress, onAction, onClose}) 
   const {exerciseIndex, elapsedMs, timers, isPaused} = progress;
   const exercise = exercises[exerciseIndex];
   const setNumber = getSetNumber(progress, exercises);
-  const elapsedTime = formatClock(Math.floor(elapsedMs / 1000));
+  const elapsedTime = formatDigitalDuration(Math.floor(elapsedMs / 1000));
 
   const header = (
     <>

@@ -9,7 +9,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {extendRest, REST_EXTENSION_SEC, togglePause} from '../../domain/training/workoutProgress';
-import {formatClock, joinDetails} from '../../i18n/format';
+import {formatDigitalDuration, joinDetails} from '../../i18n/format';
 
 const PHASE_COLORS = {
   preparation: 'warning',
@@ -38,7 +38,7 @@ export function TimerPanel({timer, setLabel, isPaused, onAction}) {
       </Text>
       <Row>
         <Text role="timer" variant="numeralLarge" style={styles.countdown}>
-          {formatClock(Math.ceil(remainingMs / 1000))}
+          {formatDigitalDuration(Math.ceil(remainingMs / 1000))}
         </Text>
         {isRest ? (
           <Button

@@ -10,7 +10,7 @@ import {Button} from '../../components/Button';
 import {Card, CardList} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
-import {ProgressRing} from '../../components/ProgressRing';
+import {RingChart} from '../../components/RingChart';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Column, Row} from '../../components/Stack';
@@ -56,12 +56,12 @@ export function WorkoutSummary({workout, exercises, progress, clearProgress, onU
         />
       }>
       <Column gap="lg" align="center" style={styles.headline}>
-        <ProgressRing
+        <RingChart
           size={112}
           color="positive"
           progress={result.completedSetCount / countSets(exercises)}>
           <Icon icon={hasSets ? Check : SkipForward} size={44} strokeWidth={3} />
-        </ProgressRing>
+        </RingChart>
         <Column gap="xs">
           <Text role="heading" variant="title" align="center">
             {t(hasSets ? 'summary.title' : 'summary.emptyTitle')}

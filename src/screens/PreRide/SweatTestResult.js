@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Stat, StatRow} from '../../components/Stat';
+import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {formatQuantity, formatValue} from '../../i18n/format';
@@ -11,7 +11,7 @@ export function SweatTestResult({result}) {
   const unit = useUnits().sweatRate;
   return (
     <>
-      <StatRow>
+      <StatGroup>
         <Stat
           label={t('sweatTest.measured')}
           unit={unit.symbol}
@@ -23,7 +23,7 @@ export function SweatTestResult({result}) {
           value={formatValue(result.sweatRateLph, unit)}
           color="accentText"
         />
-      </StatRow>
+      </StatGroup>
       <Text color="secondaryText">
         {t('sweatTest.explanation', {currentRate: formatQuantity(profile.sweatRateLph, unit)})}
       </Text>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
 import {LineChart} from '../../components/LineChart';
-import {Stat, StatRow} from '../../components/Stat';
+import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {BAND_MINIMUMS} from '../../domain/score';
 import {formatDate, formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
@@ -27,7 +27,7 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
 
   return (
     <HeroCard>
-      <StatRow>
+      <StatGroup>
         <View style={styles.selectedDay}>
           <Stat label={dayLabel} value={total ?? MISSING_VALUE_TEXT} />
         </View>
@@ -36,7 +36,7 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
           value={meanTotal === null ? MISSING_VALUE_TEXT : formatNumber(meanTotal)}
         />
         <Stat label={t('detail.pushDays')} value={pushDayCount} />
-      </StatRow>
+      </StatGroup>
       <View>
         <LineChart
           {...series}

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {Icon} from '../../components/Icon';
-import {IconTile} from '../../components/IconTile';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {TintedIcon} from '../../components/TintedIcon';
 import {Touchable} from '../../components/Touchable';
 
 /** A row with a `chip` beside its title, which wraps under the title on a narrow phone. */
@@ -10,7 +10,7 @@ export function StatusRow({icon, color, title, subtitle, chip, onPress}) {
   return (
     <Touchable onPress={onPress}>
       <Row gap="md">
-        <IconTile icon={icon} color={color} />
+        <TintedIcon icon={icon} color={color} />
         <Column isFlexible>
           <Row isWrapping>
             <Text variant="rowTitle">{title}</Text>

@@ -6,7 +6,7 @@ import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {describeSyncStatus} from '../../components/settings/describeSyncStatus';
 import {TopicHero} from '../../components/settings/TopicHero';
-import {Stat, StatRow} from '../../components/Stat';
+import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useToday} from '../../data/hooks/useClock';
@@ -39,7 +39,7 @@ export function SyncStatusScreen({navigation}) {
         </>
       }>
       <TopicHero {...describeSyncStatus(status)}>
-        <StatRow>
+        <StatGroup>
           <Stat label={t('sync.pendingCount')} value={formatNumber(status.pendingCount)} />
           {lastSyncAt ? (
             <Stat
@@ -47,7 +47,7 @@ export function SyncStatusScreen({navigation}) {
               value={toLocalTime(lastSyncAt)}
             />
           ) : null}
-        </StatRow>
+        </StatGroup>
       </TopicHero>
       {rejections.length > 0 ? (
         <CardList>

@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon} from '../../components/Icon';
-import {ProgressRing} from '../../components/ProgressRing';
 import {BAND_COLORS} from '../../components/readiness/bandColors';
+import {RingChart} from '../../components/RingChart';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {MISSING_VALUE_TEXT} from '../../i18n/format';
@@ -15,7 +15,7 @@ export function ScoreRing({score, isLocked, isCompact, onPress}) {
     : t('score.emptyRingLabel');
   return (
     <Touchable aria-label={label} accessibilityHint={t('score.ringHint')} onPress={onPress}>
-      <ProgressRing
+      <RingChart
         progress={(score?.total ?? 0) / 100}
         color={BAND_COLORS[score?.band] ?? 'fill'}
         size={isCompact ? 108 : 148}>
@@ -37,7 +37,7 @@ export function ScoreRing({score, isLocked, isCompact, onPress}) {
           style={styles.caption}>
           {t(isLocked ? 'score.history' : 'score.outOf')}
         </Text>
-      </ProgressRing>
+      </RingChart>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
 import {Column} from '../../components/Stack';
-import {Stat, StatRow} from '../../components/Stat';
+import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {DurationBars} from '../../components/training/DurationBars';
 import {addDays, getWeekStart} from '../../domain/dates';
@@ -33,7 +33,7 @@ export function RecentWeeksCard({snapshot, today}) {
         <Text variant="overline" color="secondaryText">
           {t('history.recentWeeks', {count: WEEK_COUNT})}
         </Text>
-        <StatRow>
+        <StatGroup>
           <Stat label={t('stats.workouts')} value={total.doneCount} />
           <Stat label={t('stats.rides')} value={total.rideCount} />
           <Stat
@@ -41,7 +41,7 @@ export function RecentWeeksCard({snapshot, today}) {
             unit={t('units.hours')}
             value={formatNumber(total.durationMin / 60, 1)}
           />
-        </StatRow>
+        </StatGroup>
       </Column>
       <Column gap="sm">
         <Text variant="caption" color="secondaryText">

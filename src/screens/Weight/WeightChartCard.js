@@ -3,7 +3,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
 import {LineChart} from '../../components/LineChart';
-import {Stat, StatRow} from '../../components/Stat';
+import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useWeightHistory} from '../../data/hooks/food/useWeights';
 import {useToday} from '../../data/hooks/useClock';
@@ -48,7 +48,7 @@ export function WeightChartCard({dayCount}) {
 
   return (
     <HeroCard>
-      <StatRow>
+      <StatGroup>
         <Stat
           label={dayName}
           unit={unit.symbol}
@@ -61,7 +61,7 @@ export function WeightChartCard({dayCount}) {
             value={formatSignedNumber(unit.toDisplay(changeKg), 1)}
           />
         )}
-      </StatRow>
+      </StatGroup>
       {series ? (
         <LineChart
           {...series}

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {applyAlpha, RADII, useTheme} from '../theme';
 import {Icon} from './Icon';
 
-export function IconTile({icon, color = 'accentText'}) {
+export function TintedIcon({icon, color = 'accentText'}) {
   const {colors} = useTheme();
   return (
     <View style={[styles.tile, {backgroundColor: applyAlpha(colors[color], 0.14)}]}>

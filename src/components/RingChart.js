@@ -8,7 +8,7 @@ const GLOW_MARGIN = 20;
 const FILL_DURATION_MS = 700;
 
 /** A ring filled to `progress` (0 to 1), with `children` at its center. */
-export function ProgressRing({progress, color, size = 148, children}) {
+export function RingChart({progress, color, size = 148, children}) {
   const {colors} = useTheme();
   const end = useSharedValue(0);
 
