@@ -26,7 +26,7 @@ MAX_GROUPS_PER_USER = 20
 async def create_group(
     context: AppContext, session: AsyncSession, user_id: UUID, name: str
 ) -> Group:
-    """Return the user's own group of this name if it exists, so that a retry adds no second one."""
+    """Return the user's own group of this name if it exists, so that a retry adds none."""
     statement = select(Group).where(Group.owner_id == user_id, Group.name == name)
     if existing_group := await session.scalar(statement):
         return existing_group
