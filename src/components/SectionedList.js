@@ -4,6 +4,8 @@ import {usePullToRefresh} from './usePullToRefresh';
 
 // The default keeps the visible rows in place, which scrolls the hero away when rows are inserted.
 const SCROLL_ANCHORING = {disabled: true};
+// About three rows beyond each edge, which bounds the cost of opening a long list.
+const DRAW_DISTANCE = 200;
 
 const getItemKey = item => item.id;
 const getItemType = item => item.type;
@@ -15,6 +17,7 @@ export function SectionedList({onRefresh, ...listProps}) {
     <FlashList
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={SCREEN_PADDING}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       {...refreshProps}
