@@ -1,4 +1,4 @@
-"""Barcode normalisation to GTIN-14. The app's src/domain/food/barcode.js passes the same test cases."""
+"""Barcode normalisation to GTIN-14. src/domain/food/barcode.js passes the same test cases."""
 
 import re
 
