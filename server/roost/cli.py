@@ -19,6 +19,9 @@ from roost.worker import run_worker_process
 
 # On a busy host, uvicorn's default of 5 seconds kills each process before it finishes importing.
 PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+# Longer than the idle timeout of a proxy or client, which would otherwise send a request on a
+# connection that the server is closing.
+KEEP_ALIVE_TIMEOUT_SECONDS = 620
 
 app = typer.Typer(help="The Roost server.", add_completion=False, pretty_exceptions_enable=False)
 app.command("import-foods")(run_food_import)
@@ -42,6 +45,7 @@ def serve_api(
         port=port,
         workers=workers,
         timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         log_config=None,
         access_log=False,
     )
