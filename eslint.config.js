@@ -30,6 +30,15 @@ const layerZones = Object.entries(LAYER_IMPORTS).map(([layer, allowedLayers]) =>
     .map(other => `./src/${other}`),
 }));
 
+/** In src/domain/, the root modules and records/ are the lowest layer, and derivation/ the highest. */
+const domainZones = [
+  {
+    target: ['./src/domain/*.js', './src/domain/records/**'],
+    from: './src/domain/!(records)/**/*.js',
+  },
+  {target: './src/domain/!(derivation)/**', from: './src/domain/derivation/**'},
+];
+
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const COLOR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
@@ -86,7 +95,7 @@ module.exports = [
       'import/no-cycle': ['error', {ignoreExternal: true}],
       'import/no-restricted-paths': [
         'error',
-        {zones: [...layerZones, {target: './src', from: ['./dev', './test']}]},
+        {zones: [...layerZones, ...domainZones, {target: './src', from: ['./dev', './test']}]},
       ],
       'no-console': ['error', {allow: ['error']}],
       'no-restricted-globals': [

@@ -1,6 +1,6 @@
 import {addDays, listDates} from '../../src/domain/dates';
+import {buildRangeChanges} from '../../src/domain/derivation/derivedRecords';
 import {getSlotId} from '../../src/domain/readiness/slots';
-import {createRangeChanges} from '../../src/domain/records/derivedRecords';
 import {createSnapshot} from '../../src/domain/records/recordSnapshot';
 import {clamp} from '../../src/domain/statistics';
 
@@ -86,7 +86,7 @@ export function createDerivedHistory({records, today}) {
   for (let index = 0; index < dates.length; index += BATCH_DAY_COUNT) {
     const range = {startDate: dates[index], endDate: dates[index + BATCH_DAY_COUNT - 1] ?? today};
     snapshot = snapshot.applyChanges(
-      createRangeChanges({snapshot, ...range, today, currentSlot: 'morning'}),
+      buildRangeChanges({snapshot, ...range, today, currentSlot: 'morning'}),
     );
   }
   return ['targets', 'scores'].flatMap(collection =>

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {createDerivedChanges} from '../../domain/records/derivedRecords';
+import {buildDerivedChanges} from '../../domain/derivation/derivedRecords';
 import {useAccount} from './useAccount';
 
 /**
@@ -12,7 +12,7 @@ export function useSaveRecords() {
     buildChanges =>
       records.save(snapshot => {
         const changes = buildChanges(snapshot);
-        return [...changes, ...createDerivedChanges({snapshot, changes, now: new Date()})];
+        return [...changes, ...buildDerivedChanges({snapshot, changes, now: new Date()})];
       }),
     [records],
   );

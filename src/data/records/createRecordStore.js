@@ -76,8 +76,8 @@ export function createRecordStore({storage}) {
       waitUntilFullyLoaded().catch(() => {});
     },
 
-    /** Stores the changes that `createChanges(snapshot)` returns: all of them or none. */
-    save: createChanges => enqueueAfterFullLoad(() => replica.saveChanges(createChanges)),
+    /** Stores the changes that `buildChanges(snapshot)` returns: all of them or none. */
+    save: buildChanges => enqueueAfterFullLoad(() => replica.saveChanges(buildChanges)),
 
     dismissRejection: mutationId =>
       enqueueAfterFullLoad(() => replica.dismissRejection(mutationId)),

@@ -8,7 +8,7 @@ function diffFields(serverFields, localFields) {
   );
 }
 
-function createRecoveryChange(localRecord, serverRecord) {
+function buildRecoveryChange(localRecord, serverRecord) {
   if (serverRecord && serverRecord.version >= localRecord.version) {
     return null;
   }
@@ -27,9 +27,9 @@ function createRecoveryChange(localRecord, serverRecord) {
  * Returns the changes that the server confirmed to this phone and then lost in a restore. Versions
  * keep rising across a restore, so a record written after it is never overwritten.
  */
-export function createRecoveryChanges({localRecords, serverRecords}) {
+export function buildRecoveryChanges({localRecords, serverRecords}) {
   const serverRecordsByKey = new Map(serverRecords.map(record => [getRecordKey(record), record]));
   return localRecords
-    .map(record => createRecoveryChange(record, serverRecordsByKey.get(getRecordKey(record))))
+    .map(record => buildRecoveryChange(record, serverRecordsByKey.get(getRecordKey(record))))
     .filter(Boolean);
 }

@@ -3,7 +3,7 @@ import {createSnapshot} from '../../domain/records/recordSnapshot';
 import {loadCheckpoint} from './checkpoint';
 import {loadOutbox} from './outbox';
 import {rebaseSnapshot} from './rebaseSnapshot';
-import {createRecoveryChanges} from './recoveryChanges';
+import {buildRecoveryChanges} from './recoveryChanges';
 import {createShards} from './shards';
 
 // Covers the 30-day score chart and the 14-day heart rate baseline before it.
@@ -49,8 +49,8 @@ export async function loadReplica(jsonStorage, today) {
       }
     },
 
-    async saveChanges(createChanges) {
-      const addition = outbox.stageChanges(createChanges(snapshot));
+    async saveChanges(buildChanges) {
+      const addition = outbox.stageChanges(buildChanges(snapshot));
       const nextSnapshot = snapshot.applyChanges(addition.mutations);
       await writeTransaction(addition);
       snapshot = nextSnapshot;
@@ -79,7 +79,7 @@ export async function loadReplica(jsonStorage, today) {
 
     async applyFullPull(response) {
       const localRecords = shards.listRecords();
-      const changes = createRecoveryChanges({localRecords, serverRecords: response.records});
+      const changes = buildRecoveryChanges({localRecords, serverRecords: response.records});
       // Pending mutations were made on top of the lost changes, so they are sent after them.
       const recovery = outbox.stageChanges(changes, {isPrepended: true});
       const replacement = shards.stageReplacement(response.records);

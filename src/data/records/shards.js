@@ -1,7 +1,7 @@
 // Confirmed records are kept as the server sent them: {collection, id, version, isDeleted, fields}.
 // A shard is one month of them, stored in chunks under the keys `shard:<name>:<chunk index>`.
 import {groupItems} from '../../domain/groupItems';
-import {getRecordDate} from '../../domain/records/recordFields';
+import {getRecordDate} from '../../domain/records/collections';
 import {splitIntoChunks} from './chunks';
 import {CORRUPT_VALUE} from './jsonStorage';
 import {getRecordKey} from './recordKey';
@@ -19,7 +19,7 @@ function getShardName(record) {
   if (record.isDeleted) {
     return TOMBSTONE_SHARD_PREFIX + Math.floor(record.version / VERSIONS_PER_TOMBSTONE_SHARD);
   }
-  return getRecordDate(record.fields)?.slice(0, 7) ?? UNDATED_SHARD;
+  return getRecordDate(record.collection, record.fields)?.slice(0, 7) ?? UNDATED_SHARD;
 }
 
 /**

@@ -1,5 +1,5 @@
 import {getProfile} from '../profile';
-import {calculateTargets, calculateTargetsFromTerms, getTargetBreakdown} from '../targets';
+import {calculateTargets, calculateTargetsFromTerms, getTargetBreakdown} from './targets';
 import {getAdjustmentKcal} from './weightTrend';
 
 function findWeightKgOnDate(snapshot, date) {

@@ -1,4 +1,4 @@
-import {calculateScore, FULL_SLEEP_HOURS, SUB_SCORE_NAMES, SUB_SCORE_WEIGHTS} from '../score';
+import {calculateScore, FULL_SLEEP_HOURS, SUB_SCORE_NAMES, SUB_SCORE_WEIGHTS} from './score';
 import {findReading, isInputRecorded, listSlotCheckIns} from './scoreInputs';
 import {calculateWaterTargetMl} from './water';
 

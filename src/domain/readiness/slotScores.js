@@ -2,7 +2,7 @@
 // values passed to calculateScore, and the Score fields, which are null when there is no data.
 import {addDays, toLocalDate} from '../dates';
 import {getProfile} from '../profile';
-import {calculateScore} from '../score';
+import {calculateScore} from './score';
 import {createInputGatherer, listSlotCheckIns, MEAN_DAY_COUNT} from './scoreInputs';
 import {getCurrentSlot, getSlotId} from './slots';
 

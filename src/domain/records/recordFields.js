@@ -1,8 +1,3 @@
-/** Returns the calendar day that a record belongs to, or null if the record is undated. */
-export function getRecordDate(fields) {
-  return fields.date ?? fields.weekStart ?? fields.dateTime?.slice(0, 10) ?? null;
-}
-
 /**
  * Returns the fields of a record after `change`, by the same rules as the server. `fields` and the
  * result are undefined for a record that does not exist.

@@ -4,7 +4,8 @@
 // `datesById` lists every date that an id has had. It is never copied: related snapshots share it,
 // which is safe because it only grows and a lookup confirms each date in its own `months`.
 import {groupItems} from '../groupItems';
-import {applyChangeToFields, getRecordDate} from './recordFields';
+import {getRecordDate} from './collections';
+import {applyChangeToFields} from './recordFields';
 
 const UNDATED = '';
 const NO_RECORDS = Object.freeze([]);
@@ -12,7 +13,6 @@ const EMPTY_INDEX = {months: new Map(), datesById: new Map()};
 
 const allRecordsByIndex = new WeakMap();
 
-const getDateKey = record => getRecordDate(record) ?? UNDATED;
 const getMonth = date => date.slice(0, 7);
 const compareIds = (first, second) => (first.id < second.id ? -1 : 1);
 
@@ -47,7 +47,8 @@ function getWritableChild(parent, originalParent, key, copyChild) {
   return parent.get(key);
 }
 
-function applyChangesToIndex(original, changes) {
+function applyChangesToIndex(original, collection, changes) {
+  const getDateKey = record => getRecordDate(collection, record) ?? UNDATED;
   const months = new Map(original.months);
   const index = {months, datesById: original === EMPTY_INDEX ? new Map() : original.datesById};
   const changedDays = [];
@@ -142,7 +143,8 @@ function createSnapshotFromIndexes(indexes) {
       const nextIndexes = new Map(indexes);
       const changesByCollection = groupItems(changes, change => change.collection);
       changesByCollection.forEach((collectionChanges, collection) => {
-        nextIndexes.set(collection, applyChangesToIndex(getIndex(collection), collectionChanges));
+        const index = applyChangesToIndex(getIndex(collection), collection, collectionChanges);
+        nextIndexes.set(collection, index);
       });
       return createSnapshotFromIndexes(nextIndexes);
     },

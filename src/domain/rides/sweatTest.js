@@ -1,6 +1,6 @@
 import fieldBounds from '../fieldBounds.json';
-import {calculateSweatFactor} from '../hydration';
 import {roundToDecimals} from '../units';
+import {calculateSweatFactor} from './hydration';
 
 /**
  * Returns the rate measured on a ride and the `sweatRateLph` for the profile. The latter is divided

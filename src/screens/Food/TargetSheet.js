@@ -13,7 +13,7 @@ import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
-import {ADULT_AGE} from '../../domain/targets';
+import {ADULT_AGE} from '../../domain/food/targets';
 import {formatDate, formatNumber, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 

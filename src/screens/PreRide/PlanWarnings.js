@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {MAX_FLUID_ML_PER_HOUR, MAX_MAGNESIUM_MG} from '../../domain/hydration';
+import {MAX_FLUID_ML_PER_HOUR, MAX_MAGNESIUM_MG} from '../../domain/rides/hydration';
 import {calculateFluidDeficit} from '../../domain/rides/intakeSchedule';
 import {formatNumber, formatQuantity} from '../../i18n/format';
 

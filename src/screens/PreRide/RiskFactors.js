@@ -7,7 +7,7 @@ import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {MAX_RISK_PCT} from '../../domain/hydration';
+import {MAX_RISK_PCT} from '../../domain/rides/hydration';
 import {formatQuantity} from '../../i18n/format';
 
 const FACTOR_APPEARANCE = {

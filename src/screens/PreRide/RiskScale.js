@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {RISK_COLORS} from '../../components/rides/rideAppearance';
-import {RISK_LEVELS} from '../../domain/hydration';
+import {RISK_LEVELS} from '../../domain/rides/hydration';
 import {createStyleHook, RADII, useTheme} from '../../theme';
 
 const MARKER_SIZE = 20;

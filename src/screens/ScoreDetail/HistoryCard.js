@@ -5,7 +5,7 @@ import {HeroCard} from '../../components/HeroCard';
 import {LineChart} from '../../components/LineChart';
 import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
-import {BAND_MINIMUMS} from '../../domain/score';
+import {BAND_MINIMUMS} from '../../domain/readiness/score';
 import {formatDate, formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {SPACING} from '../../theme';
 

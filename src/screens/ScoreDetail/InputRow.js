@@ -8,8 +8,8 @@ import {ListRow} from '../../components/ListRow';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
+import {getEffectiveWeight} from '../../domain/readiness/score';
 import {calculateWaterTargetMl} from '../../domain/readiness/water';
-import {getEffectiveWeight} from '../../domain/score';
 import {
   formatDuration,
   formatNumber,

@@ -15,8 +15,8 @@ import {
 } from '../../data/hooks/readiness/useScores';
 import {useToday} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
+import {SUB_SCORE_NAMES} from '../../domain/readiness/score';
 import {SLOTS} from '../../domain/readiness/slots';
-import {SUB_SCORE_NAMES} from '../../domain/score';
 import {DaySelector} from './DaySelector';
 import {HistoryCard} from './HistoryCard';
 import {ImprovementCard} from './ImprovementCard';

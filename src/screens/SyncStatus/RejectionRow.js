@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {useRecords} from '../../data/hooks/useRecords';
-import {getRecordDate} from '../../domain/records/recordFields';
+import {getRecordDate} from '../../domain/records/collections';
 import {formatDate, joinDetails} from '../../i18n/format';
 
 /** The rejection of a corrupt outbox entry has no `collection`, `operation` or `fields`. */
@@ -13,7 +13,7 @@ export function RejectionRow({rejection, onDismiss}) {
   const record = useRecords(snapshot => snapshot.getRecord(collection, id));
 
   const fields = {...rejection.fields, ...record};
-  const date = getRecordDate(fields);
+  const date = getRecordDate(collection, fields);
   const title = joinDetails(
     fields.name || t([`sync.collections.${collection}`, 'sync.collections.unknown']),
     date && formatDate(date, 'short'),

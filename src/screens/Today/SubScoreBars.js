@@ -3,7 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Stat} from '../../components/Stat';
-import {SUB_SCORE_NAMES} from '../../domain/score';
+import {SUB_SCORE_NAMES} from '../../domain/readiness/score';
 import {MISSING_VALUE_TEXT} from '../../i18n/format';
 
 const TWO_COLUMN_FONT_SCALE = 1.15;

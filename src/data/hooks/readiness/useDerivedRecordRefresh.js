@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {createRefreshChanges} from '../../../domain/records/derivedRecords';
+import {buildRefreshChanges} from '../../../domain/derivation/derivedRecords';
 import {useAccount} from '../useAccount';
 import {useToday} from '../useClock';
 import {useEntitlement} from '../useEntitlement';
@@ -20,7 +20,7 @@ export function useDerivedRecordRefresh() {
     // other formulas reverted, would never terminate.
     let previousChangesJson;
     const buildChanges = snapshot => {
-      const changes = createRefreshChanges({snapshot, now: new Date()});
+      const changes = buildRefreshChanges({snapshot, now: new Date()});
       const changesJson = JSON.stringify(changes);
       if (changes.length === 0 || changesJson === previousChangesJson) {
         return [];

@@ -1,6 +1,6 @@
 import {evaluateHeartRate, findHeartRateRide} from '../../../domain/connections/heartRateIntensity';
-import {calculateHydrationPlan} from '../../../domain/hydration';
 import {getLatestRecoveryScore} from '../../../domain/readiness/slotScores';
+import {calculateHydrationPlan} from '../../../domain/rides/hydration';
 import {hasRideConditions} from '../../../domain/rides/rides';
 import {useToday} from '../useClock';
 import {useEntitlement} from '../useEntitlement';

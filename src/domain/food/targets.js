@@ -1,5 +1,5 @@
-import {getRideDurationMin, isRideCounted} from './rides/rides';
-import {sumValues} from './statistics';
+import {getRideDurationMin, isRideCounted} from '../rides/rides';
+import {sumValues} from '../statistics';
 
 const ACTIVITY_FACTOR = 1.4;
 const SEX_OFFSET_KCAL = {male: 5, female: -161};

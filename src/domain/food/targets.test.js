@@ -1,4 +1,4 @@
-import {createProfileRecord} from '../../dev/history/sampleProfile';
+import {createProfileRecord} from '../../../dev/history/sampleProfile';
 import {calculateTargets, getTargetBreakdown} from './targets';
 
 const PLANNED_RIDE = {status: 'planned', plannedMin: 120, intensity: 3};

@@ -1,5 +1,5 @@
-import {clamp, sumValues} from './statistics';
-import {roundToDecimals} from './units';
+import {clamp, sumValues} from '../statistics';
+import {roundToDecimals} from '../units';
 
 export const MAX_RISK_PCT = 95;
 export const MAX_FLUID_ML_PER_HOUR = 1400;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import fieldBounds from './fieldBounds.json';
+import fieldBounds from '../fieldBounds.json';
+import {sumValues} from '../statistics';
 import {calculateHydrationPlan} from './hydration';
 import {
   calculateDrinkInterval,
@@ -7,8 +8,7 @@ import {
   countRefills,
   INTAKE_FIELDS,
   splitIntakeByHour,
-} from './rides/intakeSchedule';
-import {sumValues} from './statistics';
+} from './intakeSchedule';
 
 const {Profile, Ride} = fieldBounds;
 

@@ -7,8 +7,8 @@ import {
   OPTIMAL_READINGS,
 } from '../../../test/readinessRecords';
 import {getDayTargets} from '../food/dayTargets';
-import {createDerivedChanges, createRefreshChanges} from './derivedRecords';
-import {createSnapshot} from './recordSnapshot';
+import {createSnapshot} from '../records/recordSnapshot';
+import {buildDerivedChanges, buildRefreshChanges} from './derivedRecords';
 
 const TUESDAY = '2027-06-15';
 const WEDNESDAY = '2027-06-16';
@@ -22,12 +22,12 @@ const getWeightKg = snapshot => snapshot.getRecord('profiles', 'me').weightKg;
 /** Applies `records` (created unless they name an operation) and their derived changes. */
 function saveRecords(snapshot, date, records) {
   const changes = records.map(record => ({operation: 'create', ...record}));
-  const derivedChanges = createDerivedChanges({snapshot, changes, now: toInstant(date)});
+  const derivedChanges = buildDerivedChanges({snapshot, changes, now: toInstant(date)});
   return snapshot.applyChanges([...changes, ...derivedChanges]);
 }
 
 const refreshSnapshot = (snapshot, now) =>
-  snapshot.applyChanges(createRefreshChanges({snapshot, now}));
+  snapshot.applyChanges(buildRefreshChanges({snapshot, now}));
 
 const onboarded = saveRecords(createSnapshot(), '2027-06-01', [createProfileRecord()]);
 const checkedIn = saveRecords(onboarded, TUESDAY, [TUESDAY_CHECK_IN]);
@@ -39,7 +39,7 @@ describe('a local save', () => {
 
   test('a change that alters no value derives nothing', () => {
     const changes = [{operation: 'create', ...buildDrink(TUESDAY, 250)}];
-    expect(createDerivedChanges({snapshot: checkedIn, changes, now: toInstant(TUESDAY)})).toEqual(
+    expect(buildDerivedChanges({snapshot: checkedIn, changes, now: toInstant(TUESDAY)})).toEqual(
       [],
     );
   });
@@ -134,7 +134,7 @@ describe('weight and goal', () => {
   });
 });
 
-describe('createRefreshChanges', () => {
+describe('buildRefreshChanges', () => {
   const EVENING = toInstant(TUESDAY, '18:00');
 
   test('stores the evening score once its slot has started', () => {
@@ -164,12 +164,12 @@ describe('createRefreshChanges', () => {
 
   test('a phone in the morning slot keeps the evening score of a phone further east', () => {
     const snapshot = refreshSnapshot(checkedIn, EVENING);
-    expect(createRefreshChanges({snapshot, now: toInstant(TUESDAY)})).toEqual([]);
+    expect(buildRefreshChanges({snapshot, now: toInstant(TUESDAY)})).toEqual([]);
   });
 
   test('two phones on different dates converge after one exchange', () => {
     const east = saveRecords(checkedIn, WEDNESDAY, [buildWeightEntry(WEDNESDAY, 90)]);
     const snapshot = refreshSnapshot(east, EVENING);
-    expect(createRefreshChanges({snapshot, now: toInstant(WEDNESDAY)})).toEqual([]);
+    expect(buildRefreshChanges({snapshot, now: toInstant(WEDNESDAY)})).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import {getProfile, PROFILE_ID} from '../profile';
-import {buildCreateChange} from './recordChanges';
+import {buildCreateChange} from '../records/recordChanges';
 
 const updateProfile = fields => ({
   operation: 'update',
@@ -8,7 +8,7 @@ const updateProfile = fields => ({
   fields,
 });
 
-function createWeightChanges({previousSnapshot, snapshot, today}) {
+function buildWeightChanges({previousSnapshot, snapshot, today}) {
   const {weightKg} = getProfile(snapshot);
   const latestEntry = snapshot.listAll('weightEntries').at(-1);
   if (weightKg === latestEntry?.kg) {
@@ -26,12 +26,12 @@ function createWeightChanges({previousSnapshot, snapshot, today}) {
  * Returns the changes that keep the profile's weight equal to the latest weight entry, and that
  * reset the weight-trend adjustment when the goal differs between the two snapshots.
  */
-export function createProfileChanges({previousSnapshot, snapshot, today}) {
+export function buildProfileChanges({previousSnapshot, snapshot, today}) {
   const {goal, goalStartDate} = getProfile(snapshot);
   const previousGoal = getProfile(previousSnapshot)?.goal ?? goal;
   const isResetNeeded = goal !== previousGoal && goalStartDate !== today;
   return [
-    ...createWeightChanges({previousSnapshot, snapshot, today}),
+    ...buildWeightChanges({previousSnapshot, snapshot, today}),
     ...(isResetNeeded ? [updateProfile({goalStartDate: today})] : []),
   ];
 }

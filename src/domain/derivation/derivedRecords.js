@@ -3,23 +3,15 @@
 import {addDays, listDates, toLocalDate} from '../dates';
 import {getTargetFields} from '../food/dayTargets';
 import {getProfile} from '../profile';
-import {BASELINE_DAY_COUNT, listSlotCheckIns, MEAN_DAY_COUNT} from '../readiness/scoreInputs';
+import {listSlotCheckIns} from '../readiness/scoreInputs';
 import {getCurrentSlot, getSlotId, SLOTS} from '../readiness/slots';
 import {createScoreEvaluator} from '../readiness/slotScores';
-import {createProfileChanges} from './profileChanges';
-import {getRecordDate} from './recordFields';
+import {getCollection, getRecordDate} from '../records/collections';
+import {buildProfileChanges} from './profileChanges';
 
 const REFRESH_DAY_COUNT = 14;
 
-/** For each input collection, the number of following days whose scores can depend on a record. */
-const DEPENDENT_DAY_COUNTS = {
-  checkIns: BASELINE_DAY_COUNT,
-  drinks: MEAN_DAY_COUNT,
-  foodEntries: MEAN_DAY_COUNT,
-  rides: 1,
-};
-
-function createUpsertChanges(snapshot, collection, id, fields) {
+function buildUpsertChanges(snapshot, collection, id, fields) {
   const stored = snapshot.getRecord(collection, id);
   if (stored && Object.keys(fields).every(name => fields[name] === (stored[name] ?? null))) {
     return [];
@@ -41,13 +33,13 @@ function isTargetRequired(snapshot, date) {
  * Returns the changes that make the stored targets and scores from `startDate` to `endDate` match
  * the inputs in `snapshot`. A score is stored when its slot has started and its day has a check-in.
  */
-export function createRangeChanges({snapshot, startDate, endDate, today, currentSlot}) {
+export function buildRangeChanges({snapshot, startDate, endDate, today, currentSlot}) {
   // The morning score of `startDate` uses the target of the day before.
   const dates = listDates(addDays(startDate, -1), endDate);
   const targetChanges = dates
     .filter(date => isTargetRequired(snapshot, date))
     .flatMap(date =>
-      createUpsertChanges(snapshot, 'targets', date, getTargetFields({snapshot, date, today})),
+      buildUpsertChanges(snapshot, 'targets', date, getTargetFields({snapshot, date, today})),
     );
   const evaluate = createScoreEvaluator({
     snapshot: snapshot.applyChanges(targetChanges),
@@ -56,7 +48,7 @@ export function createRangeChanges({snapshot, startDate, endDate, today, current
     today,
   });
 
-  function createScoreChanges(date, slot) {
+  function buildScoreChanges(date, slot) {
     const id = getSlotId(date, slot);
     const isStored = snapshot.getRecord('scores', id) !== undefined;
     const checkIns = listSlotCheckIns(snapshot, date, slot);
@@ -64,31 +56,32 @@ export function createRangeChanges({snapshot, startDate, endDate, today, current
       date < today || currentSlot === 'evening' || isStored || checkIns.at(-1)?.slot === slot;
     const score = hasSlotStarted && checkIns.length > 0 ? evaluate(date, slot).score : null;
     if (score) {
-      return createUpsertChanges(snapshot, 'scores', id, score);
+      return buildUpsertChanges(snapshot, 'scores', id, score);
     }
     return isStored ? [{operation: 'delete', collection: 'scores', id}] : [];
   }
 
   const scoreChanges = dates
     .slice(1)
-    .flatMap(date => SLOTS.flatMap(slot => createScoreChanges(date, slot)));
+    .flatMap(date => SLOTS.flatMap(slot => buildScoreChanges(date, slot)));
   return [...targetChanges, ...scoreChanges];
 }
 
 /** Lists the date ranges that `change` affects, before and after it is applied. */
 function listAffectedRanges({collection, id}, snapshots, today) {
-  if (collection === 'profiles' || collection === 'weightEntries') {
+  const {affectsProfile, derivedDayCount} = getCollection(collection);
+  if (affectsProfile) {
     return [{startDate: today, endDate: today}];
   }
-  if (!(collection in DEPENDENT_DAY_COUNTS)) {
+  if (derivedDayCount === undefined) {
     return [];
   }
   return snapshots
     .map(snapshot => snapshot.getRecord(collection, id))
-    .filter(record => record && getRecordDate(record) <= today)
+    .filter(record => record && getRecordDate(collection, record) <= today)
     .map(record => {
-      const startDate = getRecordDate(record);
-      const lastDate = addDays(startDate, DEPENDENT_DAY_COUNTS[collection]);
+      const startDate = getRecordDate(collection, record);
+      const lastDate = addDays(startDate, derivedDayCount);
       return {startDate, endDate: lastDate < today ? lastDate : today};
     });
 }
@@ -108,17 +101,17 @@ function mergeRanges(ranges) {
   return mergedRanges;
 }
 
-function createChangesForRanges({previousSnapshot, snapshot, ranges, now}) {
+function buildChangesForRanges({previousSnapshot, snapshot, ranges, now}) {
   const profile = getProfile(snapshot);
   if (!profile || ranges.length === 0) {
     return [];
   }
   const today = toLocalDate(now);
   const currentSlot = getCurrentSlot(profile, now);
-  const derivedChanges = createProfileChanges({previousSnapshot, snapshot, today});
+  const derivedChanges = buildProfileChanges({previousSnapshot, snapshot, today});
   let currentSnapshot = snapshot.applyChanges(derivedChanges);
   mergeRanges(ranges).forEach(range => {
-    const changes = createRangeChanges({snapshot: currentSnapshot, ...range, today, currentSlot});
+    const changes = buildRangeChanges({snapshot: currentSnapshot, ...range, today, currentSlot});
     currentSnapshot = currentSnapshot.applyChanges(changes);
     derivedChanges.push(...changes);
   });
@@ -129,21 +122,21 @@ function createChangesForRanges({previousSnapshot, snapshot, ranges, now}) {
  * Returns the score, target, profile and weight entry changes that `changes` cause. `snapshot` is
  * the state before `changes`.
  */
-export function createDerivedChanges({snapshot: previousSnapshot, changes, now}) {
+export function buildDerivedChanges({snapshot: previousSnapshot, changes, now}) {
   const snapshot = previousSnapshot.applyChanges(changes);
   const today = toLocalDate(now);
   const ranges = changes.flatMap(change =>
     listAffectedRanges(change, [previousSnapshot, snapshot], today),
   );
-  return createChangesForRanges({previousSnapshot, snapshot, ranges, now});
+  return buildChangesForRanges({previousSnapshot, snapshot, ranges, now});
 }
 
 /**
  * Returns the changes that update the last 14 days after an event other than a local save: records
  * pulled from another phone, a new slot or a new day.
  */
-export function createRefreshChanges({snapshot, now}) {
+export function buildRefreshChanges({snapshot, now}) {
   const today = toLocalDate(now);
   const ranges = [{startDate: addDays(today, -REFRESH_DAY_COUNT), endDate: today}];
-  return createChangesForRanges({previousSnapshot: snapshot, snapshot, ranges, now});
+  return buildChangesForRanges({previousSnapshot: snapshot, snapshot, ranges, now});
 }

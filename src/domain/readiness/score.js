@@ -1,5 +1,5 @@
-import {calculateWaterTargetMl} from './readiness/water';
-import {clamp, sumValues} from './statistics';
+import {clamp, sumValues} from '../statistics';
+import {calculateWaterTargetMl} from './water';
 
 export const SUB_SCORE_WEIGHTS = {sleep: 0.35, recovery: 0.3, hydration: 0.15, nutrition: 0.2};
 export const SUB_SCORE_NAMES = Object.keys(SUB_SCORE_WEIGHTS);
