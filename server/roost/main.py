@@ -6,6 +6,7 @@ from typing import Any
 
 import socketio
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
@@ -55,6 +56,8 @@ ROUTERS = [
 ]
 # Overrides of the default body size limit.
 MAX_BODY_BYTES_BY_PATH: dict[str, int] = {MEAL_PATH: MAX_MEAL_BODY_BYTES}
+# On a page of records, the default of 9 takes six times as long for 15% fewer bytes.
+GZIP_LEVEL = 3
 
 
 @asynccontextmanager
@@ -87,6 +90,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.context = context
     app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.sockets.server))
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(AccessLogMiddleware)
     register_error_handler(app)
     return app
