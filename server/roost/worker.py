@@ -7,6 +7,7 @@ from contextlib import suppress
 from typing import Any
 
 from arq import Retry, Worker
+from arq.cron import CronJob, cron
 from arq.worker import Function, func
 from redis.exceptions import RedisError
 
@@ -29,6 +30,8 @@ JOBS: list[Job[...]] = [
     revoke_strava_token,
     send_invitation,
 ]
+# Each runs when a worker starts and then hourly, in one worker. A failed run is not retried.
+PERIODIC_JOBS: list[Job[[]]] = []
 
 # With delays that double from 1 second to 1 hour, the attempts span about 18 hours.
 MAX_ATTEMPT_COUNT = 30
@@ -54,6 +57,16 @@ def _create_arq_function(context: AppContext, job: Job[...]) -> Function:
     return func(run_job, name=job.__name__)  # type: ignore[arg-type]
 
 
+def _create_cron_job(context: AppContext, job: Job[[]]) -> CronJob:
+    async def run_job(arq_context: dict[str, Any]) -> None:
+        try:
+            await job(context)
+        except Exception:
+            logger.exception("Periodic job %s failed", job.__name__)
+
+    return cron(run_job, name=job.__name__, minute=0, run_at_startup=True)  # type: ignore[arg-type]
+
+
 async def run_worker(context: AppContext, redis_url: str) -> None:
     """Process jobs until cancelled. arq stops at a Redis error, so this starts it again."""
     redis = create_arq_client(redis_url)
@@ -61,6 +74,7 @@ async def run_worker(context: AppContext, redis_url: str) -> None:
         while True:
             worker = Worker(
                 [_create_arq_function(context, job) for job in JOBS],
+                cron_jobs=[_create_cron_job(context, job) for job in PERIODIC_JOBS],
                 redis_pool=redis,
                 max_tries=MAX_ATTEMPT_COUNT,
                 keep_result=0,

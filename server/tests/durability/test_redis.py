@@ -1,4 +1,3 @@
-import asyncio
 from dataclasses import replace
 
 import pytest
@@ -6,9 +5,9 @@ import pytest
 from roost.core.errors import RateLimitedError, ServiceUnavailableError
 from roost.core.rate_limits import RateLimiter
 from roost.providers.job_queue import ArqJobQueue
-from roost.worker import run_worker
 from tests.support.processes import wait_until
 from tests.support.sync import create_drink_mutations, get_statuses, post_sync
+from tests.support.worker import start_worker
 
 
 @pytest.fixture
@@ -25,10 +24,8 @@ def providers(providers, redis_server):
 
 @pytest.fixture
 async def worker(context, redis_server):
-    task = asyncio.create_task(run_worker(context, redis_server.url))
-    yield
-    task.cancel()
-    await asyncio.wait([task])
+    async with start_worker(context, redis_server.url):
+        yield
 
 
 async def wait_for_revoked_tokens(providers):
