@@ -48,13 +48,20 @@ export function LineChart({
     marker => hasAllMarkers || marker.isIsolated || marker.index === selectedIndex,
   );
 
+  const handleLayout = ({nativeEvent: {layout}}) => {
+    // A hidden screen measures 0 wide. Keeping the last width keeps the canvas mounted.
+    if (layout.width > 0) {
+      setWidth(layout.width);
+    }
+  };
   const handleTouch = event => onSelect(geometry.findNearestIndex(event.nativeEvent.locationX));
   const handleAccessibilityAction = ({nativeEvent}) => {
     const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
     onSelect(Math.min(points.length - 1, Math.max(0, index)));
   };
-  const selectionProps = onSelect && {
-    role: 'slider',
+  const selectionProps = {
+    // iOS has no trait for role="slider", and any `role` overrides `accessibilityRole`.
+    accessibilityRole: 'adjustable',
     'aria-valuetext': selectedText,
     accessibilityActions: [{name: 'increment'}, {name: 'decrement'}],
     onAccessibilityAction: handleAccessibilityAction,
@@ -67,11 +74,10 @@ export function LineChart({
     <Column gap="xs" style={styles.chart}>
       <View
         accessible
-        role="img"
         aria-label={label}
         style={{height}}
-        onLayout={event => setWidth(previous => event.nativeEvent.layout.width || previous)}
-        {...selectionProps}>
+        onLayout={handleLayout}
+        {...(onSelect ? selectionProps : {role: 'img'})}>
         <View style={styles.canvasFrame}>
           {width > 0 ? (
             <Canvas style={{width, height}}>
