@@ -21,6 +21,7 @@ export default defineConfig({
   use: {
     baseURL,
     launchOptions,
+    locale: 'en-GB',
     actionTimeout: 30_000,
     viewport: {width: 390, height: 844},
     contextOptions: {reducedMotion: 'reduce'},

@@ -2,6 +2,7 @@
 import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../app.json';
+import {trackDeviceClockFormat} from '../src/platform/clockFormat';
 import {platformServices} from '../src/platform/services';
 import {trackDeviceTimeZone} from '../src/platform/timeZone';
 import {DevApp} from './DevApp';
@@ -13,5 +14,6 @@ function Root() {
   return <DevApp services={services} />;
 }
 
+trackDeviceClockFormat();
 trackDeviceTimeZone();
 AppRegistry.registerComponent(appName, () => Root);

@@ -4,7 +4,7 @@ import {FieldFrame} from '../../src/components/form/FieldFrame';
 import {ListRow} from '../../src/components/ListRow';
 import {Sheet} from '../../src/components/Sheet';
 import {SwitchRow} from '../../src/components/SwitchRow';
-import {toLocalTime} from '../../src/domain/dates';
+import {formatLocalTime} from '../../src/i18n/format';
 import {devSettings} from '../devSettings';
 import {HEALTH_MODES} from '../fakeHealth';
 import {listScheduledReminders, simulateReminderPress} from '../fakeNotifications';
@@ -63,7 +63,7 @@ function ReminderRow({onClose}) {
   return reminder ? (
     <ListRow
       title="Press the next reminder"
-      subtitle={`Scheduled for ${toLocalTime(reminder.timestampMs)}`}
+      subtitle={`Scheduled for ${formatLocalTime(reminder.timestampMs)}`}
       onPress={handlePress}
     />
   ) : null;

@@ -1,7 +1,9 @@
 // The entry point of the browser preview.
 import './fastRefresh';
 import {AppRegistry} from 'react-native';
+import {usesMetricSystem} from 'react-native-localize';
 import {name as appName} from '../../app.json';
+import {trackDeviceClockFormat} from '../../src/platform/clockFormat';
 import {createSocket} from '../../src/platform/socket';
 import {createFakeCameraServices} from '../camera/fakeCamera';
 import {DevApp} from '../DevApp';
@@ -20,7 +22,11 @@ const services = {
   ...fakeNativeServices,
   ...fakeServices,
   ...createFakeCameraServices(renderMealPhoto),
-  config: {...fakeNativeServices.config, ...globalThis.previewConfig},
+  config: {
+    ...fakeNativeServices.config,
+    ...globalThis.previewConfig,
+    defaultUnitSystem: usesMetricSystem() ? 'metric' : 'imperial',
+  },
   connectivity: createFakeConnectivity(browserConnectivity),
   createSocket,
   DateTimeInput: FakeDateTimeInput,
@@ -31,6 +37,7 @@ const services = {
 // End-to-end tests switch the stand-ins through this, as the dev menu does.
 globalThis.standIns = {devSettings, simulateDeepLink, simulateForeground};
 
+trackDeviceClockFormat();
 AppRegistry.registerComponent(appName, () => DevApp);
 AppRegistry.runApplication(appName, {
   initialProps: {services},

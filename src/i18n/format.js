@@ -1,12 +1,13 @@
 import {t} from 'i18next';
 import moment from 'moment';
-import {countDaysBetween} from '../domain/dates';
+import {countDaysBetween, toLocalTime} from '../domain/dates';
 import {roundToDecimals} from '../domain/units';
 
 export const MISSING_VALUE_TEXT = '–';
 
 const RELATIVE_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
-const QUANTITY_PATTERN = /\d (fl oz|ml|L|kg|lb|km|mi|ft|cm|m|mg|g|kcal|bpm|h|min|s|°[CF])\b|fl oz/g;
+const QUANTITY_PATTERN =
+  /\d (fl oz|ml|L|kg|lb|km|mi|ft|cm|m|mg|g|kcal|bpm|h|min|s|°[CF]|AM|PM)\b|fl oz/g;
 const DATE_FORMATS = {
   full: 'dddd D MMMM',
   medium: 'ddd D MMM',
@@ -19,6 +20,8 @@ const DATE_FORMATS = {
   weekday: 'dddd',
   weekdayShort: 'ddd',
 };
+
+let is24HourClock = true;
 
 /** Formats with thousands separators and at most `decimals` fraction digits. */
 export function formatNumber(value, decimals = 0) {
@@ -70,6 +73,25 @@ export function formatDigitalDuration(unitCount) {
 /** Formats a YYYY-MM-DD date or an instant. `formatName` is a key of DATE_FORMATS. */
 export function formatDate(date, formatName) {
   return moment(date).format(DATE_FORMATS[formatName]);
+}
+
+/** Sets the clock that formatTime uses. The entry points pass the device's setting. */
+export function setIs24HourClock(is24Hour) {
+  is24HourClock = is24Hour;
+}
+
+/** Formats an HH:mm `time` as "17:30" or "5:30 PM". */
+export function formatTime(time) {
+  if (is24HourClock) {
+    return time;
+  }
+  const [hour, minute] = time.split(':');
+  return t(Number(hour) < 12 ? 'clock.am' : 'clock.pm', {hour: Number(hour) % 12 || 12, minute});
+}
+
+/** Formats the local time of `instant` as "17:30" or "5:30 PM". */
+export function formatLocalTime(instant) {
+  return formatTime(toLocalTime(instant));
 }
 
 /** Formats as "Yesterday", "Today", "Tomorrow", a weekday of the coming week, or a date. */

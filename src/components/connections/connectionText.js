@@ -1,11 +1,17 @@
 import {t} from 'i18next';
-import {toLocalDate, toLocalTime} from '../../domain/dates';
-import {formatDuration, formatQuantity, formatRelativeDay, joinDetails} from '../../i18n/format';
+import {toLocalDate} from '../../domain/dates';
+import {
+  formatDuration,
+  formatLocalTime,
+  formatQuantity,
+  formatRelativeDay,
+  joinDetails,
+} from '../../i18n/format';
 
 /** Formats `instant` in the device's time zone, as "Today, 07:02". */
 export function formatDayAndTime(instant, today) {
   const day = formatRelativeDay(toLocalDate(instant), today);
-  return t('connections:dayAndTime', {day, time: toLocalTime(instant)});
+  return t('connections:dayAndTime', {day, time: formatLocalTime(instant)});
 }
 
 export function getConnectionName(connection) {

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import moment from 'moment';
 import {getRideDate, getRideTime} from '../../domain/rides/rides';
-import {formatDigitalDuration, formatRelativeDay, joinDetails} from '../../i18n/format';
+import {formatDigitalDuration, formatRelativeDay, formatTime, joinDetails} from '../../i18n/format';
 
 export function getRideTitle(ride) {
   return ride.name || t(`rides:untitled.${ride.type}`);
@@ -9,7 +9,7 @@ export function getRideTitle(ride) {
 
 /** Formats as "Tomorrow · 17:30", "Thursday · 17:30" or "Sat 26 Jun · 09:00". */
 export function formatRideStart(ride, today) {
-  return joinDetails(formatRelativeDay(getRideDate(ride), today), getRideTime(ride));
+  return joinDetails(formatRelativeDay(getRideDate(ride), today), formatTime(getRideTime(ride)));
 }
 
 /** Formats as hours and minutes: "2:35". */

@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import {getRideDurationMin, getRideTime} from '../../domain/rides/rides';
 import {isRace} from '../../domain/training/trainingDays';
 import {getWorkoutDurationMin} from '../../domain/training/workouts';
-import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
+import {formatDate, formatDuration, formatTime, joinDetails} from '../../i18n/format';
 import {DatedRow} from '../DatedRow';
 import {Icon} from '../Icon';
 import {getRideTitle} from '../rides/rideText';
@@ -80,7 +80,7 @@ function RideDayRow({ride, trailing, ...rowProps}) {
       title={getRideTitle(ride)}
       subtitle={joinDetails(
         t(`rideType.${ride.type}`),
-        getRideTime(ride),
+        formatTime(getRideTime(ride)),
         formatDuration(getRideDurationMin(ride)),
       )}
       trailing={ride.status === 'completed' ? <DoneMark /> : plannedTrailing}

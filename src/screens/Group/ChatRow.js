@@ -7,15 +7,15 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
-import {toLocalDate, toLocalTime} from '../../domain/dates';
-import {formatRelativeDay, joinDetails} from '../../i18n/format';
+import {toLocalDate} from '../../domain/dates';
+import {formatLocalTime, formatRelativeDay, joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 
 /** A message with the day separator and captions that createChatRows assigned to it. */
 export function ChatRow({row, today, onSelect}) {
   const {t} = useTranslation('groups');
   const styles = useStyles();
-  const time = toLocalTime(row.createdAt);
+  const time = formatLocalTime(row.createdAt);
   const selectRow = () => onSelect(row.key);
 
   return (

@@ -17,8 +17,7 @@ import {
   useReportMessage,
   useRetryMessage,
 } from '../../data/hooks/groups/useChatMutations';
-import {toLocalTime} from '../../domain/dates';
-import {formatDate, joinDetails} from '../../i18n/format';
+import {formatDate, formatLocalTime, joinDetails} from '../../i18n/format';
 
 export function MessageActionsSheet({message, onClose}) {
   const {t} = useTranslation('groups');
@@ -46,7 +45,7 @@ export function MessageActionsSheet({message, onClose}) {
     <Sheet
       overline={joinDetails(
         formatDate(message.createdAt, 'medium'),
-        toLocalTime(message.createdAt),
+        formatLocalTime(message.createdAt),
       )}
       title={message.isOwn ? t('chat.ownMessage') : name}
       onClose={onClose}

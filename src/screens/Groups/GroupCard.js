@@ -10,15 +10,17 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useRecentChat} from '../../data/hooks/groups/useChat';
 import {useNow, useToday} from '../../data/hooks/useClock';
-import {toLocalDate, toLocalTime} from '../../domain/dates';
+import {toLocalDate} from '../../domain/dates';
 import {listUpcomingGroupRides} from '../../domain/groups/groupRides';
-import {formatDate, joinDetails} from '../../i18n/format';
+import {formatDate, formatLocalTime, joinDetails} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
 const MAX_AVATAR_COUNT = 5;
 
 function formatMessageTime({createdAt}, today) {
-  return toLocalDate(createdAt) === today ? toLocalTime(createdAt) : formatDate(createdAt, 'short');
+  return toLocalDate(createdAt) === today
+    ? formatLocalTime(createdAt)
+    : formatDate(createdAt, 'short');
 }
 
 /** Uses the author's first name, which leaves room for the text. */

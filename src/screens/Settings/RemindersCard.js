@@ -13,6 +13,7 @@ import {useReminderSettings, useSetRemindersEnabled} from '../../data/hooks/acco
 import {useEntitlement, useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {useServices} from '../../data/hooks/useServices';
+import {formatTime} from '../../i18n/format';
 import {ReminderTimesSheet} from './ReminderTimesSheet';
 
 export function RemindersCard() {
@@ -30,7 +31,10 @@ export function RemindersCard() {
           icon={Clock}
           color="sleep"
           title={t('reminders.times')}
-          subtitle={t('reminders.timesSummary', times)}
+          subtitle={t('reminders.timesSummary', {
+            morningTime: formatTime(morningTime),
+            eveningTime: formatTime(eveningTime),
+          })}
           onPress={requireEntitlement(() => setIsEditing(true))}
         />
       </CardList>

@@ -12,8 +12,8 @@ import {useToast} from '../../components/Toast';
 import {useToday} from '../../data/hooks/useClock';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {useSyncStatus} from '../../data/hooks/useSyncStatus';
-import {toLocalDate, toLocalTime} from '../../domain/dates';
-import {formatNumber, formatRelativeDay} from '../../i18n/format';
+import {toLocalDate} from '../../domain/dates';
+import {formatLocalTime, formatNumber, formatRelativeDay} from '../../i18n/format';
 import {RejectionRow} from './RejectionRow';
 
 export function SyncStatusScreen({navigation}) {
@@ -44,7 +44,7 @@ export function SyncStatusScreen({navigation}) {
           {lastSyncAt ? (
             <Stat
               label={t('sync.lastSync', {day: formatRelativeDay(toLocalDate(lastSyncAt), today)})}
-              value={toLocalTime(lastSyncAt)}
+              value={formatLocalTime(lastSyncAt)}
             />
           ) : null}
         </StatGroup>

@@ -1,0 +1,30 @@
+import {AppState} from 'react-native';
+import {uses24HourClock} from 'react-native-localize';
+import {initializeI18n} from '../i18n';
+import {formatTime} from '../i18n/format';
+import {trackDeviceClockFormat} from './clockFormat';
+
+jest.mock('react-native-localize', () => ({uses24HourClock: jest.fn()}));
+
+beforeAll(initializeI18n);
+beforeEach(() => {
+  uses24HourClock.mockReturnValue(false);
+  trackDeviceClockFormat();
+});
+
+test.each([
+  ['00:05', '12:05 AM'],
+  ['07:00', '7:00 AM'],
+  ['12:00', '12:00 PM'],
+  ['17:30', '5:30 PM'],
+])('a 12-hour device shows %s as %s', (time, expectedText) => {
+  expect(formatTime(time)).toBe(expectedText);
+});
+
+test('times follow a setting that changed in the background', () => {
+  uses24HourClock.mockReturnValue(true);
+  const [, handleStateChange] = AppState.addEventListener.mock.lastCall;
+  handleStateChange('active');
+
+  expect(formatTime('17:30')).toBe('17:30');
+});
