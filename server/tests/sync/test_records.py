@@ -55,6 +55,21 @@ VALID_FIELDS = {
         "status": "planned",
         "exercises": [{"exerciseId": "squat", "sets": 3, "reps": 10, "restSec": 60}],
     },
+    "workouts": {
+        "date": DATE,
+        "kind": "strength",
+        "status": "started",
+        "exercises": [{"key": "squat", "exerciseId": "squat", "sets": 3, "reps": 5, "restSec": 60}],
+    },
+    "workoutSets": {
+        "date": DATE,
+        "workoutId": "workout",
+        "exerciseKey": "squat",
+        "exerciseId": "squat",
+        "number": 1,
+        "loadKg": 102.05828325,
+        "reps": 5,
+    },
 }
 
 

@@ -21,6 +21,8 @@ const COLLECTIONS = {
   sessions: {dateField: 'date'},
   targets: {dateField: 'date', isDerived: true},
   weightEntries: {dateField: 'date', affectsProfile: true},
+  workoutSets: {dateField: 'date'},
+  workouts: {dateField: 'date'},
 };
 
 // A collection of a newer release is kept, synced and exported, but no screen reads it.

@@ -5,6 +5,7 @@ from roost.sync.records.profile import Profile
 from roost.sync.records.readiness import CheckIn, Drink, Score
 from roost.sync.records.rides import Ride
 from roost.sync.records.training import Plan, Session
+from roost.sync.records.workouts import PerformedWorkout, WorkoutSet
 
 RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "profiles": Profile,
@@ -19,4 +20,6 @@ RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "activityLinks": ActivityLink,
     "plans": Plan,
     "sessions": Session,
+    "workouts": PerformedWorkout,
+    "workoutSets": WorkoutSet,
 }
