@@ -5,10 +5,10 @@ import {Button} from './Button';
 import {Row} from './Stack';
 
 /** A row of large numbered keys. Each of `options` is {value, label}; the key shows the value. */
-export function NumberScale({label, options, value, onChange}) {
+export function NumberScale({label, options, value, keyStyle, onChange}) {
   const {t} = useTranslation();
   return (
-    <Row role="radiogroup" aria-label={label} style={styles.scale}>
+    <Row isWrapping role="radiogroup" aria-label={label} style={styles.scale}>
       {options.map(option => (
         <Button
           key={option.value}
@@ -21,7 +21,7 @@ export function NumberScale({label, options, value, onChange}) {
           })}
           variant={option.value === value ? 'inverse' : 'secondary'}
           label={String(option.value)}
-          style={styles.key}
+          style={[styles.key, keyStyle]}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -31,5 +31,5 @@ export function NumberScale({label, options, value, onChange}) {
 
 const styles = StyleSheet.create({
   scale: {gap: 6},
-  key: {flex: 1, minHeight: 52, paddingHorizontal: 0, borderRadius: RADII.field},
+  key: {flexGrow: 1, flexBasis: 0, minHeight: 52, paddingHorizontal: 0, borderRadius: RADII.field},
 });

@@ -5,7 +5,14 @@ const TEXT_FIELDS = ['name', 'notes', 'raceClass'];
 /** For each race outcome, the result fields that cannot have a value. */
 const CLEARED_FIELDS_BY_OUTCOME = {
   dnf: {position: null},
-  dns: {position: null, distanceKm: null, elevationM: null, durationMin: null, didCramp: null},
+  dns: {
+    position: null,
+    distanceKm: null,
+    elevationM: null,
+    durationMin: null,
+    effort: null,
+    didCramp: null,
+  },
 };
 
 function trimTextFields(fields) {

@@ -17,6 +17,7 @@ const RESULT_DRAFT_FIELDS = [
   'distanceKm',
   'elevationM',
   'durationMin',
+  'effort',
   'didCramp',
   'notes',
   'raceClass',

@@ -30,6 +30,24 @@ test('saving completes the ride with what was typed', async () => {
   });
 });
 
+test('effort takes one tap', async () => {
+  const {api} = await renderResultForm();
+  await chooseOption(/^Effort 6/);
+  await pressButton('Save result');
+
+  await expectSyncedRecord(api, 'rides', {status: 'completed', effort: 6});
+});
+
+test('a second tap clears the effort', async () => {
+  const {api} = await renderResultForm();
+  await chooseOption(/^Effort 6/);
+  await chooseOption(/^Effort 6/);
+  await pressButton('Save result');
+
+  const ride = await expectSyncedRecord(api, 'rides', {status: 'completed'});
+  expect(ride.effort).toBeUndefined();
+});
+
 test('imported values that the rider leaves alone stay imported', async () => {
   const stravaActivity = {
     externalId: '1',

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useForm, useWatch} from 'react-hook-form';
+import {Controller, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {EffortScale} from '../../components/EffortScale';
 import {ChoiceField} from '../../components/form/ChoiceField';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {pickDirtyValues} from '../../components/form/pickDirtyValues';
@@ -73,6 +74,13 @@ export function ResultForm({ride}) {
       {hasStarted ? <ActivityField control={control} ride={ride} /> : null}
       {hasStarted ? <MeasurementFields control={control} ride={ride} /> : null}
       <Card>
+        {hasStarted ? (
+          <Controller
+            control={control}
+            name="effort"
+            render={({field}) => <EffortScale value={field.value} onChange={field.onChange} />}
+          />
+        ) : null}
         {hasStarted ? (
           <ChoiceField
             control={control}

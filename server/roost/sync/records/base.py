@@ -35,3 +35,4 @@ DateTimeText = Annotated[
 ]
 Identifier = Annotated[str, Field(min_length=1, max_length=128)]
 Rating = Annotated[int, Field(ge=1, le=5)]
+Effort = Annotated[int, Field(ge=1, le=10)]

@@ -17,15 +17,19 @@ class CheckIn(RecordSchema):
     slot: Slot
     source: Literal["manual", "health"]
     sleep_hours: SleepHours | None = None
+    suggested_sleep_hours: SleepHours | None = None
     sleep_quality: Rating | None = None
     soreness: Rating | None = None
+    is_ill: bool | None = None
     resting_hr: RestingHr | None = None
     hrv_ms: HrvMs | None = None
     water_ml: float | None = Field(default=None, ge=0, le=15_000)
+    water_typed_at: DateTimeText | None = None
     logged_water_ml: float | None = Field(default=None, ge=0, le=1_000_000)
     health_sleep_hours: SleepHours | None = None
     health_resting_hr: RestingHr | None = None
     health_hrv_ms: HrvMs | None = None
+    health_hrv_method: Literal["sdnn", "rmssd"] | None = None
 
 
 class Drink(RecordSchema):

@@ -2,7 +2,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
-from roost.sync.records.base import DateTimeText, Identifier, Rating, RecordSchema
+from roost.sync.records.base import DateTimeText, Effort, Identifier, Rating, RecordSchema
 from roost.sync.records.imports import AverageHr, DistanceKm, ElevationM, ImportedActivity
 from roost.sync.records.profile import WeightKg
 
@@ -24,6 +24,7 @@ class Ride(RecordSchema):
     duration_min: float | None = Field(default=None, ge=5, le=1440)
     avg_hr: AverageHr | None = None
     notes: str | None = Field(default=None, max_length=2000)
+    effort: Effort | None = None
     did_cramp: bool | None = None
     weight_before_kg: WeightKg | None = None
     weight_after_kg: WeightKg | None = None
