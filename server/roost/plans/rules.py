@@ -23,7 +23,7 @@ def create_sessions(schedule: Schedule, workouts: list[Workout]) -> list[Planned
     }
     sessions = []
     for day in schedule.session_dates:
-        reduction_pct = get_volume_reduction_pct(schedule.count_days_to_race(day))
+        reduction_pct = get_volume_reduction_pct(day, schedule.races)
         fields: dict[str, object] = {
             "date": day.isoformat(),
             "kind": kinds_by_date[day],
@@ -68,7 +68,7 @@ def _remove_strength_work(workout: Workout) -> Workout:
 def _choose_rest_recommendation(
     schedule: Schedule, day: date, previous_kind: SessionKind | None
 ) -> RestRecommendation:
-    if day - ONE_DAY in schedule.race_dates:
+    if day in schedule.recovery_dates:
         return "race_recovery"
     if day + ONE_DAY in schedule.race_dates:
         return "race_preparation"

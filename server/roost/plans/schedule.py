@@ -6,6 +6,7 @@ from collections.abc import Collection
 from datetime import date, timedelta
 from itertools import combinations, pairwise
 
+from roost.plans.recovery import is_recovery_day
 from roost.plans.schemas import PlanRequest
 
 ONE_DAY = timedelta(days=1)
@@ -27,7 +28,8 @@ class Schedule:
             if (ride.date - request.start_date).days in NEARBY_DAY_OFFSETS
         ]
         self.ride_dates = {ride.date for ride in self.nearby_rides}
-        self.race_dates = sorted(ride.date for ride in request.rides if ride.type == "race")
+        self.races = [ride for ride in request.rides if ride.type == "race"]
+        self.race_dates = sorted(race.date for race in self.races)
 
         plan_dates = [request.start_date + offset * ONE_DAY for offset in range(DAYS_PER_WEEK)]
         self._next_week_start = plan_dates[-1] + ONE_DAY
@@ -35,6 +37,7 @@ class Schedule:
             plan_dates.append(self._next_week_start)
         kept_dates = {day.date for day in request.kept_days}
         self.session_dates = [day for day in plan_dates if day not in kept_dates]
+        self.recovery_dates = {day for day in plan_dates if is_recovery_day(day, self.races)}
 
         self.recorded_kinds = {
             day.date: day.kind for day in (*request.previous_days, *request.kept_days)
@@ -58,7 +61,7 @@ class Schedule:
         return len(workout_dates) <= self._workout_limit and all(
             day in self.session_dates
             and day not in self.ride_dates
-            and day - ONE_DAY not in self.race_dates
+            and day not in self.recovery_dates
             and _count_consecutive_days(day, training_dates) <= MAX_CONSECUTIVE_TRAINING_DAYS
             and _count_peak_weekly_days(day, training_dates) <= MAX_TRAINING_DAYS_PER_WEEK
             for day in workout_dates

@@ -2,9 +2,10 @@ import datetime
 
 from pydantic import Field, field_validator
 
-from roost.core.schemas import Schema
+from roost.core.schemas import Schema, is_none
+from roost.sync.records.events import RacePriority
 from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek
-from roost.sync.records.rides import RideType
+from roost.sync.records.rides import PlannedMin, RideType
 from roost.sync.records.training import PlannedSession, PlanSource, SessionKind
 
 MIN_START_YEAR = 2000
@@ -14,6 +15,12 @@ MAX_START_YEAR = 2999
 class PlanRide(Schema):
     date: datetime.date
     type: RideType
+    priority: RacePriority | None = Field(
+        default=None, exclude_if=is_none, description="An unmarked race tapers like a primary one."
+    )
+    planned_min: PlannedMin | None = Field(
+        default=None, exclude_if=is_none, description="The actual duration, once it is logged."
+    )
 
 
 class RecordedDay(Schema):
@@ -30,7 +37,7 @@ class PlanRequest(Schema):
     train_days_per_week: TrainDaysPerWeek
     rides: list[PlanRide] = Field(
         max_length=1000,
-        description="Rides from three days before startDate on, and races after the plan's end.",
+        description="Rides from ten days before startDate on, and races after the plan's end.",
     )
     equipment: list[Equipment] = Field(default_factory=list, max_length=20)
     previous_days: list[RecordedDay] = Field(

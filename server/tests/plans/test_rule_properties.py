@@ -10,6 +10,7 @@ from roost.plans.catalog import EXERCISE_CATALOG
 from roost.plans.taper import reduce_volume
 from roost.plans.workout import create_exercise
 from roost.providers.language_model import InvalidModelOutputError
+from roost.sync.records.events import RacePriority
 from roost.sync.records.profile import Discipline, Equipment, Skill
 from roost.sync.records.training import ExerciseBlock, Session, SessionFocus, SessionKind
 from tests.support.language_model import create_exercise_output
@@ -51,6 +52,17 @@ session_outputs = st.fixed_dictionaries(
         ),
     }
 )
+race_fields = st.fixed_dictionaries(
+    {
+        "priority": sample_literal(RacePriority) | st.none(),
+        "plannedMin": st.sampled_from([None, 15, 239, 240, 480]),
+    }
+)
+event_days = st.builds(
+    lambda first_day, day_count: range(first_day, first_day + day_count),
+    st.integers(-10, 14),
+    st.just(1) | st.integers(1, 7),
+)
 
 
 class Case(NamedTuple):
@@ -58,10 +70,14 @@ class Case(NamedTuple):
 
     train_days: int
     equipment: set
-    races: set
+    race_fields_by_day: dict
     rides: set
     recorded_days: set
     sessions: dict
+
+    @property
+    def races(self):
+        return set(self.race_fields_by_day)
 
     @property
     def workouts(self):
@@ -82,7 +98,8 @@ class Case(NamedTuple):
 def generate_cases(draw):
     train_days = draw(st.integers(2, 6))
     equipment = draw(st.sets(sample_literal(Equipment)))
-    races = draw(st.sets(st.integers(-1, 14), max_size=2))
+    events = draw(st.lists(st.tuples(event_days, race_fields), max_size=3))
+    races = {day: fields for days, fields in events for day in days}
     rides = draw(st.sets(st.integers(-3, 10), max_size=4))
     recorded_days = draw(st.sets(st.integers(-3, 0)))
     body = {
@@ -90,7 +107,7 @@ def generate_cases(draw):
         "skill": draw(sample_literal(Skill)),
         "trainDaysPerWeek": train_days,
         "equipment": sorted(equipment),
-        "rides": create_rides(*rides) + create_races(*races),
+        "rides": create_rides(*rides) + [create_races(day, **races[day])[0] for day in races],
         "previousDays": create_recorded_days(*recorded_days - {0}),
         "keptDays": create_recorded_days(*recorded_days & {0}),
     }
@@ -141,12 +158,30 @@ def test_no_workout_follows_a_race(case):
 
 
 @given(generate_cases())
-def test_taper_follows_the_next_race(case):
-    reduction_by_distance = {1: 60, 2: 60, 3: 60, 4: 40, 5: 40, 6: 40, 7: 40}
+def test_no_workout_is_two_days_after_a_four_hour_race(case):
+    for race, fields in case.race_fields_by_day.items():
+        if fields["plannedMin"] in (240, 480):
+            assert race + 2 not in case.workouts
+
+
+@given(generate_cases(), st.integers(2, 5))
+def test_consecutive_race_days_are_followed_by_as_many_rest_days(case, day_count):
+    for race in case.races:
+        if case.races.issuperset(range(race - day_count + 1, race)):
+            assert case.workouts.isdisjoint(range(race + 1, race + day_count + 1))
+
+
+@given(generate_cases())
+def test_taper_is_the_deepest_that_any_race_asks_for(case):
+    full_taper = {1: 60, 2: 60, 3: 60, 4: 40, 5: 40, 6: 40, 7: 40}
+    tapers = {None: full_taper, "primary": full_taper, "secondary": {1: 40, 2: 40, 3: 40}}
     for day, session in case.sessions.items():
-        distance = min((race - day for race in case.races if race >= day), default=None)
-        assert session.volume_reduction_pct == reduction_by_distance.get(distance, 0)
-        assert session.taper == (distance in reduction_by_distance)
+        reductions = [
+            tapers.get(fields["priority"], {}).get(race - day, 0)
+            for race, fields in case.race_fields_by_day.items()
+        ]
+        expected_pct = 0 if day in case.races else max(reductions, default=0)
+        assert (session.volume_reduction_pct, session.taper) == (expected_pct, expected_pct > 0)
 
 
 @given(generate_cases())

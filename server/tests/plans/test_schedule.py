@@ -73,6 +73,26 @@ def test_day_after_a_race_is_recovery():
     assert (session.kind, session.rest_recommendation) == ("rest", "race_recovery")
 
 
+@pytest.mark.parametrize(
+    ("races", "expected_rest_day_count"),
+    [
+        pytest.param(create_races(-1, plannedMin=239), 1, id="under four hours"),
+        pytest.param(create_races(-1, plannedMin=240), 2, id="four hours"),
+        pytest.param(create_races(-1, -1, plannedMin=120), 2, id="four hours in two parts"),
+        pytest.param(create_races(-1, -1, -1, -1, plannedMin=15), 1, id="moto day"),
+        pytest.param(create_races(-3, -2, -1, plannedMin=420), 3, id="three days"),
+        pytest.param(create_races(*range(-7, 0), plannedMin=420), 5, id="seven days"),
+        pytest.param(create_races(*range(-9, -4)), 1, id="five days that ended five days ago"),
+        pytest.param(create_races(-3, -1), 1, id="two separate days"),
+    ],
+)
+def test_rest_days_after_racing(races, expected_rest_day_count):
+    sessions = create_template_sessions(trainDaysPerWeek=6, rides=races)
+
+    recommendations = [session.rest_recommendation for session in sessions]
+    assert recommendations.count("race_recovery") == expected_rest_day_count
+
+
 def test_ride_on_the_day_after_a_race_is_kept():
     sessions = create_template_sessions(rides=create_races(2) + create_rides(3))
 

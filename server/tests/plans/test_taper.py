@@ -41,6 +41,36 @@ def test_next_race_decides_the_reduction(race_offsets, expected_reductions):
 
 
 @pytest.mark.parametrize(
+    ("priority", "expected_reductions"),
+    [
+        ("primary", [40, 40, 40, 40, 60, 60, 60, 0]),
+        ("secondary", [0, 0, 0, 0, 40, 40, 40, 0]),
+        ("tertiary", [0, 0, 0, 0, 0, 0, 0, 0]),
+    ],
+)
+def test_priority_decides_the_taper(priority, expected_reductions):
+    sessions = create_template_sessions(rides=create_races(7, priority=priority))
+
+    assert [session.volume_reduction_pct for session in sessions] == expected_reductions
+
+
+def test_deepest_of_overlapping_tapers_applies():
+    rides = create_races(3, priority="secondary") + create_races(5, priority="primary")
+
+    sessions = create_template_sessions(rides=rides)
+
+    assert [session.volume_reduction_pct for session in sessions] == [40, 40, 60, 0, 60, 0, 0]
+
+
+def test_training_race_every_weekend_leaves_a_full_strength_session():
+    rides = create_races(-1, 6, 13, priority="tertiary")
+
+    sessions = create_template_sessions(trainDaysPerWeek=4, rides=rides)
+
+    assert ("strength", 0) in [(item.kind, item.volume_reduction_pct) for item in sessions]
+
+
+@pytest.mark.parametrize(
     ("sets", "reps", "reduction_pct", "expected"),
     [
         (3, 10, 0, (3, 10)),

@@ -16,8 +16,8 @@ def create_rides(*day_offsets, ride_type="training"):
     return [{"date": get_date(offset), "type": ride_type} for offset in day_offsets]
 
 
-def create_races(*day_offsets):
-    return create_rides(*day_offsets, ride_type="race")
+def create_races(*day_offsets, **fields):
+    return [ride | fields for ride in create_rides(*day_offsets, ride_type="race")]
 
 
 def create_recorded_days(*day_offsets, kind="cardio"):

@@ -12,6 +12,8 @@ const COLLECTIONS = {
   activityLinks: {dateField: 'date', isDeferred: true},
   checkIns: {dateField: 'date', derivedDayCount: 14},
   drinks: {dateField: 'date', derivedDayCount: 7},
+  eventResults: {},
+  events: {},
   foodEntries: {dateField: 'date', derivedDayCount: 7},
   plans: {dateField: 'weekStart', isDerived: true},
   profiles: {affectsProfile: true},

@@ -1,4 +1,5 @@
 from roost.sync.records.base import RecordSchema
+from roost.sync.records.events import Event, EventResult
 from roost.sync.records.food import FoodEntry, SavedFood, Targets, WeightEntry
 from roost.sync.records.imports import ActivityLink
 from roost.sync.records.profile import Profile
@@ -17,6 +18,8 @@ RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "foodEntries": FoodEntry,
     "savedFoods": SavedFood,
     "rides": Ride,
+    "events": Event,
+    "eventResults": EventResult,
     "activityLinks": ActivityLink,
     "plans": Plan,
     "sessions": Session,

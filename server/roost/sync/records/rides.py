@@ -1,8 +1,9 @@
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
 from roost.sync.records.base import DateTimeText, Effort, Identifier, Rating, RecordSchema
+from roost.sync.records.events import EventPartKind, RacePriority, RaceResult, RideName
 from roost.sync.records.imports import AverageHr, DistanceKm, ElevationM, ImportedActivity
 from roost.sync.records.profile import WeightKg
 
@@ -10,13 +11,13 @@ RideType = Literal["training", "race", "group"]
 PlannedMin = Annotated[int, Field(ge=5, le=1440)]
 
 
-class Ride(RecordSchema):
+class Ride(RaceResult):
     date_time: DateTimeText
     type: RideType
     planned_min: PlannedMin
     intensity: Rating
     status: Literal["planned", "completed", "cancelled"]
-    name: str | None = Field(default=None, max_length=100)
+    name: RideName | None = None
     temp_c: float | None = Field(default=None, ge=-20, le=55)
     humidity_pct: int | None = Field(default=None, ge=0, le=100)
     distance_km: DistanceKm | None = None
@@ -29,10 +30,10 @@ class Ride(RecordSchema):
     weight_before_kg: WeightKg | None = None
     weight_after_kg: WeightKg | None = None
     fluid_drunk_ml: float | None = Field(default=None, ge=0, le=15_000)
-    race_class: str | None = Field(default=None, max_length=60)
-    race_outcome: Literal["finished", "dnf", "dns"] | None = None
-    position: int | None = Field(default=None, ge=1, le=10_000)
-    field_size: int | None = Field(default=None, ge=1, le=10_000)
+    priority: RacePriority | None = None
+    event_id: Identifier | None = None
+    part_kind: EventPartKind | None = None
+    part_number: int | None = Field(default=None, ge=1, le=30)
     group_ride_id: Identifier | None = None
     group_id: Identifier | None = None
     meet_point: str | None = Field(default=None, max_length=200)
@@ -42,9 +43,3 @@ class Ride(RecordSchema):
     health_activity: ImportedActivity | None = None
     is_manual_match: bool | None = None
     is_manual_intensity: bool | None = None
-
-    @model_validator(mode="after")
-    def validate_position(self) -> Self:
-        if self.position and self.field_size and self.position > self.field_size:
-            raise ValueError("position must not exceed fieldSize")
-        return self

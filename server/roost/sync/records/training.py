@@ -4,6 +4,7 @@ from pydantic import Field
 
 from roost.core.schemas import is_none
 from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
+from roost.sync.records.events import RacePriority
 from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek
 
 PlanSource = Literal["ai", "template"]
@@ -37,6 +38,13 @@ class PlanSettings(RecordSchema):
     equipment: list[Equipment] = Field(max_length=20)
 
 
+class PlanRace(RecordSchema):
+    """A race that a plan was generated for, with its priority at that time."""
+
+    ride_id: Identifier
+    priority: RacePriority | None = None
+
+
 class Plan(RecordSchema):
     created_at: DateTimeText
     week_start: DateText
@@ -46,6 +54,7 @@ class Plan(RecordSchema):
     source: PlanSource | None = None
     settings: PlanSettings | None = None
     race_dates: list[DateText] | None = Field(default=None, max_length=31)
+    races: list[PlanRace] | None = Field(default=None, max_length=1000)
 
 
 class Exercise(RecordSchema):
