@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from roost.sync.records.base import DateTimeText, Effort, Identifier, Rating, RecordSchema
+from roost.sync.records.base import DateTimeText, Effort, Identifier, Rating
 from roost.sync.records.events import EventPartKind, RacePriority, RaceResult, RideName
 from roost.sync.records.imports import AverageHr, DistanceKm, ElevationM, ImportedActivity
 from roost.sync.records.profile import WeightKg
