@@ -3,7 +3,9 @@
 To change its configuration, override the `settings` or `providers` fixture in the test's module.
 """
 
+import asyncio
 import shutil
+import socket
 from contextlib import AsyncExitStack
 from dataclasses import replace
 from uuid import uuid4
@@ -11,6 +13,7 @@ from uuid import uuid4
 import httpx
 import hypothesis
 import pytest
+import uvicorn
 
 from dev.app import create_dev_app, create_fake_providers
 from dev.database import drop_database, prepare_database, replace_database_name
@@ -19,10 +22,11 @@ from dev.settings import DevSettings
 from roost.core.database import Base
 from roost.core.settings import DatabaseSettings, ProductionSettings
 from roost.sync.models import SyncEpoch
+from tests.support.groups import RecordingSocket, create_sample_group
 from tests.support.http import BASE_URL
 from tests.support.identity import PRODUCTION_ENVIRONMENT
 from tests.support.language_model import FakeScriptedModel, grant_consent
-from tests.support.processes import ServerProcess
+from tests.support.processes import ServerProcess, wait_until
 from tests.support.riders import Rider
 from tests.support.strava import serve_fake_strava
 
@@ -167,3 +171,33 @@ def scripted_model(context):
     model = FakeScriptedModel()
     context.providers = replace(context.providers, language_model=model)
     return model
+
+
+@pytest.fixture
+async def server_url(app):
+    """Serves `app` on a loopback port, because a WebSocket client needs one."""
+    listener = socket.create_server(("127.0.0.1", 0))
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    task = asyncio.create_task(server.serve([listener]))
+    await wait_until(lambda: server.started)
+    yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+    server.should_exit = True
+    await task
+
+
+@pytest.fixture
+async def connect_socket(server_url):
+    async with AsyncExitStack() as exit_stack:
+
+        async def connect_socket(rider, url=server_url):
+            client = RecordingSocket()
+            exit_stack.push_async_callback(client.disconnect)
+            await client.open(url, rider.token)
+            return client
+
+        yield connect_socket
+
+
+@pytest.fixture
+async def group(create_rider):
+    return await create_sample_group(create_rider)
