@@ -7,6 +7,7 @@ import entry from './en/entry.json';
 import exercises from './en/exercises.json';
 import food from './en/food.json';
 import formulas from './en/formulas.json';
+import fuel from './en/fuel.json';
 import groups from './en/groups.json';
 import profile from './en/profile.json';
 import rides from './en/rides.json';
@@ -22,6 +23,7 @@ const en = {
   exercises,
   food,
   formulas,
+  fuel,
   groups,
   profile,
   rides,

@@ -1,5 +1,5 @@
 import {addDays} from '../dates';
-import {isRideCounted} from '../rides/rides';
+import {getRideDate, isRideCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 import {getRideActivity} from './recordings';
 
@@ -11,24 +11,42 @@ function getImportedHeartRate(ride) {
   return getRideActivity(ride).find(recording => recording.avgHr != null)?.avgHr;
 }
 
-/** Returns the latest recent ride with an imported heart rate, preferring one of `type`. */
-export function findHeartRateRide({snapshot, type, today}) {
-  const rides = sortRidesByStart(
-    snapshot
-      .listBetween('rides', addDays(today, -RECENT_DAY_COUNT), today)
-      .filter(ride => ride.status === 'completed' && isRideCounted(ride))
-      .filter(getImportedHeartRate),
-  );
-  return rides.findLast(ride => ride.type === type) ?? rides.at(-1);
-}
-
 /** Maps `avgHr` to an intensity from 1 to 5, by Tanaka's maximum heart rate for `age`. */
 export function calculateHeartRateIntensity(avgHr, age) {
   const maxHr = 208 - 0.7 * age;
   return 1 + INTENSITY_THRESHOLDS_PCT.filter(percent => avgHr * 100 >= percent * maxHr).length;
 }
 
-export function evaluateHeartRate(sourceRide, age) {
-  const avgHr = getImportedHeartRate(sourceRide);
-  return {sourceRide, avgHr, intensity: calculateHeartRateIntensity(avgHr, age)};
+/** Returns the intensity from the ride's own imported heart rate, else the typed one. */
+export function getRiddenIntensity(ride, age) {
+  const avgHr = getImportedHeartRate(ride);
+  return avgHr ? calculateHeartRateIntensity(avgHr, age) : ride.intensity;
+}
+
+/**
+ * Returns the latest recent ride before `ride` with an imported heart rate, preferring one of its
+ * type. The window of a past ride ends on its own day, so that its plan stays as it was shown.
+ */
+function findSourceRide({snapshot, ride, today}) {
+  const endDate = getRideDate(ride) < today ? getRideDate(ride) : today;
+  const rides = sortRidesByStart(
+    snapshot
+      .listBetween('rides', addDays(endDate, -RECENT_DAY_COUNT), endDate)
+      .filter(other => other.status === 'completed' && isRideCounted(other))
+      .filter(other => other.dateTime < ride.dateTime && getImportedHeartRate(other)),
+  );
+  return rides.findLast(other => other.type === ride.type) ?? rides.at(-1);
+}
+
+/** Returns the `{sourceRide, avgHr, intensity}` that can replace the intensity of `ride`, or null. */
+export function findRecentHeartRate({snapshot, ride, age, today}) {
+  const isInRange = getRideDate(ride) <= addDays(today, RECENT_DAY_COUNT);
+  const sourceRide = isInRange && findSourceRide({snapshot, ride, today});
+  if (!sourceRide) {
+    return null;
+  }
+  const intensity = getRiddenIntensity(sourceRide, age);
+  const isRaceLowered =
+    ride.type === 'race' && sourceRide.type !== 'race' && intensity < ride.intensity;
+  return isRaceLowered ? null : {sourceRide, avgHr: getImportedHeartRate(sourceRide), intensity};
 }

@@ -7,7 +7,6 @@ import {
   calculateFluidDeficit,
   countRefills,
   INTAKE_FIELDS,
-  splitIntakeByHour,
 } from './intakeSchedule';
 
 const {Profile, Ride} = fieldBounds;
@@ -30,6 +29,8 @@ const planArbitrary = fc
     intensity: createArbitrary(Ride.intensity),
     tempC: createArbitrary(Ride.tempC),
     humidityPct: createArbitrary(Ride.humidityPct),
+    isSweatRateMeasured: fc.boolean(),
+    sodiumMgPerL: createArbitrary(Profile.sweatSodiumMgPerL),
     lastRecoveryScore: fc.option(fc.integer({min: 0, max: 100})),
   })
   .map(inputs => ({...inputs, ...calculateHydrationPlan(inputs)}));
@@ -43,7 +44,7 @@ test('every figure of a plan is finite and not negative', () => {
     const figures = [
       plan.fluidLossL,
       plan.riskPct,
-      ...[plan, ...splitIntakeByHour(plan)].flatMap(row => INTAKE_FIELDS.map(field => row[field])),
+      ...[plan, ...plan.hours].flatMap(row => INTAKE_FIELDS.map(field => row[field])),
       calculateDrinkInterval(plan).volumeMl,
       countRefills(plan, plan.packSizeMl),
       calculateFluidDeficit(plan, plan.weightKg).bodyWeightPct,
@@ -62,8 +63,18 @@ test('total fluid never exceeds 1,400 ml an hour', () => {
 
 test('no single hour exceeds 1,400 ml', () => {
   checkValidPlans(plan => {
-    expect(splitIntakeByHour(plan).filter(hour => hour.fluidMl > 1400)).toEqual([]);
+    expect(plan.hours.filter(hour => hour.fluidMl > 1400)).toEqual([]);
   });
+});
+
+test('no hour after the eighth exceeds 900 ml or 12 ml per kg', () => {
+  checkValidPlans(({hours, weightKg}) => {
+    expect(hours.slice(8).filter(hour => hour.fluidMl > Math.min(900, 12 * weightKg))).toEqual([]);
+  });
+});
+
+test('no single hour exceeds 1,200 mg of sodium', () => {
+  checkValidPlans(plan => expect(plan.hours.filter(hour => hour.sodiumMg > 1200)).toEqual([]));
 });
 
 test('magnesium never exceeds 350 mg', () => {
@@ -72,6 +83,6 @@ test('magnesium never exceeds 350 mg', () => {
 
 test.each(INTAKE_FIELDS)('the hourly amounts of %s sum to the total', field => {
   checkValidPlans(plan => {
-    expect(sumValues(splitIntakeByHour(plan).map(hour => hour[field]))).toBe(plan[field]);
+    expect(sumValues(plan.hours.map(hour => hour[field]))).toBe(plan[field]);
   });
 });

@@ -76,7 +76,13 @@ describe('cramp risk', () => {
 });
 
 describe('caps', () => {
-  const EXTREME_INPUTS = {sweatRateLph: 2.5, plannedMin: 420, tempC: 38, intensity: 5};
+  const EXTREME_INPUTS = {
+    sweatRateLph: 2.5,
+    plannedMin: 420,
+    tempC: 38,
+    intensity: 5,
+    isSweatRateMeasured: true,
+  };
 
   test('limit fluid and magnesium, and electrolytes follow the capped fluid', () => {
     expect(calculatePlan(EXTREME_INPUTS)).toMatchObject({
@@ -108,4 +114,62 @@ describe('caps', () => {
       isMagnesiumCapped: true,
     });
   });
+});
+
+describe('the later hours', () => {
+  const listHourlyFluidMl = overrides =>
+    calculatePlan({sweatRateLph: 1.6, plannedMin: 300, tempC: 20, ...overrides}).hours.map(
+      hour => hour.fluidMl,
+    );
+
+  test('five hours at 1.6 L/h and 5 °C give 5,040 ml', () => {
+    expect(calculatePlan({sweatRateLph: 1.6, plannedMin: 300, tempC: 5})).toMatchObject({
+      fluidMl: 5040,
+      sodiumMg: 4032,
+      appliedFluidCaps: [{startMin: 180, mlPerHour: 600}],
+    });
+  });
+
+  test.each([
+    ['900 ml', {tempC: 10}, [1280, 1280, 1280, 900, 900]],
+    ['600 ml below 10 °C', {tempC: 9}, [1280, 1280, 1280, 600, 600]],
+    ['12 ml per kg', {weightKg: 55}, [1280, 1280, 1280, 660, 660]],
+    ['their share of 900 ml', {plannedMin: 200}, [1280, 1280, 1280, 300]],
+  ])('are capped at %s', (_, overrides, expected) => {
+    expect(listHourlyFluidMl(overrides)).toEqual(expected);
+  });
+
+  test('start after the eighth with a measured sweat rate', () => {
+    expect(listHourlyFluidMl({plannedMin: 540, isSweatRateMeasured: true}).slice(-2)).toEqual([
+      1280, 900,
+    ]);
+  });
+});
+
+describe('sodium', () => {
+  test.each([
+    [500, 800],
+    [null, 1280],
+    [1200, 1920],
+  ])('at %s mg/L, 1,600 ml carry %i mg', (sodiumMgPerL, sodiumMg) => {
+    expect(calculatePlan({tempC: 20, sodiumMgPerL})).toMatchObject({
+      sodiumMg,
+      isSodiumCapped: false,
+    });
+  });
+
+  test('stops at 1,200 mg an hour', () => {
+    expect(calculatePlan({sodiumMgPerL: 2000})).toMatchObject({
+      sodiumMg: 2400,
+      isSodiumCapped: true,
+    });
+  });
+});
+
+test('a partial last hour gets its share', () => {
+  expect(calculatePlan({plannedMin: 150}).hours).toEqual([
+    {startMin: 0, endMin: 60, fluidMl: 1040, sodiumMg: 832, potassiumMg: 208, magnesiumMg: 52},
+    {startMin: 60, endMin: 120, fluidMl: 1040, sodiumMg: 832, potassiumMg: 208, magnesiumMg: 52},
+    {startMin: 120, endMin: 150, fluidMl: 520, sodiumMg: 416, potassiumMg: 104, magnesiumMg: 26},
+  ]);
 });

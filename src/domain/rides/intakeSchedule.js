@@ -1,36 +1,42 @@
 // A `plan` here is the result of calculateHydrationPlan together with its `plannedMin`.
+import {clamp, sumValues} from '../statistics';
 
 export const INTAKE_FIELDS = ['fluidMl', 'sodiumMg', 'potassiumMg', 'magnesiumMg'];
 
 const DRINK_INTERVAL_MIN = 15;
 const MAX_DEFICIT_PCT = 2;
+// An excess below this is lost in the rounding of displayed litres and fluid ounces.
+const REFILL_TOLERANCE_ML = 50;
 
 /**
- * Returns `{startMin, endMin, ...INTAKE_FIELDS}` for each started hour. Amounts are differences of
- * rounded running totals, so they sum to the plan's totals exactly.
+ * Returns the amount of `field` between two minutes of the ride. It is a difference of rounded
+ * running totals, so adjacent periods sum to the plan's total exactly.
  */
-export function splitIntakeByHour(plan) {
-  const getRunningTotal = (field, minute) => Math.round((plan[field] * minute) / plan.plannedMin);
-  return Array.from({length: Math.ceil(plan.plannedMin / 60)}, (_, index) => {
-    const startMin = index * 60;
-    const endMin = Math.min(startMin + 60, plan.plannedMin);
-    const amounts = INTAKE_FIELDS.map(field => [
-      field,
-      getRunningTotal(field, endMin) - getRunningTotal(field, startMin),
-    ]);
-    return {startMin, endMin, ...Object.fromEntries(amounts)};
-  });
+export function calculatePeriodIntake(plan, field, {startMin, endMin}) {
+  const getRunningTotal = minute =>
+    Math.round(
+      sumValues(
+        plan.hours.map(
+          hour =>
+            hour[field] * clamp((minute - hour.startMin) / (hour.endMin - hour.startMin), 0, 1),
+        ),
+      ),
+    );
+  return getRunningTotal(endMin) - getRunningTotal(startMin);
 }
 
-/** Returns the fluid per 15 minutes, or for the whole ride if that is shorter. */
-export function calculateDrinkInterval({fluidMl, plannedMin}) {
-  const intervalMin = Math.min(DRINK_INTERVAL_MIN, plannedMin);
-  return {intervalMin, volumeMl: Math.round((fluidMl * intervalMin) / plannedMin)};
+/** Returns the fluid of the first 15 minutes, or of the whole ride if that is shorter. */
+export function calculateDrinkInterval(plan) {
+  const endMin = Math.min(DRINK_INTERVAL_MIN, plan.plannedMin);
+  return {
+    intervalMin: endMin,
+    volumeMl: calculatePeriodIntake(plan, 'fluidMl', {startMin: 0, endMin}),
+  };
 }
 
 /** Counts the refills of a pack that starts full. */
 export function countRefills({fluidMl}, packSizeMl) {
-  return Math.ceil(fluidMl / packSizeMl) - 1;
+  return Math.floor(Math.max(0, fluidMl - REFILL_TOLERANCE_ML) / packSizeMl);
 }
 
 /** Returns the loss that the plan leaves unreplaced. It is excessive above 2% of `weightKg`. */

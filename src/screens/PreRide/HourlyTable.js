@@ -5,7 +5,8 @@ import {formatElapsedTime, formatPosition} from '../../components/rides/rideText
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/rides/intakeSchedule';
+import {roundParts} from '../../domain/rides/hydration';
+import {INTAKE_FIELDS} from '../../domain/rides/intakeSchedule';
 import {formatDuration, formatNumber} from '../../i18n/format';
 import {getIntakeUnit} from './intakeAppearance';
 
@@ -18,8 +19,9 @@ export function HourlyTable({plan}) {
   const units = useUnits();
   const {fontScale} = useWindowDimensions();
 
-  // Converted before the split, so that the rounded rows also sum to the total in fluid ounces.
-  const hours = splitIntakeByHour({...plan, fluidMl: units.volume.toDisplay(plan.fluidMl)});
+  // Rounded together, so that the rows also sum to the total in fluid ounces.
+  const volumes = roundParts(plan.hours.map(hour => units.volume.toDisplay(hour.fluidMl)));
+  const hours = plan.hours.map((hour, index) => ({...hour, fluidMl: volumes[index]}));
   const getSymbol = field => getIntakeUnit(field, units).symbol;
   const describeHour = hour =>
     t('intake.hourDescription', {

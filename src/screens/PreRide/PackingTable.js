@@ -4,14 +4,14 @@ import {CardList} from '../../components/Card';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {INTAKE_FIELDS, splitIntakeByHour} from '../../domain/rides/intakeSchedule';
+import {INTAKE_FIELDS} from '../../domain/rides/intakeSchedule';
 import {formatQuantity, formatValue} from '../../i18n/format';
 import {RADII, SPACING, useTheme} from '../../theme';
 import {getIntakeUnit, INTAKE_COLORS} from './intakeAppearance';
 
 export function PackingTable({plan}) {
   const {t} = useTranslation('rides');
-  const firstHour = plan.plannedMin >= 60 ? splitIntakeByHour(plan)[0] : null;
+  const firstHour = plan.plannedMin >= 60 ? plan.hours[0] : null;
   return (
     <CardList>
       <Row isWrapping gap="xs" align="baseline">

@@ -1,39 +1,40 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
-import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {MAX_FLUID_ML_PER_HOUR, MAX_MAGNESIUM_MG} from '../../domain/rides/hydration';
+import {formatRoundedVolume} from '../../components/fuel/fuelText';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {MAX_MAGNESIUM_MG, MAX_SODIUM_MG_PER_HOUR} from '../../domain/rides/hydration';
 import {calculateFluidDeficit} from '../../domain/rides/intakeSchedule';
-import {formatNumber, formatQuantity} from '../../i18n/format';
+import {formatDuration, formatNumber, formatQuantity} from '../../i18n/format';
 
-export function PlanWarnings({plan}) {
-  const {t} = useTranslation('rides');
-  const {weightKg} = useRiderProfile();
+/** Names the caps that apply and an excessive fluid deficit, followed by one piece of advice. */
+export function PlanWarnings({ride, plan}) {
+  const {t} = useTranslation('fuel');
   const units = useUnits();
 
-  const deficit = calculateFluidDeficit(plan, weightKg);
-  const capMessages = [
-    plan.isFluidCapped &&
-      t('warnings.fluidCap', {limit: formatQuantity(MAX_FLUID_ML_PER_HOUR, units.volume)}),
-    plan.isMagnesiumCapped &&
-      t('warnings.magnesiumCap', {limit: formatQuantity(MAX_MAGNESIUM_MG, units.milligrams)}),
+  const deficit = calculateFluidDeficit(plan, plan.weightKg);
+  const formatLimit = limitMg => ({limit: formatQuantity(limitMg, units.milligrams)});
+  const findings = [
+    ...plan.appliedFluidCaps.map(({startMin, mlPerHour}) =>
+      t(startMin > 0 ? 'warnings.lateFluidCap' : 'warnings.fluidCap', {
+        limit: formatQuantity(mlPerHour, units.volume),
+        duration: formatDuration(startMin),
+      }),
+    ),
+    plan.isSodiumCapped && t('warnings.sodiumCap', formatLimit(MAX_SODIUM_MG_PER_HOUR)),
+    plan.isMagnesiumCapped && t('warnings.magnesiumCap', formatLimit(MAX_MAGNESIUM_MG)),
+    deficit.isExcessive &&
+      t('warnings.deficit', {
+        volume: formatRoundedVolume(deficit.volumeMl, units),
+        percent: formatNumber(deficit.bodyWeightPct, 1),
+      }),
   ].filter(Boolean);
 
-  return (
-    <>
-      {capMessages.length > 0 ? (
-        <Banner message={[...capMessages, t('warnings.capAdvice')].join(' ')} />
-      ) : null}
-      {deficit.isExcessive ? (
-        <Banner
-          icon={TriangleAlert}
-          color="danger"
-          message={t('warnings.deficit', {
-            volume: formatQuantity(deficit.volumeMl, units.largeVolume),
-            percent: formatNumber(deficit.bodyWeightPct, 1),
-          })}
-        />
-      ) : null}
-    </>
-  );
+  return findings.length > 0 ? (
+    <Banner
+      {...(deficit.isExcessive && {icon: TriangleAlert, color: 'danger'})}
+      message={t('warnings.advice', {context: ride.type})}
+      detail={findings.join(' ')}
+    />
+  ) : null;
 }

@@ -22,7 +22,7 @@ export function RidePlan({ride}) {
   return (
     <>
       <RiskHero ride={ride} plan={plan} />
-      <PlanWarnings plan={plan} />
+      <PlanWarnings ride={ride} plan={plan} />
       {heartRate ? <HeartRateCard ride={ride} heartRate={heartRate} /> : null}
       <PackingTable plan={plan} />
       <PackCard plan={plan} />

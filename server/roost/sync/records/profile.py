@@ -10,6 +10,7 @@ Equipment = Literal[
     "dumbbell", "kettlebell", "barbell", "band", "pull_up_bar", "bench", "rower", "exercise_bike"
 ]
 WeightKg = Annotated[float, Field(ge=35, le=200)]
+SweatRateLph = Annotated[float, Field(ge=0.3, le=3.0)]
 TrainDaysPerWeek = Annotated[int, Field(ge=2, le=6)]
 
 
@@ -21,7 +22,7 @@ class Profile(RecordSchema):
     age: int = Field(ge=13, le=90)
     sex: Literal["male", "female"]
     goal: Literal["lose", "maintain", "gain"]
-    sweat_rate_lph: float = Field(ge=0.3, le=3.0)
+    sweat_rate_lph: SweatRateLph
     train_days_per_week: TrainDaysPerWeek
     morning_time: TimeText
     evening_time: TimeText
@@ -29,3 +30,8 @@ class Profile(RecordSchema):
     goal_start_date: DateText | None = None
     equipment: list[Equipment] | None = Field(default=None, max_length=20)
     pack_size_ml: float | None = Field(default=None, ge=250, le=10_000)
+    measured_sweat_rate_lph: SweatRateLph | None = Field(
+        default=None, description="`sweatRateLph` counts as measured while it equals this value."
+    )
+    sweat_sodium_mg_per_l: int | None = Field(default=None, ge=200, le=2000)
+    long_ride_carbs_g_per_hour: int | None = Field(default=None, ge=30, le=90)

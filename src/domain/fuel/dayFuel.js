@@ -1,0 +1,82 @@
+import {addDays} from '../dates';
+import {getProfile} from '../profile';
+import {calculateHeatFactor, REPLACED_LOSS_RATIO} from '../rides/hydration';
+import {getRideDate, isRideCounted} from '../rides/rides';
+import {sortRidesByStart} from '../rides/rideSchedule';
+import {calculatePreRideMeal, calculateRecoveryMeal} from './carbohydrate';
+
+const MINUTE_MS = 60_000;
+const PRE_RIDE_LEAD_MIN = 150;
+const MAX_HOURLY_RECOVERY_GAP_MIN = 24 * 60;
+const MAX_TRAINING_PIT_MIN = 180;
+const PIT = {carbsGPerHour: 30, sweatRatio: 0.5, maxFluidMlPerHour: 750};
+
+/** Returns the time `offsetMin` after the start as HH:mm, in the UTC offset of `ride`. */
+export function getTimeAfterStart(ride, offsetMin) {
+  const wallClockMs = Date.parse(`${ride.dateTime.slice(0, 16)}Z`) + offsetMin * MINUTE_MS;
+  return new Date(wallClockMs).toISOString().slice(11, 16);
+}
+
+function calculateGapMin(ride, nextRide) {
+  return (Date.parse(nextRide.dateTime) - Date.parse(ride.dateTime)) / MINUTE_MS - ride.plannedMin;
+}
+
+/** Returns null if the rides overlap, or if they are far apart and not both races. */
+function calculatePit(ride, nextRide, {sweatRateLph}) {
+  const durationMin = calculateGapMin(ride, nextRide);
+  const isRaceDay = ride.type === 'race' && nextRide.type === 'race';
+  if (durationMin <= 0 || (!isRaceDay && durationMin > MAX_TRAINING_PIT_MIN)) {
+    return null;
+  }
+  const heatFactor = calculateHeatFactor(nextRide.tempC ?? ride.tempC ?? 0);
+  const fluidMlPerHour = Math.min(
+    REPLACED_LOSS_RATIO * PIT.sweatRatio * sweatRateLph * heatFactor * 1000,
+    PIT.maxFluidMlPerHour,
+  );
+  return {
+    previousRideId: ride.id,
+    nextRideId: nextRide.id,
+    time: getTimeAfterStart(ride, ride.plannedMin),
+    durationMin,
+    fluidMl: Math.round((fluidMlPerHour * durationMin) / 60),
+    carbsG: Math.round((PIT.carbsGPerHour * durationMin) / 60),
+  };
+}
+
+/**
+ * Returns what to take around the rides of `date`. Each `time` is HH:mm.
+ *
+ * - `before`: `{rideId, time, carbsG, fluidMl}` for the first ride, or null.
+ * - `pits`: `[{previousRideId, nextRideId, time, durationMin, fluidMl, carbsG}]`.
+ * - `after`: `{rideId, time, carbsG, proteinG, isHourly}` for the last ride, or null. With
+ *   `isHourly`, the next ride is within 24 hours and `carbsG` repeats hourly for four hours.
+ */
+export function getDayFuel({snapshot, date}) {
+  const profile = getProfile(snapshot);
+  const nearbyRides = sortRidesByStart(
+    snapshot.listBetween('rides', date, addDays(date, 2)).filter(isRideCounted),
+  );
+  const rides = nearbyRides.filter(ride => getRideDate(ride) === date);
+  const [firstRide, lastRide, nextRide] = [rides[0], rides.at(-1), nearbyRides[rides.length]];
+  const preRideMeal = calculatePreRideMeal(rides, profile.weightKg);
+  const recoveryMeal = calculateRecoveryMeal(rides, profile.weightKg);
+
+  return {
+    before: preRideMeal && {
+      ...preRideMeal,
+      rideId: firstRide.id,
+      time: getTimeAfterStart(firstRide, -PRE_RIDE_LEAD_MIN),
+    },
+    pits: rides
+      .slice(1)
+      .map((ride, index) => calculatePit(rides[index], ride, profile))
+      .filter(Boolean),
+    after: recoveryMeal && {
+      ...recoveryMeal,
+      rideId: lastRide.id,
+      time: getTimeAfterStart(lastRide, lastRide.plannedMin),
+      isHourly:
+        Boolean(nextRide) && calculateGapMin(lastRide, nextRide) <= MAX_HOURLY_RECOVERY_GAP_MIN,
+    },
+  };
+}

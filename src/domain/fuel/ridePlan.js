@@ -1,0 +1,53 @@
+import {findRecentHeartRate} from '../connections/heartRateIntensity';
+import {getProfile} from '../profile';
+import {getRideHeat} from '../rides/heat';
+import {calculateHydrationPlan} from '../rides/hydration';
+import {hasRideConditions, isRideCounted} from '../rides/rides';
+import {sumValues} from '../statistics';
+import {getCarbsGPerHour} from './carbohydrate';
+
+/** Any later edit of the rate, also by an older release, makes it a guess again. */
+export function isSweatRateMeasured(profile) {
+  return profile.sweatRateLph === profile.measuredSweatRateLph;
+}
+
+/**
+ * Returns the inputs and results of calculateHydrationPlan with `heat`, `carbsG` and
+ * `carbsGPerHour`, or null for a ride without conditions. `heartRate` is from findRecentHeartRate.
+ */
+export function calculateRidePlan({ride, profile, heartRate, lastRecoveryScore}) {
+  if (!hasRideConditions(ride)) {
+    return null;
+  }
+  const {plannedMin, tempC, humidityPct} = ride;
+  const inputs = {
+    plannedMin,
+    tempC,
+    humidityPct,
+    lastRecoveryScore,
+    intensity: heartRate && !ride.isManualIntensity ? heartRate.intensity : ride.intensity,
+    weightKg: profile.weightKg,
+    sweatRateLph: profile.sweatRateLph,
+    isSweatRateMeasured: isSweatRateMeasured(profile),
+    sodiumMgPerL: profile.sweatSodiumMgPerL,
+    longRideCarbsGPerHour: profile.longRideCarbsGPerHour,
+  };
+  const carbsGPerHour = getCarbsGPerHour(inputs);
+  return {
+    ...inputs,
+    ...calculateHydrationPlan(inputs),
+    heat: getRideHeat(ride),
+    carbsGPerHour,
+    carbsG: Math.round((carbsGPerHour * plannedMin) / 60),
+  };
+}
+
+/** Returns the planned fluid of the rides that count on `date`, which raises its water goal. */
+export function sumPlannedFluidMl({snapshot, date}) {
+  const profile = getProfile(snapshot);
+  const getFluidMl = ride => {
+    const heartRate = findRecentHeartRate({snapshot, ride, age: profile.age, today: date});
+    return calculateRidePlan({ride, profile, heartRate})?.fluidMl ?? 0;
+  };
+  return sumValues(snapshot.listOnDate('rides', date).filter(isRideCounted).map(getFluidMl));
+}
