@@ -3,8 +3,10 @@ import moment from 'moment';
 import {getRideDate, getRideTime} from '../../domain/rides/rides';
 import {formatDigitalDuration, formatRelativeDay, formatTime, joinDetails} from '../../i18n/format';
 
-export function getRideTitle(ride) {
-  return ride.name || t(`rides:untitled.${ride.type}`);
+/** Returns the name of a ride, an event or its part, or a default such as "250 B, moto 1". */
+export function getRideTitle({name, type, format, partKind, partNumber, raceClass}) {
+  const keys = [partKind ?? format, type, 'unknown'].map(kind => `rides:untitled.${kind}`);
+  return name || t(keys, {partNumber, raceClass, context: raceClass ? 'class' : undefined});
 }
 
 /** Formats as "Tomorrow · 17:30", "Thursday · 17:30" or "Sat 26 Jun · 09:00". */

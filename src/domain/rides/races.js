@@ -1,11 +1,16 @@
-// A `race` is a completed ride of type race. Lists of races are in descending order of start.
+// A `race` is a ride of type race or an event's overall. Lists of races are in descending order of
+// start.
 import {calculateMean} from '../statistics';
+import {isNonStarter} from './rides';
 import {sortRidesByStart} from './rideSchedule';
 
 const MAX_CHART_POINT_COUNT = 30;
 const PODIUM_SIZE = 3;
 
-const normalizeClassName = raceClass => raceClass?.trim().toLowerCase();
+/** Returns one key for "250 B" and "250b", and empty text for a race without a class. */
+export function normalizeClassName(raceClass) {
+  return (raceClass ?? '').replace(/\s/g, '').toLowerCase();
+}
 
 export function listRaces(rides) {
   const races = rides.filter(ride => ride.type === 'race' && ride.status === 'completed');
@@ -17,14 +22,13 @@ export function getRaceOutcome(race) {
   return race.raceOutcome ?? (race.position == null ? null : 'finished');
 }
 
+export function hasPosition(ride) {
+  return ride.type === 'race' && getRaceOutcome(ride) === 'finished' && ride.position != null;
+}
+
 /** Whether `ride` is a finished race with a position and a field size. */
 export function isRanked(ride) {
-  return (
-    ride.type === 'race' &&
-    getRaceOutcome(ride) === 'finished' &&
-    ride.position != null &&
-    ride.fieldSize != null
-  );
+  return hasPosition(ride) && ride.fieldSize != null;
 }
 
 /** Returns the rounded share of the other riders that finished behind `position`. */
@@ -32,7 +36,7 @@ export function calculatePercentile({position, fieldSize}) {
   return fieldSize === 1 ? 100 : Math.round(((fieldSize - position) * 100) / (fieldSize - 1));
 }
 
-/** Lists the distinct classes, latest first. Names that differ only in case are one class. */
+/** Lists the distinct classes, latest first. Names that differ only in case or spaces are one. */
 export function listRaceClasses(races) {
   const classesByKey = new Map();
   races.forEach(({raceClass}) => {
@@ -48,13 +52,15 @@ export function filterRacesByClass(races, raceClass) {
   return races.filter(race => normalizeClassName(race.raceClass) === normalizeClassName(raceClass));
 }
 
-/** The position and percentile figures are null when no race is ranked. */
+/** A DNS counts in no figure. A figure is null when no race has the result that it needs. */
 export function summarizeRaces(races) {
-  const rankedRaces = races.filter(isRanked);
-  const positions = rankedRaces.map(race => race.position);
-  const percentiles = rankedRaces.map(calculatePercentile);
+  const startedRaces = races.filter(race => race.status !== 'planned' && !isNonStarter(race));
+  const outcomes = startedRaces.map(getRaceOutcome).filter(Boolean);
+  const positions = races.filter(hasPosition).map(race => race.position);
+  const percentiles = races.filter(isRanked).map(calculatePercentile);
   return {
-    raceCount: races.length,
+    raceCount: startedRaces.length,
+    finishRatePct: calculateMean(outcomes.map(outcome => (outcome === 'finished' ? 100 : 0))),
     podiumCount: positions.filter(position => position <= PODIUM_SIZE).length,
     bestPosition: positions.length > 0 ? Math.min(...positions) : null,
     lastPercentile: percentiles[0] ?? null,

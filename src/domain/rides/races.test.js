@@ -71,6 +71,7 @@ describe('season figures', () => {
   test('a DNF counts as a race and in no average', () => {
     expect(summarizeRaces([DNF_RACE, buildFinish(7, 48), buildFinish(2, 5)])).toEqual({
       raceCount: 3,
+      finishRatePct: expect.closeTo(66.67),
       podiumCount: 1,
       bestPosition: 2,
       lastPercentile: 87,

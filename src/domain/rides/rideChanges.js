@@ -1,4 +1,5 @@
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
+import {listWeeklyRepeats} from './localTime';
 
 const TEXT_FIELDS = ['name', 'notes', 'raceClass'];
 
@@ -15,7 +16,7 @@ const CLEARED_FIELDS_BY_OUTCOME = {
   },
 };
 
-function trimTextFields(fields) {
+export function trimTextFields(fields) {
   return Object.fromEntries(
     Object.entries(fields).map(([name, value]) => [
       name,
@@ -24,11 +25,22 @@ function trimTextFields(fields) {
   );
 }
 
-export function buildRideCreation(id, fields) {
-  return [buildCreateChange('rides', id, {...trimTextFields(fields), status: 'planned'})];
+/**
+ * Creates a planned ride, and with `repeatUntil` a copy each week up to that date. A forecast holds
+ * for one week only, so the copies have no conditions.
+ */
+export function buildRideCreationChanges(id, {repeatUntil, ...values}) {
+  const fields = {...trimTextFields(values), status: 'planned'};
+  const {tempC, humidityPct, ...repeatedFields} = fields;
+  return [
+    buildCreateChange('rides', id, fields),
+    ...listWeeklyRepeats(fields.dateTime, repeatUntil).map((dateTime, index) =>
+      buildCreateChange('rides', `${id}-${index + 1}`, {...repeatedFields, dateTime}),
+    ),
+  ];
 }
 
-export function buildRideUpdate(ride, fields) {
+export function buildRideUpdateChanges(ride, fields) {
   return buildUpdateChanges('rides', ride, {
     ...trimTextFields(fields),
     ...CLEARED_FIELDS_BY_OUTCOME[fields.raceOutcome],

@@ -1,4 +1,4 @@
-import {buildRideUpdate} from './rideChanges';
+import {buildRideCreationChanges, buildRideUpdateChanges} from './rideChanges';
 
 const RACE = {
   id: 'race',
@@ -9,7 +9,7 @@ const RACE = {
   distanceKm: 64,
 };
 
-const getChangedFields = fields => buildRideUpdate(RACE, fields)[0].fields;
+const getChangedFields = fields => buildRideUpdateChanges(RACE, fields)[0].fields;
 
 test('text is trimmed, and blank text clears its field', () => {
   expect(getChangedFields({name: '  ', raceClass: ' Silver '})).toEqual({
@@ -28,4 +28,16 @@ test('a DNS clears the measurements too', () => {
     position: null,
     distanceKm: null,
   });
+});
+
+test('a weekly ride is copied up to its end date, without the forecast', () => {
+  const fields = {dateTime: '2027-06-17T17:30:00+02:00', tempC: 24, repeatUntil: '2027-07-07'};
+  const changes = buildRideCreationChanges('ride', fields);
+  expect(changes.map(({id, fields: ride}) => [id, ride.dateTime.slice(0, 16), ride.tempC])).toEqual(
+    [
+      ['ride', '2027-06-17T17:30', 24],
+      ['ride-1', '2027-06-24T17:30', undefined],
+      ['ride-2', '2027-07-01T17:30', undefined],
+    ],
+  );
 });

@@ -7,6 +7,7 @@ import {hasRideStarted, sortRidesByStart} from './rideSchedule';
 const DRAFT_FIELDS = [
   'name',
   'type',
+  'priority',
   'dateTime',
   'plannedMin',
   'intensity',
@@ -57,9 +58,9 @@ export function createClearedResult() {
   return {...createResultDraft({}), status: 'planned'};
 }
 
-/** Returns the latest ride that has started, else the nearest upcoming one. */
+/** Returns the latest ride outside an event that has started, else the nearest upcoming one. */
 function findPrefillRide(rides, now) {
-  const sortedRides = sortRidesByStart(rides.filter(isRideCounted));
+  const sortedRides = sortRidesByStart(rides.filter(ride => isRideCounted(ride) && !ride.eventId));
   return sortedRides.findLast(ride => hasRideStarted(ride, now)) ?? sortedRides[0];
 }
 
@@ -70,13 +71,17 @@ export function createNewDraft({rides, now, type = 'training', isPast}) {
     findPrefillRide(rides.filter(hasRideConditions), now) ?? {};
   const pastStart = moment(now).subtract(schedule.plannedMin, 'minutes').startOf('hour');
   const dateTime = isPast ? toOffsetDateTime(pastStart) : schedule.dateTime;
-  return {name: null, type, ...schedule, dateTime, tempC, humidityPct};
+  return {name: null, type, priority: null, ...schedule, dateTime, tempC, humidityPct};
 }
 
-/** Copies `ride` to the first date with its weekday that is after both the ride and today. */
-export function createRepeatDraft(ride, now) {
+/** Returns the ride's start on the first date with its weekday after both the ride and today. */
+export function getRepeatStart(ride, now) {
   const date = getRideDate(ride);
   const elapsedWeekCount = Math.max(0, Math.floor(countDaysBetween(date, toLocalDate(now)) / 7));
   const nextDate = addDays(date, (elapsedWeekCount + 1) * 7);
-  return {...createEditDraft(ride), dateTime: toOffsetDateTime(`${nextDate}T${getRideTime(ride)}`)};
+  return toOffsetDateTime(`${nextDate}T${getRideTime(ride)}`);
+}
+
+export function createRepeatDraft(ride, now) {
+  return {...createEditDraft(ride), dateTime: getRepeatStart(ride, now)};
 }

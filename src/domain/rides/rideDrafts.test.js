@@ -20,6 +20,7 @@ test('a first ride starts tomorrow and has no conditions', () => {
   expect(createNewDraft({rides: [], now: NOW})).toEqual({
     name: null,
     type: 'training',
+    priority: null,
     dateTime: matchLocalStart('2027-06-16T10:00'),
     plannedMin: 120,
     intensity: 3,
@@ -56,6 +57,7 @@ test('a repeat copies the plan and not the result', () => {
   expect(createRepeatDraft(SATURDAY_RIDE, NOW)).toEqual({
     name: 'Creek beds',
     type: 'training',
+    priority: null,
     dateTime: matchLocalStart('2027-06-19T17:30'),
     plannedMin: 150,
     intensity: 4,

@@ -48,11 +48,14 @@ export function isRideCounted(ride) {
   return !ride.groupRideId || ride.attendance === 'going';
 }
 
-/** Returns the count and total distance of those `rides` that took place. */
+/** Returns the count and total distance of those `rides` that took place. A moto day is one. */
 export function summarizeRides(rides) {
   const riddenRides = rides.filter(ride => ride.status === 'completed' && !isNonStarter(ride));
+  const partDays = riddenRides
+    .filter(ride => ride.eventId)
+    .map(part => `${part.eventId}:${getRideDate(part)}`);
   return {
-    rideCount: riddenRides.length,
+    rideCount: riddenRides.length - partDays.length + new Set(partDays).size,
     distanceKm: sumValues(riddenRides.map(ride => getRideResult(ride).distanceKm ?? 0)),
   };
 }

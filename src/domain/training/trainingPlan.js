@@ -1,13 +1,12 @@
 import {addDays} from '../dates';
 import {getProfile} from '../profile';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
-import {getRideDate} from '../rides/rides';
-import {findNextRace, isRace, listCountedRides, listTrainingDays} from './trainingDays';
+import {getPlanRaceFields, getRaceChange, listRequestRides} from './planRaces';
+import {listTrainingDays} from './trainingDays';
 
 const PREVIOUS_DAY_COUNT = 3;
-// A plan has at most eight days, and a race up to seven days after its end still tapers it.
+// A plan has at most eight days.
 const MAX_PLAN_DAY_OFFSET = 7;
-const MAX_RACE_DAY_OFFSET = 14;
 
 export function getPlanSettings({discipline, skill, trainDaysPerWeek, equipment = []}) {
   return {discipline, skill, trainDaysPerWeek, equipment: [...equipment].sort()};
@@ -40,11 +39,10 @@ function isSessionKept({snapshot, date, today, isWorkoutStarted}) {
 /** Returns the body of POST /ai/plan. `isWorkoutStarted` keeps today's workout. */
 export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
   const firstDate = addDays(today, -PREVIOUS_DAY_COUNT);
-  const rides = listCountedRides(snapshot, firstDate, addDays(today, MAX_RACE_DAY_OFFSET));
   return {
     startDate: today,
     ...getPlanSettings(getProfile(snapshot)),
-    rides: rides.map(ride => ({date: getRideDate(ride), type: ride.type})),
+    rides: listRequestRides(snapshot, today),
     previousDays: listTrainingDays(snapshot, firstDate, addDays(today, -1)).map(toRecordedDay),
     keptDays: listTrainingDays(snapshot, today, addDays(today, MAX_PLAN_DAY_OFFSET))
       .filter(({date}) => isSessionKept({snapshot, date, today, isWorkoutStarted}))
@@ -54,8 +52,6 @@ export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
 
 function buildPlanFields({snapshot, request, response, now}) {
   const {startDate} = request;
-  const raceDates = [...new Set(request.rides.filter(isRace).map(ride => ride.date))];
-  const nextRace = findNextRace(snapshot, startDate);
   const dates = [addDays(startDate, 6), ...response.sessions.map(session => session.date)];
   return {
     createdAt: now.toISOString(),
@@ -64,8 +60,7 @@ function buildPlanFields({snapshot, request, response, now}) {
     status: 'active',
     source: response.source,
     settings: getPlanSettings(request),
-    raceDates,
-    raceId: nextRace && raceDates.includes(getRideDate(nextRace)) ? nextRace.id : null,
+    ...getPlanRaceFields(snapshot, request),
   };
 }
 
@@ -100,25 +95,6 @@ export function buildPlanChanges({snapshot, request, response, planId, isWorkout
   ];
 }
 
-function getRaceChange({snapshot, plan, today}) {
-  // Yesterday's race matters too: it makes today a rest day.
-  const firstDate = addDays(today, -1);
-  const currentDates = listCountedRides(
-    snapshot,
-    firstDate,
-    addDays(plan.weekStart, MAX_RACE_DAY_OFFSET),
-  )
-    .filter(isRace)
-    .map(getRideDate);
-  const plannedDates = plan.raceDates?.filter(date => date >= firstDate) ?? currentDates;
-  const isAdded = currentDates.some(date => !plannedDates.includes(date));
-  const isRemoved = plannedDates.some(date => !currentDates.includes(date));
-  if (isAdded) {
-    return isRemoved ? 'race_moved' : 'race_added';
-  }
-  return isRemoved ? 'race_removed' : null;
-}
-
 function haveRidesChanged({snapshot, plan, today}) {
   return listTrainingDays(snapshot, today, getPlanEndDate(plan)).some(({session, rides}) => {
     const hasRide = rides.length > 0;
@@ -134,7 +110,7 @@ function haveSettingsChanged({snapshot, plan}) {
 
 /**
  * Returns why `plan` should be generated again: 'ended', 'race_added', 'race_moved',
- * 'race_removed', 'rides_changed', 'settings_changed', 'last_day' or null.
+ * 'race_removed', 'priority_changed', 'rides_changed', 'settings_changed', 'last_day' or null.
  */
 export function getPlanUpdateReason({snapshot, plan, today}) {
   const endDate = getPlanEndDate(plan);

@@ -1,7 +1,8 @@
 import {CodedError} from '../../../domain/CodedError';
 import {buildManualMatchChanges} from '../../../domain/connections/activityChanges';
-import {buildDeleteChange, buildUpdateChanges} from '../../../domain/records/recordChanges';
-import {buildRideCreation, buildRideUpdate} from '../../../domain/rides/rideChanges';
+import {buildRideDeletionChanges} from '../../../domain/events/eventChanges';
+import {buildUpdateChanges} from '../../../domain/records/recordChanges';
+import {buildRideCreationChanges, buildRideUpdateChanges} from '../../../domain/rides/rideChanges';
 import {useRecordMutation} from '../useRecordMutation';
 
 function buildStoredRideUpdate({rideId, fields, activity}, snapshot) {
@@ -10,12 +11,12 @@ function buildStoredRideUpdate({rideId, fields, activity}, snapshot) {
     throw new CodedError({code: 'not_found', message: `Ride ${rideId} does not exist`});
   }
   const matchChanges = activity ? buildManualMatchChanges(ride, activity) : [];
-  return [...buildRideUpdate(ride, fields), ...matchChanges];
+  return [...buildRideUpdateChanges(ride, fields), ...matchChanges];
 }
 
 /** A mutation that takes `{rideId, fields}` and creates a planned ride. */
 export function useCreateRide() {
-  return useRecordMutation(({rideId, fields}) => buildRideCreation(rideId, fields));
+  return useRecordMutation(({rideId, fields}) => buildRideCreationChanges(rideId, fields));
 }
 
 /** A mutation that takes `{rideId, fields}` and, to replace the ride's recordings, `activity`. */
@@ -25,7 +26,7 @@ export function useUpdateRide() {
 
 /** A mutation that takes the ride's id. */
 export function useDeleteRide() {
-  return useRecordMutation(rideId => [buildDeleteChange('rides', rideId)]);
+  return useRecordMutation((rideId, snapshot) => buildRideDeletionChanges(snapshot, rideId));
 }
 
 /** A mutation that takes `{rideId, fields}` and, to update the profile, `sweatRateLph`. */

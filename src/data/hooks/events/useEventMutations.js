@@ -1,0 +1,36 @@
+// Each mutation takes the arguments of its change builder, with `eventId` in place of `event`.
+import {CodedError} from '../../../domain/CodedError';
+import {
+  buildAddedPartChanges,
+  buildEventCreationChanges,
+  buildEventDeletionChanges,
+  buildEventRepeatChanges,
+  buildEventStatusChanges,
+  buildEventUpdateChanges,
+  buildOverallChanges,
+} from '../../../domain/events/eventChanges';
+import {findEvent} from '../../../domain/events/events';
+import {buildPriorityChanges} from '../../../domain/events/racePriorities';
+import {useRecordMutation} from '../useRecordMutation';
+
+function useEventMutation(buildChanges) {
+  return useRecordMutation(({eventId, ...variables}, snapshot) => {
+    const event = findEvent(snapshot, eventId);
+    if (!event) {
+      throw new CodedError({code: 'not_found', message: `Event ${eventId} does not exist`});
+    }
+    return buildChanges({...variables, snapshot, event, now: new Date()});
+  });
+}
+
+export const useCreateEvent = () => useRecordMutation(buildEventCreationChanges);
+export const useUpdateEvent = () => useEventMutation(buildEventUpdateChanges);
+export const useAddEventPart = () => useEventMutation(buildAddedPartChanges);
+export const useSetEventStatus = () => useEventMutation(buildEventStatusChanges);
+export const useDeleteEvent = () => useEventMutation(buildEventDeletionChanges);
+export const useRepeatEvent = () => useEventMutation(buildEventRepeatChanges);
+export const useSaveOverall = () => useEventMutation(buildOverallChanges);
+
+export function useSetPriority() {
+  return useRecordMutation((variables, snapshot) => buildPriorityChanges({...variables, snapshot}));
+}
