@@ -45,6 +45,7 @@ VALID_FIELDS = {
         "portions": [{"label": "1 bar", "grams": 50}],
         "isFavorite": True,
     },
+    "fuelProducts": {"kind": "gel", "name": "Cola gel", "carbsG": 22.5, "sodiumMg": 40},
     "rides": RIDE | {"stravaActivity": {"externalId": "17", "startTime": "2027-06-15T07:31:00Z"}},
     "plans": {"createdAt": "2027-06-15T07:30:00Z", "weekStart": DATE, "status": "active"},
     "sessions": {
@@ -103,6 +104,10 @@ async def test_record_reads_back_as_sent(rider, collection):
         ("checkIns", "sleep_quality", 3),
         ("drinks", "date", "2027-02-30"),
         ("foodEntries", "grams", 3001),
+        ("fuelProducts", "sodiumMg", 2001),
+        ("profiles", "sweatSodiumMgPerL", 199),
+        ("profiles", "longRideCarbsGPerHour", 91),
+        ("rides", "armPump", 4),
         ("rides", "distanceKm", -1),
         ("rides", "dateTime", "2027-06-15T09:30:00"),
         ("rides", "unknownField", 1),

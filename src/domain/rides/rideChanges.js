@@ -2,6 +2,7 @@ import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
 import {listWeeklyRepeats} from './localTime';
 
 const TEXT_FIELDS = ['name', 'notes', 'raceClass'];
+const CLEARED_CRAMP_FIELDS = {crampAreas: null, crampOnsetMin: null};
 
 /** For each race outcome, the result fields that cannot have a value. */
 const CLEARED_FIELDS_BY_OUTCOME = {
@@ -13,6 +14,8 @@ const CLEARED_FIELDS_BY_OUTCOME = {
     durationMin: null,
     effort: null,
     didCramp: null,
+    armPump: null,
+    ...CLEARED_CRAMP_FIELDS,
   },
 };
 
@@ -43,6 +46,7 @@ export function buildRideCreationChanges(id, {repeatUntil, ...values}) {
 export function buildRideUpdateChanges(ride, fields) {
   return buildUpdateChanges('rides', ride, {
     ...trimTextFields(fields),
+    ...(fields.didCramp === false && CLEARED_CRAMP_FIELDS),
     ...CLEARED_FIELDS_BY_OUTCOME[fields.raceOutcome],
   });
 }

@@ -4,11 +4,13 @@ from pydantic import Field
 
 from roost.sync.records.base import DateTimeText, Effort, Identifier, Rating
 from roost.sync.records.events import EventPartKind, RacePriority, RaceResult, RideName
+from roost.sync.records.fuel import RidePack
 from roost.sync.records.imports import AverageHr, DistanceKm, ElevationM, ImportedActivity
 from roost.sync.records.profile import WeightKg
 
 RideType = Literal["training", "race", "group"]
 PlannedMin = Annotated[int, Field(ge=5, le=1440)]
+CrampArea = Literal["hands", "forearms", "upper_arms", "core", "thighs", "calves"]
 
 
 class Ride(RaceResult):
@@ -27,9 +29,17 @@ class Ride(RaceResult):
     notes: str | None = Field(default=None, max_length=2000)
     effort: Effort | None = None
     did_cramp: bool | None = None
+    cramp_areas: list[CrampArea] | None = Field(default=None, max_length=20)
+    cramp_onset_min: int | None = Field(default=None, ge=1, le=1440)
+    arm_pump: int | None = Field(default=None, ge=0, le=3)
+    service_stops_min: list[PlannedMin] | None = Field(
+        default=None, max_length=24, description="Minutes after the start."
+    )
+    pack: RidePack | None = None
     weight_before_kg: WeightKg | None = None
     weight_after_kg: WeightKg | None = None
     fluid_drunk_ml: float | None = Field(default=None, ge=0, le=15_000)
+    sweat_test_min: float | None = Field(default=None, ge=5, le=1440)
     priority: RacePriority | None = None
     event_id: Identifier | None = None
     part_kind: EventPartKind | None = None
