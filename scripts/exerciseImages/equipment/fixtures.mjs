@@ -1,20 +1,22 @@
 // Equipment that stands on the floor.
 import {createBox, createCapsule, createCylinder, createSolid} from '../geometry/shapes.mjs';
-import {createTransform} from '../geometry/transforms.mjs';
+import {createTransform, rotateTransform} from '../geometry/transforms.mjs';
 import {MATERIALS} from '../palette.mjs';
 
 export const BENCH_HEIGHT = 42;
 export const PULL_UP_BAR_HEIGHT = 230;
 
-/** The bench is 32 cm deep in x and runs along z. */
-export function createBench(centerX) {
-  const base = createTransform([centerX, 0, 0]);
+/** The bench is 32 cm wide. It runs along z, or along x with a `yaw` of 90. */
+export function createBench(centerX, {yaw = 0, halfLength = 40} = {}) {
+  const base = rotateTransform(createTransform([centerX, 0, 0]), {yaw});
   const supports = [28, -28].flatMap(z => [
     createBox(base, [0, 19, z], [2.5, 18, 2.5]),
     createBox(base, [0, 2, z], [16, 2, 3]),
   ]);
   return [
-    createSolid(MATERIALS.equipment, [createBox(base, [0, BENCH_HEIGHT - 3, 0], [16, 3, 40], 2.4)]),
+    createSolid(MATERIALS.equipment, [
+      createBox(base, [0, BENCH_HEIGHT - 3, 0], [16, 3, halfLength], 2.4),
+    ]),
     createSolid(MATERIALS.fixture, supports),
   ];
 }

@@ -1,6 +1,7 @@
 // Equipment that is positioned by the solved hands, so that it cannot separate from them.
 import {
   blendShapes,
+  createBox,
   createCapsule,
   createCylinder,
   createSolid,
@@ -77,6 +78,18 @@ export function createKettlebell(handleCenter, direction, handleAxis = LATERAL_A
       ...[1, -1].flatMap(side => createTube(createHandleHalf(side), 1.6)),
       ...blendShapes(2, [createSphere(toWorldPoint(transform, [0, 18, 0]), 10.5)]),
     ]),
+  ];
+}
+
+/** A bag between the palms, with two straps around it. */
+export function createSandbag(skeleton) {
+  const transform = createTransform(computeGripMidpoint(skeleton));
+  return [
+    createSolid(MATERIALS.equipment, [createBox(transform, [0, 0, 0], [14, 14, 23], 12.5)]),
+    createSolid(
+      MATERIALS.fixture,
+      createCylinderPair(transform.origin, LATERAL_AXIS, [7, 10], 14.9),
+    ),
   ];
 }
 

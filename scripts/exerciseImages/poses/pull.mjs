@@ -1,11 +1,23 @@
 import {createBandAnchor, createPullUpBar, PULL_UP_BAR_HEIGHT} from '../equipment/fixtures.mjs';
-import {createBand, createBarbell, createHeldDumbbell} from '../equipment/handheld.mjs';
+import {
+  createBand,
+  createBarbell,
+  createDumbbellPair,
+  createHeldDumbbell,
+} from '../equipment/handheld.mjs';
 import {bendLeg, CARRYING_ARM, extendArm, gripBar, plantFoot} from './limbs.mjs';
-import {createHang, HINGED, PRONE, STANDING} from './postures.mjs';
+import {alignBody, createHang, HINGED, PRONE, STANDING} from './postures.mjs';
 
 const BAND_ANCHOR = [92, 108, 0];
+const LOW_BAR_HEIGHT = 92;
 const PALM_DOWN = [0, -1, 0];
 const CHEST_LIFTED = {...PRONE, pitch: 76, spineFlexion: -26, headPitch: -2};
+
+/** A straight body, face up, that rests on its heels. */
+const createReversePlank = incline => ({
+  ...alignBody([110, 9.5], 87, 180 - incline),
+  legs: {ankle: [110, 9.5, 9], footPitch: incline - 80},
+});
 
 export const PULL_ILLUSTRATIONS = {
   superman: {
@@ -100,5 +112,22 @@ export const PULL_ILLUSTRATIONS = {
       arms: {...gripBar([0, PULL_UP_BAR_HEIGHT, 30], 180), pole: [0.1, -1, 0.4]},
     },
     fixtures: createPullUpBar(),
+  },
+  biceps_curl: {
+    view: {yaw: 36},
+    base: STANDING,
+    start: {
+      arms: {...extendArm([0.14, -1, 0.2], 'grip'), palm: [1, 0, 0]},
+      arrows: [{from: [44, 90], via: [54, 110], to: [46, 132]}],
+    },
+    end: {arms: {offset: [21, -10, 4], palm: [-1, 1, 0], handShape: 'grip'}},
+    createEquipment: createDumbbellPair,
+  },
+  inverted_row: {
+    view: {yaw: 50, elevation: 14},
+    base: {arms: {...gripBar([0, LOW_BAR_HEIGHT, 30], 165), pole: [0.5, -1, 0.7]}},
+    start: {...createReversePlank(12), arrows: [{from: [56, 44], to: [62, 74]}]},
+    end: createReversePlank(30),
+    fixtures: createPullUpBar(LOW_BAR_HEIGHT),
   },
 };

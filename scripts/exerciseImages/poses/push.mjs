@@ -1,5 +1,5 @@
 import {BENCH_HEIGHT, createBench} from '../equipment/fixtures.mjs';
-import {createDumbbellPair} from '../equipment/handheld.mjs';
+import {createBarbell, createDumbbellPair} from '../equipment/handheld.mjs';
 import {bendLeg, gripBar, plantFoot, plantHand, plantToes} from './limbs.mjs';
 import {alignBody, createPlank, HIGH_PLANK, STANDING, SUPINE} from './postures.mjs';
 
@@ -74,5 +74,16 @@ export const PUSH_ILLUSTRATIONS = {
     },
     end: {arms: {...gripBar([4, 210.8, 23], 180), pole: [0.3, 0, 1]}},
     createEquipment: createDumbbellPair,
+  },
+  barbell_bench_press: {
+    view: {yaw: -40, elevation: 26},
+    base: {...SUPINE, pelvis: [0, BENCH_HEIGHT + 11, 0], legs: plantFoot(42, 24)},
+    start: {
+      arms: {...gripBar([-36, 69, 34], 180), pole: [0.4, -1, 0.6]},
+      arrows: [{from: [-28, 88], to: [-28, 116]}],
+    },
+    end: {arms: {...gripBar([-46, 114, 34], 180), pole: [0.4, 0, 1]}},
+    fixtures: createBench(-34, {yaw: 90, halfLength: 48}),
+    createEquipment: createBarbell,
   },
 };

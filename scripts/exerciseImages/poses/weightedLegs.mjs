@@ -1,13 +1,23 @@
+import {createBench} from '../equipment/fixtures.mjs';
 import {
   computeGripMidpoint,
   createBarbell,
   createDumbbell,
   createDumbbellPair,
   createKettlebell,
+  createSandbag,
 } from '../equipment/handheld.mjs';
 import {addVectors} from '../geometry/vectors.mjs';
-import {extendArm, gripBar, plantFoot} from './limbs.mjs';
+import {CARRYING_ARM, extendArm, gripBar, plantFoot, plantToes} from './limbs.mjs';
 import {HINGED, SQUATTING, STANDING, WIDE_STANDING} from './postures.mjs';
+
+/** A hand on the opposite shoulder. `height` keeps the two forearms apart. */
+const crossArm = height => ({
+  offset: [16, height, -21],
+  pole: [1, 0, 0.6],
+  fingers: [-0.7, 0, -0.7],
+  palm: [0, -1, 0],
+});
 
 export const WEIGHTED_LEG_ILLUSTRATIONS = {
   goblet_squat: {
@@ -76,5 +86,50 @@ export const WEIGHTED_LEG_ILLUSTRATIONS = {
     },
     end: {...STANDING, arms: gripBar([12, 81, 26], 12)},
     createEquipment: createBarbell,
+  },
+  dumbbell_lunge: {
+    view: {yaw: 24},
+    base: {...STANDING, arms: CARRYING_ARM},
+    start: {arrows: [{from: [-20, 22], via: [-42, 30], to: [-64, 18]}]},
+    end: {pelvis: [-38, 54, 0], rightLeg: plantToes(-88, 10, 72)},
+    createEquipment: createDumbbellPair,
+  },
+  barbell_front_squat: {
+    view: {yaw: 48},
+    base: {rightArm: crossArm(9), leftArm: crossArm(5)},
+    start: {...WIDE_STANDING, arrows: [{from: [-32, 96], via: [-40, 80], to: [-42, 60]}]},
+    end: {...SQUATTING, pelvis: [-18, 45, 0], pitch: 20, headPitch: -20},
+    createEquipment: createBarbell,
+  },
+  barbell_hip_thrust: {
+    view: {yaw: -38, elevation: 24},
+    base: {legs: plantFoot(42, 16)},
+    start: {
+      pelvis: [-4, 16, 0],
+      pitch: -46,
+      headPitch: 20,
+      arms: gripBar([3, 28, 30], 60),
+      arrows: [{from: [4, 62], to: [4, 90]}],
+    },
+    end: {pelvis: [0, 50, 0], pitch: -86, headPitch: 36, arms: gripBar([2, 62, 30], 95)},
+    fixtures: createBench(-59),
+    createEquipment: createBarbell,
+  },
+  sandbag_lift: {
+    view: {yaw: 36},
+    base: {legs: plantFoot(-6, 31, {footYaw: 22})},
+    start: {
+      pelvis: [-28, 51, 0],
+      pitch: 62,
+      headPitch: -28,
+      arms: {wrist: [24, 22, 24], fingers: [0, -1, 0], palm: [0, 0, -1]},
+      arrows: [{from: [54, 40], to: [54, 84]}],
+    },
+    end: {
+      pelvis: [-6, 91.5, 0],
+      pitch: -4,
+      arms: {wrist: [12, 118, 24], fingers: [1, 0.3, 0], palm: [0, 0, -1]},
+    },
+    createEquipment: createSandbag,
   },
 };

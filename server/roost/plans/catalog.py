@@ -7,6 +7,8 @@ from pydantic import TypeAdapter
 from roost.core.schemas import CamelCaseModel
 from roost.sync.records.profile import Equipment, Skill
 
+LoadedArea = Literal["wrist", "elbow", "shoulder", "back", "hip", "knee", "ankle"]
+
 MAX_DIFFICULTY_BY_SKILL: dict[Skill, int] = {"novice": 1, "intermediate": 2, "expert": 3, "pro": 3}
 
 
@@ -17,9 +19,16 @@ class CatalogExercise(CamelCaseModel):
     measure: Literal["reps", "seconds"]
     is_per_side: bool
     difficulty: int
+    set_length: int
+    seconds_per_rep: int = 0
+    extra_equipment: Equipment | Literal["none"] = "none"
+    weight_count: int = 0
+    is_steady_cardio: bool = False
+    trained_areas: list[str]
+    loaded_areas: list[LoadedArea]
 
     def is_possible_with(self, equipment: Collection[Equipment]) -> bool:
-        return self.equipment == "none" or self.equipment in equipment
+        return {self.equipment, self.extra_equipment} <= {"none", *equipment}
 
     def is_suitable_for(self, skill: Skill) -> bool:
         # Equipment lets the rider choose the load, which brings the next level within reach.

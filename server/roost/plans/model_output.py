@@ -5,7 +5,6 @@ from collections.abc import Collection
 from typing import get_args
 
 from roost.plans.catalog import EXERCISE_CATALOG, CatalogExercise
-from roost.plans.template.movements import STEADY_CARDIO
 from roost.plans.workout import (
     KIND_BY_FOCUS,
     Workout,
@@ -101,4 +100,4 @@ def _convert_exercise(output: ExerciseOutput, equipment: Collection[Equipment]) 
 def _get_max_set_length(entry: CatalogExercise) -> int:
     if entry.measure == "reps":
         return MAX_REPS
-    return MAX_STEADY_CARDIO_SECONDS if entry.id in STEADY_CARDIO else MAX_SET_SECONDS
+    return MAX_STEADY_CARDIO_SECONDS if entry.is_steady_cardio else MAX_SET_SECONDS

@@ -8,6 +8,7 @@ from roost.plans.taper import STRENGTH_FREE_DAYS
 from roost.plans.workout import KIND_BY_FOCUS
 from roost.providers.language_model import Prompt
 
+CATALOG_FIELDS = {"id", "category", "equipment", "measure", "is_per_side", "difficulty"}
 INSTRUCTIONS = f"""\
 You are a strength and conditioning coach for off-road motorcycle riders. The user message is a
 JSON description of one rider's week. Answer in JSON with one session for each of its workoutDays.
@@ -40,7 +41,7 @@ def create_plan_prompt(request: PlanRequest, schedule: Schedule) -> Prompt:
         for day in schedule.workout_dates
     ]
     week["exercises"] = [
-        exercise.model_dump()
+        exercise.model_dump(include=CATALOG_FIELDS)
         for exercise in list_suitable_exercises(request.skill, request.equipment)
     ]
     return Prompt(

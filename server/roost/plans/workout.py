@@ -4,7 +4,6 @@ from datetime import date
 from roost.plans.catalog import EXERCISE_CATALOG
 from roost.sync.records.training import Exercise, ExerciseBlock, SessionFocus, SessionKind
 
-SECONDS_PER_REP = 3
 KIND_BY_FOCUS: dict[SessionFocus, SessionKind] = {
     "full_body": "strength",
     "legs_and_grip": "strength",
@@ -52,7 +51,8 @@ def has_main_block(exercises: list[Exercise]) -> bool:
 def estimate_duration_seconds(exercises: list[Exercise]) -> int:
     duration_seconds = 0
     for exercise in exercises:
-        side_count = 2 if EXERCISE_CATALOG[exercise.exercise_id].is_per_side else 1
-        work_seconds = (exercise.seconds or 0) + (exercise.reps or 0) * SECONDS_PER_REP
+        entry = EXERCISE_CATALOG[exercise.exercise_id]
+        side_count = 2 if entry.is_per_side else 1
+        work_seconds = (exercise.seconds or 0) + (exercise.reps or 0) * entry.seconds_per_rep
         duration_seconds += exercise.sets * (side_count * work_seconds + exercise.rest_sec)
     return duration_seconds

@@ -96,7 +96,7 @@ def test_number_of_sets_rises_with_skill(discipline):
         ("novice", [], ["glute_bridge", "knee_push_up", "superman"]),
         ("novice", ALL_EQUIPMENT, ["romanian_deadlift", "dumbbell_floor_press", "dumbbell_row"]),
         ("expert", [], ["single_leg_deadlift", "push_up", "prone_pull_down"]),
-        ("expert", ALL_EQUIPMENT, ["barbell_deadlift", "push_up", "pull_up"]),
+        ("expert", ALL_EQUIPMENT, ["barbell_deadlift", "barbell_bench_press", "pull_up"]),
     ],
 )
 def test_primary_lifts_suit_skill_and_equipment(skill, equipment, expected_ids):

@@ -1,10 +1,5 @@
 import CATALOG from './exerciseCatalog.json';
 
-export const SECONDS_PER_REP = 3;
-const MAX_CONVERTED_REPS = 20;
-// These run for many minutes, so they are interchangeable only with each other.
-const STEADY_CARDIO_IDS = ['brisk_walk', 'steady_run', 'steady_row', 'steady_bike'];
-
 const ENTRIES_BY_ID = new Map(CATALOG.map(entry => [entry.id, entry]));
 const listDistinctValues = field => [...new Set(CATALOG.map(entry => entry[field]))];
 
@@ -17,34 +12,42 @@ export function getCatalogEntry(exerciseId) {
 }
 
 export function hasEquipmentFor(entry, equipment = []) {
-  return entry.equipment === 'none' || equipment.includes(entry.equipment);
+  return [entry.equipment, entry.extraEquipment ?? 'none'].every(
+    type => type === 'none' || equipment.includes(type),
+  );
+}
+
+export function isStrengthEntry(entry) {
+  return entry.category !== 'cardio' && entry.category !== 'mobility';
+}
+
+/** Returns the reps or seconds of a prescribed exercise or a performed set. */
+export function getSetLength({reps, seconds}) {
+  return reps ?? seconds;
 }
 
 /** Lists the catalog entries that can replace `exercises[index]`, the most similar first. */
 export function listSimilarEntries({exercises, index, equipment}) {
   const original = getCatalogEntry(exercises[index].exerciseId);
-  const isSteady = entry => STEADY_CARDIO_IDS.includes(entry.id);
   const getDistance = entry =>
-    Math.abs(entry.difficulty - original.difficulty) + (entry.measure === original.measure ? 0 : 3);
+    Math.abs(entry.difficulty - original.difficulty) +
+    (entry.measure === original.measure ? 0 : 3) +
+    2 * original.trainedAreas.filter(area => !entry.trainedAreas.includes(area)).length;
 
   return CATALOG.filter(
     entry =>
       entry.category === original.category &&
-      isSteady(entry) === isSteady(original) &&
+      entry.isSteadyCardio === original.isSteadyCardio &&
       entry.difficulty <= original.difficulty + 1 &&
       hasEquipmentFor(entry, equipment) &&
       !exercises.some(exercise => exercise.exerciseId === entry.id),
   ).sort((first, second) => getDistance(first) - getDistance(second));
 }
 
-/** Returns `exercise` as `exerciseId`, with its set length converted between reps and seconds. */
-export function replaceExercise(exercise, exerciseId) {
-  const {reps, seconds, ...sharedFields} = exercise;
-  const setLength =
-    getCatalogEntry(exerciseId).measure === 'reps'
-      ? {reps: reps ?? Math.min(MAX_CONVERTED_REPS, Math.ceil(seconds / SECONDS_PER_REP))}
-      : {seconds: seconds ?? reps * SECONDS_PER_REP};
-  return {...sharedFields, ...setLength, exerciseId};
+/** Returns `exercise` as `exerciseId`, with that one's set length. Steady cardio keeps its time. */
+export function replaceExercise({block, sets, seconds, restSec}, exerciseId) {
+  const {measure, setLength, isSteadyCardio} = getCatalogEntry(exerciseId);
+  return {exerciseId, block, sets, restSec, [measure]: isSteadyCardio ? seconds : setLength};
 }
 
 const normalizeText = text => text.toLowerCase().replace(/[\s'’.,-]/g, '');

@@ -1,4 +1,3 @@
-import {PLANK, SQUATS} from '../../../test/trainingRecords';
 import exerciseTexts from '../../i18n/en/exercises.json';
 import {listSimilarEntries, replaceExercise, searchCatalog} from './exercises';
 
@@ -14,12 +13,12 @@ describe('listSimilarEntries', () => {
       }),
     );
 
-  it('lists the same category, closest in measure and difficulty first', () => {
+  it('lists the same category, closest in trained areas, measure and difficulty first', () => {
     expect(listSimilarIds(['bodyweight_squat'])).toEqual([
       'reverse_lunge',
+      'lateral_lunge',
       'glute_bridge',
       'calf_raise',
-      'lateral_lunge',
       'wall_sit',
     ]);
   });
@@ -38,18 +37,30 @@ describe('listSimilarEntries', () => {
 });
 
 describe('replaceExercise', () => {
-  it('converts reps to seconds and keeps sets, rest and block', () => {
-    expect(replaceExercise(SQUATS, 'wall_sit')).toEqual({
-      exerciseId: 'wall_sit',
-      block: 'main',
-      sets: 2,
-      seconds: 30,
-      restSec: 90,
-    });
-  });
+  const SHARED_FIELDS = {block: 'main', sets: 4, restSec: 90};
 
-  it('converts a long hold to at most 20 reps', () => {
-    expect(replaceExercise({...PLANK, seconds: 180}, 'dead_bug').reps).toBe(20);
+  it.each([
+    [
+      {exerciseId: 'barbell_deadlift', reps: 5},
+      {exerciseId: 'wall_sit', seconds: 45},
+    ],
+    [
+      {exerciseId: 'pull_up', reps: 6},
+      {exerciseId: 'band_pull_apart', reps: 15},
+    ],
+    [
+      {exerciseId: 'band_row', reps: 20},
+      {exerciseId: 'dumbbell_row', reps: 10},
+    ],
+    [
+      {exerciseId: 'steady_run', seconds: 600},
+      {exerciseId: 'steady_row', seconds: 600},
+    ],
+  ])('replaces %j with %j', (original, expected) => {
+    expect(replaceExercise({...SHARED_FIELDS, ...original}, expected.exerciseId)).toEqual({
+      ...SHARED_FIELDS,
+      ...expected,
+    });
   });
 });
 

@@ -4,7 +4,7 @@ import {getEaseOffReason} from '../readiness/advice';
 import {getSlotId} from '../readiness/slots';
 import {getCurrentScore} from '../readiness/slotScores';
 import {sumValues} from '../statistics';
-import {getCatalogEntry, SECONDS_PER_REP} from './exercises';
+import {getCatalogEntry} from './exercises';
 
 const WORKOUT_KINDS = ['strength', 'cardio', 'mobility'];
 
@@ -40,8 +40,8 @@ export function countSets(exercises) {
 
 export function estimateDurationMin(exercises) {
   const durationsSec = exercises.map(({exerciseId, sets, reps, seconds, restSec}) => {
-    const sideCount = getCatalogEntry(exerciseId).isPerSide ? 2 : 1;
-    return sets * (sideCount * (seconds ?? reps * SECONDS_PER_REP) + restSec);
+    const {isPerSide, secondsPerRep} = getCatalogEntry(exerciseId);
+    return sets * ((isPerSide ? 2 : 1) * (seconds ?? reps * secondsPerRep) + restSec);
   });
   return Math.ceil(sumValues(durationsSec) / 60);
 }

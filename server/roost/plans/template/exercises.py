@@ -12,7 +12,6 @@ DRILL_REST_SEC = 10
 STEADY_CARDIO_REST_SEC = 60
 MAX_BODYWEIGHT_REST_SEC = 60
 STRETCH_SETS = 2
-FREE_WEIGHTS = ("dumbbell", "kettlebell", "barbell")
 # Later choices of a movement are too easy for a rider who can do the earlier ones.
 ROTATED_CHOICE_COUNT = 2
 
@@ -48,12 +47,14 @@ def _create_main_movements(
     unused_ids = {entry.id for entry in list_suitable_exercises(request.skill, request.equipment)}
     exercises = []
 
-    def add_exercise(movement: Movement, choice_index: int, sets: int, rest_sec: int) -> None:
+    def add_exercise(
+        movement: Movement, choice_index: int, sets: int, rest_sec: int, length_factor: float = 1
+    ) -> None:
         entry = _choose_exercise(movement, unused_ids, choice_index)
         unused_ids.remove(entry.id)
-        set_length = movement[entry.id] * discipline.set_length_factor
+        set_length = entry.set_length * length_factor * discipline.set_length_factor
         # With free weights a stronger rider adds load, not reps.
-        if entry.equipment not in FREE_WEIGHTS:
+        if not entry.weight_count:
             set_length *= skill.set_length_factor
         if entry.equipment == "none":
             rest_sec = min(rest_sec, MAX_BODYWEIGHT_REST_SEC)
@@ -63,8 +64,7 @@ def _create_main_movements(
         )
 
     if factor := routine.steady_cardio_factor:
-        steady_cardio = {name: round(seconds * factor) for name, seconds in STEADY_CARDIO.items()}
-        add_exercise(steady_cardio, rotation_index, 1, STEADY_CARDIO_REST_SEC)
+        add_exercise(STEADY_CARDIO, rotation_index, 1, STEADY_CARDIO_REST_SEC, factor)
     for movement in routine.primary:
         # Primary lifts do not rotate, so that the rider can add load from week to week.
         add_exercise(movement, 0, skill.primary_sets, discipline.primary_rest_sec)

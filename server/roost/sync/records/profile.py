@@ -7,7 +7,15 @@ from roost.sync.records.base import DateText, RecordSchema, TimeText
 Discipline = Literal["hard_enduro", "enduro", "cross_country", "motocross"]
 Skill = Literal["novice", "intermediate", "expert", "pro"]
 Equipment = Literal[
-    "dumbbell", "kettlebell", "barbell", "band", "pull_up_bar", "bench", "rower", "exercise_bike"
+    "dumbbell",
+    "kettlebell",
+    "barbell",
+    "sandbag",
+    "band",
+    "pull_up_bar",
+    "bench",
+    "rower",
+    "exercise_bike",
 ]
 WeightKg = Annotated[float, Field(ge=35, le=200)]
 SweatRateLph = Annotated[float, Field(ge=0.3, le=3.0)]
