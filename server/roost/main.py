@@ -1,5 +1,6 @@
 """Wires the features into one ASGI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -26,6 +27,7 @@ from roost.foods.router import router as foods_router
 from roost.groups.router import router as groups_router
 from roost.groups.schemas import StatusRequest
 from roost.groups.statuses import update_status
+from roost.health.monitor import monitor_dependencies
 from roost.health.router import router as health_router
 from roost.http.access_log import AccessLogMiddleware
 from roost.http.body_limit import BodyLimitMiddleware
@@ -61,8 +63,10 @@ GZIP_LEVEL = 3
 
 
 @asynccontextmanager
-async def _close_context_at_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    monitor_task = asyncio.create_task(monitor_dependencies(app.state.context))
     yield
+    monitor_task.cancel()
     await app.state.context.close()
 
 
@@ -70,7 +74,7 @@ def _create_api() -> FastAPI:
     app = FastAPI(
         title="Roost API",
         openapi_url=None,
-        lifespan=_close_context_at_shutdown,
+        lifespan=_run_lifespan,
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,

@@ -6,7 +6,8 @@ from datetime import datetime
 from typing import Any, ClassVar, TypeVar
 
 import asyncpg
-from sqlalchemy import DateTime, MetaData, Text, exc
+from sqlalchemy import DateTime, MetaData, Text, event, exc
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
     AsyncSession,
@@ -15,6 +16,7 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
+from roost.core.database_timeouts import TIMEOUT_CONNECT_ARGUMENTS
 from roost.core.settings import DatabaseSettings, load_settings
 
 logger = logging.getLogger(__name__)
@@ -22,8 +24,17 @@ logger = logging.getLogger(__name__)
 CONNECT_TIMEOUT_SECONDS = 5
 CONNECTION_LIFETIME_SECONDS = 300
 AFTER_COMMIT_KEY = "after_commit_callbacks"
-# Connection failure, deadlock, exhausted resources, shutdown and a concurrently deleted parent row.
-TRANSIENT_SQLSTATE_PREFIXES = ("08", "40", "53", "57", "23503")
+READ_ONLY_SQLSTATE = "25006"
+TRANSIENT_SQLSTATE_PREFIXES = (
+    "08",  # Connection failure
+    "23503",  # A concurrently deleted parent row
+    "25P03",  # Idle transaction timeout
+    "40",  # Deadlock
+    "53",  # Exhausted resources
+    "55P03",  # Lock timeout
+    "57",  # Statement timeout or shutdown
+    READ_ONLY_SQLSTATE,
+)
 
 ResultT = TypeVar("ResultT")
 
@@ -41,20 +52,32 @@ class Base(DeclarativeBase):
     type_annotation_map: ClassVar[dict[Any, Any]] = {str: Text, datetime: DateTime(timezone=True)}
 
 
+def _invalidate_pool_after_failover(context: ExceptionContext) -> None:
+    """Replace every pooled connection once one of them is unresponsive or read-only."""
+    error = context.original_exception
+    if isinstance(error, TimeoutError) or getattr(error, "sqlstate", None) == READ_ONLY_SQLSTATE:
+        context.is_disconnect = True
+        context.invalidate_pool_on_disconnect = True
+
+
 class Database:
     """The connection pool of one process."""
 
-    def __init__(self, settings: DatabaseSettings) -> None:
+    def __init__(self, settings: DatabaseSettings, *, has_timeouts: bool = True) -> None:
         # asyncpg parses the URL, because SQLAlchemy does not translate options such as sslmode.
+        connect_arguments = {"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
+        if has_timeouts:
+            connect_arguments |= TIMEOUT_CONNECT_ARGUMENTS
         self.engine = create_async_engine(
             "postgresql+asyncpg://",
-            connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+            connect_args=connect_arguments,
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=CONNECT_TIMEOUT_SECONDS,
             pool_recycle=CONNECTION_LIFETIME_SECONDS,
             hide_parameters=True,
         )
+        event.listen(self.engine.sync_engine, "handle_error", _invalidate_pool_after_failover)
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
@@ -83,8 +106,8 @@ class Database:
 
 @asynccontextmanager
 async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
-    """Open a pool for the duration of a command."""
-    database = Database(settings)
+    """Open a pool for the duration of a command, whose statements may take any time."""
+    database = Database(settings, has_timeouts=False)
     try:
         yield database
     finally:
