@@ -6,15 +6,16 @@ import signal
 from contextlib import suppress
 from typing import Any
 
-from arq import Retry, Worker
+from arq import ArqRedis, Retry, Worker
 from arq.cron import CronJob, cron
 from arq.worker import Function, func
 from redis.exceptions import RedisError
 
 from roost.accounts.jobs import revoke_apple_token
 from roost.context import AppContext
+from roost.core.redis_pool import RedisPool
 from roost.groups.invitations import send_invitation
-from roost.providers.job_queue import Job, create_arq_client
+from roost.providers.job_queue import Job
 from roost.strava.jobs import (
     confirm_activity_deletion,
     confirm_deauthorization,
@@ -69,7 +70,7 @@ def _create_cron_job(context: AppContext, job: Job[[]]) -> CronJob:
 
 async def run_worker(context: AppContext, redis_url: str) -> None:
     """Process jobs until cancelled. arq stops at a Redis error, so this starts it again."""
-    redis = create_arq_client(redis_url)
+    redis = ArqRedis(RedisPool(redis_url).connections)
     try:
         while True:
             worker = Worker(

@@ -1,20 +1,32 @@
-import logging
 import math
 import time
+from contextlib import suppress
 from functools import cache
 
 from limits import parse
 from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
-from limits.errors import StorageError
+from redis.exceptions import RedisError
 
 from roost.core.errors import RateLimitedError
-
-logger = logging.getLogger(__name__)
-
-REDIS_TIMEOUT_SECONDS = 1
+from roost.core.redis_pool import RedisPool
 
 _parse_limit = cache(parse)
+
+
+class _RedisRateLimiter:
+    def __init__(self, redis_url: str) -> None:
+        self._redis_pool = RedisPool(redis_url)
+        storage = RedisStorage(
+            f"async+{redis_url}",
+            implementation="redispy",
+            connection_pool=self._redis_pool.connections,  # type: ignore[arg-type]
+        )
+        self._limiter = FixedWindowRateLimiter(storage)
+
+    async def count_request(self, limit: str, scope: str, key: str) -> None:
+        async with self._redis_pool.enforce_timeout():
+            await _count_request(self._limiter, limit, scope, key)
 
 
 class RateLimiter:
@@ -22,24 +34,15 @@ class RateLimiter:
 
     def __init__(self, redis_url: str | None) -> None:
         self._local_limiter = FixedWindowRateLimiter(MemoryStorage())
-        self._limiter = self._local_limiter
-        if redis_url is not None:
-            storage = RedisStorage(
-                f"async+{redis_url}",
-                implementation="redispy",
-                wrap_exceptions=True,
-                socket_timeout=REDIS_TIMEOUT_SECONDS,
-                socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-            )
-            self._limiter = FixedWindowRateLimiter(storage)
+        self._redis_limiter = None if redis_url is None else _RedisRateLimiter(redis_url)
 
     async def enforce_limit(self, limit: str, *, scope: str, key: object) -> None:
         """Count one request by `key`, and raise `RateLimitedError` above `limit` ("10/minute")."""
-        try:
-            await _count_request(self._limiter, limit, scope, str(key))
-        except StorageError:
-            logger.warning("Redis is unreachable; counting the %s rate limit in memory", scope)
-            await _count_request(self._local_limiter, limit, scope, str(key))
+        if self._redis_limiter is not None:
+            with suppress(RedisError):
+                await self._redis_limiter.count_request(limit, scope, str(key))
+                return
+        await _count_request(self._local_limiter, limit, scope, str(key))
 
 
 async def _count_request(limiter: FixedWindowRateLimiter, limit: str, scope: str, key: str) -> None:

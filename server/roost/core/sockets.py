@@ -3,21 +3,8 @@ from uuid import UUID
 
 import socketio
 from pydantic import BaseModel
-from redis.asyncio.connection import parse_url
 
-REDIS_CONNECT_TIMEOUT_SECONDS = 1
-
-
-def get_channel_name(redis_url: str) -> str:
-    """Pub/sub ignores the database number, so the name separates deployments on one Redis."""
-    return f"roost:socketio:{parse_url(redis_url).get('db', 0)}"
-
-
-def _create_client_manager(redis_url: str | None) -> socketio.AsyncManager:
-    if redis_url is None:
-        return socketio.AsyncManager()
-    options = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS, "socket_keepalive": True}
-    return socketio.AsyncRedisManager(redis_url, get_channel_name(redis_url), redis_options=options)
+from roost.core.socket_relay import RedisRelay
 
 
 class Sockets:
@@ -26,7 +13,7 @@ class Sockets:
     def __init__(self, redis_url: str | None) -> None:
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=_create_client_manager(redis_url),
+            client_manager=None if redis_url is None else RedisRelay(redis_url),
             # Polling would need sticky sessions.
             transports=["websocket"],
             # The handshake carries a token and no cookie, so the origin grants nothing.

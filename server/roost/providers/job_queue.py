@@ -2,15 +2,10 @@ from collections.abc import Awaitable, Callable
 from typing import Any, Concatenate, ParamSpec, Protocol
 
 from arq import ArqRedis
-from redis import exceptions
-from redis.asyncio import ConnectionPool
-from redis.asyncio.retry import Retry
-from redis.backoff import ExponentialBackoff
+from redis.exceptions import RedisError
 
 from roost.core.errors import ServiceUnavailableError
-
-REDIS_TIMEOUT_SECONDS = 2
-REDIS_RETRY_COUNT = 2
+from roost.core.redis_pool import RedisPool
 
 JobParameters = ParamSpec("JobParameters")
 # The first parameter is the `AppContext`, which this layer cannot import.
@@ -28,28 +23,18 @@ class JobQueue(Protocol):
         """
 
 
-def create_arq_client(redis_url: str) -> ArqRedis:
-    """Return a client that connects on first use and reconnects after a dropped connection."""
-    pool = ConnectionPool.from_url(
-        redis_url,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        retry=Retry(ExponentialBackoff(), REDIS_RETRY_COUNT),
-        retry_on_error=[exceptions.ConnectionError],
-    )
-    return ArqRedis(pool)
-
-
 class ArqJobQueue:
     def __init__(self, redis_url: str) -> None:
-        self._redis = create_arq_client(redis_url)
+        self._redis_pool = RedisPool(redis_url)
+        self._redis = ArqRedis(self._redis_pool.connections)
 
     async def enqueue_job(
         self, job: Job[JobParameters], *args: JobParameters.args, **kwargs: JobParameters.kwargs
     ) -> None:
         try:
-            await self._redis.enqueue_job(job.__name__, args, kwargs)
-        except exceptions.RedisError as error:
+            async with self._redis_pool.enforce_timeout():
+                await self._redis.enqueue_job(job.__name__, args, kwargs)
+        except RedisError as error:
             raise ServiceUnavailableError("The job queue is unreachable") from error
 
     async def close(self) -> None:

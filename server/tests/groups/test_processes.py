@@ -1,16 +1,10 @@
 import asyncio
 
 import pytest
-from redis import Redis
 
-from roost.core.sockets import get_channel_name
+from roost.core.socket_relay import get_channel_name
 from tests.support.groups import list_texts
-from tests.support.processes import create_api_process, wait_until
-
-
-async def wait_for_both_subscriptions(redis_server):
-    with Redis.from_url(redis_server.url) as redis:
-        await wait_until(lambda: redis.pubsub_numsub("roost:socketio:0")[0][1] == 2)
+from tests.support.processes import create_api_process, wait_for_both_subscriptions
 
 
 @pytest.fixture

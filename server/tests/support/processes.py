@@ -6,6 +6,8 @@ import socket
 import subprocess
 import sys
 
+from redis import Redis
+
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
 
@@ -60,3 +62,8 @@ def create_api_process(database_url, redis_url=""):
     command = [sys.executable, "-m", "uvicorn", "tests.support.asgi:app", "--host", "127.0.0.1"]
     environment = os.environ | {"DATABASE_URL": database_url, "REDIS_URL": redis_url}
     return ServerProcess("http", command, environment)
+
+
+async def wait_for_both_subscriptions(redis_server):
+    with Redis.from_url(redis_server.url) as redis:
+        await wait_until(lambda: redis.pubsub_numsub("roost:socketio:0")[0][1] == 2)
