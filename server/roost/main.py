@@ -14,9 +14,10 @@ from pydantic.json_schema import models_json_schema
 from roost.accounts.router import router as accounts_router
 from roost.auth.router import router as auth_router
 from roost.auth.sockets import register_event, register_handshake
+from roost.chat.deletion import delete_message_by_client_id
 from roost.chat.delivery import send_message
 from roost.chat.router import router as chat_router
-from roost.chat.schemas import MessageRequest
+from roost.chat.schemas import MessageKey, MessageRequest
 from roost.consent.router import router as consent_router
 from roost.context import AppContext
 from roost.core.errors import ErrorBody
@@ -24,6 +25,7 @@ from roost.core.logging import configure_logging
 from roost.core.settings import ProductionSettings, Settings, load_settings
 from roost.entitlements.router import router as entitlements_router
 from roost.foods.router import router as foods_router
+from roost.group_rides.router import router as group_rides_router
 from roost.groups.router import router as groups_router
 from roost.groups.schemas import StatusRequest
 from roost.groups.statuses import update_status
@@ -50,6 +52,7 @@ ROUTERS = [
     consent_router,
     entitlements_router,
     foods_router,
+    group_rides_router,
     groups_router,
     health_router,
     meals_router,
@@ -88,6 +91,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     context = AppContext(settings, providers)
     register_handshake(context)
     register_event(context, "chat:send", MessageRequest, send_message)
+    register_event(context, "chat:delete", MessageKey, delete_message_by_client_id)
     register_event(context, "status:update", StatusRequest, update_status)
 
     app = _create_api()

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Identity, UniqueConstraint, func
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roost.auth.models import create_user_foreign_key
@@ -19,6 +20,7 @@ class ChatMessage(Base):
     user_id: Mapped[UUID] = mapped_column(create_user_foreign_key())
     client_id: Mapped[str]
     text: Mapped[str]
+    ride_change: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     # A deleted message keeps its row without the text, so that a late retry cannot restore it.
     is_deleted: Mapped[bool] = mapped_column(default=False)

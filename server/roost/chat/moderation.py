@@ -5,15 +5,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.auth.models import User
+from roost.chat.deletion import erase_message
 from roost.chat.models import ChatMessage, MessageReport, UserBlock
 from roost.chat.schemas import BlockResponse, ReportResponse
-from roost.chat.service import MessageNotFoundError, erase_message, get_message
+from roost.chat.service import MessageNotFoundError, get_message
 from roost.core.errors import ForbiddenError
 from roost.groups.models import GroupMember
 
 
 async def report_message(session: AsyncSession, member: GroupMember, message_id: int) -> None:
-    message = await get_message(session, member, message_id)
+    message = await get_message(session, member.group_id, message_id)
     statement = insert(MessageReport).values(
         message_id=message.id,
         reporter_id=member.user_id,

@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 
 from roost.auth.dependencies import CurrentUser
-from roost.chat import moderation, service
+from roost.chat import deletion, moderation, service
 from roost.chat.schemas import (
     BlockResponse,
     ChatResponse,
@@ -14,7 +14,7 @@ from roost.chat.schemas import (
 )
 from roost.core.schemas import MAX_SAFE_INTEGER
 from roost.entitlements.dependencies import EntitledUser
-from roost.groups.dependencies import Membership, UserId
+from roost.groups.dependencies import JoinedGroup, Membership, UserId
 from roost.http.dependencies import Context, DatabaseSession
 
 router = APIRouter(tags=["chat"])
@@ -45,9 +45,14 @@ async def advance_read_marker(
 
 @router.delete("/groups/{groupId}/messages/{messageId}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_message(
-    message_id: MessageId, member: Membership, context: Context, session: DatabaseSession
+    message_id: MessageId,
+    user: EntitledUser,
+    group: JoinedGroup,
+    context: Context,
+    session: DatabaseSession,
 ) -> None:
-    await service.delete_own_message(context, session, member, message_id)
+    """Delete an own message or, as the owner, any message."""
+    await deletion.delete_message(context, session, group, user.id, message_id)
 
 
 @router.put("/groups/{groupId}/messages/{messageId}/report", status_code=HTTPStatus.NO_CONTENT)

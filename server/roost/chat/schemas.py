@@ -4,15 +4,20 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from roost.core.schemas import MAX_SAFE_INTEGER, Schema
-from roost.groups.schemas import RowSchema
+from roost.core.schemas import MAX_SAFE_INTEGER, Schema, is_none
+from roost.groups.schemas import RideChange, RowSchema
 
 
-class MessageRequest(Schema):
-    """The payload of `chat:send`."""
+class MessageKey(Schema):
+    """The payload of `chat:delete` from the app."""
 
     group_id: UUID
     client_id: str = Field(min_length=1, max_length=64)
+
+
+class MessageRequest(MessageKey):
+    """The payload of `chat:send`."""
+
     text: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)]
 
 
@@ -24,6 +29,7 @@ class MessageResponse(RowSchema):
     client_id: str
     text: str
     created_at: datetime
+    ride_change: RideChange | None = Field(default=None, exclude_if=is_none)
 
 
 class MessageDeletionEvent(RowSchema):

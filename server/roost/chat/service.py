@@ -1,20 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, select, update
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.auth.models import User
 from roost.chat.models import ChatMessage, UserBlock
 from roost.chat.schemas import (
     ChatResponse,
-    MessageDeletionEvent,
     MessagePage,
     MessageResponse,
     OwnMessageResponse,
 )
-from roost.context import AppContext
-from roost.core.errors import ForbiddenError, NotFoundError
-from roost.groups.events import emit_after_commit
+from roost.core.errors import NotFoundError
 from roost.groups.models import Group, GroupMember
 
 PAGE_SIZE = 50
@@ -33,7 +30,9 @@ def _is_visible_to(member: GroupMember) -> ColumnElement[bool]:
         UserBlock.user_id == member.user_id, UserBlock.blocked_user_id == ChatMessage.user_id
     )
     return and_(
-        ChatMessage.group_id == member.group_id, ~ChatMessage.is_deleted, ~is_author_blocked
+        ChatMessage.group_id == member.group_id,
+        ~ChatMessage.is_deleted,
+        or_(~is_author_blocked, ChatMessage.ride_change.is_not(None)),
     )
 
 
@@ -83,27 +82,11 @@ async def advance_read_marker(session: AsyncSession, member: GroupMember, messag
     )
 
 
-async def get_message(session: AsyncSession, member: GroupMember, message_id: int) -> ChatMessage:
-    message = await session.get(ChatMessage, (member.group_id, message_id))
+async def get_message(session: AsyncSession, group_id: UUID, message_id: int) -> ChatMessage:
+    message = await session.get(ChatMessage, (group_id, message_id))
     if message is None or message.is_deleted:
         raise MessageNotFoundError("The group has no message with this messageId")
     return message
-
-
-def erase_message(message: ChatMessage) -> None:
-    message.text = ""
-    message.is_deleted = True
-
-
-async def delete_own_message(
-    context: AppContext, session: AsyncSession, member: GroupMember, message_id: int
-) -> None:
-    message = await get_message(session, member, message_id)
-    if message.user_id != member.user_id:
-        raise ForbiddenError("Only the author can delete a message")
-    erase_message(message)
-    payload = MessageDeletionEvent.from_row(message)
-    await emit_after_commit(context, session, member.group_id, "chat:delete", payload)
 
 
 async def list_own_messages(session: AsyncSession, user_id: UUID) -> list[OwnMessageResponse]:
@@ -112,6 +95,7 @@ async def list_own_messages(session: AsyncSession, user_id: UUID) -> list[OwnMes
         select(ChatMessage.__table__, Group.name.label("group_name"))
         .outerjoin(Group, and_(Group.id == ChatMessage.group_id, is_member))
         .where(ChatMessage.user_id == user_id, ~ChatMessage.is_deleted)
+        .where(ChatMessage.ride_change.is_(None))
         .order_by(ChatMessage.id)
     )
     return [OwnMessageResponse.from_row(row) for row in await session.execute(statement)]

@@ -81,6 +81,7 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: NameEmail | None = None
+    public_url: HttpUrl | None = None
     language_model_url: HttpUrl | None = None
     language_model_name: str = ""
     language_model_api_key: SecretStr | None = None

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path
+from fastapi import Depends, Header, Path
 
 from roost.entitlements.dependencies import EntitledUser
 from roost.groups import access
@@ -10,6 +10,14 @@ from roost.http.dependencies import DatabaseSession
 
 GroupId = Annotated[UUID, Path(alias="groupId")]
 UserId = Annotated[UUID, Path(alias="userId")]
+IdempotencyKey = Annotated[
+    str | None,
+    Header(
+        alias="Idempotency-Key",
+        pattern=r"^[ -~]{1,255}$",
+        description="A repeated key returns what its first request created, and changes nothing.",
+    ),
+]
 
 
 async def get_membership(

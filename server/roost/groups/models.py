@@ -10,6 +10,7 @@ from roost.core.database import Base
 from roost.sync.records.readiness import Band
 
 Attendance = Literal["going", "not_going"]
+RideChangeKind = Literal["scheduled", "moved", "cancelled"]
 
 
 def create_group_foreign_key() -> ForeignKey:
@@ -23,6 +24,7 @@ class Group(Base):
     name: Mapped[str]
     owner_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), index=True)
     code: Mapped[str] = mapped_column(unique=True)
+    idempotency_key: Mapped[str | None]
 
 
 class GroupMember(Base):
@@ -70,6 +72,26 @@ class GroupRide(Base):
     created_by: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    idempotency_key: Mapped[str | None]
     answers: Mapped[list[GroupRideAnswer]] = relationship(
         lazy="raise", cascade="all, delete-orphan", passive_deletes=True
     )
+
+
+class RideNotice(Base):
+    """Outlives its ride and its group, so it copies their values and references neither."""
+
+    __tablename__ = "ride_notices"
+
+    user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), primary_key=True)
+    ride_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # Replaced by each change, so that a late dismissal cannot remove a newer notice.
+    id: Mapped[UUID]
+    group_id: Mapped[UUID]
+    group_name: Mapped[str]
+    kind: Mapped[RideChangeKind] = mapped_column(Text)
+    date_time: Mapped[str]
+    meet_point: Mapped[str]
+    previous_date_time: Mapped[str]
+    previous_meet_point: Mapped[str]
+    expires_at: Mapped[datetime]

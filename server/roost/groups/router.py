@@ -1,25 +1,31 @@
 from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Path
+from fastapi.responses import HTMLResponse
 
 from roost.auth.dependencies import CurrentUser
 from roost.entitlements.dependencies import EntitledUser
-from roost.groups import invitations, queries, service
-from roost.groups.dependencies import GroupId, OwnedGroup, UserId
-from roost.groups.ride_router import router as ride_router
+from roost.groups import invitations, notices, queries, service
+from roost.groups.dependencies import GroupId, IdempotencyKey, OwnedGroup, UserId
+from roost.groups.join_page import render_join_page
 from roost.groups.schemas import (
     DisplayNameRequest,
     DisplayNameResponse,
+    GroupCreationRequest,
     GroupNameResponse,
     GroupRequest,
     GroupResponse,
+    GroupScheduleResponse,
     InvitationRequest,
+    JoinCode,
     JoinRequest,
+    RideNoticeResponse,
 )
 from roost.http.dependencies import Context, DatabaseSession
 
 router = APIRouter(tags=["groups"])
-router.include_router(ride_router)
 
 
 @router.get("/groups")
@@ -30,9 +36,15 @@ async def list_groups(user: EntitledUser, session: DatabaseSession) -> list[Grou
 
 @router.post("/groups", status_code=HTTPStatus.CREATED)
 async def create_group(
-    body: GroupRequest, user: EntitledUser, context: Context, session: DatabaseSession
+    body: GroupCreationRequest,
+    user: EntitledUser,
+    context: Context,
+    session: DatabaseSession,
+    idempotency_key: IdempotencyKey = None,
 ) -> GroupResponse:
-    group = await service.create_group(context, session, user.id, body.name)
+    group = await service.create_group(context, session, user.id, body.name, idempotency_key)
+    if body.display_name:
+        await service.set_display_name(context, session, user.id, body.display_name)
     return await queries.describe_group(session, group, user.id)
 
 
@@ -53,6 +65,12 @@ async def invite_by_email(body: InvitationRequest, group: OwnedGroup, context: C
     await invitations.invite_by_email(context, group, body.email)
 
 
+@router.get("/join/{code}", response_class=HTMLResponse)
+async def show_join_page(code: JoinCode) -> str:
+    """Return a page that opens the app's Join form with `code`. Needs no token."""
+    return render_join_page(code)
+
+
 @router.delete("/groups/{groupId}/members/{userId}", status_code=HTTPStatus.NO_CONTENT)
 async def remove_member(
     user_id: UserId, group: OwnedGroup, context: Context, session: DatabaseSession
@@ -68,11 +86,36 @@ async def list_group_names(user: CurrentUser, session: DatabaseSession) -> list[
     return [GroupNameResponse.from_row(group) for group in groups]
 
 
+@router.get("/group-schedules")
+async def list_group_schedules(
+    user: CurrentUser, session: DatabaseSession
+) -> list[GroupScheduleResponse]:
+    """List what keeps a lapsed rider's copies of group rides current. Needs no entitlement."""
+    return await queries.list_schedules(session, user.id)
+
+
+@router.get("/ride-notices")
+async def list_ride_notices(
+    user: CurrentUser, session: DatabaseSession
+) -> list[RideNoticeResponse]:
+    """List the moved and cancelled rides that the user was going on. Needs no entitlement."""
+    return await notices.list_notices(session, user.id)
+
+
+@router.delete("/ride-notices/{noticeId}", status_code=HTTPStatus.NO_CONTENT)
+async def dismiss_ride_notice(
+    notice_id: Annotated[UUID, Path(alias="noticeId")], user: CurrentUser, session: DatabaseSession
+) -> None:
+    await notices.dismiss_notice(session, user.id, notice_id)
+
+
 @router.post("/memberships")
 async def join_group(
     body: JoinRequest, user: EntitledUser, context: Context, session: DatabaseSession
 ) -> GroupResponse:
     group = await service.join_group(context, session, user.id, body.code)
+    if body.display_name:
+        await service.set_display_name(context, session, user.id, body.display_name)
     return await queries.describe_group(session, group, user.id)
 
 
@@ -80,7 +123,7 @@ async def join_group(
 async def leave_group(
     group_id: GroupId, user: CurrentUser, context: Context, session: DatabaseSession
 ) -> None:
-    """Leave a group. An owner passes it to the longest-standing member. Needs no entitlement."""
+    """Leave a group. An owner passes it to another member. Needs no entitlement."""
     await service.leave_group(context, session, group_id, user.id)
 
 

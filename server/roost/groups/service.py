@@ -7,6 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roost.auth.models import User
 from roost.context import AppContext
 from roost.core.errors import NotFoundError
+from roost.entitlements.models import Entitlement
+from roost.entitlements.service import IS_ENTITLED
 from roost.groups.access import lock_group_as_member
 from roost.groups.codes import generate_code
 from roost.groups.errors import (
@@ -16,7 +18,8 @@ from roost.groups.errors import (
     UnknownCodeError,
 )
 from roost.groups.events import announce_group_update
-from roost.groups.models import Group, GroupMember, GroupRide, GroupRideAnswer
+from roost.groups.models import Group, GroupMember, GroupRide, GroupRideAnswer, RideNotice
+from roost.groups.notices import notify_group_deletion
 from roost.groups.queries import list_user_group_ids
 
 MAX_MEMBER_COUNT = 100
@@ -24,13 +27,18 @@ MAX_GROUPS_PER_USER = 20
 
 
 async def create_group(
-    context: AppContext, session: AsyncSession, user_id: UUID, name: str
+    context: AppContext,
+    session: AsyncSession,
+    user_id: UUID,
+    name: str,
+    idempotency_key: str | None = None,
 ) -> Group:
-    """Return the user's own group of this name if it exists, so that a retry adds none."""
-    statement = select(Group).where(Group.owner_id == user_id, Group.name == name)
-    if existing_group := await session.scalar(statement):
+    await _lock_user(session, user_id)
+    statement = select(Group).filter_by(owner_id=user_id, idempotency_key=idempotency_key)
+    if idempotency_key and (existing_group := await session.scalar(statement)):
         return existing_group
-    group = Group(name=name, owner_id=user_id, code=await _generate_unused_code(session))
+    code = await _generate_unused_code(session)
+    group = Group(name=name, owner_id=user_id, code=code, idempotency_key=idempotency_key)
     session.add(group)
     await session.flush()
     await _add_member(context, session, group, user_id)
@@ -46,6 +54,7 @@ async def join_group(context: AppContext, session: AsyncSession, user_id: UUID, 
     group = await session.scalar(statement)
     if group is None:
         raise UnknownCodeError("No group has this code")
+    await _lock_user(session, user_id)
     if await session.get(GroupMember, (group.id, user_id)) is None:
         await _add_member(context, session, group, user_id)
     return group
@@ -58,6 +67,7 @@ async def rename_group(context: AppContext, session: AsyncSession, group: Group,
 
 async def delete_group(context: AppContext, session: AsyncSession, group: Group) -> None:
     await announce_group_update(context, session, group.id)
+    await notify_group_deletion(session, group)
     await session.delete(group)
 
 
@@ -98,9 +108,16 @@ async def get_display_name(session: AsyncSession, user_id: UUID) -> str | None:
 async def set_display_name(
     context: AppContext, session: AsyncSession, user_id: UUID, display_name: str
 ) -> None:
+    if display_name == await get_display_name(session, user_id):
+        return
     await session.execute(update(User).where(User.id == user_id).values(display_name=display_name))
     for group_id in await list_user_group_ids(session, user_id):
         await announce_group_update(context, session, group_id)
+
+
+async def _lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Serialize the user's new memberships. To avoid deadlocks, lock an existing group first."""
+    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 
 async def _generate_unused_code(session: AsyncSession) -> str:
@@ -141,10 +158,21 @@ async def _delete_membership(
             GroupRideAnswer.user_id == user_id, GroupRideAnswer.ride_id.in_(ride_ids)
         )
     )
-    if group.owner_id != user_id:
-        return
+    await session.execute(
+        delete(RideNotice).filter_by(user_id=user_id, group_id=group.id, kind="moved")
+    )
+    if group.owner_id == user_id:
+        await _transfer_ownership(session, group)
+
+
+async def _transfer_ownership(session: AsyncSession, group: Group) -> None:
+    """Prefer an entitled member, because a lapsed owner can neither invite nor schedule."""
+    is_entitled = exists().where(Entitlement.user_id == GroupMember.user_id, IS_ENTITLED)
     successor_id = await session.scalar(
-        select(GroupMember.user_id).where(is_in_group).order_by(GroupMember.joined_at).limit(1)
+        select(GroupMember.user_id)
+        .where(GroupMember.group_id == group.id)
+        .order_by(is_entitled.desc(), GroupMember.joined_at)
+        .limit(1)
     )
     if successor_id is None:
         await session.delete(group)

@@ -10,7 +10,10 @@ from roost.core.database import Base
 from roost.groups.schemas import StatusRequest
 from roost.groups.statuses import update_status
 from tests.support.groups import (
+    SampleGroup,
+    create_group,
     create_sample_group,
+    join_group,
     schedule_ride,
 )
 from tests.support.language_model import grant_consent
@@ -30,11 +33,21 @@ async def list_tables_containing(database, text):
         }
 
 
+async def add_ride_notice(rider, other_rider):
+    body = await create_group(other_rider)
+    group = SampleGroup(body["id"], body["code"], other_rider, rider)
+    await join_group(rider, group.code)
+    ride = await schedule_ride(group)
+    await rider.put(f"{group.path}/rides/{ride['id']}/answer", json={"attendance": "going"})
+    await other_rider.delete(group.path)
+
+
 async def add_rider_data(context, group, rider, other_rider, ride_id):
     user = await authenticate_token(context, rider.token)
     await update_status(context, user, StatusRequest(band="push"))
     request = MessageRequest(group_id=group.id, client_id="first", text=f"I am {rider.user_id}")
     message = await send_message(context, user, request)
+    await add_ride_notice(rider, other_rider)
     await grant_consent(rider)
     responses = [
         await rider.put("/entitlement", json=create_receipt_body("active")),

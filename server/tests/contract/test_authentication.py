@@ -9,6 +9,7 @@ from roost.main import ROUTERS
 PUBLIC_ROUTES = {
     "GET /health",
     "POST /auth/session",
+    "GET /join/{code}",
     "GET /strava/callback",
     "GET /strava/webhook/{verifyToken}",
     "POST /strava/webhook/{verifyToken}",

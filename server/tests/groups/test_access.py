@@ -63,6 +63,7 @@ async def get_visible_state(rider):
     [
         *((route, "group_not_found") for route in GROUP_ROUTES),
         ("emit chat:send", "group_not_found"),
+        ("emit chat:delete", "group_not_found"),
         ("emit status:update", None),
     ],
 )

@@ -121,8 +121,42 @@ async def test_retry_does_not_restore_a_deleted_message(group, message_path, own
     assert await list_texts(group.member, group) == []
 
 
-async def test_only_the_author_deletes_a_message(group, message_path):
+async def test_member_cannot_delete_another_riders_message(group, message_path):
     assert (await group.member.delete(message_path)).status_code == 403
+
+
+async def test_owner_deletes_a_members_message(group, member_socket):
+    acknowledgement = await member_socket.send_message(group.id, "Spam")
+
+    await group.owner.delete(f"{group.path}/messages/{acknowledgement['data']['id']}")
+
+    assert await list_texts(group.member, group) == []
+
+
+@pytest.mark.usefixtures("message_path")
+async def test_message_is_deleted_by_its_client_id(group, owner_socket, member_socket):
+    await owner_socket.call("chat:delete", {"groupId": group.id, "clientId": "hello"})
+
+    assert await member_socket.list_event_names() == ["chat:delete"]
+    assert await list_texts(group.member, group) == []
+
+
+async def test_message_that_arrives_after_its_deletion_is_discarded(
+    group, owner_socket, member_socket
+):
+    await owner_socket.call("chat:delete", {"groupId": group.id, "clientId": "late"})
+
+    await owner_socket.send_message(group.id, "Wrong group", "late")
+
+    assert await member_socket.list_event_names() == ["chat:delete"]
+    assert await list_texts(group.member, group) == []
+
+
+@pytest.mark.usefixtures("message_path")
+async def test_client_id_does_not_select_another_riders_message(group, member_socket):
+    await member_socket.call("chat:delete", {"groupId": group.id, "clientId": "hello"})
+
+    assert await list_texts(group.member, group) == ["Hello"]
 
 
 @pytest.mark.usefixtures("message_path")

@@ -1,9 +1,11 @@
 from dataclasses import replace
 from email import message_from_bytes, policy
+from unittest.mock import AsyncMock
 
 import pytest
 from aiosmtpd.controller import Controller
 
+from tests.support.groups import join_group
 from tests.support.processes import WAIT_TIMEOUT_SECONDS, find_free_port
 
 
@@ -108,3 +110,40 @@ async def test_server_without_smtp_reports_it(invite_rider, context):
     context.providers = replace(context.providers, mailer=None)
 
     assert (await invite_rider()).json()["code"] == "mail_unavailable"
+
+
+async def test_delayed_invitation_is_not_mailed_to_a_removed_member(
+    group, invite_rider, entitled_rider, context, smtp_server
+):
+    stopped_queue = AsyncMock()
+    context.providers = replace(context.providers, job_queue=stopped_queue)
+    await invite_rider()
+    await join_group(entitled_rider, group.code)
+    await group.owner.delete(f"{group.path}/members/{entitled_rider.user_id}")
+
+    job, *arguments = stopped_queue.enqueue_job.call_args.args
+    await job(context, *arguments)
+
+    assert smtp_server.messages == []
+
+
+@pytest.mark.parametrize(
+    ("public_url", "expected_prefix"),
+    [("https://example.com/", "https://example.com/join/"), (None, "roost://join?code=")],
+)
+async def test_invitation_carries_a_link(
+    group, invite_rider, settings, smtp_server, public_url, expected_prefix
+):
+    settings.public_url = public_url
+
+    await invite_rider()
+
+    assert expected_prefix + group.code in smtp_server.messages[0].get_content().split()
+
+
+async def test_join_page_links_to_the_app(client):
+    assert 'href="roost://join?code=ACD347"' in (await client.get("/join/acd-347")).text
+
+
+async def test_join_page_drops_markup_from_the_code(client):
+    assert "<code>SCRIPT</code>" in (await client.get('/join/"><script>')).text

@@ -158,7 +158,30 @@ async def test_name_from_sign_in_has_the_bounds_of_a_display_name(rider, name, e
     assert await get_json(rider, "/account/display-name") == {"displayName": expected_name}
 
 
-async def test_retried_creation_returns_the_same_group(entitled_rider):
-    group = await create_group(entitled_rider)
+@pytest.mark.parametrize(("is_code_valid", "expected_name"), [(True, "Jo"), (False, "Member")])
+async def test_joining_sets_the_name_only_with_a_valid_code(group, is_code_valid, expected_name):
+    await join_group(group.member, group.code if is_code_valid else "000000", displayName="Jo")
 
-    assert (await create_group(entitled_rider))["id"] == group["id"]
+    assert (await get_only_group(group.owner))["members"][1]["displayName"] == expected_name
+
+
+async def test_ownership_skips_a_lapsed_member(group, entitled_rider):
+    await join_group(entitled_rider, group.code)
+    await group.member.expire_entitlement()
+
+    await group.owner.delete(f"/memberships/{group.id}")
+
+    assert (await get_only_group(entitled_rider))["ownerId"] == str(entitled_rider.user_id)
+
+
+async def test_earliest_member_becomes_the_owner_if_all_have_lapsed(
+    group, entitled_rider, create_rider
+):
+    await join_group(entitled_rider, group.code)
+    await group.member.expire_entitlement()
+    await entitled_rider.expire_entitlement()
+
+    await group.owner.delete(f"/memberships/{group.id}")
+
+    response = await join_group(await create_rider(is_entitled=True), group.code)
+    assert response.json()["ownerId"] == str(group.member.user_id)

@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.groups import create_ride_body, get_only_group, schedule_ride
+from tests.support.groups import (
+    create_ride_body,
+    get_json,
+    get_only_group,
+    list_texts,
+    schedule_ride,
+)
 
 
 @pytest.fixture
@@ -64,8 +70,58 @@ async def test_leaving_withdraws_the_riders_answers(group, ride_path):
     assert ride["answers"] == []
 
 
-async def test_retried_scheduling_adds_one_ride(group):
-    await schedule_ride(group)
-    await schedule_ride(group)
+async def test_retried_scheduling_adds_one_ride_and_one_chat_line(group):
+    await schedule_ride(group, {"Idempotency-Key": "first"})
+    await schedule_ride(group, {"Idempotency-Key": "first"})
 
     assert len(await list_rides(group.member)) == 1
+    assert len(await list_texts(group.member, group)) == 1
+
+
+async def test_late_retry_does_not_undo_an_edit(group):
+    ride = await schedule_ride(group, {"Idempotency-Key": "first"})
+    await group.owner.put(f"{group.path}/rides/{ride['id']}", json=create_ride_body(intensity=5))
+
+    assert (await schedule_ride(group, {"Idempotency-Key": "first"}))["intensity"] == 5
+
+
+@pytest.mark.parametrize("headers", [None, {"Idempotency-Key": "second"}])
+async def test_second_ride_with_the_same_time_and_place_is_a_new_one(group, headers):
+    await schedule_ride(group, intensity=2)
+
+    await schedule_ride(group, headers, intensity=5)
+
+    assert sorted(ride["intensity"] for ride in await list_rides(group.member)) == [2, 5]
+
+
+async def list_ride_summaries(rider):
+    [schedule] = await get_json(rider, "/group-schedules")
+    return schedule["rides"]
+
+
+async def test_cancelled_ride_leaves_the_schedule_of_a_lapsed_member(group, ride_path):
+    await group.member.expire_entitlement()
+
+    await group.owner.delete(ride_path)
+
+    assert await list_ride_summaries(group.member) == []
+
+
+@pytest.mark.usefixtures("ride_path")
+async def test_removed_member_has_no_schedule(group):
+    await group.owner.delete(f"{group.path}/members/{group.member.user_id}")
+
+    assert await get_json(group.member, "/group-schedules") == []
+
+
+@pytest.mark.parametrize(
+    ("attendance", "expected"), [("going", "Old mill car park"), ("not_going", None)]
+)
+async def test_lapsed_member_gets_the_meeting_point_only_if_going(
+    group, ride_path, attendance, expected
+):
+    await group.owner.put(f"{ride_path}/answer", json={"attendance": "going"})
+    await group.member.put(f"{ride_path}/answer", json={"attendance": attendance})
+    await group.member.expire_entitlement()
+
+    assert [ride["meetPoint"] for ride in await list_ride_summaries(group.member)] == [expected]

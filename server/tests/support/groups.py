@@ -54,12 +54,16 @@ async def get_json(rider, path, **parameters):
     return (await rider.get(path, params=parameters)).raise_for_status().json()
 
 
-async def create_group(owner, name="Mud Hounds"):
-    return (await owner.post("/groups", json={"name": name})).raise_for_status().json()
+async def create_group(owner, name="Mud Hounds", headers=None):
+    return (
+        (await owner.post("/groups", json={"name": name}, headers=headers))
+        .raise_for_status()
+        .json()
+    )
 
 
-async def join_group(rider, code):
-    return await rider.post("/memberships", json={"code": code})
+async def join_group(rider, code, **fields):
+    return await rider.post("/memberships", json={"code": code, **fields})
 
 
 async def create_sample_group(create_rider):
@@ -92,6 +96,7 @@ def create_ride_body(**overrides):
     return body | overrides
 
 
-async def schedule_ride(group):
-    response = await group.owner.post(f"{group.path}/rides", json=create_ride_body())
+async def schedule_ride(group, headers=None, **overrides):
+    body = create_ride_body(**overrides)
+    response = await group.owner.post(f"{group.path}/rides", json=body, headers=headers)
     return response.raise_for_status().json()

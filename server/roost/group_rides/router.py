@@ -5,21 +5,25 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from roost.entitlements.dependencies import EntitledUser
-from roost.groups import rides
-from roost.groups.dependencies import JoinedGroup, OwnedGroup
+from roost.group_rides import service
+from roost.groups.dependencies import IdempotencyKey, JoinedGroup, OwnedGroup
 from roost.groups.schemas import AnswerRequest, GroupRideRequest, GroupRideResponse
 from roost.http.dependencies import Context, DatabaseSession
 
-router = APIRouter(prefix="/groups/{groupId}/rides")
+router = APIRouter(prefix="/groups/{groupId}/rides", tags=["groups"])
 
 RideId = Annotated[UUID, Path(alias="rideId")]
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def schedule_group_ride(
-    body: GroupRideRequest, group: OwnedGroup, context: Context, session: DatabaseSession
+    body: GroupRideRequest,
+    group: OwnedGroup,
+    context: Context,
+    session: DatabaseSession,
+    idempotency_key: IdempotencyKey = None,
 ) -> GroupRideResponse:
-    ride = await rides.schedule_ride(context, session, group, body)
+    ride = await service.schedule_ride(context, session, group, body, idempotency_key)
     return GroupRideResponse.from_row(ride)
 
 
@@ -31,14 +35,16 @@ async def update_group_ride(
     context: Context,
     session: DatabaseSession,
 ) -> None:
-    await rides.update_ride(context, session, await rides.get_ride(session, group, ride_id), body)
+    ride = await service.get_ride(session, group, ride_id)
+    await service.update_ride(context, session, group, ride, body)
 
 
 @router.delete("/{rideId}", status_code=HTTPStatus.NO_CONTENT)
 async def cancel_group_ride(
     ride_id: RideId, group: OwnedGroup, context: Context, session: DatabaseSession
 ) -> None:
-    await rides.cancel_ride(context, session, await rides.get_ride(session, group, ride_id))
+    ride = await service.get_ride(session, group, ride_id)
+    await service.cancel_ride(context, session, group, ride)
 
 
 @router.put("/{rideId}/answer", status_code=HTTPStatus.NO_CONTENT)
@@ -50,5 +56,5 @@ async def answer_group_ride(
     context: Context,
     session: DatabaseSession,
 ) -> None:
-    ride = await rides.get_ride(session, group, ride_id)
-    await rides.answer_ride(context, session, ride, user.id, body.attendance)
+    ride = await service.get_ride(session, group, ride_id)
+    await service.answer_ride(context, session, ride, user.id, body.attendance)

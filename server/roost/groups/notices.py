@@ -1,0 +1,75 @@
+"""Notices tell the riders who were going that a ride was moved or cancelled."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, func, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+
+from roost.groups.models import Group, GroupRide, RideNotice
+from roost.groups.schemas import RideChange, RideNoticeResponse
+
+REPLACED_COLUMNS = ("id", "group_name", "kind", "date_time", "meet_point")
+
+
+async def notify_going_riders(
+    session: AsyncSession, group: Group, ride: GroupRide, change: RideChange
+) -> None:
+    """A rider has one notice per ride. Its previous values stay those that the rider last saw."""
+    values = {
+        **dict(change),
+        "ride_id": ride.id,
+        "group_id": group.id,
+        "group_name": group.name,
+        "expires_at": change.get_latest_start() + timedelta(minutes=ride.planned_min),
+    }
+    rows = [
+        {**values, "id": uuid4(), "user_id": answer.user_id}
+        for answer in ride.answers
+        if answer.attendance == "going" and answer.user_id != group.owner_id
+    ]
+    if not rows:
+        return
+    await session.execute(delete(RideNotice).where(RideNotice.expires_at <= func.now()))
+    statement = insert(RideNotice).values(rows)
+    expires_at = func.greatest(RideNotice.expires_at, statement.excluded.expires_at)
+    await session.execute(
+        statement.on_conflict_do_update(
+            index_elements=[RideNotice.user_id, RideNotice.ride_id],
+            set_={
+                "expires_at": expires_at,
+                **{name: statement.excluded[name] for name in REPLACED_COLUMNS},
+            },
+        )
+    )
+
+
+async def notify_group_deletion(session: AsyncSession, group: Group) -> None:
+    statement = (
+        select(GroupRide)
+        .options(selectinload(GroupRide.answers))
+        .where(GroupRide.group_id == group.id, GroupRide.starts_at > func.now())
+    )
+    for ride in await session.scalars(statement):
+        await notify_going_riders(session, group, ride, RideChange.from_ride("cancelled", ride))
+
+
+async def list_notices(session: AsyncSession, user_id: UUID) -> list[RideNoticeResponse]:
+    # A ride that was moved and moved back has not changed for the rider.
+    has_changed = or_(
+        RideNotice.kind == "cancelled",
+        RideNotice.date_time != RideNotice.previous_date_time,
+        RideNotice.meet_point != RideNotice.previous_meet_point,
+    )
+    statement = (
+        select(RideNotice)
+        .where(RideNotice.user_id == user_id, RideNotice.expires_at > func.now(), has_changed)
+        .order_by(RideNotice.expires_at)
+    )
+    return [RideNoticeResponse.from_row(notice) for notice in await session.scalars(statement)]
+
+
+async def dismiss_notice(session: AsyncSession, user_id: UUID, notice_id: UUID) -> None:
+    await session.execute(delete(RideNotice).filter_by(user_id=user_id, id=notice_id))
