@@ -1,8 +1,8 @@
 import {RideNotFound} from '../../components/rides/RideNotFound';
-import {useRide} from '../../data/hooks/rides/useRideRecords';
+import {useResultRide} from '../../data/hooks/groups/useResultRide';
 import {ResultForm} from './ResultForm';
 
 export function LogResultScreen({navigation, route}) {
-  const ride = useRide(route.params.rideId);
+  const ride = useResultRide(route.params.rideId);
   return ride ? <ResultForm ride={ride} /> : <RideNotFound onBack={navigation.goBack} />;
 }

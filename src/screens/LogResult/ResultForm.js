@@ -12,7 +12,7 @@ import {RideHeadingCard} from '../../components/rides/RideHeadingCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {useToast} from '../../components/Toast';
-import {useUpdateRide} from '../../data/hooks/rides/useRideMutations';
+import {useSaveResult} from '../../data/hooks/rides/useRideMutations';
 import {useToday} from '../../data/hooks/useClock';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {createResultDraft} from '../../domain/rides/rideDrafts';
@@ -26,7 +26,7 @@ export function ResultForm({ride}) {
   const navigation = useNavigation();
   const toast = useToast();
   const today = useToday();
-  const updateRide = useUpdateRide();
+  const saveResult = useSaveResult();
   const {control, formState, handleSubmit, setValue} = useForm({
     defaultValues: {...createResultDraft(ride), activity: null},
   });
@@ -49,9 +49,7 @@ export function ResultForm({ride}) {
       raceOutcome: createResultDraft(ride).raceOutcome,
       ...pickDirtyValues(values, formState),
     };
-    return updateRide
-      .mutateAsync({rideId: ride.id, fields, activity})
-      .then(handleSaved, toast.showError);
+    return saveResult.mutateAsync({ride, fields, activity}).then(handleSaved, toast.showError);
   });
 
   return (

@@ -1,6 +1,7 @@
 import {CodedError} from '../../../domain/CodedError';
 import {buildManualMatchChanges} from '../../../domain/connections/activityChanges';
 import {buildRideDeletionChanges} from '../../../domain/events/eventChanges';
+import {buildPinnedScheduleChanges} from '../../../domain/groups/groupRideResults';
 import {buildUpdateChanges} from '../../../domain/records/recordChanges';
 import {buildRideCreationChanges, buildRideUpdateChanges} from '../../../domain/rides/rideChanges';
 import {useRecordMutation} from '../useRecordMutation';
@@ -22,6 +23,20 @@ export function useCreateRide() {
 /** A mutation that takes `{rideId, fields}` and, to replace the ride's recordings, `activity`. */
 export function useUpdateRide() {
   return useRecordMutation(buildStoredRideUpdate);
+}
+
+/** Like useUpdateRide, but takes the `ride` of useResultRide in place of `rideId`. */
+export function useSaveResult() {
+  return useRecordMutation(({ride, ...update}, snapshot) => {
+    const scheduleChanges = buildPinnedScheduleChanges(snapshot, ride);
+    return [
+      ...scheduleChanges,
+      ...buildStoredRideUpdate(
+        {...update, rideId: ride.id},
+        snapshot.applyChanges(scheduleChanges),
+      ),
+    ];
+  });
 }
 
 /** A mutation that takes the ride's id. */
