@@ -145,6 +145,15 @@ module.exports = [
     },
   },
   {
+    files: ['src/data/**/*.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {patterns: [{group: ['@react-navigation/*'], message: 'Navigate from a screen.'}]},
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     plugins: {jest: jestPlugin},
     languageOptions: {globals: {...globals.jest, ...globals.node}},

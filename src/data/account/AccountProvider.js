@@ -2,7 +2,8 @@ import {QueryClientProvider, useQuery} from '@tanstack/react-query';
 import {useContext, useEffect, useMemo} from 'react';
 import {AccountContext, EntitlementContext, ServicesContext} from './contexts';
 import {fetchEntitlement} from './fetchEntitlement';
-import {ENTITLEMENT_QUERY_KEY, PERSISTED_QUERY} from './openQueryCache';
+import {PERSISTED_QUERY} from './openQueryCache';
+import {QUERY_KEYS} from './queryKeys';
 
 const ENTITLEMENT_REFRESH_INTERVAL_MS = 15 * 60_000;
 
@@ -13,7 +14,7 @@ export function AccountProvider({account, children}) {
   const {data, error, refetch} = useQuery(
     {
       ...PERSISTED_QUERY,
-      queryKey: ENTITLEMENT_QUERY_KEY,
+      queryKey: QUERY_KEYS.entitlement,
       queryFn: () => fetchEntitlement({api, billing}),
       refetchInterval: ENTITLEMENT_REFRESH_INTERVAL_MS,
     },

@@ -6,7 +6,8 @@ import {createRecordStore} from '../records/createRecordStore';
 import {createSyncEngine} from '../records/createSyncEngine';
 import {createDeviceStorage} from './createDeviceStorage';
 import {openChatQueue} from './openChatQueue';
-import {ENTITLEMENT_QUERY_KEY, openQueryCache} from './openQueryCache';
+import {openQueryCache} from './openQueryCache';
+import {QUERY_KEYS} from './queryKeys';
 
 /** Opens everything that belongs to one signed-in account. No state is shared between accounts. */
 export async function openAccount({services, session, onUnauthorized}) {
@@ -44,7 +45,7 @@ export async function openAccount({services, session, onUnauthorized}) {
       if (error.status === 401 && isOpen()) {
         onUnauthorized(error);
       } else if (error.code === 'entitlement_required') {
-        queryClient.invalidateQueries({queryKey: ENTITLEMENT_QUERY_KEY});
+        queryClient.invalidateQueries({queryKey: QUERY_KEYS.entitlement});
       }
     },
   };

@@ -10,8 +10,6 @@ const PERSIST_THROTTLE_MS = 100;
 /** Spread into a query's options to keep its data on the phone across restarts. */
 export const PERSISTED_QUERY = {gcTime: Infinity, meta: {isPersisted: true}};
 
-export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
-
 export async function openQueryCache(deviceStorage) {
   // With networkMode 'always' an offline call fails with the `offline` code instead of pausing.
   const queryClient = new QueryClient({

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useContext, useState} from 'react';
 import {isEntitlementValid} from '../../domain/account/entitlement';
 import {EntitlementContext} from '../account/contexts';
@@ -19,11 +18,4 @@ export function useHasBeenEntitled() {
     setHasBeenEntitled(true);
   }
   return hasBeenEntitled;
-}
-
-/** Returns `requireEntitlement(handler)`: a handler that opens the Paywall for a lapsed rider. */
-export function useEntitlementGate() {
-  const navigation = useNavigation();
-  const {isEntitled} = useEntitlement();
-  return handler => (isEntitled ? handler : () => navigation.navigate('Paywall'));
 }

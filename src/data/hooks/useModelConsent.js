@@ -1,10 +1,8 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
-import {CodedError} from '../../domain/CodedError';
 import {PERSISTED_QUERY} from '../account/openQueryCache';
+import {QUERY_KEYS} from '../account/queryKeys';
 import {useAccount} from './useAccount';
 
-const CONSENT_QUERY_KEY = ['modelConsent'];
 // The server reports "declined" and "never asked" alike, so the phone remembers a refusal.
 const DECLINED_STORAGE_KEY = 'isModelConsentDeclined';
 
@@ -13,7 +11,7 @@ export function useModelConsent() {
   const {api} = useAccount();
   return useQuery({
     ...PERSISTED_QUERY,
-    queryKey: CONSENT_QUERY_KEY,
+    queryKey: QUERY_KEYS.modelConsent,
     queryFn: ({signal}) => api.get('/ai/consent', {signal}),
   });
 }
@@ -24,50 +22,18 @@ export function useSaveModelConsent() {
   return useMutation({
     async mutationFn(isGranted) {
       const consent = await api.put('/ai/consent', {body: {isGranted}});
-      await queryClient.cancelQueries({queryKey: CONSENT_QUERY_KEY});
-      queryClient.setQueryData(CONSENT_QUERY_KEY, consent);
+      await queryClient.cancelQueries({queryKey: QUERY_KEYS.modelConsent});
+      queryClient.setQueryData(QUERY_KEYS.modelConsent, consent);
       await deviceStorage.setItem(DECLINED_STORAGE_KEY, String(!isGranted));
     },
   });
 }
 
-/**
- * Returns `{requestConsent, sheetProps}`. Render a ModelConsentSheet while `sheetProps` is set.
- *
- * `requestConsent({isOptional, signal})` resolves to `isGranted` and opens the sheet unless consent
- * is granted already. With `isOptional` an earlier refusal stands too. It rejects with the code
- * `cancelled` when the sheet is closed without an answer, and with the API's errors.
- */
-export function useModelConsentRequest() {
+/** Returns `fetchConsent(signal)`, which bypasses the cache and adds this phone's `isDeclined`. */
+export function useFetchModelConsent() {
   const {api, deviceStorage} = useAccount();
-  const saveConsent = useSaveModelConsent();
-  const [request, setRequest] = useState(null);
-
-  async function requestConsent({isOptional, signal} = {}) {
-    const {isGranted, processorName} = await api.get('/ai/consent', {signal});
-    const isDeclined = (await deviceStorage.getItem(DECLINED_STORAGE_KEY)) === 'true';
-    if (isGranted || (isOptional && isDeclined)) {
-      return isGranted;
-    }
-    saveConsent.reset();
-    try {
-      return await new Promise((resolve, reject) => {
-        setRequest({processorName, isOptional, resolve, reject});
-      });
-    } finally {
-      setRequest(null);
-    }
-  }
-
-  const sheetProps = request && {
-    processorName: request.processorName,
-    isOptional: request.isOptional,
-    pendingAnswer: saveConsent.isPending ? saveConsent.variables : undefined,
-    error: saveConsent.error,
-    onAnswer: isGranted =>
-      saveConsent.mutate(isGranted, {onSuccess: () => request.resolve(isGranted)}),
-    onClose: () =>
-      request.reject(new CodedError({code: 'cancelled', message: 'The consent sheet was closed'})),
-  };
-  return {requestConsent, sheetProps};
+  return async signal => ({
+    ...(await api.get('/ai/consent', {signal})),
+    isDeclined: (await deviceStorage.getItem(DECLINED_STORAGE_KEY)) === 'true',
+  });
 }

@@ -6,14 +6,14 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {TextField} from '../../components/form/TextField';
 import {Text} from '../../components/Text';
-import {useMealEstimate} from '../../data/hooks/food/useMealEstimate';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {EstimateSheets} from './EstimateSheets';
+import {useEstimateRequest} from './useEstimateRequest';
 
 /** `form` holds the description as `text`. */
 export function DescribePanel({target, form, onAdded}) {
   const {t} = useTranslation('food');
-  const estimate = useMealEstimate();
+  const estimate = useEstimateRequest();
 
   const handleEstimate = form.handleSubmit(({text}) => {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import {ModelConsentSheet} from '../../components/ModelConsentSheet';
 import {EstimateReviewSheet} from './EstimateReviewSheet';
 
-/** The sheets before and after the request of `estimate`, the result of useMealEstimate. */
+/** The sheets before and after the request of `estimate`, the result of useEstimateRequest. */
 export function EstimateSheets({estimate, target, onAdded}) {
   if (estimate.consentSheetProps) {
     return <ModelConsentSheet {...estimate.consentSheetProps} />;

@@ -5,11 +5,11 @@ import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Spinner} from '../../components/Spinner';
-import {useMealEstimate} from '../../data/hooks/food/useMealEstimate';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {SPACING} from '../../theme';
 import {EstimateSheets} from './EstimateSheets';
 import {PhotoCapture} from './PhotoCapture';
+import {useEstimateRequest} from './useEstimateRequest';
 import {ViewfinderFrame} from './ViewfinderFrame';
 
 /** Sending the same photo again cannot resolve these errors. */
@@ -18,7 +18,7 @@ const PHOTO_ERROR_CODES = ['no_food_found', 'photo_invalid', 'payload_too_large'
 export function PhotoPanel({target, onAdded, onSearch}) {
   const {t} = useTranslation('food');
   const isOffline = useIsOffline();
-  const estimate = useMealEstimate();
+  const estimate = useEstimateRequest();
 
   const {error, variables} = estimate;
   const hasPhoto = estimate.isPending || estimate.isSuccess;

@@ -8,8 +8,8 @@ import {
   useConnectHealth,
   useDisconnectHealth,
 } from '../../data/hooks/connections/useConnectionMutations';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useServices} from '../../data/hooks/useServices';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 import {ConnectionCard} from './ConnectionCard';
 import {DisconnectButton} from './DisconnectButton';
 import {HealthDetails} from './HealthDetails';

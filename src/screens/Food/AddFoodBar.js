@@ -14,10 +14,10 @@ import {Touchable} from '../../components/Touchable';
 import {useCameraPermission} from '../../data/hooks/food/useCameraPermission';
 import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
 import {useClockValue} from '../../data/hooks/useClock';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useServices} from '../../data/hooks/useServices';
 import {getDefaultMeal} from '../../domain/food/meals';
 import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 /** Calls `onOpen({meal, mode})` with the meal of the current time of day. */
 export function AddFoodBar({date, onOpen}) {

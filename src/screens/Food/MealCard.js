@@ -12,11 +12,11 @@ import {Touchable} from '../../components/Touchable';
 import {useSingleFlight} from '../../components/useSingleFlight';
 import {useMealEntries} from '../../data/hooks/food/useFoodDay';
 import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {addDays} from '../../domain/dates';
 import {sumNutrients} from '../../domain/food/nutrients';
 import {formatNumber, joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 export function MealCard({date, meal, isToday, onAdd, onEdit}) {
   const {t} = useTranslation('food');

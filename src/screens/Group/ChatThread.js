@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -25,7 +26,7 @@ export function ChatThread({group, onInvite}) {
   const {rows, query} = useChatHistory(group.id);
   const [selectedKey, setSelectedKey] = useState(null);
   const {listProps, isScrolledBack, scrollToNewest} = useChatScroll(rows[0]);
-  useReadMarker(group.id);
+  useReadMarker(group.id, useIsFocused());
 
   const renderRow = useCallback(
     ({item}) => <ChatRow row={item} today={today} onSelect={setSelectedKey} />,

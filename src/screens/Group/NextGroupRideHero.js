@@ -8,11 +8,11 @@ import {formatRideStart} from '../../components/rides/rideText';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
-import {useRideAnswer} from '../../data/hooks/groups/useGroupMutations';
 import {useToday} from '../../data/hooks/useClock';
 import {listGoingMembers} from '../../domain/groups/groupRides';
 import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
+import {useRideAnswer} from '../hooks/useRideAnswer';
 
 const ANSWER_APPEARANCES = {going: {icon: Check}, not_going: {variant: 'secondary'}};
 

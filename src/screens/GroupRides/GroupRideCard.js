@@ -12,9 +12,9 @@ import {ListRow} from '../../components/ListRow';
 import {formatRideStart} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useRideAnswer} from '../../data/hooks/groups/useGroupMutations';
 import {useToday} from '../../data/hooks/useClock';
 import {getRideCopyId, listGoingMembers} from '../../domain/groups/groupRides';
+import {useRideAnswer} from '../hooks/useRideAnswer';
 
 export function GroupRideCard({group, ride, isNext}) {
   const {t} = useTranslation('groups');

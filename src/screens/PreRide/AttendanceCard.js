@@ -3,7 +3,7 @@ import {Card} from '../../components/Card';
 import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useRideAnswer} from '../../data/hooks/groups/useGroupMutations';
+import {useRideAnswer} from '../hooks/useRideAnswer';
 
 export function AttendanceCard({ride}) {
   const {t} = useTranslation('groups');

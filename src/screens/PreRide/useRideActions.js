@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast';
 import {useDeleteRide, useUpdateRide} from '../../data/hooks/rides/useRideMutations';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {createClearedResult} from '../../domain/rides/rideDrafts';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 /** Returns the handlers for one ride. Each leads a lapsed rider to the Paywall. */
 export function useRideActions(rideId) {

@@ -9,12 +9,12 @@ import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useRideAnswer} from '../../data/hooks/groups/useGroupMutations';
 import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {isScheduledByGroup} from '../../domain/rides/rides';
 import {formatNumber, formatValue} from '../../i18n/format';
+import {useRideAnswer} from '../hooks/useRideAnswer';
 
 export function NextRideHero({ride}) {
   return <HeroCard>{ride ? <PlannedRide ride={ride} /> : <NoRidePlanned />}</HeroCard>;

@@ -7,7 +7,6 @@ import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
-import {useCheckInSheet} from '../../data/hooks/readiness/useCheckInSheet';
 import {
   useCurrentSlot,
   useScoreHistory,
@@ -17,6 +16,7 @@ import {useToday} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {SUB_SCORE_NAMES} from '../../domain/readiness/score';
 import {SLOTS} from '../../domain/readiness/slots';
+import {useCheckInSheet} from '../hooks/useCheckInSheet';
 import {DaySelector} from './DaySelector';
 import {HistoryCard} from './HistoryCard';
 import {ImprovementCard} from './ImprovementCard';

@@ -7,10 +7,10 @@ import {PackSizeSheet} from '../../components/rides/PackSizeSheet';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useToast} from '../../components/Toast';
 import {EquipmentRow} from '../../components/training/EquipmentRow';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useRiderProfile, useSaveProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {formatQuantity} from '../../i18n/format';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 export function GearCard() {
   const {t} = useTranslation('settings');

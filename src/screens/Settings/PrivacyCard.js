@@ -12,12 +12,9 @@ import {useToast} from '../../components/Toast';
 import {useBlockedRiders, useUnblockRider} from '../../data/hooks/groups/useChatMutations';
 import {useSaveDisplayName} from '../../data/hooks/groups/useGroupMutations';
 import {useDisplayName} from '../../data/hooks/groups/useGroups';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
-import {
-  useModelConsent,
-  useModelConsentRequest,
-  useSaveModelConsent,
-} from '../../data/hooks/useModelConsent';
+import {useModelConsent, useSaveModelConsent} from '../../data/hooks/useModelConsent';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
+import {useModelConsentRequest} from '../hooks/useModelConsentRequest';
 
 export function PrivacyCard() {
   const {t} = useTranslation('settings');

@@ -10,10 +10,11 @@ import {Column} from '../../components/Stack';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useToast} from '../../components/Toast';
 import {useReminderSettings, useSetRemindersEnabled} from '../../data/hooks/account/useReminders';
-import {useEntitlement, useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {useServices} from '../../data/hooks/useServices';
 import {formatTime} from '../../i18n/format';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 import {ReminderTimesSheet} from './ReminderTimesSheet';
 
 export function RemindersCard() {

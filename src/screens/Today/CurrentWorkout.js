@@ -12,10 +12,10 @@ import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WORKOUT_COLORS, WORKOUT_ICONS} from '../../components/training/workoutAppearance';
 import {useLighterWorkoutReason, useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {useWorkoutProgress} from '../../data/hooks/training/useWorkoutProgress';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/training/workouts';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 /** Today's workout with Start and, on a day to back off, the lighter version or rest. */
 export function CurrentWorkout({workout}) {

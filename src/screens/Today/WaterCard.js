@@ -7,10 +7,10 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useDayWater, useDeleteDrink, useLogDrink} from '../../data/hooks/readiness/useWater';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatQuantity, formatValue} from '../../i18n/format';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 const DRINK_VOLUMES = {metric: [250, 500], imperial: [8, 16]};
 

@@ -7,8 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {EquipmentRow} from '../../components/training/EquipmentRow';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
 import {useRiderProfile, useSaveProfile} from '../../data/hooks/useRiderProfile';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 export function TrainLinks({isTemplate, hasRace, hasHistory}) {
   const {t} = useTranslation('training');

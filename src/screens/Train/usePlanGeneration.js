@@ -3,15 +3,17 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast';
 import {useGeneratePlan} from '../../data/hooks/training/useGeneratePlan';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
+import {useModelConsentRequest} from '../hooks/useModelConsentRequest';
 
-/** Adds the Paywall, the Undo toast and error reporting to useGeneratePlan. */
+/** Adds the Paywall, the consent sheet, the Undo toast and error reporting to useGeneratePlan. */
 export function usePlanGeneration() {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
-  const {mutate, isPending, cancelRequest, consentSheetProps} = useGeneratePlan();
+  const {requestConsent, sheetProps: consentSheetProps} = useModelConsentRequest();
+  const {mutate, isPending, cancelRequest} = useGeneratePlan(requestConsent);
   const [error, setError] = useState(null);
 
   useFocusEffect(useCallback(() => () => setError(null), []));

@@ -6,7 +6,7 @@ import {Button} from '../../components/Button';
 import {Row} from '../../components/Stack';
 import {useToast} from '../../components/Toast';
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
-import {useEntitlementGate} from '../../data/hooks/useEntitlement';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 const REOPENED_FIELDS = {status: 'planned', durationMin: null, completedSetCount: null};
 

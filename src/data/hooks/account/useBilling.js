@@ -1,12 +1,12 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {CodedError} from '../../../domain/CodedError';
-import {ENTITLEMENT_QUERY_KEY} from '../../account/openQueryCache';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useServices} from '../useServices';
 
 export function useOffers() {
   const {billing} = useServices();
-  return useQuery({queryKey: ['offers'], queryFn: () => billing.getOffers()});
+  return useQuery({queryKey: QUERY_KEYS.offers, queryFn: () => billing.getOffers()});
 }
 
 /** Runs a store transaction, then lets the server decide the entitlement from its result. */
@@ -15,8 +15,8 @@ function useStoreTransaction(runTransaction) {
   return useMutation({
     async mutationFn(variables) {
       const entitlement = await api.put('/entitlement', {body: await runTransaction(variables)});
-      await queryClient.cancelQueries({queryKey: ENTITLEMENT_QUERY_KEY});
-      queryClient.setQueryData(ENTITLEMENT_QUERY_KEY, entitlement);
+      await queryClient.cancelQueries({queryKey: QUERY_KEYS.entitlement});
+      queryClient.setQueryData(QUERY_KEYS.entitlement, entitlement);
     },
   });
 }

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {useEffect} from 'react';
 import {listReminders} from '../../../domain/account/reminders';
 import {isCheckInAnswered} from '../../../domain/readiness/scoreInputs';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useClockValue, useToday} from '../useClock';
 import {useEntitlement} from '../useEntitlement';
@@ -10,7 +11,6 @@ import {useRecords} from '../useRecords';
 import {useRiderProfile} from '../useRiderProfile';
 import {useServices} from '../useServices';
 
-const SETTINGS_QUERY_KEY = ['reminderSettings'];
 const ENABLED_STORAGE_KEY = 'areRemindersEnabled';
 
 /**
@@ -21,7 +21,7 @@ export function useReminderSettings() {
   const {deviceStorage} = useAccount();
   const {notifications} = useServices();
   return useQuery({
-    queryKey: SETTINGS_QUERY_KEY,
+    queryKey: QUERY_KEYS.reminderSettings,
     queryFn: async () => ({
       isEnabled: (await deviceStorage.getItem(ENABLED_STORAGE_KEY)) !== 'false',
       permission: await notifications.getPermission(),
@@ -40,7 +40,7 @@ export function useSetRemindersEnabled() {
         await notifications.requestPermission();
       }
     },
-    onSettled: () => queryClient.invalidateQueries({queryKey: SETTINGS_QUERY_KEY}),
+    onSettled: () => queryClient.invalidateQueries({queryKey: QUERY_KEYS.reminderSettings}),
   });
 }
 

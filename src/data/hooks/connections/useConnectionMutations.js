@@ -1,14 +1,14 @@
 import {useMutation} from '@tanstack/react-query';
 import {CodedError} from '../../../domain/CodedError';
 import {storeHealthEnabled} from '../../account/importConnections';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useServices} from '../useServices';
-import {CONNECTIONS_QUERY_KEY} from './useConnections';
 
 /** The mutation stays pending until the connection of `provider` has been read again. */
 function useConnectionMutation(provider, mutationFn) {
   const {queryClient} = useAccount();
-  const queryKey = [...CONNECTIONS_QUERY_KEY, provider];
+  const queryKey = QUERY_KEYS.connection(provider);
   return useMutation({
     mutationFn,
     async onSuccess() {

@@ -4,12 +4,11 @@ import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {importFromHealth, importFromStrava} from '../../account/importConnections';
 import {PERSISTED_QUERY} from '../../account/openQueryCache';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useEntitlement} from '../useEntitlement';
 import {useSaveRecords} from '../useSaveRecords';
 import {useServices} from '../useServices';
-
-export const CONNECTIONS_QUERY_KEY = ['connections'];
 
 // All riders share one Strava request quota, so quick app switches do not import again.
 const STRAVA_STALE_TIME_MS = 60_000;
@@ -22,7 +21,7 @@ function useConnection(provider, runImport, staleTime) {
   const saveRecords = useSaveRecords();
   const {data, error, isFetching, refetch} = useQuery({
     ...PERSISTED_QUERY,
-    queryKey: [...CONNECTIONS_QUERY_KEY, provider],
+    queryKey: QUERY_KEYS.connection(provider),
     queryFn({client, queryKey, signal}) {
       const previous = client.getQueryData(queryKey);
       return runImport({account, health, isEntitled, saveRecords, previous, signal});
@@ -59,6 +58,6 @@ export function useImports() {
   const {isEntitled} = useEntitlement();
   useConnections();
   useEffect(() => {
-    queryClient.invalidateQueries({queryKey: CONNECTIONS_QUERY_KEY});
+    queryClient.invalidateQueries({queryKey: QUERY_KEYS.allConnections});
   }, [queryClient, isEntitled]);
 }

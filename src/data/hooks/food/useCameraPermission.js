@@ -1,4 +1,5 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useServices} from '../useServices';
 
 /**
@@ -8,7 +9,7 @@ import {useServices} from '../useServices';
 export function useCameraPermission() {
   const {camera} = useServices();
   const {data: permission, refetch} = useQuery({
-    queryKey: ['cameraPermission'],
+    queryKey: QUERY_KEYS.cameraPermission,
     queryFn: camera.getPermission,
     initialData: camera.getPermission,
   });

@@ -1,6 +1,7 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {mergeSearchResults} from '../../../domain/food/foodSearch';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 
 const DEBOUNCE_MS = 200;
@@ -18,7 +19,7 @@ export function useFoodSearch(query) {
     isPlaceholderData,
     refetch,
   } = useQuery({
-    queryKey: ['foodSearch', query],
+    queryKey: QUERY_KEYS.foodSearch(query),
     async queryFn({signal}) {
       await new Promise(resolve => setTimeout(resolve, DEBOUNCE_MS));
       return signal.aborted ? [] : api.get('/food/search', {params: {query: {q: query}}, signal});

@@ -3,15 +3,13 @@ import {useEffect, useRef} from 'react';
 import {CodedError} from '../../../domain/CodedError';
 import {convertEstimateItem} from '../../../domain/food/foods';
 import {useAccount} from '../useAccount';
-import {useModelConsentRequest} from '../useModelConsent';
 
 /**
- * A mutation that takes `{photo}` or `{text}` and resolves to items, with `cancelRequest()` and the
- * props of the consent sheet. It saves nothing. `photo` is a FormData file: `{uri, name, type}`.
+ * A mutation that takes `{photo}` or `{text}` and resolves to items, with `cancelRequest()`. It
+ * awaits `requestConsent` and saves nothing. `photo` is a FormData file: `{uri, name, type}`.
  */
-export function useMealEstimate() {
+export function useMealEstimate(requestConsent) {
   const {api} = useAccount();
-  const {requestConsent, sheetProps} = useModelConsentRequest();
   const controllerRef = useRef(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -32,5 +30,5 @@ export function useMealEstimate() {
 
   const cancelRequest = () => controllerRef.current?.abort();
   const error = mutation.error?.code === 'cancelled' ? null : mutation.error;
-  return {...mutation, error, cancelRequest, consentSheetProps: sheetProps};
+  return {...mutation, error, cancelRequest};
 }

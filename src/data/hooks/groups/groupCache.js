@@ -1,15 +1,10 @@
-export const GROUPS_KEY = ['groups', 'list'];
-export const GROUP_NAMES_KEY = ['groups', 'names'];
-export const DISPLAY_NAME_KEY = ['groups', 'displayName'];
-export const BLOCKS_KEY = ['groups', 'blocks'];
-export const CHATS_KEY = ['groups', 'chats'];
-export const getMessagesKey = groupId => ['groups', 'messages', groupId];
+import {QUERY_KEYS} from '../../account/queryKeys';
 
 /** Socket events keep these queries current, so a newly mounted screen need not refetch them. */
 export const LIVE_QUERY = {staleTime: 30_000, refetchOnWindowFocus: 'always'};
 
 export function refetchGroupQueries(queryClient) {
-  return queryClient.invalidateQueries({queryKey: ['groups']});
+  return queryClient.invalidateQueries({queryKey: QUERY_KEYS.allGroupData});
 }
 
 /**
@@ -26,13 +21,13 @@ export async function updateCachedData(queryClient, queryKey, updateData) {
 }
 
 export function updateCachedChat(queryClient, groupId, updateChat) {
-  return updateCachedData(queryClient, CHATS_KEY, chats =>
+  return updateCachedData(queryClient, QUERY_KEYS.chats, chats =>
     chats.map(chat => (chat.groupId === groupId ? updateChat(chat) : chat)),
   );
 }
 
 export function updateCachedPages(queryClient, groupId, updatePage) {
-  return updateCachedData(queryClient, getMessagesKey(groupId), history => ({
+  return updateCachedData(queryClient, QUERY_KEYS.messages(groupId), history => ({
     ...history,
     pages: history.pages.map(updatePage),
   }));

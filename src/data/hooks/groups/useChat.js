@@ -1,12 +1,12 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
 import {createChatRows, markChatRead} from '../../../domain/groups/chat';
 import {PERSISTED_QUERY} from '../../account/openQueryCache';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useServices} from '../useServices';
-import {CHATS_KEY, getMessagesKey, LIVE_QUERY, updateCachedChat} from './groupCache';
+import {LIVE_QUERY, updateCachedChat} from './groupCache';
 import {useHasActiveGroups} from './useGroups';
 
 // A Redis outage drops events between server processes without closing the phone's socket.
@@ -18,7 +18,7 @@ function useChats(selectValue) {
   const {data} = useQuery({
     ...PERSISTED_QUERY,
     ...LIVE_QUERY,
-    queryKey: CHATS_KEY,
+    queryKey: QUERY_KEYS.chats,
     queryFn: ({signal}) => api.get('/chats', {signal}),
     select: selectValue,
     enabled: hasActiveGroups,
@@ -41,7 +41,7 @@ export function useChatHistory(groupId) {
   const recentChat = useRecentChat(groupId);
   const allQueuedMessages = useStore(chatQueue.state);
   const query = useInfiniteQuery({
-    queryKey: getMessagesKey(groupId),
+    queryKey: QUERY_KEYS.messages(groupId),
     queryFn: ({pageParam, signal}) =>
       api.get('/groups/{groupId}/messages', {
         params: {path: {groupId}, query: {beforeId: pageParam}},
@@ -63,10 +63,9 @@ export function useChatHistory(groupId) {
 }
 
 /** Marks a chat as read for as long as its screen is visible. */
-export function useReadMarker(groupId) {
+export function useReadMarker(groupId, isFocused) {
   const {api, queryClient} = useAccount();
   const {lifecycle} = useServices();
-  const isFocused = useIsFocused();
   const isForeground = useSyncExternalStore(
     lifecycle.subscribeToForeground,
     lifecycle.isForeground,

@@ -1,6 +1,6 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
-import {BLOCKS_KEY} from './groupCache';
 import {useGroupMutation} from './useGroupMutations';
 
 const createMessageOptions = ({groupId, id}) => ({params: {path: {groupId, messageId: id}}});
@@ -44,5 +44,7 @@ export function useUnblockRider() {
 
 export function useBlockedRiders() {
   const {api} = useAccount();
-  return useQuery({queryKey: BLOCKS_KEY, queryFn: () => api.get('/blocks')}).data ?? [];
+  return (
+    useQuery({queryKey: QUERY_KEYS.blockedRiders, queryFn: () => api.get('/blocks')}).data ?? []
+  );
 }

@@ -4,10 +4,9 @@ import {
   addMessageToPage,
   removeMessageFromPage,
 } from '../../../domain/groups/chat';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {
-  CHATS_KEY,
-  GROUPS_KEY,
   refetchGroupQueries,
   updateCachedChat,
   updateCachedData,
@@ -27,10 +26,10 @@ function createEventListeners({queryClient, userId}) {
     // Events are not replayed, so each connection starts by fetching what it missed.
     connect: () => refetchGroupQueries(queryClient),
     'group:update': () => refetchGroupQueries(queryClient),
-    'group:ride': () => queryClient.invalidateQueries({queryKey: GROUPS_KEY}),
+    'group:ride': () => queryClient.invalidateQueries({queryKey: QUERY_KEYS.groups}),
 
     'status:update': ({groupId, ...status}) =>
-      updateCachedData(queryClient, GROUPS_KEY, groups =>
+      updateCachedData(queryClient, QUERY_KEYS.groups, groups =>
         groups.map(group => (group.id === groupId ? applyStatus(group, status) : group)),
       ),
 
@@ -45,7 +44,7 @@ function createEventListeners({queryClient, userId}) {
 
     'chat:delete': ({groupId, id}) => {
       updateCachedPages(queryClient, groupId, page => removeMessageFromPage(page, id));
-      queryClient.invalidateQueries({queryKey: CHATS_KEY});
+      queryClient.invalidateQueries({queryKey: QUERY_KEYS.chats});
     },
   };
 }

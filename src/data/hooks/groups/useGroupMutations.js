@@ -1,9 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
-import {useEntitlementGate} from '../useEntitlement';
 import {useServices} from '../useServices';
 import {useShareText} from '../useShareText';
-import {GROUPS_KEY, refetchGroupQueries, updateCachedData} from './groupCache';
+import {refetchGroupQueries, updateCachedData} from './groupCache';
 
 /** A mutation that calls `sendRequest(api, variables)` and then refetches the group queries. */
 export function useGroupMutation(sendRequest) {
@@ -27,7 +27,7 @@ function useAddGroup(path) {
   return useGroupMutation(async (api, {displayName, ...body}) => {
     await saveDisplayName(api, displayName);
     const group = await api.post(path, {body});
-    await updateCachedData(queryClient, GROUPS_KEY, groups => [
+    await updateCachedData(queryClient, QUERY_KEYS.groups, groups => [
       ...groups.filter(({id}) => id !== group.id),
       group,
     ]);
@@ -103,14 +103,12 @@ export function useCancelGroupRide(groupId, rideId) {
   );
 }
 
-/** `answerRide` takes 'going' or 'not_going', and opens the Paywall for a lapsed rider. */
-export function useRideAnswer(groupId, rideId) {
-  const requireEntitlement = useEntitlementGate();
-  const {mutate, isPending, variables} = useGroupMutation((api, attendance) =>
+/** Takes 'going' or 'not_going'. */
+export function useAnswerGroupRide(groupId, rideId) {
+  return useGroupMutation((api, attendance) =>
     api.put('/groups/{groupId}/rides/{rideId}/answer', {
       params: {path: {groupId, rideId}},
       body: {attendance},
     }),
   );
-  return {answerRide: requireEntitlement(mutate), pendingAttendance: isPending ? variables : null};
 }

@@ -2,10 +2,11 @@ import {useQuery} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {buildGroupRideChanges, getAttendance} from '../../../domain/groups/groupRides';
 import {PERSISTED_QUERY} from '../../account/openQueryCache';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useEntitlement} from '../useEntitlement';
 import {useSaveRecords} from '../useSaveRecords';
-import {DISPLAY_NAME_KEY, GROUP_NAMES_KEY, GROUPS_KEY, LIVE_QUERY} from './groupCache';
+import {LIVE_QUERY} from './groupCache';
 
 /** Returns a query function that fetches groups and reconciles the Ride tab with the response. */
 function useGroupFetch(path) {
@@ -45,7 +46,7 @@ export function useGroups() {
   return useQuery({
     ...PERSISTED_QUERY,
     ...LIVE_QUERY,
-    queryKey: GROUPS_KEY,
+    queryKey: QUERY_KEYS.groups,
     queryFn: useGroupFetch('/groups'),
     select: useCallback(groups => groups.map(group => personalizeGroup(group, userId)), [userId]),
     enabled: useEntitlement().isEntitled,
@@ -64,7 +65,7 @@ export function useHasActiveGroups() {
 
 /** A query of `{id, name}`, which is all that a lapsed rider sees of their groups. */
 export function useGroupNames() {
-  return useQuery({queryKey: GROUP_NAMES_KEY, queryFn: useGroupFetch('/memberships')});
+  return useQuery({queryKey: QUERY_KEYS.groupNames, queryFn: useGroupFetch('/memberships')});
 }
 
 /** Returns the name that the rider's groups see, or '' while it is unknown. */
@@ -72,7 +73,7 @@ export function useDisplayName() {
   const {api} = useAccount();
   const {data} = useQuery({
     ...PERSISTED_QUERY,
-    queryKey: DISPLAY_NAME_KEY,
+    queryKey: QUERY_KEYS.displayName,
     queryFn: () => api.get('/account/display-name'),
   });
   return data?.displayName ?? '';

@@ -7,16 +7,14 @@ import {buildPlanChanges, buildPlanRequest} from '../../../domain/training/train
 import {isProgressValid} from '../../../domain/training/workoutProgress';
 import {loadWorkoutProgress} from '../../account/workoutProgressStorage';
 import {useAccount} from '../useAccount';
-import {useModelConsentRequest} from '../useModelConsent';
 import {useRecordMutation} from '../useRecordMutation';
 
 /**
- * A mutation that requests a plan from today on and saves it, with `cancelRequest()` and the props
- * of the consent sheet. It resolves to an undo function. A failure saves nothing.
+ * A mutation that requests a plan from today on and saves it, with `cancelRequest()`. It awaits
+ * `requestConsent` first, and resolves to an undo function. A failure saves nothing.
  */
-export function useGeneratePlan() {
+export function useGeneratePlan(requestConsent) {
   const {api, records, deviceStorage} = useAccount();
-  const {requestConsent, sheetProps} = useModelConsentRequest();
   const controllerRef = useRef(null);
   const savePlan = useRecordMutation((result, snapshot) =>
     buildPlanChanges({...result, snapshot, planId: createUuid(), now: new Date()}),
@@ -50,9 +48,5 @@ export function useGeneratePlan() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  return {
-    ...mutation,
-    cancelRequest: () => controllerRef.current?.abort(),
-    consentSheetProps: sheetProps,
-  };
+  return {...mutation, cancelRequest: () => controllerRef.current?.abort()};
 }

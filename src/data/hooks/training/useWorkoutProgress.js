@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {isProgressValid} from '../../../domain/training/workoutProgress';
+import {QUERY_KEYS} from '../../account/queryKeys';
 import {loadWorkoutProgress, storeWorkoutProgress} from '../../account/workoutProgressStorage';
 import {useAccount} from '../useAccount';
 
@@ -9,7 +10,7 @@ import {useAccount} from '../useAccount';
  */
 export function useWorkoutProgress(workout) {
   const {deviceStorage, queryClient} = useAccount();
-  const queryKey = ['workoutProgress', workout.date];
+  const queryKey = QUERY_KEYS.workoutProgress(workout.date);
   const {data, isPending} = useQuery({
     queryKey,
     queryFn: () => loadWorkoutProgress(deviceStorage, workout.date),

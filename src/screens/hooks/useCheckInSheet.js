@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {toLocalDate} from '../../../domain/dates';
-import {buildCheckInChanges, createCheckInDraft} from '../../../domain/readiness/checkIns';
-import {getCurrentSlot} from '../../../domain/readiness/slots';
-import {useEntitlementGate} from '../useEntitlement';
-import {useRecordMutation} from '../useRecordMutation';
-import {useSnapshot} from '../useRecords';
-import {useRiderProfile, useUnits} from '../useRiderProfile';
+import {useRecordMutation} from '../../data/hooks/useRecordMutation';
+import {useSnapshot} from '../../data/hooks/useRecords';
+import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {toLocalDate} from '../../domain/dates';
+import {buildCheckInChanges, createCheckInDraft} from '../../domain/readiness/checkIns';
+import {getCurrentSlot} from '../../domain/readiness/slots';
+import {useEntitlementGate} from './useEntitlementGate';
 
 /**
  * Returns `openCheckIn({date, slot})`, which defaults to the current slot, and the props of

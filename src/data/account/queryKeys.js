@@ -1,0 +1,21 @@
+/** The key of every query. Invalidating a key also invalidates the keys that start with it. */
+export const QUERY_KEYS = {
+  cameraPermission: ['cameraPermission'],
+  entitlement: ['entitlement'],
+  foodSearch: query => ['foodSearch', query],
+  modelConsent: ['modelConsent'],
+  offers: ['offers'],
+  reminderSettings: ['reminderSettings'],
+  workoutProgress: date => ['workoutProgress', date],
+
+  allConnections: ['connections'],
+  connection: provider => ['connections', provider],
+
+  allGroupData: ['groups'],
+  blockedRiders: ['groups', 'blocks'],
+  chats: ['groups', 'chats'],
+  displayName: ['groups', 'displayName'],
+  groupNames: ['groups', 'names'],
+  groups: ['groups', 'list'],
+  messages: groupId => ['groups', 'messages', groupId],
+};
