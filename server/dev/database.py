@@ -27,7 +27,7 @@ async def _execute_on_server(database_url: str, statement: str) -> None:
         await connection.close()
 
 
-async def _create_database_if_missing(database_url: str) -> None:
+async def create_database_if_missing(database_url: str) -> None:
     try:
         connection = await asyncpg.connect(database_url)
         await connection.close()
@@ -39,7 +39,7 @@ async def _create_database_if_missing(database_url: str) -> None:
 def prepare_database(settings: DatabaseSettings) -> None:
     """Create and migrate the database, or exit with one line that names the fix."""
     try:
-        asyncio.run(_create_database_if_missing(settings.database_url))
+        asyncio.run(create_database_if_missing(settings.database_url))
     except OSError:
         raise SystemExit(
             "PostgreSQL is not reachable. Install and start it, "

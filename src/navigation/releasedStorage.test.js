@@ -1,0 +1,153 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
+import {screen, waitFor} from '@testing-library/react-native';
+import {createFakeSocket} from '../../test/fakeSocket';
+import {databases, session} from '../../test/fixtures/phoneStorage-0.1.0.json';
+import {buildGroup, buildMember} from '../../test/groupResponses';
+import {openTab, pressButton} from '../../test/interactions';
+import {renderApp} from '../../test/renderApp';
+
+const GROUP_ID = 'a1b1f4bb-83e5-41dc-9e87-7a3c91e06300';
+const RECALCULATED_COLLECTIONS = ['scores', 'targets'];
+
+beforeEach(async () => {
+  jest.useFakeTimers({now: new Date('2027-01-09T21:30'), advanceTimers: true});
+  clearAllMockStorages();
+  for (const [name, values] of Object.entries(databases)) {
+    await createAsyncStorage(name).setMany(values);
+  }
+});
+afterEach(() => jest.useRealTimers());
+
+const renderOffline = services => renderApp({services, settings: {session, isOffline: true}});
+
+async function openChat() {
+  await renderOffline();
+  await openTab(/^Groups/);
+  await pressButton(/Mud Hounds/);
+}
+
+async function exportRecords() {
+  const shareFiles = jest.fn();
+  await renderOffline({share: {shareFiles}});
+  await pressButton(/^Settings/);
+  await pressButton(/^Export data/);
+  await pressButton('Export as JSON');
+  await pressButton('Export without messages');
+  await waitFor(() => expect(shareFiles).toHaveBeenCalled());
+  const [[file]] = shareFiles.mock.lastCall;
+  return JSON.parse(file.text).records;
+}
+
+/** Omits the food entry Apple, which an unsent change deletes. */
+function listConfirmedRecords() {
+  return Object.entries(databases[`roost-${session.userId}`])
+    .filter(([key]) => key.startsWith('shard:'))
+    .flatMap(([, text]) => JSON.parse(text).data)
+    .filter(({isDeleted, fields}) => !isDeleted && !(fields.meal && fields.name === 'Apple'));
+}
+
+test('the export has every confirmed record', async () => {
+  const records = await exportRecords();
+
+  const confirmedRecords = listConfirmedRecords();
+  expect(confirmedRecords).toHaveLength(45);
+  confirmedRecords.forEach(({collection, id, fields}) => {
+    const expected = RECALCULATED_COLLECTIONS.includes(collection) ? {id} : {id, ...fields};
+    expect(records[collection]).toContainEqual(expect.objectContaining(expected));
+  });
+});
+
+test('the export applies the unsent changes and omits deleted records', async () => {
+  const {foodEntries, rides} = await exportRecords();
+
+  expect(foodEntries.map(({name}) => name).sort()).toEqual([
+    'Oats, dry',
+    'Paddock burger',
+    'Pasta, cooked',
+    'Salmon, cooked',
+  ]);
+  expect(rides.map(({name, notes}) => [name, notes])).toEqual([
+    ['Granite Scramble', 'Two clicks less rebound felt good.'],
+    ['Wolf Creek', 'Arm pump on the last climb.'],
+    ['Quarry loop', undefined],
+    ['Mud Hounds', undefined],
+    ['Black Ridge Extreme', undefined],
+  ]);
+});
+
+test('the unsent changes reach the server', async () => {
+  const {api} = await renderApp({profile: null, settings: {session}});
+
+  await waitFor(async () =>
+    expect(await api.listRecords('rides')).toContainEqual(
+      expect.objectContaining({position: 12, notes: 'Two clicks less rebound felt good.'}),
+    ),
+  );
+});
+
+test('the water total is the typed 1,500 ml and the later 250 ml drink', async () => {
+  await renderOffline();
+
+  expect(await screen.findByText('1,750')).toBeOnTheScreen();
+});
+
+test('the workout under way resumes at its second set', async () => {
+  await renderOffline();
+
+  await pressButton('Resume');
+
+  expect(await screen.findByLabelText(/^Set 2/)).toBeOnTheScreen();
+});
+
+test('an old done workout is in the training history', async () => {
+  await renderOffline();
+  await openTab('Train');
+
+  await pressButton(/^Earlier weeks/);
+
+  expect(await screen.findByRole('button', {name: /Legs and grip/})).toBeOnTheScreen();
+});
+
+test('an old race is in the race history', async () => {
+  await renderOffline();
+  await openTab('Ride');
+
+  await pressButton('Race history');
+
+  expect(await screen.findByRole('button', {name: /Granite Scramble/})).toBeOnTheScreen();
+});
+
+test('the rejected change is still reported', async () => {
+  await renderOffline();
+
+  await pressButton(/^Settings/);
+
+  expect(await screen.findAllByText(/^1 change was not saved/)).not.toEqual([]);
+});
+
+test('the chat has its cached messages, the queued message and the draft', async () => {
+  await openChat();
+
+  expect(await screen.findByText('River crossing is washed out.')).toBeOnTheScreen();
+  expect(await screen.findByText('North trail instead?')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('I’ll bring the tow')).toBeOnTheScreen();
+});
+
+test('the queued message is sent under its stored clientId', async () => {
+  const socket = createFakeSocket();
+  const group = buildGroup({id: GROUP_ID, members: [buildMember(session.userId)]});
+
+  await renderApp({
+    settings: {session},
+    services: {createSocket: () => socket},
+    routes: {'GET /groups': () => [group]},
+  });
+
+  const payload = {
+    groupId: GROUP_ID,
+    clientId: '6b3b14c8-b230-4783-b450-a5253d72d1c4',
+    text: 'North trail instead?',
+  };
+  await waitFor(() => expect(socket.sentEvents).toContainEqual({event: 'chat:send', payload}));
+});
