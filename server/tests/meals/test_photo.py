@@ -66,6 +66,21 @@ async def test_small_file_with_too_many_pixels_is_refused(side_px):
         await prepare_photo(create_photo("PNG", size=(side_px, side_px), mode="1"))
 
 
+async def test_camera_jpeg_may_have_64_megapixels():
+    assert open_photo(await prepare_photo(create_photo(size=(9248, 6936)))).size == (1024, 768)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "save_options"),
+    [("PNG", {}), ("WEBP", {"method": 0}), ("JPEG", {"subsampling": "4:4:4"})],
+)
+async def test_photo_that_is_decoded_at_full_size_may_have_13_megapixels(
+    image_format, save_options
+):
+    with pytest.raises(PayloadTooLargeError, match="13000000 pixels"):
+        await prepare_photo(create_photo(image_format, size=(4000, 3251), **save_options))
+
+
 @for_each_format
 async def test_truncated_photo_is_refused(image_format):
     photo = create_photo(image_format, size=(320, 240))
