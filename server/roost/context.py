@@ -1,6 +1,7 @@
 from roost.core.database import Database
 from roost.core.encryption import TokenCipher
 from roost.core.rate_limits import RateLimiter
+from roost.core.scheduling import RequestScheduler
 from roost.core.settings import Settings
 from roost.core.sockets import Sockets
 from roost.providers.container import Providers
@@ -14,6 +15,7 @@ class AppContext:
         self.providers = providers
         self.database = Database(settings)
         self.rate_limiter = RateLimiter(settings.redis_url)
+        self.scheduler = RequestScheduler()
         self.sockets = Sockets(settings.redis_url)
         self.token_cipher = TokenCipher(settings.token_encryption_keys)
 

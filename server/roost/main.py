@@ -6,12 +6,13 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 import socketio
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from roost.accounts.router import router as accounts_router
+from roost.auth.admission import AdmissionMiddleware, lock_current_account
 from roost.auth.router import router as auth_router
 from roost.auth.sockets import register_event, register_handshake
 from roost.chat.deletion import delete_message_by_client_id
@@ -32,7 +33,6 @@ from roost.groups.statuses import update_status
 from roost.health.monitor import monitor_dependencies
 from roost.health.router import router as health_router
 from roost.http.access_log import AccessLogMiddleware
-from roost.http.body_limit import BodyLimitMiddleware
 from roost.http.error_handler import register_error_handler
 from roost.meals.router import MAX_MEAL_BODY_BYTES, MEAL_PATH
 from roost.meals.router import router as meals_router
@@ -78,6 +78,7 @@ def _create_api() -> FastAPI:
         title="Roost API",
         openapi_url=None,
         lifespan=_run_lifespan,
+        dependencies=[Depends(lock_current_account)],
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
@@ -97,7 +98,9 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app = _create_api()
     app.state.context = context
     app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.sockets.server))
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
+    app.add_middleware(
+        AdmissionMiddleware, context=context, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH
+    )
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(AccessLogMiddleware)
     register_error_handler(app)

@@ -6,7 +6,7 @@ To change its configuration, override the `settings` or `providers` fixture in t
 import asyncio
 import shutil
 import socket
-from contextlib import AsyncExitStack
+from contextlib import AsyncExitStack, nullcontext
 from dataclasses import replace
 from uuid import uuid4
 
@@ -104,6 +104,12 @@ def context(app):
 @pytest.fixture
 def database(context):
     return context.database
+
+
+@pytest.fixture
+def overlapping_requests(context, monkeypatch):
+    """Let one account's requests overlap, as they do on separate server processes."""
+    monkeypatch.setattr(context.scheduler, "lock_account", nullcontext)
 
 
 @pytest.fixture

@@ -14,6 +14,7 @@ from roost.core.errors import (
     NotFoundError,
     PayloadTooLargeError,
     ServiceUnavailableError,
+    UnauthorizedError,
     ValidationFailedError,
 )
 
@@ -25,10 +26,17 @@ class MethodNotAllowedError(AppError):
     code = "method_not_allowed"
 
 
+class RequestTimeoutError(AppError):
+    status_code = HTTPStatus.REQUEST_TIMEOUT
+    code = "request_timeout"
+
+
 FRAMEWORK_ERRORS: dict[int, type[AppError]] = {
     HTTPStatus.BAD_REQUEST: ValidationFailedError,
+    HTTPStatus.UNAUTHORIZED: UnauthorizedError,
     HTTPStatus.NOT_FOUND: NotFoundError,
     HTTPStatus.METHOD_NOT_ALLOWED: MethodNotAllowedError,
+    HTTPStatus.REQUEST_TIMEOUT: RequestTimeoutError,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: PayloadTooLargeError,
 }
 

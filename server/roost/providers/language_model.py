@@ -3,6 +3,7 @@
 import base64
 from contextlib import AsyncExitStack
 from dataclasses import dataclass
+from functools import cache
 from http import HTTPStatus
 from typing import Any, Protocol
 
@@ -69,6 +70,11 @@ class _ChatCompletion(BaseModel):
     choices: list[_Choice] = Field(min_length=1)
 
 
+@cache
+def _create_json_schema(output_type: type[BaseModel]) -> dict[str, Any]:
+    return output_type.model_json_schema()
+
+
 class ChatCompletionsClient:
     def __init__(self, http_client: httpx.AsyncClient, model_name: str) -> None:
         self._http_client = http_client
@@ -112,7 +118,7 @@ class ChatCompletionsClient:
                 "json_schema": {
                     "name": prompt.output_type.__name__,
                     "strict": True,
-                    "schema": prompt.output_type.model_json_schema(),
+                    "schema": _create_json_schema(prompt.output_type),
                 },
             },
         }

@@ -9,6 +9,7 @@ from typing import Any, Self, TypeVar
 from pydantic import ConfigDict, ValidationError
 
 from roost.core.errors import ValidationFailedError
+from roost.core.scheduling import release_request_permits
 from roost.core.schemas import Schema
 from roost.providers.language_model import (
     InvalidModelOutputError,
@@ -56,6 +57,7 @@ async def generate_valid_output(
 
     `timeout_seconds` covers both attempts together.
     """
+    await release_request_permits()
     try:
         async with asyncio.timeout(timeout_seconds):
             try:

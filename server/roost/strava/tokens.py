@@ -7,6 +7,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.context import AppContext
+from roost.core.scheduling import release_request_permits
 from roost.providers.strava.client import StravaClient
 from roost.providers.strava.errors import StravaExpiredError, StravaUnavailableError
 from roost.providers.strava.responses import Tokens
@@ -36,6 +37,7 @@ async def use_access_token(context: AppContext, user_id: UUID) -> AsyncIterator[
     """Yield a current access token. A `StravaExpiredError` marks the connection expired."""
     async with context.database.open_session() as session:
         connection = _check_connection(await session.get(StravaConnection, user_id))
+    await release_request_permits()
     try:
         if _is_refresh_due(connection):
             # A refresh waits for Strava on a pooled connection, so only one runs at a time.

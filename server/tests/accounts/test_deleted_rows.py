@@ -91,6 +91,7 @@ async def test_deleting_every_account_leaves_only_anonymous_markers(group, datab
     assert await list_tables_containing(database, "") == {"deleted_accounts", "sync_epoch"}
 
 
+@pytest.mark.usefixtures("overlapping_requests")
 async def test_writes_during_deletion_leave_no_rows(rider, database):
     requests = [
         rider.post("/sync", json={"cursor": 0, "mutations": create_drink_mutations(5)})

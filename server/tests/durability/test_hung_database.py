@@ -71,6 +71,19 @@ async def test_account_recovers_from_a_process_frozen_inside_a_batch(
         await asyncio.gather(batch_task, monitor_task, return_exceptions=True)
 
 
+@pytest.mark.usefixtures("frozen_connection")
+async def test_retries_of_a_locked_account_do_not_fail_other_accounts(rider, create_rider):
+    other_rider = await create_rider()
+    retries = asyncio.gather(*(post_drink(rider) for _ in range(POOL_SIZE * 4)))
+
+    statuses = set()
+    while not retries.done():
+        statuses.add((await other_rider.get("/entitlement")).status_code)
+        await asyncio.wait([retries], timeout=0.1)
+
+    assert statuses == {200}
+
+
 async def test_server_recovers_after_every_pooled_connection_hangs(rider, database, database_proxy):
     async def use_connection():
         async with database.connect_autocommit() as connection:

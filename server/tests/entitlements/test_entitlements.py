@@ -44,6 +44,7 @@ async def test_trial_lasts_seven_days_whatever_the_app_claims(rider):
     assert earliest_expiry <= datetime.fromisoformat(entitlement["expiresAt"]) <= latest_expiry
 
 
+@pytest.mark.usefixtures("overlapping_requests")
 async def test_repeated_trial_requests_do_not_extend_the_trial(rider):
     requests = [rider.put("/entitlement", json={"state": "trial"}) for _ in range(4)]
 

@@ -40,6 +40,7 @@ async def test_paging_includes_a_record_edited_between_pages(rider):
     assert second_page["hasMore"] is False
 
 
+@pytest.mark.usefixtures("overlapping_requests")
 async def test_reader_misses_no_record_of_overlapping_writers(rider):
     batches = [create_drink_mutations(size) for size in (60, 1, 30, 2, 45, 3) * 3]
     writers = asyncio.gather(*[post_sync(rider, *batch) for batch in batches])
