@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from roost.sync.service import rotate_epoch
 from tests.support.sync import DRINK, create_drink_mutations, create_mutation, post_sync
 
