@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, UniqueConstraint, func
+from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,7 +12,7 @@ from roost.groups.models import create_group_foreign_key
 
 class ChatMessage(Base):
     __tablename__ = "chat_messages"
-    __table_args__ = (UniqueConstraint("user_id", "client_id"),)
+    __table_args__ = (UniqueConstraint("user_id", "client_id"), Index(None, "user_id", "id"))
 
     # Given an index on `id` alone, the planner pages a long chat by scanning every group's rows.
     group_id: Mapped[UUID] = mapped_column(create_group_foreign_key(), primary_key=True)

@@ -1,10 +1,11 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Response
+from fastapi.responses import StreamingResponse
 
 from roost.auth.dependencies import CurrentUser
-from roost.chat import deletion, moderation, service
+from roost.chat import deletion, export, moderation, service
 from roost.chat.schemas import (
     BlockResponse,
     ChatResponse,
@@ -62,12 +63,11 @@ async def report_message(
     await moderation.report_message(session, member, message_id)
 
 
-@router.get("/account/messages")
-async def list_own_messages(
-    user: CurrentUser, session: DatabaseSession
-) -> list[OwnMessageResponse]:
+@router.get("/account/messages", response_model=list[OwnMessageResponse])
+async def list_own_messages(user: CurrentUser, context: Context, response: Response) -> Response:
     """List every message that the user wrote, oldest first, for export. Needs no entitlement."""
-    return await service.list_own_messages(session, user.id)
+    content = export.stream_own_messages(context, user.id)
+    return StreamingResponse(content, headers=response.headers, media_type="application/json")
 
 
 @router.get("/blocks")

@@ -9,10 +9,9 @@ from roost.chat.schemas import (
     ChatResponse,
     MessagePage,
     MessageResponse,
-    OwnMessageResponse,
 )
 from roost.core.errors import NotFoundError
-from roost.groups.models import Group, GroupMember
+from roost.groups.models import GroupMember
 
 PAGE_SIZE = 50
 RECENT_MESSAGE_COUNT = 20
@@ -87,15 +86,3 @@ async def get_message(session: AsyncSession, group_id: UUID, message_id: int) ->
     if message is None or message.is_deleted:
         raise MessageNotFoundError("The group has no message with this messageId")
     return message
-
-
-async def list_own_messages(session: AsyncSession, user_id: UUID) -> list[OwnMessageResponse]:
-    is_member = exists().where(GroupMember.group_id == Group.id, GroupMember.user_id == user_id)
-    statement = (
-        select(ChatMessage.__table__, Group.name.label("group_name"))
-        .outerjoin(Group, and_(Group.id == ChatMessage.group_id, is_member))
-        .where(ChatMessage.user_id == user_id, ~ChatMessage.is_deleted)
-        .where(ChatMessage.ride_change.is_(None))
-        .order_by(ChatMessage.id)
-    )
-    return [OwnMessageResponse.from_row(row) for row in await session.execute(statement)]
