@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 
 async function pressRole(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, {name, disabled: false}));
@@ -10,4 +10,21 @@ export const openTab = name => pressRole('tab', name);
 
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+let tapTimeStamp = 0;
+
+/** Returns the press events of two taps, `intervalMs` and `distance` points apart. */
+export function createTapEvents({intervalMs = 200, distance = 0} = {}) {
+  tapTimeStamp += 10_000;
+  return [
+    {nativeEvent: {pageX: 100, pageY: 700, timeStamp: tapTimeStamp}},
+    {nativeEvent: {pageX: 100 + distance, pageY: 700, timeStamp: tapTimeStamp + intervalMs}},
+  ];
+}
+
+/** Both taps arrive before the next render. */
+export async function doubleTapButton(name) {
+  const button = await screen.findByRole('button', {name, disabled: false});
+  await act(async () => createTapEvents().forEach(event => fireEvent.press(button, event)));
 }

@@ -5,6 +5,7 @@ import {Pressable, ScrollView, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, RADII, SPACING} from '../theme';
+import {ignoreDoubleTap} from './DoubleTapGuard';
 import {IconButton} from './IconButton';
 import {SheetModal} from './SheetModal';
 import {Column, Row} from './Stack';
@@ -31,7 +32,7 @@ export function SheetFrame({overline, title, headerAction, footer, onShow, onClo
         accessible={false}
         focusable={false}
         style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
-        onPress={onClose}
+        onPress={ignoreDoubleTap(onClose)}
       />
       <Animated.View
         onAccessibilityEscape={onClose}

@@ -4,6 +4,7 @@ import {AccessibilityInfo, View} from 'react-native';
 import {getErrorMessage} from '../i18n';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../theme';
 import {Button} from './Button';
+import {ignoreDoubleTap} from './DoubleTapGuard';
 import {Text} from './Text';
 
 const VISIBLE_DURATION_MS = 5000;
@@ -66,7 +67,11 @@ function ToastBar({message, undo, bottomInset}) {
 
   return (
     <View role="status" style={[styles.bar, {bottom: bottomInset + SPACING.sm}]}>
-      <Text variant="label" numberOfLines={3} style={styles.message} onPress={hideToast}>
+      <Text
+        variant="label"
+        numberOfLines={3}
+        style={styles.message}
+        onPress={ignoreDoubleTap(hideToast)}>
         {message}
       </Text>
       {undo ? <Button variant="link" label={t('actions.undo')} onPress={handleUndo} /> : null}

@@ -9,7 +9,6 @@ import {Button} from '../Button';
 import {NumberField} from '../form/NumberField';
 import {TextField} from '../form/TextField';
 import {Sheet} from '../Sheet';
-import {useSingleFlight} from '../useSingleFlight';
 import {formatKcal} from './foodText';
 import {NutrientFields} from './NutrientFields';
 
@@ -35,7 +34,7 @@ export function FoodDetailsSheet({
   const convertDetails = details =>
     convertDetailsToItem({details, initialDetails: formState.defaultValues, food: item?.food});
   const {kcal} = calculateItemNutrients(convertDetails(useWatch({control})));
-  const handleSave = useSingleFlight(handleSubmit(details => onSubmit(convertDetails(details))));
+  const handleSave = handleSubmit(details => onSubmit(convertDetails(details)));
 
   return (
     <Sheet

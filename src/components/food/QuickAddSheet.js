@@ -6,7 +6,6 @@ import {ErrorBanner} from '../Banner';
 import {Button} from '../Button';
 import {TextField} from '../form/TextField';
 import {Sheet} from '../Sheet';
-import {useSingleFlight} from '../useSingleFlight';
 import {NutrientFields} from './NutrientFields';
 
 const DEFAULT_VALUES = {name: '', kcal: null, proteinG: null, carbsG: null, fatG: null};
@@ -25,7 +24,7 @@ export function QuickAddSheet({date, meal, createEntries, onAdded, onClose}) {
       () => {},
     );
   };
-  const handleAdd = useSingleFlight(handleSubmit(saveEntry));
+  const handleAdd = handleSubmit(saveEntry);
 
   return (
     <Sheet

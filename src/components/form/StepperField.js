@@ -48,6 +48,7 @@ export function StepperField({label, hint, step, startValue, ...options}) {
         </View>
         <Row gap="xs" style={styles.controls}>
           <IconButton
+            isRepeatable
             icon={Minus}
             label={t('form.decrease', {label})}
             onPress={() => handleStep(-step)}
@@ -92,6 +93,7 @@ export function StepperField({label, hint, step, startValue, ...options}) {
             )}
           </View>
           <IconButton
+            isRepeatable
             icon={Plus}
             label={t('form.increase', {label})}
             onPress={() => handleStep(step)}

@@ -7,7 +7,6 @@ import {AmountFields} from '../../components/food/AmountFields';
 import {formatKcal, splitFoodName} from '../../components/food/foodText';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
-import {useSingleFlight} from '../../components/useSingleFlight';
 import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useFavoriteFood} from '../../data/hooks/food/useSavedFoods';
 import {getDefaultGrams} from '../../domain/food/foods';
@@ -21,7 +20,7 @@ export function AmountSheet({initialFood, target, onAdded, onClose}) {
   const {totals, targets} = useFoodDay(target.date);
   const favorite = useFavoriteFood(food);
   const {logItems, isPending, error} = useItemLogging({target, onAdded});
-  const handleAdd = useSingleFlight(form.handleSubmit(item => logItems([item])));
+  const handleAdd = form.handleSubmit(item => logItems([item]));
 
   const density = t('amount.density', {energy: formatKcal(food.kcalPer100g)});
 

@@ -8,7 +8,6 @@ import {NutrientStats} from '../../components/food/NutrientStats';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useSingleFlight} from '../../components/useSingleFlight';
 import {calculateItemNutrients} from '../../domain/food/foods';
 import {sumNutrients} from '../../domain/food/nutrients';
 import {EstimateItemRow} from './EstimateItemRow';
@@ -22,7 +21,7 @@ export function EstimateReviewSheet({initialItems, target, onAdded, onClose}) {
   const {logItems, isPending, error} = useItemLogging({target, onAdded});
   const [editedIndex, setEditedIndex] = useState(null);
 
-  const handleAdd = useSingleFlight(handleSubmit(values => logItems(values.items)));
+  const handleAdd = handleSubmit(values => logItems(values.items));
   const handleItemEdit = item => {
     update(editedIndex, item);
     setEditedIndex(null);

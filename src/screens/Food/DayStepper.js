@@ -11,6 +11,7 @@ export function DayStepper({date, today, onSelect}) {
   return (
     <Row>
       <IconButton
+        isRepeatable
         icon={ChevronLeft}
         label={t('days.previous')}
         onPress={() => onSelect(addDays(date, -1))}
@@ -24,6 +25,7 @@ export function DayStepper({date, today, onSelect}) {
         />
       </Column>
       <IconButton
+        isRepeatable
         icon={ChevronRight}
         label={t('days.next')}
         onPress={() => onSelect(addDays(date, 1))}

@@ -1,7 +1,7 @@
-import {act, fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {fakeNativeServices} from '../../../dev/fakeServices';
 import {buildFoodEntry} from '../../../test/foodRecords';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {chooseOption, doubleTapButton, fillField, pressButton} from '../../../test/interactions';
 import {buildMeal} from '../../../test/readinessRecords';
 import {renderFoodTab, TODAY, YESTERDAY} from '../../../test/renderFoodTab';
 
@@ -73,11 +73,7 @@ test('a double tap on Add logs quick calories once', async () => {
   await renderFoodTab();
   await pressButton('Quick add');
   await fillField('Calories', '500');
-  const button = screen.getByText('Add to snacks');
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Add to snacks');
   await screen.findByText('Added Quick calories');
   expect(screen.getByLabelText('1,992 kcal left')).toBeOnTheScreen();
 });

@@ -9,7 +9,6 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
-import {useSingleFlight} from '../../components/useSingleFlight';
 import {useMealEntries} from '../../data/hooks/food/useFoodDay';
 import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
 import {addDays} from '../../domain/dates';
@@ -34,7 +33,7 @@ export function MealCard({date, meal, isToday, onAdd, onEdit}) {
         undo => toast.showUndo(t('copy.done', {meal: t(`meals.${meal}`)}), undo),
         toast.showError,
       );
-  const handleCopy = useSingleFlight(requireEntitlement(copyEntries));
+  const handleCopy = requireEntitlement(copyEntries);
 
   return (
     <Card role="group" aria-label={t(`meals.${meal}`)} style={styles.card}>

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
@@ -18,8 +17,6 @@ import {
 } from '../../domain/training/workoutProgress';
 import {SPACING} from '../../theme';
 
-const DOUBLE_TAP_MS = 350;
-
 function getPrimaryControl(exercise, timer) {
   if (timer?.phase === 'rest') {
     return {icon: SkipForward, labelKey: 'guided.endRest', action: endRest};
@@ -32,18 +29,6 @@ function getPrimaryControl(exercise, timer) {
 export function StepControls({exercise, progress, onAction}) {
   const {t} = useTranslation('training');
   const {icon, labelKey, action} = getPrimaryControl(exercise, progress.timers[0]);
-  // Each press changes what the controls do, so a double tap would skip a rest, set or exercise.
-  const [isThrottled, setIsThrottled] = useState(false);
-
-  useEffect(() => {
-    const timer = isThrottled ? setTimeout(() => setIsThrottled(false), DOUBLE_TAP_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [isThrottled]);
-
-  const handleThrottledAction = applyAction => {
-    setIsThrottled(true);
-    onAction(applyAction);
-  };
 
   return (
     <Row isWrapping>
@@ -57,15 +42,13 @@ export function StepControls({exercise, progress, onAction}) {
         variant="secondary"
         label={t('workout.skip')}
         aria-label={t('guided.skip')}
-        isDisabled={isThrottled}
-        onPress={() => handleThrottledAction(skipExercise)}
+        onPress={() => onAction(skipExercise)}
       />
       <Button
         icon={icon}
         label={t(labelKey)}
         style={styles.primary}
-        isDisabled={isThrottled}
-        onPress={() => handleThrottledAction(action)}
+        onPress={() => onAction(action)}
       />
     </Row>
   );

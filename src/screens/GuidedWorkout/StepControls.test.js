@@ -1,4 +1,5 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {render} from '@testing-library/react-native';
+import {doubleTapButton} from '../../../test/interactions';
 import {SQUATS} from '../../../test/trainingRecords';
 import {createProgress} from '../../domain/training/workoutProgress';
 import {initializeI18n} from '../../i18n';
@@ -6,13 +7,15 @@ import {StepControls} from './StepControls';
 
 beforeAll(initializeI18n);
 
-it.each(['Set done', 'Skip exercise'])('dispatches one action for a double tap on %s', name => {
-  const onAction = jest.fn();
-  const progress = createProgress({planId: 'plan-1', exercises: [SQUATS], now: 0});
-  render(<StepControls exercise={SQUATS} progress={progress} onAction={onAction} />);
+it.each(['Set done', 'Skip exercise'])(
+  'dispatches one action for a double tap on %s',
+  async name => {
+    const onAction = jest.fn();
+    const progress = createProgress({planId: 'plan-1', exercises: [SQUATS], now: 0});
+    render(<StepControls exercise={SQUATS} progress={progress} onAction={onAction} />);
 
-  fireEvent.press(screen.getByRole('button', {name}));
-  fireEvent.press(screen.getByRole('button', {name}));
+    await doubleTapButton(name);
 
-  expect(onAction).toHaveBeenCalledTimes(1);
-});
+    expect(onAction).toHaveBeenCalledTimes(1);
+  },
+);

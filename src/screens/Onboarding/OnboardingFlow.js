@@ -25,7 +25,6 @@ export function OnboardingFlow() {
           <Stack.Screen
             name="OnboardingStep"
             component={OnboardingStep}
-            getId={({params}) => String(params.stepIndex)}
             initialParams={{stepIndex: 0}}
           />
         </Stack.Navigator>

@@ -1,5 +1,5 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {screen, waitFor} from '@testing-library/react-native';
+import {chooseOption, doubleTapButton, fillField, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 
 async function openBodyStep() {
@@ -70,11 +70,7 @@ test('going back and forward keeps the answers', async () => {
 test('a double tap on Continue opens the next step once', async () => {
   await renderApp({profile: null});
   await chooseOption(/Motocross/);
-  const button = screen.getByRole('button', {name: 'Continue'});
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Continue');
   await pressButton('Back');
 
   expect(screen.getByText('What do you ride?')).toBeVisible();

@@ -25,12 +25,14 @@ export function DaySelector({evaluation: {date, score}, dayCount, selectedIndex,
         </Text>
       </Column>
       <IconButton
+        isRepeatable
         icon={ChevronLeft}
         label={t('detail.previousDay')}
         isDisabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
       />
       <IconButton
+        isRepeatable
         icon={ChevronRight}
         label={t('detail.nextDay')}
         isDisabled={selectedIndex === dayCount - 1}

@@ -59,6 +59,7 @@ export function WaterCard({date}) {
             <Button
               key={volumeMl}
               isCompact
+              isRepeatable
               variant="secondary"
               label={`+${formatValue(volumeMl, unit)}`}
               aria-label={t('water.add', {volume: formatQuantity(volumeMl, unit)})}
