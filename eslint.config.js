@@ -83,7 +83,13 @@ module.exports = [
   {
     files: ['src/**/*.js', 'dev/**/*.js'],
     languageOptions: {
-      globals: {...globals['shared-node-browser'], require: 'readonly', __DEV__: 'readonly'},
+      globals: {
+        ...globals['shared-node-browser'],
+        cancelAnimationFrame: 'readonly',
+        requestAnimationFrame: 'readonly',
+        require: 'readonly',
+        __DEV__: 'readonly',
+      },
     },
   },
   {

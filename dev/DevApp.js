@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../src/App';
 import {devSettings} from './devSettings';
 import {DevOverlay} from './menu/DevOverlay';
@@ -12,9 +11,8 @@ export function DevApp({services}) {
   }, []);
 
   return hasLoadedSettings ? (
-    <SafeAreaProvider>
-      <App services={services} />
+    <App services={services}>
       <DevOverlay apiUrl={services.config.apiUrl} />
-    </SafeAreaProvider>
+    </App>
   ) : null;
 }

@@ -1,9 +1,12 @@
 import {useMemo} from 'react';
 import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {CrashBoundary} from './components/CrashBoundary';
 import {DeviceContext} from './components/DeviceContext';
+import {DoubleTapOverlay} from './components/DoubleTapGuard';
+import {SheetStack} from './components/SheetStack';
 import {ToastProvider} from './components/Toast';
 import {SessionProvider} from './data/account/SessionProvider';
 import {useIsOffline} from './data/hooks/useIsOffline';
@@ -15,24 +18,33 @@ import {DARK_COLORS, LIGHT_COLORS} from './theme/colors';
 
 initializeI18n();
 
-/** `services` holds every device capability; docs/architecture.md lists them. */
-export function App({services}) {
+/**
+ * `services` holds every device capability; docs/architecture.md lists them. `children` are drawn
+ * over the screens.
+ */
+export function App({services, children}) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <GestureHandlerRootView style={styles[scheme]}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeScope scheme={scheme}>
-          <CrashBoundary>
-            <SessionProvider services={services}>
-              <DeviceProvider>
-                <ToastProvider>
-                  <RootNavigator />
-                </ToastProvider>
-              </DeviceProvider>
-            </SessionProvider>
-          </CrashBoundary>
-        </ThemeScope>
+        <KeyboardProvider>
+          <ThemeScope scheme={scheme}>
+            <CrashBoundary>
+              <SessionProvider services={services}>
+                <DeviceProvider>
+                  <ToastProvider>
+                    <SheetStack>
+                      <RootNavigator />
+                      {children}
+                    </SheetStack>
+                  </ToastProvider>
+                </DeviceProvider>
+              </SessionProvider>
+            </CrashBoundary>
+          </ThemeScope>
+        </KeyboardProvider>
       </SafeAreaProvider>
+      <DoubleTapOverlay />
     </GestureHandlerRootView>
   );
 }

@@ -51,7 +51,7 @@
         background: #dfe0e6;
         overflow: hidden;
       }
-      /* The transform keeps sheets, which are fixed-position, inside the column. */
+      /* The transform keeps fixed-position elements inside the column. */
       body {
         width: 390px;
         height: min(844px, 100vh);

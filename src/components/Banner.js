@@ -9,6 +9,7 @@ import {Button} from './Button';
 import {Icon} from './Icon';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 /** The setter of a Screen's count of inline offline errors, which replace its own banner. */
 export const SetOfflineErrorCountContext = createContext(() => {});
@@ -49,6 +50,8 @@ export function ErrorBanner({error, onRetry}) {
   const {t} = useTranslation();
   const setOfflineErrorCount = useContext(SetOfflineErrorCountContext);
   const isOfflineError = error?.code === 'offline';
+  const message = error ? getErrorMessage(error) : null;
+  useAnnouncement(message);
 
   useLayoutEffect(() => {
     if (!isOfflineError) {
@@ -65,7 +68,7 @@ export function ErrorBanner({error, onRetry}) {
   return (
     <Banner
       {...appearance}
-      message={getErrorMessage(error)}
+      message={message}
       actionLabel={t('actions.retry')}
       onAction={onRetry ? () => onRetry() : undefined}
     />

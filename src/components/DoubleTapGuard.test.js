@@ -1,4 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {View} from 'react-native';
 import {createTapEvents} from '../../test/interactions';
 import {Button} from './Button';
 
@@ -6,7 +7,7 @@ import {Button} from './Button';
 function tapReplacedButton(tapOptions, firstProps, secondProps) {
   const onPress = jest.fn();
   const [firstEvent, secondEvent] = createTapEvents(tapOptions);
-  render(<Button key="first" label="Done" {...firstProps} />);
+  render(<Button key="first" label="Done" {...firstProps} />, {wrapper: View});
   fireEvent.press(screen.getByRole('button'), firstEvent);
   screen.rerender(<Button key="second" label="Undo" onPress={onPress} {...secondProps} />);
   fireEvent.press(screen.getByRole('button'), secondEvent);

@@ -1,10 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {useContext, useState} from 'react';
-import {KeyboardAvoidingView, RefreshControl, ScrollView, StatusBar, View} from 'react-native';
+import {RefreshControl, StatusBar, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, SPACING, useTheme} from '../theme';
 import {SetOfflineErrorCountContext} from './Banner';
+import {FormScrollView} from './form/FormScrollView';
 import {OfflineBanner} from './OfflineBanner';
 import {ToastOutlet} from './Toast';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -55,15 +57,14 @@ export function Screen({
           </View>
           <View style={styles.body}>
             {isScrollable ? (
-              <ScrollView
+              <FormScrollView
                 contentContainerStyle={[
                   styles.content,
                   {paddingBottom: SCREEN_PADDING.paddingBottom + scrollInset},
                 ]}
-                keyboardShouldPersistTaps="handled"
                 refreshControl={onRefresh ? <RefreshControl {...refreshProps} /> : undefined}>
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               children
             )}

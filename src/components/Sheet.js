@@ -2,10 +2,7 @@ import {useState} from 'react';
 import {DiscardSheet} from './ConfirmSheet';
 import {SheetFrame} from './SheetFrame';
 
-/**
- * A bottom sheet, open while mounted. With `isDirty`, closing it asks first. A sheet that opens over
- * another must be among that one's children, because iOS presents one modal at a time.
- */
+/** A bottom sheet, open while mounted. With `isDirty`, closing it asks first. */
 export function Sheet({isDirty, onClose, children, ...frameProps}) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, RADII, SPACING} from '../theme';
 import {ignoreDoubleTap} from './DoubleTapGuard';
+import {FormScrollView} from './form/FormScrollView';
 import {IconButton} from './IconButton';
-import {SheetModal} from './SheetModal';
+import {SheetLayer} from './SheetStack';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 
@@ -27,7 +28,7 @@ export function SheetFrame({overline, title, headerAction, footer, onShow, onClo
   }, [offset]);
 
   return (
-    <SheetModal label={title} onShow={onShow} onClose={onClose}>
+    <SheetLayer label={title} onShow={onShow} onClose={onClose}>
       <Pressable
         accessible={false}
         focusable={false}
@@ -56,15 +57,12 @@ export function SheetFrame({overline, title, headerAction, footer, onShow, onClo
           {headerAction}
           <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
         </Row>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
-    </SheetModal>
+    </SheetLayer>
   );
 }
 

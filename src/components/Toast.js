@@ -1,11 +1,12 @@
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {getErrorMessage} from '../i18n';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../theme';
 import {Button} from './Button';
 import {ignoreDoubleTap} from './DoubleTapGuard';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 const VISIBLE_DURATION_MS = 5000;
 
@@ -29,11 +30,12 @@ export function ToastProvider({children}) {
     [],
   );
 
+  useAnnouncement(toast?.message);
+
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

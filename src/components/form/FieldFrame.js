@@ -1,10 +1,13 @@
+import {joinDetails} from '../../i18n/format';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 /** A field's label and optional `hint` above its control, and its error below. */
-export function FieldFrame({label, hint, error, isFlexible, children}) {
+export function FieldFrame({ref, label, hint, error, isFlexible, children}) {
+  useAnnouncement(error && joinDetails(label, error.message));
   return (
-    <Column gap="sm" isFlexible={isFlexible}>
+    <Column ref={ref} gap="sm" isFlexible={isFlexible}>
       {label ? (
         <Row isSpread isWrapping gap="xs" align="baseline">
           <Text variant="rowTitle">{label}</Text>

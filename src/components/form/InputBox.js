@@ -1,13 +1,14 @@
 import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 import {createStyleHook, RADII, SPACING, useTheme} from '../../theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
+import {FormTextInput} from './FormTextInput';
 
 /** A filled TextInput with an optional leading `icon` and a trailing `suffix` text or `children`. */
 export function InputBox({label, icon, suffix, hasError, style, onBlur, children, ...inputProps}) {
   const styles = useStyles();
-  const {colors, scheme} = useTheme();
+  const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   const handleBlur = () => {
@@ -18,9 +19,10 @@ export function InputBox({label, icon, suffix, hasError, style, onBlur, children
   return (
     <View style={[styles.box, style, isFocused && styles.focused, hasError && styles.invalid]}>
       {icon ? <Icon icon={icon} color="secondaryText" /> : null}
-      <TextInput
+      <FormTextInput
         aria-label={label}
-        keyboardAppearance={scheme}
+        isFocused={isFocused}
+        hasError={hasError}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondaryText}
         style={[styles.input, inputProps.multiline && styles.multiline]}

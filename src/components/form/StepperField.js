@@ -2,14 +2,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {stepQuantity} from '../../domain/numberInput';
 import {formatDuration, formatQuantity} from '../../i18n/format';
-import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../../theme';
+import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 import {IconButton} from '../IconButton';
 import {Row} from '../Stack';
 import {Text} from '../Text';
 import {FieldFrame} from './FieldFrame';
+import {FormTextInput} from './FormTextInput';
 import {useNumberInput} from './useNumberInput';
 
 const MIN_LABEL_WIDTH = 104;
@@ -21,7 +22,6 @@ const MIN_LABEL_WIDTH = 104;
 export function StepperField({label, hint, step, startValue, ...options}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {scheme} = useTheme();
   const {fontScale} = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const {value, setValue, error, inputProps} = useNumberInput(options);
@@ -62,11 +62,12 @@ export function StepperField({label, hint, step, startValue, ...options}) {
                 isFocused && styles.focused,
                 error && styles.invalid,
               ]}>
-              <TextInput
+              <FormTextInput
                 {...inputProps}
                 aria-label={label}
                 accessibilityHint={unit.symbol}
-                keyboardAppearance={scheme}
+                isFocused={isFocused}
+                hasError={Boolean(error)}
                 maxFontSizeMultiplier={1.2}
                 style={[styles.input, !isTextVisible && styles.hiddenText]}
                 onFocus={() => setIsFocused(true)}

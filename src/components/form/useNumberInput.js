@@ -77,7 +77,6 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
       ref: field.ref,
       value: isDraftCurrent ? draft.text : formattedText,
       keyboardType: getKeyboardType(bounds),
-      returnKeyType: 'done',
       selectTextOnFocus: true,
       onChangeText: handleChangeText,
     },

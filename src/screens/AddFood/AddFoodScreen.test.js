@@ -107,6 +107,7 @@ describe('Search', () => {
     await openAddFood('Search food', {records: [buildFoodEntry({date: YESTERDAY})]});
     await pressButton(/^Oat bar/);
     await fireEventAsync.press(screen.getByRole('switch', {name: 'Favourite'}));
+    await pressButton('Close');
     expect(await screen.findByText('Favourites')).toBeOnTheScreen();
   });
 });
@@ -179,7 +180,8 @@ describe('an estimate', () => {
 
   test('that is discarded saves nothing', async () => {
     await submitPhoto();
-    await fireEventAsync(await screen.findByText('Check your meal'), 'requestClose');
+    await screen.findByText('Check your meal');
+    await pressButton('Close');
     await pressButton('Discard');
     await screen.findByRole('button', {name: 'Take photo'});
     await pressButton('Close');

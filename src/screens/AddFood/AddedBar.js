@@ -1,10 +1,9 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 import {Button} from '../../components/Button';
 import {formatKcal} from '../../components/food/foodText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useMealEntries} from '../../data/hooks/food/useFoodDay';
 import {sumNutrients} from '../../domain/food/nutrients';
 import {joinDetails} from '../../i18n/format';
@@ -17,10 +16,7 @@ export function AddedBar({addition: {name, target}, onUndo, onDone}) {
   const {kcal} = sumNutrients(useMealEntries(target.date, target.meal));
   const message = t('added', {name});
   const total = joinDetails(t(`meals.${target.meal}`), formatKcal(kcal));
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${message}, ${total}`);
-  }, [message, total]);
+  useAnnouncement(`${message}, ${total}`);
 
   return (
     <ThemeScope scheme="dark">
