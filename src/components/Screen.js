@@ -1,7 +1,7 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
-import {useContext, useState} from 'react';
-import {RefreshControl, StatusBar, View} from 'react-native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useContext, useLayoutEffect, useState} from 'react';
+import {RefreshControl, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, SPACING, useTheme} from '../theme';
@@ -31,10 +31,16 @@ export function Screen({
   const styles = useStyles();
   const {scheme} = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshProps = usePullToRefresh(onRefresh);
   const [offlineErrorCount, setOfflineErrorCount] = useState(0);
+
+  useLayoutEffect(() => {
+    const stackNavigation = hasTabBar ? navigation.getParent() : navigation;
+    stackNavigation.setOptions({statusBarStyle: scheme === 'dark' ? 'light' : 'dark'});
+  }, [hasTabBar, navigation, scheme]);
 
   const hasOfflineBanner =
     isFocused && (requiresConnection || hasTabBar) && offlineErrorCount === 0;
@@ -45,9 +51,6 @@ export function Screen({
   return (
     <View
       style={[styles.screen, {paddingTop: insets.top, paddingBottom: bottomInset - scrollInset}]}>
-      {isFocused ? (
-        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      ) : null}
       {backdrop}
       <SetOfflineErrorCountContext value={setOfflineErrorCount}>
         <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {STACK_OPTIONS} from '../components/stackOptions';
 import {BackgroundTasks} from './BackgroundTasks';
 import {EntitlementGate, PaywallRoute} from './paywallRoutes';
 import {STACK_ROUTES} from './stackRoutes';
@@ -13,7 +14,7 @@ export function MainNavigator() {
   return (
     <>
       <BackgroundTasks />
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Paywall" component={PaywallRoute} options={FORM_OPTIONS} />
         {STACK_ROUTES.map(({name, component, isForm, isPaid}) => (

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {FormProvider, useForm} from 'react-hook-form';
 import {SWEAT_RATE_PRESETS_LPH} from '../../components/profile/RoutineFields';
+import {STACK_OPTIONS} from '../../components/stackOptions';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {ThemeScope} from '../../theme';
 import {OnboardingStep} from './OnboardingStep';
@@ -21,7 +22,7 @@ export function OnboardingFlow() {
   return (
     <ThemeScope scheme="dark">
       <FormProvider {...form}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen
             name="OnboardingStep"
             component={OnboardingStep}
