@@ -23,6 +23,13 @@ function parsePart(text) {
   return error || value < 0 ? NaN : (value ?? 0);
 }
 
+/** Returns NaN unless `texts` has whole feet and under 12 inches: "5.11" feet is ambiguous. */
+function parseTotalInches(texts) {
+  const [feet, inches] = [texts.feet, texts.inches].map(parsePart);
+  const isValid = Number.isInteger(feet) && (feet === 0 || inches < INCHES_PER_FOOT);
+  return isValid ? feet * INCHES_PER_FOOT + inches : NaN;
+}
+
 /** Two inputs for one required form value in centimetres. `unit` is inches. */
 export function FeetAndInchesField({control, name, label, bounds, unit}) {
   const {t} = useTranslation('profile');
@@ -38,17 +45,19 @@ export function FeetAndInchesField({control, name, label, bounds, unit}) {
   );
 
   const handleChange = (part, text) => {
-    const {feet, inches} = {...texts, [part]: text};
-    setTexts({feet, inches});
-    field.onChange(unit.toMetric(parsePart(feet) * INCHES_PER_FOOT + parsePart(inches)));
+    const nextTexts = {...texts, [part]: text};
+    setTexts(nextTexts);
+    field.onChange(unit.toMetric(parseTotalInches(nextTexts)));
   };
+  const message = Number.isNaN(field.value) ? t('height.invalid') : rangeMessage;
 
   return (
-    <FieldFrame label={label} error={fieldState.invalid ? {message: rangeMessage} : null}>
+    <FieldFrame label={label} error={fieldState.invalid ? {message} : null}>
       <Row>
         {Object.keys(texts).map(part => (
           <InputBox
             key={part}
+            ref={part === 'feet' ? field.ref : undefined}
             label={t(`height.${part}Label`)}
             suffix={t(`height.${part}Symbol`)}
             keyboardType="decimal-pad"

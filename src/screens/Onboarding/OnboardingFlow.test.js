@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {chooseOption, doubleTapButton, fillField, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 
@@ -47,6 +48,28 @@ test('a weight out of range names the range in the rider’s units', async () =>
   await pressButton('Continue');
 
   expect(await screen.findByText('Enter 77.2 to 440.9 lb.')).toBeVisible();
+});
+
+test.each([
+  ['5.11', ''],
+  ['5,5', ''],
+  ['5', '13'],
+])('a height of "%s" ft "%s" in is refused', async (feetText, inchesText) => {
+  await openBodyStep();
+  await chooseOption('Imperial');
+  await fillField('Height, feet', feetText);
+  await fillField('Height, inches', inchesText);
+  await pressButton('Continue');
+
+  expect(await screen.findByText(/^Enter whole feet, then the inches/)).toBeVisible();
+});
+
+test('screen readers announce a field error with its label', async () => {
+  await openBodyStep();
+  await pressButton('Continue');
+  await screen.findByText('Enter 13 to 90.');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Age · Enter 13 to 90.');
 });
 
 test('a field error clears when the value is corrected', async () => {
