@@ -47,6 +47,7 @@ export function createFakeCameraServices(createPhoto) {
     camera: {
       getPermission: () => devSettings.getState().cameraPermission,
       requestPermission: async () => devSettings.setState({cameraPermission: 'granted'}),
+      async deletePhoto() {},
       BarcodeViewfinder,
       PhotoViewfinder,
     },

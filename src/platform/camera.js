@@ -1,5 +1,6 @@
 import {useImperativeHandle} from 'react';
 import {StyleSheet} from 'react-native';
+import {FileSystem} from 'react-native-file-access';
 import {
   Camera,
   CommonResolutions,
@@ -68,6 +69,8 @@ export const camera = {
   async requestPermission() {
     wasRequestRefused = !(await VisionCamera.requestCameraPermission());
   },
+  /** Deletes the temporary file of a photo that was taken or picked. */
+  deletePhoto: photo => FileSystem.unlink(photo.uri),
   BarcodeViewfinder,
   PhotoViewfinder,
 };

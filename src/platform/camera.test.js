@@ -5,6 +5,7 @@ import {Camera, useCameraDevice, useObjectOutput, VisionCamera} from 'react-nati
 import {useBarcodeScannerOutput} from 'react-native-vision-camera-barcode-scanner';
 import {camera} from './camera';
 
+jest.mock('react-native-file-access', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   CommonResolutions: {FHD_4_3: {width: 1440, height: 1920}},

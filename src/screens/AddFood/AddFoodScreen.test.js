@@ -178,6 +178,21 @@ describe('an estimate', () => {
     return result;
   }
 
+  test('keeps its photo for a retry and deletes it once the meal is saved', async () => {
+    const deletePhoto = jest.spyOn(fakeNativeServices.camera, 'deletePhoto');
+    const estimateMeal = jest
+      .fn(() => ({items: [RICE]}))
+      .mockReturnValueOnce(createErrorResponse(503, 'service_unavailable'));
+    await submitPhoto({estimateMeal});
+    await pressButton('Retry');
+    await screen.findByText('Check your meal');
+    expect(deletePhoto).not.toHaveBeenCalled();
+
+    await pressButton(/^Add /);
+    await screen.findByText(/^Added /);
+    expect(deletePhoto.mock.calls).toMatchObject([[{uri: 'file:///meal.jpg'}]]);
+  });
+
   test('that is discarded saves nothing', async () => {
     await submitPhoto();
     await screen.findByText('Check your meal');

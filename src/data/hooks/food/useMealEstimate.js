@@ -3,6 +3,7 @@ import {useEffect, useRef} from 'react';
 import {CodedError} from '../../../domain/CodedError';
 import {convertEstimateItem} from '../../../domain/food/foods';
 import {useAccount} from '../useAccount';
+import {useServices} from '../useServices';
 
 /**
  * A mutation that takes `{photo}` or `{text}` and resolves to items, with `cancelRequest()`. It
@@ -10,6 +11,7 @@ import {useAccount} from '../useAccount';
  */
 export function useMealEstimate(requestConsent) {
   const {api} = useAccount();
+  const {camera} = useServices();
   const controllerRef = useRef(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -27,6 +29,17 @@ export function useMealEstimate(requestConsent) {
       return items.map(convertEstimateItem);
     },
   });
+
+  // The file is needed for as long as the request can be retried or its estimate is reviewed.
+  const photo = mutation.variables?.photo;
+  useEffect(() => {
+    if (!photo) {
+      return undefined;
+    }
+    return () => {
+      camera.deletePhoto(photo).catch(console.error);
+    };
+  }, [camera, photo]);
 
   const cancelRequest = () => controllerRef.current?.abort();
   const error = mutation.error?.code === 'cancelled' ? null : mutation.error;
