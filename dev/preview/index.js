@@ -37,6 +37,9 @@ const services = {
 // End-to-end tests switch the stand-ins through this, as the dev menu does.
 globalThis.standIns = {devSettings, simulateDeepLink, simulateForeground};
 
+// React Navigation would replace the page's title with the name of each route.
+Object.defineProperty(document, 'title', {get: () => appName, set() {}});
+
 trackDeviceClockFormat();
 AppRegistry.registerComponent(appName, () => DevApp);
 AppRegistry.runApplication(appName, {

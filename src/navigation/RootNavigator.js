@@ -1,6 +1,6 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useState} from 'react';
+import {useIsTrialOfferClosed} from '../data/hooks/account/useBilling';
 import {useEntitlement, useHasBeenEntitled} from '../data/hooks/useEntitlement';
 import {useRiderProfile} from '../data/hooks/useRiderProfile';
 import {useSession} from '../data/hooks/useSession';
@@ -26,8 +26,7 @@ export function RootNavigator() {
   }
   return (
     <NavigationContainer
-      theme={{...baseTheme, colors: {...baseTheme.colors, background: colors.background}}}
-      documentTitle={{enabled: false}}>
+      theme={{...baseTheme, colors: {...baseTheme.colors, background: colors.background}}}>
       {account ? (
         <SignedInStages />
       ) : (
@@ -44,7 +43,7 @@ function SignedInStages() {
   const profile = useRiderProfile();
   const {entitlement} = useEntitlement();
   const hasBeenEntitled = useHasBeenEntitled();
-  const [isPaywallDismissed, setIsPaywallDismissed] = useState(false);
+  const [isTrialOfferClosed, setIsTrialOfferClosed] = useIsTrialOfferClosed();
 
   if (!hasRestoredRecords || !entitlement) {
     return (
@@ -56,10 +55,10 @@ function SignedInStages() {
   if (!profile) {
     return <OnboardingFlow />;
   }
-  if (!hasBeenEntitled && entitlement.isTrialAvailable && !isPaywallDismissed) {
+  if (!hasBeenEntitled && entitlement.isTrialAvailable && !isTrialOfferClosed) {
     return (
       <SingleScreen name="TrialOffer">
-        <PaywallScreen onClose={() => setIsPaywallDismissed(true)} />
+        <PaywallScreen onClose={() => setIsTrialOfferClosed(true)} />
       </SingleScreen>
     );
   }

@@ -1,10 +1,13 @@
 /** The key of every query. Invalidating a key also invalidates the keys that start with it. */
 export const QUERY_KEYS = {
   cameraPermission: ['cameraPermission'],
+  crashReport: ['crashReport'],
   entitlement: ['entitlement'],
   foodSearch: query => ['foodSearch', query],
+  isTrialOfferClosed: ['isTrialOfferClosed'],
   modelConsent: ['modelConsent'],
   offers: ['offers'],
+  pendingReceipt: ['pendingReceipt'],
   reminderSettings: ['reminderSettings'],
   workoutProgress: date => ['workoutProgress', date],
 

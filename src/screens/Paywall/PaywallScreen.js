@@ -19,6 +19,7 @@ import {useServices} from '../../data/hooks/useServices';
 import {SPACING, ThemeScope} from '../../theme';
 import {Benefits} from './Benefits';
 import {describeOffer} from './describeOffer';
+import {PendingReceiptScreen} from './PendingReceiptScreen';
 
 export function PaywallScreen({onClose}) {
   const {t} = useTranslation('entry');
@@ -48,6 +49,9 @@ export function PaywallScreen({onClose}) {
     restore.mutate();
   };
 
+  if (purchase.hasPendingReceipt) {
+    return <PendingReceiptScreen purchase={purchase} onClose={onClose} />;
+  }
   return (
     <ThemeScope scheme="dark">
       <Screen

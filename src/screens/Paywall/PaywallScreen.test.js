@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {fakeBilling} from '../../../dev/fakeBilling';
 import {createFakeEntitlement} from '../../../dev/fakeReceipts';
+import {createErrorResponse} from '../../../test/fakeApi';
 import {chooseOption, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {billing} from '../../platform/billing';
@@ -51,4 +53,55 @@ test('the production billing reports that purchases are unavailable', async () =
   await renderPaywall({services: {billing}});
 
   expect(await screen.findByText(/cannot be bought in this version/)).toBeVisible();
+});
+
+test('only Restore asks to move the subscription of another account', async () => {
+  const putEntitlement = jest.fn(() => createErrorResponse(403, 'receipt_invalid'));
+  await renderPaywall({
+    settings: {storeEntitlement: createFakeEntitlement('active')},
+    routes: {'PUT /entitlement': putEntitlement},
+  });
+  await pressButton('Restore');
+  await screen.findByText(/could not be confirmed/);
+
+  expect(putEntitlement.mock.calls.map(([{body}]) => body.isRestore)).toEqual([undefined, true]);
+});
+
+describe('a purchase whose receipt did not reach the server', () => {
+  let purchase;
+  let putEntitlement;
+
+  beforeEach(async () => {
+    purchase = jest.fn(fakeBilling.purchase);
+    putEntitlement = jest.fn(({body}) => body).mockRejectedValueOnce(new Error('No response'));
+    await renderPaywall({
+      services: {billing: {...fakeBilling, purchase, getEntitlement: billing.getEntitlement}},
+      routes: {'PUT /entitlement': putEntitlement},
+    });
+    await chooseOption(/Monthly/);
+    await pressButton('Subscribe monthly');
+    await screen.findByText('Your payment went through');
+  });
+
+  test('is activated without a second charge', async () => {
+    await pressButton('Finish activating');
+
+    expect(await screen.findByRole('tab', {name: 'Today'})).toBeSelected();
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not offered again when the Paywall reopens', async () => {
+    await pressButton('Close');
+    await pressButton(/^Add 250/);
+
+    expect(await screen.findByText('Your payment went through')).toBeVisible();
+  });
+
+  test('gives way to the plans and Restore if the server refuses it', async () => {
+    putEntitlement.mockReturnValue(createErrorResponse(403, 'receipt_invalid'));
+    await pressButton('Finish activating');
+
+    expect(await screen.findByRole('button', {name: 'Restore'})).toBeVisible();
+    expect(await screen.findByText(/could not be confirmed/)).toBeVisible();
+  });
 });

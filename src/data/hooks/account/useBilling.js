@@ -2,6 +2,8 @@ import {useMutation, useQuery} from '@tanstack/react-query';
 import {CodedError} from '../../../domain/CodedError';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
+import {useEntitlement} from '../useEntitlement';
+import {usePersistedState} from '../usePersistedState';
 import {useServices} from '../useServices';
 
 export function useOffers() {
@@ -9,34 +11,67 @@ export function useOffers() {
   return useQuery({queryKey: QUERY_KEYS.offers, queryFn: () => billing.getOffers()});
 }
 
-/** Runs a store transaction, then lets the server decide the entitlement from its result. */
-function useStoreTransaction(runTransaction) {
-  const {api, queryClient} = useAccount();
-  return useMutation({
-    async mutationFn(variables) {
-      const entitlement = await api.put('/entitlement', {body: await runTransaction(variables)});
-      await queryClient.cancelQueries({queryKey: QUERY_KEYS.entitlement});
-      queryClient.setQueryData(QUERY_KEYS.entitlement, entitlement);
-    },
-  });
+/** Returns `[isClosed, setIsClosed]` for the offer that follows Onboarding. */
+export function useIsTrialOfferClosed() {
+  return usePersistedState(QUERY_KEYS.isTrialOfferClosed);
 }
 
-/** A mutation that takes the `planId` of an offer. */
+/** Returns a function that has the server decide the entitlement from a store transaction. */
+function useReportTransaction() {
+  const {api, queryClient} = useAccount();
+  return async body => {
+    const entitlement = await api.put('/entitlement', {body});
+    await queryClient.cancelQueries({queryKey: QUERY_KEYS.entitlement});
+    queryClient.setQueryData(QUERY_KEYS.entitlement, entitlement);
+  };
+}
+
+/**
+ * A mutation that takes the `planId` of an offer. `hasPendingReceipt` means that the store has
+ * charged the rider and the server has not answered. The mutation then only resends that receipt.
+ */
 export function usePurchase() {
   const {billing} = useServices();
-  return useStoreTransaction(planId => billing.purchase(planId));
+  const {entitlement} = useEntitlement();
+  const reportTransaction = useReportTransaction();
+  const [pendingReceipt, setPendingReceipt] = usePersistedState(QUERY_KEYS.pendingReceipt);
+  // fetchEntitlement also reports the store's receipt, which changes the server's `expiresAt`.
+  const hasPendingReceipt =
+    pendingReceipt !== null && pendingReceipt.previousExpiresAt === entitlement.expiresAt;
+
+  const mutation = useMutation({
+    async mutationFn(planId) {
+      const transaction = hasPendingReceipt
+        ? pendingReceipt.transaction
+        : await billing.purchase(planId);
+      if (transaction.receipt) {
+        setPendingReceipt({transaction, previousExpiresAt: entitlement.expiresAt});
+      }
+      await reportTransaction(transaction);
+    },
+    onSettled(_data, error) {
+      if (!error || error.code === 'receipt_invalid') {
+        setPendingReceipt(null);
+      }
+    },
+  });
+  return {...mutation, hasPendingReceipt};
 }
 
+/** Only this mutation moves the subscription of a deleted account to the signed-in one. */
 export function useRestorePurchase() {
   const {billing} = useServices();
-  return useStoreTransaction(async () => {
-    const entitlement = await billing.restore();
-    if (entitlement.state !== 'active') {
-      throw new CodedError({
-        code: 'nothing_to_restore',
-        message: 'The store has no active subscription',
-      });
-    }
-    return entitlement;
+  const reportTransaction = useReportTransaction();
+  return useMutation({
+    async mutationFn() {
+      const transaction = await billing.restore();
+      if (transaction.state !== 'active') {
+        throw new CodedError({
+          code: 'nothing_to_restore',
+          message: 'The store has no active subscription',
+        });
+      }
+      await reportTransaction({...transaction, isRestore: true});
+    },
   });
 }
