@@ -9,6 +9,7 @@ import {DoubleTapOverlay} from './components/DoubleTapGuard';
 import {SheetStack} from './components/SheetStack';
 import {ToastProvider} from './components/Toast';
 import {SessionProvider} from './data/account/SessionProvider';
+import {createCrashReport, storeCrashReport} from './data/crashReport';
 import {useIsOffline} from './data/hooks/useIsOffline';
 import {useServices} from './data/hooks/useServices';
 import {initializeI18n} from './i18n';
@@ -24,12 +25,23 @@ initializeI18n();
  */
 export function App({services, children}) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  const recordCrash = (error, componentStack) => {
+    const report = createCrashReport(error, {
+      appVersion: services.config.appVersion,
+      componentStack,
+    });
+    storeCrashReport(report);
+    return report;
+  };
+  const shareReport = report => services.share.shareText(report.text).catch(console.error);
+
   return (
     <GestureHandlerRootView style={styles[scheme]}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeScope scheme={scheme}>
-            <CrashBoundary>
+            <CrashBoundary onError={recordCrash} onShare={shareReport}>
               <SessionProvider services={services}>
                 <DeviceProvider>
                   <ToastProvider>

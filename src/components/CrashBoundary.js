@@ -6,7 +6,10 @@ import {createStyleHook, SPACING} from '../theme';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 
-/** The React error boundary of the app. Restarting mounts its children anew. */
+/**
+ * The React error boundary of the app. Restarting mounts its children anew.
+ * `onError(error, componentStack)` returns the report that the rider can pass to `onShare`.
+ */
 export class CrashBoundary extends Component {
   state = {hasError: false};
 
@@ -14,22 +17,30 @@ export class CrashBoundary extends Component {
     return {hasError: true};
   }
 
+  componentDidCatch(error, {componentStack}) {
+    this.report = this.props.onError(error, componentStack);
+  }
+
   render() {
     return this.state.hasError ? (
-      <CrashNotice onRestart={() => this.setState({hasError: false})} />
+      <CrashNotice
+        onRestart={() => this.setState({hasError: false})}
+        onShare={() => this.props.onShare(this.report)}
+      />
     ) : (
       this.props.children
     );
   }
 }
 
-function CrashNotice({onRestart}) {
+function CrashNotice({onRestart, onShare}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.page}>
       <EmptyState icon={TriangleAlert} title={t('crash.title')} message={t('crash.message')}>
         <Button label={t('crash.action')} onPress={onRestart} />
+        <Button variant="link" label={t('crash.share')} onPress={onShare} />
       </EmptyState>
     </View>
   );

@@ -6,12 +6,15 @@ import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {ExternalLinkRow} from '../../components/settings/ExternalLinkRow';
+import {useCrashReport} from '../../data/hooks/useCrashReport';
 import {useServices} from '../../data/hooks/useServices';
+import {CrashReportRow} from './CrashReportRow';
 
 export function AboutCard() {
   const {t} = useTranslation('settings');
   const navigation = useNavigation();
   const {config, links} = useServices();
+  const crashReport = useCrashReport();
   return (
     <CardList>
       <ListRow
@@ -35,6 +38,7 @@ export function AboutCard() {
         url={`mailto:${config.supportEmail}`}
         links={links}
       />
+      {crashReport ? <CrashReportRow report={crashReport} /> : null}
     </CardList>
   );
 }
