@@ -5,6 +5,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from roost.accounts.backups import complete_restore
 from roost.chat.commands import reports_app
 from roost.context import AppContext
 from roost.core.database import open_database
@@ -14,7 +15,6 @@ from roost.foods.commands import run_food_import
 from roost.main import create_openapi_document
 from roost.migrations.runner import upgrade_database
 from roost.providers.production import create_production_providers
-from roost.sync.service import rotate_epoch
 from roost.worker import run_worker_process
 
 # On a busy host, uvicorn's default of 5 seconds kills each process before it finishes importing.
@@ -74,11 +74,11 @@ def print_openapi() -> None:
 
 @app.command("rotate-sync-epoch")
 def rotate_sync_epoch() -> None:
-    """Run after restoring a backup, so that phones upload the records that it lacks."""
+    """Run after restoring a backup. Riders sign in again and upload the records that it lacks."""
 
     async def rotate_and_print() -> None:
         async with open_database(load_settings(DatabaseSettings)) as database:
-            typer.echo(f"The sync epoch is now {await rotate_epoch(database)}")
+            typer.echo(f"The sync epoch is now {await complete_restore(database)}")
 
     asyncio.run(rotate_and_print())
 

@@ -11,7 +11,8 @@ from arq.cron import CronJob, cron
 from arq.worker import Function, func
 from redis.exceptions import RedisError
 
-from roost.accounts.jobs import revoke_apple_token
+from roost.accounts.jobs import retry_overdue_revocations, revoke_apple_token
+from roost.auth.jobs import prune_expired_sessions
 from roost.context import AppContext
 from roost.core.redis_pool import RedisPool
 from roost.groups.invitations import send_invitation
@@ -32,7 +33,7 @@ JOBS: list[Job[...]] = [
     send_invitation,
 ]
 # Each runs when a worker starts and then hourly, in one worker. A failed run is not retried.
-PERIODIC_JOBS: list[Job[[]]] = []
+PERIODIC_JOBS: list[Job[[]]] = [prune_expired_sessions, retry_overdue_revocations]
 
 # With delays that double from 1 second to 1 hour, the attempts span about 18 hours.
 MAX_ATTEMPT_COUNT = 30

@@ -1,13 +1,15 @@
 from typing import Annotated
 
-from fastapi import Depends, Response
+from fastapi import Depends, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from roost.auth.app_versions import check_app_version
 from roost.auth.service import authenticate_token, renew_token_if_due
 from roost.auth.tokens import AuthenticatedUser
 from roost.core.errors import UnauthorizedError
 from roost.http.dependencies import Context
 
+APP_VERSION_HEADER = "X-App-Version"
 SESSION_TOKEN_HEADER = "X-Session-Token"
 
 BearerCredentials = Annotated[
@@ -15,8 +17,8 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_current_user(
-    context: Context, credentials: BearerCredentials, response: Response
+async def authenticate_request(
+    context: Context, credentials: BearerCredentials
 ) -> AuthenticatedUser:
     if credentials is None:
         raise UnauthorizedError("The Authorization header must hold a Bearer token")
@@ -24,7 +26,15 @@ async def get_current_user(
     await context.rate_limiter.enforce_limit(
         context.settings.user_rate_limit, scope="user", key=user.id
     )
-    if renewed_token := renew_token_if_due(context, user):
+    return user
+
+
+async def get_current_user(
+    context: Context, credentials: BearerCredentials, request: Request, response: Response
+) -> AuthenticatedUser:
+    user = await authenticate_request(context, credentials)
+    check_app_version(context.settings, request.headers.get(APP_VERSION_HEADER))
+    if renewed_token := await renew_token_if_due(context, user):
         response.headers[SESSION_TOKEN_HEADER] = renewed_token
     # The HTTP cache of a phone is on disk, where a response would outlast sign-out.
     response.headers["Cache-Control"] = "no-store"
@@ -32,3 +42,4 @@ async def get_current_user(
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+UserOfAnyAppVersion = Annotated[AuthenticatedUser, Depends(authenticate_request)]

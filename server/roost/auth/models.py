@@ -32,6 +32,8 @@ class AuthSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), index=True)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # When its latest token was issued.
+    renewed_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
 
 
 class DeletedAccount(Base):
@@ -44,3 +46,13 @@ class DeletedAccount(Base):
     __tablename__ = "deleted_accounts"
 
     user_id_digest: Mapped[bytes] = mapped_column(primary_key=True)
+
+
+class DeletedIdentity(Base):
+    """What remains of an identity whose account was deleted. `deleted_at` is the latest time."""
+
+    __tablename__ = "deleted_identities"
+
+    identity_digest: Mapped[bytes] = mapped_column(primary_key=True)
+    deleted_at: Mapped[datetime]
+    has_used_trial: Mapped[bool]

@@ -3,12 +3,15 @@ from datetime import UTC, datetime
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, exists, func, select
+from sqlalchemy import bindparam, delete, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from roost.auth.errors import AccountDeletedError
+from roost.auth.identities import Identity, lock_identity
 from roost.auth.models import AuthSession, DeletedAccount, User
 from roost.auth.schemas import MAX_DISPLAY_NAME_LENGTH, SignInRequest, SignInResponse
+from roost.auth.stored_accounts import create_owner, get_statuses
 from roost.auth.tokens import (
     TOKEN_LIFETIME,
     TOKEN_RENEWAL_AGE,
@@ -16,7 +19,7 @@ from roost.auth.tokens import (
     decode_session_token,
     encode_session_token,
 )
-from roost.auth.user_ids import derive_user_id, hash_user_id
+from roost.auth.user_ids import allocate_user_id, hash_user_id
 from roost.context import AppContext
 from roost.core.database import run_after_commit
 from roost.core.errors import UnauthorizedError
@@ -27,38 +30,41 @@ from roost.providers.identity.protocols import IdentityCredential, VerifiedIdent
 SELECT_AUTH_SESSION = select(AuthSession.id).where(AuthSession.id == bindparam("session_id"))
 
 
-class AccountDeletedError(UnauthorizedError):
-    code = "account_deleted"
-
-
 async def sign_in(context: AppContext, request: SignInRequest) -> SignInResponse:
     providers = context.providers
     provider = (
         providers.apple_identity if request.provider == "apple" else providers.google_identity
     )
-    identity = await provider.verify_credential(
+    verified = await provider.verify_credential(
         IdentityCredential(request.identity_token, request.nonce, request.authorization_code)
     )
+    identity = Identity(request.provider, verified.subject)
+    secret = context.settings.session_secret
     session_id = uuid4()
     async with context.database.open_session() as session:
-        user_id = await _upsert_user(context, session, request, identity)
+        await lock_identity(session, identity)
+        user_id = await _upsert_user(context, session, request, verified)
         session.add(AuthSession(id=session_id, user_id=user_id))
+        owner = await create_owner(session, identity)
+        statuses = await get_statuses(session, request.stored_accounts, identity, secret)
     user = AuthenticatedUser(user_id, session_id, token_issued_at=datetime.now(UTC))
-    token = encode_session_token(user, context.settings.session_secret)
-    return SignInResponse(token=token, user_id=user_id)
+    token = encode_session_token(user, secret)
+    return SignInResponse(
+        token=token, user_id=user_id, owner=owner, stored_account_statuses=statuses
+    )
 
 
 async def _upsert_user(
-    context: AppContext, session: AsyncSession, request: SignInRequest, identity: VerifiedIdentity
+    context: AppContext, session: AsyncSession, request: SignInRequest, verified: VerifiedIdentity
 ) -> UUID:
-    refresh_token = identity.refresh_token
+    refresh_token = verified.refresh_token
     encrypted_token = context.token_cipher.encrypt_token(refresh_token) if refresh_token else None
-    display_name = collapse_whitespace(request.display_name or identity.display_name or "")
+    display_name = collapse_whitespace(request.display_name or verified.display_name or "")
     secret = context.settings.session_secret
     statement = insert(User).values(
-        id=await derive_user_id(session, secret, request.provider, identity.subject),
+        id=await allocate_user_id(session, secret, Identity(request.provider, verified.subject)),
         provider=request.provider,
-        subject=identity.subject,
+        subject=verified.subject,
         display_name=display_name[:MAX_DISPLAY_NAME_LENGTH] or None,
         encrypted_apple_refresh_token=encrypted_token,
     )
@@ -89,10 +95,13 @@ async def authenticate_token(context: AppContext, token: str) -> AuthenticatedUs
     raise UnauthorizedError("The session token is expired or revoked")
 
 
-def renew_token_if_due(context: AppContext, user: AuthenticatedUser) -> str | None:
+async def renew_token_if_due(context: AppContext, user: AuthenticatedUser) -> str | None:
     now = datetime.now(UTC)
     if now - user.token_issued_at < TOKEN_RENEWAL_AGE:
         return None
+    statement = update(AuthSession).where(AuthSession.id == user.session_id).values(renewed_at=now)
+    async with context.database.connect_autocommit() as connection:
+        await connection.execute(statement)
     return encode_session_token(replace(user, token_issued_at=now), context.settings.session_secret)
 
 

@@ -8,6 +8,7 @@ from typing import Any, TypeVar
 from pydantic import BaseModel, ValidationError
 from socketio import exceptions
 
+from roost.auth.app_versions import check_app_version
 from roost.auth.service import authenticate_token
 from roost.auth.tokens import AuthenticatedUser
 from roost.context import AppContext
@@ -30,12 +31,13 @@ def _describe_error(error: Exception) -> dict[str, Any]:
 
 def register_handshake(context: AppContext) -> None:
     async def accept_socket(socket_id: str, environ: dict[str, Any], auth: object) -> None:
-        token = auth.get("token") if isinstance(auth, dict) else None
-        token = token or environ.get("HTTP_AUTHORIZATION")
+        auth_fields = auth if isinstance(auth, dict) else {}
+        token = auth_fields.get("token") or environ.get("HTTP_AUTHORIZATION")
         try:
             if not isinstance(token, str):
                 raise UnauthorizedError("auth.token or the Authorization header must hold a token")
             user = await authenticate_token(context, token.removeprefix("Bearer "))
+            check_app_version(context.settings, auth_fields.get("appVersion"))
         except Exception as error:
             body = _describe_error(error)
             raise exceptions.ConnectionRefusedError(body["message"], body) from error

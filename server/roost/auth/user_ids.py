@@ -3,9 +3,9 @@ import hmac
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from roost.auth.identities import Identity
 from roost.auth.models import DeletedAccount
 
 
@@ -13,22 +13,23 @@ def hash_user_id(user_id: UUID) -> bytes:
     return hashlib.sha256(user_id.bytes).digest()
 
 
-async def derive_user_id(
-    session: AsyncSession, secret: SecretStr, provider: str, subject: str
-) -> UUID:
-    """Return the id for a new account of this identity, skipping those of its deleted accounts.
+async def is_account_deleted(session: AsyncSession, user_id: UUID) -> bool:
+    return await session.get(DeletedAccount, hash_user_id(user_id)) is not None
 
-    A phone stores records under the user id. Because the id is derived, a rider who is missing from
-    a restored backup gets the same one again, and their phone uploads their records.
+
+def derive_user_id(secret: SecretStr, identity: Identity, deletion_count: int) -> UUID:
+    """Return the id of the account that `identity` opens after `deletion_count` deletions.
+
+    Because the id is derived, a rider who is missing from a restored backup gets the same one.
     """
-    identity = f"{provider}:{subject}"
-    # Serializes concurrent first sign-ins, which would insert the same primary key.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(identity))))
-    generation = 0
-    while True:
-        message = f"user-id:{generation}:{identity}".encode()
-        digest = hmac.digest(secret.get_secret_value().encode(), message, "sha256")
-        user_id = UUID(bytes=digest[:16], version=4)
-        if await session.get(DeletedAccount, hash_user_id(user_id)) is None:
-            return user_id
-        generation += 1
+    message = f"user-id:{deletion_count}:{identity}".encode()
+    digest = hmac.digest(secret.get_secret_value().encode(), message, "sha256")
+    return UUID(bytes=digest[:16], version=4)
+
+
+async def allocate_user_id(session: AsyncSession, secret: SecretStr, identity: Identity) -> UUID:
+    """Return the id for a new account of `identity`, skipping those of its deleted accounts."""
+    deletion_count = 0
+    while await is_account_deleted(session, derive_user_id(secret, identity, deletion_count)):
+        deletion_count += 1
+    return derive_user_id(secret, identity, deletion_count)

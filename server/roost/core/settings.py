@@ -19,6 +19,8 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+APP_VERSION_PATTERN = r"^[0-9]{1,9}\.[0-9]{1,9}\.[0-9]{1,9}$"
+
 
 def _split_commas(value: object) -> object:
     return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
@@ -67,6 +69,7 @@ class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     token_encryption_keys: CommaSeparated[EncryptionKey]
     redis_url: RedisUrl | None = Field(default=None, repr=False)
+    minimum_app_version: str = Field(default="0.0.0", pattern=APP_VERSION_PATTERN)
     sign_in_rate_limit: RateLimit = "30/minute"
     user_rate_limit: RateLimit = "600/minute"
     plan_rate_limit: RateLimit = "30/day"

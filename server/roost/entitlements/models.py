@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text
+from sqlalchemy import ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roost.auth.models import create_user_foreign_key
@@ -28,4 +28,7 @@ class StoreTransaction(Base):
     __tablename__ = "store_transactions"
 
     id: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), index=True)
+    # Null from the deletion of that account until another one restores the purchase.
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )

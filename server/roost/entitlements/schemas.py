@@ -12,6 +12,9 @@ class EntitlementRequest(Schema):
     state: EntitlementState
     expires_at: datetime | None = None
     receipt: str | None = Field(default=None, max_length=200_000)
+    is_restore: bool = Field(
+        default=False, description="Whether the rider asked to restore the purchase."
+    )
 
 
 class EntitlementResponse(Schema):

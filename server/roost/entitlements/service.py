@@ -6,6 +6,8 @@ from sqlalchemy import and_, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from roost.auth.identities import get_identity
+from roost.auth.models import DeletedIdentity
 from roost.context import AppContext
 from roost.core.errors import AppError
 from roost.entitlements.models import Entitlement, StoreTransaction
@@ -34,6 +36,11 @@ class ReceiptInvalidError(AppError):
     code = "receipt_invalid"
 
 
+class RestoreRequiredError(AppError):
+    status_code = HTTPStatus.FORBIDDEN
+    code = "restore_required"
+
+
 async def require_entitlement(context: AppContext, user_id: UUID) -> None:
     """Raise `EntitlementRequiredError` for a lapsed user. Holds no connection afterwards."""
     async with context.database.connect_autocommit() as connection:
@@ -42,11 +49,20 @@ async def require_entitlement(context: AppContext, user_id: UUID) -> None:
         raise EntitlementRequiredError("This feature requires a trial or a subscription")
 
 
+async def _has_deleted_account_used_trial(session: AsyncSession, user_id: UUID) -> bool:
+    identity = await get_identity(session, user_id)
+    deletion = await session.get(DeletedIdentity, identity.digest)
+    return deletion is not None and deletion.has_used_trial
+
+
 async def get_entitlement(session: AsyncSession, user_id: UUID) -> EntitlementResponse:
     statement = select(Entitlement, IS_ENTITLED).where(Entitlement.user_id == user_id)
     row = (await session.execute(statement)).one_or_none()
     if row is None:
-        return EntitlementResponse(state="expired", expires_at=None, is_trial_available=True)
+        has_used_trial = await _has_deleted_account_used_trial(session, user_id)
+        return EntitlementResponse(
+            state="expired", expires_at=None, is_trial_available=not has_used_trial
+        )
     entitlement, is_entitled = row
     return EntitlementResponse(
         state=entitlement.state if is_entitled else "expired",
@@ -62,7 +78,7 @@ async def update_entitlement(
         receipt = await context.providers.receipt_verifier.verify_receipt(request.receipt)
         if receipt is None:
             raise ReceiptInvalidError("The store did not confirm the receipt")
-        await _apply_receipt(session, user_id, receipt)
+        await _apply_receipt(session, user_id, receipt, is_restore=request.is_restore)
     elif request.state == "trial":
         await _start_trial(session, user_id)
     else:
@@ -71,7 +87,10 @@ async def update_entitlement(
 
 
 async def _lock_entitlement(session: AsyncSession, user_id: UUID) -> Entitlement:
-    statement = insert(Entitlement).values(user_id=user_id, state="expired", has_used_trial=False)
+    has_used_trial = await _has_deleted_account_used_trial(session, user_id)
+    statement = insert(Entitlement).values(
+        user_id=user_id, state="expired", has_used_trial=has_used_trial
+    )
     await session.execute(statement.on_conflict_do_nothing())
     return await session.get_one(Entitlement, user_id, with_for_update=True)
 
@@ -82,17 +101,25 @@ async def _start_trial(session: AsyncSession, user_id: UUID) -> None:
     if await session.scalar(SELECT_IS_ENTITLED, {"user_id": user_id}):
         return
     if entitlement.has_used_trial:
-        raise TrialAlreadyUsedError("This account has already used its trial")
+        raise TrialAlreadyUsedError("This identity has already used its trial")
     entitlement.state = "trial"
     entitlement.expires_at = datetime.now(UTC) + TRIAL_DURATION
     entitlement.has_used_trial = True
     entitlement.transaction_id = None
 
 
-async def _apply_receipt(session: AsyncSession, user_id: UUID, receipt: VerifiedReceipt) -> None:
+async def _apply_receipt(
+    session: AsyncSession, user_id: UUID, receipt: VerifiedReceipt, *, is_restore: bool
+) -> None:
     statement = insert(StoreTransaction).values(id=receipt.transaction_id, user_id=user_id)
     is_new = await session.scalar(statement.on_conflict_do_nothing().returning(true()))
-    transaction = await session.get_one(StoreTransaction, receipt.transaction_id)
+    transaction = await session.get_one(
+        StoreTransaction, receipt.transaction_id, with_for_update=True
+    )
+    if transaction.user_id is None:
+        if not is_restore:
+            raise RestoreRequiredError("The receipt of a deleted account requires isRestore=true")
+        transaction.user_id = user_id
     if transaction.user_id != user_id:
         raise ReceiptInvalidError("The receipt belongs to another account")
     entitlement = await _lock_entitlement(session, user_id)

@@ -7,6 +7,7 @@ from sqlalchemy import delete, exists, select
 
 from roost.context import AppContext
 from roost.providers.strava.errors import StravaExpiredError
+from roost.revocations.service import complete_revocation
 from roost.strava.errors import StravaNotConnectedError
 from roost.strava.imported_records import list_imported_records, remove_imported_values
 from roost.strava.models import StravaConnection
@@ -24,11 +25,11 @@ async def revoke_strava_token(
         ~StravaConnection.is_expired,
     )
     async with context.database.open_session() as session:
-        if await session.scalar(select(later_grant)):
-            return
-    await get_client(context).revoke_token(
-        context.token_cipher.decrypt_token(encrypted_refresh_token)
-    )
+        has_later_grant = await session.scalar(select(later_grant))
+    if not has_later_grant:
+        refresh_token = context.token_cipher.decrypt_token(encrypted_refresh_token)
+        await get_client(context).revoke_token(refresh_token)
+    await complete_revocation(context.database, encrypted_refresh_token)
 
 
 async def _limit_confirmations(context: AppContext, user_id: UUID) -> None:

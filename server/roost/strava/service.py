@@ -5,7 +5,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.context import AppContext
+from roost.core.database import run_after_commit
 from roost.core.errors import ForbiddenError
+from roost.revocations.models import PendingRevocation
 from roost.strava.imported_records import remove_imported_values
 from roost.strava.jobs import (
     confirm_activity_deletion,
@@ -31,18 +33,21 @@ async def get_connection(context: AppContext, user_id: UUID) -> StravaConnection
 
 
 async def revoke_strava_access(context: AppContext, session: AsyncSession, user_id: UUID) -> None:
-    """Delete the connection. If the job queue is unreachable, it stays and keeps its token."""
+    """Delete the connection, and revoke its token in the background after the commit."""
     connection = await session.get(StravaConnection, user_id, with_for_update=True)
     if connection is None:
         return
     await session.delete(connection)
-    await session.flush()
-    await context.providers.job_queue.enqueue_job(
-        revoke_strava_token,
-        connection.encrypted_refresh_token,
-        connection.athlete_id,
-        connection.grant_id,
+    token = connection.encrypted_refresh_token
+    athlete_id, grant_id = connection.athlete_id, connection.grant_id
+    session.add(
+        PendingRevocation(
+            encrypted_refresh_token=token, strava_athlete_id=athlete_id, strava_grant_id=grant_id
+        )
     )
+    await session.flush()
+    enqueue_job = context.providers.job_queue.enqueue_job
+    run_after_commit(session, lambda: enqueue_job(revoke_strava_token, token, athlete_id, grant_id))
 
 
 async def disconnect_strava(context: AppContext, session: AsyncSession, user_id: UUID) -> None:

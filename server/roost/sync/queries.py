@@ -24,8 +24,8 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from roost.auth.errors import AccountDeletedError
 from roost.auth.models import User
-from roost.auth.service import AccountDeletedError
 from roost.core.errors import ErrorBody
 from roost.sync.batch import Outcomes
 from roost.sync.models import (

@@ -21,7 +21,15 @@ from tests.support.riders import create_receipt_body
 from tests.support.strava import connect_strava, sync_imported_ride
 from tests.support.sync import create_drink_mutations
 
-TABLES_WITHOUT_RIDER_DATA = {"deleted_accounts", "food_terms", "foods", "sync_epoch"}
+MARKER_TABLES = {"deleted_accounts", "deleted_identities", "sync_epoch"}
+TABLES_WITHOUT_RIDER_DATA = {
+    "deleted_accounts",
+    "deleted_identities",
+    "food_terms",
+    "foods",
+    "pending_revocations",
+    "sync_epoch",
+}
 
 
 async def list_tables_containing(database, text):
@@ -84,21 +92,23 @@ async def test_deletion_leaves_the_user_id_in_no_table(group, database):
     assert await list_tables_containing(database, str(group.owner.user_id)) == set()
 
 
-async def test_deleting_every_account_leaves_only_anonymous_markers(group, database):
+async def test_deleting_every_account_leaves_only_markers(group, database, providers):
     await group.owner.delete("/account")
     await group.member.delete("/account")
+    await providers.job_queue.wait_until_idle()
 
-    assert await list_tables_containing(database, "") == {"deleted_accounts", "sync_epoch"}
+    assert await list_tables_containing(database, "") == MARKER_TABLES | {"store_transactions"}
 
 
 @pytest.mark.usefixtures("overlapping_requests")
-async def test_writes_during_deletion_leave_no_rows(rider, database):
+async def test_writes_during_deletion_leave_no_rows(rider, database, providers):
     requests = [
         rider.post("/sync", json={"cursor": 0, "mutations": create_drink_mutations(5)})
         for _ in range(6)
     ]
 
     responses = await asyncio.gather(*requests[:3], rider.delete("/account"), *requests[3:])
+    await providers.job_queue.wait_until_idle()
 
     assert {response.status_code for response in responses} <= {200, 204, 401}
-    assert await list_tables_containing(database, "") == {"deleted_accounts", "sync_epoch"}
+    assert await list_tables_containing(database, "") == MARKER_TABLES

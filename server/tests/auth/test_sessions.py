@@ -2,9 +2,10 @@ from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select, update
 
-from roost.auth.models import User
+from roost.auth.jobs import prune_expired_sessions
+from roost.auth.models import AuthSession, User
 from roost.auth.tokens import decode_session_token, encode_session_token
 
 
@@ -12,6 +13,11 @@ def backdate_token(rider, settings, *, days):
     user = decode_session_token(rider.token, settings.session_secret)
     user = replace(user, token_issued_at=datetime.now(UTC) - timedelta(days=days))
     rider.set_token(encode_session_token(user, settings.session_secret))
+
+
+async def backdate_sessions(database, *, days):
+    async with database.open_session() as session:
+        await session.execute(update(AuthSession).values(renewed_at=func.now() - timedelta(days)))
 
 
 async def get_error_code(rider):
@@ -101,3 +107,24 @@ async def test_account_missing_from_a_restored_backup_is_not_reported_as_deleted
         await session.execute(delete(User))
 
     assert await get_error_code(rider) == "unauthorized"
+
+
+async def test_only_expired_sign_ins_are_pruned(create_rider, context):
+    await create_rider()
+    await backdate_sessions(context.database, days=91)
+    recent_rider = await create_rider()
+
+    await prune_expired_sessions(context)
+
+    async with context.database.open_session() as session:
+        assert list(await session.scalars(select(AuthSession.user_id))) == [recent_rider.user_id]
+
+
+async def test_renewed_sign_in_is_not_pruned(rider, context):
+    await backdate_sessions(context.database, days=91)
+    backdate_token(rider, context.settings, days=89)
+    await rider.get("/entitlement")
+
+    await prune_expired_sessions(context)
+
+    assert await get_error_code(rider) is None
