@@ -82,11 +82,13 @@ test('a race planned and logged offline in imperial units survives a restart and
     await fillField(page, 'Humidity', '50');
     await pressButton(page, 'Save ride');
     await pressButton(page, 'Open pre-ride plan');
-    await pressButton(page, /^9 fl oz every 15 minutes/);
+    await pressButton(page, /^Your pack/);
     await chooseOption(page, '50 fl oz');
     await pressButton(page, 'Save pack size');
     await expect(getVisibleLabel(page, 'Fluid: 70 fl oz in total')).toBeVisible();
-    await expect(getVisibleText(page, 'Refill your 50 fl oz pack once.')).toBeVisible();
+    await expect(
+      getVisibleText(page, 'More than your 50 fl oz pack holds: refill it once.'),
+    ).toBeVisible();
   });
 
   await test.step('take a sweat test', async () => {
@@ -100,6 +102,7 @@ test('a race planned and logged offline in imperial units survives a restart and
   });
 
   await test.step('log the result and restart', async () => {
+    await pressButton(page, 'Ride options');
     await pressButton(page, 'Log result');
     await fillField(page, 'Position', '7');
     await fillField(page, 'Field size', '48');

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from './fakeApi';
-import {openTab} from './interactions';
+import {openTab, pressButton} from './interactions';
 import {renderApp} from './renderApp';
 import {buildRide} from './rideRecords';
 
@@ -28,4 +28,19 @@ export function expectSyncedRecord(api, collection, expectedFields) {
     expect(records).toMatchObject([expectedFields]);
     return records[0];
   });
+}
+
+/** Opens Pre-Ride for a ride with `rideFields` in two days. */
+export async function renderRidePlan(rideFields, {records = [], ...options} = {}) {
+  const result = await renderRideTab([buildRide(2, rideFields), ...records], options);
+  await pressButton('Open pre-ride plan');
+  return result;
+}
+
+/** Opens the summary of a ride with `rideFields` that was completed three days ago. */
+export async function renderRideSummary(rideFields, {records = [], ...options} = {}) {
+  const ride = buildRide(-3, {name: 'Creek beds', status: 'completed', ...rideFields});
+  const result = await renderRideTab([ride, ...records], options);
+  await pressButton(/Creek beds/);
+  return result;
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {getVisibleText} from '../support/app';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 const LAYOUT_DELAY_MS = 250;
@@ -9,6 +10,10 @@ const DEVICES = [
 
 // An inset override lasts only as long as the DevTools session that set it.
 const devToolsSessions = new WeakMap();
+
+export function scrollToText(page, text) {
+  return getVisibleText(page, text).evaluate(element => element.scrollIntoView());
+}
 
 /** Saves the current state as build/screenshots/<width>-<scheme>/<name>.png, in all four variants. */
 export async function captureScreen(page, name) {

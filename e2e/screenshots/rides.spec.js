@@ -10,15 +10,11 @@ import {
   switchStandIns,
 } from '../support/app';
 import {openRideTab} from '../support/rides';
-import {captureScreen} from './captureScreen';
+import {captureScreen, scrollToText} from './captureScreen';
 
 const LONG_NAME = 'Black Ridge Extreme Hard Enduro Championship, round 4: the Devil’s Staircase';
 const LONG_CLASS = 'Veteran Expert over 40, two-stroke 250–300 cc';
 const NO_CONDITIONS = {tempC: undefined, humidityPct: undefined};
-
-function scrollToText(page, text) {
-  return getVisibleText(page, text).evaluate(element => element.scrollIntoView());
-}
 
 test('first use', async ({page}) => {
   await openRideTab(page);
@@ -42,11 +38,11 @@ test('planning', async ({page}) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Open pre-ride plan');
   await captureScreen(page, 'rides-plan');
-  await pressButton(page, /every 15 minutes/);
+  await pressButton(page, /^Your pack/);
   await chooseOption(page, '3 L');
   await captureScreen(page, 'rides-pack-size');
   await pressButton(page, 'Save pack size');
-  await scrollToText(page, 'Each hour');
+  await scrollToText(page, 'Factors');
   await captureScreen(page, 'rides-plan-details');
   await pressButton(page, 'Ride options');
   await captureScreen(page, 'rides-options');
@@ -112,7 +108,7 @@ test('long names, caps, imperial units and offline', async ({page}) => {
   await captureScreen(page, 'rides-plan-capped-offline');
   await scrollToText(page, 'What to pack');
   await captureScreen(page, 'rides-plan-capped-totals');
-  await scrollToText(page, '4th');
+  await chooseOption(page, 'Each hour');
   await captureScreen(page, 'rides-plan-capped-hours');
 });
 
@@ -123,6 +119,7 @@ test('no conditions, an empty result and a DNF', async ({page}) => {
   await captureScreen(page, 'rides-edit-conditions');
   await pressButton(page, 'Close');
   await pressButton(page, 'Open ride');
+  await pressButton(page, 'Ride options');
   await pressButton(page, 'Log result');
   await chooseOption(page, 'DNF');
   await scrollToText(page, 'Distance');

@@ -2,10 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import {Row} from './Stack';
 import {Text} from './Text';
 
-/** A numeral under a "Label, unit" caption. */
-export function Stat({label, unit, value, variant = 'numeral', color}) {
+/** A numeral under a "Label, unit" caption. `description` replaces both for screen readers. */
+export function Stat({label, unit, value, description, variant = 'numeral', color}) {
   return (
-    <View accessible aria-label={[label, value, unit].join(' ').trim()} style={styles.stat}>
+    <View
+      accessible
+      aria-label={description ?? [label, value, unit].join(' ').trim()}
+      style={styles.stat}>
       <Text variant="caption" color="secondaryText">
         {unit ? `${label}, ${unit}` : label}
       </Text>

@@ -22,6 +22,8 @@ export const FIXED_UNITS = {
   kcal: createUnit('kcal', {allowsThousands: true}),
   grams: createUnit('g', {allowsThousands: true}),
   milligrams: createUnit('mg', {allowsThousands: true}),
+  milligramsPerLitre: createUnit('mg/L', {allowsThousands: true}),
+  gramsPerHour: createUnit('g/h'),
   minutes: createUnit('min', {allowsThousands: true, minutesPerUnit: 1}),
   hours: createUnit('h', {decimals: 2, minutesPerUnit: 60}),
 };

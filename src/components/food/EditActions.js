@@ -8,7 +8,7 @@ export function EditActions({saveMutation, deleteMutation, onSave, onDelete}) {
   const {t} = useTranslation();
   return (
     <>
-      <ErrorBanner error={saveMutation.error ?? deleteMutation.error} />
+      <ErrorBanner error={saveMutation.error ?? deleteMutation?.error} />
       <Row>
         {onDelete ? (
           <Button

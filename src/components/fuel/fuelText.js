@@ -1,5 +1,8 @@
 import {t} from 'i18next';
-import {formatQuantity} from '../../i18n/format';
+import {PACK_SHARES} from '../../domain/fuel/packLog';
+import {getProductKind} from '../../domain/fuel/products';
+import {formatQuantity, joinDetails} from '../../i18n/format';
+import {getRideTitle} from '../rides/rideText';
 
 /** Formats as "750 ml", "1.25 L" or "25 fl oz". */
 export function formatVolume(volumeMl, units) {
@@ -14,10 +17,14 @@ export function formatRoundedVolume(volumeMl, units) {
   return formatVolume(units.system === 'metric' ? roundedMl : volumeMl, units);
 }
 
-/** Lists the amounts of a meal or a pit from getDayFuel, with grams to the nearest 5. */
+export function roundMealGrams(grams) {
+  return Math.round(grams / 5) * 5;
+}
+
+/** Lists the amounts of a meal or a pit from getDayFuel. */
 export function listMealAmounts({carbsG, proteinG, fluidMl}, units) {
   const formatGrams = (name, grams = 0) => {
-    const roundedGrams = Math.round(grams / 5) * 5;
+    const roundedGrams = roundMealGrams(grams);
     return roundedGrams > 0 && t(`fuel:amounts.${name}`, {grams: roundedGrams});
   };
   return [
@@ -25,4 +32,34 @@ export function listMealAmounts({carbsG, proteinG, fluidMl}, units) {
     formatGrams('protein', proteinG),
     fluidMl && t('fuel:amounts.fluid', {volume: formatRoundedVolume(fluidMl, units)}),
   ].filter(Boolean);
+}
+
+/** Returns the name of a generic product too. */
+export function getProductName(product) {
+  return product.name ?? t(`fuel:kinds.${getProductKind(product)}.genericName`);
+}
+
+/** Formats an item of a pack list as "3 scoops", or with a product's own name as "2 × Cola gel". */
+export function formatItem({product, count}) {
+  const kind = getProductKind(product);
+  return product.name
+    ? t('fuel:amounts.product', {context: kind, count, name: product.name})
+    : t(`fuel:kinds.${kind}.count`, {count});
+}
+
+/** Describes the result of summarizePack. */
+export function describePack({fluidMl, carbsG}, units) {
+  return joinDetails(
+    t('fuel:amounts.fluid', {volume: formatRoundedVolume(fluidMl, units)}),
+    carbsG && t('fuel:amounts.carbs', {grams: carbsG}),
+  );
+}
+
+/** Returns the name of the food entry for the pack of `ride`. */
+export function getPackEntryName(ride) {
+  return t('fuel:intake.entryName', {title: getRideTitle(ride)});
+}
+
+export function listShareOptions() {
+  return Object.keys(PACK_SHARES).map(value => ({value, label: t(`fuel:intake.shares.${value}`)}));
 }

@@ -1,11 +1,11 @@
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {formatQuantity} from '../../i18n/format';
 import {ErrorBanner} from '../Banner';
 import {Button} from '../Button';
 import {ChipGroup} from '../ChipGroup';
 import {NumberField} from '../form/NumberField';
+import {formatVolume} from '../fuel/fuelText';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 
@@ -43,7 +43,7 @@ export function PackSizeSheet({packSizeMl = null, units, saveProfile, onClose}) 
       />
       <ChipGroup
         label={t('pack.presets')}
-        options={presets.map(value => ({value, label: formatQuantity(value, units.largeVolume)}))}
+        options={presets.map(value => ({value, label: formatVolume(value, units)}))}
         value={selectedSizeMl}
         onChange={value => setValue('packSizeMl', value, {shouldDirty: true, shouldValidate: true})}
       />

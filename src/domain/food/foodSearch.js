@@ -25,7 +25,7 @@ function hasMatchingWord(food, {text, stem}) {
 }
 
 /** Lists the saved foods that match each word of `query`: favourites, then latest. */
-function searchSavedFoods(snapshot, query) {
+export function searchSavedFoods(snapshot, query) {
   const queryWords = splitWords(query);
   const matches = snapshot
     .listAll('savedFoods')

@@ -17,9 +17,7 @@ export function getCarbsGPerHour({plannedMin, intensity, longRideCarbsGPerHour})
   if (intensity <= MAX_EASY_INTENSITY) {
     return CARBS_G_PER_HOUR.easy;
   }
-  return plannedMin > LONG_RIDE_MIN
-    ? (longRideCarbsGPerHour ?? DEFAULT_LONG_RIDE_CARBS_G_PER_HOUR)
-    : CARBS_G_PER_HOUR.medium;
+  return plannedMin > LONG_RIDE_MIN ? longRideCarbsGPerHour : CARBS_G_PER_HOUR.medium;
 }
 
 function scaleByWeight(amountsPerKg, weightKg) {

@@ -44,17 +44,20 @@ function calculatePit(ride, nextRide, {sweatRateLph}) {
 }
 
 /**
- * Returns what to take around the rides of `date`. Each `time` is HH:mm.
+ * Returns what to take around the rides that count on `date`, and around `rideId` if given, which
+ * can be a group ride without an answer. Each `time` is HH:mm.
  *
  * - `before`: `{rideId, time, carbsG, fluidMl}` for the first ride, or null.
  * - `pits`: `[{previousRideId, nextRideId, time, durationMin, fluidMl, carbsG}]`.
  * - `after`: `{rideId, time, carbsG, proteinG, isHourly}` for the last ride, or null. With
  *   `isHourly`, the next ride is within 24 hours and `carbsG` repeats hourly for four hours.
  */
-export function getDayFuel({snapshot, date}) {
+export function getDayFuel({snapshot, date, rideId}) {
   const profile = getProfile(snapshot);
   const nearbyRides = sortRidesByStart(
-    snapshot.listBetween('rides', date, addDays(date, 2)).filter(isRideCounted),
+    snapshot
+      .listBetween('rides', date, addDays(date, 2))
+      .filter(ride => isRideCounted(ride) || ride.id === rideId),
   );
   const rides = nearbyRides.filter(ride => getRideDate(ride) === date);
   const [firstRide, lastRide, nextRide] = [rides[0], rides.at(-1), nearbyRides[rides.length]];

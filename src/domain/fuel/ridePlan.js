@@ -1,14 +1,20 @@
 import {findRecentHeartRate} from '../connections/heartRateIntensity';
 import {getProfile} from '../profile';
 import {getRideHeat} from '../rides/heat';
-import {calculateHydrationPlan} from '../rides/hydration';
+import {calculateHydrationPlan, SWEAT_SODIUM_MG_PER_L} from '../rides/hydration';
 import {hasRideConditions, isRideCounted} from '../rides/rides';
 import {sumValues} from '../statistics';
-import {getCarbsGPerHour} from './carbohydrate';
+import {DEFAULT_LONG_RIDE_CARBS_G_PER_HOUR, getCarbsGPerHour} from './carbohydrate';
 
-/** Any later edit of the rate, also by an older release, makes it a guess again. */
-export function isSweatRateMeasured(profile) {
-  return profile.sweatRateLph === profile.measuredSweatRateLph;
+/** Returns the profile's terms of a ride plan, with the defaults for those that are not set. */
+export function getFuelNeeds(profile) {
+  return {
+    sweatRateLph: profile.sweatRateLph,
+    // Any later edit of the rate, also by an older release, makes it an estimate again.
+    isSweatRateMeasured: profile.sweatRateLph === profile.measuredSweatRateLph,
+    sodiumMgPerL: profile.sweatSodiumMgPerL ?? SWEAT_SODIUM_MG_PER_L.average,
+    longRideCarbsGPerHour: profile.longRideCarbsGPerHour ?? DEFAULT_LONG_RIDE_CARBS_G_PER_HOUR,
+  };
 }
 
 /**
@@ -27,10 +33,7 @@ export function calculateRidePlan({ride, profile, heartRate, lastRecoveryScore})
     lastRecoveryScore,
     intensity: heartRate && !ride.isManualIntensity ? heartRate.intensity : ride.intensity,
     weightKg: profile.weightKg,
-    sweatRateLph: profile.sweatRateLph,
-    isSweatRateMeasured: isSweatRateMeasured(profile),
-    sodiumMgPerL: profile.sweatSodiumMgPerL,
-    longRideCarbsGPerHour: profile.longRideCarbsGPerHour,
+    ...getFuelNeeds(profile),
   };
   const carbsGPerHour = getCarbsGPerHour(inputs);
   return {

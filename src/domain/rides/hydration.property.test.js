@@ -2,12 +2,7 @@ import fc from 'fast-check';
 import fieldBounds from '../fieldBounds.json';
 import {sumValues} from '../statistics';
 import {calculateHydrationPlan} from './hydration';
-import {
-  calculateDrinkInterval,
-  calculateFluidDeficit,
-  countRefills,
-  INTAKE_FIELDS,
-} from './intakeSchedule';
+import {calculateFluidDeficit, countRefills, INTAKE_FIELDS} from './intakeSchedule';
 
 const {Profile, Ride} = fieldBounds;
 
@@ -45,7 +40,6 @@ test('every figure of a plan is finite and not negative', () => {
       plan.fluidLossL,
       plan.riskPct,
       ...[plan, ...plan.hours].flatMap(row => INTAKE_FIELDS.map(field => row[field])),
-      calculateDrinkInterval(plan).volumeMl,
       countRefills(plan, plan.packSizeMl),
       calculateFluidDeficit(plan, plan.weightKg).bodyWeightPct,
     ];

@@ -2,8 +2,8 @@
 import {clamp, sumValues} from '../statistics';
 
 export const INTAKE_FIELDS = ['fluidMl', 'sodiumMg', 'potassiumMg', 'magnesiumMg'];
+export const DRINK_INTERVAL_MIN = 15;
 
-const DRINK_INTERVAL_MIN = 15;
 const MAX_DEFICIT_PCT = 2;
 // An excess below this is lost in the rounding of displayed litres and fluid ounces.
 const REFILL_TOLERANCE_ML = 50;
@@ -25,13 +25,27 @@ export function calculatePeriodIntake(plan, field, {startMin, endMin}) {
   return getRunningTotal(endMin) - getRunningTotal(startMin);
 }
 
-/** Returns the fluid of the first 15 minutes, or of the whole ride if that is shorter. */
-export function calculateDrinkInterval(plan) {
-  const endMin = Math.min(DRINK_INTERVAL_MIN, plan.plannedMin);
-  return {
-    intervalMin: endMin,
-    volumeMl: calculatePeriodIntake(plan, 'fluidMl', {startMin: 0, endMin}),
-  };
+/**
+ * Merges consecutive `hours` of a plan whose amounts differ by rounding only. Each result has the
+ * amounts and the `durationMin` of its first hour, and spans `startMin` to `endMin`.
+ */
+export function mergeEqualHours(hours) {
+  const periods = [];
+  hours.forEach(hour => {
+    const period = periods.at(-1);
+    const durationMin = hour.endMin - hour.startMin;
+    if (period?.durationMin === durationMin && Math.abs(period.fluidMl - hour.fluidMl) <= 1) {
+      period.endMin = hour.endMin;
+    } else {
+      periods.push({...hour, durationMin});
+    }
+  });
+  return periods;
+}
+
+/** Returns the fluid per DRINK_INTERVAL_MIN, or that of the whole period if it is shorter. */
+export function calculateIntervalFluidMl({fluidMl, durationMin}) {
+  return Math.round(fluidMl * Math.min(1, DRINK_INTERVAL_MIN / durationMin));
 }
 
 /** Counts the refills of a pack that starts full. */

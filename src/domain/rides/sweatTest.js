@@ -1,6 +1,19 @@
+import {getRideActivity} from '../connections/recordings';
 import fieldBounds from '../fieldBounds.json';
 import {roundToDecimals} from '../units';
 import {calculateSweatFactor} from './hydration';
+import {getRideDurationMin} from './rides';
+
+/**
+ * Returns the time between the weigh-ins. Until it is typed, that is the recording's elapsed time,
+ * because a rider also sweats while stopped.
+ */
+export function getSweatTestMin(ride) {
+  const recording = getRideActivity(ride).find(({endTime}) => endTime);
+  const elapsedMin =
+    recording && (Date.parse(recording.endTime) - Date.parse(recording.startTime)) / 60_000;
+  return Math.round(ride.sweatTestMin ?? elapsedMin ?? getRideDurationMin(ride));
+}
 
 /**
  * Returns the rate measured on a ride and the `sweatRateLph` for the profile. The latter is divided
@@ -10,11 +23,11 @@ export function evaluateSweatTest({
   weightBeforeKg,
   weightAfterKg,
   fluidDrunkMl,
-  durationMin,
+  sweatTestMin,
   tempC,
   intensity,
 }) {
-  const measuredLph = (weightBeforeKg - weightAfterKg + fluidDrunkMl / 1000) / (durationMin / 60);
+  const measuredLph = (weightBeforeKg - weightAfterKg + fluidDrunkMl / 1000) / (sweatTestMin / 60);
   const sweatRateLph = roundToDecimals(measuredLph / calculateSweatFactor({tempC, intensity}), 2);
   const {min, max} = fieldBounds.Profile.sweatRateLph;
   return {measuredLph, sweatRateLph, isPlausible: sweatRateLph >= min && sweatRateLph <= max};

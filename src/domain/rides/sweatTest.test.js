@@ -4,7 +4,7 @@ const READINGS = {
   weightBeforeKg: 75,
   weightAfterKg: 73.5,
   fluidDrunkMl: 500,
-  durationMin: 60,
+  sweatTestMin: 60,
   tempC: 20,
   intensity: 3,
 };

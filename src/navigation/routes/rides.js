@@ -1,4 +1,5 @@
 import {EditRideScreen} from '../../screens/EditRide/EditRideScreen';
+import {FuelProductsScreen} from '../../screens/FuelProducts/FuelProductsScreen';
 import {LogResultScreen} from '../../screens/LogResult/LogResultScreen';
 import {PreRideScreen} from '../../screens/PreRide/PreRideScreen';
 import {RaceHistoryScreen} from '../../screens/RaceHistory/RaceHistoryScreen';
@@ -6,6 +7,7 @@ import {RaceHistoryScreen} from '../../screens/RaceHistory/RaceHistoryScreen';
 export const RIDE_ROUTES = [
   {name: 'EditRide', component: EditRideScreen, isForm: true, isPaid: true},
   {name: 'PreRide', component: PreRideScreen},
+  {name: 'FuelProducts', component: FuelProductsScreen},
   {name: 'LogResult', component: LogResultScreen, isForm: true, isPaid: true},
   {name: 'RaceHistory', component: RaceHistoryScreen},
 ];

@@ -3,11 +3,11 @@ import Images from 'lucide-react-native/icons/images';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {ViewfinderFrame} from '../../components/food/ViewfinderFrame';
 import {IconButton} from '../../components/IconButton';
 import {useToast} from '../../components/Toast';
 import {useCameraPermission} from '../../data/hooks/food/useCameraPermission';
 import {useServices} from '../../data/hooks/useServices';
-import {ViewfinderFrame} from './ViewfinderFrame';
 
 /** Calls `onPhoto` with a FormData file from the camera or the photo library. */
 export function PhotoCapture({onPhoto}) {

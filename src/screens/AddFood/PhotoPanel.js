@@ -4,13 +4,13 @@ import {Image, StyleSheet, View} from 'react-native';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {ViewfinderFrame} from '../../components/food/ViewfinderFrame';
 import {Spinner} from '../../components/Spinner';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {SPACING} from '../../theme';
 import {EstimateSheets} from './EstimateSheets';
 import {PhotoCapture} from './PhotoCapture';
 import {useEstimateRequest} from './useEstimateRequest';
-import {ViewfinderFrame} from './ViewfinderFrame';
 
 /** Sending the same photo again cannot resolve these errors. */
 const PHOTO_ERROR_CODES = ['no_food_found', 'photo_invalid', 'payload_too_large', 'model_refused'];

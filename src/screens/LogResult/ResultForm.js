@@ -4,21 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EffortScale} from '../../components/EffortScale';
-import {ChoiceField} from '../../components/form/ChoiceField';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {pickDirtyValues} from '../../components/form/pickDirtyValues';
 import {TextField} from '../../components/form/TextField';
+import {getPackEntryName} from '../../components/fuel/fuelText';
 import {RideHeadingCard} from '../../components/rides/RideHeadingCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {useToast} from '../../components/Toast';
+import {useRideFuel} from '../../data/hooks/fuel/useRideFuel';
 import {useSaveResult} from '../../data/hooks/rides/useRideMutations';
 import {useToday} from '../../data/hooks/useClock';
 import fieldBounds from '../../domain/fieldBounds.json';
+import {calculateShareIntake} from '../../domain/fuel/packLog';
 import {createResultDraft} from '../../domain/rides/rideDrafts';
 import {getRideDate} from '../../domain/rides/rides';
 import {ActivityField} from './ActivityField';
+import {CrampFields} from './CrampFields';
 import {MeasurementFields} from './MeasurementFields';
+import {PackField} from './PackField';
 import {RaceFields} from './RaceFields';
 
 export function ResultForm({ride}) {
@@ -27,29 +31,36 @@ export function ResultForm({ride}) {
   const toast = useToast();
   const today = useToday();
   const saveResult = useSaveResult();
+  const {pack} = useRideFuel(ride);
   const {control, formState, handleSubmit, setValue} = useForm({
-    defaultValues: {...createResultDraft(ride), activity: null},
+    defaultValues: {...createResultDraft(ride), activity: null, packShare: null},
   });
   const raceOutcome = useWatch({control, name: 'raceOutcome'});
 
   const hasStarted = raceOutcome !== 'dns';
-  const crampOptions = [
-    {value: false, label: t('result.no')},
-    {value: true, label: t('result.yes')},
-  ];
+  // Once logged, the pack is edited in the ride's summary.
+  const canLogPack = hasStarted && Boolean(pack) && !ride.pack && getRideDate(ride) <= today;
 
   const handleSaved = undo => {
     navigation.goBack();
     toast.showUndo(t('result.saved'), undo);
   };
-  const handleSave = handleSubmit(({activity, ...values}) => {
+  const handleSave = handleSubmit(({activity, packShare, ...values}) => {
     const fields = {
       status: 'completed',
       // The preselected outcome is not dirty, but saving confirms it.
       raceOutcome: createResultDraft(ride).raceOutcome,
       ...pickDirtyValues(values, formState),
     };
-    return saveResult.mutateAsync({ride, fields, activity}).then(handleSaved, toast.showError);
+    const packLog = canLogPack &&
+      packShare && {
+        pack,
+        intake: calculateShareIntake(pack, packShare),
+        entryName: getPackEntryName(ride),
+      };
+    return saveResult
+      .mutateAsync({ride, fields, activity, packLog})
+      .then(handleSaved, toast.showError);
   });
 
   return (
@@ -71,6 +82,7 @@ export function ResultForm({ride}) {
       {ride.type === 'race' ? <RaceFields control={control} setValue={setValue} /> : null}
       {hasStarted ? <ActivityField control={control} ride={ride} /> : null}
       {hasStarted ? <MeasurementFields control={control} ride={ride} /> : null}
+      {canLogPack ? <PackField control={control} pack={pack} /> : null}
       <Card>
         {hasStarted ? (
           <Controller
@@ -79,14 +91,7 @@ export function ResultForm({ride}) {
             render={({field}) => <EffortScale value={field.value} onChange={field.onChange} />}
           />
         ) : null}
-        {hasStarted ? (
-          <ChoiceField
-            control={control}
-            name="didCramp"
-            label={t('fields.didCramp')}
-            options={crampOptions}
-          />
-        ) : null}
+        {hasStarted ? <CrampFields control={control} ride={ride} /> : null}
         <TextField
           control={control}
           name="notes"

@@ -1,99 +1,119 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CardList} from '../../components/Card';
-import {formatElapsedTime, formatPosition} from '../../components/rides/rideText';
+import {getIntakeUnit, INTAKE_COLORS} from '../../components/fuel/fuelAppearance';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {roundParts} from '../../domain/rides/hydration';
-import {INTAKE_FIELDS} from '../../domain/rides/intakeSchedule';
-import {formatDuration, formatNumber} from '../../i18n/format';
-import {getIntakeUnit} from './intakeAppearance';
+import {
+  calculateIntervalFluidMl,
+  DRINK_INTERVAL_MIN,
+  mergeEqualHours,
+} from '../../domain/rides/intakeSchedule';
+import {formatDuration, formatQuantity, formatValue} from '../../i18n/format';
+import {RADII, useTheme} from '../../theme';
 
-const COLUMN_WEIGHTS = {time: 4.4, fluidMl: 4.4, sodiumMg: 5.2, potassiumMg: 6.6, magnesiumMg: 7.4};
-const MIN_TABLE_WIDTH = 288;
-
-/** Scrolls sideways at text sizes where its five columns do not fit. */
-export function HourlyTable({plan}) {
-  const {t} = useTranslation('rides');
-  const units = useUnits();
-  const {fontScale} = useWindowDimensions();
-
-  // Rounded together, so that the rows also sum to the total in fluid ounces.
-  const volumes = roundParts(plan.hours.map(hour => units.volume.toDisplay(hour.fluidMl)));
-  const hours = plan.hours.map((hour, index) => ({...hour, fluidMl: volumes[index]}));
-  const getSymbol = field => getIntakeUnit(field, units).symbol;
-  const describeHour = hour =>
-    t('intake.hourDescription', {
-      start: formatElapsedTime(hour.startMin),
-      end: formatElapsedTime(hour.endMin),
-      amounts: INTAKE_FIELDS.map(
-        field => `${t(`intake.${field}`)} ${formatNumber(hour[field])} ${getSymbol(field)}`,
-      ).join(', '),
+function describePeriod({startMin, endMin, durationMin}, t) {
+  if (durationMin < 60) {
+    return t(startMin > 0 ? 'hours.remainder' : 'hours.wholeRide', {
+      duration: formatDuration(durationMin),
     });
+  }
+  return t('hours.range', {
+    count: (endMin - startMin) / 60,
+    first: startMin / 60 + 1,
+    last: endMin / 60,
+  });
+}
+
+/** The amounts per hour, with one column for each run of equal hours. */
+export function HourlyTable({plan}) {
+  const {t} = useTranslation('fuel');
+  const units = useUnits();
+
+  const periods = mergeEqualHours(plan.hours).map(period => ({
+    ...period,
+    name: describePeriod(period, t),
+    carbsG: (plan.carbsGPerHour * period.durationMin) / 60,
+    intervalFluidMl: calculateIntervalFluidMl(period),
+  }));
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.table}>
-      <View style={[styles.table, {width: MIN_TABLE_WIDTH * Math.min(2, fontScale)}]}>
-        <CardList>
-          <Row aria-hidden align="flex-start" style={styles.row}>
-            <Cell column="time" isSmall>
-              {t('intake.hour')}
-            </Cell>
-            {INTAKE_FIELDS.map(field => (
-              <Cell key={field} column={field} isSmall>
-                {`${t(`intake.${field}`)}\n${getSymbol(field)}`}
-              </Cell>
-            ))}
-          </Row>
-          {hours.map((hour, index) => (
-            <Row key={hour.startMin} accessible aria-label={describeHour(hour)} style={styles.row}>
-              <HourCell hourNumber={index + 1} lengthMin={hour.endMin - hour.startMin} />
-              {INTAKE_FIELDS.map(field => (
-                <Cell key={field} column={field}>
-                  {formatNumber(hour[field])}
-                </Cell>
-              ))}
-            </Row>
-          ))}
-        </CardList>
-      </View>
-    </ScrollView>
+    <CardList>
+      <Row aria-hidden gap="xs" align="flex-end">
+        <Text variant="caption" color="secondaryText" style={styles.name}>
+          {plan.plannedMin >= 60 ? t('hours.title') : null}
+        </Text>
+        {periods.map(({name}) => (
+          <Text
+            key={name}
+            variant="caption"
+            color="secondaryText"
+            align="right"
+            maxFontSizeMultiplier={1.3}
+            style={styles.amount}>
+            {name}
+          </Text>
+        ))}
+      </Row>
+      {Object.entries(INTAKE_COLORS).map(([field, color]) => (
+        <AmountRow
+          key={field}
+          field={field}
+          color={color}
+          label={t(`nutrients.${field}`)}
+          unit={getIntakeUnit(field, units)}
+          periods={periods}
+        />
+      ))}
+      {plan.plannedMin > DRINK_INTERVAL_MIN ? (
+        <AmountRow
+          field="intervalFluidMl"
+          color="hydration"
+          label={t('hours.interval', {intervalMin: DRINK_INTERVAL_MIN})}
+          unit={units.volume}
+          periods={periods}
+        />
+      ) : null}
+    </CardList>
   );
 }
 
-function HourCell({hourNumber, lengthMin}) {
-  const isPartial = lengthMin < 60;
-  const name = formatPosition(hourNumber);
+function AmountRow({field, label, color, unit, periods}) {
+  const {colors} = useTheme();
+  const amounts = periods.map(period => `${period.name}: ${formatQuantity(period[field], unit)}`);
   return (
-    <Cell column="time" isSmall={isPartial}>
-      {isPartial ? `${name}\n${formatDuration(lengthMin)}` : name}
-    </Cell>
-  );
-}
-
-function Cell({column, isSmall, children}) {
-  const isTime = column === 'time';
-  return (
-    <Text
-      variant={isSmall ? 'caption' : 'label'}
-      color={isSmall || isTime ? 'secondaryText' : 'text'}
-      align={isTime ? 'left' : 'right'}
-      numberOfLines={isSmall ? 2 : 1}
-      adjustsFontSizeToFit
-      style={[{flex: COLUMN_WEIGHTS[column]}, isSmall && styles.small]}>
-      {children}
-    </Text>
+    <Row accessible aria-label={[label, ...amounts].join('. ')} gap="xs">
+      <Row style={styles.name}>
+        <View style={[styles.stripe, {backgroundColor: colors[color]}]} />
+        <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.label}>
+          {label}
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.3}
+            style={styles.unit}>{`, ${unit.symbol}`}</Text>
+        </Text>
+      </Row>
+      {periods.map(period => (
+        <Text
+          key={period.name}
+          variant="rowTitle"
+          align="right"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.amount}>
+          {formatValue(period[field], unit)}
+        </Text>
+      ))}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0},
-  table: {flexGrow: 1},
-  row: {gap: 0},
-  small: {fontSize: 11, lineHeight: 15},
+  name: {flex: 2.2},
+  label: {flexShrink: 1},
+  unit: {fontWeight: '400'},
+  amount: {flex: 1},
+  stripe: {width: 4, height: 22, borderRadius: RADII.full},
 });

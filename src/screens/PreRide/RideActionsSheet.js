@@ -1,6 +1,8 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +11,7 @@ import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {isScheduledByGroup} from '../../domain/rides/rides';
-import {hasPrematureResult} from '../../domain/rides/rideSchedule';
+import {hasPrematureResult, hasRideStarted} from '../../domain/rides/rideSchedule';
 
 /** `actions` is the result of useRideActions. */
 export function RideActionsSheet({ride, actions, onClose}) {
@@ -18,12 +20,14 @@ export function RideActionsSheet({ride, actions, onClose}) {
   const today = useToday();
 
   const isOwnRide = !isScheduledByGroup(ride);
+  const isPlanned = ride.status === 'planned';
   const items = [
     {name: 'editRide', icon: Pencil},
     {name: 'repeatRide', icon: Repeat},
+    isPlanned && actions.sharePackList && {name: 'sharePackList', icon: Share},
+    isPlanned && !hasRideStarted(ride, now) && {name: 'logResult', icon: Flag},
     hasPrematureResult(ride, now) && {name: 'removeResult', icon: Undo, color: 'warning'},
-    isOwnRide &&
-      ride.status === 'planned' && {name: 'cancelRide', icon: CalendarX, color: 'warning'},
+    isOwnRide && isPlanned && {name: 'cancelRide', icon: CalendarX, color: 'warning'},
     isOwnRide && {name: 'deleteRide', icon: Trash, color: 'danger'},
   ].filter(Boolean);
 

@@ -1,38 +1,58 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {HeatWarning} from '../../components/rides/HeatWarning';
 import {SectionTitle} from '../../components/SectionTitle';
+import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
-import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
+import {useUnits} from '../../data/hooks/useRiderProfile';
 import {HeartRateCard} from './HeartRateCard';
 import {HourlyTable} from './HourlyTable';
+import {IntakeCard} from './IntakeCard';
 import {NoPlanHero} from './NoPlanHero';
-import {PackCard} from './PackCard';
-import {PackingTable} from './PackingTable';
+import {PackTimeline} from './PackTimeline';
+import {PlanSettings} from './PlanSettings';
 import {PlanWarnings} from './PlanWarnings';
 import {RiskFactors} from './RiskFactors';
 import {RiskHero} from './RiskHero';
 import {SweatTestCard} from './SweatTestCard';
 
-export function RidePlan({ride}) {
-  const {t} = useTranslation('rides');
-  const {plan, heartRate, isLocked} = useHydrationPlan(ride);
+const VIEWS = ['pack', 'hours'];
 
+/** `fuel` is the result of useRideFuel. */
+export function RidePlan({ride, fuel}) {
+  const {t} = useTranslation('fuel');
+  const units = useUnits();
+  const [view, setView] = useState('pack');
+
+  const {plan, heartRate, isLocked} = fuel;
   if (!plan || ride.status === 'cancelled') {
     return <NoPlanHero ride={ride} isLocked={isLocked} />;
   }
   return (
     <>
       <RiskHero ride={ride} plan={plan} />
+      <IntakeCard ride={ride} pack={fuel.pack} />
       <PlanWarnings ride={ride} plan={plan} />
+      <SegmentedControl
+        label={t('views.label')}
+        options={VIEWS.map(value => ({value, label: t(`views.${value}`)}))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'pack' ? <PackTimeline fuel={fuel} /> : <HourlyTable plan={plan} />}
+      {plan.heat?.level === 'high' ? (
+        <Card>
+          <HeatWarning ride={ride} units={units} />
+        </Card>
+      ) : null}
+      <PlanSettings ride={ride} />
       {heartRate ? <HeartRateCard ride={ride} heartRate={heartRate} /> : null}
-      <PackingTable plan={plan} />
-      <PackCard plan={plan} />
       <SweatTestCard ride={ride} />
-      <SectionTitle>{t('intake.byHour')}</SectionTitle>
-      <HourlyTable plan={plan} />
-      <SectionTitle>{t('factors.title')}</SectionTitle>
+      <SectionTitle>{t('rides:factors.title')}</SectionTitle>
       <RiskFactors plan={plan} />
       <Text variant="caption" color="secondaryText" align="center">
-        {t('risk.disclaimer')}
+        {t('rides:risk.disclaimer')}
       </Text>
     </>
   );

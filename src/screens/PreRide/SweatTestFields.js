@@ -23,14 +23,12 @@ export function SweatTestFields({control, isFluidRequired}) {
         <NumberField {...getFieldProps('weightBeforeKg')} unit={units.weight} isRequired />
         <NumberField {...getFieldProps('weightAfterKg')} unit={units.weight} />
       </FieldRow>
-      <FieldRow>
-        <NumberField
-          {...getFieldProps('fluidDrunkMl')}
-          unit={units.volume}
-          isRequired={isFluidRequired}
-        />
-        <NumberField {...getFieldProps('durationMin')} unit={units.minutes} isRequired />
-      </FieldRow>
+      <NumberField
+        {...getFieldProps('fluidDrunkMl')}
+        unit={units.volume}
+        isRequired={isFluidRequired}
+      />
+      <NumberField {...getFieldProps('sweatTestMin')} unit={units.minutes} isRequired />
     </>
   );
 }

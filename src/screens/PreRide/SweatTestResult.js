@@ -4,11 +4,11 @@ import {Text} from '../../components/Text';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {formatQuantity, formatValue} from '../../i18n/format';
 
-/** `result` comes from evaluateSweatTest. */
+/** `result` holds the conditions and the result of evaluateSweatTest. */
 export function SweatTestResult({result}) {
   const {t} = useTranslation('rides');
   const profile = useRiderProfile();
-  const unit = useUnits().sweatRate;
+  const {sweatRate: unit, temperature} = useUnits();
   return (
     <>
       <StatGroup>
@@ -25,7 +25,11 @@ export function SweatTestResult({result}) {
         />
       </StatGroup>
       <Text color="secondaryText">
-        {t('sweatTest.explanation', {currentRate: formatQuantity(profile.sweatRateLph, unit)})}
+        {t('sweatTest.explanation', {
+          currentRate: formatQuantity(profile.sweatRateLph, unit),
+          temperature: formatQuantity(result.tempC, temperature),
+          intensity: result.intensity,
+        })}
       </Text>
     </>
   );

@@ -6,10 +6,10 @@ import {Button} from '../../components/Button';
 import {pickDirtyValues} from '../../components/form/pickDirtyValues';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
-import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {useSaveSweatTest} from '../../data/hooks/rides/useRideMutations';
-import {getRideResult} from '../../domain/rides/rides';
-import {evaluateSweatTest} from '../../domain/rides/sweatTest';
+import {useRiderProfile} from '../../data/hooks/useRiderProfile';
+import {getRiddenIntensity} from '../../domain/connections/heartRateIntensity';
+import {evaluateSweatTest, getSweatTestMin} from '../../domain/rides/sweatTest';
 import {SweatTestFields} from './SweatTestFields';
 import {SweatTestResult} from './SweatTestResult';
 
@@ -18,14 +18,14 @@ export function SweatTestSheet({ride, onClose}) {
   const {t} = useTranslation('rides');
   const toast = useToast();
   const saveSweatTest = useSaveSweatTest();
-  const {plan} = useHydrationPlan(ride);
+  const {age} = useRiderProfile();
   const [result, setResult] = useState(null);
   const {control, formState, getValues, handleSubmit, setError} = useForm({
     defaultValues: {
       weightBeforeKg: ride.weightBeforeKg ?? null,
       weightAfterKg: ride.weightAfterKg ?? null,
       fluidDrunkMl: ride.fluidDrunkMl ?? null,
-      durationMin: Math.round(getRideResult(ride).durationMin ?? ride.plannedMin),
+      sweatTestMin: getSweatTestMin(ride),
     },
   });
   const hasBothWeights = useWatch({control, name: 'weightAfterKg'}) != null;
@@ -39,11 +39,10 @@ export function SweatTestSheet({ride, onClose}) {
     saveSweatTest.mutate({rideId: ride.id, fields, sweatRateLph}, {onSuccess});
   };
   const showResult = values => {
-    // The plan's intensity can come from heart rate, and is the one that plans multiply by.
-    const {tempC, intensity} = plan ?? ride;
-    const evaluation = evaluateSweatTest({...values, tempC, intensity});
+    const conditions = {tempC: ride.tempC, intensity: getRiddenIntensity(ride, age)};
+    const evaluation = evaluateSweatTest({...values, ...conditions});
     if (evaluation.isPlausible) {
-      setResult(evaluation);
+      setResult({...conditions, ...evaluation});
     } else {
       setError('root', {message: t('sweatTest.implausible')});
     }
@@ -78,7 +77,10 @@ export function SweatTestSheet({ride, onClose}) {
         </>
       }>
       {result ? (
-        <SweatTestResult result={result} />
+        <>
+          <SweatTestResult result={result} />
+          <Button variant="link" label={t('sweatTest.edit')} onPress={() => setResult(null)} />
+        </>
       ) : (
         <SweatTestFields control={control} isFluidRequired={hasBothWeights} />
       )}

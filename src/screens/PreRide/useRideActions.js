@@ -2,24 +2,37 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast';
 import {useDeleteRide, useUpdateRide} from '../../data/hooks/rides/useRideMutations';
+import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {useShareText} from '../../data/hooks/useShareText';
 import {createClearedResult} from '../../domain/rides/rideDrafts';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
+import {formatPackList} from './timelineText';
 
-/** Returns the handlers for one ride. Each leads a lapsed rider to the Paywall. */
-export function useRideActions(rideId) {
+/**
+ * Returns the handlers for one ride, which lead a lapsed rider to the Paywall. `fuel` is the result of
+ * useRideFuel; without a plan in it, `sharePackList` is null.
+ */
+export function useRideActions(ride, fuel) {
   const {t} = useTranslation('rides');
   const navigation = useNavigation();
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
   const updateRide = useUpdateRide();
   const deleteRide = useDeleteRide();
+  const shareText = useShareText();
+  const {packSizeMl} = useRiderProfile();
+  const units = useUnits();
 
+  const rideId = ride.id;
+  const sharePackList = () =>
+    shareText.mutate(formatPackList({ride, fuel, packSizeMl, units}), {onError: toast.showError});
   const offerUndo = (savePromise, message) =>
     savePromise.then(undo => toast.showUndo(message, undo), toast.showError);
   const createUpdateHandler = (fields, message) =>
     requireEntitlement(() => offerUndo(updateRide.mutateAsync({rideId, fields}), message));
 
   return {
+    sharePackList: fuel.plan ? sharePackList : null,
     editRide: () => navigation.navigate('EditRide', {rideId}),
     repeatRide: () => navigation.navigate('EditRide', {repeatRideId: rideId}),
     logResult: () => navigation.navigate('LogResult', {rideId}),

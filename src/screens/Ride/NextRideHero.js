@@ -95,11 +95,15 @@ function PlanStats({plan}) {
   const stats = [
     {label: t('risk.title'), unit: percent.symbol, value: plan.riskPct},
     {
-      label: t('intake.fluidMl'),
+      label: t('fuel:nutrients.fluidMl'),
       unit: largeVolume.symbol,
       value: formatValue(plan.fluidMl, largeVolume),
     },
-    {label: t('intake.sodiumMg'), unit: milligrams.symbol, value: formatNumber(plan.sodiumMg)},
+    {
+      label: t('fuel:nutrients.sodiumMg'),
+      unit: milligrams.symbol,
+      value: formatNumber(plan.sodiumMg),
+    },
   ];
   return <HeroStats stats={stats} />;
 }

@@ -1,7 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
+import {formatVolume} from '../../components/fuel/fuelText';
+import {ProductsRow} from '../../components/fuel/ProductsRow';
 import {ListRow} from '../../components/ListRow';
 import {PackSizeSheet} from '../../components/rides/PackSizeSheet';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -9,11 +12,11 @@ import {useToast} from '../../components/Toast';
 import {EquipmentRow} from '../../components/training/EquipmentRow';
 import {useRiderProfile, useSaveProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {formatQuantity} from '../../i18n/format';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 export function GearCard() {
   const {t} = useTranslation('settings');
+  const navigation = useNavigation();
   const toast = useToast();
   const {equipment, packSizeMl} = useRiderProfile();
   const units = useUnits();
@@ -45,11 +48,10 @@ export function GearCard() {
           icon={Backpack}
           color="hydration"
           title={t('rides:pack.title')}
-          subtitle={
-            packSizeMl ? formatQuantity(packSizeMl, units.largeVolume) : t('profile.noPackSize')
-          }
+          subtitle={packSizeMl ? formatVolume(packSizeMl, units) : t('profile.noPackSize')}
           onPress={requireEntitlement(() => setIsEditingPack(true))}
         />
+        <ProductsRow onPress={() => navigation.navigate('FuelProducts')} />
       </CardList>
       {isEditingPack ? (
         <PackSizeSheet

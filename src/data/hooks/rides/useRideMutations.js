@@ -1,18 +1,23 @@
 import {CodedError} from '../../../domain/CodedError';
 import {buildManualMatchChanges} from '../../../domain/connections/activityChanges';
 import {buildRideDeletionChanges} from '../../../domain/events/eventChanges';
+import {buildPackLogChanges, buildPackMoveChanges} from '../../../domain/fuel/packLog';
 import {buildPinnedScheduleChanges} from '../../../domain/groups/groupRideResults';
 import {buildUpdateChanges} from '../../../domain/records/recordChanges';
 import {buildRideCreationChanges, buildRideUpdateChanges} from '../../../domain/rides/rideChanges';
 import {useRecordMutation} from '../useRecordMutation';
 
-function buildStoredRideUpdate({rideId, fields, activity}, snapshot) {
+function buildStoredRideUpdate({rideId, fields, activity, packLog}, snapshot) {
   const ride = snapshot.getRecord('rides', rideId);
   if (!ride) {
     throw new CodedError({code: 'not_found', message: `Ride ${rideId} does not exist`});
   }
-  const matchChanges = activity ? buildManualMatchChanges(ride, activity) : [];
-  return [...buildRideUpdateChanges(ride, fields), ...matchChanges];
+  return [
+    ...buildRideUpdateChanges(ride, fields),
+    ...buildPackMoveChanges({snapshot, ride, dateTime: fields.dateTime}),
+    ...(activity ? buildManualMatchChanges(ride, activity) : []),
+    ...(packLog ? buildPackLogChanges({snapshot, ride, ...packLog}) : []),
+  ];
 }
 
 /** A mutation that takes `{rideId, fields}` and creates a planned ride. */
@@ -20,7 +25,10 @@ export function useCreateRide() {
   return useRecordMutation(({rideId, fields}) => buildRideCreationChanges(rideId, fields));
 }
 
-/** A mutation that takes `{rideId, fields}` and, to replace the ride's recordings, `activity`. */
+/**
+ * A mutation that takes `{rideId, fields}`. An `activity` replaces the ride's recordings, and a
+ * `packLog` (see buildPackLogChanges) its logged intake.
+ */
 export function useUpdateRide() {
   return useRecordMutation(buildStoredRideUpdate);
 }
@@ -49,7 +57,10 @@ export function useSaveSweatTest() {
   return useRecordMutation(({sweatRateLph, ...rideUpdate}, snapshot) => [
     ...buildStoredRideUpdate(rideUpdate, snapshot),
     ...(sweatRateLph
-      ? buildUpdateChanges('profiles', snapshot.getRecord('profiles', 'me'), {sweatRateLph})
+      ? buildUpdateChanges('profiles', snapshot.getRecord('profiles', 'me'), {
+          sweatRateLph,
+          measuredSweatRateLph: sweatRateLph,
+        })
       : []),
   ]);
 }

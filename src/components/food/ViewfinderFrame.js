@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {Text} from '../../components/Text';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../../theme';
+import {Text} from '../Text';
 
 /** Fills the free height with `preview`, under a `hint` and the controls in `children`. */
 export function ViewfinderFrame({preview, hint, children}) {

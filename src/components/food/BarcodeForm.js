@@ -1,10 +1,10 @@
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {FieldFrame} from '../../components/form/FieldFrame';
-import {InputBox} from '../../components/form/InputBox';
 import {normalizeBarcode} from '../../domain/food/barcode';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {FieldFrame} from '../form/FieldFrame';
+import {InputBox} from '../form/InputBox';
 
 /** `lookup` is the mutation of useBarcodeLookup. */
 export function BarcodeForm({lookup, onUseCamera}) {
@@ -34,7 +34,9 @@ export function BarcodeForm({lookup, onUseCamera}) {
         </FieldFrame>
         <Button label={t('scan.lookUp')} isLoading={lookup.isPending} onPress={handleLookup} />
       </Card>
-      <Button variant="link" label={t('scan.useCamera')} onPress={onUseCamera} />
+      {onUseCamera ? (
+        <Button variant="link" label={t('scan.useCamera')} onPress={onUseCamera} />
+      ) : null}
     </>
   );
 }

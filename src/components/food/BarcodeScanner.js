@@ -3,20 +3,16 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {IconButton} from '../../components/IconButton';
-import {useCameraPermission} from '../../data/hooks/food/useCameraPermission';
-import {useServices} from '../../data/hooks/useServices';
 import {normalizeBarcode} from '../../domain/food/barcode';
 import {createStyleHook, RADII} from '../../theme';
+import {Button} from '../Button';
+import {IconButton} from '../IconButton';
 import {ViewfinderFrame} from './ViewfinderFrame';
 
-/** `lookup` is the mutation of useBarcodeLookup. The camera runs while it is idle. */
-export function BarcodeScanner({lookup, onTypeCode}) {
+/** `lookup` is the mutation of useBarcodeLookup. The `camera` service runs while it is idle. */
+export function BarcodeScanner({camera: {BarcodeViewfinder}, permission, lookup, onTypeCode}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
-  const {BarcodeViewfinder} = useServices().camera;
-  const {permission} = useCameraPermission();
   const [torchMode, setTorchMode] = useState();
   const [hasCameraError, setHasCameraError] = useState(false);
 

@@ -1,0 +1,99 @@
+// An item is `{product, count}`. A leg is the part of a ride between two service stops.
+import {MAX_MAGNESIUM_MG, MAX_SODIUM_MG_PER_HOUR, roundParts} from '../rides/hydration';
+import {calculatePeriodIntake} from '../rides/intakeSchedule';
+import {sumValues} from '../statistics';
+import {listLegPeriods} from './serviceStops';
+import {selectUnits} from './unitSelection';
+
+const MAX_CARBS_G_PER_HOUR = 90;
+const MAX_DISSOLVED_CARBS_G_PER_ML = 0.08;
+const MAX_UNITS_PER_HOUR = 20;
+const GOALS = {
+  carbsG: {toleranceRatio: 0.15, weight: 2},
+  sodiumMg: {toleranceRatio: 0.25, weight: 1},
+};
+
+const sumField = (legs, field) => sumValues(legs.map(leg => leg[field]));
+
+export function sumItems(items, field) {
+  return sumValues(items.map(({product, count}) => count * (product[field] ?? 0)));
+}
+
+function splitIntoLegs(plan, serviceStopsMin) {
+  const {plannedMin, carbsG} = plan;
+  const periods = listLegPeriods({serviceStopsMin, plannedMin});
+  const carbsParts = roundParts(periods.map(period => (carbsG * period.durationMin) / plannedMin));
+  return periods.map((period, index) => ({
+    ...period,
+    fluidMl: calculatePeriodIntake(plan, 'fluidMl', period),
+    sodiumMg: calculatePeriodIntake(plan, 'sodiumMg', period),
+    carbsG: carbsParts[index],
+    maxMagnesiumMg: Math.floor((MAX_MAGNESIUM_MG * period.durationMin) / plannedMin),
+  }));
+}
+
+/** Selects the items of `leg`, which also offset the rounding errors of `packedLegs`. */
+function selectLegItems(leg, packedLegs, products) {
+  const packedItems = packedLegs.flatMap(({items}) => items);
+  const goals = Object.entries(GOALS).map(([field, {toleranceRatio, weight}]) => {
+    const runningTotal = sumField([...packedLegs, leg], field);
+    return {
+      field,
+      weight,
+      target: runningTotal - sumItems(packedItems, field),
+      tolerance: toleranceRatio * runningTotal,
+      scale: toleranceRatio * Math.max(1, leg[field]),
+    };
+  });
+  const [carbsGoal] = goals;
+  const scaleToLeg = amountPerHour => (amountPerHour * leg.durationMin) / 60;
+  const limits = {
+    unitCount: scaleToLeg(MAX_UNITS_PER_HOUR),
+    carbsG: Math.min(scaleToLeg(MAX_CARBS_G_PER_HOUR), carbsGoal.target + carbsGoal.tolerance),
+    dissolvedCarbsG: MAX_DISSOLVED_CARBS_G_PER_ML * leg.fluidMl,
+    sodiumMg: scaleToLeg(MAX_SODIUM_MG_PER_HOUR),
+    magnesiumMg:
+      sumField([...packedLegs, leg], 'maxMagnesiumMg') - sumItems(packedItems, 'magnesiumMg'),
+  };
+  return selectUnits({products, goals, limits});
+}
+
+function mergeItems(items, products) {
+  return products
+    .map(product => ({
+      product,
+      count: sumField(
+        items.filter(item => item.product === product),
+        'count',
+      ),
+    }))
+    .filter(item => item.count > 0);
+}
+
+/**
+ * Turns a `plan` from calculateRidePlan into whole units of the `products` that are not excluded.
+ *
+ * - `legs`: `[{startMin, endMin, durationMin, fluidMl, sodiumMg, carbsG, items}]`, whose amounts are
+ *   the planned ones.
+ * - `items`: those of all legs together.
+ * - `deviations`: `[{field, amount}]` for each total outside its tolerance. A shortfall is negative.
+ */
+export function calculatePackList({plan, serviceStopsMin, products}) {
+  const includedProducts = products.filter(product => !product.isExcluded);
+  const legs = [];
+  // The longest leg is packed last, because it has most room to correct the totals.
+  splitIntoLegs(plan, serviceStopsMin)
+    .sort(
+      (first, second) => first.durationMin - second.durationMin || first.startMin - second.startMin,
+    )
+    .forEach(leg => legs.push({...leg, items: selectLegItems(leg, legs, includedProducts)}));
+
+  const items = mergeItems(
+    legs.flatMap(leg => leg.items),
+    includedProducts,
+  );
+  const deviations = Object.keys(GOALS)
+    .map(field => ({field, amount: sumItems(items, field) - plan[field]}))
+    .filter(({field, amount}) => Math.abs(amount) > GOALS[field].toleranceRatio * plan[field]);
+  return {legs: legs.sort((first, second) => first.startMin - second.startMin), items, deviations};
+}
