@@ -10,6 +10,7 @@ import {FieldFrame} from '../form/FieldFrame';
 import {StepperField} from '../form/StepperField';
 import {NumberScale} from '../NumberScale';
 import {Column} from '../Stack';
+import {formatRideZone} from './rideText';
 
 const INTENSITIES = [1, 2, 3, 4, 5];
 const DURATION_STEP_MIN = 15;
@@ -36,7 +37,12 @@ export function RideScheduleFields({control, validateStart}) {
     <Column gap="md">
       <DateTimeRow mode="date" label={t('fields.date')} {...pickerProps} />
       <FieldFrame error={fieldState.error}>
-        <DateTimeRow mode="time" label={t('fields.time')} {...pickerProps} />
+        <DateTimeRow
+          mode="time"
+          label={t('fields.time')}
+          hint={formatRideZone(field.value)}
+          {...pickerProps}
+        />
       </FieldFrame>
       <StepperField
         control={control}

@@ -9,9 +9,24 @@ export function getRideTitle({name, type, format, partKind, partNumber, raceClas
   return name || t(keys, {partNumber, raceClass, context: raceClass ? 'class' : undefined});
 }
 
+/** Formats the zone of `dateTime` as "UTC+2" or "UTC−3:30", or as "" if it is the phone's. */
+export function formatRideZone(dateTime) {
+  const offsetMin = moment.parseZone(dateTime).utcOffset();
+  if (offsetMin === moment(dateTime).utcOffset()) {
+    return '';
+  }
+  const hoursText = formatDigitalDuration(Math.abs(offsetMin)).replace(':00', '');
+  return offsetMin === 0 ? 'UTC' : `UTC${offsetMin < 0 ? '−' : '+'}${hoursText}`;
+}
+
+/** Formats the start as "17:30", or as "17:30 UTC+2" on a phone in another zone. */
+export function formatRideTime(ride) {
+  return `${formatTime(getRideTime(ride))} ${formatRideZone(ride.dateTime)}`.trim();
+}
+
 /** Formats as "Tomorrow · 17:30", "Thursday · 17:30" or "Sat 26 Jun · 09:00". */
 export function formatRideStart(ride, today) {
-  return joinDetails(formatRelativeDay(getRideDate(ride), today), formatTime(getRideTime(ride)));
+  return joinDetails(formatRelativeDay(getRideDate(ride), today), formatRideTime(ride));
 }
 
 /** Formats as hours and minutes: "2:35". */

@@ -5,13 +5,13 @@ import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getRideDurationMin, getRideTime} from '../../domain/rides/rides';
+import {getRideDurationMin} from '../../domain/rides/rides';
 import {isRace} from '../../domain/training/trainingDays';
 import {getWorkoutDurationMin} from '../../domain/training/workouts';
-import {formatDate, formatDuration, formatTime, joinDetails} from '../../i18n/format';
+import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
 import {DatedRow} from '../DatedRow';
 import {Icon} from '../Icon';
-import {getRideTitle} from '../rides/rideText';
+import {formatRideTime, getRideTitle} from '../rides/rideText';
 import {Sheet} from '../Sheet';
 import {Column} from '../Stack';
 import {StatusChip} from '../StatusChip';
@@ -80,7 +80,7 @@ function RideDayRow({ride, trailing, ...rowProps}) {
       title={getRideTitle(ride)}
       subtitle={joinDetails(
         t(`rideType.${ride.type}`),
-        formatTime(getRideTime(ride)),
+        formatRideTime(ride),
         formatDuration(getRideDurationMin(ride)),
       )}
       trailing={ride.status === 'completed' ? <DoneMark /> : plannedTrailing}

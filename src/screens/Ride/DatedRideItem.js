@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {DatedRow} from '../../components/DatedRow';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
-import {getRideTitle} from '../../components/rides/rideText';
+import {formatRideTime, getRideTitle} from '../../components/rides/rideText';
 import {useToday} from '../../data/hooks/useClock';
-import {getRideDate, getRideTime} from '../../domain/rides/rides';
-import {formatDuration, formatTime, joinDetails} from '../../i18n/format';
+import {getRideDate} from '../../domain/rides/rides';
+import {formatDuration, joinDetails} from '../../i18n/format';
 
 function getInactiveReason(ride) {
   if (ride.status === 'cancelled') {
@@ -24,7 +24,7 @@ export function DatedRideItem({ride, subtitle, trailing}) {
   const typeKey = ride.attendance === 'going' ? 'groups:rides.going' : `types.${ride.type}`;
   const schedule = joinDetails(
     t(inactiveReason ? `list.${inactiveReason}` : typeKey),
-    formatTime(getRideTime(ride)),
+    formatRideTime(ride),
     ride.meetPoint || formatDuration(ride.plannedMin),
   );
 
