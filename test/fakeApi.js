@@ -48,7 +48,8 @@ export async function createFakeApi({records, entitlement, routes}) {
         return createErrorResponse(404, 'not_found');
       }
       const isJson = request.headers.get('Content-Type') === 'application/json';
-      const result = await handleRequest({url, body: isJson ? await request.json() : undefined});
+      const body = isJson ? await request.json() : undefined;
+      const result = await handleRequest({url, body, headers: request.headers});
       return result instanceof Response ? result : Response.json(result);
     },
 

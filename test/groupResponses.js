@@ -1,4 +1,5 @@
 // Builders for the bodies that the group routes and events carry.
+import {toOffsetDateTime} from '../src/domain/dates';
 
 export function buildMember(userId, fields) {
   return {
@@ -46,6 +47,18 @@ export function buildMessage(id, fields) {
     clientId: `client-${id}`,
     text: `Message ${id}`,
     createdAt: '2026-06-15T08:00:00',
+    ...fields,
+  };
+}
+
+/** Builds a move of buildGroupRide's ride to the next day, in the phone's zone. */
+export function buildRideChange(fields) {
+  return {
+    kind: 'moved',
+    dateTime: toOffsetDateTime('2099-06-27T10:00'),
+    meetPoint: 'Old mill car park',
+    previousDateTime: toOffsetDateTime('2099-06-26T09:00'),
+    previousMeetPoint: 'Old mill car park',
     ...fields,
   };
 }

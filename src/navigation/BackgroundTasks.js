@@ -1,6 +1,8 @@
 import {useReminderScheduling} from '../data/hooks/account/useReminders';
 import {useImports} from '../data/hooks/connections/useConnections';
 import {useGroupEvents} from '../data/hooks/groups/useGroupEvents';
+import {useGroupRideReconciliation} from '../data/hooks/groups/useGroupRideReconciliation';
+import {useReadReceiptDelivery} from '../data/hooks/groups/useReadReceiptDelivery';
 import {useStatusSharing} from '../data/hooks/groups/useStatusSharing';
 import {useDerivedRecordRefresh} from '../data/hooks/readiness/useDerivedRecordRefresh';
 import {useDeepLinks} from './useDeepLinks';
@@ -11,7 +13,9 @@ export function BackgroundTasks() {
   useDeepLinks();
   useDerivedRecordRefresh();
   useGroupEvents();
+  useGroupRideReconciliation();
   useImports();
+  useReadReceiptDelivery();
   useReminderPresses();
   useReminderScheduling();
   useStatusSharing();

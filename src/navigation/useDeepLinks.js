@@ -1,9 +1,9 @@
-import {getStateFromPath, useNavigation} from '@react-navigation/native';
+import {getActionFromState, getStateFromPath, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useServices} from '../data/hooks/useServices';
 
 const URL_PREFIX = 'roost://';
-const LINK_CONFIG = {screens: {Connections: 'connections'}};
+const LINK_CONFIG = {screens: {Connections: 'connections', Tabs: {screens: {Groups: 'join'}}}};
 
 /**
  * Opens the screen that a roost:// link names, with the link's query as its params. It runs inside
@@ -19,8 +19,7 @@ export function useDeepLinks() {
         const state =
           url.startsWith(URL_PREFIX) && getStateFromPath(url.slice(URL_PREFIX.length), LINK_CONFIG);
         if (state) {
-          const [{name, params}] = state.routes;
-          navigation.navigate(name, params);
+          navigation.dispatch(getActionFromState(state, LINK_CONFIG));
         }
       }),
     [links, navigation],

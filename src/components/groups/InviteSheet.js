@@ -12,8 +12,8 @@ import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 import {JoinCode} from './JoinCode';
 
-/** `emailInvitation` and `shareInvitation` are the mutations of useInvitations. */
-export function InviteSheet({group, emailInvitation, shareInvitation, onClose}) {
+/** `getJoinUrl`, `emailInvitation` and `shareInvitation` come from useInvitations. */
+export function InviteSheet({group, getJoinUrl, emailInvitation, shareInvitation, onClose}) {
   const {t} = useTranslation('groups');
   const {control, formState, handleSubmit, resetField, setError} = useForm({
     defaultValues: {email: ''},
@@ -29,7 +29,9 @@ export function InviteSheet({group, emailInvitation, shareInvitation, onClose}) 
     emailInvitation.mutateAsync(email.trim()).then(() => resetField('email'), showFailure),
   );
   const handleShare = () =>
-    shareInvitation.mutate(t('invite.shareText', {name: group.name, code: group.code}));
+    shareInvitation.mutate(
+      t('invite.shareText', {name: group.name, code: group.code, url: getJoinUrl(group.code)}),
+    );
 
   return (
     <Sheet

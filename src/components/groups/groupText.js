@@ -36,3 +36,8 @@ export function formatLastWorkout({lastWorkoutDate}, today) {
 export function formatRideEffort({plannedMin, intensity}) {
   return joinDetails(formatDuration(plannedMin), t('groups:rides.intensity', {intensity}));
 }
+
+/** `author` is a member or a message. */
+export function formatRideLineTitle(author, rideChange) {
+  return t('groups:rideChange.line', {context: rideChange.kind, name: getMemberLabel(author)});
+}

@@ -7,6 +7,7 @@ import {createSyncEngine} from '../records/createSyncEngine';
 import {createDeviceStorage} from './createDeviceStorage';
 import {openChatQueue} from './openChatQueue';
 import {openQueryCache} from './openQueryCache';
+import {openReadReceipts} from './openReadReceipts';
 import {QUERY_KEYS} from './queryKeys';
 
 /** Opens everything that belongs to one signed-in account. No state is shared between accounts. */
@@ -51,7 +52,10 @@ export async function openAccount({services, session, onUnauthorized}) {
   };
   const api = createApiClient(services, {...sessionHandlers, signal: closeController.signal});
   const socket = createSocketClient(services, sessionHandlers);
-  const chatQueue = await openChatQueue({deviceStorage, socket});
+  const [chatQueue, readReceipts] = await Promise.all([
+    openChatQueue({deviceStorage, socket}),
+    openReadReceipts(deviceStorage),
+  ]);
   const sync = createSyncEngine({records, sendSyncRequest: body => api.post('/sync', {body})});
 
   /** Stops all activity and keeps the stored data, unsent changes included. */
@@ -75,6 +79,7 @@ export async function openAccount({services, session, onUnauthorized}) {
     api,
     socket,
     chatQueue,
+    readReceipts,
     records,
     sync,
     queryClient,

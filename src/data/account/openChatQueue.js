@@ -5,7 +5,7 @@ const STORAGE_KEY = 'chatQueue';
 const RETRY_DELAY_SECONDS = 5;
 const TRANSIENT_CODES = ['offline', 'rate_limited', 'service_unavailable', 'unauthorized'];
 
-async function loadMessages(deviceStorage) {
+async function loadEntries(deviceStorage) {
   const text = await deviceStorage.getItem(STORAGE_KEY);
   try {
     return JSON.parse(text ?? '[]');
@@ -19,47 +19,49 @@ async function loadMessages(deviceStorage) {
 /**
  * Stores outgoing chat messages and sends them one at a time, in order. A message leaves the queue
  * only once acknowledged; the server discards a repeated `clientId`. `state` holds an array of
- * `{clientId, groupId, text, createdAt, errorCode?}`, where `errorCode` marks a refused message.
+ * `{clientId, groupId, text, createdAt, errorCode?}`, where `errorCode` marks a refused message,
+ * and of `{clientId, groupId, isDeleted}` for messages that were deleted before their delivery.
  */
 export async function openChatQueue({deviceStorage, socket}) {
-  const storedMessages = await loadMessages(deviceStorage);
-  const state = createStore(() => storedMessages);
+  const storedEntries = await loadEntries(deviceStorage);
+  const state = createStore(() => storedEntries);
   let lastWrite = Promise.resolve();
   let isSending = false;
   let isClosed = false;
   let retryTimer;
 
-  function writeMessages(updateMessages) {
+  function writeEntries(updateEntries) {
     const write = lastWrite.then(async () => {
-      const messages = updateMessages(state.getState());
-      await deviceStorage.setItem(STORAGE_KEY, JSON.stringify(messages));
-      state.setState(messages, true);
+      const entries = updateEntries(state.getState());
+      await deviceStorage.setItem(STORAGE_KEY, JSON.stringify(entries));
+      state.setState(entries, true);
     });
     lastWrite = write.catch(() => {});
     return write;
   }
 
-  const removeMessage = clientId =>
-    writeMessages(messages => messages.filter(message => message.clientId !== clientId));
+  const replaceEntry = (entry, ...replacements) =>
+    writeEntries(entries => entries.flatMap(other => (other === entry ? replacements : [other])));
 
-  const setErrorCode = (clientId, errorCode) =>
-    writeMessages(messages =>
-      messages.map(message => (message.clientId === clientId ? {...message, errorCode} : message)),
-    );
+  const findNextEntry = () => state.getState().find(entry => !entry.errorCode);
 
-  const findNextMessage = () => state.getState().find(message => !message.errorCode);
-
-  function sendMessage({groupId, clientId, text}) {
-    return socket.sendEvent('chat:send', {groupId, clientId, text}).then(
-      () => removeMessage(clientId),
+  /** The outcome applies to `entry` only, not to a deletion that has replaced it meanwhile. */
+  function sendEntry(entry) {
+    const {groupId, clientId, text, isDeleted} = entry;
+    const acknowledgement = isDeleted
+      ? socket.sendEvent('chat:delete', {groupId, clientId})
+      : socket.sendEvent('chat:send', {groupId, clientId, text});
+    return acknowledgement.then(
+      () => replaceEntry(entry),
       error => {
-        if (TRANSIENT_CODES.includes(error.code)) {
+        // A rider who is no longer a member has no chat in which to see the failure.
+        if (error.code === 'group_not_found') {
+          return replaceEntry(entry);
+        }
+        if (isDeleted || TRANSIENT_CODES.includes(error.code)) {
           throw error;
         }
-        // A rider who is no longer a member has no chat in which to see the failure.
-        return error.code === 'group_not_found'
-          ? removeMessage(clientId)
-          : setErrorCode(clientId, error.code);
+        return replaceEntry(entry, {...entry, errorCode: error.code});
       },
     );
   }
@@ -71,8 +73,8 @@ export async function openChatQueue({deviceStorage, socket}) {
     isSending = true;
     clearTimeout(retryTimer);
     try {
-      while (findNextMessage()) {
-        await sendMessage(findNextMessage());
+      while (findNextEntry()) {
+        await sendEntry(findNextEntry());
       }
     } catch (error) {
       if (!isClosed) {
@@ -88,20 +90,29 @@ export async function openChatQueue({deviceStorage, socket}) {
 
   return {
     state,
-    removeMessage,
 
     removeGroupMessages: groupId =>
-      writeMessages(messages => messages.filter(message => message.groupId !== groupId)),
+      writeEntries(entries => entries.filter(entry => entry.groupId !== groupId)),
 
     /** Resolves once the message is stored on the phone. */
     async addMessage({groupId, text}) {
       const message = {clientId: createUuid(), groupId, text, createdAt: new Date().toISOString()};
-      await writeMessages(messages => [...messages, message]);
+      await writeEntries(entries => [...entries, message]);
       flushQueue();
     },
 
     async retryMessage(clientId) {
-      await setErrorCode(clientId, undefined);
+      const message = state.getState().find(entry => entry.clientId === clientId);
+      await replaceEntry(message, {...message, errorCode: undefined});
+      flushQueue();
+    },
+
+    /** The server may have an unacknowledged message, so its deletion is sent too, and first. */
+    async deleteMessage({groupId, clientId}) {
+      await writeEntries(entries => [
+        {clientId, groupId, isDeleted: true},
+        ...entries.filter(entry => entry.clientId !== clientId),
+      ]);
       flushQueue();
     },
 

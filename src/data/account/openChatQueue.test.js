@@ -17,8 +17,8 @@ function createFakeDeviceStorage(overrides) {
 
 /** `failures` answer the first events: an Error is a lost acknowledgement, an object a refusal. */
 async function openQueue({deviceStorage = createFakeDeviceStorage(), failures = []} = {}) {
-  const fakeSocket = createFakeSocket(() => {
-    const error = failures.shift();
+  const fakeSocket = createFakeSocket(async () => {
+    const error = await failures.shift();
     return error instanceof Error ? Promise.reject(error) : {error};
   });
   const socket = createSocketClient({config: {}, createSocket: () => fakeSocket}, {onError() {}});
@@ -26,6 +26,7 @@ async function openQueue({deviceStorage = createFakeDeviceStorage(), failures = 
   return {
     ...queue,
     addTexts: (...texts) => Promise.all(texts.map(text => queue.addMessage({groupId: 'g', text}))),
+    listSentEvents: () => fakeSocket.sentEvents.map(({event}) => event),
     listSent: field => fakeSocket.sentEvents.map(({payload}) => payload[field]),
     async connectAndWait(durationMs = 0) {
       fakeSocket.connect();
@@ -117,4 +118,42 @@ test('closing cancels the retry', async () => {
   queue.close();
 
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test.each([
+  ['acknowledged', undefined],
+  ['lost', new Error('timeout')],
+  ['refused', {code: 'internal_error'}],
+])('a message deleted in flight and then %s is deleted on the server', async (_name, failure) => {
+  const delayedFailure = new Promise(resolve => setTimeout(resolve, 1000, failure));
+  const queue = await openQueue({failures: [delayedFailure]});
+  await queue.addTexts('Wrong group');
+  await queue.connectAndWait();
+
+  await queue.deleteMessage(queue.state.getState()[0]);
+  await queue.connectAndWait(6000);
+
+  expect(queue.listSentEvents()).toEqual(['chat:send', 'chat:delete']);
+});
+
+test('a message deleted offline is not sent after a restart', async () => {
+  const deviceStorage = createFakeDeviceStorage();
+  const offlineQueue = await openQueue({deviceStorage});
+  await offlineQueue.addTexts('Wrong group');
+  await offlineQueue.deleteMessage(offlineQueue.state.getState()[0]);
+  const queue = await openQueue({deviceStorage});
+
+  await queue.connectAndWait();
+
+  expect(queue.listSentEvents()).toEqual(['chat:delete']);
+});
+
+test('a refused deletion is repeated', async () => {
+  const queue = await openQueue({failures: [{code: 'internal_error'}]});
+  await queue.connectAndWait();
+
+  await queue.deleteMessage({groupId: 'g', clientId: 'first'});
+  await queue.connectAndWait(5000);
+
+  expect(queue.listSentEvents()).toEqual(['chat:delete', 'chat:delete']);
 });

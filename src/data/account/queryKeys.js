@@ -20,5 +20,7 @@ export const QUERY_KEYS = {
   displayName: ['groups', 'displayName'],
   groupNames: ['groups', 'names'],
   groups: ['groups', 'list'],
+  groupSchedules: ['groups', 'schedules'],
   messages: groupId => ['groups', 'messages', groupId],
+  rideNotices: ['groups', 'rideNotices'],
 };

@@ -29,8 +29,14 @@ export function addMessageToChat(chat, message, userId) {
   };
 }
 
-export function markChatRead(chat, messageId) {
-  return {...chat, unreadCount: chat.messages.filter(({id}) => id > messageId).length};
+/** Keeps the count if `messageId` precedes the cached messages, since others may lie between. */
+export function markChatRead(chat, messageId, userId) {
+  const laterMessages = chat.messages.filter(({id}) => id > messageId);
+  if (chat.hasMore && laterMessages.length === chat.messages.length) {
+    return chat;
+  }
+  const unreadCount = laterMessages.filter(message => message.userId !== userId).length;
+  return {...chat, unreadCount: Math.min(chat.unreadCount, unreadCount)};
 }
 
 /**
@@ -43,7 +49,9 @@ export function createChatRows({pages, queuedMessages, userId}) {
   const addMessage = message => {
     // The key is the same before and after delivery, so a row is not mounted twice.
     const key = `${message.userId}:${message.clientId}`;
-    if (!messagesByKey.has(key)) {
+    if (message.isDeleted) {
+      messagesByKey.delete(key);
+    } else if (!messagesByKey.has(key)) {
       messagesByKey.set(key, {...message, key, isOwn: message.userId === userId});
     }
   };
@@ -61,6 +69,8 @@ export function createChatRows({pages, queuedMessages, userId}) {
   const continuesRun = index =>
     days[index] === days[index - 1] &&
     messages[index].userId === messages[index - 1].userId &&
+    !messages[index].rideChange &&
+    !messages[index - 1].rideChange &&
     messages[index].delivery === messages[index - 1].delivery &&
     times[index] - times[index - 1] <= MAX_RUN_GAP_MS;
 

@@ -85,3 +85,21 @@ test('another author or a gap over five minutes starts a new run', () => {
 
   expect(rows.map(row => row.isFirstOfRun)).toEqual([true, false, true, true]);
 });
+
+test('a ride line is not part of a run', () => {
+  const rows = createRows([buildMessage(1, {rideChange: {kind: 'scheduled'}}), buildMessage(2)]);
+
+  expect(rows.map(row => row.isFirstOfRun)).toEqual([true, true]);
+});
+
+test('a delivered message whose deletion is queued has no row', () => {
+  const deletion = {clientId: 'client-1', isDeleted: true};
+
+  expect(createRows([buildMessage(1, {userId: 'Sam'})], [deletion])).toEqual([]);
+});
+
+test('a read marker before the cached messages keeps the unread count', () => {
+  const chat = {messages: [buildMessage(40)], hasMore: true, unreadCount: 30};
+
+  expect(markChatRead(chat, 3, 'Sam').unreadCount).toBe(30);
+});

@@ -11,7 +11,7 @@ import {RideScheduleFields} from '../../components/rides/RideScheduleFields';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
-import {useCancelGroupRide, useSaveGroupRide} from '../../data/hooks/groups/useGroupMutations';
+import {useCancelGroupRide, useSaveGroupRide} from '../../data/hooks/groups/useGroupRideMutations';
 import {useNow} from '../../data/hooks/useClock';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {createScheduleDraft} from '../../domain/rides/rideDrafts';

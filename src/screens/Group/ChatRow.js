@@ -10,12 +10,11 @@ import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {toLocalDate} from '../../domain/dates';
 import {formatLocalTime, formatRelativeDay, joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
+import {RideLine} from './RideLine';
 
 /** A message with the day separator and captions that createChatRows assigned to it. */
 export function ChatRow({row, today, onSelect}) {
-  const {t} = useTranslation('groups');
   const styles = useStyles();
-  const time = formatLocalTime(row.createdAt);
   const selectRow = () => onSelect(row.key);
 
   return (
@@ -28,6 +27,22 @@ export function ChatRow({row, today, onSelect}) {
           {formatRelativeDay(toLocalDate(row.createdAt), today)}
         </Text>
       ) : null}
+      {row.rideChange ? (
+        <RideLine row={row} today={today} onLongPress={selectRow} />
+      ) : (
+        <MessageBubble row={row} onSelect={selectRow} />
+      )}
+    </Column>
+  );
+}
+
+function MessageBubble({row, onSelect}) {
+  const {t} = useTranslation('groups');
+  const styles = useStyles();
+  const time = formatLocalTime(row.createdAt);
+
+  return (
+    <>
       {row.isFirstOfRun && !row.isOwn ? (
         <Caption text={joinDetails(getRiderName(row), time)} />
       ) : null}
@@ -35,14 +50,14 @@ export function ChatRow({row, today, onSelect}) {
         testID="chat-message"
         accessibilityHint={t('chat.actionsHint')}
         style={[styles.bubble, row.isOwn ? styles.ownBubble : styles.otherBubble]}
-        onPress={selectRow}
-        onLongPress={selectRow}>
+        onPress={onSelect}
+        onLongPress={onSelect}>
         <Text color={row.isOwn ? 'onAccent' : 'text'}>{row.text}</Text>
       </Touchable>
       {row.isOwn && (row.isLastOfRun || row.delivery === 'failed') ? (
         <DeliveryCaption delivery={row.delivery} time={time} />
       ) : null}
-    </Column>
+    </>
   );
 }
 

@@ -87,7 +87,11 @@ export function ChatThread({group, onInvite}) {
         </View>
       ) : null}
       {selectedRow ? (
-        <MessageActionsSheet message={selectedRow} onClose={() => setSelectedKey(null)} />
+        <MessageActionsSheet
+          message={selectedRow}
+          isOwner={group.isOwner}
+          onClose={() => setSelectedKey(null)}
+        />
       ) : null}
     </Column>
   );

@@ -19,7 +19,7 @@ import {
 } from '../../data/hooks/groups/useChatMutations';
 import {formatDate, formatLocalTime, joinDetails} from '../../i18n/format';
 
-export function MessageActionsSheet({message, onClose}) {
+export function MessageActionsSheet({message, isOwner, onClose}) {
   const {t} = useTranslation('groups');
   const toast = useToast();
   const retryMessage = useRetryMessage(message);
@@ -29,12 +29,17 @@ export function MessageActionsSheet({message, onClose}) {
   const [confirmingKey, setConfirmingKey] = useState(null);
 
   const name = getRiderName(message);
-  const actions = message.isOwn
-    ? [{textKey: 'deleteMessage', icon: Trash, variant: 'danger', mutation: deleteMessage}]
-    : [
-        {textKey: 'report', icon: Flag, variant: 'secondary', mutation: reportMessage},
-        {textKey: 'block', icon: Ban, variant: 'danger', mutation: blockRider},
-      ];
+  const {isOwn} = message;
+  const actions = [
+    !isOwn && {textKey: 'report', icon: Flag, variant: 'secondary', mutation: reportMessage},
+    !isOwn && {textKey: 'block', icon: Ban, variant: 'danger', mutation: blockRider},
+    (isOwn || isOwner) && {
+      textKey: 'deleteMessage',
+      icon: Trash,
+      variant: 'danger',
+      mutation: deleteMessage,
+    },
+  ].filter(Boolean);
 
   const handleConfirmed = () => {
     onClose();

@@ -9,7 +9,7 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
 import {useToday} from '../../data/hooks/useClock';
-import {listGoingMembers} from '../../domain/groups/groupRides';
+import {listMembersByAttendance} from '../../domain/groups/groupRides';
 import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {useRideAnswer} from '../hooks/useRideAnswer';
@@ -24,7 +24,8 @@ export function NextGroupRideHero({group, rides, onOpen}) {
   const {answerRide, pendingAttendance} = useRideAnswer(group.id, ride.id);
 
   const laterText = laterRides.length > 0 ? t('rides.later', {count: laterRides.length}) : null;
-  const goingText = t('rides.goingCount', {count: listGoingMembers(group, ride).length});
+  const goingMembers = listMembersByAttendance(group, ride, 'going');
+  const goingText = t('rides.goingCount', {count: goingMembers.length});
 
   return (
     <HeroCard style={styles.card}>

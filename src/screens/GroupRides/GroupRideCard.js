@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
-import {formatRideEffort, getMemberLabel} from '../../components/groups/groupText';
+import {formatRideEffort} from '../../components/groups/groupText';
 import {HeroCard} from '../../components/HeroCard';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
@@ -13,15 +12,17 @@ import {formatRideStart} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
-import {getRideCopyId, listGoingMembers} from '../../domain/groups/groupRides';
+import {useRecords} from '../../data/hooks/useRecords';
+import {findCurrentCopy} from '../../domain/groups/rideCopies';
 import {useRideAnswer} from '../hooks/useRideAnswer';
+import {AttendanceRows} from './AttendanceRows';
 
 export function GroupRideCard({group, ride, isNext}) {
   const {t} = useTranslation('groups');
   const navigation = useNavigation();
   const today = useToday();
   const rideAnswer = useRideAnswer(group.id, ride.id);
-  const goingMembers = listGoingMembers(group, ride);
+  const copy = useRecords(snapshot => findCurrentCopy(snapshot, ride));
   const Container = isNext ? HeroCard : Card;
 
   return (
@@ -44,19 +45,16 @@ export function GroupRideCard({group, ride, isNext}) {
           />
         ) : null}
       </Row>
-      <ListRow
-        icon={Users}
-        color="positive"
-        title={t('rides.goingCount', {count: goingMembers.length})}
-        subtitle={goingMembers.map(getMemberLabel).join(', ') || t('rides.nobodyGoing')}
-      />
-      <ListRow
-        icon={Droplets}
-        color="hydration"
-        title={t('rides.plan')}
-        subtitle={t('rides.planHint')}
-        onPress={() => navigation.navigate('PreRide', {rideId: getRideCopyId(ride.id)})}
-      />
+      <AttendanceRows group={group} ride={ride} />
+      {copy ? (
+        <ListRow
+          icon={Droplets}
+          color="hydration"
+          title={t('rides.plan')}
+          subtitle={t('rides.planHint')}
+          onPress={() => navigation.navigate('PreRide', {rideId: copy.id})}
+        />
+      ) : null}
       <AttendanceButtons attendance={ride.attendance} {...rideAnswer} />
     </Container>
   );

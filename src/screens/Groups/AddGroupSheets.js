@@ -29,10 +29,10 @@ export function JoinGroupSheet(props) {
   return <AddGroupSheet textKey="join" field={CODE_FIELD} addGroup={useJoinGroup()} {...props} />;
 }
 
-function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
+function AddGroupSheet({textKey, field, initialValue = '', addGroup, onAdded, onClose}) {
   const {t} = useTranslation('groups');
   const {control, formState, handleSubmit, setError, setFocus} = useForm({
-    values: {[field.name]: '', displayName: useDisplayName()},
+    values: {[field.name]: initialValue, displayName: useDisplayName()},
     resetOptions: {keepDirtyValues: true},
   });
 
@@ -53,7 +53,7 @@ function AddGroupSheet({textKey, field, addGroup, onAdded, onClose}) {
     <Sheet
       title={t(`${textKey}.title`)}
       isDirty={Object.keys(formState.dirtyFields).length > 0}
-      onShow={() => setFocus(field.name)}
+      onShow={initialValue ? undefined : () => setFocus(field.name)}
       onClose={onClose}
       footer={
         <>

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {getMemberLabel} from '../../components/groups/groupText';
+import {formatRideLineTitle, getMemberLabel} from '../../components/groups/groupText';
 import {MemberAvatar} from '../../components/groups/MemberAvatar';
 import {UnreadBadge} from '../../components/groups/UnreadBadge';
 import {Icon} from '../../components/Icon';
@@ -25,7 +25,9 @@ function formatMessageTime({createdAt}, today) {
 
 /** Uses the author's first name, which leaves room for the text. */
 function formatPreview(author, message) {
-  return `${getMemberLabel(author).split(' ')[0]}: ${message.text}`;
+  return message.rideChange
+    ? formatRideLineTitle(author, message.rideChange)
+    : `${getMemberLabel(author).split(' ')[0]}: ${message.text}`;
 }
 
 export function GroupCard({group, onPress}) {

@@ -20,7 +20,8 @@ import {GroupCard} from './GroupCard';
 import {GroupsIntroduction} from './GroupsIntroduction';
 import {LockedGroups} from './LockedGroups';
 
-export function GroupsScreen({navigation}) {
+/** The route param `code`, from an invitation's link, opens Join with that code. */
+export function GroupsScreen({navigation, route}) {
   const {t} = useTranslation('groups');
   const {isEntitled} = useEntitlement();
   const {data: groups, error, isPending, refetch} = useGroups();
@@ -32,9 +33,14 @@ export function GroupsScreen({navigation}) {
     return <LockedGroups />;
   }
 
+  const linkedCode = route.params?.code?.toString();
+  const visibleSheetName = linkedCode ? 'join' : sheetName;
   const openCreateSheet = () => setSheetName('create');
   const openJoinSheet = () => setSheetName('join');
-  const closeSheet = () => setSheetName(null);
+  const closeSheet = () => {
+    setSheetName(null);
+    navigation.setParams({code: undefined});
+  };
   const openGroup = group => {
     closeSheet();
     navigation.navigate('Group', {groupId: group.id});
@@ -64,10 +70,17 @@ export function GroupsScreen({navigation}) {
       {groups?.map(group => (
         <GroupCard key={group.id} group={group} onPress={() => openGroup(group)} />
       ))}
-      {sheetName === 'create' ? (
+      {visibleSheetName === 'create' ? (
         <CreateGroupSheet onAdded={openGroup} onClose={closeSheet} />
       ) : null}
-      {sheetName === 'join' ? <JoinGroupSheet onAdded={openGroup} onClose={closeSheet} /> : null}
+      {visibleSheetName === 'join' ? (
+        <JoinGroupSheet
+          key={linkedCode}
+          initialValue={linkedCode}
+          onAdded={openGroup}
+          onClose={closeSheet}
+        />
+      ) : null}
     </Screen>
   );
 }

@@ -1,12 +1,21 @@
 import {act, screen, waitFor, within} from '@testing-library/react-native';
 import {simulateForeground} from '../../../dev/fakeLifecycle';
+import {simulateDeepLink} from '../../../dev/fakeLinks';
 import {createErrorResponse} from '../../../test/fakeApi';
-import {buildGroupRide, buildMessage} from '../../../test/groupResponses';
+import {buildGroup, buildGroupRide, buildMessage} from '../../../test/groupResponses';
 import {fillField, openTab, pressButton} from '../../../test/interactions';
 import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
 import {renderAppWithGroup} from '../../../test/renderGroups';
 import {toLocalDate} from '../../domain/dates';
+
+async function joinGroup() {
+  await openTab('Groups');
+  await pressButton('Join with a code');
+  await fillField('Group code', 'acd 347');
+  await fillField('Your name', 'Sam');
+  await pressButton('Join group');
+}
 
 test.each([
   ['unknown_code', 'No group has that code. Check it with the group’s owner.'],
@@ -15,16 +24,11 @@ test.each([
 ])('joining explains %s', async (code, expectedText) => {
   await renderApp({
     routes: {
-      'PUT /account/display-name': () => ({}),
       'POST /memberships': () => createErrorResponse(400, code),
     },
   });
-  await openTab('Groups');
-  await pressButton('Join with a code');
-  await fillField('Group code', 'acd 347');
-  await fillField('Your name', 'Sam');
 
-  await pressButton('Join group');
+  await joinGroup();
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
@@ -83,4 +87,61 @@ test('a lapsed rider can leave a group by name', async () => {
   await pressButton('Leave group');
 
   await waitFor(() => expect(screen.queryByText('Mud Hounds')).not.toBeOnTheScreen());
+});
+
+test('joining with a wrong code does not change the rider’s name', async () => {
+  const saveDisplayName = jest.fn(() => ({}));
+  await renderApp({
+    routes: {
+      'PUT /account/display-name': saveDisplayName,
+      'POST /memberships': () => createErrorResponse(404, 'unknown_code'),
+    },
+  });
+
+  await joinGroup();
+
+  await screen.findByText(/^No group has that code/);
+  expect(saveDisplayName).not.toHaveBeenCalled();
+});
+
+test('an invitation’s link opens Join with its code from any screen', async () => {
+  await renderApp();
+  await pressButton('Settings');
+
+  await act(async () => simulateDeepLink('roost://join?code=ACD347'));
+
+  expect(await screen.findByLabelText('Group code')).toHaveDisplayValue('ACD347');
+});
+
+test('Join is empty again after the sheet of a link was closed', async () => {
+  await renderApp();
+  await act(async () => simulateDeepLink('roost://join?code=ACD347'));
+
+  await pressButton('Close');
+  await pressButton('Join with a code');
+
+  expect(await screen.findByLabelText('Group code')).toHaveDisplayValue('');
+});
+
+test('only the retry of a creation repeats its idempotency key', async () => {
+  const keys = [];
+  const createGroup = ({headers}) => {
+    keys.push(headers.get('Idempotency-Key'));
+    return keys.length === 1 ? createErrorResponse(503, 'service_unavailable') : buildGroup();
+  };
+  const submitForm = async () => {
+    await pressButton('New group');
+    await fillField('Group name', 'Mud Hounds');
+    await fillField('Your name', 'Sam');
+    await pressButton('Create group');
+  };
+  await renderAppWithGroup({routes: {'POST /groups': createGroup}});
+  await openTab('Groups');
+
+  await submitForm();
+  await pressButton('Create group');
+  await pressButton('Back');
+  await submitForm();
+
+  expect(keys.map(key => key === keys[0])).toEqual([true, true, false]);
 });

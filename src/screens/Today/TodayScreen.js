@@ -12,6 +12,7 @@ import {formatDate} from '../../i18n/format';
 import {useCheckInSheet} from '../hooks/useCheckInSheet';
 import {CheckInCard} from './CheckInCard';
 import {NextRideCard} from './NextRideCard';
+import {RideNotices} from './RideNotices';
 import {ScoreCard} from './ScoreCard';
 import {WaterCard} from './WaterCard';
 import {WorkoutCard} from './WorkoutCard';
@@ -47,6 +48,7 @@ export function TodayScreen({navigation, route}) {
   return (
     <>
       <Screen header={header} onRefresh={refreshData}>
+        <RideNotices />
         <ScoreCard
           evaluation={evaluation}
           onOpenDetail={() => navigation.navigate('ScoreDetail')}

@@ -1,4 +1,4 @@
-import {useAnswerGroupRide} from '../../data/hooks/groups/useGroupMutations';
+import {useAnswerGroupRide} from '../../data/hooks/groups/useGroupRideMutations';
 import {useEntitlementGate} from './useEntitlementGate';
 
 /** `answerRide` takes 'going' or 'not_going', and opens the Paywall for a lapsed rider. */

@@ -13,6 +13,7 @@ async function fetchServerData({api, sync, chatQueue, userId}) {
   }
   const unsentMessages = chatQueue.state
     .getState()
+    .filter(({isDeleted}) => !isDeleted)
     .map(({groupId, text, createdAt}) => ({groupId, text, createdAt, isUnsent: true}));
   const [sentMessages, {displayName}, entitlement, aiConsent, groups, blockedRiders] =
     await Promise.all([

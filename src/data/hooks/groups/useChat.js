@@ -6,21 +6,24 @@ import {PERSISTED_QUERY} from '../../account/openQueryCache';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useServices} from '../useServices';
-import {LIVE_QUERY, updateCachedChat} from './groupCache';
+import {LIVE_QUERY} from './groupCache';
 import {useHasActiveGroups} from './useGroups';
 
 // A Redis outage drops events between server processes without closing the phone's socket.
 const HISTORY_REFETCH_INTERVAL_MS = 60_000;
 
 function useChats(selectValue) {
-  const {api} = useAccount();
+  const {api, readReceipts, userId} = useAccount();
   const hasActiveGroups = useHasActiveGroups();
+  const receipts = useStore(readReceipts.state);
+  const applyReceipt = chat =>
+    receipts[chat.groupId] ? markChatRead(chat, receipts[chat.groupId].messageId, userId) : chat;
   const {data} = useQuery({
     ...PERSISTED_QUERY,
     ...LIVE_QUERY,
     queryKey: QUERY_KEYS.chats,
     queryFn: ({signal}) => api.get('/chats', {signal}),
-    select: selectValue,
+    select: chats => selectValue(chats.map(applyReceipt)),
     enabled: hasActiveGroups,
   });
   return hasActiveGroups ? data : undefined;
@@ -64,7 +67,7 @@ export function useChatHistory(groupId) {
 
 /** Marks a chat as read for as long as its screen is visible. */
 export function useReadMarker(groupId, isFocused) {
-  const {api, queryClient} = useAccount();
+  const {readReceipts} = useAccount();
   const {lifecycle} = useServices();
   const isForeground = useSyncExternalStore(
     lifecycle.subscribeToForeground,
@@ -75,13 +78,9 @@ export function useReadMarker(groupId, isFocused) {
 
   useEffect(() => {
     if (messageId) {
-      updateCachedChat(queryClient, groupId, cachedChat => markChatRead(cachedChat, messageId));
-      // After a failure the next fetch restores the unread count, which repeats this request.
-      api
-        .put('/groups/{groupId}/read-marker', {params: {path: {groupId}}, body: {messageId}})
-        .catch(() => {});
+      readReceipts.addReceipt({groupId, messageId});
     }
-  }, [api, queryClient, groupId, messageId]);
+  }, [readReceipts, groupId, messageId]);
 }
 
 /** Returns `[draft, saveDraft]` for unsent text, which survives leaving the chat. */

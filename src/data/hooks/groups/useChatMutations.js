@@ -18,7 +18,7 @@ export function useRetryMessage(message) {
 
 export function useDeleteMessage(message) {
   const {chatQueue} = useAccount();
-  const deleteQueued = useMutation({mutationFn: () => chatQueue.removeMessage(message.clientId)});
+  const deleteQueued = useMutation({mutationFn: () => chatQueue.deleteMessage(message)});
   const deleteSent = useGroupMutation(api =>
     api.delete('/groups/{groupId}/messages/{messageId}', createMessageOptions(message)),
   );

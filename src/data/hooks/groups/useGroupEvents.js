@@ -26,7 +26,10 @@ function createEventListeners({queryClient, userId}) {
     // Events are not replayed, so each connection starts by fetching what it missed.
     connect: () => refetchGroupQueries(queryClient),
     'group:update': () => refetchGroupQueries(queryClient),
-    'group:ride': () => queryClient.invalidateQueries({queryKey: QUERY_KEYS.groups}),
+    'group:ride': () => {
+      queryClient.invalidateQueries({queryKey: QUERY_KEYS.groups});
+      queryClient.invalidateQueries({queryKey: QUERY_KEYS.rideNotices});
+    },
 
     'status:update': ({groupId, ...status}) =>
       updateCachedData(queryClient, QUERY_KEYS.groups, groups =>

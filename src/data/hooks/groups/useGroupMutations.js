@@ -1,4 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
 import {useServices} from '../useServices';
@@ -18,15 +20,20 @@ export function useGroupMutation(sendRequest) {
   });
 }
 
-const saveDisplayName = (api, displayName) =>
-  api.put('/account/display-name', {body: {displayName}});
+/** Makes the server treat every attempt of the calling form as one request. */
+export function useIdempotencyHeader() {
+  const [idempotencyKey] = useState(createUuid);
+  return {'Idempotency-Key': idempotencyKey};
+}
+
+const renameGroup = (api, groupId, name) =>
+  api.patch('/groups/{groupId}', {params: {path: {groupId}}, body: {name}});
 
 /** The group is cached at once, so that its screen opens even if the refetch fails. */
-function useAddGroup(path) {
+function useAddGroup(sendRequest) {
   const {queryClient} = useAccount();
-  return useGroupMutation(async (api, {displayName, ...body}) => {
-    await saveDisplayName(api, displayName);
-    const group = await api.post(path, {body});
+  return useGroupMutation(async (api, body) => {
+    const group = await sendRequest(api, body);
     await updateCachedData(queryClient, QUERY_KEYS.groups, groups => [
       ...groups.filter(({id}) => id !== group.id),
       group,
@@ -37,22 +44,30 @@ function useAddGroup(path) {
 
 /** Takes `{name, displayName}` and resolves to the group. */
 export function useCreateGroup() {
-  return useAddGroup('/groups');
+  const header = useIdempotencyHeader();
+  return useAddGroup(async (api, body) => {
+    const group = await api.post('/groups', {params: {header}, body});
+    // A retry returns the group of the first attempt, whose name the rider may have corrected.
+    if (group.name !== body.name) {
+      await renameGroup(api, group.id, body.name);
+    }
+    return group;
+  });
 }
 
 /** Takes `{code, displayName}` and resolves to the group. */
 export function useJoinGroup() {
-  return useAddGroup('/memberships');
+  return useAddGroup((api, body) => api.post('/memberships', {body}));
 }
 
 export function useSaveDisplayName() {
-  return useGroupMutation(saveDisplayName);
+  return useGroupMutation((api, displayName) =>
+    api.put('/account/display-name', {body: {displayName}}),
+  );
 }
 
 export function useRenameGroup(groupId) {
-  return useGroupMutation((api, name) =>
-    api.patch('/groups/{groupId}', {params: {path: {groupId}}, body: {name}}),
-  );
+  return useGroupMutation((api, name) => renameGroup(api, groupId, name));
 }
 
 /** Also drops the group's queued messages, which no screen could show or delete afterwards. */
@@ -78,37 +93,14 @@ export function useRemoveMember(groupId, userId) {
   );
 }
 
-/** Returns `{emailInvitation, shareInvitation}`: mutations that take an address and a text. */
+/** `emailInvitation` and `shareInvitation` are mutations that take an address and a text. */
 export function useInvitations(groupId) {
+  const {config} = useServices();
   return {
+    getJoinUrl: code => `${config.apiUrl}/join/${code}`,
     emailInvitation: useGroupMutation((api, email) =>
       api.post('/groups/{groupId}/invitations', {params: {path: {groupId}}, body: {email}}),
     ),
     shareInvitation: useShareText(),
   };
-}
-
-/** Schedules a ride, or edits the one with `rideId`. */
-export function useSaveGroupRide(groupId, rideId) {
-  return useGroupMutation((api, body) =>
-    rideId
-      ? api.put('/groups/{groupId}/rides/{rideId}', {params: {path: {groupId, rideId}}, body})
-      : api.post('/groups/{groupId}/rides', {params: {path: {groupId}}, body}),
-  );
-}
-
-export function useCancelGroupRide(groupId, rideId) {
-  return useGroupMutation(api =>
-    api.delete('/groups/{groupId}/rides/{rideId}', {params: {path: {groupId, rideId}}}),
-  );
-}
-
-/** Takes 'going' or 'not_going'. */
-export function useAnswerGroupRide(groupId, rideId) {
-  return useGroupMutation((api, attendance) =>
-    api.put('/groups/{groupId}/rides/{rideId}/answer', {
-      params: {path: {groupId, rideId}},
-      body: {attendance},
-    }),
-  );
 }

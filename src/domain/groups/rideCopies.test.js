@@ -1,6 +1,6 @@
 import {buildGroup, buildGroupRide} from '../../../test/groupResponses';
 import {createSnapshot} from '../records/recordSnapshot';
-import {buildGroupRideChanges} from './groupRides';
+import {buildGroupRideChanges} from './rideCopies';
 
 const COPY_FIELDS = {
   type: 'group',
@@ -14,11 +14,18 @@ const COPY_FIELDS = {
   intensity: 3,
 };
 const TARGET = {collection: 'rides', id: 'group:ride-1'};
+const SECOND_TARGET = {collection: 'rides', id: 'group:ride-1:2'};
+const NEXT_WEEK = '2099-07-03T09:00:00+02:00';
 const DELETION = {operation: 'delete', ...TARGET, fields: {}};
 
-function buildChanges({copy, groups, now = '2099-06-20T12:00:00Z'}) {
-  const snapshot = createSnapshot(copy ? [{...TARGET, fields: {...COPY_FIELDS, ...copy}}] : []);
-  return buildGroupRideChanges({snapshot, groups, userId: 'Sam', now: new Date(now)});
+function buildChanges({copy, secondCopy, groups, isEntitled = true, now = '2099-06-20T12:00:00Z'}) {
+  const snapshot = createSnapshot(
+    [
+      copy && {...TARGET, fields: {...COPY_FIELDS, ...copy}},
+      secondCopy && {...SECOND_TARGET, fields: {...COPY_FIELDS, ...secondCopy}},
+    ].filter(Boolean),
+  );
+  return buildGroupRideChanges({snapshot, groups, userId: 'Sam', isEntitled, now: new Date(now)});
 }
 
 const buildGroupsWithRide = fields => [buildGroup({rides: [buildGroupRide(fields)]})];
@@ -84,6 +91,50 @@ test.each([
   expect(buildChanges({copy: {attendance}, groups})).toEqual(expected);
 });
 
-test('a lapsed rider keeps the copies from a group that they are still in', () => {
-  expect(buildChanges({copy: {}, groups: [{id: 'group-1', name: 'Mud Hounds'}]})).toEqual([]);
+describe('a ride that is moved after a result', () => {
+  const copy = {status: 'completed'};
+  const groups = buildGroupsWithRide({dateTime: NEXT_WEEK});
+
+  test('gets a second copy and leaves the result unchanged', () => {
+    const fields = {...COPY_FIELDS, dateTime: NEXT_WEEK, attendance: null};
+
+    expect(buildChanges({copy, groups})).toEqual([{operation: 'create', ...SECOND_TARGET, fields}]);
+  });
+
+  test.each(['07:01', '10:59'])('gets no second copy at %s, which overlaps the result', time => {
+    const dateTime = `2099-06-26T${time}:00+02:00`;
+
+    expect(buildChanges({copy, groups: buildGroupsWithRide({dateTime})})).toEqual([]);
+  });
+
+  test('updates its second copy when it is moved again', () => {
+    const secondCopy = {dateTime: '2099-06-30T09:00:00+02:00'};
+
+    expect(buildChanges({copy, secondCopy, groups})).toEqual([
+      {operation: 'update', ...SECOND_TARGET, fields: {dateTime: NEXT_WEEK}},
+    ]);
+  });
+
+  test('gets no further copy when the result is deleted', () => {
+    expect(buildChanges({secondCopy: {dateTime: NEXT_WEEK}, groups})).toEqual([]);
+  });
+
+  test('keeps only its second copy when the result is removed from the first', () => {
+    expect(buildChanges({copy: {}, secondCopy: {dateTime: NEXT_WEEK}, groups})).toEqual([DELETION]);
+  });
+});
+
+describe('a lapsed rider', () => {
+  const summary = {id: 'ride-1', dateTime: NEXT_WEEK, plannedMin: 120, meetPoint: null};
+  const groups = [buildGroup({rides: [summary]})];
+
+  test('gets the new time of a moved ride', () => {
+    expect(buildChanges({copy: {}, groups, isEntitled: false})).toEqual([
+      {operation: 'update', ...TARGET, fields: {dateTime: NEXT_WEEK}},
+    ]);
+  });
+
+  test('gets no new ride', () => {
+    expect(buildChanges({groups, isEntitled: false})).toEqual([]);
+  });
 });

@@ -1,0 +1,43 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {devSettings} from '../../../dev/devSettings';
+import {buildRideChange} from '../../../test/groupResponses';
+import {pressButton} from '../../../test/interactions';
+import {renderApp} from '../../../test/renderApp';
+
+function renderNotice(fields, routes) {
+  const notice = {
+    id: 'notice-1',
+    rideId: 'ride-1',
+    groupName: 'Mud Hounds',
+    ...buildRideChange(fields),
+  };
+  return renderApp({routes: {'GET /ride-notices': () => [notice], ...routes}});
+}
+
+test('a moved ride shows its new and its previous time', async () => {
+  await renderNotice();
+
+  expect(await screen.findByText('Mud Hounds ride moved')).toBeOnTheScreen();
+  expect(screen.getByText('27 June 2099 · 10:00 · Old mill car park')).toBeOnTheScreen();
+  expect(screen.getByText('Was 26 June 2099 · 09:00')).toBeOnTheScreen();
+});
+
+test('a cancelled ride shows the time that the rider last saw', async () => {
+  await renderNotice({kind: 'cancelled'});
+
+  expect(await screen.findByText('Mud Hounds ride cancelled')).toBeOnTheScreen();
+  expect(screen.getByText('26 June 2099 · 09:00 · Old mill car park')).toBeOnTheScreen();
+});
+
+test('a notice dismissed offline goes at once, and from the server on reconnection', async () => {
+  const deleteNotice = jest.fn(() => ({}));
+  await renderNotice({}, {'DELETE /ride-notices/notice-1': deleteNotice});
+  await screen.findByText('Mud Hounds ride moved');
+  await act(async () => devSettings.setState({isOffline: true}));
+
+  await pressButton('Dismiss: Mud Hounds ride moved');
+  expect(screen.queryByText('Mud Hounds ride moved')).not.toBeOnTheScreen();
+
+  await act(async () => devSettings.setState({isOffline: false}));
+  await waitFor(() => expect(deleteNotice).toHaveBeenCalled());
+});
