@@ -12,6 +12,6 @@ async def insert_owner_messages(database_url, group_id, message_count):
     """Insert messages by the group's owner, and return the id of the middle one."""
     connection = await asyncpg.connect(database_url)
     rows = await connection.fetch(INSERT_OWNER_MESSAGES, group_id, message_count)
-    await connection.execute("ANALYZE")
+    await connection.execute("ANALYZE chat_messages")
     await connection.close()
     return int(rows[message_count // 2]["id"])
