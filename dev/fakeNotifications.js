@@ -1,6 +1,7 @@
 import {devSettings} from './devSettings';
 
 let scheduledReminders = [];
+let scheduledTimerAlerts = [];
 let hasUnhandledPress = false;
 let pressListener = null;
 
@@ -21,8 +22,14 @@ export function listScheduledReminders() {
   return scheduledReminders;
 }
 
+export function listScheduledTimerAlerts() {
+  return scheduledTimerAlerts;
+}
+
 export const fakeNotifications = {
   getPermission: async () => devSettings.getState().notificationPermission,
+  getTimerAlertPermission: async () => devSettings.getState().notificationPermission,
+
   async requestPermission() {
     if (devSettings.getState().notificationPermission === 'undetermined') {
       devSettings.setState({notificationPermission: 'granted'});
@@ -31,7 +38,12 @@ export const fakeNotifications = {
   async replaceReminders(reminders) {
     scheduledReminders = reminders;
   },
+  async replaceTimerAlerts(alerts) {
+    scheduledTimerAlerts = alerts;
+  },
+
   async cancelAll() {
+    scheduledTimerAlerts = [];
     scheduledReminders = [];
   },
   subscribeToPress(listener) {

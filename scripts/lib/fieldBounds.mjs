@@ -25,10 +25,13 @@ function mapNonEmptyValues(object, mapValue) {
   );
 }
 
-/** Returns `{SchemaName: {field: {min?, max?, isInteger?, maxLength?, values?}}}`. */
+/** Returns `{SchemaName: {field: {min?, max?, isInteger?, maxLength?, values?, maxItems?}}}`. */
 export function extractFieldBounds(openApiDocument) {
   const {schemas} = openApiDocument.components;
   return mapNonEmptyValues(schemas, ({properties = {}}) =>
-    mapNonEmptyValues(properties, field => getBounds(resolveValueSchema(field, schemas))),
+    mapNonEmptyValues(properties, field => ({
+      ...getBounds(resolveValueSchema(field, schemas)),
+      maxItems: field.maxItems,
+    })),
   );
 }

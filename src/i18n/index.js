@@ -12,6 +12,7 @@ import groups from './en/groups.json';
 import profile from './en/profile.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
+import strength from './en/strength.json';
 import today from './en/today.json';
 import training from './en/training.json';
 
@@ -28,6 +29,7 @@ const en = {
   profile,
   rides,
   settings,
+  strength,
   today,
   training,
 };

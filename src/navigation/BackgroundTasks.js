@@ -5,6 +5,8 @@ import {useGroupRideReconciliation} from '../data/hooks/groups/useGroupRideRecon
 import {useReadReceiptDelivery} from '../data/hooks/groups/useReadReceiptDelivery';
 import {useStatusSharing} from '../data/hooks/groups/useStatusSharing';
 import {useDerivedRecordRefresh} from '../data/hooks/readiness/useDerivedRecordRefresh';
+import {useProgressMigration} from '../data/hooks/training/useProgressMigration';
+import {useWorkoutTimers} from '../data/hooks/training/useWorkoutTimers';
 import {useDeepLinks} from './useDeepLinks';
 import {useReminderPresses} from './useReminderPresses';
 
@@ -16,8 +18,10 @@ export function BackgroundTasks() {
   useGroupRideReconciliation();
   useImports();
   useReadReceiptDelivery();
+  useProgressMigration();
   useReminderPresses();
   useReminderScheduling();
   useStatusSharing();
+  useWorkoutTimers();
   return null;
 }

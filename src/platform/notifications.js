@@ -1,12 +1,16 @@
 import {t} from 'i18next';
 import notifee, {
   AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
 
 const CHANNEL_ID = 'reminders';
+const TIMER_CHANNEL_ID = 'timers';
+const TIMER_ID_PREFIX = 'timer:';
 const PERMISSIONS = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
   [AuthorizationStatus.DENIED]: 'denied',
@@ -18,6 +22,8 @@ let lastOperation = Promise.resolve();
 let initialPressCheck;
 let hasUnhandledPress = false;
 let pressListener = null;
+
+const isTimerId = id => id.startsWith(TIMER_ID_PREFIX);
 
 /** Runs operations in order, so that a cancellation also covers a replacement in progress. */
 function enqueueOperation(operation) {
@@ -44,7 +50,8 @@ function scheduleReminder({id, slot, timestampMs}) {
 }
 
 async function replaceReminders(reminders) {
-  await notifee.cancelTriggerNotifications();
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(pendingIds.filter(id => !isTimerId(id)));
   await notifee.createChannel({
     id: CHANNEL_ID,
     name: t('settings:reminders.channelName'),
@@ -58,6 +65,53 @@ async function replaceReminders(reminders) {
   }
 }
 
+function scheduleTimerAlert({phase, timestampMs}) {
+  return notifee.createTriggerNotification(
+    {
+      id: TIMER_ID_PREFIX + timestampMs,
+      title: t(`training:alerts.${phase}.title`),
+      body: t(`training:alerts.${phase}.body`),
+      android: {
+        channelId: TIMER_CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default'},
+      },
+      ios: {sound: 'default'},
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: timestampMs,
+      // Without the permission for exact alarms, the library falls back to an inexact one.
+      alarmManager: {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE},
+    },
+  );
+}
+
+async function replaceTimerAlerts(alerts) {
+  const displayedIds = (await notifee.getDisplayedNotifications()).map(
+    ({notification}) => notification.id,
+  );
+  const ids = [...displayedIds, ...(await notifee.getTriggerNotificationIds())];
+  await notifee.cancelAllNotifications(ids.filter(isTimerId));
+  await notifee.createChannel({
+    id: TIMER_CHANNEL_ID,
+    name: t('training:alerts.channelName'),
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  for (const alert of alerts) {
+    if (alert.timestampMs > Date.now()) {
+      await scheduleTimerAlert(alert);
+    }
+  }
+}
+
+async function getChannelPermission(channelId) {
+  const {authorizationStatus} = await notifee.getNotificationSettings();
+  const isBlocked = await notifee.isChannelBlocked(channelId);
+  return isBlocked ? 'denied' : PERMISSIONS[authorizationStatus];
+}
+
 function deliverPress() {
   if (hasUnhandledPress && pressListener) {
     hasUnhandledPress = false;
@@ -65,15 +119,16 @@ function deliverPress() {
   }
 }
 
-async function handleEvent({type}) {
-  if (type === EventType.PRESS) {
+async function handleEvent({type, detail}) {
+  if (type === EventType.PRESS && !isTimerId(detail.notification.id)) {
     hasUnhandledPress = true;
     deliverPress();
   }
 }
 
 async function checkInitialPress() {
-  if (await notifee.getInitialNotification()) {
+  const initialPress = await notifee.getInitialNotification();
+  if (initialPress && !isTimerId(initialPress.notification.id)) {
     hasUnhandledPress = true;
   }
 }
@@ -82,20 +137,30 @@ async function checkInitialPress() {
 notifee.onBackgroundEvent(handleEvent);
 
 export const notifications = {
-  async getPermission() {
-    const {authorizationStatus} = await notifee.getNotificationSettings();
-    const isBlocked = await notifee.isChannelBlocked(CHANNEL_ID);
-    return isBlocked ? 'denied' : PERMISSIONS[authorizationStatus];
+  getPermission: () => getChannelPermission(CHANNEL_ID),
+
+  /** Like getPermission, with 'inexact' if Android allows the alerts but may delay them. */
+  async getTimerAlertPermission() {
+    const permission = await getChannelPermission(TIMER_CHANNEL_ID);
+    const {android} = await notifee.getNotificationSettings();
+    const isInexact = android.alarm === AndroidNotificationSetting.DISABLED;
+    return permission === 'granted' && isInexact ? 'inexact' : permission;
   },
+
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
   requestPermission: () => notifee.requestPermission(),
 
   /** Schedules `reminders` ({id, slot, timestampMs}) instead of those that are pending. */
   replaceReminders: reminders => enqueueOperation(() => replaceReminders(reminders)),
 
-  /** Removes pending and displayed reminders. */
+  /** Schedules `alerts` ({phase, timestampMs}) instead of those that are pending or displayed. */
+  replaceTimerAlerts: alerts => enqueueOperation(() => replaceTimerAlerts(alerts)),
+
+  /** Removes pending and displayed reminders and timer alerts. */
   cancelAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),
 
+  /** Reports presses on reminders. A press on a timer alert only opens the app. */
   subscribeToPress(listener) {
     pressListener = listener;
     const unsubscribe = notifee.onForegroundEvent(handleEvent);

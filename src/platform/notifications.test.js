@@ -19,12 +19,17 @@ const PRESS_EVENT = {type: 1, detail: {notification: {id: '2100-01-01:morning'}}
 const DELIVERED_EVENT = {...PRESS_EVENT, type: 3};
 const MORNING_REMINDER = {id: '2100-01-01:morning', slot: 'morning', timestampMs: 4102470000000};
 const EVENING_REMINDER = {id: '2100-01-01:evening', slot: 'evening', timestampMs: 4102516800000};
+const REST_ALERT = {phase: 'rest', timestampMs: 4102480000000};
 
 let notifications;
 let pendingTriggers;
 let sendBackgroundEvent;
 
 const listPendingIds = () => pendingTriggers.map(({notification}) => notification.id);
+
+async function cancelTriggers(ids) {
+  pendingTriggers = pendingTriggers.filter(({notification}) => !ids.includes(notification.id));
+}
 
 async function subscribeListener() {
   const listener = jest.fn();
@@ -40,7 +45,10 @@ beforeEach(() => {
     createChannel: async () => {},
     createTriggerNotification: async (notification, trigger) =>
       pendingTriggers.push({notification, trigger}),
-    cancelTriggerNotifications: async () => pendingTriggers.splice(0),
+    getTriggerNotificationIds: async () => listPendingIds(),
+    getDisplayedNotifications: async () => [],
+    cancelTriggerNotificationsWithIds: cancelTriggers,
+    cancelAllNotificationsWithIds: cancelTriggers,
     cancelAllNotifications: async () => pendingTriggers.splice(0),
     getInitialNotification: async () => null,
     isChannelBlocked: async () => false,
@@ -122,4 +130,49 @@ test('the launch notification reaches only the first subscription', async () => 
 
   expect(first.listener).toHaveBeenCalledTimes(1);
   expect(second.listener).not.toHaveBeenCalled();
+});
+
+describe('a timer alert', () => {
+  test('becomes an exact alarm', async () => {
+    await notifications.replaceTimerAlerts([REST_ALERT]);
+
+    expect(pendingTriggers).toMatchObject([
+      {
+        notification: {title: 'Rest is over'},
+        trigger: {timestamp: 4102480000000, alarmManager: {type: 3}},
+      },
+    ]);
+  });
+
+  test('survives a replacement of the reminders', async () => {
+    notifications.replaceTimerAlerts([REST_ALERT]);
+    await notifications.replaceReminders([]);
+
+    expect(listPendingIds()).toEqual(['timer:4102480000000']);
+  });
+
+  test('is cancelled without the reminders', async () => {
+    notifications.replaceReminders([MORNING_REMINDER]);
+    notifications.replaceTimerAlerts([REST_ALERT]);
+    await notifications.replaceTimerAlerts([]);
+
+    expect(listPendingIds()).toEqual(['2100-01-01:morning']);
+  });
+
+  test('is not reported as a press on a reminder', async () => {
+    const {listener} = await subscribeListener();
+    await sendBackgroundEvent({type: 1, detail: {notification: {id: 'timer:4102480000000'}}});
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('is inexact only on Android without the alarm permission', async () => {
+    mockNativeModule.getNotificationSettings = async () => ({
+      authorizationStatus: 1,
+      android: {alarm: 0},
+    });
+    const expected = {android: 'inexact', ios: 'granted'}[require('react-native').Platform.OS];
+
+    expect(await notifications.getTimerAlertPermission()).toBe(expected);
+  });
 });

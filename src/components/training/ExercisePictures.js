@@ -41,11 +41,11 @@ export function ExercisePictures({exerciseId}) {
   );
 }
 
-export function ExerciseThumbnail({exerciseId}) {
+export function ExerciseThumbnail({exerciseId, size = 76}) {
   const {t} = useTranslation('training');
   const styles = useStyles();
   return (
-    <View style={styles.thumbnail}>
+    <View style={[styles.thumbnail, {width: size, height: size}]}>
       <Image
         accessible
         aria-label={t('exercise.picture', {name: getExerciseName(exerciseId)})}
@@ -62,8 +62,6 @@ const useStyles = createStyleHook(({colors}) => ({
   container: {flex: 1},
   frames: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'space-evenly'},
   thumbnail: {
-    width: 76,
-    height: 76,
     padding: SPACING.xs,
     borderRadius: RADII.row,
     borderWidth: 1,

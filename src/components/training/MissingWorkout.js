@@ -4,7 +4,7 @@ import {EmptyState} from '../EmptyState';
 import {Screen} from '../Screen';
 import {StackHeader} from '../ScreenHeader';
 
-/** Shown when a plan from another phone replaces the workout that is open. */
+/** Shown when another phone deletes or replans the workout that is open. */
 export function MissingWorkout({onBack}) {
   const {t} = useTranslation('training');
   return (

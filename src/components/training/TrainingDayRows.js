@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getRideDurationMin} from '../../domain/rides/rides';
+import {isPerformed} from '../../domain/training/performedWorkouts';
 import {isRace} from '../../domain/training/trainingDays';
 import {getWorkoutDurationMin} from '../../domain/training/workouts';
 import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
@@ -17,20 +18,24 @@ import {Column} from '../Stack';
 import {StatusChip} from '../StatusChip';
 import {Text} from '../Text';
 import {TaperChip} from './SessionChips';
-import {getRestAdvice, getWorkoutTitle} from './trainingText';
+import {getRestAdvice, getWorkoutKindName, getWorkoutTitle} from './trainingText';
 import {WORKOUT_COLORS} from './workoutAppearance';
 
-/** The workout, rides or rest of one day of domain/training/trainingDays.js. */
+/** The workouts, rides or rest of one day of domain/training/trainingDays.js. */
 export function TrainingDayRows({day, today}) {
-  const {date, session, workout, rides} = day;
+  const {date, session, sessionWorkout, workouts, rides} = day;
   const rowProps = {date, isToday: date === today, trailing: session?.taper ? <TaperChip /> : null};
   return (
     <Column role="listitem" gap="sm">
-      {workout ? <WorkoutDayRow workout={workout} isPast={date < today} {...rowProps} /> : null}
+      {workouts.map(workout => (
+        <WorkoutDayRow key={workout.id} workout={workout} isPast={date < today} {...rowProps} />
+      ))}
       {rides.map(ride => (
         <RideDayRow key={ride.id} ride={ride} {...rowProps} />
       ))}
-      {!workout && rides.length === 0 ? <RestDayRow session={session} {...rowProps} /> : null}
+      {workouts.length + rides.length === 0 ? (
+        <RestDayRow session={session} movedWorkout={sessionWorkout} {...rowProps} />
+      ) : null}
     </Column>
   );
 }
@@ -47,9 +52,15 @@ function DoneMark() {
 function WorkoutDayRow({workout, isPast, trailing, ...rowProps}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const {date, kind, focus, status, volumeReductionPct, isLighter} = workout;
+  const {id, kind, focus, status, volumeReductionPct, isLighter} = workout;
+  const pastTrailing = isPerformed(workout) ? (
+    <DoneMark />
+  ) : (
+    <StatusChip label={t('status.missed')} color="warning" />
+  );
   const trailingByStatus = {
-    planned: isPast ? <StatusChip label={t('status.missed')} color="warning" /> : trailing,
+    planned: isPast ? pastTrailing : trailing,
+    started: isPast ? pastTrailing : <StatusChip label={t('status.started')} color="accentText" />,
     done: <DoneMark />,
     skipped: <StatusChip label={t('status.skipped')} />,
   };
@@ -59,12 +70,12 @@ function WorkoutDayRow({workout, isPast, trailing, ...rowProps}) {
       color={status === 'skipped' ? 'decorativeText' : WORKOUT_COLORS[kind]}
       title={getWorkoutTitle(workout)}
       subtitle={joinDetails(
-        isLighter ? t('status.lighter') : focus && t(`kind.${kind}`),
+        isLighter ? t('status.lighter') : focus && getWorkoutKindName(workout),
         formatDuration(getWorkoutDurationMin(workout)),
         volumeReductionPct && t('volumeReduction', {percent: volumeReductionPct}),
       )}
       trailing={trailingByStatus[status]}
-      onPress={() => navigation.navigate('Workout', {date})}
+      onPress={() => navigation.navigate('Workout', {workoutId: id})}
     />
   );
 }
@@ -89,7 +100,7 @@ function RideDayRow({ride, trailing, ...rowProps}) {
   );
 }
 
-function RestDayRow({session, ...rowProps}) {
+function RestDayRow({session, movedWorkout, ...rowProps}) {
   const {t} = useTranslation('training');
   const [isAdviceOpen, setIsAdviceOpen] = useState(false);
   const restProps = {
@@ -98,7 +109,13 @@ function RestDayRow({session, ...rowProps}) {
     leading: <Icon icon={Moon} color="secondaryText" size={18} />,
   };
   if (session?.kind !== 'rest') {
-    return <DatedRow {...restProps} title={t('rest.freeTitle')} subtitle={t('rest.freeHint')} />;
+    const subtitle = movedWorkout
+      ? t('rest.movedHint', {
+          title: getWorkoutTitle(movedWorkout),
+          day: formatDate(movedWorkout.date, 'weekday'),
+        })
+      : t('rest.freeHint');
+    return <DatedRow {...restProps} title={t('rest.freeTitle')} subtitle={subtitle} />;
   }
   return (
     <>

@@ -4,8 +4,15 @@ import {formatDate, formatDuration} from '../../i18n/format';
 
 const MAX_PLAIN_SECONDS = 119;
 
-export function getWorkoutTitle({focus, kind}) {
-  return t(focus ? `training:focus.${focus}` : `training:kind.${kind}`);
+/** The last key covers a kind that a newer release added. */
+export function getWorkoutKindName({kind}) {
+  return t([`training:kind.${kind}`, 'training:workout.unknownTitle']);
+}
+
+export function getWorkoutTitle(workout) {
+  return t([`training:focus.${workout.focus}`, `training:activity.${workout.activity}`], {
+    defaultValue: getWorkoutKindName(workout),
+  });
 }
 
 export function getExerciseName(exerciseId) {

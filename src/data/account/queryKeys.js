@@ -9,7 +9,8 @@ export const QUERY_KEYS = {
   offers: ['offers'],
   pendingReceipt: ['pendingReceipt'],
   reminderSettings: ['reminderSettings'],
-  workoutProgress: date => ['workoutProgress', date],
+  timerAlertPermission: ['timerAlertPermission'],
+  workoutClock: ['workoutClock'],
 
   allConnections: ['connections'],
   connection: provider => ['connections', provider],

@@ -26,13 +26,6 @@ export function getShareableBand({snapshot, today, slot}) {
   return score?.band ?? null;
 }
 
-export function findLastWorkoutDate(sessions, today) {
-  const dates = sessions
-    .filter(({status, kind, date}) => status === 'done' && kind !== 'rest' && date <= today)
-    .map(({date}) => date);
-  return dates.sort().at(-1) ?? null;
-}
-
 /** Returns the `status:update` payload that brings `sharedStatus` up to `status`, or null. */
 export function buildStatusUpdate({status, sharedStatus, profile, now}) {
   const {updatedAt} = sharedStatus;

@@ -26,9 +26,9 @@ export function getSetLength({reps, seconds}) {
   return reps ?? seconds;
 }
 
-/** Lists the catalog entries that can replace `exercises[index]`, the most similar first. */
-export function listSimilarEntries({exercises, index, equipment}) {
-  const original = getCatalogEntry(exercises[index].exerciseId);
+/** Lists the catalog entries that can replace `exerciseId` among `exercises`, closest first. */
+export function listSimilarEntries({exercises, exerciseId, equipment}) {
+  const original = getCatalogEntry(exerciseId);
   const getDistance = entry =>
     Math.abs(entry.difficulty - original.difficulty) +
     (entry.measure === original.measure ? 0 : 3) +

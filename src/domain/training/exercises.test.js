@@ -8,7 +8,7 @@ describe('listSimilarEntries', () => {
     listIds(
       listSimilarEntries({
         exercises: exerciseIds.map(exerciseId => ({exerciseId})),
-        index: 0,
+        exerciseId: exerciseIds[0],
         equipment,
       }),
     );

@@ -1,24 +1,81 @@
-// A `workouts` record is training that the rider started or did. One that performs a planned
-// session has that session's date in its id, so two phones that both mark it done share one record.
-import {getWorkoutDurationMin, isWorkout} from './workouts';
+// A `workouts` record is training that the rider started or did, and each of its sets is a
+// `workoutSets` record. One that performs a planned session has that session's date in its id, so
+// two phones that both mark it done share one record.
+import {addDays, toLocalDate} from '../dates';
+import {addExerciseKeys} from './exerciseEdits';
+import {getRecoveryWorkout, getWorkoutDurationMin, isWorkout} from './workouts';
 
 const SESSION_ID_PREFIX = 'session:';
+const RESUME_WINDOW_MS = 6 * 3_600_000;
 
 export function getSessionWorkoutId(sessionDate) {
   return SESSION_ID_PREFIX + sessionDate;
 }
 
+/** Returns the session that `workoutId` performs, or undefined for the rider's own workout. */
+export function findSession(snapshot, workoutId) {
+  return workoutId.startsWith(SESSION_ID_PREFIX)
+    ? snapshot.listOnDate('sessions', workoutId.slice(SESSION_ID_PREFIX.length))[0]
+    : undefined;
+}
+
 /** Format 1 has no `workouts`: it marks the session itself as done. */
-function listDoneSessions(snapshot, startDate, endDate) {
-  return snapshot
-    .listBetween('sessions', startDate, endDate)
-    .filter(session => session.status === 'done' && isWorkout(session))
-    .map(session => ({
-      ...session,
-      id: getSessionWorkoutId(session.date),
-      durationMin: getWorkoutDurationMin(session),
-    }))
-    .filter(({id}) => !snapshot.getRecord('workouts', id));
+const isDoneSession = session => session.status === 'done' && isWorkout(session);
+
+function toSessionWorkout(session) {
+  const workout = session.isReplaced ? getRecoveryWorkout(session) : session;
+  return {
+    ...workout,
+    id: getSessionWorkoutId(session.date),
+    exercises: addExerciseKeys(workout.exercises),
+    durationMin: isDoneSession(session) ? getWorkoutDurationMin(workout) : undefined,
+    performedSets: [],
+  };
+}
+
+/**
+ * Returns the performed workout, else the planned one, else undefined. Both have `performedSets`,
+ * a `key` on each exercise, and a `status` of 'planned', 'skipped', 'started' or 'done'.
+ */
+export function getWorkout(snapshot, workoutId) {
+  const record = snapshot.getRecord('workouts', workoutId);
+  const session = findSession(snapshot, workoutId);
+  if (!record) {
+    return isWorkout(session) ? toSessionWorkout(session) : undefined;
+  }
+  const performedSets = snapshot
+    .listOnDate('workoutSets', record.date)
+    .filter(set => set.workoutId === workoutId)
+    .sort((first, second) => first.number - second.number);
+  return {...record, performedSets, completedSetCount: session?.completedSetCount};
+}
+
+/** A workout has a duration from its first set on. */
+export function isPerformed(workout) {
+  return workout.durationMin !== undefined;
+}
+
+/** A started workout can be resumed on its day, and past midnight for six hours from its start. */
+export function isUnderWay({status, date, startedAt}, now) {
+  return (
+    status === 'started' &&
+    (date === toLocalDate(now) || now - Date.parse(startedAt) < RESUME_WINDOW_MS)
+  );
+}
+
+export function findWorkoutUnderWay(snapshot, now) {
+  const today = toLocalDate(now);
+  const record = snapshot
+    .listBetween('workouts', addDays(today, -1), today)
+    .filter(workout => isUnderWay(workout, now))
+    .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt))
+    .at(-1);
+  return record && getWorkout(snapshot, record.id);
+}
+
+/** Returns `workout` as done if the rider logged sets and can no longer resume it. */
+export function applyResumeTimeout(workout, now) {
+  return isPerformed(workout) && !isUnderWay(workout, now) ? {...workout, status: 'done'} : workout;
 }
 
 /**
@@ -26,8 +83,22 @@ function listDoneSessions(snapshot, startDate, endDate) {
  * activity?, effort?}`. An unfinished workout counts from its first set, with its minutes so far.
  */
 export function listPerformedWorkouts(snapshot, startDate, endDate) {
+  const sessionWorkouts = snapshot
+    .listBetween('sessions', startDate, endDate)
+    .filter(isDoneSession)
+    .map(toSessionWorkout)
+    .filter(({id}) => !snapshot.getRecord('workouts', id));
   return [
-    ...snapshot.listBetween('workouts', startDate, endDate).filter(workout => workout.durationMin),
-    ...listDoneSessions(snapshot, startDate, endDate),
+    ...snapshot.listBetween('workouts', startDate, endDate).filter(isPerformed),
+    ...sessionWorkouts,
   ].sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+}
+
+/** Returns the date of the latest performed workout up to `today`, or null. */
+export function findLastWorkoutDate({workouts, sessions, today}) {
+  const dates = [
+    workouts.findLast(workout => isPerformed(workout) && workout.date <= today),
+    sessions.findLast(session => isDoneSession(session) && session.date <= today),
+  ].flatMap(record => record?.date ?? []);
+  return dates.sort().at(-1) ?? null;
 }

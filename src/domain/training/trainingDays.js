@@ -1,8 +1,9 @@
 import {addDays, getWeekStart, listDates} from '../dates';
-import {getRideDurationMin, isRideCounted} from '../rides/rides';
+import {getRideDate, getRideDurationMin, isRideCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 import {sumValues} from '../statistics';
-import {getWorkoutDurationMin, isWorkout} from './workouts';
+import {getSessionWorkoutId, getWorkout, isPerformed} from './performedWorkouts';
+import {getWorkoutDurationMin} from './workouts';
 
 const COUNTDOWN_DAY_COUNT = 365;
 
@@ -13,14 +14,26 @@ export function listCountedRides(snapshot, startDate, endDate) {
 }
 
 /**
- * Returns `{date, session, rides, workout}`. A ride added after the plan was generated displaces
- * that day's workout, unless the workout is done.
+ * Returns `{date, session, rides, sessionWorkout, workouts, workout}`.
+ *
+ * - `sessionWorkout` is the session's workout, which may have been performed on another day.
+ * - `workouts` take place on `date`. A ride displaces a planned one, never one that is started.
+ * - `workout` is the one of them that stands for the day. Training logged by duration is never it.
  */
 export function getTrainingDay(snapshot, date) {
   const session = snapshot.getRecord('sessions', date);
   const rides = listCountedRides(snapshot, date, date);
-  const hasWorkout = isWorkout(session) && (rides.length === 0 || session.status === 'done');
-  return {date, session, rides, workout: hasWorkout ? session : undefined};
+  const sessionWorkout = getWorkout(snapshot, getSessionWorkoutId(date));
+  const isDisplaced = rides.length > 0 && ['planned', 'skipped'].includes(sessionWorkout?.status);
+  const workouts = [
+    ...(sessionWorkout?.date === date && !isDisplaced ? [sessionWorkout] : []),
+    ...snapshot
+      .listOnDate('workouts', date)
+      .filter(({id}) => id !== sessionWorkout?.id)
+      .map(({id}) => getWorkout(snapshot, id)),
+  ];
+  const workout = workouts.find(({exercises}) => exercises.length > 0);
+  return {date, session, rides, sessionWorkout, workouts, workout};
 }
 
 export function listTrainingDays(snapshot, startDate, endDate) {
@@ -38,14 +51,17 @@ function sumDurationsMin(workouts, rides) {
 }
 
 /** Returns the minutes of riding and training on a day, planned or done. */
-export function getDayDurationMin({workout, rides}) {
-  return sumDurationsMin(workout && workout.status !== 'skipped' ? [workout] : [], rides);
+export function getDayDurationMin({workouts, rides}) {
+  return sumDurationsMin(
+    workouts.filter(workout => workout.status !== 'skipped'),
+    rides,
+  );
 }
 
 /** `rideCount` and `durationMin` cover only what was completed. */
 export function summarizeDays(days) {
-  const workouts = days.map(day => day.workout).filter(Boolean);
-  const doneWorkouts = workouts.filter(workout => workout.status === 'done');
+  const workouts = days.flatMap(day => day.workouts);
+  const doneWorkouts = workouts.filter(isPerformed);
   const rides = days.flatMap(day => day.rides).filter(ride => ride.status === 'completed');
   return {
     workoutCount: workouts.length,
@@ -55,17 +71,27 @@ export function summarizeDays(days) {
   };
 }
 
-/** Lists the Monday of every week with a session before `today`, the latest first. */
-export function listPastWeekStarts(sessions, today) {
+/** `dates` are ascending. */
+function listWeekStarts(dates, today) {
   const weekStarts = [];
   let nextWeekStart = '';
-  sessions.forEach(({date}) => {
-    if (date >= nextWeekStart && date < today) {
+  dates.forEach(date => {
+    if (date >= nextWeekStart && date <= today) {
       weekStarts.push(getWeekStart(date));
       nextWeekStart = addDays(weekStarts.at(-1), 7);
     }
   });
-  return weekStarts.reverse();
+  return weekStarts;
+}
+
+/** Lists the Monday of every week up to `today` with a session, workout or ride, latest first. */
+export function listTrainingWeekStarts(snapshot, today) {
+  const weekStarts = [
+    snapshot.listAll('sessions').map(session => session.date),
+    snapshot.listAll('workouts').map(workout => workout.date),
+    snapshot.listAll('rides').filter(isRideCounted).map(getRideDate),
+  ].flatMap(dates => listWeekStarts(dates, today));
+  return [...new Set(weekStarts)].sort().reverse();
 }
 
 /** Lists the days of the week from `weekStart`, up to `today`. */

@@ -4,8 +4,8 @@ import {createSnapshot} from '../records/recordSnapshot';
 import {
   findNextRace,
   getTrainingDay,
-  listPastWeekStarts,
   listTrainingDays,
+  listTrainingWeekStarts,
   summarizeDays,
 } from './trainingDays';
 
@@ -45,7 +45,11 @@ it('sums the duration of completed workouts and rides only', () => {
   });
 });
 
-it('lists past weeks that have a session, the latest first', () => {
-  const sessions = ['2027-05-04', '2027-05-09', '2027-06-14', '2027-06-21'].map(date => ({date}));
-  expect(listPastWeekStarts(sessions, '2027-06-15')).toEqual(['2027-06-14', '2027-05-03']);
+it('lists the weeks up to today that have a session or a workout, the latest first', () => {
+  const buildRecord = (collection, date) => ({collection, id: date, fields: {date}});
+  const snapshot = createSnapshot([
+    ...['2027-05-04', '2027-05-09', '2027-06-21'].map(date => buildRecord('sessions', date)),
+    buildRecord('workouts', '2027-06-14'),
+  ]);
+  expect(listTrainingWeekStarts(snapshot, '2027-06-14')).toEqual(['2027-06-14', '2027-05-03']);
 });

@@ -2,7 +2,7 @@ import {addDays} from '../dates';
 import {getProfile} from '../profile';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {getPlanRaceFields, getRaceChange, listRequestRides} from './planRaces';
-import {listTrainingDays} from './trainingDays';
+import {getTrainingDay, listTrainingDays} from './trainingDays';
 
 const PREVIOUS_DAY_COUNT = 3;
 // A plan has at most eight days.
@@ -31,13 +31,13 @@ function toRecordedDay({date, workout}) {
   return {date, kind: workout && workout.status !== 'skipped' ? workout.kind : 'rest'};
 }
 
-function isSessionKept({snapshot, date, today, isWorkoutStarted}) {
-  const status = snapshot.getRecord('sessions', date)?.status ?? 'planned';
-  return status !== 'planned' || (isWorkoutStarted && date === today);
+/** A day is kept once its workout is skipped, started or done, also if that was on another day. */
+function isDayKept({sessionWorkout, workout}) {
+  return [sessionWorkout, workout].some(candidate => candidate && candidate.status !== 'planned');
 }
 
-/** Returns the body of POST /ai/plan. `isWorkoutStarted` keeps today's workout. */
-export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
+/** Returns the body of POST /ai/plan. */
+export function buildPlanRequest({snapshot, today}) {
   const firstDate = addDays(today, -PREVIOUS_DAY_COUNT);
   return {
     startDate: today,
@@ -45,7 +45,7 @@ export function buildPlanRequest({snapshot, today, isWorkoutStarted}) {
     rides: listRequestRides(snapshot, today),
     previousDays: listTrainingDays(snapshot, firstDate, addDays(today, -1)).map(toRecordedDay),
     keptDays: listTrainingDays(snapshot, today, addDays(today, MAX_PLAN_DAY_OFFSET))
-      .filter(({date}) => isSessionKept({snapshot, date, today, isWorkoutStarted}))
+      .filter(isDayKept)
       .map(toRecordedDay),
   };
 }
@@ -65,9 +65,8 @@ function buildPlanFields({snapshot, request, response, now}) {
 }
 
 /** Returns the changes that replace the active plan and keep done, skipped and started sessions. */
-export function buildPlanChanges({snapshot, request, response, planId, isWorkoutStarted, now}) {
-  const isKept = date =>
-    isSessionKept({snapshot, date, today: request.startDate, isWorkoutStarted});
+export function buildPlanChanges({snapshot, request, response, planId, now}) {
+  const isKept = date => isDayKept(getTrainingDay(snapshot, date));
   const planFields = buildPlanFields({snapshot, request, response, now});
   const sessionsAfterEnd = snapshot.listBetween(
     'sessions',
@@ -87,6 +86,7 @@ export function buildPlanChanges({snapshot, request, response, planId, isWorkout
           planId,
           status: 'planned',
           isLighter: null,
+          isReplaced: null,
         }),
       ),
     ...sessionsAfterEnd
@@ -96,9 +96,9 @@ export function buildPlanChanges({snapshot, request, response, planId, isWorkout
 }
 
 function haveRidesChanged({snapshot, plan, today}) {
-  return listTrainingDays(snapshot, today, getPlanEndDate(plan)).some(({session, rides}) => {
-    const hasRide = rides.length > 0;
-    return session?.status === 'planned' && hasRide !== (session.kind === 'ride');
+  return listTrainingDays(snapshot, today, getPlanEndDate(plan)).some(day => {
+    const hasRide = day.rides.length > 0;
+    return day.session && !isDayKept(day) && hasRide !== (day.session.kind === 'ride');
   });
 }
 

@@ -4,6 +4,7 @@ import {
   buildPlan,
   buildRace,
   buildSession,
+  buildWorkout,
   getOffsetDate,
   REST_DAY,
 } from '../../../test/trainingRecords';
@@ -24,8 +25,7 @@ it('prefers the later of two active plans', () => {
 });
 
 describe('buildPlanRequest', () => {
-  const buildRequest = (records, options) =>
-    buildPlanRequest({snapshot: createRiderSnapshot(records), today, ...options});
+  const buildRequest = records => buildPlanRequest({snapshot: createRiderSnapshot(records), today});
 
   it('sends no value from Strava', () => {
     const stravaActivity = {avgHr: 150, durationMin: 133};
@@ -67,13 +67,13 @@ describe('buildPlanRequest', () => {
   });
 
   it('keeps a started workout', () => {
-    const {keptDays} = buildRequest([buildSession(0)], {isWorkoutStarted: true});
+    const {keptDays} = buildRequest([buildSession(0), buildWorkout(0, {status: 'started'})]);
     expect(keptDays).toEqual([{date: today, kind: 'strength'}]);
   });
 });
 
 describe('buildPlanChanges', () => {
-  function applyNewPlan(records, options) {
+  function applyNewPlan(records) {
     const snapshot = createRiderSnapshot(records);
     return snapshot.applyChanges(
       buildPlanChanges({
@@ -82,7 +82,6 @@ describe('buildPlanChanges', () => {
         response: {source: 'ai', sessions: [{...REST_DAY, date: today, taper: false}]},
         planId: 'plan-2',
         now: new Date(),
-        ...options,
       }),
     );
   }
@@ -118,7 +117,7 @@ describe('buildPlanChanges', () => {
   });
 
   it('keeps a workout that was started during the request', () => {
-    const snapshot = applyNewPlan([buildSession(0)], {isWorkoutStarted: true});
+    const snapshot = applyNewPlan([buildSession(0), buildWorkout(0, {status: 'started'})]);
     expect(snapshot.getRecord('sessions', today)).toMatchObject({
       kind: 'strength',
       planId: 'plan-1',

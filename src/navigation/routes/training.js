@@ -1,5 +1,9 @@
+import {ChooseExercisesScreen} from '../../screens/ExerciseLibrary/ChooseExercisesScreen';
 import {ExerciseLibraryScreen} from '../../screens/ExerciseLibrary/ExerciseLibraryScreen';
 import {GuidedWorkoutScreen} from '../../screens/GuidedWorkout/GuidedWorkoutScreen';
+import {LogTrainingScreen} from '../../screens/LogTraining/LogTrainingScreen';
+import {LiftScreen} from '../../screens/Strength/LiftScreen';
+import {StrengthScreen} from '../../screens/Strength/StrengthScreen';
 import {TrainingHistoryScreen} from '../../screens/TrainingHistory/TrainingHistoryScreen';
 import {WorkoutScreen} from '../../screens/Workout/WorkoutScreen';
 
@@ -8,4 +12,8 @@ export const TRAINING_ROUTES = [
   {name: 'GuidedWorkout', component: GuidedWorkoutScreen, isForm: true, isPaid: true},
   {name: 'ExerciseLibrary', component: ExerciseLibraryScreen},
   {name: 'TrainingHistory', component: TrainingHistoryScreen},
+  {name: 'ChooseExercises', component: ChooseExercisesScreen, isPaid: true},
+  {name: 'LogTraining', component: LogTrainingScreen, isForm: true, isPaid: true},
+  {name: 'Strength', component: StrengthScreen},
+  {name: 'Lift', component: LiftScreen},
 ];

@@ -1,112 +1,30 @@
-import {FlashList} from '@shopify/flash-list';
-import Search from 'lucide-react-native/icons/search';
+import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {ChipGroup} from '../../components/ChipGroup';
-import {EmptyState} from '../../components/EmptyState';
-import {InputBox} from '../../components/form/InputBox';
-import {Screen} from '../../components/Screen';
+import {IconButton} from '../../components/IconButton';
 import {StackHeader} from '../../components/ScreenHeader';
 import {ExerciseSheet} from '../../components/training/ExerciseSheet';
-import {getExerciseName} from '../../components/training/trainingText';
-import {useRiderProfile} from '../../data/hooks/useRiderProfile';
-import {EXERCISE_CATEGORIES, hasEquipmentFor, searchCatalog} from '../../domain/training/exercises';
-import {SPACING} from '../../theme';
-import {ExerciseTile, TILE_MARGIN} from './ExerciseTile';
-
-const MAX_QUERY_LENGTH = 100;
+import {ExerciseBrowser} from './ExerciseBrowser';
 
 export function ExerciseLibraryScreen({navigation}) {
   const {t} = useTranslation('training');
-  const profile = useRiderProfile();
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState('all');
   const [openExerciseId, setOpenExerciseId] = useState(null);
 
-  const filterOptions = [
-    {value: 'all', label: t('library.all'), isIncluded: () => true},
-    {
-      value: 'available',
-      label: t('library.available'),
-      isIncluded: entry => hasEquipmentFor(entry, profile.equipment),
-    },
-    ...EXERCISE_CATEGORIES.map(category => ({
-      value: category,
-      label: t(`category.${category}`),
-      isIncluded: entry => entry.category === category,
-    })),
-  ];
-  const entries = searchCatalog(query, ({id, category, equipment}) =>
-    [getExerciseName(id), t(`category.${category}`), t(`equipment.${equipment}`)].join('|'),
-  ).filter(filterOptions.find(option => option.value === filter).isIncluded);
-
-  const handleClear = () => {
-    setQuery('');
-    setFilter('all');
-  };
-
   const header = (
-    <>
-      <StackHeader title={t('library.title')} onBack={navigation.goBack} />
-      <InputBox
-        icon={Search}
-        label={t('library.search')}
-        placeholder={t('library.search')}
-        value={query}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        enterKeyHint="search"
-        onChangeText={setQuery}
+    <StackHeader title={t('library.title')} onBack={navigation.goBack}>
+      <IconButton
+        icon={Plus}
+        label={t('own.title')}
+        onPress={() => navigation.navigate('ChooseExercises')}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filters}
-        contentContainerStyle={styles.filterContent}>
-        <ChipGroup
-          label={t('library.filter')}
-          options={filterOptions}
-          value={filter}
-          onChange={setFilter}
-        />
-      </ScrollView>
-    </>
+    </StackHeader>
   );
-  const emptyState = (
-    <EmptyState icon={Search} title={t('library.emptyTitle')} message={t('library.emptyMessage')}>
-      <Button variant="link" label={t('library.clear')} onPress={handleClear} />
-    </EmptyState>
-  );
-
   return (
-    <Screen isScrollable={false} header={header}>
-      <FlashList
-        key={`${filter}:${query}`}
-        data={entries}
-        numColumns={2}
-        keyExtractor={entry => entry.id}
-        renderItem={({item}) => (
-          <ExerciseTile entry={item} onPress={() => setOpenExerciseId(item.id)} />
-        )}
-        ListEmptyComponent={emptyState}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.grid}
-      />
+    <>
+      <ExerciseBrowser header={header} onPressExercise={setOpenExerciseId} />
       {openExerciseId ? (
         <ExerciseSheet exerciseId={openExerciseId} onClose={() => setOpenExerciseId(null)} />
       ) : null}
-    </Screen>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {marginHorizontal: -SPACING.lg},
-  filterContent: {paddingHorizontal: SPACING.lg},
-  grid: {paddingHorizontal: SPACING.lg - TILE_MARGIN, paddingBottom: SPACING.xl},
-});

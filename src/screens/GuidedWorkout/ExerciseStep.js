@@ -1,31 +1,49 @@
+import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
-import {Column, Row} from '../../components/Stack';
+import {Column} from '../../components/Stack';
 import {StepIndicator} from '../../components/StepIndicator';
+import {SetFields} from '../../components/strength/SetFields';
 import {Text} from '../../components/Text';
 import {ExercisePictures} from '../../components/training/ExercisePictures';
-import {
-  formatVolume,
-  getExerciseName,
-  getWorkoutTitle,
-} from '../../components/training/trainingText';
-import {getSetNumber} from '../../domain/training/workoutProgress';
-import {getExerciseBlock} from '../../domain/training/workouts';
-import {formatDigitalDuration, joinDetails} from '../../i18n/format';
+import {getWorkoutTitle} from '../../components/training/trainingText';
+import {isLift} from '../../domain/strength/attempts';
+import {findPreviousStep} from '../../domain/training/setChanges';
+import {formatDigitalDuration} from '../../i18n/format';
 import {SPACING} from '../../theme';
-import {SetStats} from './SetStats';
+import {ExerciseDetails} from './ExerciseDetails';
 import {StepControls} from './StepControls';
+import {StepHint} from './StepHint';
+import {TimerAlertBanner} from './TimerAlertBanner';
 import {TimerPanel} from './TimerPanel';
 
-export function ExerciseStep({workout, exercises, progress, onAction, onClose}) {
+// These take the set as the rider entered it.
+const SET_ACTIONS = ['completeSet', 'startTimer'];
+
+export function ExerciseStep({
+  workout,
+  step,
+  clock,
+  units,
+  onAction,
+  onEditSet,
+  onHardChange,
+  onClose,
+}) {
   const {t} = useTranslation('training');
-  const {exerciseIndex, elapsedMs, timers, isPaused} = progress;
-  const exercise = exercises[exerciseIndex];
-  const setNumber = getSetNumber(progress, exercises);
-  const elapsedTime = formatDigitalDuration(Math.floor(elapsedMs / 1000));
+  const {exercises, exercise, set} = step;
+  const {control, handleSubmit} = useForm({values: set});
+  const loadKg = useWatch({control, name: 'loadKg'});
+  const [timer] = clock.timers;
+  const doneCount = exercise.performedSets.length;
+  const previousStep = findPreviousStep(workout);
+  const elapsedTime = formatDigitalDuration(Math.floor(clock.elapsedMs / 1000));
+
+  const handleAction = name =>
+    SET_ACTIONS.includes(name) ? handleSubmit(values => onAction(name, values))() : onAction(name);
 
   const header = (
     <>
@@ -40,28 +58,37 @@ export function ExerciseStep({workout, exercises, progress, onAction, onClose}) 
       </StackHeader>
       <StepIndicator
         stepCount={exercises.length}
-        progress={exerciseIndex + (setNumber - 1) / exercise.sets}
+        progress={exercises.indexOf(exercise) + doneCount / exercise.sets}
       />
     </>
   );
   const footer = (
     <>
       <Column style={styles.panel}>
-        {timers.length > 0 ? (
+        {timer ? (
           <TimerPanel
-            timer={timers[0]}
-            setLabel={t('guided.setPosition', {number: setNumber, count: exercise.sets})}
-            isPaused={isPaused}
+            timer={timer}
+            setLabel={t('guided.setPosition', {number: doneCount + 1, count: exercise.sets})}
+            isPaused={clock.isPaused}
+            ratedSet={
+              previousStep && isLift(workout, previousStep)
+                ? previousStep.performedSets.at(-1)
+                : undefined
+            }
             onAction={onAction}
+            onHardChange={onHardChange}
           />
         ) : (
-          <>
-            <SetStats exercise={exercise} setNumber={setNumber} />
-            <NextExercise exercise={exercises[exerciseIndex + 1]} />
-          </>
+          <SetFields control={control} exerciseId={exercise.exerciseId} units={units} />
         )}
       </Column>
-      <StepControls exercise={exercise} progress={progress} onAction={onAction} />
+      <StepHint step={step} loadKg={loadKg} units={units} />
+      <StepControls
+        isTimed={Boolean(set.seconds)}
+        timer={timer}
+        canUndo={Boolean(previousStep)}
+        onAction={handleAction}
+      />
     </>
   );
 
@@ -70,44 +97,21 @@ export function ExerciseStep({workout, exercises, progress, onAction, onClose}) 
       <HeroCard style={styles.pictures}>
         <ExercisePictures exerciseId={exercise.exerciseId} />
       </HeroCard>
-      <Column gap="xs" style={styles.description}>
-        <Text variant="overline" color="secondaryText">
-          {joinDetails(
-            t('guided.position', {number: exerciseIndex + 1, count: exercises.length}),
-            t(`block.${getExerciseBlock(exercise)}`),
-          )}
-        </Text>
-        <Text role="heading" variant="title">
-          {getExerciseName(exercise.exerciseId)}
-        </Text>
-        <Text color="secondaryText">{t(`exercises:${exercise.exerciseId}.cue`)}</Text>
-      </Column>
+      <ExerciseDetails
+        step={step}
+        units={units}
+        isResting={timer?.phase === 'rest'}
+        onEditSet={onEditSet}
+        onSwap={exerciseId => onAction('swapExercise', exerciseId)}
+      />
+      {timer ? <TimerAlertBanner /> : null}
     </Screen>
-  );
-}
-
-function NextExercise({exercise}) {
-  const {t} = useTranslation('training');
-  return (
-    <Row gap="md">
-      <Text variant="caption" color="secondaryText">
-        {t('guided.upNext')}
-      </Text>
-      <Column isFlexible>
-        <Text variant="label" align="right" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {exercise
-            ? joinDetails(getExerciseName(exercise.exerciseId), formatVolume(exercise))
-            : t('guided.finish')}
-        </Text>
-      </Column>
-    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   clock: {fontVariant: ['tabular-nums']},
-  pictures: {flexGrow: 10, minHeight: 140, padding: SPACING.md},
-  description: {flexGrow: 1, marginBottom: -SPACING.lg},
-  // One height for the timer and the set's figures, so the pictures keep their size.
-  panel: {minHeight: 100, justifyContent: 'space-between', paddingBottom: SPACING.xs},
+  pictures: {flexGrow: 1, minHeight: 132, padding: SPACING.md},
+  // One height for the timer and the set's fields, so the pictures keep their size.
+  panel: {minHeight: 78, justifyContent: 'center'},
 });

@@ -1,20 +1,22 @@
+import {useState} from 'react';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
+import {SetSheet} from '../../components/strength/SetSheet';
 import {useToast} from '../../components/Toast';
 import {MissingWorkout} from '../../components/training/MissingWorkout';
 import {useGuidedWorkout} from '../../data/hooks/training/useGuidedWorkout';
-import {useWorkout} from '../../data/hooks/training/useWorkout';
-import {isWorkoutFinished, undoStep} from '../../domain/training/workoutProgress';
+import {useCorrectSet, useWorkout} from '../../data/hooks/training/useWorkout';
+import {useUnits} from '../../data/hooks/useRiderProfile';
 import {ThemeScope} from '../../theme';
 import {ExerciseStep} from './ExerciseStep';
 import {WorkoutSummary} from './WorkoutSummary';
 
 export function GuidedWorkoutScreen({navigation, route}) {
-  const workout = useWorkout(route.params.date);
+  const workout = useWorkout(route.params.workoutId);
   return (
     <ThemeScope scheme="dark">
       {workout ? (
-        <GuidedWorkout key={workout.planId} workout={workout} onClose={navigation.goBack} />
+        <GuidedWorkout key={workout.id} workout={workout} onClose={navigation.goBack} />
       ) : (
         <MissingWorkout onBack={navigation.goBack} />
       )}
@@ -24,22 +26,39 @@ export function GuidedWorkoutScreen({navigation, route}) {
 
 function GuidedWorkout({workout, onClose}) {
   const toast = useToast();
-  const {exercises, progress, isLoading, dispatch, clearProgress} = useGuidedWorkout(workout);
-  const sharedProps = {workout, exercises, progress, onClose};
+  const units = useUnits();
+  const correctSet = useCorrectSet(workout.id);
+  const {step, clock, isLoading, actions} = useGuidedWorkout(workout);
+  const [editedSet, setEditedSet] = useState(null);
 
-  const handleAction = applyAction => dispatch(applyAction).catch(toast.showError);
+  const sharedProps = {
+    workout,
+    units,
+    onClose,
+    onEditSet: setEditedSet,
+    onAction: (name, argument) => actions[name](argument).catch(toast.showError),
+  };
+  const handleHardChange = (set, isHard) =>
+    correctSet.mutate({set, fields: {isHard}}, {onError: toast.showError});
 
-  // A saved workout has no progress, and must not show its first step while the screen closes.
-  if (isLoading || workout.status !== 'planned') {
+  if (isLoading) {
     return <Screen header={<StackHeader onClose={onClose} />} />;
   }
-  return isWorkoutFinished(progress, exercises) ? (
-    <WorkoutSummary
-      {...sharedProps}
-      clearProgress={clearProgress}
-      onUndo={() => handleAction(undoStep)}
-    />
-  ) : (
-    <ExerciseStep {...sharedProps} onAction={handleAction} />
+  return (
+    <>
+      {step ? (
+        <ExerciseStep {...sharedProps} step={step} clock={clock} onHardChange={handleHardChange} />
+      ) : (
+        <WorkoutSummary {...sharedProps} />
+      )}
+      {editedSet ? (
+        <SetSheet
+          set={editedSet}
+          units={units}
+          correctSet={correctSet}
+          onClose={() => setEditedSet(null)}
+        />
+      ) : null}
+    </>
   );
 }

@@ -7,53 +7,43 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Stack';
-import {
-  canUndoStep,
-  completeSet,
-  endRest,
-  skipExercise,
-  startWorkTimer,
-  undoStep,
-} from '../../domain/training/workoutProgress';
 import {SPACING} from '../../theme';
 
-function getPrimaryControl(exercise, timer) {
+function getPrimaryControl(isTimed, timer) {
   if (timer?.phase === 'rest') {
-    return {icon: SkipForward, labelKey: 'guided.endRest', action: endRest};
+    return {icon: Play, name: 'endRest'};
   }
-  return exercise.seconds && !timer
-    ? {icon: Play, labelKey: 'guided.startTimer', action: startWorkTimer}
-    : {icon: Check, labelKey: 'guided.completeSet', action: completeSet};
+  return isTimed && !timer ? {icon: Play, name: 'startTimer'} : {icon: Check, name: 'completeSet'};
 }
 
-export function StepControls({exercise, progress, onAction}) {
+/** `onAction` receives the name of an action of useGuidedWorkout. */
+export function StepControls({isTimed, timer, canUndo, onAction}) {
   const {t} = useTranslation('training');
-  const {icon, labelKey, action} = getPrimaryControl(exercise, progress.timers[0]);
+  const {icon, name} = getPrimaryControl(isTimed, timer);
 
   return (
-    <Row isWrapping>
+    <Row>
       <IconButton
         icon={Undo2}
         label={t('guided.undo')}
-        isDisabled={!canUndoStep(progress)}
-        onPress={() => onAction(undoStep)}
-      />
-      <Button
-        variant="secondary"
-        label={t('workout.skip')}
-        aria-label={t('guided.skip')}
-        onPress={() => onAction(skipExercise)}
+        isDisabled={!canUndo}
+        onPress={() => onAction('undoStep')}
       />
       <Button
         icon={icon}
-        label={t(labelKey)}
+        label={t(`guided.${name}`)}
         style={styles.primary}
-        onPress={() => onAction(action)}
+        onPress={() => onAction(name)}
+      />
+      <IconButton
+        icon={SkipForward}
+        label={t('guided.skip')}
+        onPress={() => onAction('skipExercise')}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  primary: {flexGrow: 1, paddingHorizontal: SPACING.md},
+  primary: {flex: 1, paddingHorizontal: SPACING.md},
 });

@@ -1,3 +1,4 @@
+import Flame from 'lucide-react-native/icons/flame';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import {useEffect} from 'react';
@@ -8,8 +9,10 @@ import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {extendRest, REST_EXTENSION_SEC, togglePause} from '../../domain/training/workoutProgress';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
+import {REST_EXTENSION_SEC} from '../../domain/training/workoutClock';
 import {formatDigitalDuration, joinDetails} from '../../i18n/format';
+import {SPACING} from '../../theme';
 
 const PHASE_COLORS = {
   preparation: 'warning',
@@ -20,8 +23,10 @@ const PHASE_COLORS = {
   rest: 'hydration',
 };
 
-export function TimerPanel({timer, setLabel, isPaused, onAction}) {
+/** During a rest, the rider can mark `ratedSet`, the set before it, as hard. */
+export function TimerPanel({timer, setLabel, isPaused, ratedSet, onAction, onHardChange}) {
   const {t} = useTranslation('training');
+  const isCompact = useIsCompactWindow();
   const {phase, remainingMs, durationMs} = timer;
   const isRest = phase === 'rest';
   const phaseLabel = t(isPaused ? 'guided.paused' : `guided.phase.${phase}`);
@@ -32,26 +37,40 @@ export function TimerPanel({timer, setLabel, isPaused, onAction}) {
   }, [phaseLabel]);
 
   return (
-    <Column>
+    <Column gap="xs">
       <Text variant="label" color={color}>
         {joinDetails(phaseLabel, isRest ? t('guided.nextSet', {setLabel}) : setLabel)}
       </Text>
-      <Row>
-        <Text role="timer" variant="numeralLarge" style={styles.countdown}>
+      <Row isWrapping>
+        <Text role="timer" variant="display" style={styles.countdown}>
           {formatDigitalDuration(Math.ceil(remainingMs / 1000))}
         </Text>
+        {isRest && ratedSet ? (
+          <Button
+            isCompact
+            role="checkbox"
+            aria-checked={Boolean(ratedSet.isHard)}
+            aria-label={t('strength:hard.lastSet')}
+            variant={ratedSet.isHard ? 'inverse' : 'secondary'}
+            icon={isCompact ? undefined : Flame}
+            label={t('strength:hard.short')}
+            style={styles.button}
+            onPress={() => onHardChange(ratedSet, !ratedSet.isHard)}
+          />
+        ) : null}
         {isRest ? (
           <Button
             isCompact
             variant="secondary"
             label={t('guided.extendRest', {seconds: REST_EXTENSION_SEC})}
-            onPress={() => onAction(extendRest)}
+            style={styles.button}
+            onPress={() => onAction('extendRest')}
           />
         ) : null}
         <IconButton
           icon={isPaused ? Play : Pause}
           label={t(isPaused ? 'guided.resume' : 'guided.pause')}
-          onPress={() => onAction(togglePause)}
+          onPress={() => onAction('togglePause')}
         />
       </Row>
       <ProgressBar progress={remainingMs / durationMs} color={color} />
@@ -60,5 +79,6 @@ export function TimerPanel({timer, setLabel, isPaused, onAction}) {
 }
 
 const styles = StyleSheet.create({
-  countdown: {flex: 1, fontVariant: ['tabular-nums']},
+  countdown: {flexGrow: 1, fontVariant: ['tabular-nums']},
+  button: {paddingHorizontal: SPACING.md},
 });

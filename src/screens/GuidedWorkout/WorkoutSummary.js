@@ -1,117 +1,85 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {BrandBackdrop} from '../../components/BrandBackdrop';
 import {Button} from '../../components/Button';
-import {Card, CardList} from '../../components/Card';
+import {Card} from '../../components/Card';
+import {EffortScale} from '../../components/EffortScale';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {RingChart} from '../../components/RingChart';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
-import {Column, Row} from '../../components/Stack';
+import {Column} from '../../components/Stack';
+import {ExerciseResults} from '../../components/strength/ExerciseResults';
+import {NewRecords} from '../../components/strength/NewRecords';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
-import {getExerciseName, getWorkoutTitle} from '../../components/training/trainingText';
+import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WorkoutStats} from '../../components/training/WorkoutStats';
-import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
-import {getWorkoutResult} from '../../domain/training/workoutProgress';
-import {countSets} from '../../domain/training/workouts';
-import {SPACING} from '../../theme';
+import {useNewRecords} from '../../data/hooks/training/useStrength';
+import {useDeleteWorkout, useUpdateWorkout} from '../../data/hooks/training/useWorkout';
+import {countSets, listExerciseResults} from '../../domain/training/workouts';
 
-export function WorkoutSummary({workout, exercises, progress, clearProgress, onUndo, onClose}) {
+/** The end of a guided workout, which is already saved. One without a set is discarded on leaving. */
+export function WorkoutSummary({workout, units, onAction, onEditSet, onClose}) {
   const {t} = useTranslation('training');
   const toast = useToast();
-  const updateWorkout = useUpdateWorkout(workout.date);
-  const result = getWorkoutResult(progress);
-  const hasSets = result.completedSetCount > 0;
+  const updateWorkout = useUpdateWorkout(workout.id);
+  const deleteWorkout = useDeleteWorkout(workout.id);
+  const records = useNewRecords(workout);
+  const isDone = workout.status === 'done';
 
-  const finishWorkout = async () => {
-    if (hasSets) {
-      await updateWorkout.mutateAsync(result);
-      toast.showMessage(t('summary.saved'));
+  const handleClose = () => {
+    if (!isDone) {
+      deleteWorkout().catch(toast.showError);
     }
     onClose();
-    await clearProgress();
   };
-  const handleFinish = () => finishWorkout().catch(toast.showError);
 
   return (
     <Screen
       backdrop={<BrandBackdrop />}
       header={
-        <StackHeader title={getWorkoutTitle(workout)} onClose={handleFinish}>
-          <IconButton icon={Undo2} label={t('guided.undo')} onPress={onUndo} />
+        <StackHeader title={getWorkoutTitle(workout)} onClose={handleClose}>
+          <IconButton icon={Undo2} label={t('guided.undo')} onPress={() => onAction('undoStep')} />
         </StackHeader>
       }
       footer={
-        <Button
-          label={t(hasSets ? 'summary.save' : 'summary.leave')}
-          isLoading={updateWorkout.isPending}
-          onPress={handleFinish}
-        />
+        <Button label={t(isDone ? 'summary.finish' : 'summary.leave')} onPress={handleClose} />
       }>
-      <Column gap="lg" align="center" style={styles.headline}>
+      <Column gap="md" align="center">
         <RingChart
-          size={112}
+          size={96}
           color="positive"
-          progress={result.completedSetCount / countSets(exercises)}>
-          <Icon icon={hasSets ? Check : SkipForward} size={44} strokeWidth={3} />
+          progress={
+            workout.performedSets.length / Math.max(1, countSets(listExerciseResults(workout)))
+          }>
+          <Icon icon={isDone ? Check : SkipForward} size={38} strokeWidth={3} />
         </RingChart>
         <Column gap="xs">
           <Text role="heading" variant="title" align="center">
-            {t(hasSets ? 'summary.title' : 'summary.emptyTitle')}
+            {t(isDone ? 'summary.title' : 'summary.emptyTitle')}
           </Text>
-          <Text align="center">{t(hasSets ? 'summary.message' : 'summary.emptyMessage')}</Text>
+          <Text align="center">{t(isDone ? 'summary.message' : 'summary.emptyMessage')}</Text>
         </Column>
       </Column>
-      {hasSets ? (
-        <Card>
-          <WorkoutStats
-            durationMin={result.durationMin}
-            exerciseCount={progress.completedSetCounts.filter(Boolean).length}
-            setCount={result.completedSetCount}
-          />
-        </Card>
+      {isDone ? (
+        <>
+          <Card>
+            <WorkoutStats workout={workout} />
+          </Card>
+          <Card>
+            <EffortScale
+              value={workout.effort ?? null}
+              onChange={effort => updateWorkout.mutate({effort}, {onError: toast.showError})}
+            />
+          </Card>
+          <NewRecords records={records} units={units} />
+          <ExerciseResults workout={workout} units={units} onEditSet={onEditSet} />
+        </>
       ) : null}
-      <CardList>
-        {exercises.map((exercise, index) => (
-          <ExerciseResult
-            key={index}
-            exercise={exercise}
-            doneCount={progress.completedSetCounts[index]}
-          />
-        ))}
-      </CardList>
     </Screen>
   );
 }
-
-function ExerciseResult({exercise, doneCount}) {
-  const {t} = useTranslation('training');
-  const isComplete = doneCount >= exercise.sets;
-  return (
-    <Row gap="md">
-      <Icon
-        icon={isComplete ? CircleCheck : CircleDashed}
-        color={doneCount > 0 ? 'positive' : 'secondaryText'}
-      />
-      <Column isFlexible>
-        <Text variant="label">{getExerciseName(exercise.exerciseId)}</Text>
-      </Column>
-      <Text variant="caption" color="secondaryText">
-        {doneCount > 0
-          ? t('summary.setCount', {doneCount, count: Math.max(doneCount, exercise.sets)})
-          : t('status.skipped')}
-      </Text>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  headline: {paddingVertical: SPACING.md},
-});

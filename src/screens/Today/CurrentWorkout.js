@@ -11,7 +11,6 @@ import {useToast} from '../../components/Toast';
 import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WORKOUT_COLORS, WORKOUT_ICONS} from '../../components/training/workoutAppearance';
 import {useLighterWorkoutReason, useUpdateWorkout} from '../../data/hooks/training/useWorkout';
-import {useWorkoutProgress} from '../../data/hooks/training/useWorkoutProgress';
 import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/training/workouts';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
@@ -21,8 +20,8 @@ import {useEntitlementGate} from '../hooks/useEntitlementGate';
 export function CurrentWorkout({workout}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const {progress} = useWorkoutProgress(workout);
-  const {date, kind, status} = workout;
+  const {id: workoutId, kind, status} = workout;
+  const isOpen = status === 'planned' || status === 'started';
 
   return (
     <>
@@ -36,15 +35,15 @@ export function CurrentWorkout({workout}) {
               t('exerciseCount', {count: listWorkoutExercises(workout).length}),
               formatDuration(getWorkoutDurationMin(workout)),
             )}
-            trailing={status === 'planned' ? false : undefined}
-            onPress={() => navigation.navigate('Workout', {date})}
+            trailing={isOpen ? false : undefined}
+            onPress={() => navigation.navigate('Workout', {workoutId})}
           />
         </Column>
-        {status === 'planned' ? (
+        {isOpen ? (
           <Button
             isCompact
-            label={t(progress ? 'workout.resume' : 'workout.start')}
-            onPress={() => navigation.navigate('GuidedWorkout', {date})}
+            label={t(status === 'started' ? 'workout.resume' : 'workout.start')}
+            onPress={() => navigation.navigate('GuidedWorkout', {workoutId})}
           />
         ) : null}
       </Row>
@@ -57,7 +56,7 @@ function LoadChoice({workout}) {
   const {t} = useTranslation('training');
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
-  const updateWorkout = useUpdateWorkout(workout.date);
+  const updateWorkout = useUpdateWorkout(workout.id);
   const reason = useLighterWorkoutReason();
 
   const renderButton = (labelKey, fields, icon) => (
@@ -84,7 +83,9 @@ function LoadChoice({workout}) {
       </Text>
       <Row isWrapping>
         {renderButton('card.chooseLighter', {isLighter: true}, Feather)}
-        {renderButton('card.chooseRest', {status: 'skipped'}, Moon)}
+        {workout.status === 'planned'
+          ? renderButton('card.chooseRest', {status: 'skipped'}, Moon)
+          : null}
       </Row>
     </Column>
   ) : null;

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Flag from 'lucide-react-native/icons/flag';
+import Trophy from 'lucide-react-native/icons/trophy';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
@@ -10,7 +11,7 @@ import {EquipmentRow} from '../../components/training/EquipmentRow';
 import {useRiderProfile, useSaveProfile} from '../../data/hooks/useRiderProfile';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
-export function TrainLinks({isTemplate, hasRace, hasHistory}) {
+export function TrainLinks({isTemplate, hasRace}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const requireEntitlement = useEntitlementGate();
@@ -36,6 +37,20 @@ export function TrainLinks({isTemplate, hasRace, hasHistory}) {
           onPress={() => navigation.navigate('EditRide', {type: 'race'})}
         />
       )}
+      <ListRow
+        icon={Trophy}
+        color="warning"
+        title={t('strength:title')}
+        subtitle={t('strength:hint')}
+        onPress={() => navigation.navigate('Strength')}
+      />
+      <ListRow
+        icon={CalendarDays}
+        color="positive"
+        title={t('history.title')}
+        subtitle={t('history.hint')}
+        onPress={() => navigation.navigate('TrainingHistory')}
+      />
       <EquipmentRow
         equipment={equipment}
         saveProfile={saveProfile}
@@ -47,15 +62,6 @@ export function TrainLinks({isTemplate, hasRace, hasHistory}) {
         subtitle={t('library.hint')}
         onPress={() => navigation.navigate('ExerciseLibrary')}
       />
-      {hasHistory ? (
-        <ListRow
-          icon={CalendarDays}
-          color="positive"
-          title={t('history.title')}
-          subtitle={t('history.hint')}
-          onPress={() => navigation.navigate('TrainingHistory')}
-        />
-      ) : null}
     </CardList>
   );
 }

@@ -19,6 +19,8 @@ import {addDays} from '../../domain/dates';
 import {EmptyPlanCard} from './EmptyPlanCard';
 import {GenerationProgress} from './GenerationProgress';
 import {PlanCard} from './PlanCard';
+import {ResumeBanner} from './ResumeBanner';
+import {TrainActions} from './TrainActions';
 import {TrainLinks} from './TrainLinks';
 import {usePlanGeneration} from './usePlanGeneration';
 
@@ -70,6 +72,7 @@ export function TrainScreen({navigation}) {
   return (
     <>
       <Screen requiresConnection header={header} footer={renderFooter()} onRefresh={refreshData}>
+        <ResumeBanner />
         {plan ? (
           <>
             <PlanCard plan={plan} days={days} nextRace={nextRace} today={today} />
@@ -94,10 +97,10 @@ export function TrainScreen({navigation}) {
             onGenerate={generatePlan}
           />
         )}
+        <TrainActions />
         <TrainLinks
           isTemplate={plan?.source === 'template' && !hasNoWorkouts}
           hasRace={Boolean(nextRace)}
-          hasHistory={Boolean(plan || updateReason)}
         />
       </Screen>
       {consentSheetProps ? <ModelConsentSheet {...consentSheetProps} /> : null}

@@ -91,9 +91,9 @@ it('explains a week without workouts', async () => {
   expect(await screen.findByText(/No workouts this week/)).toBeOnTheScreen();
 });
 
-it('lists a past workout under Earlier weeks', async () => {
+it('lists a past workout in the history', async () => {
   const pastSession = buildSession(-20, {focus: 'intervals', status: 'done', durationMin: 42});
   await renderTrainTab({records: [...CURRENT_PLAN, pastSession]});
-  await pressButton(/Earlier weeks/);
+  await pressButton(/Training history/);
   expect(await screen.findByText('1 of 1 workout done · 42 min')).toBeOnTheScreen();
 });

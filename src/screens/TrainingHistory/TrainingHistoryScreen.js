@@ -8,7 +8,7 @@ import {StackHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
 import {useToday} from '../../data/hooks/useClock';
 import {useIsHistoryLoaded, useSnapshot} from '../../data/hooks/useRecords';
-import {listElapsedWeekDays, listPastWeekStarts} from '../../domain/training/trainingDays';
+import {listElapsedWeekDays, listTrainingWeekStarts} from '../../domain/training/trainingDays';
 import {RecentWeeksCard} from './RecentWeeksCard';
 import {WeekSection} from './WeekSection';
 
@@ -17,8 +17,7 @@ export function TrainingHistoryScreen({navigation}) {
   const today = useToday();
   const snapshot = useSnapshot();
   const isHistoryLoaded = useIsHistoryLoaded();
-  const sessions = snapshot.listAll('sessions');
-  const weekStarts = useMemo(() => listPastWeekStarts(sessions, today), [sessions, today]);
+  const weekStarts = useMemo(() => listTrainingWeekStarts(snapshot, today), [snapshot, today]);
 
   const emptyState = (
     <EmptyState

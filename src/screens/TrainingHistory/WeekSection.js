@@ -31,7 +31,7 @@ export function WeekSection({days, today}) {
       </Column>
       <Column role="list" gap="sm">
         {days
-          .filter(day => day.workout || day.rides.length > 0)
+          .filter(day => day.workouts.length + day.rides.length > 0)
           .map(day => (
             <TrainingDayRows key={day.date} day={day} today={today} />
           ))}

@@ -9,23 +9,23 @@ import {ExerciseThumbnail} from '../../components/training/ExercisePictures';
 import {getExerciseName} from '../../components/training/trainingText';
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
-import {listSimilarEntries, replaceExercise} from '../../domain/training/exercises';
-import {listKnownExercises} from '../../domain/training/workouts';
+import {swapExercise} from '../../domain/training/exerciseEdits';
+import {listSimilarEntries} from '../../domain/training/exercises';
 import {joinDetails} from '../../i18n/format';
 
-export function SwapSheet({workout, index, onClose}) {
+export function SwapSheet({workout, exercise, onClose}) {
   const {t} = useTranslation('training');
   const toast = useToast();
   const {equipment} = useRiderProfile();
-  const updateWorkout = useUpdateWorkout(workout.date);
-  const knownExercises = listKnownExercises(workout);
-  const original = knownExercises[index];
-  const entries = listSimilarEntries({exercises: knownExercises, index, equipment});
+  const updateWorkout = useUpdateWorkout(workout.id);
+  const entries = listSimilarEntries({
+    exercises: workout.exercises,
+    exerciseId: exercise.exerciseId,
+    equipment,
+  });
 
   const handleSelect = exerciseId => {
-    const exercises = workout.exercises.map(exercise =>
-      exercise === original ? replaceExercise(exercise, exerciseId) : exercise,
-    );
+    const exercises = swapExercise(workout, exercise.key, exerciseId);
     const handleSuccess = undo => {
       toast.showUndo(t('swap.done', {name: getExerciseName(exerciseId)}), undo);
       onClose();
@@ -36,7 +36,7 @@ export function SwapSheet({workout, index, onClose}) {
   return (
     <Sheet
       overline={t('swap.overline')}
-      title={getExerciseName(original.exerciseId)}
+      title={getExerciseName(exercise.exerciseId)}
       onClose={onClose}>
       <ErrorBanner error={updateWorkout.error} />
       {entries.map(entry => (

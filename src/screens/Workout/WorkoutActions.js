@@ -5,49 +5,50 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Row} from '../../components/Stack';
 import {useToast} from '../../components/Toast';
-import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
+import {useFinishWorkout, useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
-const REOPENED_FIELDS = {status: 'planned', durationMin: null, completedSetCount: null};
-
-export function WorkoutActions({workout, isStarted}) {
+export function WorkoutActions({workout}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
-  const updateWorkout = useUpdateWorkout(workout.date);
+  const updateWorkout = useUpdateWorkout(workout.id);
+  const finishWorkout = useFinishWorkout(workout.id);
 
-  const createUpdateHandler = fields =>
-    requireEntitlement(() => updateWorkout.mutate(fields, {onError: toast.showError}));
+  const createHandler = (mutation, fields) =>
+    requireEntitlement(() => mutation.mutate(fields, {onError: toast.showError}));
 
-  if (workout.status !== 'planned') {
+  if (workout.status === 'skipped') {
     return (
       <Button
         variant="secondary"
         icon={Undo2}
-        label={t(`workout.reopen.${workout.status}`)}
-        onPress={createUpdateHandler(REOPENED_FIELDS)}
+        label={t('workout.reopen.skipped')}
+        onPress={createHandler(updateWorkout, {status: 'planned'})}
       />
     );
   }
   return (
     <Row isWrapping>
-      <Button
-        variant="secondary"
-        label={t('workout.skip')}
-        style={styles.secondary}
-        onPress={createUpdateHandler({status: 'skipped'})}
-      />
+      {workout.status === 'planned' ? (
+        <Button
+          variant="secondary"
+          label={t('workout.skip')}
+          style={styles.secondary}
+          onPress={createHandler(updateWorkout, {status: 'skipped'})}
+        />
+      ) : null}
       <Button
         variant="secondary"
         label={t('actions.done')}
         style={styles.secondary}
-        onPress={createUpdateHandler({status: 'done'})}
+        onPress={createHandler(finishWorkout)}
       />
       <Button
-        label={t(isStarted ? 'workout.resume' : 'workout.start')}
+        label={t(workout.performedSets.length > 0 ? 'workout.resume' : 'workout.start')}
         style={styles.primary}
-        onPress={() => navigation.navigate('GuidedWorkout', {date: workout.date})}
+        onPress={() => navigation.navigate('GuidedWorkout', {workoutId: workout.id})}
       />
     </Row>
   );

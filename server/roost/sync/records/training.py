@@ -82,5 +82,7 @@ class Session(PlannedSession):
     plan_id: Identifier
     status: Literal["planned", "done", "skipped"]
     is_lighter: bool | None = None
+    is_replaced: bool | None = None
+    # Format 1 recorded a finished workout here, with the status "done".
     duration_min: int | None = Field(default=None, ge=1)
     completed_set_count: int | None = Field(default=None, ge=1)

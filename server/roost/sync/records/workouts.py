@@ -2,7 +2,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
+from roost.sync.records.base import DateText, DateTimeText, Effort, Identifier, RecordSchema
 from roost.sync.records.training import Exercise, SessionFocus, VolumeReductionPct
 
 Activity = Literal["run", "bicycle", "walk", "swim", "gym", "stretching", "other"]
@@ -21,12 +21,12 @@ class PerformedWorkout(RecordSchema):
     date: DateText
     kind: Literal["strength", "cardio", "mobility"]
     status: Literal["started", "done"]
-    exercises: list[WorkoutExercise] = Field(max_length=60)
+    exercises: list[WorkoutExercise] = Field(max_length=30)
     focus: SessionFocus | None = None
     activity: Activity | None = None
     started_at: DateTimeText | None = None
     duration_min: int | None = Field(default=None, ge=1, le=1440)
-    effort: int | None = Field(default=None, ge=1, le=10)
+    effort: Effort | None = None
     is_lighter: bool | None = None
     taper: bool | None = None
     volume_reduction_pct: VolumeReductionPct | None = None

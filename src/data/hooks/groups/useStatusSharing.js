@@ -1,10 +1,7 @@
 import {useEffect, useEffectEvent, useMemo} from 'react';
 import {useStore} from 'zustand';
-import {
-  buildStatusUpdate,
-  findLastWorkoutDate,
-  getShareableBand,
-} from '../../../domain/groups/memberStatus';
+import {buildStatusUpdate, getShareableBand} from '../../../domain/groups/memberStatus';
+import {findLastWorkoutDate} from '../../../domain/training/performedWorkouts';
 import {useCurrentSlot} from '../readiness/useScores';
 import {useAccount} from '../useAccount';
 import {useToday} from '../useClock';
@@ -23,7 +20,11 @@ export function useStatusSharing() {
   const sharedStatus = useGroups().data?.[0]?.members.find(member => member.isSelf);
   const band = useRecords(snapshot => getShareableBand({snapshot, today, slot}));
   const sessions = useRecords(snapshot => snapshot.listAll('sessions'));
-  const lastWorkoutDate = useMemo(() => findLastWorkoutDate(sessions, today), [sessions, today]);
+  const workouts = useRecords(snapshot => snapshot.listAll('workouts'));
+  const lastWorkoutDate = useMemo(
+    () => findLastWorkoutDate({workouts, sessions, today}),
+    [workouts, sessions, today],
+  );
 
   // A change of `sharedStatus` must not trigger this: two phones that disagree would loop.
   const sendStatus = useEffectEvent(status => {

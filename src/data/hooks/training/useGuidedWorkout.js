@@ -1,13 +1,29 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {createNextSet} from '../../../domain/strength/suggestions';
+import {swapExercise, updateExercise} from '../../../domain/training/exerciseEdits';
+import {buildSetChanges, buildStepUndoChanges} from '../../../domain/training/setChanges';
 import {
-  advanceProgress,
-  countCompletedSets,
-  createProgress,
-} from '../../../domain/training/workoutProgress';
-import {listWorkoutExercises} from '../../../domain/training/workouts';
+  buildWorkoutStartChanges,
+  buildWorkoutUpdateChanges,
+} from '../../../domain/training/workoutChanges';
+import {
+  advanceClock,
+  applyHeldTime,
+  createClock,
+  endRest,
+  extendRest,
+  findTimedSet,
+  startRest,
+  startWork,
+  stopTimers,
+  togglePause,
+} from '../../../domain/training/workoutClock';
+import {countRemainingSets, listExerciseResults} from '../../../domain/training/workouts';
 import {useSecondsSince} from '../useClock';
 import {useServices} from '../useServices';
-import {useWorkoutProgress} from './useWorkoutProgress';
+import {useSuggestion} from './useStrength';
+import {useWorkoutMutation} from './useWorkout';
+import {useWorkoutClock} from './useWorkoutClock';
 
 const COUNTDOWN_SEC = 3;
 
@@ -36,30 +52,78 @@ function useTimerHaptics(timer) {
   }, [haptics, phase, remainingSec]);
 }
 
+/** Returns `{clock, isLoading, changeClock}`. `changeClock` takes an action of workoutClock.js. */
+function useRunningClock(workout) {
+  const {storedClock, isLoading, updateClock} = useWorkoutClock();
+  const [initialClock] = useState(() => createClock({workout, now: Date.now()}));
+  const selectClock = clock => (clock?.workoutId === workout.id ? clock : initialClock);
+  const baseClock = selectClock(storedClock);
+  const now = baseClock.updatedAt + useSecondsSince(baseClock.updatedAt) * 1000;
+  return {
+    clock: advanceClock(baseClock, now),
+    isLoading,
+    changeClock: (applyAction, step) =>
+      updateClock(clock => applyAction(advanceClock(selectClock(clock), Date.now()), step)),
+  };
+}
+
+/** Returns `{exercises, exercise, nextExercise, suggestion, set}`, or null when no set is left. */
+function useCurrentStep(workout) {
+  const exercises = useMemo(() => listExerciseResults(workout), [workout]);
+  const [exercise, nextExercise] = exercises.filter(result => countRemainingSets(result) > 0);
+  const suggestion = useSuggestion(workout, exercise);
+  return exercise && workout.status !== 'done'
+    ? {exercises, exercise, nextExercise, suggestion, set: createNextSet(exercise, suggestion)}
+    : null;
+}
+
 /**
- * Runs `workout` with the screen kept awake. Returns `{exercises, progress, isLoading, dispatch,
- * clearProgress}`; `dispatch` takes an action of domain/training/workoutProgress.js. Nothing is stored before
- * the first action, so opening and closing the screen leaves the workout unstarted.
+ * Runs `workout` with the screen kept awake, and returns `{step, clock, isLoading, actions}`. Each
+ * action resolves once it is saved. Nothing is stored before the first, so opening and closing the
+ * screen leaves the workout unstarted.
  */
 export function useGuidedWorkout(workout) {
-  const exercises = listWorkoutExercises(workout);
-  const {progress: storedProgress, isLoading, saveProgress} = useWorkoutProgress(workout);
-  const [initialProgress] = useState(() =>
-    createProgress({planId: workout.planId, exercises, now: Date.now()}),
+  const step = useCurrentStep(workout);
+  const {clock, isLoading, changeClock} = useRunningClock(workout);
+  const {mutateAsync: saveStep} = useWorkoutMutation(
+    workout.id,
+    buildWorkoutStartChanges,
+    (state, buildChanges) => buildChanges(state),
   );
-  const baseProgress = storedProgress ?? initialProgress;
-  const now = baseProgress.updatedAt + useSecondsSince(baseProgress.updatedAt) * 1000;
-  const progress = advanceProgress(baseProgress, exercises, now);
 
   useKeepAwake();
-  useTimerHaptics(progress.timers[0]);
+  useTimerHaptics(clock.timers[0]);
 
-  function dispatch(applyAction) {
-    const current = advanceProgress(baseProgress, exercises, Date.now());
-    // A timer can complete the displayed set just before a tap, which must not hit the next set.
-    const isStale = countCompletedSets(current) !== countCompletedSets(progress);
-    return saveProgress(isStale ? current : applyAction(current, exercises));
-  }
+  const toClockStep = set => ({exercise: step.exercise, set, isLastExercise: !step.nextExercise});
+  const editExercise = (applyEdit, argument) =>
+    saveStep(state => {
+      const exercises = applyEdit(state.workout, step.exercise.key, argument);
+      return buildWorkoutUpdateChanges({...state, fields: {exercises}});
+    });
 
-  return {exercises, progress, isLoading, dispatch, clearProgress: () => saveProgress(null)};
+  const actions = {
+    endRest: () => changeClock(endRest),
+    extendRest: () => changeClock(extendRest),
+    togglePause: () => changeClock(togglePause),
+    async completeSet(enteredSet) {
+      const fullSet = findTimedSet(clock) ?? enteredSet;
+      const set = applyHeldTime(fullSet, clock);
+      await saveStep(state => buildSetChanges({...state, set, elapsedMs: clock.elapsedMs}));
+      await changeClock(startRest, toClockStep(fullSet));
+    },
+    async startTimer(set) {
+      await saveStep(() => []);
+      await changeClock(startWork, toClockStep(set));
+    },
+    async skipExercise() {
+      await editExercise(updateExercise, {isSkipped: true});
+      await changeClock(stopTimers);
+    },
+    swapExercise: exerciseId => editExercise(swapExercise, exerciseId),
+    async undoStep() {
+      await saveStep(buildStepUndoChanges);
+      await changeClock(stopTimers);
+    },
+  };
+  return {step, clock, isLoading, actions};
 }

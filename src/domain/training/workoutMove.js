@@ -1,4 +1,3 @@
-// What a rider who should ease off can do with a planned workout.
 import {addDays} from '../dates';
 import {buildUpdateChanges} from '../records/recordChanges';
 import {getTrainingDay, isRace, listCountedRides, listTrainingDays} from './trainingDays';
@@ -8,34 +7,17 @@ const MAX_CONSECUTIVE_DAY_COUNT = 3;
 const STRENGTH_FREE_DAY_COUNT = 2;
 const RACE_REST_RECOMMENDATIONS = ['race_preparation', 'race_recovery'];
 
-const RECOVERY_FIELDS = {
-  kind: 'mobility',
-  focus: 'hips_and_forearms',
-  isLighter: null,
-  exercises: [
-    {exerciseId: 'cat_cow', reps: 10},
-    {exerciseId: 'hip_flexor_stretch', seconds: 40},
-    {exerciseId: 'hamstring_stretch', seconds: 40},
-    {exerciseId: 'forearm_stretch', seconds: 40},
-    {exerciseId: 'childs_pose', seconds: 45},
-  ].map(exercise => ({...exercise, block: 'main', sets: 2, restSec: 10})),
-};
-
 const REST_FIELDS = {
   kind: 'rest',
   focus: null,
   isLighter: null,
+  isReplaced: null,
   exercises: [],
   restRecommendation: 'sleep_and_nutrition',
 };
 
 const buildSessionChanges = (snapshot, date, fields) =>
   buildUpdateChanges('sessions', snapshot.getRecord('sessions', date), fields);
-
-/** Replaces the workout planned on `date` by a quarter of an hour of easy mobility. */
-export function buildRecoveryWorkoutChanges({snapshot, date}) {
-  return buildSessionChanges(snapshot, date, RECOVERY_FIELDS);
-}
 
 /** Counts the consecutive training days next to `targetDate` in `direction`, −1 or 1. */
 function countAdjacentTrainingDays({snapshot, targetDate, vacatedDate, direction}) {
@@ -50,12 +32,13 @@ function countAdjacentTrainingDays({snapshot, targetDate, vacatedDate, direction
   return dayCount;
 }
 
-function canReceiveWorkout(snapshot, {date, session, rides}, workout) {
+function canReceiveWorkout(snapshot, {date, session, rides, sessionWorkout}, workout) {
   const countDays = direction =>
     countAdjacentTrainingDays({snapshot, targetDate: date, vacatedDate: workout.date, direction});
   const nextRides = listCountedRides(snapshot, date, addDays(date, STRENGTH_FREE_DAY_COUNT));
   return (
     session?.kind === 'rest' &&
+    !sessionWorkout &&
     rides.length === 0 &&
     !RACE_REST_RECOMMENDATIONS.includes(session.restRecommendation) &&
     (session.volumeReductionPct ?? 0) === (workout.volumeReductionPct ?? 0) &&

@@ -1,0 +1,92 @@
+import {groupItems} from '../groupItems';
+import {getCatalogEntry, getSetLength} from '../training/exercises';
+import {groupAttempts} from './attempts';
+import {estimateMaxKg} from './progression';
+import {isAdult} from './weights';
+
+/** Returns what shows a lift's progress: 'estimated_max', 'load', 'reps' or 'seconds'. */
+export function getLiftMetric(exerciseId, profile) {
+  const {weightCount, measure} = getCatalogEntry(exerciseId);
+  if (!weightCount) {
+    return measure;
+  }
+  return measure === 'reps' && isAdult(profile) ? 'estimated_max' : 'load';
+}
+
+export function getMetricValue(set, metric) {
+  return metric === 'estimated_max' ? estimateMaxKg(set) : (set.loadKg ?? getSetLength(set));
+}
+
+const getSetScore = set => (set.loadKg && set.reps ? estimateMaxKg(set) : (set.loadKg ?? 0));
+
+/** Each returns a positive number if the first set is the better one. */
+const RECORD_COMPARATORS = {
+  best_set: (first, second) =>
+    getSetScore(first) - getSetScore(second) || getSetLength(first) - getSetLength(second),
+  heaviest: (first, second) =>
+    (first.loadKg ?? 0) - (second.loadKg ?? 0) || getSetLength(first) - getSetLength(second),
+};
+// A load typed in pounds and the same load suggested differ by a rounding error.
+const RECORD_TOLERANCE = 0.001;
+
+/**
+ * Lists the records among one exercise's `sets`, given oldest first, as `{type, set}`. 'best_set'
+ * has the highest estimated maximum or the most reps or seconds; 'heaviest' follows if it is
+ * another set. A tie goes to the earlier set.
+ */
+export function listRecords(sets) {
+  return Object.entries(RECORD_COMPARATORS)
+    .map(([type, compareSets]) => ({
+      type,
+      set: sets.reduce((best, set) => (compareSets(set, best) > RECORD_TOLERANCE ? set : best)),
+    }))
+    .filter(({set}, index, records) => set !== records[index - 1]?.set);
+}
+
+export function listLiftRecords(snapshot, exerciseId) {
+  return listRecords(snapshot.listAll('workoutSets').filter(set => set.exerciseId === exerciseId));
+}
+
+/** Lists one `{type, set}` for each lift in which `workout` beat an earlier record. */
+export function listNewRecords(snapshot, workout) {
+  const attempts = groupAttempts(snapshot, workout.performedSets);
+  const liftIds = new Set(attempts.map(attempt => attempt.exerciseId));
+  const earlierSets = snapshot
+    .listAll('workoutSets')
+    .filter(
+      set =>
+        liftIds.has(set.exerciseId) && set.date <= workout.date && set.workoutId !== workout.id,
+    );
+  return attempts.flatMap(({exerciseId, loadKg, sets}) => {
+    const comparableSets = earlierSets.filter(
+      set => set.exerciseId === exerciseId && Boolean(set.loadKg) === Boolean(loadKg),
+    );
+    const records = comparableSets.length > 0 ? listRecords([...comparableSets, ...sets]) : [];
+    return records.filter(({set}) => sets.includes(set)).slice(0, 1);
+  });
+}
+
+/** Returns `{exerciseId, metric, attempts, points}`, with each day's best `value` as a point. */
+export function createLiftTrend(attempts, profile) {
+  const [{exerciseId}] = attempts;
+  const metric = getLiftMetric(exerciseId, profile);
+  const setsByDate = groupItems(
+    attempts.flatMap(attempt => attempt.sets),
+    set => set.date,
+  );
+  const points = [...setsByDate].map(([date, sets]) => ({
+    date,
+    value: Math.max(...sets.map(set => getMetricValue(set, metric))),
+  }));
+  return {exerciseId, metric, attempts, points};
+}
+
+/** Lists the trend of each lift between two dates: the heaviest first, then the most frequent. */
+export function listLiftTrends({snapshot, profile, startDate, endDate}) {
+  const attempts = groupAttempts(snapshot, snapshot.listBetween('workoutSets', startDate, endDate));
+  return [...groupItems(attempts, attempt => attempt.exerciseId).values()]
+    .sort(
+      (first, second) => second.at(-1).loadKg - first.at(-1).loadKg || second.length - first.length,
+    )
+    .map(liftAttempts => createLiftTrend(liftAttempts, profile));
+}

@@ -1,0 +1,96 @@
+import Check from 'lucide-react-native/icons/check';
+import Flame from 'lucide-react-native/icons/flame';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {formatSet, formatShortSet} from '../../components/strength/strengthText';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {isBarbellLift, listWarmUpSets} from '../../domain/strength/weights';
+import {getCatalogEntry} from '../../domain/training/exercises';
+import {joinDetails} from '../../i18n/format';
+import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
+
+/** One row per set: last time's, and this time's once it is done. A barbell lift has a warm-up. */
+export function SetTable({
+  step: {exercise, suggestion, set: nextSet},
+  units,
+  isResting,
+  onEditSet,
+}) {
+  const {t} = useTranslation('strength');
+  const styles = useStyles();
+  const {performedSets} = exercise;
+  const hasWarmUp =
+    performedSets.length === 0 &&
+    nextSet.loadKg &&
+    isBarbellLift(getCatalogEntry(exercise.exerciseId));
+  const warmUpSets = hasWarmUp ? listWarmUpSets(nextSet.loadKg, units) : [];
+
+  const renderRow = (_, index) => {
+    const set = performedSets[index];
+    const lastSet = suggestion.lastAttempt?.sets[index];
+    const rowStyle = [styles.row, (index > 0 || warmUpSets.length > 0) && styles.separated];
+    const cells = (
+      <>
+        <Text variant="label" style={styles.number}>
+          {index + 1}
+        </Text>
+        <Text variant="caption" color="secondaryText" style={styles.lastSet}>
+          {lastSet ? t('table.lastTime', {set: formatShortSet(lastSet, units)}) : ''}
+        </Text>
+      </>
+    );
+    return set ? (
+      <Touchable
+        key={index}
+        aria-label={t('sheet.open', {number: index + 1, set: formatSet(set, units)})}
+        style={[rowStyle, styles.doneRow]}
+        onPress={() => onEditSet(set)}>
+        {cells}
+        <Text variant="label">{formatSet(set, units)}</Text>
+        <Icon
+          icon={set.isHard ? Flame : Check}
+          color={set.isHard ? 'warning' : 'positive'}
+          size={18}
+        />
+      </Touchable>
+    ) : (
+      <View key={index} style={rowStyle}>
+        {cells}
+        {index === performedSets.length ? (
+          <Text variant="label" color="accentText" style={styles.nextSet}>
+            {isResting ? formatSet(nextSet, units) : t('table.now')}
+          </Text>
+        ) : null}
+      </View>
+    );
+  };
+
+  return (
+    <Card style={styles.table}>
+      {warmUpSets.length > 0 ? (
+        <View style={styles.row}>
+          <Text variant="label" color="warning">
+            {t('table.warmUp')}
+          </Text>
+          <Text variant="caption" align="right" style={styles.lastSet}>
+            {joinDetails(...warmUpSets.map(set => formatShortSet(set, units)))}
+          </Text>
+        </View>
+      ) : null}
+      {Array.from({length: exercise.sets}, renderRow)}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  table: {gap: 0, paddingVertical: 0},
+  row: {minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  doneRow: {minHeight: MIN_TOUCH_SIZE},
+  separated: {borderTopWidth: 1, borderTopColor: colors.separator},
+  number: {minWidth: 18},
+  lastSet: {flex: 1},
+  nextSet: {marginRight: 18 + SPACING.sm},
+}));

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {DatedRow} from '../../components/DatedRow';
+import {getLoadUnit} from '../../components/strength/strengthText';
+import {useUnits} from '../../data/hooks/useRiderProfile';
+import {groupItems} from '../../domain/groupItems';
+import {getSetLength} from '../../domain/training/exercises';
+import {formatQuantity, joinDetails} from '../../i18n/format';
+
+/** One workout's sets of a lift, grouped by load: "110 kg × 5, 5, 4". */
+export function AttemptRow({attempt: {date, sets, isComplete, isHard}, onPress}) {
+  const {t} = useTranslation('strength');
+  const units = useUnits();
+  const formatGroup = ([loadKg, group]) =>
+    t(`attempt.${group[0].reps ? 'reps' : 'seconds'}`, {
+      context: loadKg && 'weighted',
+      load: loadKg && formatQuantity(loadKg, getLoadUnit(units)),
+      lengths: group.map(getSetLength).join(', '),
+    });
+  return (
+    <DatedRow
+      date={date}
+      color={isComplete ? 'accentText' : 'warning'}
+      title={joinDetails(...[...groupItems(sets, set => set.loadKg)].map(formatGroup))}
+      subtitle={joinDetails(
+        t(isComplete ? 'attempt.complete' : 'attempt.incomplete'),
+        isHard && t('hard.label'),
+      )}
+      onPress={onPress}
+    />
+  );
+}
