@@ -8,6 +8,7 @@ const UI_DIRECTORIES = [
 ].map(directory => `<rootDir>/${directory}/`);
 const ES_MODULE_PACKAGES = [
   'react-native',
+  '@exodus',
   '@invertase',
   '@react-native',
   '@react-navigation',

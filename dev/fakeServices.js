@@ -31,6 +31,7 @@ export const fakeNativeServices = {
     manageSubscriptionUrl: 'https://store.example/subscriptions',
     defaultUnitSystem: 'metric',
   },
+  documentPicker: {pickFiles: async () => []},
   haptics: {playSuccess() {}, playTick() {}, playAlert() {}},
   health: fakeHealth,
   keepAwake: {activate() {}, deactivate() {}},

@@ -15,6 +15,7 @@ import {fakeNativeServices, fakeServices} from '../fakeServices';
 import {browserConnectivity} from './browserConnectivity';
 import {fakeBrowserLinks} from './fakeBrowser';
 import {FakeDateTimeInput} from './FakeDateTimeInput';
+import {fakeDocumentPicker} from './fakeDocumentPicker';
 import {fakeShare} from './fakeShare';
 import {renderMealPhoto} from './renderMealPhoto';
 
@@ -30,6 +31,7 @@ const services = {
   connectivity: createFakeConnectivity(browserConnectivity),
   createSocket,
   DateTimeInput: FakeDateTimeInput,
+  documentPicker: fakeDocumentPicker,
   links: fakeBrowserLinks,
   share: fakeShare,
 };

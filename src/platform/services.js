@@ -3,6 +3,7 @@ import {camera} from './camera';
 import {config} from './config';
 import {connectivity} from './connectivity';
 import {DateTimeInput} from './DateTimeInput';
+import {documentPicker} from './documentPicker';
 import {haptics} from './haptics';
 import {health} from './health';
 import {identity} from './identity';
@@ -23,6 +24,7 @@ export const platformServices = {
   connectivity,
   createSocket,
   DateTimeInput,
+  documentPicker,
   fetch: request => fetch(request),
   haptics,
   health,

@@ -1,0 +1,47 @@
+import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {FileSystem} from 'react-native-file-access';
+import {CodedError} from '../domain/CodedError';
+
+// A second tap while the picker opens is rejected as in progress.
+const NO_SELECTION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+// Each copy has a directory of its own. A fixed name needs no escaping in its URI.
+const COPY_NAME = 'document';
+
+/** The copy downloads a cloud file on Android, and on iOS it moves the picked file. */
+async function readBytes(uri) {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: COPY_NAME}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new CodedError({code: 'file_unreadable', message: copy.copyError});
+  }
+  try {
+    return new Uint8Array(await (await fetch(copy.localUri)).arrayBuffer());
+  } finally {
+    await FileSystem.unlink(decodeURI(copy.localUri).replace('file://', ''));
+  }
+}
+
+export const documentPicker = {
+  /**
+   * Resolves to the chosen files as `{name, sizeBytes, readBytes}`, or to none when the rider
+   * cancels. `sizeBytes` is null if unknown, and `readBytes()` resolves once to a Uint8Array. Files
+   * of every type are offered, since Android providers report no reliable type for CSV, FIT or GPX.
+   */
+  async pickFiles({allowsMultiple = false} = {}) {
+    try {
+      const documents = await pick({allowMultiSelection: allowsMultiple});
+      return documents.map(({uri, name, size}) => ({
+        name: name ?? '',
+        sizeBytes: size,
+        readBytes: () => readBytes(uri),
+      }));
+    } catch (cause) {
+      if (NO_SELECTION_CODES.includes(cause.code)) {
+        return [];
+      }
+      throw new CodedError({code: 'file_unreadable', message: cause.message, cause});
+    }
+  },
+};

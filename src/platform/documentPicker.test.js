@@ -1,0 +1,56 @@
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {FileSystem} from 'react-native-file-access';
+import {documentPicker} from './documentPicker';
+
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS'},
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+}));
+jest.mock('react-native-file-access', () => ({FileSystem: {unlink: jest.fn()}}));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  pick.mockResolvedValue([
+    {uri: 'content://downloads/17', name: 'results.csv', size: 3},
+    {uri: 'content://downloads/18', name: null, size: null},
+  ]);
+  keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/5F1E/document'}]);
+  jest
+    .spyOn(global, 'fetch')
+    .mockResolvedValue({arrayBuffer: async () => Uint8Array.of(1, 2, 3).buffer});
+});
+
+async function readFirstFile() {
+  const [file] = await documentPicker.pickFiles();
+  return file.readBytes();
+}
+
+test('several files are listed without being copied', async () => {
+  expect(await documentPicker.pickFiles({allowsMultiple: true})).toMatchObject([
+    {name: 'results.csv', sizeBytes: 3},
+    {name: '', sizeBytes: null},
+  ]);
+  expect(pick).toHaveBeenCalledWith({allowMultiSelection: true});
+  expect(keepLocalCopy).not.toHaveBeenCalled();
+});
+
+test('the bytes come from a local copy', async () => {
+  expect([...(await readFirstFile())]).toEqual([1, 2, 3]);
+  expect(fetch).toHaveBeenCalledWith('file:///cache/5F1E/document');
+});
+
+test('the local copy is deleted after it is read', async () => {
+  await readFirstFile();
+  expect(FileSystem.unlink).toHaveBeenCalledWith('/cache/5F1E/document');
+});
+
+test('a failed copy rejects with file_unreadable', async () => {
+  keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No data was copied'}]);
+  await expect(readFirstFile()).rejects.toMatchObject({code: 'file_unreadable'});
+});
+
+test('a cancelled picker resolves to no files', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+  expect(await documentPicker.pickFiles()).toEqual([]);
+});
