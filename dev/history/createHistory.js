@@ -1,3 +1,4 @@
+import {createEventHistory} from './events';
 import {createFoodHistory} from './food';
 import {createDerivedHistory, createReadinessHistory} from './readiness';
 import {createRideHistory} from './rides';
@@ -5,6 +6,7 @@ import {createProfileRecord} from './sampleProfile';
 import {createTrainingHistory} from './training';
 
 const HISTORY_BUILDERS = [
+  createEventHistory,
   createFoodHistory,
   createReadinessHistory,
   createRideHistory,

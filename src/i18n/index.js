@@ -4,6 +4,7 @@ import ai from './en/ai.json';
 import common from './en/common.json';
 import connections from './en/connections.json';
 import entry from './en/entry.json';
+import events from './en/events.json';
 import exercises from './en/exercises.json';
 import food from './en/food.json';
 import formulas from './en/formulas.json';
@@ -21,6 +22,7 @@ const en = {
   common,
   connections,
   entry,
+  events,
   exercises,
   food,
   formulas,
@@ -46,5 +48,8 @@ export function initializeI18n() {
 
 /** Returns the rider's wording for a CodedError, from the `errors` section of any feature. */
 export function getErrorMessage(error) {
-  return i18next.t([`errors.${error.code}`, 'errors.unknown'], {ns: Object.keys(en)});
+  return i18next.t([`errors.${error.code}`, 'errors.unknown'], {
+    ns: Object.keys(en),
+    replace: error.details,
+  });
 }

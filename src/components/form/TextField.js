@@ -4,19 +4,32 @@ import {formatNumber} from '../../i18n/format';
 import {FieldFrame} from './FieldFrame';
 import {InputBox} from './InputBox';
 
-/** Text beyond `bounds.maxLength` gets an error and is not cut, so that a paste loses nothing. */
-export function TextField({control, name, label, hint, bounds, isRequired, ...inputProps}) {
+/**
+ * Text beyond `bounds.maxLength` gets an error and is not cut, so that a paste loses nothing.
+ * `validate(text, formValues)` adds a rule and returns true or a message.
+ */
+export function TextField({
+  control,
+  name,
+  label,
+  hint,
+  bounds,
+  isRequired,
+  validate,
+  ...inputProps
+}) {
   const {t} = useTranslation();
-  const validate = text => {
+  const validateText = (text, formValues) => {
     const length = [...(text ?? '').trim()].length;
     if (isRequired && length === 0) {
       return t('form.required');
     }
-    return (
-      length <= bounds.maxLength || t('form.tooLong', {maxLength: formatNumber(bounds.maxLength)})
-    );
+    if (length > bounds.maxLength) {
+      return t('form.tooLong', {maxLength: formatNumber(bounds.maxLength)});
+    }
+    return validate?.(text, formValues);
   };
-  const {field, fieldState} = useController({control, name, rules: {validate}});
+  const {field, fieldState} = useController({control, name, rules: {validate: validateText}});
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>

@@ -4,9 +4,9 @@ import {EmptyState} from '../EmptyState';
 import {Screen} from '../Screen';
 import {StackHeader} from '../ScreenHeader';
 
-/** Replaces a screen whose ride was removed by a sync while it was open. */
-export function RideNotFound({onBack}) {
-  const {t} = useTranslation('rides');
+/** Replaces a screen whose ride or event was removed by a sync while it was open. */
+export function RideNotFound({isEvent, onBack}) {
+  const {t} = useTranslation(isEvent ? 'events' : 'rides');
   return (
     <Screen header={<StackHeader onBack={onBack} />}>
       <EmptyState icon={CalendarX} title={t('notFound.title')} message={t('notFound.message')} />

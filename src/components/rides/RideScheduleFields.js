@@ -15,11 +15,8 @@ import {formatRideZone} from './rideText';
 const INTENSITIES = [1, 2, 3, 4, 5];
 const DURATION_STEP_MIN = 15;
 
-/**
- * Binds `dateTime` (ISO text with offset), `plannedMin` and `intensity`; createScheduleDraft gives
- * their defaults. `validateStart(dateTime)` returns true or a message.
- */
-export function RideScheduleFields({control, validateStart}) {
+/** Binds `dateTime`, ISO text with an offset. `validateStart(dateTime)` returns true or a message. */
+export function RideStartFields({control, validateStart, dateLabel, timeLabel}) {
   const {t} = useTranslation('rides');
   const {field, fieldState} = useController({
     control,
@@ -34,16 +31,26 @@ export function RideScheduleFields({control, validateStart}) {
   };
 
   return (
-    <Column gap="md">
-      <DateTimeRow mode="date" label={t('fields.date')} {...pickerProps} />
+    <>
+      <DateTimeRow mode="date" label={dateLabel ?? t('fields.date')} {...pickerProps} />
       <FieldFrame error={fieldState.error}>
         <DateTimeRow
           mode="time"
-          label={t('fields.time')}
+          label={timeLabel ?? t('fields.time')}
           hint={formatRideZone(field.value)}
           {...pickerProps}
         />
       </FieldFrame>
+    </>
+  );
+}
+
+/** Binds `dateTime`, `plannedMin` and `intensity`; createScheduleDraft gives their defaults. */
+export function RideScheduleFields({control, validateStart}) {
+  const {t} = useTranslation('rides');
+  return (
+    <Column gap="md">
+      <RideStartFields control={control} validateStart={validateStart} />
       <StepperField
         control={control}
         name="plannedMin"

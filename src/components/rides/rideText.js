@@ -1,7 +1,13 @@
 import {t} from 'i18next';
 import moment from 'moment';
-import {getRideDate, getRideTime} from '../../domain/rides/rides';
-import {formatDigitalDuration, formatRelativeDay, formatTime, joinDetails} from '../../i18n/format';
+import {getRideDate, getRideResult, getRideTime} from '../../domain/rides/rides';
+import {
+  formatDigitalDuration,
+  formatQuantity,
+  formatRelativeDay,
+  formatTime,
+  joinDetails,
+} from '../../i18n/format';
 
 /** Returns the name of a ride, an event or its part, or a default such as "250 B, moto 1". */
 export function getRideTitle({name, type, format, partKind, partNumber, raceClass}) {
@@ -32,6 +38,16 @@ export function formatRideStart(ride, today) {
 /** Formats as hours and minutes: "2:35". */
 export function formatElapsedTime(totalMinutes) {
   return formatDigitalDuration(Math.round(totalMinutes));
+}
+
+/** Formats as "64 km · 1,200 m · 2:35", without the measurements that are missing. */
+export function describeMeasurements(ride, units) {
+  const {distanceKm, elevationM, durationMin} = getRideResult(ride);
+  return joinDetails(
+    distanceKm != null && formatQuantity(distanceKm, units.distance),
+    elevationM != null && formatQuantity(elevationM, units.elevation),
+    durationMin != null && formatElapsedTime(durationMin),
+  );
 }
 
 /** Formats as "7th". i18next's ordinals need Intl.PluralRules, which Hermes lacks. */

@@ -172,6 +172,7 @@ export function buildOverallChanges({event, raceClass, fields, now}) {
   return [
     buildCreateChange('eventResults', getEventResultId(event.id, raceClass), {
       ...fields,
+      ...(['dnf', 'dns'].includes(fields.raceOutcome) && {position: null}),
       eventId: event.id,
       raceClass,
     }),

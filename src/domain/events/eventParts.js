@@ -1,6 +1,7 @@
 // Creates the ride fields of an event's parts. eventChanges.js adds `eventId` and `status`.
+import fieldBounds from '../fieldBounds.json';
 import {addLocalMinutes, countLocalMinutesBetween, MINUTES_PER_DAY} from '../rides/localTime';
-import {listClassParts} from './events';
+import {isEventCancelled, listClassParts} from './events';
 
 const INTENSITY_BY_PART_KIND = {practice: 3, moto: 5, stage: 4};
 const ADDED_MOTO_DELAY_MIN = 30;
@@ -16,11 +17,11 @@ export const DEFAULT_EVENT_SETUP = {
 };
 
 export const EVENT_SETUP_BOUNDS = {
-  classCount: {min: 1, max: 4, isInteger: true},
   motoCount: {min: 1, max: 4, isInteger: true},
   motoMin: {min: 5, max: 120, isInteger: true},
   startIntervalMin: {min: 15, max: 360, isInteger: true},
   dayCount: {min: 2, max: 15, isInteger: true},
+  stageMin: fieldBounds.Ride.plannedMin,
 };
 
 const listNumbers = length => Array.from({length}, (_, index) => index + 1);
@@ -51,8 +52,8 @@ export function createEventParts(setup) {
   }));
 }
 
-function copyPart({name, partKind, partNumber, raceClass, dateTime, plannedMin, intensity}) {
-  return {name, partKind, partNumber, raceClass, dateTime, plannedMin, intensity};
+function copyPart({name, partKind, partNumber, raceClass, plannedMin, intensity, serviceStopsMin}) {
+  return {name, partKind, partNumber, raceClass, plannedMin, intensity, serviceStopsMin};
 }
 
 /** Copies the schedule of `parts`, without results or conditions, to start at `dateTime`. */
@@ -67,14 +68,24 @@ export function copyParts(parts, dateTime) {
 const getAddedMotoStart = ({dateTime, plannedMin}) =>
   addLocalMinutes(dateTime, plannedMin + ADDED_MOTO_DELAY_MIN);
 
+function getNextPartNumber(event, raceClass) {
+  return Math.max(0, ...listClassParts(event, raceClass).map(part => part.partNumber ?? 0)) + 1;
+}
+
+export function canAddPart(event, raceClass) {
+  return (
+    !isEventCancelled(event) &&
+    getNextPartNumber(event, raceClass) <= fieldBounds.Ride.partNumber.max
+  );
+}
+
 /** Returns one more moto or day for `raceClass`, after the event's last part. */
 export function createNextPart(event, raceClass) {
   const lastPart = event.parts.at(-1);
   const partKind = event.format === 'motos' ? 'moto' : 'stage';
-  const partNumbers = listClassParts(event, raceClass).map(part => part.partNumber ?? 0);
   return {
     partKind,
-    partNumber: Math.max(0, ...partNumbers) + 1,
+    partNumber: getNextPartNumber(event, raceClass),
     raceClass,
     dateTime:
       partKind === 'moto'

@@ -64,11 +64,18 @@ export function isEventCancelled(event) {
   return event.parts.every(part => part.status === 'cancelled');
 }
 
-/** A cancelled event ends with its schedule, and any other with its last part that still runs. */
+/**
+ * An event ends once every class has its outcome, or with its last part that is not cancelled. A
+ * cancelled event ends with its schedule.
+ */
 export function hasEventEnded(event, now) {
   const isCancelled = isEventCancelled(event);
-  return event.parts.every(
-    part => hasRideEnded(part, now) || (part.status === 'cancelled' && !isCancelled),
+  const isDecided = event.results.length > 0 && event.results.every(result => result.raceOutcome);
+  return (
+    isDecided ||
+    event.parts.every(
+      part => hasRideEnded(part, now) || (part.status === 'cancelled' && !isCancelled),
+    )
   );
 }
 

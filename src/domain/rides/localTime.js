@@ -17,10 +17,13 @@ export function countLocalMinutesBetween(startDateTime, endDateTime) {
   return (parseWallClock(endDateTime) - parseWallClock(startDateTime)) / MINUTE_MS;
 }
 
-/** Lists the weekly repeats after `dateTime`, up to and including `endDate` if there is one. */
+/** Counts the weekly repeats after `dateTime`, up to and including `endDate` if there is one. */
+export function countWeeklyRepeats(dateTime, endDate) {
+  return endDate ? Math.floor(countDaysBetween(dateTime.slice(0, 10), endDate) / 7) : 0;
+}
+
 export function listWeeklyRepeats(dateTime, endDate) {
-  const length = endDate ? Math.floor(countDaysBetween(dateTime.slice(0, 10), endDate) / 7) : 0;
-  return Array.from({length}, (_, index) =>
+  return Array.from({length: countWeeklyRepeats(dateTime, endDate)}, (_, index) =>
     addLocalMinutes(dateTime, (index + 1) * 7 * MINUTES_PER_DAY),
   );
 }

@@ -13,6 +13,7 @@ const DRAFT_FIELDS = [
   'intensity',
   'tempC',
   'humidityPct',
+  'serviceStopsMin',
 ];
 const RESULT_DRAFT_FIELDS = [
   'distanceKm',

@@ -58,6 +58,7 @@ test('a repeat copies the plan and not the result', () => {
     name: 'Creek beds',
     type: 'training',
     priority: null,
+    serviceStopsMin: null,
     dateTime: matchLocalStart('2027-06-19T17:30'),
     plannedMin: 150,
     intensity: 4,

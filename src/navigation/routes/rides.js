@@ -1,5 +1,7 @@
 import {EditRideScreen} from '../../screens/EditRide/EditRideScreen';
+import {EventScreen} from '../../screens/Event/EventScreen';
 import {FuelProductsScreen} from '../../screens/FuelProducts/FuelProductsScreen';
+import {ImportResultsScreen} from '../../screens/ImportResults/ImportResultsScreen';
 import {LogResultScreen} from '../../screens/LogResult/LogResultScreen';
 import {PreRideScreen} from '../../screens/PreRide/PreRideScreen';
 import {RaceHistoryScreen} from '../../screens/RaceHistory/RaceHistoryScreen';
@@ -10,4 +12,6 @@ export const RIDE_ROUTES = [
   {name: 'FuelProducts', component: FuelProductsScreen},
   {name: 'LogResult', component: LogResultScreen, isForm: true, isPaid: true},
   {name: 'RaceHistory', component: RaceHistoryScreen},
+  {name: 'Event', component: EventScreen},
+  {name: 'ImportResults', component: ImportResultsScreen, isForm: true, isPaid: true},
 ];

@@ -1,31 +1,28 @@
-import {useState} from 'react';
 import {RideNotFound} from '../../components/rides/RideNotFound';
-import {useAllRides, useRide} from '../../data/hooks/rides/useRideRecords';
-import {useNow} from '../../data/hooks/useClock';
-import {createEditDraft, createNewDraft, createRepeatDraft} from '../../domain/rides/rideDrafts';
+import {useEvent} from '../../data/hooks/events/useEventRecords';
+import {useRide} from '../../data/hooks/rides/useRideRecords';
+import {EventForm} from './EventForm';
+import {NewRideForm} from './NewRideForm';
 import {RideForm} from './RideForm';
 
 /**
- * Edits the ride `rideId`. Without that param it adds a ride: a copy of `repeatRideId`, or one of
- * `type` that is upcoming or, with `isPast`, already over.
+ * Edits the ride `rideId` or the event `eventId`. Otherwise it adds one: a copy of `repeatRideId` or
+ * `repeatEventId`, or one of `type` that is upcoming or, with `isPast`, already over.
  */
 export function EditRideScreen({navigation, route}) {
-  const {rideId, repeatRideId, type, isPast} = route.params ?? {};
+  const {rideId, eventId, repeatRideId, repeatEventId, type, isPast} = route.params ?? {};
   const ride = useRide(rideId);
   const repeatedRide = useRide(repeatRideId);
-  const rides = useAllRides();
-  const now = useNow();
-  const [draft] = useState(() => {
-    if (ride) {
-      return createEditDraft(ride);
-    }
-    return repeatedRide
-      ? createRepeatDraft(repeatedRide, now)
-      : createNewDraft({rides, now, type, isPast});
-  });
+  const event = useEvent(eventId ?? repeatEventId ?? repeatedRide?.eventId);
 
-  if (rideId && !ride) {
-    return <RideNotFound onBack={navigation.goBack} />;
+  if (ride) {
+    return <RideForm ride={ride} />;
   }
-  return <RideForm ride={ride} draft={draft} />;
+  if (event) {
+    return <EventForm event={event} isRepeat={!eventId} />;
+  }
+  if (rideId || eventId || repeatEventId) {
+    return <RideNotFound isEvent={!rideId} onBack={navigation.goBack} />;
+  }
+  return <NewRideForm repeatedRide={repeatedRide} draftOptions={{type, isPast}} />;
 }

@@ -79,7 +79,9 @@ export function ResultForm({ride}) {
         today={today}
         note={getRideDate(ride) > today ? t('result.futureRide') : null}
       />
-      {ride.type === 'race' ? <RaceFields control={control} setValue={setValue} /> : null}
+      {ride.type === 'race' ? (
+        <RaceFields ride={ride} control={control} setValue={setValue} />
+      ) : null}
       {hasStarted ? <ActivityField control={control} ride={ride} /> : null}
       {hasStarted ? <MeasurementFields control={control} ride={ride} /> : null}
       {canLogPack ? <PackField control={control} pack={pack} /> : null}

@@ -9,7 +9,7 @@ import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/rides/races';
+import {calculatePercentile, getRaceOutcome, hasPosition, isRanked} from '../../domain/rides/races';
 import {getRideResult, isNonStarter} from '../../domain/rides/rides';
 import {formatOptionalValue, joinDetails} from '../../i18n/format';
 
@@ -37,7 +37,11 @@ function RaceResult({race}) {
   if (!isRanked(race)) {
     return (
       <Column>
-        <Text variant="title">{t(`outcomeNames.${getRaceOutcome(race) ?? 'unknown'}`)}</Text>
+        <Text variant="title">
+          {hasPosition(race)
+            ? formatPosition(race.position)
+            : t([`outcomeNames.${getRaceOutcome(race)}`, 'outcomeNames.unknown'])}
+        </Text>
         {race.raceClass ? <Text color="secondaryText">{race.raceClass}</Text> : null}
       </Column>
     );

@@ -5,18 +5,24 @@ import {HeroStats} from '../../components/HeroStats';
 import {formatPosition} from '../../components/rides/rideText';
 import {Text} from '../../components/Text';
 import {createPercentileSeries, summarizeRaces} from '../../domain/rides/races';
-import {MISSING_VALUE_TEXT} from '../../i18n/format';
+import {FIXED_UNITS} from '../../domain/units';
+import {formatOptionalValue, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {PercentileChart} from './PercentileChart';
 
 export function PercentileHero({races}) {
   const {t} = useTranslation('rides');
   const points = useMemo(() => createPercentileSeries(races), [races]);
-  const {raceCount, bestPosition, lastPercentile} = summarizeRaces(races);
+  const {raceCount, bestPosition, finishRatePct, lastPercentile} = summarizeRaces(races);
   const stats = [
     {label: t('races.count'), value: raceCount},
     {
       label: t('races.bestFinish'),
       value: bestPosition ? formatPosition(bestPosition) : MISSING_VALUE_TEXT,
+    },
+    {
+      label: t('races.finishRate'),
+      unit: FIXED_UNITS.percent.symbol,
+      value: formatOptionalValue(finishRatePct, FIXED_UNITS.percent),
     },
     {label: t('races.lastPercentile'), value: lastPercentile ?? MISSING_VALUE_TEXT},
   ];

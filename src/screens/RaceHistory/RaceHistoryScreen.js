@@ -1,31 +1,32 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {HeroCard} from '../../components/HeroCard';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
-import {useAllRides} from '../../data/hooks/rides/useRideRecords';
+import {useRaceHistory} from '../../data/hooks/events/useEventRecords';
 import {useIsHistoryLoaded} from '../../data/hooks/useRecords';
-import {listRaces} from '../../domain/rides/races';
 import {RaceTable} from './RaceTable';
-import {ShareSeasonButton} from './ShareSeasonButton';
 
 const HERO_HEIGHT = 320;
 
 export function RaceHistoryScreen({navigation}) {
   const {t} = useTranslation('rides');
-  const rides = useAllRides();
+  const races = useRaceHistory();
   const isHistoryLoaded = useIsHistoryLoaded();
-  const races = useMemo(() => listRaces(rides), [rides]);
 
   const handleLogRace = () => navigation.navigate('EditRide', {type: 'race', isPast: true});
+  const handleImport = () => navigation.navigate('ImportResults');
   const header = (
     <StackHeader title={t('races.title')} onBack={navigation.goBack}>
-      {races.length > 0 ? <ShareSeasonButton races={races} /> : null}
+      {races.length > 0 ? (
+        <IconButton icon={FileInput} label={t('events:import.title')} onPress={handleImport} />
+      ) : null}
     </StackHeader>
   );
 
@@ -43,6 +44,7 @@ export function RaceHistoryScreen({navigation}) {
         <HeroCard>
           <EmptyState icon={Trophy} title={t('races.emptyTitle')} message={t('races.emptyMessage')}>
             <Button label={t('races.logPastRace')} onPress={handleLogRace} />
+            <Button variant="secondary" label={t('events:import.title')} onPress={handleImport} />
             <Button
               variant="secondary"
               label={t('races.planRace')}

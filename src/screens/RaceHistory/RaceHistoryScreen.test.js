@@ -1,6 +1,7 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {buildMotoDay, buildOverall, createFinishFields} from '../../../test/eventRecords';
 import {chooseOption, pressButton} from '../../../test/interactions';
-import {buildRaceResult} from '../../../test/rideRecords';
+import {buildRaceResult, buildRide} from '../../../test/rideRecords';
 import {renderRideTab} from '../../../test/rideScreens';
 
 const SEASON = [
@@ -49,13 +50,51 @@ test('the class filter applies to the figures and the table', async () => {
   expect(screen.queryByText('Pine Hollow Enduro')).toBeNull();
 });
 
-test('sharing sends the latest season as text', async () => {
-  const shareText = jest.fn();
-  const earlierRace = buildRaceResult(-3, {dateTime: '2023-09-03T10:00:00+02:00'});
-  await renderRaceHistory([...SEASON, earlierRace], {services: {share: {shareText}}});
-  await pressButton('Share latest season');
+test('an event is one row per class, with its motos and last year’s result', async () => {
+  await renderRaceHistory([
+    ...buildMotoDay('2024-07-14T08:30', {
+      partFields: [undefined, 3, 6, 5, 7].map(createFinishFields),
+    }),
+    buildOverall('sandhill', '250 B', {raceOutcome: 'finished', position: 4, fieldSize: 22}),
+    buildRaceResult(-1, {
+      dateTime: '2023-07-16T10:00:00+02:00',
+      name: 'Sandhill MX',
+      raceClass: '250 B',
+    }),
+  ]);
+
+  expect(await screen.findByText('14 Jul · 250 B Motos 3–5 Last year 7th of 48')).toBeVisible();
+});
+
+test('a past race without a result is listed as needing one', async () => {
+  await renderRaceHistory([buildRide(-2, {type: 'race'})]);
+
+  expect(await screen.findByText('Needs result')).toBeVisible();
+  expect(screen.getByLabelText('Races 0')).toBeVisible();
+});
+
+async function shareSeason(year) {
+  await pressButton(`Share the ${year} season`);
   // TanStack Query publishes the mutation's state in a zero-delay timer.
   await act(() => new Promise(resolve => setTimeout(resolve)));
+}
+
+test('sharing follows the class filter', async () => {
+  const shareText = jest.fn();
+  await renderRaceHistory(SEASON, {services: {share: {shareText}}});
+  await chooseOption('Bronze');
+  await shareSeason(2024);
+
+  expect(shareText).toHaveBeenCalledWith(
+    '1 race in 2024 · best 29th · average 49%\n\n21 Mar · Clay Pit Classic · Bronze · 29th of 56',
+  );
+});
+
+test('sharing sends the chosen season as text', async () => {
+  const shareText = jest.fn();
+  const laterRace = buildRaceResult(-3, {dateTime: '2025-09-07T10:00:00+02:00'});
+  await renderRaceHistory([...SEASON, laterRace], {services: {share: {shareText}}});
+  await shareSeason(2024);
 
   expect(shareText).toHaveBeenCalledWith(
     [

@@ -1,17 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
+import {RaceResultRow} from '../../components/events/RaceResultRow';
 import {SectionedList} from '../../components/SectionedList';
 import {Column} from '../../components/Stack';
 import {useRefresh} from '../../data/hooks/useRefresh';
+import {createLastYearLookup} from '../../domain/events/raceHistory';
 import {filterRacesByClass, listRaceClasses} from '../../domain/rides/races';
 import {groupRidesByPeriod} from '../../domain/rides/rideSchedule';
 import {SPACING} from '../../theme';
 import {ALL_CLASSES, ClassFilter} from './ClassFilter';
 import {PercentileHero} from './PercentileHero';
-import {RaceResultRow} from './RaceResultRow';
 import {SeasonHeading} from './SeasonHeading';
-
-const renderItem = ({item}) =>
-  item.type === 'race' ? <RaceResultRow {...item} /> : <SeasonHeading {...item} />;
 
 function createSeasonItems({period, rides}) {
   return [
@@ -27,6 +26,7 @@ function createSeasonItems({period, rides}) {
 }
 
 export function RaceTable({races, footer}) {
+  const navigation = useNavigation();
   const refreshData = useRefresh();
   const [selectedClass, setSelectedClass] = useState(ALL_CLASSES);
 
@@ -42,6 +42,22 @@ export function RaceTable({races, footer}) {
     () => groupRidesByPeriod(visibleRaces, 'year').flatMap(createSeasonItems),
     [visibleRaces],
   );
+  const findLastYearsRace = useMemo(() => createLastYearLookup(races), [races]);
+
+  const openRace = race =>
+    race.parts
+      ? navigation.navigate('Event', {eventId: race.eventId})
+      : navigation.navigate('PreRide', {rideId: race.id});
+  const renderItem = ({item}) =>
+    item.type === 'race' ? (
+      <RaceResultRow
+        {...item}
+        lastYearsRace={findLastYearsRace(item.race)}
+        onPress={() => openRace(item.race)}
+      />
+    ) : (
+      <SeasonHeading {...item} />
+    );
 
   return (
     <SectionedList

@@ -1,30 +1,33 @@
 import {t} from 'i18next';
+import {describeParts, formatResult} from '../../components/events/eventText';
 import {formatPosition, getRideTitle} from '../../components/rides/rideText';
-import {getRaceOutcome, isRanked, summarizeRaces} from '../../domain/rides/races';
+import {summarizeRaces} from '../../domain/rides/races';
 import {getRideDate} from '../../domain/rides/rides';
 import {formatDate, joinDetails} from '../../i18n/format';
 
-/** Formats as "7 races in 2027 · 1 podium · best 3rd · average 64%". */
+/** Formats as "7 races in 2027 · 1 podium · best 3rd · average 64% · 86% finished". */
 export function describeSeason(year, races) {
-  const {raceCount, podiumCount, bestPosition, meanPercentile} = summarizeRaces(races);
+  const {raceCount, podiumCount, bestPosition, meanPercentile, finishRatePct} =
+    summarizeRaces(races);
   return joinDetails(
     t('rides:races.season.races', {count: raceCount, year}),
     podiumCount > 0 && t('rides:races.season.podiums', {count: podiumCount}),
     bestPosition && t('rides:races.season.best', {position: formatPosition(bestPosition)}),
     meanPercentile != null &&
       t('rides:races.season.mean', {percentile: Math.round(meanPercentile)}),
+    finishRatePct != null &&
+      finishRatePct < 100 &&
+      t('rides:races.season.finishRate', {finishRatePct: Math.round(finishRatePct)}),
   );
 }
 
 function describeRace(race) {
-  const outcome = isRanked(race)
-    ? t('rides:races.finish', {position: formatPosition(race.position), fieldSize: race.fieldSize})
-    : t(`rides:outcomes.${getRaceOutcome(race) ?? 'unknown'}`);
   return joinDetails(
     formatDate(getRideDate(race), 'short'),
     getRideTitle(race),
     race.raceClass,
-    outcome,
+    formatResult(race),
+    describeParts(race),
   );
 }
 

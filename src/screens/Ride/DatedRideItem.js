@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {DatedRow} from '../../components/DatedRow';
+import {getPriorityName} from '../../components/events/eventText';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
 import {formatRideTime, getRideTitle} from '../../components/rides/rideText';
 import {useToday} from '../../data/hooks/useClock';
@@ -22,8 +23,9 @@ export function DatedRideItem({ride, subtitle, trailing}) {
 
   const inactiveReason = getInactiveReason(ride);
   const typeKey = ride.attendance === 'going' ? 'groups:rides.going' : `types.${ride.type}`;
+  const priorityName = ride.type === 'race' && getPriorityName(ride.priority);
   const schedule = joinDetails(
-    t(inactiveReason ? `list.${inactiveReason}` : typeKey),
+    inactiveReason ? t(`list.${inactiveReason}`) : priorityName || t(typeKey),
     formatRideTime(ride),
     ride.meetPoint || formatDuration(ride.plannedMin),
   );

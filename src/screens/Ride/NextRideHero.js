@@ -16,8 +16,11 @@ import {isScheduledByGroup} from '../../domain/rides/rides';
 import {formatNumber, formatValue} from '../../i18n/format';
 import {useRideAnswer} from '../hooks/useRideAnswer';
 
-export function NextRideHero({ride}) {
-  return <HeroCard>{ride ? <PlannedRide ride={ride} /> : <NoRidePlanned />}</HeroCard>;
+/** `event` is the event that `ride` is a part of, if any. */
+export function NextRideHero({ride, event}) {
+  return (
+    <HeroCard>{ride ? <PlannedRide ride={ride} event={event} /> : <NoRidePlanned />}</HeroCard>
+  );
 }
 
 function NoRidePlanned() {
@@ -39,7 +42,7 @@ function NoRidePlanned() {
   );
 }
 
-function PlannedRide({ride}) {
+function PlannedRide({ride, event}) {
   const {t} = useTranslation('rides');
   const navigation = useNavigation();
   const today = useToday();
@@ -47,7 +50,8 @@ function PlannedRide({ride}) {
   const rideAnswer = useRideAnswer(ride.groupId, ride.groupRideId);
 
   const needsConditions = !plan && !isLocked;
-  const params = {rideId: ride.id};
+  const params = event ? {eventId: event.id} : {rideId: ride.id};
+  const openRideKey = plan ? 'next.openPlan' : 'next.openRide';
 
   return (
     <>
@@ -59,8 +63,9 @@ function PlannedRide({ride}) {
           {plan ? <RiskChip plan={plan} format="level" /> : null}
         </Row>
         <Text role="heading" variant="heading" numberOfLines={2}>
-          {getRideTitle(ride)}
+          {getRideTitle(event ?? ride)}
         </Text>
+        {event ? <Text color="secondaryText">{getRideTitle(ride)}</Text> : null}
         <MeetPoint ride={ride} numberOfLines={2} />
       </Column>
       {isScheduledByGroup(ride) && !ride.attendance ? (
@@ -81,8 +86,8 @@ function PlannedRide({ride}) {
         <Button
           variant={needsConditions ? 'secondary' : 'primary'}
           isCompact={needsConditions}
-          label={t(plan ? 'next.openPlan' : 'next.openRide')}
-          onPress={() => navigation.navigate('PreRide', params)}
+          label={t(event ? 'next.openEvent' : openRideKey)}
+          onPress={() => navigation.navigate(event ? 'Event' : 'PreRide', params)}
         />
       </Column>
     </>

@@ -1,13 +1,14 @@
 import {StyleSheet, View} from 'react-native';
+import {ResultPrompt} from '../../components/rides/ResultPrompt';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatDate} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {describeMonth} from './describeMonth';
+import {EventItem} from './EventItem';
 import {NextRideHero} from './NextRideHero';
 import {PastRideItem} from './PastRideItem';
 import {PastRidesHeading} from './PastRidesHeading';
-import {ResultPrompt} from './ResultPrompt';
 import {UpcomingRideItem} from './UpcomingRideItem';
 
 const ITEM_COMPONENTS = {
@@ -17,6 +18,7 @@ const ITEM_COMPONENTS = {
   pastHeading: PastRidesHeading,
   month: MonthTotals,
   past: PastRideItem,
+  event: EventItem,
 };
 
 export function RideListItem({item}) {

@@ -7,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {SectionedList} from '../../components/SectionedList';
 import {Skeleton} from '../../components/Skeleton';
+import {useAllEvents} from '../../data/hooks/events/useEventRecords';
 import {useAllRides} from '../../data/hooks/rides/useRideRecords';
 import {useNow} from '../../data/hooks/useClock';
 import {useIsHistoryLoaded} from '../../data/hooks/useRecords';
@@ -23,13 +24,14 @@ const renderItem = ({item}) => <RideListItem item={item} />;
 export function RideScreen({navigation}) {
   const {t} = useTranslation('rides');
   const rides = useAllRides();
+  const events = useAllEvents();
   const now = useNow();
   const units = useUnits();
   const isHistoryLoaded = useIsHistoryLoaded();
   const refreshData = useRefresh();
   const items = useMemo(
-    () => createListItems({rides, now, isHistoryLoaded}),
-    [rides, now, isHistoryLoaded],
+    () => createListItems({rides, events, now, isHistoryLoaded}),
+    [rides, events, now, isHistoryLoaded],
   );
 
   const currentMonth = toLocalDate(now).slice(0, 7);

@@ -1,16 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {RiskChip} from '../../components/rides/RiskChip';
+import {RowAction} from '../../components/rides/RowAction';
 import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {DatedRideItem} from './DatedRideItem';
-import {RowAction} from './RowAction';
 
-export function UpcomingRideItem({ride}) {
+export function RideRisk({ride}) {
   const {t} = useTranslation('rides');
   const {plan, isLocked} = useHydrationPlan(ride);
-  const risk = plan ? (
-    <RiskChip plan={plan} format="percent" />
+  return plan || isLocked ? (
+    <RiskChip plan={plan} isLocked={isLocked} format="percent" />
   ) : (
     <RowAction label={t('risk.addConditions')} />
   );
-  return <DatedRideItem ride={ride} trailing={isLocked ? null : risk} />;
+}
+
+export function UpcomingRideItem({ride}) {
+  return <DatedRideItem ride={ride} trailing={<RideRisk ride={ride} />} />;
 }

@@ -7,7 +7,9 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {DurationBars} from '../../components/training/DurationBars';
 import {WORKOUT_COLORS} from '../../components/training/workoutAppearance';
+import {useCalendarRaces} from '../../data/hooks/events/useEventRecords';
 import {countDaysBetween} from '../../domain/dates';
+import {findGoalRace} from '../../domain/events/racePriorities';
 import {getRideDate} from '../../domain/rides/rides';
 import {getDayDurationMin, isRace, summarizeDays} from '../../domain/training/trainingDays';
 import {formatDate, joinDetails} from '../../i18n/format';
@@ -35,20 +37,29 @@ function createDayBar(day, today) {
   };
 }
 
-function getOverlineKey(daysToRace) {
+function getOverlineKey(daysToRace, isGoal) {
   if (daysToRace === undefined) {
     return 'plan.thisWeek';
   }
   if (daysToRace === 0) {
     return 'plan.raceDay';
   }
+  if (isGoal) {
+    return 'events:countdown.goal';
+  }
   return daysToRace <= 7 ? 'plan.raceWeek' : 'plan.nextRace';
 }
 
-/** The race countdown, or the week's progress, over one bar per day. */
-export function PlanCard({plan, days, nextRace, today}) {
+/** The countdown to the goal race or else the next one, or the week's progress, over daily bars. */
+export function PlanCard({plan, days, today}) {
   const {t} = useTranslation('training');
-  const daysToRace = nextRace && countDaysBetween(today, getRideDate(nextRace));
+  const races = useCalendarRaces();
+  const goalRace = findGoalRace(races);
+  const race = goalRace ?? races[0];
+  const daysToRace = race && countDaysBetween(today, getRideDate(race));
+  const earlierRaceText =
+    race !== races[0] &&
+    t('events:countdown.nextRace', {count: countDaysBetween(today, getRideDate(races[0]))});
   const {workoutCount, doneCount} = summarizeDays(days);
   const progressText =
     workoutCount > 0 ? t('doneCount', {doneCount, count: workoutCount}) : t('plan.ridingWeek');
@@ -59,14 +70,17 @@ export function PlanCard({plan, days, nextRace, today}) {
       <Row align="flex-start" gap="md">
         <Column isFlexible style={styles.heading}>
           <Text variant="overline" color="secondaryText">
-            {joinDetails(t(getOverlineKey(daysToRace)), isTemplate && t('plan.template'))}
+            {joinDetails(
+              t(getOverlineKey(daysToRace, Boolean(goalRace))),
+              isTemplate && t('plan.template'),
+            )}
           </Text>
           <Text variant="heading" numberOfLines={2}>
-            {nextRace ? getRideTitle(nextRace) : progressText}
+            {race ? getRideTitle(race) : progressText}
           </Text>
-          {nextRace ? (
+          {race ? (
             <Text variant="caption" color="secondaryText">
-              {progressText}
+              {joinDetails(progressText, earlierRaceText)}
             </Text>
           ) : null}
         </Column>

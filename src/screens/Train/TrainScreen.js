@@ -18,7 +18,9 @@ import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {addDays} from '../../domain/dates';
 import {EmptyPlanCard} from './EmptyPlanCard';
 import {GenerationProgress} from './GenerationProgress';
+import {GoalRaceCard} from './GoalRaceCard';
 import {PlanCard} from './PlanCard';
+import {PriorityPrompt} from './PriorityPrompt';
 import {ResumeBanner} from './ResumeBanner';
 import {TrainActions} from './TrainActions';
 import {TrainLinks} from './TrainLinks';
@@ -75,7 +77,8 @@ export function TrainScreen({navigation}) {
         <ResumeBanner />
         {plan ? (
           <>
-            <PlanCard plan={plan} days={days} nextRace={nextRace} today={today} />
+            <PlanCard plan={plan} days={days} today={today} />
+            <PriorityPrompt />
             {hasNoWorkouts ? (
               <Banner
                 icon={Info}
@@ -90,12 +93,16 @@ export function TrainScreen({navigation}) {
             </Column>
           </>
         ) : (
-          <EmptyPlanCard
-            profile={profile}
-            hasPlanEnded={updateReason === 'ended'}
-            isGenerating={isGenerating}
-            onGenerate={generatePlan}
-          />
+          <>
+            <GoalRaceCard today={today} />
+            <PriorityPrompt />
+            <EmptyPlanCard
+              profile={profile}
+              hasPlanEnded={updateReason === 'ended'}
+              isGenerating={isGenerating}
+              onGenerate={generatePlan}
+            />
+          </>
         )}
         <TrainActions />
         <TrainLinks

@@ -47,6 +47,13 @@ export function useSaveResult() {
   });
 }
 
+/** A mutation that takes `{rideId, fields}` and completes a part of an event. */
+export function useSavePartResult() {
+  return useRecordMutation(({rideId, fields}, snapshot) =>
+    buildStoredRideUpdate({rideId, fields: {...fields, status: 'completed'}}, snapshot),
+  );
+}
+
 /** A mutation that takes the ride's id. */
 export function useDeleteRide() {
   return useRecordMutation((rideId, snapshot) => buildRideDeletionChanges(snapshot, rideId));

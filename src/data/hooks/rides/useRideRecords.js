@@ -1,4 +1,6 @@
+import {useMemo} from 'react';
 import {addDays, toLocalDate} from '../../../domain/dates';
+import {listRaceClasses, listRaces} from '../../../domain/rides/races';
 import {findNextRide} from '../../../domain/rides/rideSchedule';
 import {useNow} from '../useClock';
 import {useRecords} from '../useRecords';
@@ -14,6 +16,12 @@ export function useRide(rideId) {
 
 export function useAllRides() {
   return useRecords(snapshot => snapshot.listAll('rides'));
+}
+
+/** Lists the classes that the rider has raced in, latest first. */
+export function useEarlierClasses() {
+  const rides = useAllRides();
+  return useMemo(() => listRaceClasses(listRaces(rides)), [rides]);
 }
 
 export function useNextRide() {

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../Text';
 
 /** Names what a row still needs. It wraps, so that the ride's name keeps its width. */
 export function RowAction({label}) {

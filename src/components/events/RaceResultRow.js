@@ -1,38 +1,55 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListRow} from '../../components/ListRow';
-import {ProgressBar} from '../../components/ProgressBar';
-import {formatPosition, getRideTitle} from '../../components/rides/rideText';
-import {Column, Row} from '../../components/Stack';
-import {StatusChip} from '../../components/StatusChip';
-import {Text} from '../../components/Text';
-import {calculatePercentile, getRaceOutcome, isRanked} from '../../domain/rides/races';
+import {calculatePercentile, getRaceOutcome, hasPosition, isRanked} from '../../domain/rides/races';
 import {getRideDate} from '../../domain/rides/rides';
 import {formatDate, joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING} from '../../theme';
+import {ListRow} from '../ListRow';
+import {ProgressBar} from '../ProgressBar';
+import {formatPosition, getRideTitle} from '../rides/rideText';
+import {RowAction} from '../rides/RowAction';
+import {Column, Row} from '../Stack';
+import {StatusChip} from '../StatusChip';
+import {Text} from '../Text';
+import {describeLastYear, describeParts, formatShortResult} from './eventText';
 
 /** `isFirst` and `isLast` round the corners, so that a season's rows form one card. */
-export function RaceResultRow({race, isFirst, isLast}) {
-  const {t} = useTranslation('rides');
-  const navigation = useNavigation();
+export function RaceResultRow({
+  race,
+  lastYearsRace,
+  dateFormat = 'short',
+  isFirst,
+  isLast,
+  onPress,
+}) {
   const styles = useStyles();
+  const lines = [
+    joinDetails(formatDate(getRideDate(race), dateFormat), race.raceClass),
+    describeParts(race),
+    describeLastYear(race, lastYearsRace),
+  ];
   return (
     <View style={[styles.surface, isFirst && styles.first, isLast && styles.last]}>
       <ListRow
         title={getRideTitle(race)}
-        subtitle={joinDetails(formatDate(getRideDate(race), 'short'), race.raceClass)}
-        trailing={
-          isRanked(race) ? (
-            <Ranking race={race} />
-          ) : (
-            <StatusChip label={t(`outcomes.${getRaceOutcome(race) ?? 'unknown'}`)} />
-          )
-        }
+        subtitle={lines.filter(Boolean).join('\n')}
+        trailing={isRanked(race) ? <Ranking race={race} /> : <UnrankedResult race={race} />}
         style={[styles.row, !isFirst && styles.separated]}
-        onPress={() => navigation.navigate('PreRide', {rideId: race.id})}
+        onPress={onPress}
       />
     </View>
+  );
+}
+
+function UnrankedResult({race}) {
+  const {t} = useTranslation('rides');
+  if (hasPosition(race)) {
+    return <Text variant="numeralSmall">{formatPosition(race.position)}</Text>;
+  }
+  return getRaceOutcome(race) ? (
+    <StatusChip label={formatShortResult(race)} />
+  ) : (
+    <RowAction label={t('list.noResult')} />
   );
 }
 

@@ -1,0 +1,20 @@
+import {t} from 'i18next';
+import {getRaceOutcome, hasPosition} from '../../domain/rides/races';
+import {isRideCounted} from '../../domain/rides/rides';
+import {RowAction} from '../rides/RowAction';
+import {StatusChip} from '../StatusChip';
+import {Text} from '../Text';
+import {formatShortResult} from './eventText';
+
+/** Returns the `trailing` of the row of a ride that is over, or null for the default chevron. */
+export function renderOutcome(ride) {
+  // An import completes a race without its outcome.
+  if (ride.status === 'planned' || (ride.type === 'race' && !getRaceOutcome(ride))) {
+    return isRideCounted(ride) ? <RowAction label={t('rides:list.noResult')} /> : null;
+  }
+  if (hasPosition(ride)) {
+    return <Text variant="rowTitle">{formatShortResult(ride)}</Text>;
+  }
+  const isUnfinished = ride.type === 'race' && ['dnf', 'dns'].includes(ride.raceOutcome);
+  return isUnfinished ? <StatusChip label={formatShortResult(ride)} /> : null;
+}

@@ -1,0 +1,140 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import {
+  buildMotoDay,
+  buildOverall,
+  buildRally,
+  createFinishFields,
+} from '../../../test/eventRecords';
+import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+
+const MOTO_START = '2027-07-11T08:30';
+const FIRST_MOTOS = {1: {...createFinishFields(3), fieldSize: 22}, 2: createFinishFields(6)};
+
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-07-11T11:00'), advanceTimers: true}));
+afterEach(() => jest.useRealTimers());
+
+async function renderEvent(records, options) {
+  const result = await renderRideTab(records, {
+    profile: {weightKg: 80, sweatRateLph: 1},
+    ...options,
+  });
+  await pressButton('Open event');
+  return result;
+}
+
+const renderMotoDay = (fields, options) =>
+  renderEvent(buildMotoDay(MOTO_START, {partFields: FIRST_MOTOS, ...fields}), options);
+
+describe('a moto day', () => {
+  test('a position is logged in three taps', async () => {
+    await renderMotoDay();
+    await pressButton('Log 250 B, moto 2');
+    await chooseOption(/5th$/);
+    await pressButton('Save result');
+
+    expect(await screen.findByLabelText('250 B 3–5')).toBeVisible();
+  });
+
+  test('a position beyond the field of the first moto is refused', async () => {
+    await renderMotoDay();
+    await pressButton('Log 250 B, moto 2');
+    await fillField('Position', '23');
+    await pressButton('Save result');
+
+    expect(await screen.findByText('With 22 in the field, enter 1 to 22.')).toBeVisible();
+  });
+
+  test('between motos it says what to take', async () => {
+    await renderMotoDay({tempC: 20, humidityPct: 50});
+
+    expect(await screen.findByText('In the pits, 45 min')).toBeVisible();
+    expect(screen.getByText('25 g carbs · 300 ml fluid')).toBeVisible();
+  });
+
+  test('dangerous heat is the headline', async () => {
+    await renderMotoDay({tempC: 35, humidityPct: 65});
+
+    expect(await screen.findByRole('heading', {name: 'Dangerous heat'})).toBeVisible();
+  });
+
+  test('logging leads a lapsed rider to the Paywall', async () => {
+    await renderMotoDay({}, {entitlement: 'expired'});
+    await pressButton('Log 250 B, moto 2');
+
+    expect(await screen.findByRole('button', {name: /^Restore/})).toBeVisible();
+  });
+});
+
+describe('a stage event', () => {
+  const RALLY = buildRally('2027-07-09T07:00', {partFields: [58, 39].map(createFinishFields)});
+
+  test('a position entered on day three is a standing', async () => {
+    const {api} = await renderEvent(RALLY);
+    await pressButton(/^Bronze overall/);
+    await fillField('Position', '41');
+    await pressButton('Save result');
+
+    const result = await expectSyncedRecord(api, 'eventResults', {position: 41});
+    expect(result.raceOutcome).toBeUndefined();
+  });
+
+  test('a DNF replaces the standing and ends the event', async () => {
+    await renderEvent([...RALLY, buildOverall('rally', 'Bronze', {position: 41})]);
+    await pressButton(/^Bronze overall/);
+    await chooseOption('DNF');
+    await pressButton('Save result');
+
+    expect(await screen.findByRole('heading', {name: 'DNF'})).toBeVisible();
+  });
+
+  test('carbohydrate is hourly after a stage with another to come', async () => {
+    await renderEvent(RALLY);
+
+    expect(await screen.findByLabelText('Carbs 80 g an hour')).toBeVisible();
+  });
+});
+
+describe('the whole event', () => {
+  async function chooseEventAction(name) {
+    await renderEvent(buildRally('2027-08-03T07:00'));
+    await pressButton('Event options');
+    await pressButton(name);
+  }
+
+  test('moves', async () => {
+    await chooseEventAction('Edit or move event');
+    await fireEventAsync(
+      await screen.findByLabelText('First day'),
+      'change',
+      new Date('2027-08-10T07:00'),
+    );
+    await pressButton('Save event');
+
+    expect(await screen.findByText('10–14 August · Bronze')).toBeVisible();
+  });
+
+  test('is cancelled and restored', async () => {
+    await chooseEventAction('Cancel event');
+    await pressButton('Restore event');
+
+    expect(await screen.findByRole('heading', {name: 'In 23 days'})).toBeVisible();
+  });
+
+  test('repeats', async () => {
+    await chooseEventAction('Repeat event');
+    await fillField('Name', 'Tatra Rally');
+    await pressButton('Save event');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', {name: /^Tatra Rally/})).toBeVisible();
+  });
+
+  test('is deleted and comes back with Undo', async () => {
+    await chooseEventAction('Delete event');
+    await screen.findByText('No ride planned');
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('heading', {name: 'Carpathian Rally'})).toBeVisible();
+  });
+});
