@@ -44,6 +44,42 @@ test('a refused purchase can be retried and leads to Today', async ({page}) => {
   await expect(getTodayTab(page)).toBeVisible();
 });
 
+test('a closed trial offer stays closed after a restart', async ({page}) => {
+  await openApp(page);
+  await signInAsNewRider(page);
+  await completeOnboarding(page);
+  await pressButton(page, 'Close');
+  await openTab(page, 'Food');
+  await getVisibleText(page, /eaten of/).waitFor();
+  await page.reload();
+
+  await expect(getTodayTab(page)).toBeVisible();
+});
+
+test('a purchase that missed the server is activated at the next start', async ({page}) => {
+  await openApp(page, {rider: await createRider({entitlement: 'expired'})});
+  await pressButton(page, 'See plans');
+  await page.route('**/entitlement', route => route.abort());
+  await pressButton(page, 'Subscribe yearly');
+  await page.getByRole('button', {name: 'Finish activating'}).waitFor();
+  await page.unrouteAll();
+  await page.reload();
+  await getTodayTab(page).waitFor();
+
+  await expect(page.getByRole('button', {name: 'See plans'})).toHaveCount(0);
+});
+
+test.describe('in the United States', () => {
+  test.use({locale: 'en-US'});
+
+  test('times use the 12-hour clock', async ({page}) => {
+    await openApp(page, {rider: await createRider()});
+    await pressButton(page, 'Settings');
+
+    await expect(getVisibleText(page, '7:00 AM and 8:00 PM')).toBeVisible();
+  });
+});
+
 test('a returning rider on a new phone skips Onboarding', async ({page}) => {
   const rider = await createRider();
   await openApp(page);

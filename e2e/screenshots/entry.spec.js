@@ -1,5 +1,12 @@
 import {test} from '@playwright/test';
-import {chooseOption, fillField, openApp, pressButton, switchStandIns} from '../support/app';
+import {
+  chooseOption,
+  fillField,
+  openApp,
+  openTab,
+  pressButton,
+  switchStandIns,
+} from '../support/app';
 import {completeOnboarding, signInAsNewRider} from '../support/onboarding';
 import {createRider} from '../support/riders';
 import {captureScreen} from './captureScreen';
@@ -32,6 +39,7 @@ test('onboarding field errors', async ({page}) => {
   await pressButton(page, 'Continue');
   await chooseOption(page, 'Imperial');
   await fillField(page, 'Weight', '8o');
+  await fillField(page, 'Height, feet', '5.11');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'entry-onboarding-errors');
 });
@@ -57,4 +65,21 @@ test('paywall of a lapsed rider', async ({page}) => {
   await captureScreen(page, 'entry-paywall-loading');
   await page.getByText('Subscribe yearly').waitFor();
   await captureScreen(page, 'entry-paywall-lapsed');
+  await switchStandIns(page, {billingMode: 'normal', isOffline: true});
+  await pressButton(page, 'Subscribe yearly');
+  await page.getByText('Finish activating').waitFor();
+  await captureScreen(page, 'entry-paywall-paid');
+});
+
+test('crash', async ({page}) => {
+  await openApp(page, {rider: await createRider()});
+  // Without this method, rendering a quantity throws.
+  await page.evaluate(() => delete String.prototype.replaceAll);
+  await openTab(page, 'Food');
+  await page.getByText('Restart Roost').waitFor();
+  await captureScreen(page, 'entry-crash');
+  await page.reload();
+  await pressButton(page, 'Settings');
+  await page.getByText('Share error report').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-crash-report');
 });
