@@ -14,6 +14,10 @@ const NOTES = [
   'Arm pump on the last climb. Try softer grips.',
   'Two clicks less rebound felt good.',
 ];
+const PRODUCT_RECORDS = [
+  {kind: 'gel', name: 'Cola gel', carbsG: 23, sodiumMg: 60},
+  {kind: 'bar', name: 'Flapjack', carbsG: 34, proteinG: 3, fatG: 7, sodiumMg: 80},
+].map(fields => ({collection: 'fuelProducts', id: `sample-${fields.kind}`, fields}));
 
 function createRideRecord(date, time, fields) {
   return {
@@ -21,6 +25,18 @@ function createRideRecord(date, time, fields) {
     id: `sample-ride-${date}`,
     fields: {dateTime: toOffsetDateTime(`${date}T${time}`), ...fields},
   };
+}
+
+function createCrampFields(durationMin, random) {
+  const didCramp = random() < (durationMin > 160 ? 0.5 : 0.1);
+  return didCramp
+    ? {
+        didCramp,
+        crampAreas: ['thighs'],
+        crampOnsetMin: 15 * Math.floor(durationMin / 18),
+        armPump: 1,
+      }
+    : {didCramp};
 }
 
 function createResultFields(plannedMin, random) {
@@ -33,7 +49,7 @@ function createResultFields(plannedMin, random) {
     humidityPct: 40 + 5 * Math.round(random() * 8),
     distanceKm: roundToDecimals((durationMin / 60) * (13 + random() * 6), 1),
     elevationM: 10 * Math.round(durationMin * (0.6 + random() * 0.3)),
-    didCramp: random() < 0.15,
+    ...createCrampFields(durationMin, random),
     notes: NOTES[Math.floor(random() * NOTES.length * 3)],
   };
 }
@@ -76,6 +92,7 @@ function createPastRides({today, dayCount, random}) {
 
 export function createRideHistory({today, dayCount, random}) {
   return [
+    ...PRODUCT_RECORDS,
     ...createPastRides({today, dayCount, random}),
     createRideRecord(addDays(today, 2), '17:30', {
       type: 'training',
@@ -91,6 +108,7 @@ export function createRideHistory({today, dayCount, random}) {
       name: 'Black Ridge Extreme',
       status: 'planned',
       plannedMin: 180,
+      serviceStopsMin: [90],
       intensity: 5,
       tempC: 20,
       humidityPct: 60,

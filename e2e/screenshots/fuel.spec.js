@@ -82,6 +82,7 @@ test('products', async ({page}) => {
   await pressButton(page, /^Scan a barcode/);
   await captureScreen(page, 'fuel-product-scan');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Add product');
   await pressButton(page, /^From a saved food/);
   await captureScreen(page, 'fuel-product-saved-foods');
   await pressButton(page, /^Oat bar/);

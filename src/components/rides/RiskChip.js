@@ -17,7 +17,9 @@ export function RiskChip({plan, isLocked, format}) {
   if (!plan) {
     return <StatusChip label={t('risk.addConditions')} color="accentText" />;
   }
-  const crampChip = <CrampChip key="cramp" plan={plan} format={format} />;
+  // Beside a heat level, a bare "High" or "Low" would be ambiguous.
+  const crampFormat = format === 'level' && plan.heat ? 'namedLevel' : format;
+  const crampChip = <CrampChip key="cramp" plan={plan} format={crampFormat} />;
   const heatChip = <HeatChip key="heat" heat={plan.heat} isShort={format === 'percent'} />;
   const chips = plan.heat?.isDangerous ? [heatChip, crampChip] : [crampChip, heatChip];
   return format === 'percent' ? (

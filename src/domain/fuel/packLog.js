@@ -4,11 +4,14 @@ import fieldBounds from '../fieldBounds.json';
 import {MACRO_NAMES, pickNutrients} from '../food/nutrients';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {getRideDate, getRideDurationMin} from '../rides/rides';
+import {sumValues} from '../statistics';
 import {sumItems} from './packList';
 
 export const PACK_SHARES = {all: 1, most: 0.75, half: 0.5, none: 0};
 
 export const INTAKE_BOUNDS = {fluidMl: fieldBounds.Drink.volumeMl, ...fieldBounds.FoodEntry};
+
+const KCAL_PER_G = {proteinG: 4, carbsG: 4, fatG: 9};
 
 const getIntakeId = ride => `pack:${ride.id}`;
 
@@ -27,14 +30,23 @@ export function summarizePack(plan, {items}) {
   };
 }
 
-/** Returns the intake for a key of PACK_SHARES. */
-export function calculateShareIntake(pack, share) {
+function scalePack(pack, ratio) {
   return Object.fromEntries(
     ['fluidMl', ...MACRO_NAMES].map(name => [
       name,
-      Math.min(Math.round(pack[name] * PACK_SHARES[share]), INTAKE_BOUNDS[name].max),
+      Math.min(Math.round(pack[name] * ratio), INTAKE_BOUNDS[name].max),
     ]),
   );
+}
+
+/** Returns the intake for a key of PACK_SHARES. */
+export function calculateShareIntake(pack, share) {
+  return scalePack(pack, PACK_SHARES[share]);
+}
+
+/** Returns the intake for typed amounts, with protein and fat in the proportions of `pack`. */
+export function completeIntake(pack, {fluidMl, carbsG}) {
+  return {...scalePack(pack, pack.carbsG > 0 ? carbsG / pack.carbsG : 0), fluidMl, carbsG};
 }
 
 /** Returns the key of PACK_SHARES that gives `intake`, or null if it is absent or was edited. */
@@ -60,36 +72,42 @@ export function calculateHourlyIntake(ride, {fluidMl, carbsG}) {
   return {fluidMl: Math.round(fluidMl / hourCount), carbsG: Math.round(carbsG / hourCount)};
 }
 
-/** Logs `intake` for `ride`. `entryName` names a new food entry. */
-export function buildPackLogChanges({snapshot, ride, pack, intake, entryName}) {
+function buildDrinkChanges({snapshot, ride, intake: {fluidMl: volumeMl}}) {
   const id = getIntakeId(ride);
-  const kcal = 4 * (intake.carbsG + intake.proteinG) + 9 * intake.fatG;
+  const drink = snapshot.getRecord('drinks', id);
+  if (volumeMl < INTAKE_BOUNDS.fluidMl.min) {
+    return [buildDeleteChange('drinks', id)];
+  }
+  return drink
+    ? buildUpdateChanges('drinks', drink, {volumeMl})
+    : [buildCreateChange('drinks', id, {...getTimeFields(ride), volumeMl})];
+}
+
+function buildFoodEntryChanges({snapshot, ride, intake, entryName}) {
+  const id = getIntakeId(ride);
+  const entry = snapshot.getRecord('foodEntries', id);
+  const kcal = sumValues(MACRO_NAMES.map(name => KCAL_PER_G[name] * intake[name]));
   const nutrients = pickNutrients({...intake, kcal});
+  if (kcal === 0) {
+    return [buildDeleteChange('foodEntries', id)];
+  }
+  if (!entry) {
+    const fields = {...getTimeFields(ride), name: entryName, meal: 'snack', source: 'manual'};
+    return [buildCreateChange('foodEntries', id, {...fields, ...nutrients})];
+  }
+  // A change of fluid alone keeps the corrections that the rider made in the food log.
+  return entry.carbsG === intake.carbsG ? [] : buildUpdateChanges('foodEntries', entry, nutrients);
+}
 
-  const buildRecordChanges = ({collection, isEmpty, amounts, defaults}) => {
-    const record = snapshot.getRecord(collection, id);
-    if (isEmpty) {
-      // Also without a record, because an offline phone may have logged one earlier.
-      return [buildDeleteChange(collection, id)];
-    }
-    return record
-      ? buildUpdateChanges(collection, record, amounts)
-      : [buildCreateChange(collection, id, {...getTimeFields(ride), ...defaults, ...amounts})];
-  };
-
+/**
+ * Logs `intake` for `ride`. `entryName` names a new food entry. An amount of 0 deletes its record
+ * even if this phone has none, because an offline phone may have logged one earlier.
+ */
+export function buildPackLogChanges({snapshot, ride, pack, intake, entryName}) {
   return [
     ...buildUpdateChanges('rides', ride, {pack}),
-    ...buildRecordChanges({
-      collection: 'drinks',
-      isEmpty: intake.fluidMl < INTAKE_BOUNDS.fluidMl.min,
-      amounts: {volumeMl: intake.fluidMl},
-    }),
-    ...buildRecordChanges({
-      collection: 'foodEntries',
-      isEmpty: nutrients.kcal === 0,
-      amounts: nutrients,
-      defaults: {name: entryName, meal: 'snack', source: 'manual'},
-    }),
+    ...buildDrinkChanges({snapshot, ride, intake}),
+    ...buildFoodEntryChanges({snapshot, ride, intake, entryName}),
   ];
 }
 

@@ -18,6 +18,10 @@ const SOURCES = [
 export function AddProductSheet({onClose}) {
   const {t} = useTranslation('fuel');
   const [selectedSource, setSelectedSource] = useState(null);
+
+  if (selectedSource) {
+    return <selectedSource.SourceSheet onSaved={onClose} onClose={onClose} />;
+  }
   return (
     <Sheet title={t('products.add')} onClose={onClose}>
       {SOURCES.map(source => (
@@ -29,9 +33,6 @@ export function AddProductSheet({onClose}) {
           onPress={() => setSelectedSource(source)}
         />
       ))}
-      {selectedSource ? (
-        <selectedSource.SourceSheet onSaved={onClose} onClose={() => setSelectedSource(null)} />
-      ) : null}
     </Sheet>
   );
 }

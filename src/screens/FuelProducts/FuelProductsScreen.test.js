@@ -69,7 +69,7 @@ test('with the camera denied, a typed barcode fills in one portion', async () =>
   await fillField('Barcode', '5012345678900');
   await pressButton('Look up');
 
-  expect(await screen.findByText('31 g carbs')).toBeVisible();
+  expect(await screen.findByText('In one piece · 31 g carbs')).toBeVisible();
 });
 
 test('a generic product can be left out of pack lists', async () => {

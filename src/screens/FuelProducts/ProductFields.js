@@ -11,7 +11,7 @@ import fieldBounds from '../../domain/fieldBounds.json';
 import {convertProductDraft} from '../../domain/fuel/productDrafts';
 import {getProductKind, isDissolved} from '../../domain/fuel/products';
 import {FIXED_UNITS} from '../../domain/units';
-import {formatNumber} from '../../i18n/format';
+import {formatNumber, joinDetails} from '../../i18n/format';
 
 const BOUNDS = fieldBounds.FuelProduct;
 // No macronutrient can exceed its bound at this weight.
@@ -59,8 +59,11 @@ export function ProductFields({control, product, food}) {
         options={BOUNDS.kind.values.map(value => ({value, label: t(`kinds.${value}.name`)}))}
         isRequired
       />
-      <Text variant="overline" color="secondaryText">
-        {t(`kinds.${getProductKind(draft)}.perUnit`)}
+      <Text variant="label" color="secondaryText">
+        {joinDetails(
+          t(`kinds.${getProductKind(draft)}.perUnit`),
+          food && t('amounts.carbs', {grams: formatNumber(carbsG)}),
+        )}
       </Text>
       <FieldRow>
         {food ? (
@@ -68,7 +71,6 @@ export function ProductFields({control, product, food}) {
             control={control}
             name="unitGrams"
             label={t('products.weight')}
-            hint={t('amounts.carbs', {grams: formatNumber(carbsG)})}
             unit={FIXED_UNITS.grams}
             bounds={UNIT_WEIGHT_BOUNDS}
             isRequired

@@ -52,7 +52,7 @@ export function HourlyTable({plan}) {
             align="right"
             maxFontSizeMultiplier={1.3}
             style={styles.amount}>
-            {name}
+            {name.replace(' ', '\n')}
           </Text>
         ))}
       </Row>

@@ -9,7 +9,7 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useUpdateRide} from '../../data/hooks/rides/useRideMutations';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {calculateShareIntake, INTAKE_BOUNDS} from '../../domain/fuel/packLog';
+import {calculateShareIntake, completeIntake, INTAKE_BOUNDS} from '../../domain/fuel/packLog';
 
 const EDITABLE_FIELDS = ['fluidMl', 'carbsG'];
 
@@ -23,7 +23,7 @@ export function IntakeSheet({ride, pack, intake, onClose}) {
   });
 
   const handleSave = handleSubmit(values => {
-    const packLog = {pack, intake: values, entryName: getPackEntryName(ride)};
+    const packLog = {pack, intake: completeIntake(pack, values), entryName: getPackEntryName(ride)};
     updateRide.mutate({rideId: ride.id, fields: {}, packLog}, {onSuccess: onClose});
   });
 

@@ -24,7 +24,7 @@ export function NoPlanHero({ride, isLocked}) {
         <Text variant="label">{formatRideStart(ride, today)}</Text>
         <MeetPoint ride={ride} selectable />
       </Column>
-      <PlanInputStats inputs={ride} />
+      <PlanInputStats ride={ride} />
       <NoPlanReason ride={ride} isLocked={isLocked} />
     </HeroCard>
   );

@@ -33,7 +33,9 @@ export function PlanWarnings({ride, plan}) {
   return findings.length > 0 ? (
     <Banner
       {...(deficit.isExcessive && {icon: TriangleAlert, color: 'danger'})}
-      message={t('warnings.advice', {context: ride.type})}
+      message={t('warnings.advice', {
+        context: plan.heat?.level === 'extreme' ? 'extreme' : ride.type,
+      })}
       detail={findings.join(' ')}
     />
   ) : null;

@@ -56,7 +56,7 @@ describe('the cramp risk', () => {
 
     expect(
       await screen.findByText(
-        'You cramped on 2 of your last 3 rides this long, after about 1 h 30 min.',
+        /^You cramped on 2 of your last 3 rides this long, after about 1 h 30 min/,
       ),
     ).toBeVisible();
   });
@@ -76,7 +76,9 @@ describe('a cap', () => {
 
     expect(await screen.findByText(/After 3 h, fluid is capped at 600 ml an hour/)).toBeVisible();
     expect(
-      screen.getByText('Drink 5,040 ml at most, and never finish heavier than you started.'),
+      screen.getByText(
+        'Drink at most 5,040 ml on the ride, and never finish heavier than you started.',
+      ),
     ).toBeVisible();
   });
 

@@ -4,6 +4,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
+import {formatRoundedVolume} from '../../components/fuel/fuelText';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
@@ -23,7 +24,7 @@ export function RiskFactors({plan}) {
 
   const details = {
     sweat: t('factors.sweatDetail', {
-      volume: formatQuantity(plan.fluidLossL * 1000, units.largeVolume),
+      volume: formatRoundedVolume(plan.fluidLossL * 1000, units),
       temperature: formatQuantity(plan.tempC, units.temperature),
     }),
     intensity: t(`intensities.${plan.intensity}`),

@@ -1,5 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import {useFieldArray, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
@@ -21,6 +21,7 @@ export function ServiceStopsSheet({ride, onClose}) {
   const {t} = useTranslation('fuel');
   const updateRide = useUpdateRide();
   const savedStops = listServiceStops(ride);
+  // The sheet of a ride without stops opens with a suggested one.
   const initialStops = savedStops.length > 0 ? savedStops : [suggestServiceStop(ride)];
   const {control, formState, getValues, handleSubmit} = useForm({
     defaultValues: {stops: initialStops.map(minute => ({minute}))},
@@ -93,7 +94,7 @@ function StopField({control, ride, index, onRemove}) {
       <Column align="flex-start">
         <Button
           variant="link"
-          icon={Minus}
+          icon={Trash}
           label={t('stops.remove')}
           aria-label={`${t('stops.remove')} ${label}`}
           onPress={onRemove}
