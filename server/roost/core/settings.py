@@ -123,6 +123,13 @@ class ProductionSettings(Settings):
     strava_oauth_url: HttpUrl = HttpUrl("https://www.strava.com/oauth")
     strava_api_url: HttpUrl = HttpUrl("https://api-v3.strava.com")
 
+    @field_validator("language_model_processor_name")
+    @classmethod
+    def validate_processor_name(cls, name: str | None, info: ValidationInfo) -> str | None:
+        if info.data.get("language_model_url") and not (name or "").strip():
+            raise ValueError("it must be set with LANGUAGE_MODEL_URL, for the consent request")
+        return name
+
     @field_validator("strava_client_secret", "strava_webhook_verify_token", "strava_callback_url")
     @classmethod
     def validate_strava_setting(cls, value: object, info: ValidationInfo) -> object:

@@ -40,6 +40,28 @@ def test_invalid_secret_is_named_but_not_printed(monkeypatch, name):
     assert "invalid-secret" not in str(exit_info.value)
 
 
+@pytest.fixture
+def model_environment(monkeypatch):
+    monkeypatch.setenv("LANGUAGE_MODEL_URL", "https://models.example.com/v1")
+    monkeypatch.setenv("LANGUAGE_MODEL_NAME", "test-model")
+
+
+@pytest.mark.usefixtures("model_environment")
+@pytest.mark.parametrize("name", ["", " "])
+def test_production_refuses_a_model_without_its_processor_name(monkeypatch, name):
+    monkeypatch.setenv("LANGUAGE_MODEL_PROCESSOR_NAME", name)
+
+    with pytest.raises(SystemExit, match=r"LANGUAGE_MODEL_PROCESSOR_NAME: .* must be set"):
+        load_settings(ProductionSettings)
+
+
+@pytest.mark.usefixtures("model_environment")
+def test_production_accepts_a_model_with_its_processor_name(monkeypatch):
+    monkeypatch.setenv("LANGUAGE_MODEL_PROCESSOR_NAME", "Example AI")
+
+    assert load_settings(ProductionSettings).language_model_processor_name == "Example AI"
+
+
 def test_token_is_readable_after_a_new_encryption_key_is_prepended():
     old_key, new_key = (SecretStr(Fernet.generate_key().decode()) for _ in range(2))
 
