@@ -3,7 +3,7 @@ import logging
 from collections.abc import Awaitable, Callable
 
 from roost.context import AppContext
-from roost.providers.job_queue import Job, JobParameters
+from roost.providers.job_queue import Job, JobParameters, QueueHealth
 from roost.worker import JOBS, MAX_ATTEMPT_COUNT
 
 logger = logging.getLogger(__name__)
@@ -26,6 +26,9 @@ class FakeJobQueue:
         task = asyncio.create_task(_run_with_retries(lambda: job(self.context, *args, **kwargs)))
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
+
+    async def check_health(self) -> QueueHealth:
+        return QueueHealth(is_redis_up=False, is_worker_up=True)
 
     async def wait_until_idle(self) -> None:
         while self._tasks:

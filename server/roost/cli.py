@@ -10,6 +10,7 @@ from roost.chat.commands import reports_app
 from roost.context import AppContext
 from roost.core.database import open_database
 from roost.core.logging import configure_logging
+from roost.core.metrics import serve_metrics
 from roost.core.settings import DatabaseSettings, ProductionSettings, load_settings
 from roost.foods.commands import run_food_import
 from roost.main import create_openapi_document
@@ -22,6 +23,13 @@ PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 # Longer than the idle timeout of a proxy or client, which would otherwise send a request on a
 # connection that the server is closing.
 KEEP_ALIVE_TIMEOUT_SECONDS = 620
+# Requests still running this long after SIGTERM are cancelled, so the process exits within 30 s.
+SHUTDOWN_TIMEOUT_SECONDS = 20
+# Socket.IO's own limit, which it checks only after uvicorn has buffered the message.
+MAX_SOCKET_MESSAGE_BYTES = 1_000_000
+
+MetricsHost = Annotated[str, typer.Option(help="The address of the metrics port. Keep it private.")]
+MetricsPort = Annotated[int | None, typer.Option(help="Serve Prometheus metrics on this port.")]
 
 app = typer.Typer(help="The Roost server.", add_completion=False, pretty_exceptions_enable=False)
 app.command("import-foods")(run_food_import)
@@ -33,31 +41,37 @@ def serve_api(
     host: str = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
     workers: Annotated[int, typer.Option(min=1, help="Number of server processes.")] = 1,
+    metrics_host: MetricsHost = "127.0.0.1",
+    metrics_port: MetricsPort = None,
 ) -> None:
     """Serve the API with the production providers."""
     # Invalid settings stop the command here, before uvicorn starts its processes.
     load_settings(ProductionSettings)
     configure_logging()
-    uvicorn.run(
-        "roost.main:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
-        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
-        log_config=None,
-        access_log=False,
-    )
+    with serve_metrics(metrics_host, metrics_port, process_count=workers):
+        uvicorn.run(
+            "roost.main:create_production_app",
+            factory=True,
+            host=host,
+            port=port,
+            workers=workers,
+            timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
+            timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+            ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+            log_config=None,
+            access_log=False,
+        )
 
 
 @app.command("worker")
-def start_worker() -> None:
+def start_worker(metrics_host: MetricsHost = "127.0.0.1", metrics_port: MetricsPort = None) -> None:
     """Run background jobs."""
     settings = load_settings(ProductionSettings)
     configure_logging()
     context = AppContext(settings, create_production_providers(settings))
-    run_worker_process(context, settings.redis_url)
+    with serve_metrics(metrics_host, metrics_port):
+        run_worker_process(context, settings.redis_url)
 
 
 @app.command("migrate")

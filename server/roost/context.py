@@ -1,3 +1,6 @@
+import asyncio
+from contextlib import suppress
+
 from roost.core.database import Database
 from roost.core.encryption import TokenCipher
 from roost.core.rate_limits import RateLimiter
@@ -5,6 +8,8 @@ from roost.core.scheduling import RequestScheduler
 from roost.core.settings import Settings
 from roost.core.sockets import Sockets
 from roost.providers.container import Providers
+
+CLOSE_TIMEOUT_SECONDS = 3
 
 
 class AppContext:
@@ -20,6 +25,9 @@ class AppContext:
         self.token_cipher = TokenCipher(settings.token_encryption_keys)
 
     async def close(self) -> None:
-        await self.sockets.server.shutdown()
-        await self.providers.exit_stack.aclose()
-        await self.database.close()
+        # A connection that has stopped responding must not delay the exit of the process.
+        with suppress(TimeoutError):
+            async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+                await self.sockets.server.shutdown()
+                await self.providers.exit_stack.aclose()
+                await self.database.close()

@@ -5,7 +5,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
 
-import socketio
 from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic import BaseModel
@@ -97,7 +96,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
 
     app = _create_api()
     app.state.context = context
-    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.sockets.server))
+    app.router.add_websocket_route("/socket.io/", context.sockets.limiter)  # type: ignore[arg-type]
     app.add_middleware(
         AdmissionMiddleware, context=context, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH
     )

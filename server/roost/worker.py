@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import signal
+from collections.abc import Awaitable
 from contextlib import suppress
 from typing import Any
 
@@ -14,9 +15,11 @@ from redis.exceptions import RedisError
 from roost.accounts.jobs import retry_overdue_revocations, revoke_apple_token
 from roost.auth.jobs import prune_expired_sessions
 from roost.context import AppContext
+from roost.core.logging import current_request_id
+from roost.core.metrics import JOB_ATTEMPTS
 from roost.core.redis_pool import RedisPool
 from roost.groups.invitations import send_invitation
-from roost.providers.job_queue import Job
+from roost.providers.job_queue import WORKER_HEARTBEAT_KEY, Job
 from roost.strava.jobs import (
     confirm_activity_deletion,
     confirm_deauthorization,
@@ -39,32 +42,40 @@ PERIODIC_JOBS: list[Job[[]]] = [prune_expired_sessions, retry_overdue_revocation
 MAX_ATTEMPT_COUNT = 30
 MAX_RETRY_DELAY_SECONDS = 3600
 RECONNECT_DELAY_SECONDS = 1
+HEARTBEAT_INTERVAL_SECONDS = 15
 
 
 def get_retry_delay_seconds(attempt_number: int) -> float:
     return min(2.0 ** (attempt_number - 1), MAX_RETRY_DELAY_SECONDS)
 
 
+async def _run_attempt(arq_context: dict[str, Any], name: str, attempt: Awaitable[None]) -> bool:
+    """Await `attempt`, record its result and return whether it succeeded."""
+    current_request_id.set(arq_context["job_id"])
+    try:
+        await attempt
+    except Exception:
+        fields = {"job": name, "attempt": arq_context["job_try"]}
+        logger.exception("Attempt %(attempt)d of job %(job)s failed", fields)
+        JOB_ATTEMPTS.labels(name, "failed").inc()
+        return False
+    JOB_ATTEMPTS.labels(name, "ok").inc()
+    return True
+
+
 def _create_arq_function(context: AppContext, job: Job[...]) -> Function:
     async def run_job(
         arq_context: dict[str, Any], args: tuple[object, ...], kwargs: dict[str, object]
     ) -> None:
-        try:
-            await job(context, *args, **kwargs)
-        except Exception as error:
-            attempt_number = arq_context["job_try"]
-            logger.exception("Attempt %d of job %s failed", attempt_number, job.__name__)
-            raise Retry(defer=get_retry_delay_seconds(attempt_number)) from error
+        if not await _run_attempt(arq_context, job.__name__, job(context, *args, **kwargs)):
+            raise Retry(defer=get_retry_delay_seconds(arq_context["job_try"]))
 
     return func(run_job, name=job.__name__)  # type: ignore[arg-type]
 
 
 def _create_cron_job(context: AppContext, job: Job[[]]) -> CronJob:
     async def run_job(arq_context: dict[str, Any]) -> None:
-        try:
-            await job(context)
-        except Exception:
-            logger.exception("Periodic job %s failed", job.__name__)
+        await _run_attempt(arq_context, job.__name__, job(context))
 
     return cron(run_job, name=job.__name__, minute=0, run_at_startup=True)  # type: ignore[arg-type]
 
@@ -80,6 +91,8 @@ async def run_worker(context: AppContext, redis_url: str) -> None:
                 redis_pool=redis,
                 max_tries=MAX_ATTEMPT_COUNT,
                 keep_result=0,
+                health_check_key=WORKER_HEARTBEAT_KEY,
+                health_check_interval=HEARTBEAT_INTERVAL_SECONDS,
                 handle_signals=False,
             )
             try:

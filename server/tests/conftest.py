@@ -27,6 +27,7 @@ from tests.support.http import BASE_URL
 from tests.support.identity import PRODUCTION_ENVIRONMENT
 from tests.support.language_model import FakeScriptedModel, grant_consent
 from tests.support.processes import ServerProcess, wait_until
+from tests.support.proxy import create_redis_proxy
 from tests.support.riders import Rider
 from tests.support.strava import serve_fake_strava
 
@@ -154,6 +155,12 @@ async def redis_server(tmp_path):
     command = ["redis-server", "--bind", "127.0.0.1", "--dir", str(tmp_path), "--appendonly", "yes"]
     async with ServerProcess("redis", command) as server:
         yield server
+
+
+@pytest.fixture
+async def redis_proxy(redis_server):
+    async with create_redis_proxy(redis_server.url) as proxy:
+        yield proxy
 
 
 @pytest.fixture

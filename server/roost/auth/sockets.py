@@ -13,6 +13,7 @@ from roost.auth.service import authenticate_token
 from roost.auth.tokens import AuthenticatedUser
 from roost.context import AppContext
 from roost.core.errors import UnauthorizedError, ValidationFailedError
+from roost.core.metrics import SOCKET_EVENTS
 from roost.http.error_handler import convert_to_app_error
 
 logger = logging.getLogger(__name__)
@@ -20,10 +21,12 @@ logger = logging.getLogger(__name__)
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
 
 
-def _describe_error(error: Exception) -> dict[str, Any]:
+def _report_error(event: str, error: Exception) -> dict[str, Any]:
+    """Count and log the failure of `event`, and return the error body for the client."""
     if isinstance(error, ValidationError):
         error = ValidationFailedError.from_pydantic_errors(error.errors())
     app_error = convert_to_app_error(error)
+    SOCKET_EVENTS.labels(event, app_error.code).inc()
     if app_error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
         logger.error("A socket event failed with %s", app_error.code, exc_info=error)
     return app_error.to_body().model_dump(mode="json")
@@ -37,12 +40,14 @@ def register_handshake(context: AppContext) -> None:
             if not isinstance(token, str):
                 raise UnauthorizedError("auth.token or the Authorization header must hold a token")
             user = await authenticate_token(context, token.removeprefix("Bearer "))
+            context.sockets.limiter.admit_connection(environ, user.id)
             check_app_version(context.settings, auth_fields.get("appVersion"))
         except Exception as error:
-            body = _describe_error(error)
+            body = _report_error("connect", error)
             raise exceptions.ConnectionRefusedError(body["message"], body) from error
         await context.sockets.server.save_session(socket_id, {"user": user})
         await context.sockets.join_session(socket_id, user.session_id)
+        SOCKET_EVENTS.labels("connect", "ok").inc()
 
     context.sockets.server.on("connect", accept_socket)
 
@@ -66,7 +71,8 @@ def register_event(
             )
             result = await handler(context, user, schema.model_validate(payload))
         except Exception as error:
-            return {"error": _describe_error(error)}
+            return {"error": _report_error(event, error)}
+        SOCKET_EVENTS.labels(event, "ok").inc()
         return {"data": result.model_dump(mode="json")}
 
     context.sockets.server.on(event, handle_event)

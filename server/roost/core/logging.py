@@ -1,14 +1,28 @@
-"""One JSON object per log line, free of tokens and health data."""
+"""One JSON object per log line, free of tokens and health data.
+
+A dict of arguments, as in `logger.info("Ran %(job)s", {"job": name})`, also becomes JSON keys.
+"""
 
 import json
 import logging
 import traceback
+from contextvars import ContextVar
 from datetime import UTC, datetime
+from uuid import uuid4
 
 from roost.core.errors import AppError
 
 # At INFO these log URLs with their query strings, or job arguments.
 VERBOSE_LOGGER_NAMES = ("arq", "httpx", "uvicorn.access")
+
+# Never reset, since each request, socket and job has its own task, whose last error is logged late.
+current_request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
+
+
+def assign_request_id() -> str:
+    request_id = uuid4().hex
+    current_request_id.set(request_id)
+    return request_id
 
 
 def describe_exception(error: BaseException) -> dict[str, object]:
@@ -36,11 +50,19 @@ class JsonFormatter(logging.Formatter):
             "time": datetime.fromtimestamp(record.created, UTC).isoformat(timespec="milliseconds"),
             "level": record.levelname,
             "logger": record.name,
+            "requestId": current_request_id.get(),
             "message": record.getMessage(),
         }
+        if isinstance(record.args, dict):
+            entry |= record.args
         if record.exc_info and record.exc_info[1]:
             entry["exception"] = describe_exception(record.exc_info[1])
         return json.dumps(entry)
+
+
+def _omit_socket_access_log(record: logging.LogRecord) -> bool:
+    """uvicorn logs each WebSocket's client address and URL even with `access_log=False`."""
+    return '"WebSocket %s"' not in str(record.msg)
 
 
 def configure_logging() -> None:
@@ -49,3 +71,4 @@ def configure_logging() -> None:
     logging.basicConfig(level=logging.INFO, handlers=[handler])
     for logger_name in VERBOSE_LOGGER_NAMES:
         logging.getLogger(logger_name).setLevel(logging.WARNING)
+    logging.getLogger("uvicorn.error").addFilter(_omit_socket_access_log)

@@ -14,6 +14,7 @@ from time import monotonic, thread_time
 from uuid import UUID
 
 from roost.core.errors import RateLimitedError
+from roost.core.metrics import THROTTLED_REQUESTS
 
 MAX_BUFFERED_REQUEST_COUNT = 8
 MAX_PENDING_REQUEST_COUNT = 200
@@ -101,5 +102,6 @@ class RequestScheduler:
     async def _throttle_flood(self, user_id: UUID, cpu_seconds: float) -> None:
         is_flooding = self._account_locks.pending_counts[user_id] > MAX_BURST_REQUEST_COUNT
         if is_flooding and monotonic() < self._contention_end_time:
+            THROTTLED_REQUESTS.inc()
             idle_seconds = cpu_seconds / FLOOD_CPU_SHARE - cpu_seconds
             await sleep(min(idle_seconds, MAX_THROTTLE_SECONDS))

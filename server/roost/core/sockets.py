@@ -1,10 +1,16 @@
+import logging
 from collections.abc import Sequence
 from uuid import UUID
 
 import socketio
 from pydantic import BaseModel
 
+from roost.core.socket_limits import SocketLimiter
 from roost.core.socket_relay import RedisRelay
+
+# The default loggers bypass the JSON formatter. Below ERROR, the library logs tokens and messages.
+library_logger = logging.getLogger("socketio")
+library_logger.setLevel(logging.ERROR)
 
 
 class Sockets:
@@ -18,7 +24,10 @@ class Sockets:
             transports=["websocket"],
             # The handshake carries a token and no cookie, so the origin grants nothing.
             cors_allowed_origins="*",
+            logger=library_logger,
+            engineio_logger=library_logger,
         )
+        self.limiter = SocketLimiter(self.server)
 
     async def join_session(self, socket_id: str, session_id: UUID) -> None:
         await self.server.enter_room(socket_id, str(session_id))

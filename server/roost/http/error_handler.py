@@ -17,6 +17,8 @@ from roost.core.errors import (
     UnauthorizedError,
     ValidationFailedError,
 )
+from roost.core.logging import current_request_id
+from roost.http.access_log import REQUEST_ID_HEADER
 
 logger = logging.getLogger(__name__)
 
@@ -60,6 +62,8 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
     if app_error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
         logger.error("A request failed with %s", app_error.code, exc_info=error)
     headers = error.headers if isinstance(error, HTTPException) else app_error.get_headers()
+    # Starlette sends the response to an unexpected exception from outside every middleware.
+    headers = {**(headers or {}), REQUEST_ID_HEADER: current_request_id.get() or ""}
     return JSONResponse(app_error.to_body().model_dump(mode="json"), app_error.status_code, headers)
 
 

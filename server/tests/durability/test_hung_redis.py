@@ -7,19 +7,12 @@ import pytest
 
 from tests.support.groups import create_group
 from tests.support.processes import create_api_process, wait_for_both_subscriptions, wait_until
-from tests.support.proxy import create_redis_proxy
 from tests.support.sync import create_drink_mutations
 from tests.support.worker import start_worker
 
 RESPONSE_SECONDS = 3
 RECOVERY_SECONDS = 30
 INVITATION_BODY = {"email": "rider@example.com"}
-
-
-@pytest.fixture
-async def redis_proxy(redis_server):
-    async with create_redis_proxy(redis_server.url) as proxy:
-        yield proxy
 
 
 @pytest.fixture

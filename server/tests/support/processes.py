@@ -5,7 +5,9 @@ import os
 import socket
 import subprocess
 import sys
+from contextlib import suppress
 
+import psutil
 from redis import Redis
 
 WAIT_TIMEOUT_SECONDS = 60
@@ -24,10 +26,11 @@ async def wait_until(is_satisfied):
 
 
 class ServerProcess:
-    def __init__(self, scheme, command, environment=None):
+    def __init__(self, scheme, command, environment=None, stderr=None):
         self._port = find_free_port()
         self._command = [*command, "--port", str(self._port)]
         self._environment = environment
+        self._stderr = stderr
         self.url = f"{scheme}://127.0.0.1:{self._port}"
 
     @property
@@ -43,13 +46,21 @@ class ServerProcess:
 
     async def start(self):
         self._process = await asyncio.create_subprocess_exec(
-            *self._command, env=self._environment, stdout=subprocess.DEVNULL
+            *self._command, env=self._environment, stdout=subprocess.DEVNULL, stderr=self._stderr
         )
         await wait_until(self._is_listening)
 
+    async def terminate(self):
+        """Send SIGTERM, and wait for the process to exit."""
+        self._process.terminate()
+        await self._process.wait()
+
     async def kill(self):
         if self._process.returncode is None:
-            self._process.kill()
+            child_processes = psutil.Process(self.pid).children()
+            for process in (self._process, *child_processes):
+                with suppress(psutil.NoSuchProcess):
+                    process.kill()
             await self._process.wait()
 
     def _is_listening(self):
