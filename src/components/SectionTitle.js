@@ -13,7 +13,6 @@ export function SectionTitle({children}) {
 const styles = StyleSheet.create({
   title: {
     marginTop: SPACING.md,
-    paddingHorizontal: SPACING.xs,
     textTransform: 'uppercase',
   },
 });
