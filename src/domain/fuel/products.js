@@ -11,8 +11,8 @@ const GENERIC_PRODUCTS = [
     id: 'generic:tablet',
     kind: 'tablet',
     carbsG: 0,
-    sodiumMg: 250,
-    potassiumMg: 60,
+    sodiumMg: 300,
+    potassiumMg: 75,
     magnesiumMg: 10,
   },
 ];

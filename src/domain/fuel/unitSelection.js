@@ -30,9 +30,15 @@ function evaluateSelection({counts, amounts}, products, goals) {
     cost += (error / scale) ** 2;
     missedWeight += error > tolerance ? weight : 0;
   });
-  counts.forEach((count, index) => {
-    const carbsShare = (count * products[index].carbsG) / (amounts.carbsG || 1);
-    cost += count > 0 ? PRODUCT_PENALTY + SINGLE_SOURCE_PENALTY * carbsShare ** 2 : 0;
+  const calculateSourceCost = carbsG =>
+    SINGLE_SOURCE_PENALTY * (carbsG / (amounts.carbsG || 1)) ** 2;
+  // The drink is one source, however many products are dissolved in it.
+  cost += calculateSourceCost(amounts.dissolvedCarbsG);
+  products.forEach((product, index) => {
+    if (counts[index] > 0) {
+      cost += PRODUCT_PENALTY;
+      cost += isDissolved(product) ? 0 : calculateSourceCost(counts[index] * product.carbsG);
+    }
   });
   return {counts, amounts, cost, missedWeight};
 }
