@@ -32,6 +32,7 @@ describe('after the server is restored from a backup', () => {
   async function loseChanges(...changes) {
     const backup = server.createBackup();
     await phone.saveAndSync(...changes);
+    jest.advanceTimersByTime(60_000);
     server.restoreBackup(backup);
   }
 
@@ -108,6 +109,7 @@ describe('with a corrupt stored value', () => {
   test.each(['shard:2027-05:0', 'shard:undated:0', 'checkpoint'])(
     '%s is restored from the server',
     async key => {
+      phone = await startNewPhone();
       const expectedValues = new Map(phone.storedValues);
       await restartWithCorruptValue(key);
       await phone.requestSync();

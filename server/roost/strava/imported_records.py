@@ -4,9 +4,13 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roost.sync import queries
+from roost.sync import clock, queries
+from roost.sync.batch import MutationBatch
+from roost.sync.edits import Edit
+from roost.sync.merge import create_tombstone, write_fields
 from roost.sync.models import Record
 from roost.sync.schemas import SyncedRecord
+from roost.sync.service import save_batch
 
 RIDE_FIELD = "stravaActivity"
 
@@ -30,15 +34,13 @@ async def remove_imported_values(
 ) -> None:
     """Write new versions without Strava's values, which each phone pulls at its next sync."""
     connection = await session.connection()
-    last_version = await queries.lock_version(connection, user_id)
+    counters = await queries.lock_counters(connection, user_id)
     records = await list_imported_records(session, user_id, activity_id)
-    if not records:
-        return
-    for version, record in enumerate(records, start=last_version + 1):
-        record.version = version
+    batch = MutationBatch(counters, records, outcomes={})
+    edit = Edit(edited_at=clock.get_time_ms(), is_automatic=True)
+    for record in records:
         if record.collection == "rides":
-            del record.fields[RIDE_FIELD]
+            batch.store_record(write_fields(record, {RIDE_FIELD: None}, {RIDE_FIELD: edit}))
         else:
-            record.is_deleted, record.fields = True, {}
-    await queries.save_records(connection, user_id, records)
-    await queries.save_version(connection, user_id, records[-1].version)
+            batch.store_record(create_tombstone(record, edit))
+    await save_batch(connection, user_id, batch)

@@ -1,17 +1,41 @@
-"""The merge rules, applied in memory to the mutations of one request."""
+"""Applies the mutations of one request in memory."""
 
 from dataclasses import dataclass
-from typing import Any
 
 from pydantic import ValidationError
 
 from roost.core.errors import AppError, ErrorBody, NotFoundError, ValidationFailedError
+from roost.sync import clock, storage_size
+from roost.sync.changes import merge_change
+from roost.sync.merge import MergeResult
 from roost.sync.records.collections import RECORD_SCHEMAS
-from roost.sync.schemas import Mutation, MutationHeader, MutationResult, SyncedRecord
+from roost.sync.restores import merge_copy
+from roost.sync.schemas import Conflict, Mutation, MutationHeader, MutationResult, SyncedRecord
+from roost.sync.storage_size import AccountStorageFullError, count_record_bytes
 
 RecordKey = tuple[str, str]
-# The outcome of each mutation id: its error, or None if it was applied.
-Outcomes = dict[str, ErrorBody | None]
+
+
+@dataclass
+class AccountCounters:
+    version: int
+    stored_byte_count: int
+
+
+@dataclass(frozen=True)
+class Outcome:
+    """An `error` without a `conflict` is a rejection of the whole mutation."""
+
+    error: ErrorBody | None = None
+    conflict: Conflict | None = None
+
+    def to_result(self, mutation_id: str | None) -> MutationResult:
+        return MutationResult(
+            mutation_id=mutation_id,
+            status="rejected" if self.error and not self.conflict else "applied",
+            error=self.error,
+            conflict=self.conflict,
+        )
 
 
 @dataclass(frozen=True)
@@ -30,63 +54,67 @@ def parse_mutation(payload: object) -> Mutation | MalformedMutation:
         return MalformedMutation(mutation_id, body)
 
 
-def _merge_fields(mutation: Mutation, stored_fields: dict[str, Any]) -> dict[str, Any]:
-    merged_fields = stored_fields | (mutation.fields or {})
-    fields = {name: value for name, value in merged_fields.items() if value is not None}
-    if fields.get("id") == mutation.id:
-        del fields["id"]
-    try:
-        RECORD_SCHEMAS[mutation.collection].model_validate(fields)
-    except ValidationError as error:
-        raise ValidationFailedError.from_pydantic_errors(error.errors()) from error
-    return fields
-
-
 class MutationBatch:
     """Applies mutations in order, and collects the records and outcomes to store."""
 
-    def __init__(self, version: int, records: list[SyncedRecord], outcomes: Outcomes) -> None:
-        self.version = version
+    def __init__(
+        self, counters: AccountCounters, records: list[SyncedRecord], outcomes: dict[str, Outcome]
+    ) -> None:
+        self.counters = counters
         self.changed_records: dict[RecordKey, SyncedRecord] = {}
-        self.new_outcomes: Outcomes = {}
+        self.new_outcomes: dict[str, Outcome] = {}
         self._records = {(record.collection, record.id): record for record in records}
         self._outcomes = dict(outcomes)
+        self._arrival_time_ms = clock.get_time_ms()
 
     def process_mutation(self, mutation: Mutation | MalformedMutation) -> MutationResult:
         if isinstance(mutation, MalformedMutation):
-            return MutationResult(
-                mutation_id=mutation.mutation_id, status="rejected", error=mutation.error
-            )
+            return Outcome(mutation.error).to_result(mutation.mutation_id)
         mutation_id = mutation.mutation_id
         if mutation_id not in self._outcomes:
-            try:
-                self._apply_mutation(mutation)
-                outcome = None
-            except AppError as rejection:
-                outcome = rejection.to_body()
+            outcome = self._apply_mutation(mutation)
             self._outcomes[mutation_id] = self.new_outcomes[mutation_id] = outcome
-        error = self._outcomes[mutation_id]
-        return MutationResult(
-            mutation_id=mutation_id, status="rejected" if error else "applied", error=error
-        )
+        return self._outcomes[mutation_id].to_result(mutation_id)
 
-    def _apply_mutation(self, mutation: Mutation) -> None:
-        if mutation.collection not in RECORD_SCHEMAS:
+    def store_record(self, record: SyncedRecord) -> None:
+        """Give `record` the next version, in place of the stored record with its key."""
+        key = (record.collection, record.id)
+        previous_record = self._records.get(key)
+        added_byte_count = count_record_bytes(record)
+        if previous_record:
+            added_byte_count -= count_record_bytes(previous_record)
+        stored_byte_count = self.counters.stored_byte_count + added_byte_count
+        if added_byte_count > 0 and stored_byte_count > storage_size.MAX_ACCOUNT_BYTES:
+            raise AccountStorageFullError(
+                f"The account's records would exceed {storage_size.MAX_ACCOUNT_BYTES} bytes"
+            )
+        self.counters = AccountCounters(self.counters.version + 1, stored_byte_count)
+        record.version = self.counters.version
+        self._records[key] = self.changed_records[key] = record
+
+    def _apply_mutation(self, mutation: Mutation) -> Outcome:
+        try:
+            result = self._merge_mutation(mutation)
+            if result.record:
+                self.store_record(result.record)
+        except AppError as rejection:
+            return Outcome(rejection.to_body())
+        return Outcome(result.error.to_body() if result.error else None, result.conflict or None)
+
+    def _merge_mutation(self, mutation: Mutation) -> MergeResult:
+        collection, record_id = mutation.collection, mutation.id
+        if collection not in RECORD_SCHEMAS:
             raise ValidationFailedError(f"collection must be one of {', '.join(RECORD_SCHEMAS)}")
-        key = (mutation.collection, mutation.id)
-        record = self._records.get(key)
+        record = self._records.get((collection, record_id))
         if record is None and mutation.operation == "update":
-            raise NotFoundError(f"{mutation.collection} has no record with id={mutation.id}")
-        if record is not None and record.is_deleted and mutation.operation != "create":
-            return
-
-        is_deleted = mutation.operation == "delete"
-        fields = {} if is_deleted else _merge_fields(mutation, record.fields if record else {})
-        self.version += 1
-        self._records[key] = self.changed_records[key] = SyncedRecord(
-            collection=mutation.collection,
-            id=mutation.id,
-            version=self.version,
-            is_deleted=is_deleted,
-            fields=fields,
+            raise NotFoundError(f"{collection} has no record with id={record_id}")
+        # An id that was never stored merges like a record that was deleted at version 0.
+        record = record or SyncedRecord(
+            collection=collection, id=record_id, version=0, is_deleted=True, fields={}
         )
+        if mutation.restored_state:
+            copy = record.model_copy(
+                update=dict(mutation.restored_state, fields=mutation.fields or {})
+            )
+            return merge_copy(record, copy)
+        return merge_change(record, mutation, self._arrival_time_ms)

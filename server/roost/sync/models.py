@@ -1,7 +1,8 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, Index, text
+from sqlalchemy import JSON, BigInteger, Index, func, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -28,6 +29,8 @@ class VersionCounter(Base):
 
     user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), primary_key=True)
     version: Mapped[int] = mapped_column(BigInteger)
+    epoch_start_version: Mapped[int | None] = mapped_column(BigInteger)
+    stored_byte_count: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class Record(Base):
@@ -40,10 +43,13 @@ class Record(Base):
     version: Mapped[int] = mapped_column(BigInteger)
     is_deleted: Mapped[bool]
     fields: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    edit: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    field_edits: Mapped[dict[str, Any]] = mapped_column(JSONB, server_default="{}")
+    byte_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class ProcessedMutation(Base):
-    """Kept for the account's lifetime, since a phone can resend a mutation after any delay."""
+    """The outcome of a mutation, for a phone that sends it again after a lost response."""
 
     __tablename__ = "processed_mutations"
 
@@ -51,3 +57,5 @@ class ProcessedMutation(Base):
     mutation_id: Mapped[str] = mapped_column(primary_key=True)
     # An error can name a field whose key contains NUL, which JSON stores and JSONB does not.
     error: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+    conflict: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    processed_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)

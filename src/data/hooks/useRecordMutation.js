@@ -1,25 +1,24 @@
 import {useMutation} from '@tanstack/react-query';
-import {buildUndoChanges} from '../../domain/records/recordChanges';
-import {useSaveRecords} from './useSaveRecords';
+import {buildUndoChanges} from '../../domain/records/undoChanges';
+import {saveWithDerivedRecords} from '../records/saveRecords';
+import {useAccount} from './useAccount';
 import {useServices} from './useServices';
 
 /**
  * A TanStack mutation that saves `buildChanges(variables, snapshot)` on the phone. It resolves to a
- * function that takes the save back, for a toast's Undo.
+ * function that reverts the save, for a toast's Undo.
  */
 export function useRecordMutation(buildChanges) {
   const {haptics} = useServices();
-  const saveRecords = useSaveRecords();
+  const {records} = useAccount();
   return useMutation({
     async mutationFn(variables) {
-      let undoChanges;
-      await saveRecords(snapshot => {
-        const changes = buildChanges(variables, snapshot);
-        undoChanges = buildUndoChanges(snapshot, changes);
-        return changes;
-      });
+      const savedChanges = await saveWithDerivedRecords(records, snapshot =>
+        buildChanges(variables, snapshot),
+      );
       haptics.playSuccess();
-      return () => saveRecords(() => undoChanges);
+      return () =>
+        saveWithDerivedRecords(records, snapshot => buildUndoChanges(snapshot, savedChanges));
     },
   });
 }

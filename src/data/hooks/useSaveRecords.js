@@ -1,19 +1,12 @@
 import {useCallback} from 'react';
-import {buildDerivedChanges} from '../../domain/derivation/derivedRecords';
+import {saveAutomaticChanges} from '../records/saveRecords';
 import {useAccount} from './useAccount';
 
 /**
- * Returns `saveRecords(snapshot => changes)`, which stores the changes together with the scores and
- * targets that they affect. For a rider's own action use useRecordMutation.
+ * Returns `saveRecords(snapshot => changes)` for background work, whose changes never overwrite
+ * what the rider did on another phone. For a rider's own action use useRecordMutation.
  */
 export function useSaveRecords() {
   const {records} = useAccount();
-  return useCallback(
-    buildChanges =>
-      records.save(snapshot => {
-        const changes = buildChanges(snapshot);
-        return [...changes, ...buildDerivedChanges({snapshot, changes, now: new Date()})];
-      }),
-    [records],
-  );
+  return useCallback(buildChanges => saveAutomaticChanges(records, buildChanges), [records]);
 }

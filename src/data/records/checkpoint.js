@@ -1,23 +1,28 @@
-import {shallow} from 'zustand/vanilla/shallow';
+import isEqual from 'fast-deep-equal';
 import {CORRUPT_VALUE} from './jsonStorage';
 
 const CHECKPOINT_KEY = 'checkpoint';
 const INITIAL_CHECKPOINT = {cursor: 0, hasCompletedFirstPull: false};
 
-/** Reads `{cursor, epoch, hasCompletedFirstPull}`: how far the stored shards follow the server. */
+/**
+ * Reads `{cursor, epoch, lastMutationId, hasCompletedFirstPull}`: how far the stored shards follow
+ * the server.
+ */
 export async function loadCheckpoint(jsonStorage) {
   const storedValue = new Map(await jsonStorage.readEntries([CHECKPOINT_KEY])).get(CHECKPOINT_KEY);
   let value = storedValue ?? INITIAL_CHECKPOINT;
   const isCorrupt = () => value === CORRUPT_VALUE;
   const getValue = () => (isCorrupt() ? INITIAL_CHECKPOINT : value);
 
-  function stageResponse({cursor, epoch, hasMore}) {
+  function stageResponse({cursor, epoch, hasMore}, appliedMutationId) {
+    const lastMutationId =
+      appliedMutationId ?? (epoch === getValue().epoch ? getValue().lastMutationId : null) ?? null;
     const hasCompletedFirstPull = getValue().hasCompletedFirstPull || !hasMore;
-    const nextValue = {cursor, epoch, hasCompletedFirstPull};
+    const nextValue = {cursor, epoch, lastMutationId, hasCompletedFirstPull};
     const commit = () => {
       value = nextValue;
     };
-    return {entries: shallow(value, nextValue) ? [] : [[CHECKPOINT_KEY, nextValue]], commit};
+    return {entries: isEqual(value, nextValue) ? [] : [[CHECKPOINT_KEY, nextValue]], commit};
   }
 
   return {getValue, isCorrupt, stageResponse};

@@ -18,16 +18,13 @@ export function createRecordStore({storage}) {
     rejections: [],
   }));
   let replica;
+  let historyLoad = null;
   let isClosed = false;
   let queueTail = Promise.resolve();
 
   function publishState() {
-    const currentState = state.getState();
     const nextState = replica.getState();
-    if (shallow(currentState.rejections, nextState.rejections)) {
-      nextState.rejections = currentState.rejections;
-    }
-    if (!shallow(currentState, nextState)) {
+    if (!shallow(state.getState(), nextState)) {
       state.setState(nextState);
     }
   }
@@ -36,27 +33,45 @@ export function createRecordStore({storage}) {
     if (isClosed) {
       return Promise.reject(createStorageError('The record store is closed'));
     }
-    const completion = queueTail.then(async () => {
-      const result = await task();
-      publishState();
-      return result;
-    });
+    const completion = queueTail.then(task);
     queueTail = completion.catch(() => {});
     return completion;
   }
 
-  /** Waits for every shard, so that `task` never takes an unloaded record for a missing one. */
-  function enqueueAfterFullLoad(task) {
-    return enqueueTask(async () => {
-      if (!replica) {
-        throw createStorageError('The record store is not loaded');
-      }
-      await replica.loadRemainingShards();
-      return task();
-    });
+  function getReplica() {
+    if (!replica) {
+      throw createStorageError('The record store is not loaded');
+    }
+    return replica;
   }
 
-  const waitUntilFullyLoaded = () => enqueueAfterFullLoad(() => {});
+  const enqueueOperation = operation =>
+    enqueueTask(async () => {
+      const result = await operation();
+      publishState();
+      return result;
+    });
+
+  /** Each read is a task of its own, so that a save waits for one read at most. */
+  async function loadHistory() {
+    do {
+      await enqueueTask(() => getReplica().loadNextShard());
+    } while (!replica.getState().isFullyLoaded);
+    publishState();
+  }
+
+  function waitUntilFullyLoaded() {
+    historyLoad ??= loadHistory().catch(error => {
+      historyLoad = null;
+      throw error;
+    });
+    return historyLoad;
+  }
+
+  async function enqueueAfterFullLoad(operation) {
+    await waitUntilFullyLoaded();
+    return enqueueOperation(operation);
+  }
 
   async function close() {
     isClosed = true;
@@ -69,18 +84,21 @@ export function createRecordStore({storage}) {
 
     /** Resolves once the undated, recent and future records are in `state`. The rest follow. */
     async load(today) {
-      await enqueueTask(async () => {
+      await enqueueOperation(async () => {
         replica ??= await loadReplica(jsonStorage, today);
       });
-      // After a failure here, the next save or sync resumes the load and reports its error.
+      // After a failure here, the next sync resumes the load and reports its error.
       waitUntilFullyLoaded().catch(() => {});
     },
 
-    /** Stores the changes that `buildChanges(snapshot)` returns: all of them or none. */
-    save: buildChanges => enqueueAfterFullLoad(() => replica.saveChanges(buildChanges)),
+    /**
+     * Stores the changes that `buildChanges(snapshot)` returns, all of them or none, and resolves
+     * to their mutations. Just after the start, `buildChanges` can be called twice.
+     */
+    save: buildChanges => enqueueOperation(() => getReplica().saveChanges(buildChanges)),
 
     dismissRejection: mutationId =>
-      enqueueAfterFullLoad(() => replica.dismissRejection(mutationId)),
+      enqueueOperation(() => getReplica().dismissRejection(mutationId)),
 
     /** Finishes the queued operations and refuses later ones. */
     close,

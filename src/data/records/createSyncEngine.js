@@ -1,9 +1,12 @@
 import {createStore} from 'zustand/vanilla';
 import {CodedError, SIGNED_OUT_CODES} from '../../domain/CodedError';
+import fieldBounds from '../../domain/fieldBounds.json';
+import {clamp} from '../../domain/statistics';
 import {getRecordKey} from './recordKey';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
+const PAGE_BYTE_BOUNDS = fieldBounds.SyncRequest.maxPageBytes;
 
 /** Exponential backoff, with jitter so that phones do not all return at once after an outage. */
 function getRetryDelayMs(failureCount) {
@@ -35,6 +38,9 @@ export function createSyncEngine({records, sendSyncRequest}) {
   let isStopped = false;
   let failureCount = 0;
   let retryTimer;
+  let maxPageBytes = PAGE_BYTE_BOUNDS.max;
+  /** `{page, recordsByKey}` while a pull of every record is incomplete. */
+  let fullPull = null;
 
   const isActive = () => !isStopped && !records.isClosed();
 
@@ -44,33 +50,43 @@ export function createSyncEngine({records, sendSyncRequest}) {
     }
   }
 
+  function scalePageSize(factor) {
+    const {min, max} = PAGE_BYTE_BOUNDS;
+    maxPageBytes = clamp(Math.round(maxPageBytes * factor), min, max);
+  }
+
+  /** Pages shrink after a failure and grow slowly again, so that a slow link makes progress. */
   async function fetchPage(request) {
     assertActive();
-    const response = await sendSyncRequest(request);
+    const response = await sendSyncRequest({...request, maxPageBytes});
     assertActive();
+    scalePageSize(1.1);
     state.setState({receivedCount: state.getState().receivedCount + response.records.length});
     return response;
   }
 
-  /** Returns one response that holds the latest version of every record on the server. */
-  async function fetchAllPages() {
-    const recordsByKey = new Map();
-    let page = {cursor: 0, hasMore: true};
-    while (page.hasMore) {
-      const {cursor, epoch} = page;
-      page = await fetchPage({cursor, epoch, mutations: []});
-      if (page.epoch !== epoch) {
-        recordsByKey.clear();
-      }
-      page.records.forEach(record => recordsByKey.set(getRecordKey(record), record));
+  /** Fetches the next page of `fullPull`. After the last one it replaces the phone's records. */
+  async function continueFullPull() {
+    fullPull ??= {page: {cursor: 0}, recordsByKey: new Map()};
+    const {cursor, epoch} = fullPull.page;
+    const {recordsByKey} = fullPull;
+    const page = await fetchPage({cursor, epoch, mutations: []});
+    if (page.epoch !== epoch) {
+      recordsByKey.clear();
     }
-    return {...page, records: [...recordsByKey.values()]};
+    page.records.forEach(record => recordsByKey.set(getRecordKey(record), record));
+    fullPull.page = page;
+    if (!page.hasMore) {
+      await records.applyFullPull({...page, records: [...recordsByKey.values()]});
+      fullPull = null;
+    }
+    return page.hasMore;
   }
 
   /** Sends one batch and stores the response. Returns whether the server has more pages. */
   async function exchangeBatch() {
     const {request, hasCorruptData} = await records.prepareSync();
-    if (!hasCorruptData) {
+    if (!hasCorruptData && !fullPull) {
       const response = await fetchPage(request);
       const isSameEpoch = request.epoch === undefined || request.epoch === response.epoch;
       if (isSameEpoch) {
@@ -79,12 +95,12 @@ export function createSyncEngine({records, sendSyncRequest}) {
         return response.hasMore;
       }
     }
-    await records.applyFullPull(await fetchAllPages());
-    return false;
+    return continueFullPull();
   }
 
   function scheduleRetry(error) {
     failureCount += 1;
+    scalePageSize(0.5);
     if (!SIGNED_OUT_CODES.includes(error.code)) {
       retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
     }
@@ -101,8 +117,8 @@ export function createSyncEngine({records, sendSyncRequest}) {
       do {
         isSyncRequested = false;
         hasMorePages = await exchangeBatch();
+        failureCount = 0;
       } while (hasMorePages || isSyncRequested || records.state.getState().pendingCount > 0);
-      failureCount = 0;
       finishSync({error: null, lastSyncAt: new Date().toISOString()});
     } catch (error) {
       if (isActive()) {

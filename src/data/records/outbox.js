@@ -1,31 +1,33 @@
-// The outbox holds the mutations that the server has not acknowledged, and those it rejected. Each
-// save is its own segment under its own key, so a save never rewrites earlier ones.
+// The outbox holds the mutations that the server has not acknowledged. Each save is its own segment
+// under its own key, so a save never rewrites earlier ones.
 import {v4 as createUuid} from 'uuid';
 import {CodedError} from '../../domain/CodedError';
 import {getJsonLength, MAX_CHUNK_LENGTH, splitIntoChunks} from './chunks';
 import {CORRUPT_VALUE} from './jsonStorage';
 
 const SEGMENT_PREFIX = 'outbox:';
-const REJECTION_PREFIX = 'rejection:';
 // Acknowledging a mutation writes up to two keys, and one transaction holds at most 999.
 const MAX_BATCH_COUNT = 250;
+// About 4 seconds at 200 kbit/s, which leaves time for the response before the request times out.
+const MAX_BATCH_LENGTH = 100_000;
 
 const getSequence = segmentKey => Number(segmentKey.slice(SEGMENT_PREFIX.length));
 
-function createMutation({operation, collection, id, fields = {}}) {
-  const text = JSON.stringify({mutationId: createUuid(), collection, id, operation, fields});
+function createMutation(change) {
+  const text = JSON.stringify({mutationId: createUuid(), fields: {}, ...change});
   if (text.length > MAX_CHUNK_LENGTH) {
     throw new CodedError({
       code: 'payload_too_large',
-      message: `Change to ${collection}/${id} exceeds ${MAX_CHUNK_LENGTH} characters of JSON`,
+      message: `Change to ${change.collection}/${change.id} exceeds ${MAX_CHUNK_LENGTH} characters of JSON`,
     });
   }
   // The parsed copy is exactly what a restart reads and the server receives.
   return JSON.parse(text);
 }
 
-function createCorruptionRejection(key) {
-  return {mutationId: key, error: {code: 'storage_failed', message: `${key} is corrupt`}};
+/** Clocks differ between phones, so the server is told how old a change is and not its time. */
+function toRequestMutation({savedAt, ...mutation}) {
+  return {...mutation, ageMs: Math.max(0, Date.now() - (savedAt ?? Infinity))};
 }
 
 /**
@@ -33,10 +35,9 @@ function createCorruptionRejection(key) {
  * to write, a function that updates memory after the write, and the mutations added or removed.
  */
 export async function loadOutbox(jsonStorage, storedKeys) {
-  const readWithPrefix = prefix =>
-    jsonStorage.readEntries(storedKeys.filter(key => key.startsWith(prefix)));
-  const storedSegments = await readWithPrefix(SEGMENT_PREFIX);
-  const storedRejections = await readWithPrefix(REJECTION_PREFIX);
+  const storedSegments = await jsonStorage.readEntries(
+    storedKeys.filter(key => key.startsWith(SEGMENT_PREFIX)),
+  );
   storedSegments.sort(([first], [second]) => getSequence(first) - getSequence(second));
 
   const sequences = storedSegments.map(([key]) => getSequence(key));
@@ -44,13 +45,8 @@ export async function loadOutbox(jsonStorage, storedKeys) {
   let nextSequence = (sequences.at(-1) ?? -1) + 1;
   /** [key, mutations] pairs, oldest first. */
   let segments = storedSegments.filter(([, value]) => value !== CORRUPT_VALUE);
-  const listMutations = (source = segments) => source.flatMap(([, mutations]) => mutations);
+  const listMutations = () => segments.flatMap(([, mutations]) => mutations);
   let pendingCount = listMutations().length;
-
-  const rejectionsByKey = new Map(storedRejections);
-  [...storedSegments, ...storedRejections]
-    .filter(([, value]) => value === CORRUPT_VALUE)
-    .forEach(([key]) => rejectionsByKey.set(key, createCorruptionRejection(key)));
 
   /** Adds `changes` after the pending mutations, or before them if `isPrepended`. */
   function stageChanges(changes, {isPrepended = false} = {}) {
@@ -67,59 +63,43 @@ export async function loadOutbox(jsonStorage, storedKeys) {
     return {entries, commit, mutations};
   }
 
-  /** Returns the oldest whole segments that fit in one request. */
+  /** Returns the oldest mutations that fit in one request. */
   function getNextBatch() {
     const batch = [];
     let jsonLength = 0;
-    for (const [, mutations] of segments) {
-      jsonLength += getJsonLength(mutations);
-      const isOverLimit =
-        jsonLength > MAX_CHUNK_LENGTH || batch.length + mutations.length > MAX_BATCH_COUNT;
-      if (isOverLimit && batch.length > 0) {
+    for (const mutation of listMutations().slice(0, MAX_BATCH_COUNT)) {
+      jsonLength += getJsonLength(mutation);
+      if (jsonLength > MAX_BATCH_LENGTH && batch.length > 0) {
         break;
       }
-      batch.push(...mutations);
+      batch.push(toRequestMutation(mutation));
     }
     return batch;
   }
 
-  /** Removes the segments that `mutationResults` answer, and keeps their rejected mutations. */
-  function stageResults(mutationResults) {
-    const resultsById = new Map(mutationResults.map(result => [result.mutationId, result]));
-    const getResult = mutation => resultsById.get(mutation.mutationId);
-    const isAnswered = ([, mutations]) => mutations.every(getResult);
-    const answeredSegments = segments.filter(isAnswered);
-    const mutations = listMutations(answeredSegments);
-    const rejectionEntries = mutations
-      .filter(mutation => getResult(mutation).status === 'rejected')
-      .map(mutation => [
-        `${REJECTION_PREFIX}${mutation.mutationId}`,
-        {...mutation, error: getResult(mutation).error},
-      ]);
+  /** Removes the mutations with `mutationIds`, a Set. */
+  function stageRemoval(mutationIds) {
+    const isRemoved = mutation => mutationIds.has(mutation.mutationId);
+    const entries = segments
+      .filter(([, mutations]) => mutations.some(isRemoved))
+      .map(([key, mutations]) => {
+        const remainingMutations = mutations.filter(mutation => !isRemoved(mutation));
+        return [key, remainingMutations.length > 0 ? remainingMutations : null];
+      });
+    const mutations = listMutations().filter(isRemoved);
     const commit = () => {
-      segments = segments.filter(segment => !isAnswered(segment));
+      segments = [...new Map([...segments, ...entries])].filter(([, value]) => value !== null);
       pendingCount -= mutations.length;
-      rejectionEntries.forEach(([key, rejection]) => rejectionsByKey.set(key, rejection));
     };
-    const removals = answeredSegments.map(([key]) => [key, null]);
-    return {entries: [...removals, ...rejectionEntries], commit, mutations};
-  }
-
-  function stageDismissal(mutationId) {
-    const entries = [...rejectionsByKey]
-      .filter(([, rejection]) => rejection.mutationId === mutationId)
-      .map(([key]) => [key, null]);
-    const commit = () => entries.forEach(([key]) => rejectionsByKey.delete(key));
-    return {entries, commit, mutations: []};
+    return {entries, commit, mutations};
   }
 
   return {
+    corruptKeys: storedSegments.filter(([, value]) => value === CORRUPT_VALUE).map(([key]) => key),
     getNextBatch,
     getPendingCount: () => pendingCount,
     listMutations,
-    listRejections: () => [...rejectionsByKey.values()],
     stageChanges,
-    stageDismissal,
-    stageResults,
+    stageRemoval,
   };
 }

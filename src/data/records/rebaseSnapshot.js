@@ -1,4 +1,4 @@
-import {shallow} from 'zustand/vanilla/shallow';
+import isEqual from 'fast-deep-equal';
 import {applyChangeToFields} from '../../domain/records/recordFields';
 import {getRecordKey} from './recordKey';
 
@@ -17,7 +17,9 @@ export function rebaseSnapshot({snapshot, references, shards, outbox}) {
   });
   outbox.listMutations().forEach(mutation => {
     const record = recordsByKey.get(getRecordKey(mutation));
-    if (record) {
+    if (record && mutation.operation === 'restore') {
+      record.fields = getLiveFields({...mutation.restoredState, fields: mutation.fields});
+    } else if (record) {
       record.fields = applyChangeToFields(record.fields, mutation);
     }
   });
@@ -25,7 +27,7 @@ export function rebaseSnapshot({snapshot, references, shards, outbox}) {
   const changes = [];
   recordsByKey.forEach(({collection, id, fields}) => {
     const currentRecord = snapshot.getRecord(collection, id);
-    if (currentRecord && fields && shallow(currentRecord, {...fields, id})) {
+    if (currentRecord && fields && isEqual(currentRecord, {...fields, id})) {
       return;
     }
     if (currentRecord) {

@@ -1,35 +1,19 @@
+import isEqual from 'fast-deep-equal';
 import {getRecordKey} from './recordKey';
 
-function diffFields(serverFields, localFields) {
-  return Object.fromEntries(
-    Object.keys({...serverFields, ...localFields})
-      .filter(name => JSON.stringify(serverFields[name]) !== JSON.stringify(localFields[name]))
-      .map(name => [name, localFields[name] ?? null]),
-  );
-}
+const omitVersion = ({version: _version, ...content} = {}) => content;
 
-function buildRecoveryChange(localRecord, serverRecord) {
-  if (serverRecord && serverRecord.version >= localRecord.version) {
-    return null;
-  }
-  const {collection, id} = localRecord;
-  if (localRecord.isDeleted) {
-    return serverRecord?.isDeleted ? null : {operation: 'delete', collection, id};
-  }
-  if (!serverRecord || serverRecord.isDeleted) {
-    return {operation: 'create', collection, id, fields: localRecord.fields};
-  }
-  const fields = diffFields(serverRecord.fields, localRecord.fields);
-  return Object.keys(fields).length > 0 ? {operation: 'update', collection, id, fields} : null;
+function buildRestoreChange({collection, id, fields, ...restoredState}) {
+  return {operation: 'restore', collection, id, fields, restoredState};
 }
 
 /**
- * Returns the changes that the server confirmed to this phone and then lost in a restore. Versions
- * keep rising across a restore, so a record written after it is never overwritten.
+ * Returns a `restore` change for each record that the server confirmed to this phone and no longer
+ * has in that state. The server compares the edit times and keeps each field's latest value.
  */
 export function buildRecoveryChanges({localRecords, serverRecords}) {
   const serverRecordsByKey = new Map(serverRecords.map(record => [getRecordKey(record), record]));
-  return localRecords
-    .map(record => buildRecoveryChange(record, serverRecordsByKey.get(getRecordKey(record))))
-    .filter(Boolean);
+  const isOnServer = record =>
+    isEqual(omitVersion(record), omitVersion(serverRecordsByKey.get(getRecordKey(record))));
+  return localRecords.filter(record => !isOnServer(record)).map(buildRestoreChange);
 }

@@ -1,13 +1,29 @@
 import {addDays} from '../../domain/dates';
+import {applyChangeToFields, getRecordFields} from '../../domain/records/recordFields';
 import {createSnapshot} from '../../domain/records/recordSnapshot';
 import {loadCheckpoint} from './checkpoint';
 import {loadOutbox} from './outbox';
+import {guardPartialSnapshot, HistoryNotLoadedError} from './partialSnapshot';
 import {rebaseSnapshot} from './rebaseSnapshot';
+import {getRecordKey} from './recordKey';
 import {buildRecoveryChanges} from './recoveryChanges';
+import {loadRejections} from './rejections';
 import {createShards} from './shards';
 
 // Covers the 30-day score chart and the 14-day heart rate baseline before it.
 const RECENT_DAY_COUNT = 45;
+
+/** Adds to each change its time and `baseFields`: the record as the rider saw it before. */
+function addChangeOrigins(changes, findRecord) {
+  const savedAt = Date.now();
+  const fieldsByKey = new Map();
+  return changes.map(change => {
+    const key = getRecordKey(change);
+    const fields = fieldsByKey.has(key) ? fieldsByKey.get(key) : findRecord(change);
+    fieldsByKey.set(key, applyChangeToFields(fields, change));
+    return {...change, baseFields: getRecordFields(fields), savedAt};
+  });
+}
 
 /**
  * Loads the phone's copy of one account. Every operation stages its writes, stores them in one
@@ -17,6 +33,7 @@ export async function loadReplica(jsonStorage, today) {
   const storedKeys = await jsonStorage.listKeys();
   const checkpoint = await loadCheckpoint(jsonStorage);
   const outbox = await loadOutbox(jsonStorage, storedKeys);
+  const rejections = await loadRejections(jsonStorage, storedKeys, outbox.corruptKeys);
   const shards = createShards(jsonStorage, storedKeys);
   let snapshot = createSnapshot();
 
@@ -29,8 +46,32 @@ export async function loadReplica(jsonStorage, today) {
     stagedWrites.forEach(stagedWrite => stagedWrite.commit());
   }
 
-  const recentRecords = await shards.loadSince(addDays(today, -RECENT_DAY_COUNT));
-  rebaseRecords([...recentRecords, ...outbox.listMutations()]);
+  const recentStartDate = addDays(today, -RECENT_DAY_COUNT);
+  rebaseRecords([...(await shards.loadSince(recentStartDate)), ...outbox.listMutations()]);
+
+  async function loadNextShard() {
+    rebaseRecords(await shards.loadNext());
+  }
+
+  /** Loads the older months first only if `buildChanges` reads or changes one of their records. */
+  async function collectChanges(buildChanges) {
+    const view = shards.isFullyLoaded()
+      ? snapshot
+      : guardPartialSnapshot(snapshot, recentStartDate);
+    try {
+      return addChangeOrigins(buildChanges(view), ({operation, collection, id}) =>
+        (operation === 'create' ? snapshot : view).getRecord(collection, id),
+      );
+    } catch (error) {
+      if (!(error instanceof HistoryNotLoadedError)) {
+        throw error;
+      }
+      while (!shards.isFullyLoaded()) {
+        await loadNextShard();
+      }
+      return collectChanges(buildChanges);
+    }
+  }
 
   return {
     getState: () => ({
@@ -40,30 +81,27 @@ export async function loadReplica(jsonStorage, today) {
       hasCompletedFirstPull:
         checkpoint.getValue().hasCompletedFirstPull && !shards.isUndatedShardCorrupt(),
       pendingCount: outbox.getPendingCount(),
-      rejections: outbox.listRejections(),
+      rejections: rejections.listAll(),
     }),
 
-    async loadRemainingShards() {
-      while (!shards.isFullyLoaded()) {
-        rebaseRecords(await shards.loadNext());
-      }
-    },
+    loadNextShard,
 
     async saveChanges(buildChanges) {
-      const addition = outbox.stageChanges(buildChanges(snapshot));
+      const addition = outbox.stageChanges(await collectChanges(buildChanges));
       const nextSnapshot = snapshot.applyChanges(addition.mutations);
-      await writeTransaction(addition);
+      await writeTransaction(addition, rejections.stageCorrections(addition.mutations));
       snapshot = nextSnapshot;
+      return addition.mutations;
     },
 
-    dismissRejection: mutationId => writeTransaction(outbox.stageDismissal(mutationId)),
+    dismissRejection: mutationId => writeTransaction(rejections.stageDismissal(mutationId)),
 
     prepareSync() {
-      const {cursor, epoch} = checkpoint.getValue();
+      const {cursor, epoch, lastMutationId} = checkpoint.getValue();
       // Mutations wait for an epoch, by which the server refuses a request that predates a restore.
       const mutations = epoch === undefined ? [] : outbox.getNextBatch();
       return {
-        request: {cursor, epoch, mutations},
+        request: {cursor, epoch, lastMutationId, mutations},
         hasCorruptData: checkpoint.isCorrupt() || shards.hasCorruptShard(),
       };
     },
@@ -71,10 +109,16 @@ export async function loadReplica(jsonStorage, today) {
     async applyPage(response) {
       // The records that a batch changed arrive on the last page. Until then the batch stays
       // pending, and is sent again, so that its changes remain visible.
-      const results = outbox.stageResults(response.hasMore ? [] : response.mutationResults);
-      const upsert = shards.stageUpsert(response.records);
-      await writeTransaction(upsert, results, checkpoint.stageResponse(response));
-      rebaseRecords([...response.records, ...results.mutations]);
+      const results = response.hasMore ? [] : response.mutationResults;
+      const removal = outbox.stageRemoval(new Set(results.map(({mutationId}) => mutationId)));
+      const lastResult = results.findLast(({status}) => status === 'applied');
+      await writeTransaction(
+        shards.stageUpsert(response.records),
+        removal,
+        rejections.stageResults(outbox.listMutations(), results),
+        checkpoint.stageResponse(response, lastResult?.mutationId),
+      );
+      rebaseRecords([...response.records, ...removal.mutations]);
     },
 
     async applyFullPull(response) {

@@ -1,7 +1,8 @@
-// Confirmed records are kept as the server sent them: {collection, id, version, isDeleted, fields}.
-// A shard is one month of them, stored in chunks under the keys `shard:<name>:<chunk index>`.
+// Confirmed records are kept as the server sent them: {collection, id, version, isDeleted, fields}
+// and their edit times. A shard is one month of them, stored in chunks under the keys
+// `shard:<name>:<chunk index>`.
 import {groupItems} from '../../domain/groupItems';
-import {getRecordDate} from '../../domain/records/collections';
+import {getCollection, getRecordDate} from '../../domain/records/collections';
 import {splitIntoChunks} from './chunks';
 import {CORRUPT_VALUE} from './jsonStorage';
 import {getRecordKey} from './recordKey';
@@ -9,9 +10,9 @@ import {getRecordKey} from './recordKey';
 const KEY_PREFIX = 'shard:';
 const UNDATED_SHARD = 'undated';
 const TOMBSTONE_SHARD_PREFIX = 'deleted-';
+const DEFERRED_SHARD_PREFIX = 'deferred-';
+const MONTH_PATTERN = /^\d{4}-\d{2}$/;
 const VERSIONS_PER_TOMBSTONE_SHARD = 2000;
-// Small enough that parsing one read does not block touches and animations.
-const KEYS_PER_BACKGROUND_READ = 2;
 
 const parseShardName = key => key.split(':')[1];
 
@@ -19,7 +20,8 @@ function getShardName(record) {
   if (record.isDeleted) {
     return TOMBSTONE_SHARD_PREFIX + Math.floor(record.version / VERSIONS_PER_TOMBSTONE_SHARD);
   }
-  return getRecordDate(record.collection, record.fields)?.slice(0, 7) ?? UNDATED_SHARD;
+  const name = getRecordDate(record.collection, record.fields)?.slice(0, 7) ?? UNDATED_SHARD;
+  return getCollection(record.collection).isDeferred ? DEFERRED_SHARD_PREFIX + name : name;
 }
 
 /**
@@ -31,11 +33,21 @@ export function createShards(jsonStorage, storedKeys) {
   const unloadedKeys = new Set(keys);
   const corruptShardNames = new Set();
   const recordsByShard = new Map();
-  const recordsByKey = new Map();
+  // `{record, shardName}`. Another release may have stored a record in another shard than this one
+  // would, so the name is the one that it was read from.
+  const locationsByKey = new Map();
 
   const listShardRecords = name => recordsByShard.get(name) ?? [];
-  const findRecord = reference => recordsByKey.get(getRecordKey(reference));
-  const indexRecord = record => recordsByKey.set(getRecordKey(record), record);
+  const findLocation = reference => locationsByKey.get(getRecordKey(reference));
+  const findRecord = reference => findLocation(reference)?.record;
+
+  /** Where storage holds several copies of a record, the highest version counts. */
+  function indexRecord(record, shardName) {
+    const key = getRecordKey(record);
+    if (!(locationsByKey.get(key)?.record.version > record.version)) {
+      locationsByKey.set(key, {record, shardName});
+    }
+  }
 
   async function loadKeys(keysToLoad) {
     const entries = await jsonStorage.readEntries(keysToLoad);
@@ -47,7 +59,7 @@ export function createShards(jsonStorage, storedKeys) {
         return [];
       }
       recordsByShard.set(name, listShardRecords(name).concat(records));
-      records.forEach(indexRecord);
+      records.forEach(record => indexRecord(record, name));
       return records;
     });
   }
@@ -55,9 +67,10 @@ export function createShards(jsonStorage, storedKeys) {
   /** Rewrites the shards in `names` without `removedRecords` and with `addedRecords`. */
   function stageShards(names, removedRecords, addedRecords) {
     const addedByShard = groupItems(addedRecords, getShardName);
+    const isKept = record => findRecord(record) === record && !removedRecords.has(record);
     const changedShards = new Map();
     new Set([...names, ...addedByShard.keys()]).forEach(name => {
-      const keptRecords = listShardRecords(name).filter(record => !removedRecords.has(record));
+      const keptRecords = listShardRecords(name).filter(isKept);
       changedShards.set(name, keptRecords.concat(addedByShard.get(name) ?? []));
     });
     const previousKeys = [...keys].filter(key => changedShards.has(parseShardName(key)));
@@ -67,8 +80,8 @@ export function createShards(jsonStorage, storedKeys) {
     const commit = () => {
       previousKeys.forEach(key => keys.delete(key));
       chunkEntries.forEach(([key]) => keys.add(key));
-      removedRecords.forEach(record => recordsByKey.delete(getRecordKey(record)));
-      addedRecords.forEach(indexRecord);
+      removedRecords.forEach(record => locationsByKey.delete(getRecordKey(record)));
+      addedRecords.forEach(record => indexRecord(record, getShardName(record)));
       changedShards.forEach((records, name) => {
         recordsByShard.set(name, records);
         corruptShardNames.delete(name);
@@ -77,9 +90,11 @@ export function createShards(jsonStorage, storedKeys) {
     return {entries: [...previousKeys.map(key => [key, null]), ...chunkEntries], commit};
   }
 
+  const listRecords = () => [...locationsByKey.values()].map(({record}) => record);
+
   return {
     findRecord,
-    listRecords: () => [...recordsByKey.values()],
+    listRecords,
     isFullyLoaded: () => unloadedKeys.size === 0,
     hasCorruptShard: () => corruptShardNames.size > 0,
     isUndatedShardCorrupt: () => corruptShardNames.has(UNDATED_SHARD),
@@ -87,20 +102,24 @@ export function createShards(jsonStorage, storedKeys) {
     /** Loads the undated shard and the months from `startDate` on, and returns their records. */
     loadSince(startDate) {
       const isIncluded = name =>
-        name === UNDATED_SHARD ||
-        (!name.startsWith(TOMBSTONE_SHARD_PREFIX) && name >= startDate.slice(0, 7));
+        name === UNDATED_SHARD || (MONTH_PATTERN.test(name) && name >= startDate.slice(0, 7));
       return loadKeys([...unloadedKeys].filter(key => isIncluded(parseShardName(key))));
     },
 
-    loadNext: () => loadKeys([...unloadedKeys].slice(0, KEYS_PER_BACKGROUND_READ)),
+    /** Loads one value, which is small enough that parsing it delays no touch or save. */
+    loadNext: () => loadKeys([...unloadedKeys].slice(0, 1)),
 
     /** Stores `records` in place of their previous versions, which may be in other shards. */
     stageUpsert(records) {
-      const previousRecords = records.map(findRecord).filter(Boolean);
-      return stageShards(previousRecords.map(getShardName), new Set(previousRecords), records);
+      const locations = records.map(findLocation).filter(Boolean);
+      return stageShards(
+        locations.map(({shardName}) => shardName),
+        new Set(locations.map(({record}) => record)),
+        records,
+      );
     },
 
     stageReplacement: records =>
-      stageShards([...keys].map(parseShardName), new Set(recordsByKey.values()), records),
+      stageShards([...keys].map(parseShardName), new Set(listRecords()), records),
   };
 }

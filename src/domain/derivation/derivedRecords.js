@@ -2,22 +2,33 @@
 // derive the same values and neither has anything left to write.
 import {addDays, listDates, toLocalDate} from '../dates';
 import {getTargetFields} from '../food/dayTargets';
+import {buildEntryTotalChanges} from '../food/foodChanges';
 import {getProfile} from '../profile';
 import {listSlotCheckIns} from '../readiness/scoreInputs';
 import {getCurrentSlot, getSlotId, SLOTS} from '../readiness/slots';
 import {createScoreEvaluator} from '../readiness/slotScores';
 import {getCollection, getRecordDate} from '../records/collections';
+import {FORMULA_VERSION, hasNewerFormula} from '../records/formulaVersion';
+import {buildDeleteChange, markAutomatic} from '../records/recordChanges';
+import {getChangedFields} from '../records/recordFields';
 import {buildProfileChanges} from './profileChanges';
 
 const REFRESH_DAY_COUNT = 14;
 
-function buildUpsertChanges(snapshot, collection, id, fields) {
-  const stored = snapshot.getRecord(collection, id);
-  if (stored && Object.keys(fields).every(name => fields[name] === (stored[name] ?? null))) {
+/** Returns the change that makes the stored record equal `fields`, or deletes it for null. */
+function buildStoredRecordChanges(snapshot, collection, id, fields) {
+  const record = snapshot.getRecord(collection, id);
+  if (hasNewerFormula(record)) {
     return [];
   }
-  // All fields are sent, so the server never merges the results of two phones into one record.
-  return [{operation: stored ? 'update' : 'create', collection, id, fields}];
+  if (!fields) {
+    return record ? [buildDeleteChange(collection, id)] : [];
+  }
+  if (Object.keys(getChangedFields(record, fields)).length === 0) {
+    return [];
+  }
+  const operation = record ? 'update' : 'create';
+  return [{operation, collection, id, fields: {...fields, formulaVersion: FORMULA_VERSION}}];
 }
 
 /** A target is stored once a record depends on it, so opening the app alone writes nothing. */
@@ -39,7 +50,7 @@ export function buildRangeChanges({snapshot, startDate, endDate, today, currentS
   const targetChanges = dates
     .filter(date => isTargetRequired(snapshot, date))
     .flatMap(date =>
-      buildUpsertChanges(snapshot, 'targets', date, getTargetFields({snapshot, date, today})),
+      buildStoredRecordChanges(snapshot, 'targets', date, getTargetFields({snapshot, date, today})),
     );
   const evaluate = createScoreEvaluator({
     snapshot: snapshot.applyChanges(targetChanges),
@@ -55,21 +66,21 @@ export function buildRangeChanges({snapshot, startDate, endDate, today, currentS
     const hasSlotStarted =
       date < today || currentSlot === 'evening' || isStored || checkIns.at(-1)?.slot === slot;
     const score = hasSlotStarted && checkIns.length > 0 ? evaluate(date, slot).score : null;
-    if (score) {
-      return buildUpsertChanges(snapshot, 'scores', id, score);
-    }
-    return isStored ? [{operation: 'delete', collection: 'scores', id}] : [];
+    return buildStoredRecordChanges(snapshot, 'scores', id, score);
   }
 
   const scoreChanges = dates
     .slice(1)
     .flatMap(date => SLOTS.flatMap(slot => buildScoreChanges(date, slot)));
-  return [...targetChanges, ...scoreChanges];
+  const totalChanges = snapshot
+    .listBetween('foodEntries', startDate, endDate)
+    .flatMap(buildEntryTotalChanges);
+  return [...targetChanges, ...scoreChanges, ...totalChanges].map(markAutomatic);
 }
 
 /** Lists the date ranges that `change` affects, before and after it is applied. */
 function listAffectedRanges({collection, id}, snapshots, today) {
-  const {affectsProfile, derivedDayCount} = getCollection(collection);
+  const {affectsProfile, affectsPreviousDay, derivedDayCount} = getCollection(collection);
   if (affectsProfile) {
     return [{startDate: today, endDate: today}];
   }
@@ -80,8 +91,9 @@ function listAffectedRanges({collection, id}, snapshots, today) {
     .map(snapshot => snapshot.getRecord(collection, id))
     .filter(record => record && getRecordDate(collection, record) <= today)
     .map(record => {
-      const startDate = getRecordDate(collection, record);
-      const lastDate = addDays(startDate, derivedDayCount);
+      const date = getRecordDate(collection, record);
+      const startDate = affectsPreviousDay ? addDays(date, -1) : date;
+      const lastDate = addDays(date, derivedDayCount);
       return {startDate, endDate: lastDate < today ? lastDate : today};
     });
 }
@@ -139,4 +151,15 @@ export function buildRefreshChanges({snapshot, now}) {
   const today = toLocalDate(now);
   const ranges = [{startDate: addDays(today, -REFRESH_DAY_COUNT), endDate: today}];
   return buildChangesForRanges({previousSnapshot: snapshot, snapshot, ranges, now});
+}
+
+/** Whether buildRefreshChanges derives all that `change` causes. `snapshot` is the state before. */
+export function isCoveredByRefresh({snapshot, change, today}) {
+  const {operation, collection, id, fields = {}} = change;
+  const previousFields = operation === 'create' ? {} : (snapshot.getRecord(collection, id) ?? {});
+  const isRecent = date => date === null || date > addDays(today, -REFRESH_DAY_COUNT);
+  return (
+    !getCollection(collection).affectsProfile &&
+    [previousFields, fields].every(values => isRecent(getRecordDate(collection, values)))
+  );
 }

@@ -1,37 +1,46 @@
-import {getProfile, PROFILE_ID} from '../profile';
-import {buildCreateChange} from '../records/recordChanges';
+import {addDays} from '../dates';
+import {getProfile} from '../profile';
+import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
 
-const updateProfile = fields => ({
-  operation: 'update',
-  collection: 'profiles',
-  id: PROFILE_ID,
-  fields,
-});
+/** Each start date of the profile, and the fields that have been unchanged since that day. */
+const FIELDS_BY_START_DATE = {
+  bodyStartDate: ['weightKg', 'heightCm', 'age', 'sex'],
+  goalStartDate: ['goal'],
+};
 
-function buildWeightChanges({previousSnapshot, snapshot, today}) {
-  const {weightKg} = getProfile(snapshot);
-  const latestEntry = snapshot.listAll('weightEntries').at(-1);
-  if (weightKg === latestEntry?.kg) {
-    return [];
-  }
-  if (weightKg === getProfile(previousSnapshot)?.weightKg) {
-    return latestEntry ? [updateProfile({weightKg: latestEntry.kg})] : [];
-  }
-  // After a change of time zone the latest entry can be dated tomorrow, and would undo the edit.
-  const date = latestEntry?.date > today ? latestEntry.date : today;
-  return [buildCreateChange('weightEntries', date, {date, kg: weightKg})];
+function getStartDates({previousProfile, profile, today, lastValidDate}) {
+  const isChanged = name => previousProfile && previousProfile[name] !== profile[name];
+  return Object.fromEntries(
+    Object.entries(FIELDS_BY_START_DATE)
+      .filter(([dateName, names]) => names.some(isChanged) || profile[dateName] > lastValidDate)
+      .map(([dateName]) => [dateName, today]),
+  );
 }
 
 /**
- * Returns the changes that keep the profile's weight equal to the latest weight entry, and that
- * reset the weight-trend adjustment when the goal differs between the two snapshots.
+ * Returns the changes that keep the profile's weight equal to the latest weight entry, and its
+ * start dates current. `previousSnapshot` tells which of the two weights the rider edited.
  */
 export function buildProfileChanges({previousSnapshot, snapshot, today}) {
-  const {goal, goalStartDate} = getProfile(snapshot);
-  const previousGoal = getProfile(previousSnapshot)?.goal ?? goal;
-  const isResetNeeded = goal !== previousGoal && goalStartDate !== today;
+  const [previousProfile, profile] = [previousSnapshot, snapshot].map(getProfile);
+  // Another time zone can date a record tomorrow. A later date comes from a wrong clock.
+  const lastValidDate = addDays(today, 1);
+  const latestEntry = snapshot
+    .listAll('weightEntries')
+    .findLast(entry => entry.date <= lastValidDate);
+  const isWeightEdited = profile.weightKg !== previousProfile?.weightKg;
+  const weightKg = isWeightEdited ? profile.weightKg : (latestEntry?.kg ?? profile.weightKg);
+
+  const date = latestEntry?.date > today ? latestEntry.date : today;
+  const isEntryRequired = isWeightEdited && weightKg !== latestEntry?.kg;
+  const startDates = getStartDates({
+    previousProfile,
+    profile: {...profile, weightKg},
+    today,
+    lastValidDate,
+  });
   return [
-    ...buildWeightChanges({previousSnapshot, snapshot, today}),
-    ...(isResetNeeded ? [updateProfile({goalStartDate: today})] : []),
+    ...(isEntryRequired ? [buildCreateChange('weightEntries', date, {date, kg: weightKg})] : []),
+    ...buildUpdateChanges('profiles', profile, {weightKg, ...startDates}),
   ];
 }

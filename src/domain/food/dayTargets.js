@@ -1,5 +1,12 @@
 import {getProfile} from '../profile';
-import {calculateTargets, calculateTargetsFromTerms, getTargetBreakdown} from './targets';
+import {hasNewerFormula} from '../records/formulaVersion';
+import {getRecordFields} from '../records/recordFields';
+import {
+  calculateProfileTerms,
+  calculateTargets,
+  calculateTargetsFromTerms,
+  getTargetBreakdown,
+} from './targets';
 import {getAdjustmentKcal} from './weightTrend';
 
 function findWeightKgOnDate(snapshot, date) {
@@ -8,21 +15,47 @@ function findWeightKgOnDate(snapshot, date) {
 }
 
 /**
- * Returns the Targets fields of `date`. A day before `today` keeps the profile terms of its stored
- * record, so only its rides can change it. Today and later days follow the current profile.
+ * Returns the terms of a past day's stored `target`. A phone that was offline may have stored it
+ * from an outdated profile, so the parts of `profile` that were already in force replace its own.
+ */
+function getPastTerms({snapshot, profile, target}) {
+  const {date} = target;
+  const {weightKg, restingKcal, goalKcal} = calculateProfileTerms(profile, 0);
+  const terms = {...target};
+  const isBodyOutdated = profile.bodyStartDate <= date && restingKcal !== target.restingKcal;
+  if (isBodyOutdated && weightKg === findWeightKgOnDate(snapshot, date)) {
+    Object.assign(terms, {weightKg, restingKcal});
+  }
+  if (profile.goalStartDate <= date && goalKcal !== target.goalKcal) {
+    const {adjustmentKcal} = calculateProfileTerms(
+      profile,
+      getAdjustmentKcal({snapshot, profile, date}),
+    );
+    Object.assign(terms, {goalKcal, adjustmentKcal});
+  }
+  return terms;
+}
+
+/**
+ * Returns the Targets fields of `date`. A day before `today` keeps the profile terms that it ended
+ * with, so only its rides can change it. Today and later days follow the current profile.
  */
 export function getTargetFields({snapshot, date, today}) {
+  const target = snapshot.getRecord('targets', date);
+  if (hasNewerFormula(target)) {
+    return getRecordFields(target);
+  }
+  const profile = getProfile(snapshot);
   const rides = snapshot.listOnDate('rides', date);
-  const stored = date < today ? snapshot.getRecord('targets', date) : undefined;
-  if (stored?.weightKg != null && stored.restingKcal != null) {
-    return {date, ...calculateTargetsFromTerms(stored, rides)};
+  const pastTarget = date < today ? target : undefined;
+  if (pastTarget?.weightKg != null && pastTarget.restingKcal != null) {
+    return {date, ...calculateTargetsFromTerms(getPastTerms({snapshot, profile, target}), rides)};
   }
 
-  const profile = getProfile(snapshot);
   const weightKg = (date < today ? findWeightKgOnDate(snapshot, date) : null) ?? profile.weightKg;
-  if (stored) {
-    const {kcal, proteinG, carbsG, fatG} = stored;
-    return {date, kcal, proteinG, carbsG, fatG, weightKg: stored.weightKg ?? weightKg};
+  if (pastTarget) {
+    const {kcal, proteinG, carbsG, fatG} = pastTarget;
+    return {date, kcal, proteinG, carbsG, fatG, weightKg: pastTarget.weightKg ?? weightKg};
   }
   const adjustmentKcal = getAdjustmentKcal({snapshot, profile, date});
   return {date, ...calculateTargets({profile: {...profile, weightKg}, rides, adjustmentKcal})};

@@ -1,17 +1,22 @@
 import {toLocalDate} from '../dates';
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
 import {findPortionLabel, pickFoodFields} from './foods';
-import {scaleNutrients} from './nutrients';
+import {resolveEntryTotals, scaleNutrients} from './nutrients';
 import {buildSavedFoodChange, findSavedFood} from './savedFoods';
+
+function getAmountFields(item) {
+  return {...pickFoodFields(item.food), grams: item.grams, portionLabel: findPortionLabel(item)};
+}
 
 /** Returns the FoodEntry fields of `item`, without its date and meal. */
 export function buildEntryFields(item) {
-  return {
-    ...pickFoodFields(item.food),
-    ...scaleNutrients(item.food, item.grams),
-    grams: item.grams,
-    portionLabel: findPortionLabel(item),
-  };
+  return {...getAmountFields(item), ...scaleNutrients(item.food, item.grams)};
+}
+
+/** Updates the stored copy of an entry's totals, which the export and API clients read. */
+export function buildEntryTotalChanges(entry) {
+  const resolvedEntry = resolveEntryTotals(entry);
+  return resolvedEntry === entry ? [] : buildUpdateChanges('foodEntries', entry, resolvedEntry);
 }
 
 function buildLastUseChange({food, grams}, now) {
@@ -54,7 +59,7 @@ function buildSavedFoodUpdate({snapshot, entry, item, now}) {
 /** Sets `fields` of `entry`. `item` is passed when its food or amount was edited. */
 export function buildEntryUpdate({snapshot, entry, fields, item, now}) {
   return [
-    ...buildUpdateChanges('foodEntries', entry, {...fields, ...(item && buildEntryFields(item))}),
+    ...buildUpdateChanges('foodEntries', entry, {...fields, ...(item && getAmountFields(item))}),
     ...(item ? buildSavedFoodUpdate({snapshot, entry, item, now}) : []),
   ];
 }

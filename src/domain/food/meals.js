@@ -1,4 +1,5 @@
 import {toLocalTime} from '../dates';
+import {resolveEntryTotals} from './nutrients';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'];
 
@@ -16,9 +17,16 @@ export function getDefaultMeal(now) {
 
 const getLoggedAtMs = entry => (entry.loggedAt ? Date.parse(entry.loggedAt) : 0);
 
-/** Lists the food entries of `date` in the order in which they were logged. */
+const entriesByDayRecords = new WeakMap();
+
+/** Lists the food entries of `date` in the order of logging: the same array until one changes. */
 export function listDayEntries(snapshot, date) {
-  return [...snapshot.listOnDate('foodEntries', date)].sort(
-    (first, second) => getLoggedAtMs(first) - getLoggedAtMs(second),
-  );
+  const records = snapshot.listOnDate('foodEntries', date);
+  if (!entriesByDayRecords.has(records)) {
+    const entries = records
+      .map(resolveEntryTotals)
+      .sort((first, second) => getLoggedAtMs(first) - getLoggedAtMs(second));
+    entriesByDayRecords.set(records, entries);
+  }
+  return entriesByDayRecords.get(records);
 }

@@ -34,6 +34,16 @@ export function scaleNutrients(food, grams) {
   return buildNutrients(name => (food[PER_100G_FIELDS[name]] * grams) / 100);
 }
 
+/**
+ * Returns a food entry with the totals of its amount. Its stored totals are a copy, which is out of
+ * date after two phones have edited the entry. Only a quick-add entry has totals of its own.
+ */
+export function resolveEntryTotals(entry) {
+  const hasAmount = ['grams', ...Object.values(PER_100G_FIELDS)].every(name => entry[name] != null);
+  const totals = hasAmount ? scaleNutrients(entry, entry.grams) : entry;
+  return NUTRIENT_NAMES.every(name => totals[name] === entry[name]) ? entry : {...entry, ...totals};
+}
+
 /** Returns the per-100 g fields of a food of which `grams` contain `nutrients`. */
 export function convertToPer100g(nutrients, grams) {
   return Object.fromEntries(

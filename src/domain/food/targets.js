@@ -3,6 +3,8 @@ import {sumValues} from '../statistics';
 
 const ACTIVITY_FACTOR = 1.4;
 const SEX_OFFSET_KCAL = {male: 5, female: -161};
+// For a value from a newer release: the midpoint of the two.
+const UNKNOWN_SEX_OFFSET_KCAL = -78;
 const GOAL_KCAL = {lose: -400, maintain: 0, gain: 300};
 const RIDE_KCAL_PER_MIN = 8;
 const REFERENCE_INTENSITY = 3;
@@ -14,7 +16,8 @@ const KCAL_PER_G = {protein: 4, carbs: 4, fat: 9};
 
 /** The Mifflin–St Jeor equation, rounded to 0.01 kcal. */
 function calculateRestingKcal({weightKg, heightCm, age, sex}) {
-  const restingKcal = 10 * weightKg + 6.25 * heightCm - 5 * age + SEX_OFFSET_KCAL[sex];
+  const offsetKcal = SEX_OFFSET_KCAL[sex] ?? UNKNOWN_SEX_OFFSET_KCAL;
+  const restingKcal = 10 * weightKg + 6.25 * heightCm - 5 * age + offsetKcal;
   return Math.round(restingKcal * 100) / 100;
 }
 
@@ -49,17 +52,21 @@ export function calculateTargetsFromTerms(
   };
 }
 
-/** Returns the Targets fields for a day with `rides` and the weight-trend `adjustmentKcal`. */
-export function calculateTargets({profile, rides = [], adjustmentKcal = 0}) {
+/** Returns the first parameter of calculateTargetsFromTerms. */
+export function calculateProfileTerms(profile, adjustmentKcal) {
   const minOffsetKcal = profile.age < ADULT_AGE ? 0 : -Infinity;
-  const goalKcal = Math.max(GOAL_KCAL[profile.goal], minOffsetKcal);
-  const terms = {
+  const goalKcal = Math.max(GOAL_KCAL[profile.goal] ?? 0, minOffsetKcal);
+  return {
     weightKg: profile.weightKg,
     restingKcal: calculateRestingKcal(profile),
     goalKcal,
     adjustmentKcal: Math.max(adjustmentKcal, minOffsetKcal - goalKcal),
   };
-  return calculateTargetsFromTerms(terms, rides);
+}
+
+/** Returns the Targets fields for a day with `rides` and the weight-trend `adjustmentKcal`. */
+export function calculateTargets({profile, rides = [], adjustmentKcal = 0}) {
+  return calculateTargetsFromTerms(calculateProfileTerms(profile, adjustmentKcal), rides);
 }
 
 /**

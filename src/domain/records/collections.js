@@ -3,22 +3,35 @@
  *
  * - `dateField`: the field that holds a record's day, as a date or a local date-time.
  * - `derivedDayCount`: a change recalculates the stored scores and targets of the record's day and
- *   of this many following days.
+ *   of this many following days. With `affectsPreviousDay`, those of the day before as well.
  * - `affectsProfile`: a change recalculates the profile, and today's scores and targets.
  * - `isDerived`: the app calculates the records, so a lost value is never shown to the rider.
+ * - `internalFields`: the same, for single fields that the app writes beside the rider's.
  * - `isDeferred`: no record is read from storage before the first screen appears.
  */
 const COLLECTIONS = {
   activityLinks: {dateField: 'date', isDeferred: true},
-  checkIns: {dateField: 'date', derivedDayCount: 14},
-  drinks: {dateField: 'date', derivedDayCount: 7},
+  checkIns: {
+    dateField: 'date',
+    derivedDayCount: 14,
+    affectsPreviousDay: true,
+    internalFields: ['source', 'loggedWaterMl'],
+  },
+  drinks: {dateField: 'date', derivedDayCount: 7, internalFields: ['loggedAt']},
   eventResults: {},
   events: {},
-  foodEntries: {dateField: 'date', derivedDayCount: 7},
+  foodEntries: {
+    dateField: 'date',
+    derivedDayCount: 7,
+    internalFields: ['loggedAt', 'portionLabel', 'source'],
+  },
   plans: {dateField: 'weekStart', isDerived: true},
-  profiles: {affectsProfile: true},
+  profiles: {affectsProfile: true, internalFields: ['weightKg', 'bodyStartDate', 'goalStartDate']},
   rides: {dateField: 'dateTime', derivedDayCount: 1},
-  savedFoods: {dateField: 'date'},
+  savedFoods: {
+    dateField: 'date',
+    internalFields: ['date', 'lastGrams', 'portions', 'dataset', 'source'],
+  },
   scores: {dateField: 'date', isDerived: true},
   sessions: {dateField: 'date'},
   targets: {dateField: 'date', isDerived: true},

@@ -1,3 +1,5 @@
+import {getChangedFields} from './recordFields';
+
 export function buildCreateChange(collection, id, fields) {
   return {operation: 'create', collection, id, fields};
 }
@@ -11,33 +13,13 @@ export function buildDeleteChange(collection, id) {
  * an edit made to another field on another phone survives. Null clears a field.
  */
 export function buildUpdateChanges(collection, record, fields) {
-  const changedEntries = Object.entries(fields)
-    .map(([name, value]) => [name, value ?? null])
-    .filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(record[name] ?? null));
-  return changedEntries.length === 0
+  const changedFields = getChangedFields(record, fields);
+  return Object.keys(changedFields).length === 0
     ? []
-    : [
-        {
-          operation: 'update',
-          collection,
-          id: record.id,
-          fields: Object.fromEntries(changedEntries),
-        },
-      ];
+    : [{operation: 'update', collection, id: record.id, fields: changedFields}];
 }
 
-/** Returns the changes that take back `changes`. `snapshot` is the state before them. */
-export function buildUndoChanges(snapshot, changes) {
-  return changes.map(({operation, collection, id, fields}) => {
-    const record = snapshot.getRecord(collection, id);
-    if (!record) {
-      return buildDeleteChange(collection, id);
-    }
-    if (operation === 'delete') {
-      const {id: _id, ...previousFields} = record;
-      return buildCreateChange(collection, id, previousFields);
-    }
-    const previousEntries = Object.keys(fields).map(name => [name, record[name] ?? null]);
-    return {operation: 'update', collection, id, fields: Object.fromEntries(previousEntries)};
-  });
+/** The server applies an automatic change only if the record is still as this phone saw it. */
+export function markAutomatic(change) {
+  return {...change, isAutomatic: true};
 }

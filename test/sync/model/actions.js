@@ -1,61 +1,55 @@
 // Few ids and months, so that phones often change the same record and move it between shards.
 import fc from 'fast-check';
 
+/** Stands for a text that no other change has, so that each typed value can be traced. */
+export const UNIQUE_TEXT = 'unique';
+export const TEXT_FIELDS = ['name', 'notes'];
+export const RIDE = {
+  dateTime: '2027-06-15T09:00:00Z',
+  type: 'race',
+  plannedMin: 120,
+  intensity: 3,
+  status: 'planned',
+};
+
 const DATES = ['2024-02-29', '2027-05-31', '2027-06-15', '2028-01-01'];
-const PROFILE = {
-  discipline: 'enduro',
-  skill: 'intermediate',
-  weightKg: 80,
-  heightCm: 180,
-  sex: 'male',
-  goal: 'maintain',
-  sweatRateLph: 1,
-  trainDaysPerWeek: 3,
-  morningTime: '07:00',
-  eveningTime: '20:00',
-};
 
-const dateArbitrary = fc.constantFrom(...DATES);
-const INVALID_VOLUME_ML = -1;
-const drinkFields = {
-  date: dateArbitrary,
-  volumeMl: fc.option(fc.integer({min: 100, max: 999}), {nil: INVALID_VOLUME_ML, freq: 8}),
-  loggedAt: fc.constantFrom(null, '2027-06-15T08:00:00+02:00'),
-};
-
-const toConstants = values =>
-  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, fc.constant(value)]));
-
-function createChangeArbitrary(collection, id, fixedFields, randomFields) {
-  const toChange = operation => fields => ({operation, collection, id, fields: {...fields}});
-  return fc.oneof(
-    fc.record({...toConstants(fixedFields), ...randomFields}).map(toChange('create')),
-    fc.record(randomFields, {requiredKeys: []}).map(toChange('update')),
-    fc.constant({}).map(toChange('delete')),
-  );
-}
-
-const changeArbitrary = fc.oneof(
-  ...['a', 'b', 'c'].map(id => createChangeArbitrary('drinks', id, {}, drinkFields)),
-  createChangeArbitrary(
-    'weightEntries',
-    DATES[0],
-    {date: DATES[0]},
-    {kg: fc.integer({min: 60, max: 99})},
-  ),
-  createChangeArbitrary('profiles', 'me', PROFILE, {age: fc.integer({min: 20, max: 60})}),
+const textArbitrary = fc.option(fc.constant(UNIQUE_TEXT));
+const fieldsArbitrary = fc.record(
+  {
+    dateTime: fc.constantFrom(...DATES.map(date => `${date}T09:00:00Z`)),
+    name: textArbitrary,
+    notes: textArbitrary,
+    position: fc.constantFrom(null, 5, 25),
+    fieldSize: fc.constantFrom(null, 20, 30),
+  },
+  {requiredKeys: []},
 );
+
+const changeArbitrary = fc
+  .record({
+    operation: fc.constantFrom('create', 'create', 'update', 'update', 'update', 'delete'),
+    id: fc.constantFrom('a', 'b'),
+    fields: fieldsArbitrary,
+    isAutomatic: fc.constantFrom(false, false, false, true),
+  })
+  .map(({fields, ...change}) => ({
+    ...change,
+    collection: 'rides',
+    fields: {create: {...RIDE, ...fields}, update: {...fields}, delete: {}}[change.operation],
+  }));
 
 /** Each method of a simulated phone, with its relative frequency and its argument. */
 export const PHONE_ACTIONS = {
-  saveChanges: [8, fc.array(changeArbitrary, {minLength: 1, maxLength: 3})],
+  saveChanges: [10, fc.array(changeArbitrary, {minLength: 1, maxLength: 3})],
   startSync: [3],
+  completeSync: [4],
   deliverRequest: [3],
   deliverResponse: [8],
   dropConnection: [2],
   deliverAbandonedRequest: [1],
   restartApp: [2],
-  setClock: [1, fc.constantFrom('1970-01-01', '2027-06-15', '2099-12-31')],
+  setClockError: [1, fc.constantFrom(-20_000, -1, 0, 1, 26_000)],
   scheduleWriteFault: [
     3,
     fc.record({
@@ -64,6 +58,8 @@ export const PHONE_ACTIONS = {
     }),
   ],
 };
+
+export const SERVER_ACTIONS = {createBackup: [2], restoreBackup: [2], rotateEpoch: [1]};
 
 /** Generates sequences of `{type, phoneIndex, argument}` from a table like PHONE_ACTIONS. */
 export function createSequenceArbitrary(actions, phoneCount) {

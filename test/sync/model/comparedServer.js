@@ -11,25 +11,39 @@ async function postJson(url, body, headers) {
   return response.json();
 }
 
-/** Drops what the fake does not reproduce: the epoch's value and the wording of errors. */
-function normalizeResponse({epoch, mutationResults, ...page}) {
+/** Drops the wording of errors, which the fake does not reproduce. */
+function omitErrorText({mutationResults, ...page}) {
   const results = mutationResults.map(({error, ...result}) => ({...result, code: error?.code}));
   return {...page, mutationResults: results};
 }
 
-/** Answers from a new account on the dev server, and asserts that the fake answers the same. */
-export async function createComparedServer(serverUrl) {
+/** Answers from a new account of server/dev/sync_model.py, and asserts that the fake agrees. */
+export async function createComparedServer(serverUrl, getTimeMs) {
   const credentials = {provider: 'google', identityToken: `dev:${randomUUID().slice(0, 18)}`};
   const {token} = await postJson(`${serverUrl}/auth/session`, credentials);
-  const fakeServer = createFakeSyncServer();
+  const postToModel = (path, body) =>
+    postJson(`${serverUrl}/sync-model${path}?time_ms=${getTimeMs()}`, body, {
+      Authorization: `Bearer ${token}`,
+    });
+  const fakeServer = createFakeSyncServer({getTimeMs});
+  const fakeEpochs = {};
+
   return {
     async handleRequest(body) {
-      const response = await postJson(`${serverUrl}/sync`, body, {
-        Authorization: `Bearer ${token}`,
-      });
-      const fakeResponse = await fakeServer.handleRequest({...body, epoch: undefined});
-      expect(normalizeResponse(fakeResponse)).toEqual(normalizeResponse(response));
+      const response = await postToModel('/sync', body);
+      const fakeResponse = await fakeServer.handleRequest({...body, epoch: fakeEpochs[body.epoch]});
+      const epoch = (fakeEpochs[response.epoch] ??= fakeResponse.epoch);
+      expect(omitErrorText(fakeResponse)).toEqual(omitErrorText({...response, epoch}));
       return response;
+    },
+    createBackup: async () => [await postToModel('/backups'), fakeServer.createBackup()],
+    async restoreBackup([index, fakeBackup]) {
+      await postToModel(`/backups/${index}/restore`);
+      fakeServer.restoreBackup(fakeBackup, {shouldRotateEpoch: false});
+    },
+    async rotateEpoch() {
+      await postToModel('/epochs');
+      fakeServer.rotateEpoch();
     },
   };
 }

@@ -1,117 +1,113 @@
 import fc from 'fast-check';
-import {createFakeSyncServer} from '../fakeSyncServer';
+import isEqual from 'fast-deep-equal';
 import {installFakeTimers} from '../testPhone';
-import {createSequenceArbitrary, PHONE_ACTIONS} from './actions';
-import {createComparedServer} from './comparedServer';
-import {startSimulatedPhone} from './simulatedPhone';
+import {
+  createSequenceArbitrary,
+  PHONE_ACTIONS,
+  RIDE,
+  SERVER_ACTIONS,
+  TEXT_FIELDS,
+  UNIQUE_TEXT,
+} from './actions';
+import {runSimulation} from './simulation';
 
-const {SYNC_SEQUENCE_COUNT = 150, SYNC_SEED = 1, SYNC_SERVER_URL} = process.env;
+const {SYNC_SEQUENCE_COUNT = 100, SYNC_SEED = 1} = process.env;
 const RUN_PARAMETERS = {numRuns: Number(SYNC_SEQUENCE_COUNT), seed: Number(SYNC_SEED)};
-const PHONE_INDEXES = [0, 1, 2];
-const SMALL_PAGE = {pageSize: 2};
+const PHONE_COUNT = 3;
 
-jest.setTimeout(Math.max(60_000, RUN_PARAMETERS.numRuns * 3000));
+jest.setTimeout(Math.max(60_000, RUN_PARAMETERS.numRuns * 10_000));
 beforeEach(installFakeTimers);
 
 const toChange = ({operation, collection, id, fields}) => ({operation, collection, id, fields});
+const listTexts = (fields = {}) => TEXT_FIELDS.map(name => fields[name]).filter(Boolean);
 
-/** The reference model: the records that `changes` leave, and those of them that are invalid. */
-function runModel(changes) {
-  const records = {};
-  const deletedKeys = new Set();
-  const invalidChanges = [];
-  for (const change of changes) {
-    const key = `${change.collection}/${change.id}`;
-    if (change.operation === 'delete') {
-      delete records[key];
-      deletedKeys.add(key);
-    } else if (change.operation === 'update' && !(key in records)) {
-      if (!deletedKeys.has(key)) {
-        invalidChanges.push(change);
-      }
-    } else if (change.fields.volumeMl < 0) {
-      invalidChanges.push(change);
-    } else {
-      const entries = Object.entries({...records[key], ...change.fields});
-      records[key] = Object.fromEntries(entries.filter(([, value]) => value !== null));
-    }
-  }
-  return {records, invalidChanges};
+function expectForAllSequences({actions, finalActions = [], olderPhoneIndex}, expectOutcome) {
+  const property = fc.asyncProperty(
+    createSequenceArbitrary(actions, PHONE_COUNT),
+    async sequence => {
+      const options = {phoneCount: PHONE_COUNT, olderPhoneIndex};
+      const outcome = await runSimulation([...sequence, ...finalActions], options);
+      outcome.phones.forEach(phone => {
+        expect(phone.getState().pendingCount).toBe(0);
+        expect(phone.listRides()).toEqual(outcome.phones[0].listRides());
+      });
+      expectOutcome(outcome);
+    },
+  );
+  return fc.assert(property, RUN_PARAMETERS);
 }
 
-test('three phones converge, and each stored save reaches the server once and in order', async () => {
-  const actions = {...PHONE_ACTIONS, corruptConfirmedValue: [1, fc.nat(9)]};
-  const sequenceArbitrary = createSequenceArbitrary(actions, PHONE_INDEXES.length);
+/** The texts that the phone showed when `change` overwrote or deleted them. */
+function listKnowinglyReplacedTexts({operation, fields, visibleFields}) {
+  return TEXT_FIELDS.filter(name => operation === 'delete' || name in fields).map(
+    name => visibleFields?.[name],
+  );
+}
 
-  async function checkSequence(sequence) {
-    const server = SYNC_SERVER_URL
-      ? await createComparedServer(SYNC_SERVER_URL)
-      : createFakeSyncServer(SMALL_PAGE);
-    // A Map keeps the position of the first arrival when a mutation is sent again.
-    const arrivalsById = new Map();
-    const phones = await Promise.all(
-      PHONE_INDEXES.map(phoneIndex =>
-        startSimulatedPhone(body => {
-          body.mutations.forEach(mutation =>
-            arrivalsById.set(mutation.mutationId, {...mutation, phoneIndex}),
-          );
-          return server.handleRequest(body);
-        }),
-      ),
+/** A conflict exists only in its response, so it is gone if both that and the database are lost. */
+function listUnrecoverableTexts({results}) {
+  return results
+    .filter(result => !isEqual(result, results.at(-1)))
+    .flatMap(result => listTexts(result.conflict?.replacedFields));
+}
+
+/** Lists `{id, name, text}` for each typed text that is gone without the rider's knowledge. */
+function listSilentlyLostValues({phones, savedChanges, arrivals}) {
+  const accountedTexts = new Set([
+    ...phones[0].listRides().flatMap(listTexts),
+    ...phones
+      .flatMap(phone => phone.getState().rejections)
+      .flatMap(({fields}) => listTexts(fields)),
+    ...savedChanges.flatMap(listKnowinglyReplacedTexts),
+    ...arrivals.flatMap(listUnrecoverableTexts),
+  ]);
+  const typedValues = savedChanges
+    .filter(change => !change.isAutomatic)
+    .flatMap(({phoneIndex, id, fields}) =>
+      TEXT_FIELDS.filter(name => name in fields).map(name => [
+        `${phoneIndex}/${id}/${name}`,
+        {id, name, text: fields[name]},
+      ]),
     );
+  // Of the values typed into one field on one phone, the Map keeps the last.
+  return [...new Map(typedValues).values()].filter(({text}) => text && !accountedTexts.has(text));
+}
 
-    for (const {type, phoneIndex, argument} of sequence) {
-      await phones[phoneIndex].runAction(type, argument);
-    }
-    for (const phone of [...phones, ...phones]) {
-      await phone.syncWithoutFaults();
-      await phone.runAction('restartApp');
-    }
-
-    const arrivals = [...arrivalsById.values()];
-    const expected = runModel(arrivals);
-    phones.forEach((phone, phoneIndex) => {
-      const listOwn = changes => changes.filter(change => change.phoneIndex === phoneIndex);
-      expect(listOwn(arrivals).map(toChange)).toEqual(phone.storedChanges);
-      expect(phone.getVisibleRecords()).toEqual(expected.records);
-      expect(phone.getState().pendingCount).toBe(0);
-      expect(new Set(phone.getState().rejections.map(({mutationId}) => mutationId))).toEqual(
-        new Set(listOwn(expected.invalidChanges).map(({mutationId}) => mutationId)),
+test('each stored save reaches the server once and in order', async () => {
+  const actions = {...PHONE_ACTIONS, corruptConfirmedValue: [1, fc.nat(9)]};
+  await expectForAllSequences({actions}, ({phones, savedChanges, arrivals}) => {
+    phones.forEach((_phone, phoneIndex) => {
+      const isOwn = change => change.phoneIndex === phoneIndex && change.operation !== 'restore';
+      expect(arrivals.filter(isOwn).map(toChange)).toEqual(
+        savedChanges.filter(isOwn).map(toChange),
       );
     });
-  }
-
-  await fc.assert(fc.asyncProperty(sequenceArbitrary, checkSequence), RUN_PARAMETERS);
+  });
 });
 
-test('one phone loses no stored save when the server is restored from backups', async () => {
-  const actions = {...PHONE_ACTIONS, createBackup: [2], restoreBackup: [2]};
+test('the latest edit of a field wins, in whatever order the phones sync', async () => {
+  const fields = {...RIDE, notes: UNIQUE_TEXT};
+  const changes = [{operation: 'create', collection: 'rides', id: 'a', fields}];
+  const actions = {saveChanges: [1, fc.constant(changes)], completeSync: [1]};
+  await expectForAllSequences({actions}, ({phones, savedChanges}) => {
+    expect(phones[0].listRides()[0]?.notes).toBe(savedChanges.at(-1)?.fields.notes);
+  });
+});
 
-  async function checkSequence(sequence) {
-    const server = createFakeSyncServer(SMALL_PAGE);
-    const phone = await startSimulatedPhone(server.handleRequest);
-    let backup = server.createBackup();
+test('no typed value is lost silently to concurrent edits, deletions or restores', async () => {
+  const actions = {...PHONE_ACTIONS, ...SERVER_ACTIONS};
+  await expectForAllSequences({actions, finalActions: [{type: 'rotateEpoch'}]}, outcome => {
+    expect(listSilentlyLostValues(outcome)).toEqual([]);
+  });
+});
 
-    for (const {type, argument} of sequence) {
-      if (type === 'createBackup') {
-        backup = server.createBackup();
-      } else if (type === 'restoreBackup') {
-        server.restoreBackup(backup);
-      } else {
-        await phone.runAction(type, argument);
-      }
-    }
-    await phone.syncWithoutFaults();
-    const newPhone = await startSimulatedPhone(server.handleRequest);
-    await newPhone.syncWithoutFaults();
-
-    const expected = runModel(phone.storedChanges);
-    expect(phone.getVisibleRecords()).toEqual(expected.records);
-    expect(newPhone.getVisibleRecords()).toEqual(expected.records);
-  }
-
-  await fc.assert(
-    fc.asyncProperty(createSequenceArbitrary(actions, 1), checkSequence),
-    RUN_PARAMETERS,
-  );
+test('a phone with the first release costs no typed value but those that it overwrites', async () => {
+  const olderPhoneIndex = 0;
+  await expectForAllSequences({actions: PHONE_ACTIONS, olderPhoneIndex}, outcome => {
+    const isOverwritten = ({id, name}) =>
+      outcome.savedChanges
+        .filter(change => change.phoneIndex === olderPhoneIndex && change.id === id)
+        .some(change => change.operation === 'delete' || name in change.fields);
+    expect(listSilentlyLostValues(outcome).filter(value => !isOverwritten(value))).toEqual([]);
+  });
 });

@@ -1,23 +1,28 @@
-import {failOffline, failWrite, flushPromises, startPhone, TODAY} from '../testPhone';
+import {applyChangeToFields} from '../../../src/domain/records/recordFields';
+import {failOffline, failWrite, flushPromises, startPhone} from '../testPhone';
 
-const COLLECTIONS = ['drinks', 'profiles', 'weightEntries'];
+const DAY_MS = 86_400_000;
 
-/** The real client, on a network and a disk that advance only when an action says so. */
-export async function startSimulatedPhone(handleRequest) {
-  const storedChanges = [];
+/**
+ * The real client, on a network and a disk that advance only when an action says so.
+ * `onChangeSaved` receives each change that reached the disk, with the `visibleFields` before it.
+ */
+export async function startSimulatedPhone({handleRequest, getTimeMs, onChangeSaved}) {
   const abandonedRequests = [];
   let connection = null;
   let writeFault = null;
   let crashKind = null;
   let hasCorruptValue = false;
-  let today = TODAY;
+  let clockErrorDays = 0;
 
-  const phone = await startPhone(
-    body =>
-      new Promise(resolve => {
-        connection = {body, resolve};
-      }),
-  );
+  const openConnection = body =>
+    new Promise(resolve => {
+      connection = {body, resolve};
+    });
+  const phone = await startPhone(openConnection);
+  const listStoredKeys = () =>
+    [...phone.storedValues].filter(([, text]) => text).map(([key]) => key);
+  const listRides = () => phone.getState().snapshot.listAll('rides');
 
   phone.interceptWrite = async commit => {
     if (!writeFault || writeFault.skipCount-- > 0) {
@@ -35,15 +40,6 @@ export async function startSimulatedPhone(handleRequest) {
     return new Promise(() => {});
   };
 
-  function getVisibleRecords() {
-    const {snapshot} = phone.getState();
-    return Object.fromEntries(
-      COLLECTIONS.flatMap(collection =>
-        snapshot.listAll(collection).map(({id, ...fields}) => [`${collection}/${id}`, fields]),
-      ),
-    );
-  }
-
   /** A request that has not reached the server may still arrive after later ones. */
   function dropConnection() {
     if (connection && !connection.response) {
@@ -60,14 +56,14 @@ export async function startSimulatedPhone(handleRequest) {
   }
 
   async function restartApp() {
-    const recordsBeforeRestart = getVisibleRecords();
+    const recordsBeforeRestart = listRides();
     phone.sync.stop();
     dropConnection();
-    await phone.restartApp(today);
-    await phone.records.waitUntilFullyLoaded();
+    await phone.restartApp(new Date().toISOString().slice(0, 10));
+    await flushPromises();
     // A crash can fall between a transaction and the update of memory.
     if (!crashKind && !hasCorruptValue) {
-      expect(getVisibleRecords()).toEqual(recordsBeforeRestart);
+      expect(listRides()).toEqual(recordsBeforeRestart);
     }
     crashKind = null;
   }
@@ -77,20 +73,31 @@ export async function startSimulatedPhone(handleRequest) {
     dropConnection,
     restartApp,
     async saveChanges(changes) {
-      const saving = phone.records
-        .save(() => changes)
-        .then(
-          () => true,
-          () => false,
-        );
-      // After a crash the save never settles.
-      const isSuccessful = await Promise.race([saving, flushPromises()]);
-      if (isSuccessful || crashKind === 'crashAfterWrite') {
-        storedChanges.push(...changes);
+      const ridesById = new Map(listRides().map(ride => [ride.id, ride]));
+      const previousKeys = new Set(listStoredKeys());
+      // After a crash the save never settles, so the disk tells whether it was stored.
+      phone.records.save(() => changes).catch(() => {});
+      await flushPromises();
+      const isNewSegment = key => key.startsWith('outbox:') && !previousKeys.has(key);
+      if (listStoredKeys().some(isNewSegment)) {
+        changes.forEach(change => {
+          const visibleFields = ridesById.get(change.id);
+          ridesById.set(change.id, applyChangeToFields(visibleFields, change));
+          onChangeSaved({...change, visibleFields});
+        });
       }
     },
     startSync() {
       phone.requestSync();
+    },
+    async completeSync() {
+      writeFault = null;
+      dropConnection();
+      await flushPromises();
+      phone.sendRequest = handleRequest;
+      await phone.requestSync();
+      phone.sendRequest = openConnection;
+      expect(phone.sync.state.getState().error).toBeNull();
     },
     async deliverResponse() {
       await deliverRequest();
@@ -102,14 +109,14 @@ export async function startSimulatedPhone(handleRequest) {
         await handleRequest(abandonedRequests.shift());
       }
     },
-    setClock(date) {
-      today = date;
+    setClockError(dayCount) {
+      clockErrorDays = dayCount;
     },
     scheduleWriteFault(fault) {
       writeFault = {...fault};
     },
     corruptConfirmedValue(keyIndex) {
-      const keys = [...phone.storedValues.keys()].filter(key => /^(shard:|checkpoint)/.test(key));
+      const keys = listStoredKeys().filter(key => /^(shard:|checkpoint)/.test(key));
       if (keys.length > 0) {
         phone.storedValues.set(keys[keyIndex % keys.length], '{"formatVer');
         hasCorruptValue = true;
@@ -118,27 +125,16 @@ export async function startSimulatedPhone(handleRequest) {
   };
 
   return {
-    /** The changes of every save that succeeded, or that was written just before a crash. */
-    storedChanges,
-    getVisibleRecords,
+    listRides,
     getState: phone.getState,
 
     async runAction(type, argument) {
-      jest.setSystemTime(new Date(today));
+      jest.setSystemTime(getTimeMs() + clockErrorDays * DAY_MS);
       await actions[type](argument);
       await flushPromises();
       if (crashKind) {
         await restartApp();
       }
-    },
-
-    async syncWithoutFaults() {
-      writeFault = null;
-      dropConnection();
-      await flushPromises();
-      phone.sendRequest = handleRequest;
-      await phone.requestSync();
-      expect(phone.sync.state.getState().error).toBeNull();
     },
   };
 }

@@ -34,5 +34,8 @@ DateTimeText = Annotated[
     AfterValidator(_validate_date_time),
 ]
 Identifier = Annotated[str, Field(min_length=1, max_length=128)]
+FormulaVersion = Annotated[
+    int, Field(ge=1, le=1000, description="A mutation with a lower one is ignored. Absent means 1.")
+]
 Rating = Annotated[int, Field(ge=1, le=5)]
 Effort = Annotated[int, Field(ge=1, le=10)]

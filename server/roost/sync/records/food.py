@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
+from roost.sync.records.base import DateText, DateTimeText, FormulaVersion, Identifier, RecordSchema
 from roost.sync.records.profile import WeightKg
 
 MAX_FOOD_NAME_LENGTH = 200
@@ -32,6 +32,7 @@ class Targets(RecordSchema):
     ride_kcal: TargetComponentKcal | None = None
     goal_kcal: TargetComponentKcal | None = None
     adjustment_kcal: TargetComponentKcal | None = None
+    formula_version: FormulaVersion | None = None
 
 
 class WeightEntry(RecordSchema):

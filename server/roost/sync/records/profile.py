@@ -35,6 +35,7 @@ class Profile(RecordSchema):
     morning_time: TimeText
     evening_time: TimeText
     unit_system: Literal["metric", "imperial"] | None = None
+    body_start_date: DateText | None = None
     goal_start_date: DateText | None = None
     equipment: list[Equipment] | None = Field(default=None, max_length=20)
     pack_size_ml: float | None = Field(default=None, ge=250, le=10_000)

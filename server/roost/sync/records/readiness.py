@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from roost.sync.records.base import DateText, DateTimeText, Rating, RecordSchema
+from roost.sync.records.base import DateText, DateTimeText, FormulaVersion, Rating, RecordSchema
 
 Slot = Literal["morning", "evening"]
 Band = Literal["push", "steady", "back_off"]
@@ -48,3 +48,4 @@ class Score(RecordSchema):
     hydration: SubScore | None = None
     nutrition: SubScore | None = None
     is_partial: bool | None = None
+    formula_version: FormulaVersion | None = None

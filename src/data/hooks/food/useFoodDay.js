@@ -11,7 +11,7 @@ export function useFoodDay(date) {
   const today = useToday();
   return useMemo(
     () => ({
-      totals: sumNutrients(snapshot.listOnDate('foodEntries', date)),
+      totals: sumNutrients(listDayEntries(snapshot, date)),
       targets: getDayTargets({snapshot, date, today}),
     }),
     [snapshot, date, today],

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {useEffect} from 'react';
 import {buildRefreshChanges} from '../../../domain/derivation/derivedRecords';
 import {useAccount} from '../useAccount';
@@ -16,25 +17,31 @@ export function useDerivedRecordRefresh() {
     if (!isEntitled) {
       return undefined;
     }
-    // Every write starts a sync, so repeating one that the server rejected, or that a phone with
-    // other formulas reverted, would never terminate.
-    let previousChangesJson;
+    // Every write starts a sync, so repeating one that the server refused would never terminate.
+    let previousWrite;
     const buildChanges = snapshot => {
       const changes = buildRefreshChanges({snapshot, now: new Date()});
-      const changesJson = JSON.stringify(changes);
-      if (changes.length === 0 || changesJson === previousChangesJson) {
+      const write = changes.map(change => [
+        change,
+        snapshot.getRecord(change.collection, change.id),
+      ]);
+      if (changes.length === 0 || isEqual(write, previousWrite)) {
         return [];
       }
-      previousChangesJson = changesJson;
+      previousWrite = write;
       return changes;
     };
-    // Today calculates its score from the inputs, so a failed write can wait for the next refresh.
-    const refreshRecords = () =>
-      records.save(buildChanges).catch(error => {
+    async function refreshRecords() {
+      try {
+        await records.waitUntilFullyLoaded();
+        await records.save(buildChanges);
+      } catch (error) {
+        // Today calculates its score from the inputs, so a failed write can wait for the next one.
         if (error.code !== 'storage_failed') {
           throw error;
         }
-      });
+      }
+    }
 
     refreshRecords();
     return sync.state.subscribe((state, previousState) => {

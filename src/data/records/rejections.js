@@ -1,0 +1,94 @@
+// A rejection is a mutation whose `fields` are the typed values that the server did not keep: its
+// own, or those of another phone that it replaced. It is stored until the rider answers it.
+import {getCollection} from '../../domain/records/collections';
+import {filterFields, getChangedFields} from '../../domain/records/recordFields';
+import {CORRUPT_VALUE} from './jsonStorage';
+import {getRecordKey} from './recordKey';
+
+const KEY_PREFIX = 'rejection:';
+
+function createCorruptionRejection(key) {
+  return {mutationId: key, error: {code: 'storage_failed', message: `${key} is corrupt`}};
+}
+
+/** A value that the rider has replaced on the same phone is no longer theirs to lose. */
+function omitRetypedFields(mutation, fields, laterMutations) {
+  const retypedNames = laterMutations
+    .filter(later => !later.isAutomatic && getRecordKey(later) === getRecordKey(mutation))
+    .flatMap(later => Object.keys(getChangedFields(later.baseFields, later.fields)));
+  return filterFields(fields, name => !retypedNames.includes(name));
+}
+
+function getLostFields(mutation, {status, conflict}, laterMutations) {
+  const ownFields =
+    status === 'rejected'
+      ? getChangedFields(mutation.baseFields, mutation.fields)
+      : filterFields(mutation.fields, name => conflict.lostFieldNames.includes(name));
+  return {...omitRetypedFields(mutation, ownFields, laterMutations), ...conflict?.replacedFields};
+}
+
+/** Returns `rejection`, or null if it holds nothing that the rider typed. */
+function keepIfTyped(rejection) {
+  const {isDerived, internalFields = []} = getCollection(rejection.collection);
+  const hasTypedField = Object.keys(rejection.fields).some(name => !internalFields.includes(name));
+  return hasTypedField && !isDerived && !rejection.isAutomatic ? rejection : null;
+}
+
+/** Reads the rejections. Each of `corruptKeys` is reported as one until it is dismissed. */
+export async function loadRejections(jsonStorage, storedKeys, corruptKeys) {
+  const storedEntries = await jsonStorage.readEntries(
+    storedKeys.filter(key => key.startsWith(KEY_PREFIX)),
+  );
+  let entries = [...storedEntries, ...corruptKeys.map(key => [key, CORRUPT_VALUE])].map(
+    ([key, value]) => [key, value === CORRUPT_VALUE ? createCorruptionRejection(key) : value],
+  );
+  let rejections = entries.map(([, rejection]) => rejection);
+
+  function stageEntries(changedEntries) {
+    const commit = () => {
+      if (changedEntries.length > 0) {
+        entries = [...new Map([...entries, ...changedEntries])].filter(([, value]) => value);
+        rejections = entries.map(([, rejection]) => rejection);
+      }
+    };
+    return {entries: changedEntries, commit};
+  }
+
+  return {
+    /** Returns the same array until a rejection changes. */
+    listAll: () => rejections,
+
+    /** Adds what `mutationResults` report as lost. `mutations` is the whole outbox, in order. */
+    stageResults(mutations, mutationResults) {
+      const addedEntries = mutationResults
+        .filter(result => result.status === 'rejected' || result.conflict)
+        .map(result => {
+          const index = mutations.findIndex(({mutationId}) => mutationId === result.mutationId);
+          const {restoredState: _restoredState, ...mutation} = mutations[index];
+          const fields = getLostFields(mutation, result, mutations.slice(index + 1));
+          const rejection = keepIfTyped({...mutation, fields, error: result.error});
+          return [KEY_PREFIX + mutation.mutationId, rejection];
+        });
+      return stageEntries(addedEntries.filter(([, rejection]) => rejection));
+    },
+
+    /** Removes the refused values that `mutations`, a new save, corrects. */
+    stageCorrections(mutations) {
+      const changedEntries = entries
+        .filter(([, rejection]) => rejection.error && rejection.fields)
+        .flatMap(([key, rejection]) => {
+          const fields = omitRetypedFields(rejection, rejection.fields, mutations);
+          const isChanged = Object.keys(fields).length < Object.keys(rejection.fields).length;
+          return isChanged ? [[key, keepIfTyped({...rejection, fields})]] : [];
+        });
+      return stageEntries(changedEntries);
+    },
+
+    stageDismissal: mutationId =>
+      stageEntries(
+        entries
+          .filter(([, rejection]) => rejection.mutationId === mutationId)
+          .map(([key]) => [key, null]),
+      ),
+  };
+}

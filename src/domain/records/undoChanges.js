@@ -1,0 +1,46 @@
+import isEqual from 'fast-deep-equal';
+import {
+  buildCreateChange,
+  buildDeleteChange,
+  buildUpdateChanges,
+  markAutomatic,
+} from './recordChanges';
+import {applyChangeToFields, getRecordFields} from './recordFields';
+
+const isEmpty = fields => Object.keys(fields).length === 0;
+
+function buildReverseChanges(record, change) {
+  const {collection, id, baseFields} = change;
+  const savedFields = applyChangeToFields(baseFields, change) ?? {};
+  const isUnchanged = isEqual(getRecordFields(record), savedFields);
+  if (!record) {
+    return isUnchanged && !isEmpty(baseFields)
+      ? [buildCreateChange(collection, id, baseFields)]
+      : [];
+  }
+  if (isEmpty(baseFields)) {
+    return isUnchanged ? [buildDeleteChange(collection, id)] : [];
+  }
+  // An automatic change replaces a proposal as a whole, so reverting part of it would mix two.
+  if (change.isAutomatic && !isUnchanged) {
+    return [];
+  }
+  const previousEntries = Object.keys(change.fields)
+    .filter(name => isEqual(record[name], savedFields[name]))
+    .map(name => [name, baseFields[name]]);
+  return buildUpdateChanges(collection, record, Object.fromEntries(previousEntries));
+}
+
+/**
+ * Returns the changes that revert `savedChanges`, each of which has the `baseFields` that it
+ * replaced. Whatever has been edited since stays as it is in `snapshot`.
+ */
+export function buildUndoChanges(snapshot, savedChanges) {
+  let currentSnapshot = snapshot;
+  return [...savedChanges].reverse().flatMap(change => {
+    const record = currentSnapshot.getRecord(change.collection, change.id);
+    const reverseChanges = buildReverseChanges(record, change);
+    currentSnapshot = currentSnapshot.applyChanges(reverseChanges);
+    return change.isAutomatic ? reverseChanges.map(markAutomatic) : reverseChanges;
+  });
+}
