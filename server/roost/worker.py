@@ -25,6 +25,7 @@ from roost.strava.jobs import (
     confirm_deauthorization,
     revoke_strava_token,
 )
+from roost.sync.jobs import prune_processed_mutations
 
 logger = logging.getLogger(__name__)
 
@@ -36,7 +37,11 @@ JOBS: list[Job[...]] = [
     send_invitation,
 ]
 # Each runs when a worker starts and then hourly, in one worker. A failed run is not retried.
-PERIODIC_JOBS: list[Job[[]]] = [prune_expired_sessions, retry_overdue_revocations]
+PERIODIC_JOBS: list[Job[[]]] = [
+    prune_processed_mutations,
+    prune_expired_sessions,
+    retry_overdue_revocations,
+]
 
 # With delays that double from 1 second to 1 hour, the attempts span about 18 hours.
 MAX_ATTEMPT_COUNT = 30

@@ -25,6 +25,7 @@ const COLLECTIONS = {
     derivedDayCount: 7,
     internalFields: ['loggedAt', 'portionLabel', 'source'],
   },
+  fuelProducts: {},
   plans: {dateField: 'weekStart', isDerived: true},
   profiles: {affectsProfile: true, internalFields: ['weightKg', 'bodyStartDate', 'goalStartDate']},
   rides: {dateField: 'dateTime', derivedDayCount: 1},
