@@ -1,4 +1,4 @@
-import {test as baseTest, expect} from '@playwright/test';
+import {expect} from '@playwright/test';
 import {addDays} from '../src/domain/dates';
 import {buildCheckIn, OPTIMAL_READINGS} from '../test/readinessRecords';
 import {createApiProcess} from './support/apiProcess';
@@ -13,21 +13,16 @@ import {
 } from './support/app';
 import {
   createTwoRiderGroup,
+  getChatMessages,
   openAppAtGroup,
   openGroup,
   seedMessages,
   sendChatMessage,
 } from './support/groups';
 import {createRider, fetchServerRecords, TODAY} from './support/riders';
+import {test as baseTest} from './support/twoPhones';
 
 const test = baseTest.extend({
-  /** A second phone. */
-  async otherPage({browser}, provide) {
-    const context = await browser.newContext();
-    await provide(await context.newPage());
-    await context.close();
-  },
-
   /** Points `page` at a server of its own. */
   async apiProcess({page}, provide, testInfo) {
     const apiProcess = await createApiProcess(testInfo);
@@ -104,7 +99,7 @@ test('answering Going adds the ride to the day’s calorie target', async ({page
 test('a cancelled ride leaves the member’s Ride tab', async ({page, otherPage}) => {
   const {owner} = await openScheduledRide(page);
   await openAppAtGroup(otherPage, owner);
-  await pressButton(otherPage, /Old mill car park/);
+  await pressButton(otherPage, /Old mill car park.*going/);
   await pressButton(otherPage, 'Edit group ride');
 
   await pressButton(otherPage, 'Cancel this ride');
@@ -164,7 +159,7 @@ test('a message typed offline arrives once after an app restart and a server res
   await apiProcess.start();
 
   await expect(getVisibleText(page, /^Send(s when|ing)/)).toBeHidden();
-  await expect(page.getByTestId('chat-message')).toHaveText(['See you at 9']);
+  await expect(getChatMessages(page)).toHaveText(['See you at 9']);
   const {messages} = await owner.api.get(`/groups/${group.id}/messages`);
   expect(messages.map(message => message.text)).toEqual(['See you at 9']);
 });
@@ -177,8 +172,7 @@ test('messages missed while offline arrive on reconnection', async ({page}) => {
 
   await switchStandIns(page, {isOffline: false});
 
-  // The list is inverted, so its elements are in newest-first order.
-  await expect(page.getByTestId('chat-message')).toHaveText(['Second', 'First']);
+  await expect(getChatMessages(page)).toHaveText(['Second', 'First']);
 });
 
 test('reading a chat clears its unread count on the server', async ({page}) => {
@@ -190,6 +184,48 @@ test('reading a chat clears its unread count on the server', async ({page}) => {
   await openGroup(page);
 
   await expect.poll(() => member.api.get('/chats')).toMatchObject([{unreadCount: 0}]);
+});
+
+test('messages read offline stay read after a restart and reconnection', async ({page}) => {
+  const {owner, member, group} = await createTwoRiderGroup();
+  await seedMessages(owner, group, ['First', 'Second', 'Third']);
+  await openApp(page, {rider: member});
+  await page.getByRole('tab', {name: 'Groups 3 unread'}).waitFor();
+  await switchStandIns(page, {isOffline: true});
+  await openGroup(page);
+  await pressButton(page, 'Back');
+  await page.reload();
+  await page.getByRole('tablist').waitFor();
+  await seedMessages(owner, group, ['Fourth']);
+
+  await switchStandIns(page, {isOffline: false});
+
+  await expect.poll(() => member.api.get('/chats')).toMatchObject([{unreadCount: 1}]);
+  await expect(page.getByRole('tab', {name: 'Groups 1 unread'})).toBeVisible();
+});
+
+test('a message deleted before its acknowledgement is deleted for the crew', async ({page}) => {
+  const {owner, member, group} = await createTwoRiderGroup();
+  const fetchMessages = async () => (await owner.api.get(`/groups/${group.id}/messages`)).messages;
+  // After a message is sent, that connection delivers nothing more to the phone.
+  await page.routeWebSocket(/socket\.io/, phoneSocket => {
+    const serverSocket = phoneSocket.connectToServer();
+    phoneSocket.onMessage(frame => {
+      if (frame.includes('chat:send')) {
+        serverSocket.onMessage(() => {});
+      }
+      serverSocket.send(frame);
+    });
+  });
+  await openAppAtGroup(page, member);
+  await sendChatMessage(page, 'Wrong group');
+  await expect.poll(fetchMessages).toHaveLength(1);
+
+  await pressButton(page, 'Wrong group');
+  await pressButton(page, 'Delete message');
+  await pressButton(page, 'Delete');
+
+  await expect.poll(fetchMessages, {timeout: 30_000}).toEqual([]);
 });
 
 test('a deleted message disappears from another phone', async ({page, otherPage}) => {
@@ -222,5 +258,5 @@ test('a long chat pages back to its first message with few rows mounted', async 
     await expect(getVisibleText(page, 'Message 1')).toBeInViewport({timeout: 200});
   }).toPass({intervals: [100]});
 
-  await expect.poll(() => page.getByTestId('chat-message').count()).toBeLessThan(60);
+  await expect.poll(() => getChatMessages(page).count()).toBeLessThan(60);
 });

@@ -1,6 +1,7 @@
 import {test} from '@playwright/test';
 import {createSampleGroup, setDisplayName} from '../../dev/sampleGroup';
 import {setEntitlement} from '../../dev/testRiders';
+import {addDays, toOffsetDateTime} from '../../src/domain/dates';
 import {
   fillField,
   getVisibleText,
@@ -10,13 +11,14 @@ import {
   switchStandIns,
 } from '../support/app';
 import {
+  createGroupWithRide,
   createTwoRiderGroup,
   openAppAtGroup,
   openGroup,
   seedMessages,
   sendChatMessage,
 } from '../support/groups';
-import {createRider} from '../support/riders';
+import {createRider, TODAY} from '../support/riders';
 import {captureScreen} from './captureScreen';
 
 async function captureWhenVisible(page, text, name) {
@@ -94,6 +96,33 @@ test('rides and details', async ({page}) => {
   await page.reload();
   await openTab(page, 'Ride');
   await captureScreen(page, 'groups-ride-tab');
+});
+
+test('moved and cancelled ride', async ({page}) => {
+  const {member, moveRide, cancelRide} = await createGroupWithRide(
+    toOffsetDateTime(`${addDays(TODAY, 2)}T09:00`),
+  );
+  await openApp(page, {rider: member});
+  await moveRide({dateTime: `${addDays(TODAY, 3)}T10:30:00+05:45`, meetPoint: 'Quarry gate'});
+  await captureWhenVisible(page, 'Mud Hounds ride moved', 'today-moved');
+  await pressButton(page, /^Dismiss/);
+  await openGroup(page);
+  await captureWhenVisible(page, 'Sam scheduled a ride', 'chat-moved');
+  await cancelRide();
+  await captureWhenVisible(page, 'Sam cancelled a ride', 'chat-cancelled');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Today');
+  await captureWhenVisible(page, 'Mud Hounds ride cancelled', 'today-cancelled');
+});
+
+test('invitation link', async ({page}) => {
+  const {group} = await createTwoRiderGroup();
+  await page.goto(`${process.env.API_URL}/join/${group.code}`);
+  await captureScreen(page, 'groups-join-page');
+  const deepLink = await page.getByRole('link', {name: 'Open in Roost'}).getAttribute('href');
+  await openApp(page, {rider: await createRider()});
+  await page.evaluate(url => globalThis.standIns.simulateDeepLink(url), deepLink);
+  await captureWhenVisible(page, 'Join a group', 'join-link');
 });
 
 test('long content, a block and removal', async ({page}) => {

@@ -26,8 +26,7 @@ JOIN_PAGE = Template("""\
   <h1>Join your riding crew</h1>
   <code>$code</code>
   <a href="$deep_link">Open in Roost</a>
-  <p>New to Roost? Install the app, then come back here, or open Groups, tap Join and enter the
-    code.</p>
+  <p>New to Roost? Install the app, open Groups, tap Join and enter this code.</p>
 </main>
 </html>
 """)

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
@@ -12,12 +12,13 @@ from roost.groups.models import Group, GroupRide, RideNotice
 from roost.groups.schemas import RideChange, RideNoticeResponse
 
 REPLACED_COLUMNS = ("id", "group_name", "kind", "date_time", "meet_point")
+PREVIOUS_COLUMNS = ("previous_date_time", "previous_meet_point")
 
 
 async def notify_going_riders(
     session: AsyncSession, group: Group, ride: GroupRide, change: RideChange
 ) -> None:
-    """A rider has one notice per ride. Its previous values stay those that the rider last saw."""
+    """A rider has one notice per ride, which each change replaces."""
     values = {
         **dict(change),
         "ride_id": ride.id,
@@ -34,13 +35,15 @@ async def notify_going_riders(
         return
     await session.execute(delete(RideNotice).where(RideNotice.expires_at <= func.now()))
     statement = insert(RideNotice).values(rows)
+    # A rider who missed a move knows the cancelled ride only by its previous values.
+    column_names = REPLACED_COLUMNS + (PREVIOUS_COLUMNS if change.kind == "moved" else ())
     expires_at = func.greatest(RideNotice.expires_at, statement.excluded.expires_at)
     await session.execute(
         statement.on_conflict_do_update(
             index_elements=[RideNotice.user_id, RideNotice.ride_id],
             set_={
                 "expires_at": expires_at,
-                **{name: statement.excluded[name] for name in REPLACED_COLUMNS},
+                **{name: statement.excluded[name] for name in column_names},
             },
         )
     )
@@ -57,15 +60,9 @@ async def notify_group_deletion(session: AsyncSession, group: Group) -> None:
 
 
 async def list_notices(session: AsyncSession, user_id: UUID) -> list[RideNoticeResponse]:
-    # A ride that was moved and moved back has not changed for the rider.
-    has_changed = or_(
-        RideNotice.kind == "cancelled",
-        RideNotice.date_time != RideNotice.previous_date_time,
-        RideNotice.meet_point != RideNotice.previous_meet_point,
-    )
     statement = (
         select(RideNotice)
-        .where(RideNotice.user_id == user_id, RideNotice.expires_at > func.now(), has_changed)
+        .where(RideNotice.user_id == user_id, RideNotice.expires_at > func.now())
         .order_by(RideNotice.expires_at)
     )
     return [RideNoticeResponse.from_row(notice) for notice in await session.scalars(statement)]

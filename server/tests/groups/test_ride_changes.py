@@ -107,20 +107,25 @@ async def test_neither_the_owner_nor_a_rider_who_declined_is_notified(group, rid
     assert await list_notices(group.owner) + await list_notices(group.member) == []
 
 
-async def test_second_move_keeps_the_values_that_the_rider_last_saw(group, edit_ride):
+async def test_cancellation_keeps_the_values_from_before_an_unread_move(
+    group, ride_path, edit_ride
+):
     await edit_ride(meetPoint="North gate")
-    await edit_ride(meetPoint="Quarry")
 
-    assert await list_notices(group.member, "previousMeetPoint", "meetPoint") == [
-        ("Old mill car park", "Quarry")
+    await group.owner.delete(ride_path)
+
+    assert await list_notices(group.member, "kind", "previousMeetPoint") == [
+        ("cancelled", "Old mill car park")
     ]
 
 
-async def test_moving_a_ride_back_withdraws_the_notice(group, edit_ride):
+async def test_moving_a_ride_back_replaces_the_notice(group, edit_ride):
     await edit_ride(dateTime=TEN_O_CLOCK)
     await edit_ride(dateTime=NINE_O_CLOCK)
 
-    assert await list_notices(group.member) == []
+    assert await list_notices(group.member, "previousDateTime", "dateTime") == [
+        (TEN_O_CLOCK, NINE_O_CLOCK)
+    ]
 
 
 async def test_dismissed_notice_is_no_longer_listed(group, edit_ride):

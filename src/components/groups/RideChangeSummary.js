@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {joinDetails} from '../../i18n/format';
 import {formatRideStart} from '../rides/rideText';
 import {Column, Row} from '../Stack';
@@ -17,21 +18,28 @@ const APPEARANCES = {
 /** `change` is a ride notice or the `rideChange` of a chat message. */
 export function RideChangeSummary({change, title, today}) {
   const {t} = useTranslation('groups');
-  const listDetails = (dateTime, meetPoint) => [formatRideStart({dateTime}, today), meetPoint];
-  const previousDetails = listDetails(change.previousDateTime, change.previousMeetPoint);
-  // The rider knows a cancelled ride by the values that they last saw.
-  const details =
-    change.kind === 'cancelled' ? previousDetails : listDetails(change.dateTime, change.meetPoint);
-  const previousText = joinDetails(...previousDetails.filter(text => !details.includes(text)));
+  const startText = formatRideStart(change, today);
+  const previousText = joinDetails(
+    change.previousDateTime !== change.dateTime &&
+      formatRideStart({dateTime: change.previousDateTime}, today),
+    change.previousMeetPoint !== change.meetPoint && change.previousMeetPoint,
+  );
 
   return (
     <Row gap="md">
       <TintedIcon {...(APPEARANCES[change.kind] ?? APPEARANCES.moved)} />
       <Column isFlexible>
         <Text variant="rowTitle">{title}</Text>
-        <Text variant="caption">{joinDetails(...details)}</Text>
+        <Row isWrapping style={styles.details}>
+          <Text variant="caption" style={styles.start}>
+            {startText}
+          </Text>
+          <Text variant="caption" numberOfLines={2} style={styles.meetPoint}>
+            {change.meetPoint}
+          </Text>
+        </Row>
         {previousText ? (
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {t('rideChange.previous', {previousText})}
           </Text>
         ) : null}
@@ -39,3 +47,9 @@ export function RideChangeSummary({change, title, today}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  details: {rowGap: 0},
+  start: {flexShrink: 1, fontWeight: '600'},
+  meetPoint: {flexShrink: 1},
+});

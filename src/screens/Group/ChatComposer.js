@@ -5,6 +5,7 @@ import {ErrorBanner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useChatDraft} from '../../data/hooks/groups/useChat';
 import {useSendMessage} from '../../data/hooks/groups/useChatMutations';
 import fieldBounds from '../../domain/fieldBounds.json';
@@ -22,6 +23,8 @@ export function ChatComposer({groupId, onFocus}) {
 
   const text = draft.trim();
   const isTooLong = [...text].length > maxLength;
+  const tooLongText = t('form.tooLong', {maxLength: formatNumber(maxLength)});
+  useAnnouncement(isTooLong ? tooLongText : null);
 
   const handleSend = () => {
     saveDraft('');
@@ -33,7 +36,7 @@ export function ChatComposer({groupId, onFocus}) {
       <ErrorBanner error={sendMessage.error} />
       {isTooLong ? (
         <Text role="alert" variant="caption" color="danger" align="center">
-          {t('form.tooLong', {maxLength: formatNumber(maxLength)})}
+          {tooLongText}
         </Text>
       ) : null}
       <Row align="flex-end" style={styles.box}>

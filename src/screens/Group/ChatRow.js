@@ -47,7 +47,6 @@ function MessageBubble({row, onSelect}) {
         <Caption text={joinDetails(getRiderName(row), time)} />
       ) : null}
       <Touchable
-        testID="chat-message"
         accessibilityHint={t('chat.actionsHint')}
         style={[styles.bubble, row.isOwn ? styles.ownBubble : styles.otherBubble]}
         onPress={onSelect}

@@ -54,6 +54,7 @@ export function ChatThread({group, onInvite}) {
     <Column isFlexible style={styles.thread}>
       <FlatList
         {...listProps}
+        role="log"
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}

@@ -35,7 +35,7 @@ export function CollapsedOverview({group, onExpand}) {
         <Text variant="label" numberOfLines={1}>
           {t('riderCount', {count: group.members.length})}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
           {nextRide ? formatRideStart(nextRide, today) : t('rides.emptyTitle')}
         </Text>
       </Column>
