@@ -1,5 +1,7 @@
 import fieldBounds from '../fieldBounds.json';
+import {groupItems} from '../groupItems';
 import {parseNumber} from '../numberInput';
+import {normalizeClassName} from '../rides/races';
 import {parseDateCell} from './dateCells';
 
 const BOUNDS = fieldBounds.Ride;
@@ -20,7 +22,9 @@ function parseOutcome(text) {
 
 /** Returns a whole number within the bounds of a position, null for empty text, or NaN. */
 function parseCount(text) {
-  const {value = NaN} = parseNumber(text.replace(/['’]/g, ' '), {allowsThousands: true});
+  const {value = NaN} = parseNumber(text.normalize('NFKC').replace(/['’]/g, ' '), {
+    allowsThousands: true,
+  });
   const {min, max} = BOUNDS.position;
   return value === null || (Number.isInteger(value) && value >= min && value <= max) ? value : NaN;
 }
@@ -69,24 +73,37 @@ function findRowProblem({texts, date, today, hasExtraCells}) {
   return field && {reason: `${field}_too_long`, maxLength: BOUNDS[field].maxLength};
 }
 
+function readCell(cells, index) {
+  const text = cells[index] ?? '';
+  return EMPTY_CELL_PATTERN.test(text) ? '' : text;
+}
+
+/** Gives every row of a class the spelling of its first row. */
+function unifyClassNames(rows) {
+  const getClassKey = row => normalizeClassName(row.raceClass);
+  const rowsByClass = groupItems(rows, getClassKey);
+  return rows.map(row => ({...row, raceClass: rowsByClass.get(getClassKey(row))[0].raceClass}));
+}
+
 /**
- * Reads each row of `table` as `{rowNumber, name, date, raceClass, raceOutcome, position,
- * fieldSize}`, or as `{rowNumber, name, problem: {reason, ...values}}`.
+ * Reads each row of `table` that has a value in a mapped column, as `{rowNumber, name, raceClass}`
+ * with either `{date, raceOutcome, position, fieldSize}` or `{problem: {reason, ...values}}`.
  */
 export function parseResultRows({table, mapping, dateOrder, today}) {
-  return table.rows.map(({rowNumber, cells}) => {
-    const texts = {};
-    Object.entries(mapping).forEach(([field, index]) => {
-      const text = cells[index] ?? '';
-      texts[field] = EMPTY_CELL_PATTERN.test(text) ? '' : text;
-    });
-    const name = texts.name || null;
+  const columns = Object.entries(mapping);
+  const rows = table.rows.flatMap(({rowNumber, cells}) => {
+    const texts = Object.fromEntries(
+      columns.map(([field, index]) => [field, readCell(cells, index)]),
+    );
+    if (!Object.values(texts).some(Boolean)) {
+      return [];
+    }
+    const row = {rowNumber, name: texts.name || null, raceClass: texts.raceClass || null};
     const date = parseDateCell(texts.date, dateOrder);
     const hasExtraCells = cells.slice(table.headers.length).some(Boolean);
     const result = parseResult(texts);
     const problem = findRowProblem({texts, date, today, hasExtraCells}) ?? result.problem;
-    return problem
-      ? {rowNumber, name, problem}
-      : {rowNumber, name, date, raceClass: texts.raceClass || null, ...result};
+    return [problem ? {...row, problem} : {...row, date, ...result}];
   });
+  return unifyClassNames(rows);
 }

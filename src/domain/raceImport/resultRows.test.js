@@ -33,7 +33,7 @@ test.each([
   ],
   [
     'typed positions and American dates',
-    'Race name,Class ,Finish,Race date\n"Åsen Trophy, day 2",Silver ,"212th of 1,100",4/20/25\nWolf Creek,Silver,DNF / 40,6/1/25',
+    'Race name,Class ,Finish,Race date\n"Åsen Trophy, day 2",Silver ,"212th of 1,100",4/20/25\nWolf Creek,silver.,DNF / ４０,6/1/25',
   ],
   [
     'tabs and mixed line endings',
@@ -45,6 +45,10 @@ test.each([
   ],
 ])('a file with %s gives the same races', (_, text) => {
   expect(readResultRows(text)).toMatchObject(TWO_RACES);
+});
+
+test('a row with only a note in an unused column is no result', () => {
+  expect(readResultRows('Date,Pos,Notes\n2025-04-20,4,\n,,Summer break')).toHaveLength(1);
 });
 
 test('a status column overrules the position', () => {

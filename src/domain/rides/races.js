@@ -7,9 +7,9 @@ import {sortRidesByStart} from './rideSchedule';
 const MAX_CHART_POINT_COUNT = 30;
 const PODIUM_SIZE = 3;
 
-/** Returns one key for "250 B" and "250b", and empty text for a race without a class. */
+/** Returns one key for "250 B" and "250b.", and empty text for a race without a class. */
 export function normalizeClassName(raceClass) {
-  return (raceClass ?? '').replace(/\s/g, '').toLowerCase();
+  return (raceClass ?? '').normalize('NFKC').replace(/[\s.]/g, '').toLowerCase();
 }
 
 export function listRaces(rides) {
@@ -36,7 +36,7 @@ export function calculatePercentile({position, fieldSize}) {
   return fieldSize === 1 ? 100 : Math.round(((fieldSize - position) * 100) / (fieldSize - 1));
 }
 
-/** Lists the distinct classes, latest first. Names that differ only in case or spaces are one. */
+/** Lists the distinct classes, latest first. Names with one key are one class. */
 export function listRaceClasses(races) {
   const classesByKey = new Map();
   races.forEach(({raceClass}) => {

@@ -3,15 +3,14 @@ import {formatEventDates, formatResult, getPriorityName} from '../../components/
 import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
 import {HeatWarning} from '../../components/rides/HeatWarning';
-import {getRideTitle} from '../../components/rides/rideText';
+import {formatRideTime, getRideTitle} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getRideTime} from '../../domain/rides/rides';
 import {hasRideStarted} from '../../domain/rides/rideSchedule';
-import {formatTime, joinDetails} from '../../i18n/format';
+import {joinDetails} from '../../i18n/format';
 import {listEventStats} from './listEventStats';
 
 const PRIORITY_COLORS = {primary: 'warning', secondary: 'accentText'};
@@ -41,7 +40,7 @@ function getMessage({phase, dayCount, nextPart}, now, t) {
   }
   return t(hasRideStarted(nextPart, now) ? 'hero.riding' : 'hero.next', {
     part: getRideTitle(nextPart),
-    time: formatTime(getRideTime(nextPart)),
+    time: formatRideTime(nextPart),
   });
 }
 

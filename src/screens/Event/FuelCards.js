@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {formatRoundedVolume} from '../../components/fuel/fuelText';
+import {formatRoundedVolume, roundMealGrams} from '../../components/fuel/fuelText';
 import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useNow, useToday} from '../../data/hooks/useClock';
@@ -56,9 +56,13 @@ function FuelCard({title, advice, carbsG, proteinG, fluidMl, isHourly}) {
     {
       label: t('fuel.carbs'),
       unit: isHourly ? t('fuel.gramsHourly') : units.grams.symbol,
-      value: carbsG,
+      value: roundMealGrams(carbsG),
     },
-    proteinG && {label: t('fuel.protein'), unit: units.grams.symbol, value: proteinG},
+    proteinG && {
+      label: t('fuel.protein'),
+      unit: units.grams.symbol,
+      value: roundMealGrams(proteinG),
+    },
     fluidMl && {label: t('fuel.fluid'), value: formatRoundedVolume(fluidMl, units)},
   ].filter(Boolean);
 

@@ -3,21 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DatedRow} from '../../components/DatedRow';
 import {renderOutcome} from '../../components/events/renderOutcome';
-import {describeMeasurements, getRideTitle} from '../../components/rides/rideText';
+import {describeMeasurements, formatRideTime, getRideTitle} from '../../components/rides/rideText';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getRideDate, getRideTime, isRideCounted} from '../../domain/rides/rides';
+import {getRideDate, isRideCounted} from '../../domain/rides/rides';
 import {hasRideEnded, hasRideStarted} from '../../domain/rides/rideSchedule';
-import {formatDuration, formatTime, joinDetails} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING} from '../../theme';
 
 function describeSchedule(part, t) {
   const {plannedMin, serviceStopsMin = []} = part;
   return joinDetails(
     part.status === 'cancelled' && t('rides:list.cancelled'),
-    formatTime(getRideTime(part)),
+    formatRideTime(part),
     formatDuration(plannedMin),
     serviceStopsMin.length > 0 &&
       t('parts.service', {
