@@ -56,7 +56,7 @@ const UNIT_SYSTEMS = {
 };
 
 export function getUnits(unitSystem) {
-  return UNIT_SYSTEMS[unitSystem];
+  return UNIT_SYSTEMS[unitSystem] ?? UNIT_SYSTEMS.metric;
 }
 
 export function roundToDecimals(value, decimals) {

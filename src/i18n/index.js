@@ -14,6 +14,7 @@ import profile from './en/profile.json';
 import rides from './en/rides.json';
 import settings from './en/settings.json';
 import strength from './en/strength.json';
+import sync from './en/sync.json';
 import today from './en/today.json';
 import training from './en/training.json';
 
@@ -32,6 +33,7 @@ const en = {
   rides,
   settings,
   strength,
+  sync,
   today,
   training,
 };

@@ -1,4 +1,5 @@
 import {createRecordStore} from '../../src/data/records/createRecordStore';
+import {saveWithDerivedRecords} from '../../src/data/records/saveRecords';
 import {createFakeStorage} from './fakeStorage';
 import {createFakeSyncServer} from './fakeSyncServer';
 import {
@@ -118,6 +119,38 @@ describe('loading', () => {
     await phone.records.waitUntilFullyLoaded();
     expect(phone.listDrinkIds()).toEqual(['old', 'recent', 'future']);
     expect(phone.getState().isFullyLoaded).toBe(true);
+  });
+
+  test('a save right after start does not wait for the old months', async () => {
+    const oldDrinks = ['01', '02', '03'].map(month =>
+      createDrink(month, {date: `2025-${month}-10`}),
+    );
+    const phone = await startSyncedPhone(...oldDrinks);
+    await phone.restartApp();
+    await saveWithDerivedRecords(phone.records, () => [createDrink('new')], new Date(TODAY));
+    expect(phone.getState()).toMatchObject({pendingCount: 1, isFullyLoaded: false});
+  });
+
+  test('a record that another release stored in another month keeps an edit', async () => {
+    const phone = await startSyncedPhone(createDrink('a'));
+    phone.storedValues.set('shard:2025-01:0', phone.storedValues.get('shard:2027-06:0'));
+    phone.storedValues.delete('shard:2027-06:0');
+    await phone.restartApp();
+    await phone.saveAndSync(updateDrink('a', {volumeMl: 500}));
+    await phone.restartApp();
+    await phone.records.waitUntilFullyLoaded();
+    expect(phone.getDrink('a').volumeMl).toBe(500);
+    expect(phone.storedValues.has('shard:2025-01:0')).toBe(false);
+  });
+
+  test('of two stored copies of a record, the higher version counts', async () => {
+    const phone = await startSyncedPhone(createDrink('a'));
+    const staleShard = phone.storedValues.get('shard:2027-06:0');
+    await phone.saveAndSync(updateDrink('a', {volumeMl: 500}));
+    phone.storedValues.set('shard:2025-01:0', staleShard);
+    await phone.restartApp();
+    await phone.records.waitUntilFullyLoaded();
+    expect(phone.getDrink('a').volumeMl).toBe(500);
   });
 
   test('a save right after start sees a record in an old month', async () => {

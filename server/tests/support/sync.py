@@ -31,3 +31,19 @@ async def post_sync(rider, *mutations, cursor=0, epoch=None):
 
 def get_statuses(sync_response):
     return [result["status"] for result in sync_response["mutationResults"]]
+
+
+def create_ride_change(operation, base_fields, fields=None, **options):
+    """A mutation of the ride "ride" by a phone that had `base_fields`."""
+    return (
+        create_mutation(operation, "rides", "ride", fields) | {"baseFields": base_fields} | options
+    )
+
+
+async def get_record(rider):
+    [record] = (await post_sync(rider))["records"]
+    return record
+
+
+def get_conflict(sync_response):
+    return sync_response["mutationResults"][-1].get("conflict")

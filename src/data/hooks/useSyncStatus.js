@@ -1,16 +1,15 @@
 import {useStore} from 'zustand';
 import {useAccount} from './useAccount';
+import {useUnsavedChanges} from './useUnsavedChanges';
 
 export function useSyncStatus() {
   const {records, sync} = useAccount();
   const pendingCount = useStore(records.state, state => state.pendingCount);
-  const rejections = useStore(records.state, state => state.rejections);
   return {
     ...useStore(sync.state),
     pendingCount,
-    rejections,
+    unsavedChanges: useUnsavedChanges(),
     requestSync: sync.requestSync,
-    dismissRejection: records.dismissRejection,
   };
 }
 

@@ -2,6 +2,7 @@
 // own, or those of another phone that it replaced. It is stored until the rider answers it.
 import {getCollection} from '../../domain/records/collections';
 import {filterFields, getChangedFields} from '../../domain/records/recordFields';
+import {hasTypedFields} from '../../domain/records/unsavedChanges';
 import {CORRUPT_VALUE} from './jsonStorage';
 import {getRecordKey} from './recordKey';
 
@@ -29,9 +30,18 @@ function getLostFields(mutation, {status, conflict}, laterMutations) {
 
 /** Returns `rejection`, or null if it holds nothing that the rider typed. */
 function keepIfTyped(rejection) {
-  const {isDerived, internalFields = []} = getCollection(rejection.collection);
-  const hasTypedField = Object.keys(rejection.fields).some(name => !internalFields.includes(name));
-  return hasTypedField && !isDerived && !rejection.isAutomatic ? rejection : null;
+  return hasTypedFields(rejection) && !rejection.isAutomatic ? rejection : null;
+}
+
+function createRejection(mutation, result, laterMutations) {
+  const {restoredState: _restoredState, baseFields = {}, ...change} = mutation;
+  const {importedFields = []} = getCollection(mutation.collection);
+  return keepIfTyped({
+    ...change,
+    fields: getLostFields(mutation, result, laterMutations),
+    baseFields: filterFields(baseFields, name => !importedFields.includes(name)),
+    error: result.error,
+  });
 }
 
 /** Reads the rejections. Each of `corruptKeys` is reported as one until it is dismissed. */
@@ -64,10 +74,8 @@ export async function loadRejections(jsonStorage, storedKeys, corruptKeys) {
         .filter(result => result.status === 'rejected' || result.conflict)
         .map(result => {
           const index = mutations.findIndex(({mutationId}) => mutationId === result.mutationId);
-          const {restoredState: _restoredState, ...mutation} = mutations[index];
-          const fields = getLostFields(mutation, result, mutations.slice(index + 1));
-          const rejection = keepIfTyped({...mutation, fields, error: result.error});
-          return [KEY_PREFIX + mutation.mutationId, rejection];
+          const rejection = createRejection(mutations[index], result, mutations.slice(index + 1));
+          return [KEY_PREFIX + result.mutationId, rejection];
         });
       return stageEntries(addedEntries.filter(([, rejection]) => rejection));
     },

@@ -102,6 +102,18 @@ describe('weight and goal', () => {
     expect(getWeightKg(saveRecords(edited, WEDNESDAY, [deletion]))).toBe(80);
   });
 
+  test('an entry dated 2099 by a wrong clock does not outrank a later weigh-in', () => {
+    const misdated = saveRecords(createSnapshot(), '2099-01-01', [createProfileRecord()]);
+    expect(getWeightKg(saveRecords(misdated, TUESDAY, [buildWeightEntry(TUESDAY, 75)]))).toBe(75);
+  });
+
+  test('a goal changed under a wrong clock starts on the day that the clock is corrected', () => {
+    const goalChange = buildUpdate('profiles', 'me', {goal: 'lose'});
+    const misdated = saveRecords(onboarded, '2099-01-01', [goalChange]);
+    const snapshot = refreshSnapshot(misdated, toInstant(TUESDAY));
+    expect(snapshot.getRecord('profiles', 'me').goalStartDate).toBe('2027-06-15');
+  });
+
   test('a new weight and goal apply from that day', () => {
     expect(edited.listBetween('targets', TUESDAY, WEDNESDAY)).toMatchObject([
       {kcal: 2492},

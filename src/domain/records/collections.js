@@ -7,6 +7,7 @@
  * - `affectsProfile`: a change recalculates the profile, and today's scores and targets.
  * - `isDerived`: the app calculates the records, so a lost value is never shown to the rider.
  * - `internalFields`: the same, for single fields that the app writes beside the rider's.
+ * - `importedFields`: a provider's values, which must not outlive their record.
  * - `isDeferred`: no record is read from storage before the first screen appears.
  */
 const COLLECTIONS = {
@@ -15,7 +16,7 @@ const COLLECTIONS = {
     dateField: 'date',
     derivedDayCount: 14,
     affectsPreviousDay: true,
-    internalFields: ['source', 'loggedWaterMl'],
+    internalFields: ['source', 'loggedWaterMl', 'suggestedSleepHours', 'waterTypedAt'],
   },
   drinks: {dateField: 'date', derivedDayCount: 7, internalFields: ['loggedAt']},
   eventResults: {},
@@ -28,7 +29,7 @@ const COLLECTIONS = {
   fuelProducts: {},
   plans: {dateField: 'weekStart', isDerived: true},
   profiles: {affectsProfile: true, internalFields: ['weightKg', 'bodyStartDate', 'goalStartDate']},
-  rides: {dateField: 'dateTime', derivedDayCount: 1},
+  rides: {dateField: 'dateTime', derivedDayCount: 1, importedFields: ['stravaActivity']},
   savedFoods: {
     dateField: 'date',
     internalFields: ['date', 'lastGrams', 'portions', 'dataset', 'source'],
@@ -38,7 +39,7 @@ const COLLECTIONS = {
   targets: {dateField: 'date', isDerived: true},
   weightEntries: {dateField: 'date', affectsProfile: true},
   workoutSets: {dateField: 'date'},
-  workouts: {dateField: 'date'},
+  workouts: {dateField: 'date', internalFields: ['startedAt']},
 };
 
 // A collection of a newer release is kept, synced and exported, but no screen reads it.

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
-import {describeSyncStatus} from '../../components/settings/describeSyncStatus';
+import {describeSyncStatus} from '../../components/sync/describeSyncStatus';
 import {useSession} from '../../data/hooks/useSession';
 import {useHasUnsentChanges, useSyncStatus} from '../../data/hooks/useSyncStatus';
 

@@ -19,17 +19,16 @@ import {SubscriptionCard} from './SubscriptionCard';
 export function SettingsScreen({navigation}) {
   const {t} = useTranslation('settings');
   const {config, links} = useServices();
-  const {rejections} = useSyncStatus();
+  const {unsavedChanges} = useSyncStatus();
   const refreshData = useRefresh();
 
   return (
     <Screen
       header={<StackHeader title={t('title')} onBack={navigation.goBack} />}
       onRefresh={refreshData}>
-      {rejections.length > 0 ? (
+      {unsavedChanges.length > 0 ? (
         <Banner
-          color="danger"
-          message={t('sync.rejected.title', {count: rejections.length})}
+          message={t('sync.rejected.title', {count: unsavedChanges.length})}
           actionLabel={t('sync.review')}
           onAction={() => navigation.navigate('SyncStatus')}
         />

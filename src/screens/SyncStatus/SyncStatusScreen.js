@@ -1,28 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {CardList} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
-import {describeSyncStatus} from '../../components/settings/describeSyncStatus';
 import {TopicHero} from '../../components/settings/TopicHero';
 import {Stat, StatGroup} from '../../components/Stat';
+import {describeSyncStatus} from '../../components/sync/describeSyncStatus';
 import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
 import {useToday} from '../../data/hooks/useClock';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {useSyncStatus} from '../../data/hooks/useSyncStatus';
 import {toLocalDate} from '../../domain/dates';
 import {formatLocalTime, formatNumber, formatRelativeDay} from '../../i18n/format';
-import {RejectionRow} from './RejectionRow';
+import {UnsavedChangeCard} from './UnsavedChangeCard';
 
 export function SyncStatusScreen({navigation}) {
   const {t} = useTranslation('settings');
-  const toast = useToast();
   const today = useToday();
   const isOffline = useIsOffline();
   const status = useSyncStatus();
-  const {rejections, lastSyncAt} = status;
+  const {unsavedChanges, lastSyncAt} = status;
 
   return (
     <Screen
@@ -49,17 +46,9 @@ export function SyncStatusScreen({navigation}) {
           ) : null}
         </StatGroup>
       </TopicHero>
-      {rejections.length > 0 ? (
-        <CardList>
-          {rejections.map(rejection => (
-            <RejectionRow
-              key={rejection.mutationId}
-              rejection={rejection}
-              onDismiss={() => status.dismissRejection(rejection.mutationId).catch(toast.showError)}
-            />
-          ))}
-        </CardList>
-      ) : null}
+      {unsavedChanges.map(change => (
+        <UnsavedChangeCard key={change.mutationIds[0]} change={change} />
+      ))}
       <Text variant="caption" color="secondaryText" align="center">
         {t('sync.footnote')}
       </Text>

@@ -6,15 +6,15 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 const STATE_APPEARANCE = {
-  rejected: {icon: CloudAlert, color: 'danger'},
+  rejected: {icon: CloudAlert, color: 'warning'},
   syncing: {icon: RefreshCw, color: 'accentText'},
   pending: {icon: CloudUpload, color: 'warning'},
   failed: {icon: CloudOff, color: 'warning'},
   synced: {icon: CloudCheck, color: 'positive'},
 };
 
-function getSyncState({rejections, isSyncing, pendingCount, error}) {
-  if (rejections.length > 0) {
+function getSyncState({unsavedChanges, isSyncing, pendingCount, error}) {
+  if (unsavedChanges.length > 0) {
     return 'rejected';
   }
   if (isSyncing) {
@@ -31,7 +31,7 @@ export function describeSyncStatus(status) {
   const state = getSyncState(status);
   return {
     ...STATE_APPEARANCE[state],
-    title: t(`settings:sync.${state}.title`, {count: status.rejections.length}),
+    title: t(`settings:sync.${state}.title`, {count: status.unsavedChanges.length}),
     message: t(`settings:sync.${state}.message`),
   };
 }
