@@ -40,6 +40,10 @@ export const fakeHealth = {
     return HEALTH_CONNECT_MODES.includes(getMode()) ? 'health_connect' : 'apple_health';
   },
 
+  get hrvMethod() {
+    return this.name === 'health_connect' ? 'rmssd' : 'sdnn';
+  },
+
   getAvailability: async () =>
     ['not_installed', 'unsupported'].includes(getMode()) ? getMode() : 'available',
 

@@ -40,7 +40,7 @@ test('a check-in started before midnight is saved to the day that it started on'
 
   await expect
     .poll(() => fetchServerRecords(rider, 'checkIns'))
-    .toMatchObject([{date: TODAY, slot: 'evening'}]);
+    .toContainEqual(expect.objectContaining({date: TODAY, slot: 'evening', soreness: 3}));
 });
 
 test('touching the chart selects that day', async ({page}) => {

@@ -1,4 +1,5 @@
 // Builders for the `{collection, id, fields}` records that scores and targets are derived from.
+import {buildRide} from './rideRecords';
 
 export const OPTIMAL_READINGS = {sleepHours: 8, sleepQuality: 5, soreness: 1};
 
@@ -7,8 +8,9 @@ export function buildCheckIn(date, slot, readings) {
   return {collection: 'checkIns', id: `${date}:${slot}`, fields};
 }
 
-export function buildDrink(date, volumeMl) {
-  return {collection: 'drinks', id: `drink-${date}-${volumeMl}`, fields: {date, volumeMl}};
+export function buildDrink(date, volumeMl, time = '06:00') {
+  const fields = {date, volumeMl, loggedAt: new Date(`${date}T${time}`).toISOString()};
+  return {collection: 'drinks', id: `drink-${date}-${time}-${volumeMl}`, fields};
 }
 
 export function buildMeal(date, kcal) {
@@ -19,4 +21,9 @@ export function buildMeal(date, kcal) {
 
 export function buildWeightEntry(date, kg) {
   return {collection: 'weightEntries', id: date, fields: {date, kg}};
+}
+
+/** Builds a completed ride at effort 6, `dayOffset` days from today. */
+export function buildRideWithLoad(dayOffset, load) {
+  return buildRide(dayOffset, {status: 'completed', effort: 6, durationMin: load / 6});
 }

@@ -27,6 +27,8 @@ function createMorningCheckIn({date, fatigue, random}) {
     sleepQuality: toRating(4.7 - 4 * fatigue),
     soreness: toRating(1.4 + 4 * fatigue),
     restingHr: Math.round(51 + 11 * fatigue + random() * 2),
+    healthHrvMs: Math.round(74 - 30 * fatigue),
+    healthHrvMethod: 'sdnn',
   });
 }
 

@@ -5,171 +5,157 @@ import {
   Group,
   LinearGradient,
   Path,
+  RoundedRect,
 } from '@shopify/react-native-skia';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {clamp} from '../domain/statistics';
 import {formatNumber} from '../i18n/format';
 import {applyAlpha, useTheme} from '../theme';
+import {AxisLabel, ChartFrame, useChartWidth} from './ChartFrame';
 import {createLineChartGeometry} from './lineChartGeometry';
-import {Column, Row} from './Stack';
-import {Text} from './Text';
 
 const AXIS_WIDTH = 36;
 const MAX_MARKER_COUNT = 14;
+const MAX_LARGE_DOT_COUNT = 60;
+const NO_ITEMS = [];
 
 /**
- * A line chart of at least one point ({x, y}, ascending x; a null y is a gap). `xLabels` are spread
- * evenly under it. Touch and the screen reader's adjust gesture call `onSelect(index)`.
- * `scatterPoints` are drawn as faint dots, such as the readings behind a mean.
+ * A line chart of at least one point ({x, y}, ascending x; a null y is a gap). The remaining props
+ * are those of ChartFrame.
+ *
+ * - `scatterPoints` are drawn as faint dots, such as the readings behind a mean.
+ * - `colorZones` ({minY, color}, descending) replace `color` from their `minY` up.
+ * - `yRange` ({min, max}) is shaded instead of the area under the line.
  */
 export function LineChart({
-  label,
   points,
-  scatterPoints = [],
+  scatterPoints = NO_ITEMS,
   yDomain,
   yTicks,
-  xLabels,
+  yRange,
   color,
+  colorZones = NO_ITEMS,
   height = 150,
-  selectedIndex,
-  selectedText,
-  onSelect,
+  ...frameProps
 }) {
   const {colors} = useTheme();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useChartWidth();
   const geometry = useMemo(
-    () => createLineChartGeometry({points, yDomain, width, height}),
-    [points, yDomain, width, height],
+    () => createLineChartGeometry({points, scatterPoints, yDomain, width, height}),
+    [points, scatterPoints, yDomain, width, height],
   );
 
-  const lineColor = colors[color];
+  const {selectedIndex, onSelect} = frameProps;
+  const {scaleX, scaleY} = geometry;
   const hasAllMarkers = points.length <= MAX_MARKER_COUNT && scatterPoints.length === 0;
   const markers = geometry.markers.filter(
     marker => hasAllMarkers || marker.isIsolated || marker.index === selectedIndex,
   );
-
-  const handleLayout = ({nativeEvent: {layout}}) => {
-    // A hidden screen measures 0 wide. Keeping the last width keeps the canvas mounted.
-    if (layout.width > 0) {
-      setWidth(layout.width);
-    }
-  };
-  const handleTouch = event => onSelect(geometry.findNearestIndex(event.nativeEvent.locationX));
-  const handleAccessibilityAction = ({nativeEvent}) => {
-    const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
-    onSelect(Math.min(points.length - 1, Math.max(0, index)));
-  };
-  const selectionProps = {
-    // iOS has no trait for role="slider", and any `role` overrides `accessibilityRole`.
-    accessibilityRole: 'adjustable',
-    'aria-valuetext': selectedText,
-    accessibilityActions: [{name: 'increment'}, {name: 'decrement'}],
-    onAccessibilityAction: handleAccessibilityAction,
-    onStartShouldSetResponder: () => true,
-    onResponderGrant: handleTouch,
-    onResponderMove: handleTouch,
-  };
+  const getPointColor = ({y}) => colors[colorZones.find(({minY}) => y >= minY)?.color ?? color];
+  const areaColor = colors[colorZones.length > 0 ? 'secondaryText' : color];
+  const gradientAxis = {start: {x: 0, y: 0}, end: {x: 0, y: height}};
+  // Two gradient stops at one position make a sharp edge.
+  const zoneStops = colorZones.flatMap((zone, index) =>
+    [zone.color, colorZones[index + 1]?.color ?? color].map(name => ({
+      color: colors[name],
+      position: clamp(scaleY(zone.minY) / height, 0, 1),
+    })),
+  );
 
   return (
-    <Column gap="xs" style={styles.chart}>
-      <View
-        accessible
-        aria-label={label}
-        style={{height}}
-        onLayout={handleLayout}
-        {...(onSelect ? selectionProps : {role: 'img'})}>
-        <View style={styles.canvasFrame}>
-          {width > 0 ? (
-            <Canvas style={{width, height}}>
+    <View style={styles.chart}>
+      <ChartFrame
+        {...frameProps}
+        height={height}
+        itemCount={points.length}
+        findIndex={geometry.findNearestIndex}
+        onLayout={handleLayout}>
+        {width > 0 ? (
+          <Canvas style={{width, height}}>
+            {yRange ? (
+              <RoundedRect
+                x={0}
+                y={scaleY(yRange.max)}
+                width={width}
+                height={scaleY(yRange.min) - scaleY(yRange.max)}
+                r={6}
+                color={applyAlpha(colors[color], 0.18)}
+              />
+            ) : null}
+            <Path
+              path={yTicks.map(tick => `M0,${scaleY(tick)}H${width}`).join('')}
+              style="stroke"
+              strokeWidth={1}
+              color={applyAlpha(colors.secondaryText, 0.3)}>
+              <DashPathEffect intervals={[3, 4]} />
+            </Path>
+            {onSelect && points[selectedIndex] ? (
               <Path
-                path={yTicks.map(tick => `M0,${geometry.scaleY(tick)}H${width}`).join('')}
+                path={`M${scaleX(points[selectedIndex].x)},0V${height}`}
                 style="stroke"
                 strokeWidth={1}
-                color={applyAlpha(colors.secondaryText, 0.3)}>
-                <DashPathEffect intervals={[3, 4]} />
+                color={applyAlpha(colors.secondaryText, 0.5)}
+              />
+            ) : null}
+            {geometry.areaPath && !yRange ? (
+              <Path path={geometry.areaPath}>
+                <LinearGradient
+                  {...gradientAxis}
+                  colors={[applyAlpha(areaColor, 0.35), applyAlpha(areaColor, 0)]}
+                />
               </Path>
-              {onSelect && points[selectedIndex] ? (
-                <Path
-                  path={`M${geometry.scaleX(points[selectedIndex].x)},0V${height}`}
-                  style="stroke"
-                  strokeWidth={1}
-                  color={applyAlpha(colors.secondaryText, 0.5)}
-                />
-              ) : null}
-              {geometry.linePath ? (
-                <Group>
-                  <Path path={geometry.areaPath}>
-                    <LinearGradient
-                      start={{x: 0, y: 0}}
-                      end={{x: 0, y: height}}
-                      colors={[applyAlpha(lineColor, 0.35), applyAlpha(lineColor, 0)]}
-                    />
-                  </Path>
-                  <Path
-                    path={geometry.linePath}
-                    style="stroke"
-                    strokeWidth={2.5}
-                    strokeCap="round"
-                    strokeJoin="round"
-                    color={lineColor}
+            ) : null}
+            {geometry.scatterPath ? (
+              <Path
+                path={geometry.scatterPath}
+                style="stroke"
+                strokeWidth={scatterPoints.length > MAX_LARGE_DOT_COUNT ? 3 : 5}
+                strokeCap="round"
+                color={applyAlpha(colors.secondaryText, 0.6)}
+              />
+            ) : null}
+            {geometry.linePath ? (
+              <Path
+                path={geometry.linePath}
+                style="stroke"
+                strokeWidth={2.5}
+                strokeCap="round"
+                strokeJoin="round"
+                color={colors[color]}>
+                {zoneStops.length > 0 ? (
+                  <LinearGradient
+                    {...gradientAxis}
+                    colors={zoneStops.map(stop => stop.color)}
+                    positions={zoneStops.map(stop => stop.position)}
                   />
-                </Group>
-              ) : null}
-              {scatterPoints.map(({x, y}) => (
+                ) : null}
+              </Path>
+            ) : null}
+            {markers.map(({index, cx, cy}) => (
+              <Group key={index}>
                 <Circle
-                  key={x}
-                  cx={geometry.scaleX(x)}
-                  cy={geometry.scaleY(y)}
-                  r={2.5}
-                  color={colors.secondaryText}
+                  cx={cx}
+                  cy={cy}
+                  r={index === selectedIndex ? 7 : 4.5}
+                  color={getPointColor(points[index])}
                 />
-              ))}
-              {markers.map(({index, cx, cy}) => (
-                <Group key={index}>
-                  <Circle cx={cx} cy={cy} r={index === selectedIndex ? 7 : 4.5} color={lineColor} />
-                  <Circle
-                    cx={cx}
-                    cy={cy}
-                    r={index === selectedIndex ? 4 : 2}
-                    color={colors.onAccent}
-                  />
-                </Group>
-              ))}
-            </Canvas>
-          ) : null}
-        </View>
-      </View>
+                <Circle cx={cx} cy={cy} r={index === selectedIndex ? 4 : 2} color={colors.onAccent} />
+              </Group>
+            ))}
+          </Canvas>
+        ) : null}
+      </ChartFrame>
       {yTicks.map(tick => (
-        <AxisLabel key={tick} style={[styles.tick, {top: geometry.scaleY(tick) - 9}]}>
+        <AxisLabel key={tick} style={[styles.tick, {top: scaleY(tick) - 9}]}>
           {formatNumber(tick, 1)}
         </AxisLabel>
       ))}
-      <Row isSpread style={xLabels.length === 1 && styles.centered}>
-        {xLabels.map((text, index) => (
-          <AxisLabel key={index}>{text}</AxisLabel>
-        ))}
-      </Row>
-    </Column>
-  );
-}
-
-function AxisLabel({style, children}) {
-  return (
-    <Text
-      aria-hidden
-      variant="caption"
-      color="secondaryText"
-      maxFontSizeMultiplier={1.2}
-      style={[styles.axisLabel, style]}>
-      {children}
-    </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: {paddingRight: AXIS_WIDTH},
-  canvasFrame: {position: 'absolute', inset: 0, pointerEvents: 'none'},
   tick: {position: 'absolute', right: 0},
-  axisLabel: {fontSize: 11},
-  centered: {justifyContent: 'center'},
 });

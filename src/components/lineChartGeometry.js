@@ -4,7 +4,7 @@ import {area, curveMonotoneX, line} from 'd3-shape';
 const PLOT_PADDING = 8;
 
 /** Maps `points` ({x, y}; a null y is a gap) to pixel positions and SVG paths. */
-export function createLineChartGeometry({points, yDomain, width, height}) {
+export function createLineChartGeometry({points, scatterPoints, yDomain, width, height}) {
   const scaleX = scaleLinear([points[0].x, points.at(-1).x], [PLOT_PADDING, width - PLOT_PADDING]);
   const scaleY = scaleLinear(yDomain, [height - PLOT_PADDING, PLOT_PADDING]);
   const hasValue = point => point?.y != null;
@@ -16,6 +16,8 @@ export function createLineChartGeometry({points, yDomain, width, height}) {
     scaleY,
     linePath: line(getX, getY).defined(hasValue).curve(curveMonotoneX)(points),
     areaPath: area(getX, height, getY).defined(hasValue).curve(curveMonotoneX)(points),
+    // With a round cap, each of these very short segments is drawn as a dot.
+    scatterPath: scatterPoints.map(point => `M${getX(point)},${getY(point)}h0.01`).join(''),
     markers: points.flatMap((point, index) => {
       const isIsolated = !hasValue(points[index - 1]) && !hasValue(points[index + 1]);
       return hasValue(point) ? [{index, cx: getX(point), cy: getY(point), isIsolated}] : [];

@@ -18,3 +18,9 @@ export function calculateSlope(points) {
   const covariance = sumValues(points.map(({x, y}) => (x - meanX) * (y - meanY)));
   return covariance / sumValues(points.map(({x}) => (x - meanX) ** 2));
 }
+
+/** Returns the sample standard deviation of at least two `values`. */
+export function calculateStandardDeviation(values) {
+  const mean = calculateMean(values);
+  return Math.sqrt(sumValues(values.map(value => (value - mean) ** 2)) / (values.length - 1));
+}

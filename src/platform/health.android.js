@@ -100,6 +100,7 @@ async function readRecording(session, grantedRecordTypes) {
 
 export const health = {
   name: 'health_connect',
+  hrvMethod: 'rmssd',
   getAvailability,
 
   async requestAccess() {

@@ -81,6 +81,7 @@ async function readRecording(workout) {
 
 export const health = {
   name: 'apple_health',
+  hrvMethod: 'sdnn',
   getAvailability: async () => (isHealthDataAvailable() ? 'available' : 'unsupported'),
   requestAccess: () => requestAuthorization(PERMISSIONS),
   openSettings: () => Linking.openURL('x-apple-health://'),

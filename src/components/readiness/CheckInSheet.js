@@ -1,4 +1,4 @@
-import {useForm} from 'react-hook-form';
+import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import fieldBounds from '../../domain/fieldBounds.json';
@@ -11,9 +11,11 @@ import {pickDirtyValues} from '../form/pickDirtyValues';
 import {StepperField} from '../form/StepperField';
 import {NumberScale} from '../NumberScale';
 import {Sheet} from '../Sheet';
+import {SwitchRow} from '../SwitchRow';
 
 const RATINGS = [1, 2, 3, 4, 5];
 const WATER_STEPS = {metric: 250, imperial: 8};
+const WEIGHT_STEPS = {metric: 0.1, imperial: 0.2};
 const WATER_START_STEP_COUNT = 8;
 const RESTING_HR_START_BPM = 60;
 
@@ -22,7 +24,7 @@ export function CheckInSheet({draft, units, isPending, error, onSubmit, onClose}
   const {t} = useTranslation('today');
   const {control, handleSubmit, formState} = useForm({defaultValues: draft.values});
   const {isDirty, dirtyFields} = formState;
-  const {slot, isToday, hasNightFields} = draft;
+  const {slot, isToday} = draft;
   const waterStep = WATER_STEPS[units.system];
 
   const getStepperProps = (name, defaultHint) => {
@@ -61,18 +63,14 @@ export function CheckInSheet({draft, units, isPending, error, onSubmit, onClose}
           />
         </>
       }>
-      {hasNightFields ? (
-        <>
-          <StepperField
-            {...getStepperProps('sleepHours', t('checkIn.hints.sleepHours'))}
-            unit={units.hours}
-            step={SLEEP_STEP_HOURS}
-            startValue={draft.values.sleepHours}
-            isRequired
-          />
-          <ChoiceField {...getRatingProps('sleepQuality')} />
-        </>
-      ) : null}
+      <StepperField
+        {...getStepperProps('sleepHours', t('checkIn.hints.sleepHours', {context: slot}))}
+        unit={units.hours}
+        step={SLEEP_STEP_HOURS}
+        startValue={draft.values.sleepHours}
+        isRequired
+      />
+      <ChoiceField {...getRatingProps('sleepQuality')} />
       <ChoiceField {...getRatingProps('soreness')} />
       <StepperField
         {...getStepperProps('waterMl', t(`intakeDay.${slot}`, {context: isToday ? '' : 'past'}))}
@@ -80,14 +78,34 @@ export function CheckInSheet({draft, units, isPending, error, onSubmit, onClose}
         step={waterStep}
         startValue={units.volume.toMetric(waterStep * WATER_START_STEP_COUNT)}
       />
-      {hasNightFields ? (
-        <StepperField
-          {...getStepperProps('restingHr', t('checkIn.hints.restingHr'))}
-          unit={units.bpm}
-          step={1}
-          startValue={RESTING_HR_START_BPM}
-        />
-      ) : null}
+      <Controller
+        control={control}
+        name="isIll"
+        render={({field}) => (
+          <SwitchRow
+            title={t('checkIn.fields.isIll')}
+            subtitle={t(field.value ? 'checkIn.hints.stillIll' : 'checkIn.hints.isIll')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <StepperField
+        {...getStepperProps('restingHr', t('checkIn.hints.optional'))}
+        unit={units.bpm}
+        step={1}
+        startValue={RESTING_HR_START_BPM}
+      />
+      <StepperField
+        control={control}
+        name="weightKg"
+        label={t('checkIn.fields.weightKg')}
+        hint={t('checkIn.hints.optional')}
+        bounds={fieldBounds.WeightEntry.kg}
+        unit={units.weight}
+        step={WEIGHT_STEPS[units.system]}
+        startValue={draft.latestWeightKg}
+      />
     </Sheet>
   );
 }

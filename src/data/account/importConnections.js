@@ -54,7 +54,9 @@ async function saveHealthData(context) {
   const today = toLocalDate(now);
   const readings = calculateReadings(await health.readSamples(getSampleRange(now)), today);
   await saveRecords(snapshot =>
-    signal.aborted ? [] : buildReadingChanges({snapshot, readings, today}),
+    signal.aborted
+      ? []
+      : buildReadingChanges({snapshot, readings, hrvMethod: health.hrvMethod, today}),
   );
   const workouts = await health.readWorkouts(getRecentRange(now, IMPORT_DAY_COUNT));
   const recordings = workouts.map(workout => ({provider: 'health', ...workout}));

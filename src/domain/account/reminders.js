@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {addDays, listDates, toLocalDate} from '../dates';
+import {addDays, listDates, toLocalDate, toLocalTime} from '../dates';
 import {getCurrentSlot, getSlotId, SLOTS} from '../readiness/slots';
 import {isEntitlementValid} from './entitlement';
 
@@ -34,4 +34,15 @@ export function findConflictingSlot(times, date) {
   return SLOTS.find(
     slot => getCurrentSlot(times, toLocalInstant(date, times[`${slot}Time`])) !== slot,
   );
+}
+
+/**
+ * Returns the `{date, slot}` that a reminder pressed at `now` opens. Until the morning reminder is
+ * due, the pressed one is the previous evening's.
+ */
+export function getPressedReminderSlot(times, now) {
+  const today = toLocalDate(now);
+  return toLocalTime(now) < times.morningTime
+    ? {date: addDays(today, -1), slot: 'evening'}
+    : {date: today, slot: getCurrentSlot(times, now)};
 }

@@ -1,4 +1,4 @@
-import {findConflictingSlot, listReminders} from './reminders';
+import {findConflictingSlot, getPressedReminderSlot, listReminders} from './reminders';
 
 const parseLocalTime = text => new Date(text).getTime();
 
@@ -56,3 +56,12 @@ test.each([
     expect(findConflictingSlot({morningTime, eveningTime}, '2027-06-15')).toBe(expectedSlot);
   },
 );
+
+test.each([
+  ['00:20', {date: '2027-06-14', slot: 'evening'}],
+  ['07:00', {date: '2027-06-15', slot: 'morning'}],
+  ['20:05', {date: '2027-06-15', slot: 'evening'}],
+])('a reminder pressed at %s on 15 June opens %j', (time, expected) => {
+  const times = {morningTime: '07:00', eveningTime: '20:00'};
+  expect(getPressedReminderSlot(times, parseLocalTime(`2027-06-15T${time}`))).toEqual(expected);
+});

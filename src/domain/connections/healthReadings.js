@@ -1,7 +1,7 @@
 // `samples` is `{sleep: [{startTime, endTime}], restingHr: [{time, value}], hrv: [{time, value}]}`,
 // with ISO 8601 times. Readings are the daily values of each type: `{sleep: {[date]: hours}, …}`.
 import moment from 'moment';
-import {addDays, listDates, toLocalDate} from '../dates';
+import {addDays, listDates, toLocalDate, toLocalTime} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {BASELINE_DAY_COUNT} from '../readiness/scoreInputs';
 import {getSlotId} from '../readiness/slots';
@@ -18,9 +18,11 @@ const CHECK_IN_FIELDS = {
 };
 const HOUR_MS = 3_600_000;
 const MAX_SLEEP_GAP_MS = HOUR_MS;
-// Sleep that ends from 21:00 on is the first part of the next day's night.
+// Evening sleep that ends from 21:00 on is the first part of the next day's night.
 const SLEEP_DATE_OFFSET_MS = 3 * HOUR_MS;
 const NAP_START_TIME = '12:00';
+const MIN_MAIN_SLEEP_MS = 3 * HOUR_MS;
+const NIGHT_START_TIME = '18:00';
 
 const listReadingDates = today => listDates(addDays(today, -BASELINE_DAY_COUNT), today);
 
@@ -33,6 +35,13 @@ export function getRecentRange(now, dayCount) {
 /** Starts one day before the first reading's date, because a night begins the evening before. */
 export function getSampleRange(now) {
   return getRecentRange(now, BASELINE_DAY_COUNT + 1);
+}
+
+const isMainSleep = period => period.asleepMs >= MIN_MAIN_SLEEP_MS;
+
+function getSleepDate(period) {
+  const isDaytimeSleep = isMainSleep(period) && toLocalTime(period.startMs) < NIGHT_START_TIME;
+  return toLocalDate(period.endMs + (isDaytimeSleep ? 0 : SLEEP_DATE_OFFSET_MS));
 }
 
 /** Joins `intervals` into periods. `asleepMs` is their union, since devices overlap. */
@@ -50,15 +59,14 @@ function listSleepPeriods(intervals) {
         period.endMs = endMs;
       }
     });
-  return periods.map(period => ({
-    ...period,
-    date: toLocalDate(period.endMs + SLEEP_DATE_OFFSET_MS),
-  }));
+  return periods.map(period => ({...period, date: getSleepDate(period)}));
 }
 
 function calculateSleepHours(periods, date) {
   const napStartMs = moment(`${date}T${NAP_START_TIME}`).valueOf();
-  const night = periods.filter(period => period.date === date && period.startMs < napStartMs);
+  const night = periods.filter(
+    period => period.date === date && (isMainSleep(period) || period.startMs < napStartMs),
+  );
   const hours = roundToDecimals(sumValues(night.map(period => period.asleepMs)) / HOUR_MS, 2);
   return Math.min(hours, fieldBounds.CheckIn.healthSleepHours.max) || null;
 }
@@ -92,8 +100,11 @@ export function calculateReadings(samples, today) {
   };
 }
 
-/** Stores `readings` in each morning's check-in, in fields that typed values never share. */
-export function buildReadingChanges({snapshot, readings, today}) {
+/**
+ * Stores `readings` in each morning's check-in, in fields that typed values never share.
+ * `hrvMethod` is 'sdnn' or 'rmssd'.
+ */
+export function buildReadingChanges({snapshot, readings, hrvMethod, today}) {
   return listReadingDates(today).flatMap(date => {
     const id = getSlotId(date, 'morning');
     const checkIn = snapshot.getRecord('checkIns', id);
@@ -102,10 +113,14 @@ export function buildReadingChanges({snapshot, readings, today}) {
     const entries = Object.entries(CHECK_IN_FIELDS)
       .map(([type, field]) => [field, readings[type][date]])
       .filter(([field, value]) => value != null && !(isFinal && checkIn?.[field] != null));
-    if (entries.length === 0) {
+    const fields = Object.fromEntries(entries);
+    const hrvMs = fields.healthHrvMs ?? checkIn?.healthHrvMs;
+    if (hrvMs != null && hrvMs === readings.hrv[date]) {
+      fields.healthHrvMethod = hrvMethod;
+    }
+    if (Object.keys(fields).length === 0) {
       return [];
     }
-    const fields = Object.fromEntries(entries);
     return checkIn
       ? buildUpdateChanges('checkIns', checkIn, fields)
       : [buildCreateChange('checkIns', id, {date, slot: 'morning', source: 'health', ...fields})];

@@ -1,10 +1,15 @@
-import {calculateScore, FULL_SLEEP_HOURS, SUB_SCORE_NAMES, SUB_SCORE_WEIGHTS} from './score';
-import {findReading, isInputRecorded, listSlotCheckIns} from './scoreInputs';
-import {calculateWaterTargetMl} from './water';
+import {getDayType} from './dayType';
+import {listLargeShortfalls} from './improvements';
+import {getRecommendation, isMedicalRest, shouldEaseOff} from './recommendation';
+import {gatherRecommendationInputs} from './recommendationInputs';
+import {SUB_SCORE_NAMES, SUB_SCORE_WEIGHTS} from './score';
+import {isInputRecorded} from './scoreInputs';
 
-const SHORT_SLEEP_HOURS = 5;
-const MAX_RATING = 5;
 const LOW_SUB_SCORE = 80;
+const RACE_DAY_TYPES = ['race', 'race_heat', 'race_extreme_heat'];
+const EXTREME_HEAT_DAY_TYPES = ['race_extreme_heat', 'extreme_heat'];
+/** The advice for these concerns a ride still to come, so it applies in any slot and to any score. */
+const RIDE_DAY_TYPES = [...RACE_DAY_TYPES, 'extreme_heat', 'heat'];
 
 /** The input that each sub-score cannot be calculated without. */
 const PRIMARY_INPUTS = {
@@ -15,26 +20,12 @@ const PRIMARY_INPUTS = {
 };
 
 /**
- * Returns why the rider should ease off on `date` whatever the band: 'short_sleep', 'very_sore' or
- * null. Only that day's own readings count, never a mean.
+ * Returns 'estimate' when sleep and soreness are both unrecorded, the name of the recorded sub-score
+ * under 80 that loses most points, 'unrated' when soreness is unrecorded, or 'balanced'. In the
+ * evening, a large shortfall of water or food adds '_log' to the name.
  */
-export function getEaseOffReason({snapshot, date}) {
-  const checkIns = listSlotCheckIns(snapshot, date, 'evening');
-  if (findReading(checkIns, 'sleepHours')?.value < SHORT_SLEEP_HOURS) {
-    return 'short_sleep';
-  }
-  return findReading(checkIns, 'soreness')?.value === MAX_RATING ? 'very_sore' : null;
-}
-
-/**
- * Returns the topic of the advice sentence for an evaluation with a score: `easeOffReason`,
- * 'estimate' when sleep and soreness are both unrecorded, the name of the recorded sub-score under
- * 80 that loses most points, 'unrated' when soreness is unrecorded, or 'balanced'.
- */
-export function getAdviceTopic({score, inputs}, easeOffReason) {
-  if (easeOffReason) {
-    return easeOffReason;
-  }
+function getScoreTopic(evaluation) {
+  const {slot, score, inputs} = evaluation;
   if (![inputs.sleepHours, inputs.soreness].some(isInputRecorded)) {
     return 'estimate';
   }
@@ -42,28 +33,66 @@ export function getAdviceTopic({score, inputs}, easeOffReason) {
   const [weakestName] = SUB_SCORE_NAMES.filter(
     name => isInputRecorded(inputs[PRIMARY_INPUTS[name]]) && score[name] < LOW_SUB_SCORE,
   ).sort((first, second) => getLostPoints(second) - getLostPoints(first));
-  return weakestName ?? (isInputRecorded(inputs.soreness) ? 'balanced' : 'unrated');
+  if (!weakestName) {
+    return isInputRecorded(inputs.soreness) ? 'balanced' : 'unrated';
+  }
+  const isLogDoubtful =
+    slot === 'evening' && listLargeShortfalls(evaluation).includes(PRIMARY_INPUTS[weakestName]);
+  return isLogDoubtful ? `${weakestName}_log` : weakestName;
+}
+
+function chooseCautiousWording({recommendation, dayType, evaluation: {slot, score}}) {
+  const {level, reason} = recommendation;
+  const isRaceDay = RACE_DAY_TYPES.includes(dayType);
+  if (isMedicalRest(recommendation)) {
+    const headline = isRaceDay ? 'no_start' : 'rest';
+    const illnessAction = isRaceDay ? 'no_start' : 'recover';
+    return {headline, action: reason === 'illness' ? illnessAction : 'get_clearance'};
+  }
+  if (EXTREME_HEAT_DAY_TYPES.includes(dayType)) {
+    return {headline: dayType, topic: dayType};
+  }
+  if (isRaceDay) {
+    return {headline: 'easy', action: dayType};
+  }
+  const headline = level === 'easy' && score?.band === 'back_off' ? 'back_off' : level;
+  if (slot === 'evening') {
+    return {headline, action: 'evening'};
+  }
+  return {headline, action: ['rest_day', 'trained'].includes(dayType) ? dayType : level};
+}
+
+function chooseBandWording({recommendation: {level}, dayType, evaluation}) {
+  if (RIDE_DAY_TYPES.includes(dayType)) {
+    return {headline: dayType, topic: dayType};
+  }
+  if (!evaluation.score) {
+    return {headline: null};
+  }
+  const scoreTopic = getScoreTopic(evaluation);
+  // The sentences for an estimate and for the evening prescribe no training.
+  const keepsScoreTopic =
+    dayType === 'open' || scoreTopic === 'estimate' || evaluation.slot === 'evening';
+  return {
+    headline: ['open', 'unlogged_ride'].includes(dayType) ? level : dayType,
+    topic: keepsScoreTopic ? scoreTopic : dayType,
+  };
 }
 
 /**
- * Returns the change to one recorded input that adds most to the total, as
- * `{input, difference, points}`, or null when none adds a point.
+ * Returns the recommendation for today's `evaluation` with its `inputs`, the `dayType` and the keys
+ * of its wording: a `headline`, which is null when there is nothing to say, and either the `action`
+ * that follows the reason or the `topic` of a whole sentence. `isDeload` marks a lighter week.
  */
-export function findBestImprovement({score, inputs, values}) {
-  const optimalValues = {
-    sleepHours: FULL_SLEEP_HOURS,
-    waterMl: calculateWaterTargetMl(values.weightKg),
-    consumedKcal: values.targetKcal,
-    sleepQuality: MAX_RATING,
-    soreness: 1,
-    restingHr: values.restingHrBaseline,
+export function getAdvice({snapshot, evaluation, now, isDeload}) {
+  const inputs = gatherRecommendationInputs({snapshot, evaluation});
+  const recommendation = getRecommendation(inputs);
+  const dayType = getDayType({snapshot, now, isDeload});
+  const chooseWording = shouldEaseOff(recommendation) ? chooseCautiousWording : chooseBandWording;
+  return {
+    ...recommendation,
+    inputs,
+    dayType,
+    ...chooseWording({recommendation, dayType, evaluation}),
   };
-  return Object.entries(optimalValues)
-    .filter(([input]) => isInputRecorded(inputs[input]))
-    .map(([input, optimalValue]) => ({
-      input,
-      difference: optimalValue - values[input],
-      points: calculateScore({...values, [input]: optimalValue}).total - score.total,
-    }))
-    .reduce((best, candidate) => (candidate.points > (best?.points ?? 0) ? candidate : best), null);
 }

@@ -1,28 +1,40 @@
-import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
+import {addDays, listDates} from '../dates';
+import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {isCheckInAnswered, isInputRecorded} from './scoreInputs';
-import {getSlotId} from './slots';
+import {getSlotId, SLOTS} from './slots';
 import {evaluateSlot} from './slotScores';
-import {sumDrinksMl} from './water';
+import {listWaterCheckIns} from './water';
 
 export const SLEEP_STEP_HOURS = 0.25;
 
 const DEFAULT_SLEEP_HOURS = 7.5;
+const MAX_ILLNESS_DAY_COUNT = 14;
+/** A day has one value of each, stored in its morning record whichever check-in edits it. */
+const DAY_FIELDS = ['sleepHours', 'suggestedSleepHours', 'sleepQuality', 'restingHr', 'isIll'];
 
 const getRecordedValue = input => (isInputRecorded(input) ? input.value : null);
+const getCheckIn = (snapshot, date, slot) => snapshot.getRecord('checkIns', getSlotId(date, slot));
+
+/** An illness lasts until a check-in ends it, or for 14 days. */
+export function isIllOnDate(snapshot, date) {
+  return (
+    listDates(addDays(date, 1 - MAX_ILLNESS_DAY_COUNT), date)
+      .map(day => getCheckIn(snapshot, day, 'morning')?.isIll)
+      .findLast(isIll => isIll != null) ?? false
+  );
+}
 
 /** Returns the initial `values` of the check-in form and the score `inputs` that they come from. */
 export function createCheckInDraft({snapshot, date, slot, today}) {
-  const {inputs} = evaluateSlot({snapshot, date, slot, today});
+  const {inputs, values} = evaluateSlot({snapshot, date, slot, today});
   const usualSleepHours = inputs.sleepHours.value ?? DEFAULT_SLEEP_HOURS;
-  const isAnswered = name =>
-    isCheckInAnswered(snapshot.getRecord('checkIns', getSlotId(date, name)));
   return {
     date,
     slot,
     inputs,
     isToday: date === today,
-    isEdit: isAnswered(slot),
-    hasNightFields: slot === 'morning' || !isAnswered('morning'),
+    isEdit: isCheckInAnswered(getCheckIn(snapshot, date, slot)),
+    latestWeightKg: values.weightKg,
     values: {
       sleepHours:
         getRecordedValue(inputs.sleepHours) ??
@@ -31,26 +43,63 @@ export function createCheckInDraft({snapshot, date, slot, today}) {
       soreness: getRecordedValue(inputs.soreness),
       waterMl: getRecordedValue(inputs.waterMl),
       restingHr: getRecordedValue(inputs.restingHr),
+      weightKg: snapshot.getRecord('weightEntries', date)?.kg ?? null,
+      isIll: isIllOnDate(snapshot, date),
     },
   };
 }
 
+function buildWeightChanges(snapshot, date, kg) {
+  if (kg === undefined) {
+    return [];
+  }
+  return kg === null
+    ? [buildDeleteChange('weightEntries', date)]
+    : [buildCreateChange('weightEntries', date, {date, kg})];
+}
+
+/** Clears the values in other records that `fields` supersede. */
+function buildSupersededChanges(snapshot, {date, slot}, fields) {
+  const buildClearChanges = (checkIn, names) => {
+    const entries = names.filter(name => name in fields).map(name => [name, null]);
+    return checkIn ? buildUpdateChanges('checkIns', checkIn, Object.fromEntries(entries)) : [];
+  };
+  const waterDate = slot === 'evening' ? date : addDays(date, -1);
+  const otherWaterCheckIn = listWaterCheckIns(snapshot, waterDate).find(
+    checkIn => checkIn.slot !== slot,
+  );
+  return [
+    ...buildClearChanges(otherWaterCheckIn, ['waterMl']),
+    // Format 1 stores the night in the evening record when the morning check-in was skipped.
+    ...buildClearChanges(getCheckIn(snapshot, date, 'evening'), DAY_FIELDS),
+  ];
+}
+
 /**
- * Returns the changes that save `editedValues`. An unedited value from Health or from drinks is not
- * copied, so it keeps following its source. An unedited sleep suggestion is saved as confirmed.
+ * Returns the changes that save `editedValues` at the Date `now`. An unedited value from Health or
+ * from drinks is not copied, so it keeps following its source. An unedited sleep suggestion is
+ * stored in a field of its own, which Health overrides.
  */
-export function buildCheckInChanges({draft, editedValues}, snapshot) {
-  const {date, slot} = draft;
-  const fields = {source: 'manual', ...editedValues};
-  if (draft.hasNightFields && !isInputRecorded(draft.inputs.sleepHours)) {
-    fields.sleepHours ??= draft.values.sleepHours;
+export function buildCheckInChanges({snapshot, draft, editedValues, now}) {
+  const {date} = draft;
+  const {weightKg, ...fields} = editedValues;
+  if (!('sleepHours' in fields) && !isInputRecorded(draft.inputs.sleepHours)) {
+    fields.suggestedSleepHours = draft.values.sleepHours;
   }
-  if (slot === 'evening' && 'waterMl' in editedValues) {
-    fields.loggedWaterMl = sumDrinksMl(snapshot, date);
+  if ('waterMl' in fields) {
+    fields.waterTypedAt = now.toISOString();
   }
-  const id = getSlotId(date, slot);
-  const checkIn = snapshot.getRecord('checkIns', id);
-  return checkIn
-    ? buildUpdateChanges('checkIns', checkIn, fields)
-    : [buildCreateChange('checkIns', id, {date, slot, ...fields})];
+  const getOwnerSlot = name => (DAY_FIELDS.includes(name) ? 'morning' : draft.slot);
+  const buildSlotChanges = slot => {
+    const entries = Object.entries(fields).filter(([name]) => getOwnerSlot(name) === slot);
+    const slotFields = {date, slot, source: 'manual', ...Object.fromEntries(entries)};
+    return entries.length > 0
+      ? [buildCreateChange('checkIns', getSlotId(date, slot), slotFields)]
+      : [];
+  };
+  return [
+    ...buildSupersededChanges(snapshot, draft, fields),
+    ...SLOTS.flatMap(buildSlotChanges),
+    ...buildWeightChanges(snapshot, date, weightKg),
+  ];
 }

@@ -8,6 +8,8 @@ export const FULL_SLEEP_HOURS = 8;
 
 // Health reports sleep duration but no quality, so an unrated night takes the scale's midpoint.
 const DEFAULT_SLEEP_QUALITY = 3;
+// Health reports no soreness either, and its resting heart rate must still count.
+const DEFAULT_SORENESS = 2;
 const POINTS_PER_BPM = 3;
 const MAX_HEART_RATE_POINTS = 30;
 // An exact half can be represented as 69.49999999999999, which must still round up.
@@ -25,13 +27,13 @@ function calculateSleepScore({sleepHours, sleepQuality}) {
 }
 
 function calculateRecoveryScore({soreness, restingHr, restingHrBaseline}) {
-  if (soreness == null) {
+  const hasHeartRate = restingHr != null && restingHrBaseline != null;
+  if (soreness == null && !hasHeartRate) {
     return null;
   }
-  const hasHeartRate = restingHr != null && restingHrBaseline != null;
   const heartRatePoints = hasHeartRate ? (restingHrBaseline - restingHr) * POINTS_PER_BPM : 0;
   const adjustment = clamp(heartRatePoints, -MAX_HEART_RATE_POINTS, MAX_HEART_RATE_POINTS);
-  return clampScore(100 - (soreness - 1) * 15 + adjustment);
+  return clampScore(100 - ((soreness ?? DEFAULT_SORENESS) - 1) * 15 + adjustment);
 }
 
 function calculateHydrationScore({waterMl, weightKg}) {
@@ -76,7 +78,10 @@ export function calculateScore(values) {
     recovery: roundScore(subScores.recovery),
     hydration: roundScore(subScores.hydration),
     nutrition: roundScore(subScores.nutrition),
-    isPartial: names.length < SUB_SCORE_NAMES.length || values.sleepQuality == null,
+    isPartial:
+      names.length < SUB_SCORE_NAMES.length ||
+      values.sleepQuality == null ||
+      values.soreness == null,
   };
 }
 

@@ -1,5 +1,6 @@
-// An input is `{value, source}`. Its source is 'manual' (typed in a check-in), 'health', 'drinks',
-// 'food', 'mean' (of the previous seven days) or 'missing', in which case the value is null.
+// An input is `{value, source}`. Its source is 'manual' (typed in a check-in), 'suggested' (accepted
+// in one), 'health', 'drinks', 'food', 'mean' (of the previous seven days) or 'missing', in which
+// case the value is null.
 import {addDays, listDates} from '../dates';
 import {getTargetFields} from '../food/dayTargets';
 import {calculateMean, sumValues} from '../statistics';
@@ -11,13 +12,28 @@ export const BASELINE_DAY_COUNT = 14;
 
 const MIN_BASELINE_READING_COUNT = 3;
 const MISSING_INPUT = {value: null, source: 'missing'};
-const HEALTH_FIELDS = {sleepHours: 'healthSleepHours', restingHr: 'healthRestingHr'};
-const MANUAL_FIELDS = ['sleepHours', 'sleepQuality', 'soreness', 'restingHr', 'waterMl'];
-const READING_FIELDS = [...MANUAL_FIELDS, ...Object.values(HEALTH_FIELDS)];
+/** For each reading, its check-in fields and their sources, in order of precedence. */
+const READING_SOURCES = {
+  sleepHours: [
+    ['sleepHours', 'manual'],
+    ['healthSleepHours', 'health'],
+    ['suggestedSleepHours', 'suggested'],
+  ],
+  sleepQuality: [['sleepQuality', 'manual']],
+  soreness: [['soreness', 'manual']],
+  restingHr: [
+    ['restingHr', 'manual'],
+    ['healthRestingHr', 'health'],
+  ],
+};
+const READING_FIELDS = [
+  ...Object.values(READING_SOURCES).flatMap(sources => sources.map(([field]) => field)),
+  'waterMl',
+];
 
-/** Whether the rider answered `checkIn`, as opposed to a record that holds Health data only. */
+/** Whether the rider answered `checkIn`. Soreness is the one answer that each slot requires. */
 export function isCheckInAnswered(checkIn) {
-  return MANUAL_FIELDS.some(field => checkIn?.[field] != null);
+  return checkIn?.soreness != null;
 }
 
 /** Whether `input` was recorded for the scored day, as opposed to estimated or missing. */
@@ -32,23 +48,20 @@ export function listSlotCheckIns(snapshot, date, slot) {
     .filter(checkIn => READING_FIELDS.some(field => checkIn?.[field] != null));
 }
 
-/** Returns the latest manual value of `field` in one day's `checkIns`, else Health's, else null. */
-export function findReading(checkIns, field) {
-  const findValue = name => checkIns.findLast(checkIn => checkIn[name] != null)?.[name];
-  const manualValue = findValue(field);
-  if (manualValue != null) {
-    return {value: manualValue, source: 'manual'};
+/**
+ * Returns the input `name` from one day's `checkIns`, or null. Soreness is the later slot's. The
+ * night is the morning record's, although format 1 can hold an earlier answer in the evening's.
+ */
+export function findReading(checkIns, name) {
+  const preferredSlot = name === 'soreness' ? 'evening' : 'morning';
+  for (const [field, source] of READING_SOURCES[name]) {
+    const candidates = checkIns.filter(checkIn => checkIn[field] != null);
+    const checkIn = candidates.find(({slot}) => slot === preferredSlot) ?? candidates[0];
+    if (checkIn) {
+      return {value: checkIn[field], source};
+    }
   }
-  const healthValue = field in HEALTH_FIELDS ? findValue(HEALTH_FIELDS[field]) : null;
-  return healthValue == null ? null : {value: healthValue, source: 'health'};
-}
-
-/** A total typed on the next morning replaces what was logged on `date`. */
-function findFinalWater(snapshot, date) {
-  const nextMorning = snapshot.getRecord('checkIns', getSlotId(addDays(date, 1), 'morning'));
-  return nextMorning?.waterMl == null
-    ? getDayWater(snapshot, date)
-    : {value: nextMorning.waterMl, source: 'manual'};
+  return null;
 }
 
 function findConsumedKcal(snapshot, date) {
@@ -58,14 +71,14 @@ function findConsumedKcal(snapshot, date) {
     : {value: sumValues(entries.map(entry => entry.kcal)), source: 'food'};
 }
 
-function readCompletedDay(snapshot, date) {
-  const checkIns = listSlotCheckIns(snapshot, date, 'evening');
+function readDay(snapshot, date) {
+  const checkIns = snapshot.listOnDate('checkIns', date);
   return {
     sleepHours: findReading(checkIns, 'sleepHours'),
     sleepQuality: findReading(checkIns, 'sleepQuality'),
     soreness: findReading(checkIns, 'soreness'),
     restingHr: findReading(checkIns, 'restingHr'),
-    waterMl: findFinalWater(snapshot, date),
+    waterMl: getDayWater(snapshot, date),
     consumedKcal: findConsumedKcal(snapshot, date),
   };
 }
@@ -83,7 +96,7 @@ function estimateInput(days, name) {
  */
 export function createInputGatherer({snapshot, startDate, endDate, today}) {
   const dates = listDates(addDays(startDate, -BASELINE_DAY_COUNT), endDate);
-  const days = dates.map(date => readCompletedDay(snapshot, date));
+  const days = dates.map(date => readDay(snapshot, date));
 
   return function gatherInputs(date, slot) {
     const index = dates.indexOf(date);
@@ -91,9 +104,9 @@ export function createInputGatherer({snapshot, startDate, endDate, today}) {
     const intakeIndex = isEvening ? index : index - 1;
     const previousWeek = days.slice(index - MEAN_DAY_COUNT, index);
     const heartRates = listValues(days.slice(index - BASELINE_DAY_COUNT, index), 'restingHr');
-    const checkIns = listSlotCheckIns(snapshot, date, slot);
-    const ownCheckIns = checkIns.filter(checkIn => checkIn.slot === slot);
-    const water = isEvening ? getDayWater(snapshot, date) : days[intakeIndex].waterMl;
+    const ownCheckIns = snapshot
+      .listOnDate('checkIns', date)
+      .filter(checkIn => checkIn.slot === slot);
     const targets = getTargetFields({snapshot, date, today});
     const intakeTargets = isEvening
       ? targets
@@ -101,16 +114,14 @@ export function createInputGatherer({snapshot, startDate, endDate, today}) {
 
     return {
       inputs: {
-        sleepHours:
-          findReading(checkIns, 'sleepHours') ?? estimateInput(previousWeek, 'sleepHours'),
-        sleepQuality:
-          findReading(checkIns, 'sleepQuality') ?? estimateInput(previousWeek, 'sleepQuality'),
+        sleepHours: days[index].sleepHours ?? estimateInput(previousWeek, 'sleepHours'),
+        sleepQuality: days[index].sleepQuality ?? estimateInput(previousWeek, 'sleepQuality'),
         // Soreness changes during a day, so the morning's value only joins the evening's mean.
         soreness:
           findReading(ownCheckIns, 'soreness') ??
           estimateInput(isEvening ? [...previousWeek, days[index]] : previousWeek, 'soreness'),
-        restingHr: findReading(checkIns, 'restingHr') ?? MISSING_INPUT,
-        waterMl: water ?? estimateInput(previousWeek, 'waterMl'),
+        restingHr: days[index].restingHr ?? MISSING_INPUT,
+        waterMl: days[intakeIndex].waterMl ?? estimateInput(previousWeek, 'waterMl'),
         consumedKcal: days[intakeIndex].consumedKcal ?? estimateInput(previousWeek, 'consumedKcal'),
       },
       references: {

@@ -1,14 +1,16 @@
+import {addDays} from '../dates';
 import {sumValues} from '../statistics';
 import {getSlotId} from './slots';
 
 const WATER_ML_PER_KG = 35;
 
+// Format 1 has records without a time, which count as the oldest.
+const toTimestampMs = dateTime => (dateTime ? Date.parse(dateTime) : 0);
+const isLoggedAfter = (drink, dateTime) => toTimestampMs(drink.loggedAt) > toTimestampMs(dateTime);
+const sumVolumesMl = drinks => sumValues(drinks.map(drink => drink.volumeMl));
+
 export function calculateWaterTargetMl(weightKg) {
   return WATER_ML_PER_KG * weightKg;
-}
-
-export function sumDrinksMl(snapshot, date) {
-  return sumValues(snapshot.listOnDate('drinks', date).map(drink => drink.volumeMl));
 }
 
 /** Returns the drink of `date` with the latest `loggedAt`, or undefined. */
@@ -21,15 +23,42 @@ export function findLatestDrink(snapshot, date) {
 }
 
 /**
- * Returns the water intake of `date` as `{value, source}` in ml, or null when none was logged. A
- * total typed in the evening check-in replaces the drinks logged before it; later drinks add to it.
+ * Lists the check-ins with a typed water total for `date`, in the order typed. That evening's
+ * check-in and the next morning's both ask for it.
+ */
+export function listWaterCheckIns(snapshot, date) {
+  return [getSlotId(date, 'evening'), getSlotId(addDays(date, 1), 'morning')]
+    .map(id => snapshot.getRecord('checkIns', id))
+    .filter(checkIn => checkIn?.waterMl != null)
+    .sort(
+      (first, second) => toTimestampMs(first.waterTypedAt) - toTimestampMs(second.waterTypedAt),
+    );
+}
+
+/** Whether a total typed after `drink` has replaced it. */
+export function isDrinkSuperseded(snapshot, drink) {
+  return listWaterCheckIns(snapshot, drink.date).some(
+    ({waterTypedAt}) => !isLoggedAfter(drink, waterTypedAt),
+  );
+}
+
+function sumLaterDrinksMl(drinks, {slot, waterTypedAt, loggedWaterMl = 0}) {
+  if (waterTypedAt) {
+    return sumVolumesMl(drinks.filter(drink => isLoggedAfter(drink, waterTypedAt)));
+  }
+  // Instead of a time, format 1 stores the sum of the drinks logged before an evening's total.
+  return slot === 'evening' ? Math.max(0, sumVolumesMl(drinks) - loggedWaterMl) : 0;
+}
+
+/**
+ * Returns the water intake of `date` as `{value, source}` in ml, or null when none was logged: the
+ * latest typed total plus the drinks logged after it, or else the sum of all drinks.
  */
 export function getDayWater(snapshot, date) {
-  const drinksMl = sumDrinksMl(snapshot, date);
-  const checkIn = snapshot.getRecord('checkIns', getSlotId(date, 'evening'));
-  if (checkIn?.waterMl != null) {
-    const differenceMl = drinksMl - (checkIn.loggedWaterMl ?? 0);
-    return {value: Math.max(0, checkIn.waterMl + differenceMl), source: 'manual'};
+  const drinks = snapshot.listOnDate('drinks', date);
+  const checkIn = listWaterCheckIns(snapshot, date).at(-1);
+  if (checkIn) {
+    return {value: checkIn.waterMl + sumLaterDrinksMl(drinks, checkIn), source: 'manual'};
   }
-  return drinksMl > 0 ? {value: drinksMl, source: 'drinks'} : null;
+  return drinks.length > 0 ? {value: sumVolumesMl(drinks), source: 'drinks'} : null;
 }

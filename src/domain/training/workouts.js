@@ -1,9 +1,5 @@
 // A workout is a planned session of a kind that has exercises, or a performed one: see getWorkout.
-import {toLocalDate} from '../dates';
 import {groupItems} from '../groupItems';
-import {getEaseOffReason} from '../readiness/advice';
-import {getSlotId} from '../readiness/slots';
-import {getCurrentScore} from '../readiness/slotScores';
 import {sumValues} from '../statistics';
 import {getCatalogEntry} from './exercises';
 
@@ -124,15 +120,4 @@ export function estimateDurationMin(exercises) {
 /** Returns the duration that the guided workout measured, else the estimate. */
 export function getWorkoutDurationMin(workout) {
   return workout.durationMin ?? estimateDurationMin(listWorkoutExercises(workout));
-}
-
-/** Returns why today's workout should be lighter: 'short_sleep', 'very_sore', 'back_off' or null. */
-export function getLighterWorkoutReason({snapshot, now}) {
-  const date = toLocalDate(now);
-  const scores = [
-    snapshot.getRecord('scores', getSlotId(date, 'morning')),
-    getCurrentScore({snapshot, now}),
-  ];
-  const isBackOffDay = scores.some(score => score?.band === 'back_off');
-  return getEaseOffReason({snapshot, date}) ?? (isBackOffDay ? 'back_off' : null);
 }

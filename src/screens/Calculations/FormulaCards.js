@@ -1,5 +1,7 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Compass from 'lucide-react-native/icons/compass';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -16,6 +18,8 @@ import {Text} from '../../components/Text';
 
 const TOPICS = [
   {name: 'score', icon: Gauge, color: 'positive'},
+  {name: 'recommendation', icon: Compass, color: 'sleep'},
+  {name: 'load', icon: ChartColumn, color: 'ride'},
   {name: 'crampRisk', icon: Zap, color: 'warning'},
   {name: 'hydration', icon: Droplets, color: 'hydration'},
   {name: 'targets', icon: Utensils, color: 'nutrition'},

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {BAND_COLORS} from '../../components/readiness/bandColors';
+import {getBandName} from '../../components/readiness/bandText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {formatDate} from '../../i18n/format';
@@ -16,7 +17,7 @@ export function DaySelector({evaluation: {date, score}, dayCount, selectedIndex,
           {formatDate(date, 'full')}
         </Text>
         <Text variant="label" color={BAND_COLORS[score?.band] ?? 'secondaryText'}>
-          {score ? t(`bands.${score.band}`) : t('detail.noScore')}
+          {score ? getBandName(score.band) : t('detail.noScore')}
           {score?.isPartial ? (
             <Text variant="caption" color="secondaryText">
               {t('detail.partialSuffix')}

@@ -3,14 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
 import {LineChart} from '../../components/LineChart';
+import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {BAND_MINIMUMS} from '../../domain/readiness/score';
 import {formatDate, formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {SPACING} from '../../theme';
+import {listDateLabels} from './listDateLabels';
 
 const Y_TICKS = [BAND_MINIMUMS.steady, BAND_MINIMUMS.push, 100];
 const DEFAULT_Y_MIN = 25;
+// Totals are whole numbers, so each zone starts half a point below its band.
+const COLOR_ZONES = Object.entries(BAND_MINIMUMS).map(([band, minimum]) => ({minY: minimum - 0.5, color: BAND_COLORS[band]}));
 
 export function HistoryCard({history, evaluation, isToday, selectedIndex, onSelect}) {
   const {t} = useTranslation('today');
@@ -23,7 +27,6 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
 
   const dayLabel = isToday ? t('tabs.Today') : formatDate(evaluation.date, 'medium');
   const total = evaluation.score?.total;
-  const dateLabels = [days[0], days[days.length / 2]].map(({date}) => formatDate(date, 'short'));
 
   return (
     <HeroCard>
@@ -42,8 +45,9 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
           {...series}
           label={t('detail.chartLabel')}
           yTicks={Y_TICKS}
-          xLabels={[...dateLabels, t('tabs.Today')]}
-          color="positive"
+          xLabels={listDateLabels(days[0].date, days.at(-1).date)}
+          color={BAND_COLORS.back_off}
+colorZones={COLOR_ZONES}
           selectedIndex={selectedIndex}
           selectedText={`${dayLabel}: ${total ?? t('detail.noScore')}`}
           onSelect={onSelect}

@@ -1,81 +1,52 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {CardList} from '../../components/Card';
 import {CheckInSheet} from '../../components/readiness/CheckInSheet';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {Text} from '../../components/Text';
-import {
-  useCurrentSlot,
-  useScoreHistory,
-  useSlotEvaluation,
-} from '../../data/hooks/readiness/useScores';
-import {useToday} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
-import {SUB_SCORE_NAMES} from '../../domain/readiness/score';
-import {SLOTS} from '../../domain/readiness/slots';
 import {useCheckInSheet} from '../hooks/useCheckInSheet';
-import {DaySelector} from './DaySelector';
-import {HistoryCard} from './HistoryCard';
-import {ImprovementCard} from './ImprovementCard';
-import {InputRow} from './InputRow';
+import {BodyView} from './BodyView';
+import {LoadView} from './LoadView';
+import {ScoreView} from './ScoreView';
 
-export function ScoreDetailScreen({navigation}) {
+const VIEW_NAMES = ['score', 'load', 'body'];
+const DAY_COUNTS = [30, 90, 365];
+
+/** The route param `view` is 'score', 'load' or 'body'. */
+export function ScoreDetailScreen({navigation, route}) {
   const {t} = useTranslation('today');
-  const today = useToday();
-  const currentSlot = useCurrentSlot();
-  const [slot, setSlot] = useState(currentSlot);
-  const history = useScoreHistory(slot);
-  const [selectedIndex, setSelectedIndex] = useState(history.days.length - 1);
-  const {date} = history.days[selectedIndex];
-  const evaluation = useSlotEvaluation(date, slot);
-  const {openCheckIn, sheetProps} = useCheckInSheet();
+  const [viewName, setViewName] = useState(route.params?.view ?? 'score');
+  const [dayCount, setDayCount] = useState(DAY_COUNTS[0]);
   const refreshData = useRefresh();
+  const {openCheckIn, sheetProps} = useCheckInSheet();
 
-  const {score, isCheckedIn} = evaluation;
-  const isToday = date === today;
-  const isSlotPending = isToday && slot === 'evening' && currentSlot === 'morning';
-  const selection = {evaluation, selectedIndex, onSelect: setSelectedIndex};
-
+  const rangeSelector = (
+    <SegmentedControl
+      label={t('trends.range')}
+      options={DAY_COUNTS.map(value => ({value, label: t(`trends.ranges.${value}`)}))}
+      value={dayCount}
+      onChange={setDayCount}
+    />
+  );
   return (
     <>
       <Screen
-        header={<StackHeader title={t('detail.title')} onBack={navigation.goBack} />}
+        header={<StackHeader title={t('trends.title')} onBack={navigation.goBack} />}
         onRefresh={refreshData}>
-        <HistoryCard history={history} isToday={isToday} {...selection} />
         <SegmentedControl
-          label={t('detail.slot')}
-          options={SLOTS.map(value => ({value, label: t(`slots.${value}`)}))}
-          value={slot}
-          onChange={setSlot}
+          label={t('trends.title')}
+          options={VIEW_NAMES.map(value => ({value, label: t(`trends.views.${value}`)}))}
+          value={viewName}
+          onChange={setViewName}
         />
-        <CardList>
-          <DaySelector dayCount={history.days.length} {...selection} />
-          {score ? (
-            SUB_SCORE_NAMES.map(name => (
-              <InputRow key={name} name={name} evaluation={evaluation} isToday={isToday} />
-            ))
-          ) : (
-            <Text color="secondaryText">
-              {t(isSlotPending ? 'detail.eveningPending' : 'detail.gap')}
-            </Text>
-          )}
-        </CardList>
-        {score ? <ImprovementCard evaluation={evaluation} isToday={isToday} /> : null}
-        {score?.isPartial ? (
-          <Text variant="caption" color="secondaryText" align="center">
-            {t('detail.partialNote')}
-          </Text>
+        {viewName === 'score' ? <ScoreView onCheckIn={openCheckIn} /> : null}
+        {viewName === 'load' ? (
+          <LoadView dayCount={dayCount} rangeSelector={rangeSelector} />
         ) : null}
-        {isSlotPending ? null : (
-          <Button
-            variant={isCheckedIn ? 'secondary' : 'primary'}
-            label={t(isCheckedIn ? 'checkIn.edit' : 'checkIn.add')}
-            onPress={() => openCheckIn({date, slot})}
-          />
-        )}
+        {viewName === 'body' ? (
+          <BodyView dayCount={dayCount} rangeSelector={rangeSelector} />
+        ) : null}
       </Screen>
       {sheetProps ? <CheckInSheet {...sheetProps} /> : null}
     </>

@@ -29,7 +29,11 @@ test('each input is shown with its source', () => {
 });
 
 test('the change that adds most points is named', () => {
-  expect(screen.getByText('Another 800 ml of water would have added 4 points.')).toBeOnTheScreen();
+  expect(screen.getByText('Another 500 ml of water would have added 2 points.')).toBeOnTheScreen();
+});
+
+test('a large shortfall asks whether the log is complete', () => {
+  expect(screen.getByText('Is all your water logged?')).toBeOnTheScreen();
 });
 
 test('a past day without a check-in has no score', async () => {

@@ -1,22 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import Feather from 'lucide-react-native/icons/feather';
-import Moon from 'lucide-react-native/icons/moon';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Column, Row} from '../../components/Stack';
-import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WORKOUT_COLORS, WORKOUT_ICONS} from '../../components/training/workoutAppearance';
-import {useLighterWorkoutReason, useUpdateWorkout} from '../../data/hooks/training/useWorkout';
+import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/training/workouts';
 import {formatDuration, joinDetails} from '../../i18n/format';
-import {SPACING} from '../../theme';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
-/** Today's workout with Start and, on a day to back off, the lighter version or rest. */
+/** Today's workout with Start and, once it is changed or skipped, the way back. */
 export function CurrentWorkout({workout}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
@@ -47,25 +42,22 @@ export function CurrentWorkout({workout}) {
           />
         ) : null}
       </Row>
-      {status === 'done' ? null : <LoadChoice workout={workout} />}
+      {status === 'done' ? null : <RestoreButton workout={workout} />}
     </>
   );
 }
 
-function LoadChoice({workout}) {
+function RestoreButton({workout}) {
   const {t} = useTranslation('training');
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
   const updateWorkout = useUpdateWorkout(workout.id);
-  const reason = useLighterWorkoutReason();
 
-  const renderButton = (labelKey, fields, icon) => (
+  const renderButton = (labelKey, fields) => (
     <Button
       isCompact
       variant="secondary"
-      icon={icon}
       label={t(labelKey)}
-      style={styles.choice}
       onPress={requireEntitlement(() => updateWorkout.mutate(fields, {onError: toast.showError}))}
     />
   );
@@ -73,25 +65,8 @@ function LoadChoice({workout}) {
   if (workout.status === 'skipped') {
     return renderButton('workout.reopen.skipped', {status: 'planned'});
   }
-  if (workout.isLighter) {
-    return renderButton('card.restoreFull', {isLighter: false});
+  if (workout.isReplaced) {
+    return renderButton('today:adjustments.restore', {isReplaced: false});
   }
-  return reason ? (
-    <Column gap="sm" style={styles.offer}>
-      <Text variant="label" color="danger">
-        {t(`card.reason.${reason}`)}
-      </Text>
-      <Row isWrapping>
-        {renderButton('card.chooseLighter', {isLighter: true}, Feather)}
-        {workout.status === 'planned'
-          ? renderButton('card.chooseRest', {status: 'skipped'}, Moon)
-          : null}
-      </Row>
-    </Column>
-  ) : null;
+  return workout.isLighter ? renderButton('today:adjustments.restore', {isLighter: false}) : null;
 }
-
-const styles = StyleSheet.create({
-  offer: {marginTop: SPACING.xs},
-  choice: {flexGrow: 1, paddingHorizontal: SPACING.sm},
-});

@@ -1,17 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {listMealAmounts} from '../../components/fuel/fuelText';
 import {ListRow} from '../../components/ListRow';
 import {RIDE_TYPE_ICONS} from '../../components/rides/rideAppearance';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useEvent} from '../../data/hooks/events/useEventRecords';
 import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {useNextRide} from '../../data/hooks/rides/useRideRecords';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {formatDuration, formatValue, joinDetails} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 
 export function NextRideCard() {
   const ride = useNextRide();
@@ -48,15 +50,16 @@ function NoRidePlanned() {
 }
 
 function PlannedRide({ride}) {
-  const {t} = useTranslation('rides');
+  const {t} = useTranslation('today');
   const navigation = useNavigation();
   const today = useToday();
-  const {largeVolume} = useUnits();
+  const units = useUnits();
   const {plan, isLocked} = useHydrationPlan(ride);
+  const event = useEvent(ride.eventId);
 
-  const detail = plan
-    ? t('next.pack', {volume: formatValue(plan.fluidMl, largeVolume), unit: largeVolume.symbol})
-    : formatDuration(ride.plannedMin);
+  const schedule = joinDetails(formatRideStart(ride, today), formatDuration(ride.plannedMin));
+  const amounts = plan ? listMealAmounts(plan, units) : [];
+  const packText = amounts.length > 0 && t('nextRide.pack', {amounts: joinDetails(...amounts)});
 
   return (
     <>
@@ -66,9 +69,13 @@ function PlannedRide({ride}) {
       <ListRow
         icon={RIDE_TYPE_ICONS[ride.type]}
         color="ride"
-        title={getRideTitle(ride)}
-        subtitle={joinDetails(formatRideStart(ride, today), detail)}
-        onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
+        title={joinDetails(event && getRideTitle(event), getRideTitle(ride))}
+        subtitle={packText ? `${schedule}\n${packText}` : schedule}
+        onPress={() =>
+          event
+            ? navigation.navigate('Event', {eventId: event.id})
+            : navigation.navigate('PreRide', {rideId: ride.id})
+        }
       />
     </>
   );

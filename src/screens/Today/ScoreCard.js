@@ -5,24 +5,24 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '../../components/Button';
 import {HeroCard} from '../../components/HeroCard';
 import {Icon} from '../../components/Icon';
-import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {SPACING} from '../../theme';
+import {formatAdviceSentence, getHeadlineColor} from './adviceText';
 import {ScoreRing} from './ScoreRing';
 import {SubScoreBars} from './SubScoreBars';
 
 const SLOT_ICONS = {morning: Sunrise, evening: Sunset};
 const MIN_SUMMARY_WIDTH = 120;
 
-export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
+export function ScoreCard({evaluation, advice, onOpenDetail, onCheckIn}) {
   const {t} = useTranslation('today');
   const {isEntitled} = useEntitlement();
   const {fontScale} = useWindowDimensions();
-  const {slot, score, adviceTopic, easeOffReason, isCheckedIn} = evaluation;
+  const {slot, score, isCheckedIn} = evaluation;
   const isCompact = useIsCompactWindow();
 
   return (
@@ -43,22 +43,26 @@ export function ScoreCard({evaluation, onOpenDetail, onCheckIn}) {
               {t(`score.${slot}`)}
             </Text>
           </Row>
-          {score ? (
+          {advice.headline ? (
             <>
-              <Text variant={isCompact ? 'heading' : 'numeral'} color={BAND_COLORS[score.band]}>
-                {t(`bands.${score.band}`)}
-              </Text>
               <Text
-                color={easeOffReason && score.band === 'push' ? 'warning' : 'text'}
-                style={styles.advice}>
-                {t(`advice.${adviceTopic}`, {context: slot === 'evening' ? slot : score.band})}
+                role="heading"
+                variant={isCompact ? 'heading' : 'numeral'}
+                color={getHeadlineColor(advice)}>
+                {t(`headlines.${advice.headline}`)}
               </Text>
+              <Text style={styles.advice}>{formatAdviceSentence(advice, slot)}</Text>
             </>
           ) : (
             <Text variant={isCompact ? 'rowTitle' : 'heading'}>
               {t(isEntitled ? 'score.empty' : 'score.locked')}
             </Text>
           )}
+          {advice.headline && !score ? (
+            <Text variant="caption" color="secondaryText">
+              {t('score.empty')}
+            </Text>
+          ) : null}
           {score?.isPartial ? (
             <Row style={styles.tag}>
               <StatusChip label={t('score.partial')} />

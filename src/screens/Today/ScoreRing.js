@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {BAND_COLORS} from '../../components/readiness/bandColors';
+import {getBandName} from '../../components/readiness/bandText';
 import {RingChart} from '../../components/RingChart';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -11,13 +12,14 @@ import {MISSING_VALUE_TEXT} from '../../i18n/format';
 export function ScoreRing({score, isLocked, isCompact, onPress}) {
   const {t} = useTranslation('today');
   const label = score
-    ? t('score.ringLabel', {total: score.total, band: t(`bands.${score.band}`)})
+    ? t('score.ringLabel', {total: score.total, band: getBandName(score.band)})
     : t('score.emptyRingLabel');
+  const bandColor = BAND_COLORS[score?.band];
   return (
     <Touchable aria-label={label} accessibilityHint={t('score.ringHint')} onPress={onPress}>
       <RingChart
         progress={(score?.total ?? 0) / 100}
-        color={BAND_COLORS[score?.band] ?? 'fill'}
+        color={bandColor ?? 'secondaryText'}
         size={isCompact ? 108 : 148}>
         {isLocked ? (
           <Icon icon={Lock} color="secondaryText" size={32} />
@@ -31,11 +33,11 @@ export function ScoreRing({score, isLocked, isCompact, onPress}) {
           </Text>
         )}
         <Text
-          variant="caption"
-          color={isLocked ? 'accentText' : 'secondaryText'}
+          variant={bandColor ? 'overline' : 'caption'}
+          color={bandColor ?? (isLocked ? 'accentText' : 'secondaryText')}
           maxFontSizeMultiplier={1.2}
           style={styles.caption}>
-          {t(isLocked ? 'score.history' : 'score.outOf')}
+          {bandColor ? getBandName(score.band) : t(isLocked ? 'score.history' : 'score.outOf')}
         </Text>
       </RingChart>
     </Touchable>

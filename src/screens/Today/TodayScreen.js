@@ -3,32 +3,43 @@ import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {CheckInSheet} from '../../components/readiness/CheckInSheet';
+import {ResultPrompt} from '../../components/rides/ResultPrompt';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
+import {Row} from '../../components/Stack';
+import {useAdvice} from '../../data/hooks/readiness/useAdvice';
 import {useCurrentSlot, useSlotEvaluation} from '../../data/hooks/readiness/useScores';
+import {useRideAwaitingResult} from '../../data/hooks/rides/useRideAwaitingResult';
 import {useToday} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
+import {useRiderProfile} from '../../data/hooks/useRiderProfile';
+import {getPressedReminderSlot} from '../../domain/account/reminders';
 import {formatDate} from '../../i18n/format';
 import {useCheckInSheet} from '../hooks/useCheckInSheet';
 import {CheckInCard} from './CheckInCard';
+import {LoadCard} from './LoadCard';
 import {NextRideCard} from './NextRideCard';
 import {RideNotices} from './RideNotices';
 import {ScoreCard} from './ScoreCard';
+import {StravaExpiryBanner} from './StravaExpiryBanner';
+import {TrainingCard} from './TrainingCard';
 import {WaterCard} from './WaterCard';
-import {WorkoutCard} from './WorkoutCard';
 
-/** The route param `isCheckInOpen` opens the check-in sheet once. */
+/** The route param `isCheckInOpen` opens the check-in of a pressed reminder once. */
 export function TodayScreen({navigation, route}) {
   const {t} = useTranslation('today');
   const today = useToday();
   const evaluation = useSlotEvaluation(today, useCurrentSlot());
+  const advice = useAdvice(evaluation);
+  const profile = useRiderProfile();
+  const rideAwaitingResult = useRideAwaitingResult();
   const {openCheckIn, sheetProps} = useCheckInSheet();
   const refreshData = useRefresh();
   const isCheckInRequested = route.params?.isCheckInOpen;
 
   const handleCheckInRequest = useEffectEvent(() => {
     navigation.setParams({isCheckInOpen: false});
-    openCheckIn();
+    openCheckIn(getPressedReminderSlot(profile, Date.now()));
   });
   useEffect(() => {
     if (isCheckInRequested) {
@@ -51,12 +62,18 @@ export function TodayScreen({navigation, route}) {
         <RideNotices />
         <ScoreCard
           evaluation={evaluation}
+          advice={advice}
           onOpenDetail={() => navigation.navigate('ScoreDetail')}
           onCheckIn={() => openCheckIn()}
         />
-        <WorkoutCard />
+        <TrainingCard recommendation={advice} />
+        <Row isWrapping gap="md" align="stretch">
+          <LoadCard />
+          <WaterCard date={today} />
+        </Row>
+        {rideAwaitingResult ? <ResultPrompt ride={rideAwaitingResult} today={today} /> : null}
+        <StravaExpiryBanner />
         <NextRideCard />
-        <WaterCard date={today} />
         {evaluation.isCheckedIn ? (
           <CheckInCard evaluation={evaluation} onEdit={() => openCheckIn()} />
         ) : null}

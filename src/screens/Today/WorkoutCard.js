@@ -11,20 +11,18 @@ import {Text} from '../../components/Text';
 import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
 import {SessionChips} from '../../components/training/SessionChips';
 import {getRestAdvice} from '../../components/training/trainingText';
-import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
 import {isRace} from '../../domain/training/trainingDays';
 import {CurrentWorkout} from './CurrentWorkout';
 
-export function WorkoutCard() {
+export function WorkoutCard({plan, currentDay, updateReason}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const {plan, currentDay, updateReason} = useTrainingPlan();
   const {session, workout, rides} = currentDay;
 
   const openTrainTab = () => navigation.navigate('Train');
 
   const describeDayWithoutWorkout = () => {
-    if (!plan) {
+    if (!plan && rides.length === 0) {
       const title = t(updateReason === 'ended' ? 'plan.endedTitle' : 'plan.emptyTitle');
       return {icon: Dumbbell, title, subtitle: t('card.emptyHint')};
     }

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useRecordMutation} from '../../data/hooks/useRecordMutation';
+import {useSaveCheckIn} from '../../data/hooks/readiness/useSaveCheckIn';
 import {useSnapshot} from '../../data/hooks/useRecords';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {toLocalDate} from '../../domain/dates';
-import {buildCheckInChanges, createCheckInDraft} from '../../domain/readiness/checkIns';
+import {createCheckInDraft} from '../../domain/readiness/checkIns';
 import {getCurrentSlot} from '../../domain/readiness/slots';
 import {useEntitlementGate} from './useEntitlementGate';
 
@@ -16,7 +16,7 @@ export function useCheckInSheet() {
   const profile = useRiderProfile();
   const units = useUnits();
   const requireEntitlement = useEntitlementGate();
-  const {mutate, reset, isPending, error} = useRecordMutation(buildCheckInChanges);
+  const {mutate, reset, isPending, error} = useSaveCheckIn();
   const [draft, setDraft] = useState(null);
 
   const openCheckIn = requireEntitlement(selection => {

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {getAdviceTopic, getEaseOffReason} from '../../../domain/readiness/advice';
 import {getScoreHistory} from '../../../domain/readiness/scoreHistory';
 import {isCheckInAnswered} from '../../../domain/readiness/scoreInputs';
 import {getCurrentSlot, getSlotId} from '../../../domain/readiness/slots';
@@ -15,8 +14,8 @@ export function useCurrentSlot() {
 }
 
 /**
- * Returns the evaluation of `date` and `slot` (see domain/readiness/slotScores.js) with `isCheckedIn` and
- * `adviceTopic`. Its score is the stored one, except in the current slot of an entitled rider.
+ * Returns the evaluation of `date` and `slot` (see domain/readiness/slotScores.js) with
+ * `isCheckedIn`. Its score is the stored one, except in the current slot of an entitled rider.
  */
 export function useSlotEvaluation(date, slot) {
   const snapshot = useSnapshot();
@@ -29,15 +28,12 @@ export function useSlotEvaluation(date, slot) {
     const id = getSlotId(date, slot);
     const {inputs, values, score: liveScore} = evaluateSlot({snapshot, date, slot, today});
     const score = isLive ? liveScore : (snapshot.getRecord('scores', id) ?? null);
-    const easeOffReason = getEaseOffReason({snapshot, date});
     return {
       date,
       slot,
       inputs,
       values,
       score,
-      easeOffReason,
-      adviceTopic: score && getAdviceTopic({score, inputs}, easeOffReason),
       isCheckedIn: isCheckInAnswered(snapshot.getRecord('checkIns', id)),
     };
   }, [snapshot, date, slot, today, isLive]);

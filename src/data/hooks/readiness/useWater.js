@@ -1,19 +1,31 @@
 import {v4 as createUuid} from 'uuid';
 import {toLocalDate} from '../../../domain/dates';
+import {sumPlannedFluidMl} from '../../../domain/fuel/ridePlan';
 import {
   calculateWaterTargetMl,
   findLatestDrink,
   getDayWater,
+  isDrinkSuperseded,
 } from '../../../domain/readiness/water';
 import {buildCreateChange, buildDeleteChange} from '../../../domain/records/recordChanges';
 import {useRecordMutation} from '../useRecordMutation';
 import {useRecords} from '../useRecords';
 import {useRiderProfile} from '../useRiderProfile';
 
+/** `goalMl` includes `rideFluidMl`, the planned fluid of that day's rides. */
 export function useDayWater(date) {
-  const waterMl = useRecords(snapshot => getDayWater(snapshot, date)?.value ?? 0);
-  const latestDrink = useRecords(snapshot => findLatestDrink(snapshot, date));
-  return {waterMl, latestDrink, targetMl: calculateWaterTargetMl(useRiderProfile().weightKg)};
+  const {weightKg} = useRiderProfile();
+  return useRecords(snapshot => {
+    const rideFluidMl = sumPlannedFluidMl({snapshot, date});
+    const latestDrink = findLatestDrink(snapshot, date);
+    return {
+      waterMl: getDayWater(snapshot, date)?.value ?? 0,
+      goalMl: calculateWaterTargetMl(weightKg) + rideFluidMl,
+      rideFluidMl,
+      latestDrink,
+      isLatestDrinkSuperseded: Boolean(latestDrink) && isDrinkSuperseded(snapshot, latestDrink),
+    };
+  });
 }
 
 /** A mutation that takes the drink's volume in ml. */

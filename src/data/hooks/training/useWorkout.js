@@ -16,7 +16,6 @@ import {
   buildWorkoutDoneChanges,
   buildWorkoutUpdateChanges,
 } from '../../../domain/training/workoutChanges';
-import {getLighterWorkoutReason} from '../../../domain/training/workouts';
 import {useAccount} from '../useAccount';
 import {useNow} from '../useClock';
 import {useRecordMutation} from '../useRecordMutation';
@@ -107,9 +106,3 @@ export const useRepeatWorkout = () => useWorkoutCreation(buildRepeatedWorkoutCha
 
 /** Takes `{fields}`, and a `workoutId` to correct that workout. */
 export const useLogTraining = () => useWorkoutCreation(buildLoggedTrainingChanges);
-
-export function useLighterWorkoutReason() {
-  const snapshot = useSnapshot();
-  const now = useNow();
-  return useMemo(() => getLighterWorkoutReason({snapshot, now}), [snapshot, now]);
-}

@@ -1,0 +1,6 @@
+export const LOAD_STATUS_COLORS = {
+  below: 'accentText',
+  usual: 'positive',
+  above: 'warning',
+  well_above: 'danger',
+};

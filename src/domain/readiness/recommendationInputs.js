@@ -1,0 +1,34 @@
+import {addDays} from '../dates';
+import {listActivities} from '../load/activityLoad';
+import {getLoadSummary} from '../load/loadSummary';
+import {getBodyTrend} from './bodyTrends';
+import {isIllOnDate} from './checkIns';
+import {findReading} from './scoreInputs';
+import {getSlotId} from './slots';
+
+/**
+ * Returns the argument of getRecommendation for `evaluation`, and `previousDayActivities` for the
+ * sentence. Only the day's own readings count, never a mean.
+ */
+export function gatherRecommendationInputs({snapshot, evaluation: {date, score, values}}) {
+  const getReading = name =>
+    findReading(snapshot.listOnDate('checkIns', date), name)?.value ?? null;
+  const morningBand = snapshot.getRecord('scores', getSlotId(date, 'morning'))?.band;
+  const {previousDayLoad, threeDayLoad, chronicWeeklyLoad} = getLoadSummary({snapshot, today: date});
+  const previousDate = addDays(date, -1);
+  return {
+    // Water and food can lift the evening score, but they do not undo a Back off morning.
+    band: morningBand === 'back_off' ? morningBand : (score?.band ?? null),
+    sleepHours: getReading('sleepHours'),
+    sleepQuality: getReading('sleepQuality'),
+    soreness: getReading('soreness'),
+    restingHr: getReading('restingHr'),
+    restingHrBaseline: values.restingHrBaseline,
+    isHrvLow: getBodyTrend({snapshot, metric: 'hrvMs', today: date}).status === 'below',
+    previousDayLoad,
+    threeDayLoad,
+    chronicWeeklyLoad,
+    isIll: isIllOnDate(snapshot, date),
+    previousDayActivities: listActivities(snapshot, previousDate, previousDate),
+  };
+}

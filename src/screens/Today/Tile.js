@@ -1,0 +1,20 @@
+import {useWindowDimensions} from 'react-native';
+import {Card} from '../../components/Card';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
+import {SPACING} from '../../theme';
+
+const MIN_TILE_WIDTH = 130;
+
+/** A card that shares a wrapping row with another, and takes a row of its own with large text. */
+export function Tile(props) {
+  const {fontScale} = useWindowDimensions();
+  const style = {
+    flexGrow: 1,
+    flexBasis: MIN_TILE_WIDTH * fontScale,
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: useIsCompactWindow() ? SPACING.md : SPACING.lg,
+  };
+  return <Card style={style} {...props} />;
+}

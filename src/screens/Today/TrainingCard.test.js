@@ -1,0 +1,86 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
+import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
+import {renderApp} from '../../../test/renderApp';
+import {buildRide} from '../../../test/rideRecords';
+import {expectSyncedRecord} from '../../../test/rideScreens';
+import {buildPlan, buildSession, REST_DAY} from '../../../test/trainingRecords';
+
+const EASY_READINGS = {sleepHours: 5};
+const REST_READINGS = {soreness: 5};
+
+function renderToday(readings, records = [buildSession(0)]) {
+  const checkIn = buildCheckIn('2027-06-15', 'morning', {...OPTIMAL_READINGS, ...readings});
+  return renderApp({records: [buildPlan(0), checkIn, ...records]});
+}
+
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-06-15T07:00'), advanceTimers: true}));
+afterEach(() => jest.useRealTimers());
+
+test('a Push day offers no change', async () => {
+  await renderToday();
+  await screen.findByRole('button', {name: 'Start'});
+  expect(screen.queryByText('Keep plan')).toBeNull();
+});
+
+describe('on an easy day', () => {
+  test('one tap lightens the workout', async () => {
+    const {api} = await renderToday(EASY_READINGS);
+    await pressButton('Lighten');
+    await expectSyncedRecord(api, 'sessions', {isLighter: true});
+  });
+
+  test('one tap replaces intervals with mobility', async () => {
+    await renderToday(EASY_READINGS, [buildSession(0, {kind: 'cardio', focus: 'intervals'})]);
+    await pressButton('Switch');
+    await screen.findByRole('button', {name: 'Start'});
+    expect(screen.getByText('Hips and forearms')).toBeOnTheScreen();
+  });
+
+  test.each(['Lighten', 'Just stretch'])('the planned workout returns after %s', async name => {
+    await renderToday(EASY_READINGS);
+    await pressButton(name);
+    await pressButton('Back to the planned workout');
+    expect(await screen.findByText(/^Planned: Full body/)).toBeOnTheScreen();
+  });
+
+  test('the rider can keep the planned workout', async () => {
+    await renderToday(EASY_READINGS);
+    await pressButton('Keep plan');
+    expect(await screen.findByRole('button', {name: 'Start'})).toBeOnTheScreen();
+  });
+
+  test('one tap shortens a training ride', async () => {
+    const {api} = await renderToday(EASY_READINGS, [buildRide(0)]);
+    await pressButton('Shorten');
+    await expectSyncedRecord(api, 'rides', {plannedMin: 60, intensity: 2});
+  });
+
+  test('Undo restores the shortened ride', async () => {
+    await renderToday(EASY_READINGS, [buildRide(0)]);
+    await pressButton('Shorten');
+    await pressButton('Undo');
+    expect(await screen.findByText('Planned: Quarry loop, 2 h')).toBeOnTheScreen();
+  });
+});
+
+describe('on a day to rest', () => {
+  test('one tap moves the workout to the next rest day', async () => {
+    await renderToday(REST_READINGS, [buildSession(0), buildSession(1, REST_DAY)]);
+    await pressButton('Move');
+    expect(await screen.findByText('Workout moved to Wednesday')).toBeOnTheScreen();
+    expect(screen.getByText('Rest day')).toBeOnTheScreen();
+  });
+
+  test('one tap skips a workout that no day can take', async () => {
+    await renderToday(REST_READINGS);
+    await pressButton('Skip');
+    expect(await screen.findByText('Skipped')).toBeOnTheScreen();
+  });
+
+  test('one tap cancels a training ride', async () => {
+    const {api} = await renderToday(REST_READINGS, [buildRide(0)]);
+    await pressButton('Cancel ride');
+    await expectSyncedRecord(api, 'rides', {status: 'cancelled'});
+  });
+});

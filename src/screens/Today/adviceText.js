@@ -1,0 +1,49 @@
+import {t} from 'i18next';
+import {sumValues} from '../../domain/statistics';
+import {formatDuration, formatNumber} from '../../i18n/format';
+
+const HEADLINE_COLORS = {
+  rest: 'danger',
+  back_off: 'danger',
+  no_start: 'danger',
+  extreme_heat: 'danger',
+  race_extreme_heat: 'danger',
+  easy: 'warning',
+  steady: 'warning',
+  heat: 'warning',
+  race_heat: 'warning',
+  push: 'positive',
+};
+
+export function getHeadlineColor({headline}) {
+  return HEADLINE_COLORS[headline] ?? 'text';
+}
+
+/** Returns the interpolation values of the translation `reasons.<reason>`. */
+function getReasonValues({level, reason, inputs}) {
+  switch (reason) {
+    case 'short_sleep':
+    case 'poor_sleep':
+      return {duration: formatDuration(inputs.sleepHours * 60)};
+    case 'resting_hr':
+      return {bpm: formatNumber(inputs.restingHr - inputs.restingHrBaseline)};
+    case 'previous_day_load': {
+      const activities = inputs.previousDayActivities;
+      return {
+        duration: formatDuration(sumValues(activities.map(activity => activity.durationMin))),
+        context: activities.every(activity => activity.ride) ? 'ride' : '',
+      };
+    }
+    default:
+      return {context: level};
+  }
+}
+
+/** Returns the one sentence that gives the reason for `advice`. */
+export function formatAdviceSentence(advice, slot) {
+  if (advice.topic) {
+    return t(`today:advice.${advice.topic}`, {context: slot === 'evening' ? slot : advice.level});
+  }
+  const reason = t(`today:reasons.${advice.reason}`, getReasonValues(advice));
+  return t(`today:reasonActions.${advice.action}`, {reason});
+}
