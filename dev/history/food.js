@@ -31,6 +31,10 @@ const MENUS = {
   snack: [{trailMix: 70}, {chocolateMilk: 500}, {apple: 182, peanutButter: 32}],
 };
 const RIDE_DAY_SNACKS = {sportsDrink: 1000, energyBar: 68, chocolateMilk: 500};
+const PRODUCT_RECORDS = [
+  {kind: 'gel', name: 'Cola gel', carbsG: 23, sodiumMg: 60},
+  {kind: 'bar', name: 'Flapjack', carbsG: 34, proteinG: 3, fatG: 7, sodiumMg: 80},
+].map(fields => ({collection: 'fuelProducts', id: `sample-${fields.kind}`, fields}));
 const TODAY_MEALS = ['breakfast', 'lunch'];
 const FAVORITE_FOODS = [SAMPLE_FOODS.banana, SAMPLE_FOODS.energyBar];
 
@@ -75,5 +79,5 @@ export function createFoodHistory({today, dayCount, random}) {
   const savedFoods = [...lastUseByFood].map(([food, lastUse]) =>
     buildSavedFoodChange(food, {...lastUse, isFavorite: FAVORITE_FOODS.includes(food)}),
   );
-  return [...entries, ...savedFoods].map(convertToRecord);
+  return [...entries, ...savedFoods, ...PRODUCT_RECORDS].map(convertToRecord);
 }

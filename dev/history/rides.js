@@ -14,10 +14,6 @@ const NOTES = [
   'Arm pump on the last climb. Try softer grips.',
   'Two clicks less rebound felt good.',
 ];
-const PRODUCT_RECORDS = [
-  {kind: 'gel', name: 'Cola gel', carbsG: 23, sodiumMg: 60},
-  {kind: 'bar', name: 'Flapjack', carbsG: 34, proteinG: 3, fatG: 7, sodiumMg: 80},
-].map(fields => ({collection: 'fuelProducts', id: `sample-${fields.kind}`, fields}));
 
 function createRideRecord(date, time, fields) {
   return {
@@ -92,7 +88,6 @@ function createPastRides({today, dayCount, random}) {
 
 export function createRideHistory({today, dayCount, random}) {
   return [
-    ...PRODUCT_RECORDS,
     ...createPastRides({today, dayCount, random}),
     createRideRecord(addDays(today, 2), '17:30', {
       type: 'training',
