@@ -10,7 +10,7 @@ from roost.context import AppContext
 from roost.core.scheduling import release_request_permits
 from roost.groups.models import Group, GroupMember
 
-BATCH_MESSAGE_COUNT = 2000
+BATCH_MESSAGE_COUNT = 1000
 UTC_TIME_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 
 # An `OwnMessageResponse`. PostgreSQL serializes it, which keeps that work off the event loop.
