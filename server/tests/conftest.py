@@ -29,6 +29,7 @@ from tests.support.language_model import FakeScriptedModel, grant_consent
 from tests.support.processes import ServerProcess, wait_until
 from tests.support.proxy import create_redis_proxy
 from tests.support.riders import Rider
+from tests.support.smtp import serve_fake_smtp
 from tests.support.strava import serve_fake_strava
 
 # No result may depend on the machine's load or on a random seed.
@@ -161,6 +162,12 @@ async def redis_server(tmp_path):
 async def redis_proxy(redis_server):
     async with create_redis_proxy(redis_server.url) as proxy:
         yield proxy
+
+
+@pytest.fixture
+def smtp_server():
+    with serve_fake_smtp() as handler:
+        yield handler
 
 
 @pytest.fixture
