@@ -80,3 +80,24 @@ test('a pack logged on two offline phones counts once', async ({page, browser}) 
   expect(await fetchServerRecords(rider, 'foodEntries')).toMatchObject([{carbsG: 150}]);
   await secondPage.close();
 });
+
+test('a pack answered with None can be logged after all', async ({page}) => {
+  const rider = await openRideTab(page, {
+    records: [buildRide(-1, {...LONG_RIDE, status: 'completed'})],
+  });
+  await pressButton(page, /^Quarry loop/);
+  await chooseOption(page, 'None');
+  await expect
+    .poll(() => fetchServerRecords(rider, 'rides'))
+    .toMatchObject([{pack: {fluidMl: 4000}}]);
+  await chooseOption(page, 'Most');
+
+  await expect.poll(() => fetchServerRecords(rider, 'drinks')).toMatchObject([{volumeMl: 3000}]);
+});
+
+test("Today's water goal adds the planned fluid of the day's ride", async ({page}) => {
+  await openRideTab(page, {records: [buildRide(0)]});
+  await openTab(page, 'Today');
+
+  await expect(page.getByText(/4,880\sml/)).toBeVisible();
+});

@@ -28,3 +28,7 @@ export async function doubleTapButton(name) {
   const button = await screen.findByRole('button', {name, disabled: false});
   await act(async () => createTapEvents().forEach(event => fireEvent.press(button, event)));
 }
+
+export async function setSwitch(name, value) {
+  await fireEventAsync(await screen.findByRole('switch', {name}), 'valueChange', value);
+}

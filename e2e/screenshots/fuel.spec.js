@@ -120,3 +120,14 @@ test('after the ride', async ({page}) => {
   await pressButton(page, 'Enter exact amounts');
   await captureScreen(page, 'fuel-intake');
 });
+
+test('fuelling up', async ({page}) => {
+  const race = buildRide(1, {...LONG_RIDE, name: 'Granite Scramble', type: 'race', intensity: 4});
+  await openRideTab(page, {records: [race]});
+  await openTab(page, 'Food');
+  await captureScreen(page, 'fuel-carb-load-offer');
+  await page.getByRole('switch', {name: 'Fuel up for Granite Scramble'}).click();
+  await captureScreen(page, 'fuel-carb-load');
+  await pressButton(page, /Why this target/);
+  await captureScreen(page, 'fuel-carb-load-target');
+});

@@ -87,14 +87,18 @@ function listAffectedRanges({collection, id}, snapshots, today) {
   if (derivedDayCount === undefined) {
     return [];
   }
+  // A future record affects today, because a race can raise the target of an earlier day.
+  const limitToToday = date => (date < today ? date : today);
   return snapshots
     .map(snapshot => snapshot.getRecord(collection, id))
-    .filter(record => record && getRecordDate(collection, record) <= today)
+    .filter(record => record && getRecordDate(collection, record))
     .map(record => {
       const date = getRecordDate(collection, record);
       const startDate = affectsPreviousDay ? addDays(date, -1) : date;
-      const lastDate = addDays(date, derivedDayCount);
-      return {startDate, endDate: lastDate < today ? lastDate : today};
+      return {
+        startDate: limitToToday(startDate),
+        endDate: limitToToday(addDays(date, derivedDayCount)),
+      };
     });
 }
 

@@ -1,3 +1,9 @@
+import {
+  addCarbLoad,
+  calculateCarbLoadKcal,
+  findCarbLoadDate,
+  findCarbLoadRace,
+} from '../fuel/carbLoading';
 import {getProfile} from '../profile';
 import {hasNewerFormula} from '../records/formulaVersion';
 import {getRecordFields} from '../records/recordFields';
@@ -36,15 +42,7 @@ function getPastTerms({snapshot, profile, target}) {
   return terms;
 }
 
-/**
- * Returns the Targets fields of `date`. A day before `today` keeps the profile terms that it ended
- * with, so only its rides can change it. Today and later days follow the current profile.
- */
-export function getTargetFields({snapshot, date, today}) {
-  const target = snapshot.getRecord('targets', date);
-  if (hasNewerFormula(target)) {
-    return getRecordFields(target);
-  }
+function getTargetsBeforeCarbLoad({snapshot, date, today, target}) {
   const profile = getProfile(snapshot);
   const rides = snapshot.listOnDate('rides', date);
   const pastTarget = date < today ? target : undefined;
@@ -59,6 +57,53 @@ export function getTargetFields({snapshot, date, today}) {
   }
   const adjustmentKcal = getAdjustmentKcal({snapshot, profile, date});
   return {date, ...calculateTargets({profile: {...profile, weightKg}, rides, adjustmentKcal})};
+}
+
+/** Returns the energy that `date` gains as a loading day. A past day keeps its stored amount. */
+function getLoadedKcal({snapshot, date, today}) {
+  const target = snapshot.getRecord('targets', date);
+  if (target && date < today) {
+    return Math.max(0, target.carbLoadKcal ?? 0);
+  }
+  const race = findCarbLoadRace(snapshot, date);
+  return race?.isCarbLoading
+    ? calculateCarbLoadKcal(getTargetsBeforeCarbLoad({snapshot, date, today}), race)
+    : 0;
+}
+
+/**
+ * Returns the Targets fields of `date`. A day before `today` keeps the profile terms that it ended
+ * with, so only its rides can change it. Today and later days follow the current profile.
+ */
+export function getTargetFields({snapshot, date, today}) {
+  const target = snapshot.getRecord('targets', date);
+  if (hasNewerFormula(target)) {
+    return getRecordFields(target);
+  }
+  const fields = getTargetsBeforeCarbLoad({snapshot, date, today, target});
+  const loadingDate = findCarbLoadDate(snapshot, date);
+  // A race that was cut short or cancelled never takes its day below a rest day's target.
+  const offsetKcal = loadingDate
+    ? Math.min(getLoadedKcal({snapshot, date: loadingDate, today}), fields.rideKcal ?? 0)
+    : 0;
+  return addCarbLoad(fields, getLoadedKcal({snapshot, date, today}) - offsetKcal);
+}
+
+/**
+ * Returns `{race, event, carbsG, extraKcal}` if `today` is the loading day of a race, whether or not
+ * the rider has accepted, and otherwise null.
+ */
+export function getCarbLoadOffer({snapshot, today}) {
+  const race = findCarbLoadRace(snapshot, today);
+  if (!race) {
+    return null;
+  }
+  const targets = getTargetsBeforeCarbLoad({snapshot, date: today, today});
+  const extraKcal = calculateCarbLoadKcal(targets, race);
+  const event = snapshot.getRecord('events', race.eventId);
+  return extraKcal > 0
+    ? {race, event, carbsG: addCarbLoad(targets, extraKcal).carbsG, extraKcal}
+    : null;
 }
 
 /** Returns the Targets fields of `date` and their `breakdown` (see getTargetBreakdown). */

@@ -3,6 +3,8 @@ import {roundToDecimals} from '../units';
 
 export const MACRO_NAMES = ['proteinG', 'carbsG', 'fatG'];
 
+export const KCAL_PER_G = {proteinG: 4, carbsG: 4, fatG: 9};
+
 export const PER_100G_FIELDS = {
   kcal: 'kcalPer100g',
   proteinG: 'proteinPer100g',

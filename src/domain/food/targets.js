@@ -1,5 +1,6 @@
 import {getRideDurationMin, isRideCounted} from '../rides/rides';
 import {sumValues} from '../statistics';
+import {KCAL_PER_G} from './nutrients';
 
 const ACTIVITY_FACTOR = 1.4;
 const SEX_OFFSET_KCAL = {male: 5, female: -161};
@@ -12,7 +13,6 @@ const MIN_TARGET_KCAL = 1200;
 export const ADULT_AGE = 18;
 const PROTEIN_G_PER_KG = 1.8;
 const FAT_ENERGY_FRACTION = 0.25;
-const KCAL_PER_G = {protein: 4, carbs: 4, fat: 9};
 
 /** The Mifflin–St Jeor equation, rounded to 0.01 kcal. */
 function calculateRestingKcal({weightKg, heightCm, age, sex}) {
@@ -21,7 +21,7 @@ function calculateRestingKcal({weightKg, heightCm, age, sex}) {
   return Math.round(restingKcal * 100) / 100;
 }
 
-function calculateRideKcal(ride) {
+export function calculateRideKcal(ride) {
   return (getRideDurationMin(ride) * RIDE_KCAL_PER_MIN * ride.intensity) / REFERENCE_INTENSITY;
 }
 
@@ -38,12 +38,12 @@ export function calculateTargetsFromTerms(
   const kcal = Math.max(Math.round(unboundedKcal), Math.ceil(restingKcal), MIN_TARGET_KCAL);
   const proteinG = PROTEIN_G_PER_KG * weightKg;
   const fatKcal = kcal * FAT_ENERGY_FRACTION;
-  const carbsKcal = Math.max(0, kcal - fatKcal - proteinG * KCAL_PER_G.protein);
+  const carbsKcal = Math.max(0, kcal - fatKcal - proteinG * KCAL_PER_G.proteinG);
   return {
     kcal,
     proteinG: Math.round(proteinG),
-    carbsG: Math.round(carbsKcal / KCAL_PER_G.carbs),
-    fatG: Math.round(fatKcal / KCAL_PER_G.fat),
+    carbsG: Math.round(carbsKcal / KCAL_PER_G.carbsG),
+    fatG: Math.round(fatKcal / KCAL_PER_G.fatG),
     weightKg,
     restingKcal,
     rideKcal: Math.round(rideKcal),
@@ -70,14 +70,21 @@ export function calculateTargets({profile, rides = [], adjustmentKcal = 0}) {
 }
 
 /**
- * Splits `targets.kcal` into integer terms that sum to it, or returns null for a record without
- * terms. `baseKcal` is the resting rate × 1.4; `minimumKcal` is what the lower bound added.
+ * Splits `kcal`, less `carbLoadKcal`, into integer terms that sum to it, or returns null for a record
+ * without terms. `baseKcal` is the resting rate × 1.4; `minimumKcal` is what the lower bound added.
  */
-export function getTargetBreakdown({kcal, restingKcal, rideKcal, goalKcal, adjustmentKcal}) {
+export function getTargetBreakdown({
+  kcal,
+  restingKcal,
+  rideKcal,
+  goalKcal,
+  adjustmentKcal,
+  carbLoadKcal,
+}) {
   if (restingKcal == null) {
     return null;
   }
-  const remainderKcal = kcal - rideKcal - goalKcal - adjustmentKcal;
+  const remainderKcal = kcal - rideKcal - goalKcal - adjustmentKcal - (carbLoadKcal ?? 0);
   const excessKcal = remainderKcal - Math.round(restingKcal * ACTIVITY_FACTOR);
   // An excess of 1 kcal is a rounding difference and belongs to the base term.
   const minimumKcal = excessKcal > 1 ? excessKcal : 0;

@@ -1,7 +1,7 @@
 // A ride's intake is one food entry and one drink. Their id is derived from the ride's, so logging
 // again, also on another phone, replaces them. An intake is `{fluidMl, carbsG, proteinG, fatG}`.
 import fieldBounds from '../fieldBounds.json';
-import {MACRO_NAMES, pickNutrients} from '../food/nutrients';
+import {KCAL_PER_G, MACRO_NAMES, pickNutrients} from '../food/nutrients';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {getRideDate, getRideDurationMin} from '../rides/rides';
 import {sumValues} from '../statistics';
@@ -10,8 +10,6 @@ import {sumItems} from './packList';
 export const PACK_SHARES = {all: 1, most: 0.75, half: 0.5, none: 0};
 
 export const INTAKE_BOUNDS = {fluidMl: fieldBounds.Drink.volumeMl, ...fieldBounds.FoodEntry};
-
-const KCAL_PER_G = {proteinG: 4, carbsG: 4, fatG: 9};
 
 const getIntakeId = ride => `pack:${ride.id}`;
 

@@ -29,7 +29,12 @@ const COLLECTIONS = {
   fuelProducts: {},
   plans: {dateField: 'weekStart', isDerived: true},
   profiles: {affectsProfile: true, internalFields: ['weightKg', 'bodyStartDate', 'goalStartDate']},
-  rides: {dateField: 'dateTime', derivedDayCount: 1, importedFields: ['stravaActivity']},
+  rides: {
+    dateField: 'dateTime',
+    derivedDayCount: 1,
+    importedFields: ['stravaActivity'],
+    internalFields: ['pack'],
+  },
   savedFoods: {
     dateField: 'date',
     internalFields: ['date', 'lastGrams', 'portions', 'dataset', 'source'],

@@ -14,6 +14,7 @@ import {MEALS} from '../../domain/food/meals';
 import {formatQuantity} from '../../i18n/format';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 import {AddFoodBar} from './AddFoodBar';
+import {CarbLoadCard} from './CarbLoadCard';
 import {DaySheet} from './DaySheet';
 import {DayStepper} from './DayStepper';
 import {EntrySheet} from './EntrySheet';
@@ -66,6 +67,7 @@ export function FoodScreen({navigation}) {
         footer={<AddFoodBar date={date} onOpen={openAddFood} />}
         onRefresh={refreshData}>
         <IntakeCard date={date} onExplain={() => setSheet({name: 'target'})} />
+        {pastDate ? null : <CarbLoadCard />}
         {MEALS.map(meal => (
           <MealCard
             key={meal}

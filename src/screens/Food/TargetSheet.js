@@ -4,6 +4,7 @@ import Motorbike from 'lucide-react-native/icons/motorbike';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
+import Wheat from 'lucide-react-native/icons/wheat';
 import {useTranslation} from 'react-i18next';
 import {getSignContext} from '../../components/food/foodText';
 import {NutrientStats} from '../../components/food/NutrientStats';
@@ -17,7 +18,7 @@ import {ADULT_AGE} from '../../domain/food/targets';
 import {formatDate, formatNumber, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
-function listTerms({breakdown, restingKcal}) {
+function listTerms({breakdown, restingKcal, carbLoadKcal}) {
   const {baseKcal, rideKcal, goalKcal, adjustmentKcal, minimumKcal} = breakdown;
   const roundedRestingKcal = Math.round(restingKcal);
   return [
@@ -26,8 +27,9 @@ function listTerms({breakdown, restingKcal}) {
     {name: 'rides', icon: Motorbike, color: 'ride', kcal: rideKcal},
     {name: 'goal', icon: Target, color: 'accentText', kcal: goalKcal},
     {name: 'trend', icon: Scale, color: 'positive', kcal: adjustmentKcal},
-    {name: 'minimum', icon: ShieldCheck, color: 'warning', kcal: minimumKcal},
-  ].filter(({name, kcal}) => name !== 'minimum' || kcal > 0);
+    minimumKcal && {name: 'minimum', icon: ShieldCheck, color: 'warning', kcal: minimumKcal},
+    carbLoadKcal && {name: 'carbLoad', icon: Wheat, color: 'nutrition', kcal: carbLoadKcal},
+  ].filter(Boolean);
 }
 
 export function TargetSheet({date, onClose}) {

@@ -1,6 +1,6 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildSavedFood, OAT_BAR, OAT_BAR_RESPONSE} from '../../../test/foodRecords';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {chooseOption, fillField, pressButton, setSwitch} from '../../../test/interactions';
 import {expectSyncedRecord, renderRidePlan} from '../../../test/rideScreens';
 
 const OWN_MIX = {
@@ -18,10 +18,6 @@ async function renderProducts(options, rideFields) {
 async function startProduct(source) {
   await pressButton('Add product');
   await pressButton(source);
-}
-
-async function setSwitch(name, value) {
-  await fireEventAsync(await screen.findByRole('switch', {name}), 'valueChange', value);
 }
 
 test('a product typed from its label goes into the pack list', async () => {

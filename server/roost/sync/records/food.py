@@ -32,6 +32,9 @@ class Targets(RecordSchema):
     ride_kcal: TargetComponentKcal | None = None
     goal_kcal: TargetComponentKcal | None = None
     adjustment_kcal: TargetComponentKcal | None = None
+    carb_load_kcal: TargetComponentKcal | None = Field(
+        default=None, description="Positive on the day before a race, and negative on its day."
+    )
     formula_version: FormulaVersion | None = None
 
 

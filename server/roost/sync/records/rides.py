@@ -36,6 +36,7 @@ class Ride(RaceResult):
         default=None, max_length=24, description="Minutes after the start."
     )
     pack: RidePack | None = None
+    is_carb_loading: bool | None = None
     weight_before_kg: WeightKg | None = None
     weight_after_kg: WeightKg | None = None
     fluid_drunk_ml: float | None = Field(default=None, ge=0, le=15_000)
