@@ -13,6 +13,7 @@ import {FormulaCards} from './FormulaCards';
 const SOURCE_URLS = {
   restingRate: 'https://doi.org/10.1093/ajcn/51.2.241',
   fluidLimit: 'https://stacks.cdc.gov/view/cdc/45851',
+  heatIndex: 'https://www.wpc.ncep.noaa.gov/html/heatindex_equation.shtml',
   magnesiumLimit: 'https://ods.od.nih.gov/factsheets/Magnesium-Consumer/',
 };
 

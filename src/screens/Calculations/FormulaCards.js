@@ -1,3 +1,4 @@
+import Backpack from 'lucide-react-native/icons/backpack';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -22,6 +23,7 @@ const TOPICS = [
   {name: 'load', icon: ChartColumn, color: 'ride'},
   {name: 'crampRisk', icon: Zap, color: 'warning'},
   {name: 'hydration', icon: Droplets, color: 'hydration'},
+  {name: 'fuel', icon: Backpack, color: 'accentText'},
   {name: 'targets', icon: Utensils, color: 'nutrition'},
   {name: 'training', icon: Dumbbell, color: 'accentText'},
   {name: 'races', icon: Trophy, color: 'sleep'},
