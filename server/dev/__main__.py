@@ -11,7 +11,7 @@ from dev.database import prepare_database
 from dev.food_seed import seed_foods
 from dev.settings import DevSettings
 from roost.auth.dependencies import SESSION_TOKEN_HEADER
-from roost.cli import KEEP_ALIVE_TIMEOUT_SECONDS
+from roost.cli import UVICORN_OPTIONS
 from roost.core.settings import load_settings
 
 LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
@@ -30,14 +30,7 @@ def run_dev_server() -> None:
         allow_headers=["*"],
         expose_headers=[SESSION_TOKEN_HEADER, "Retry-After"],
     )
-    uvicorn.run(
-        app,
-        host=settings.dev_host,
-        port=settings.port,
-        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
-        log_config=None,
-        access_log=False,
-    )
+    uvicorn.run(app, host=settings.dev_host, port=settings.port, **UVICORN_OPTIONS)
 
 
 if __name__ == "__main__":

@@ -1,6 +1,6 @@
 import asyncio
 import json
-from typing import Annotated
+from typing import Annotated, Any
 
 import typer
 import uvicorn
@@ -18,15 +18,19 @@ from roost.migrations.runner import upgrade_database
 from roost.providers.production import create_production_providers
 from roost.worker import run_worker_process
 
-# On a busy host, uvicorn's default of 5 seconds kills each process before it finishes importing.
-PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
-# Longer than the idle timeout of a proxy or client, which would otherwise send a request on a
-# connection that the server is closing.
-KEEP_ALIVE_TIMEOUT_SECONDS = 620
-# Requests still running this long after SIGTERM are cancelled, so the process exits within 30 s.
-SHUTDOWN_TIMEOUT_SECONDS = 20
-# Socket.IO's own limit, which it checks only after uvicorn has buffered the message.
-MAX_SOCKET_MESSAGE_BYTES = 1_000_000
+UVICORN_OPTIONS: dict[str, Any] = {
+    # On a busy host, the default of 5 seconds kills each process before it finishes importing.
+    "timeout_worker_healthcheck": 60,
+    # Longer than the idle timeout of a proxy or client, which would otherwise send a request on a
+    # connection that the server is closing.
+    "timeout_keep_alive": 620,
+    # Cancels the requests that outlast it, so that the process exits within 30 seconds of SIGTERM.
+    "timeout_graceful_shutdown": 20,
+    # Socket.IO's own limit in bytes, which it checks only after uvicorn has buffered the message.
+    "ws_max_size": 1_000_000,
+    "log_config": None,
+    "access_log": False,
+}
 
 MetricsHost = Annotated[str, typer.Option(help="The address of the metrics port. Keep it private.")]
 MetricsPort = Annotated[int | None, typer.Option(help="Serve Prometheus metrics on this port.")]
@@ -55,12 +59,7 @@ def serve_api(
             host=host,
             port=port,
             workers=workers,
-            timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
-            timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
-            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-            ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
-            log_config=None,
-            access_log=False,
+            **UVICORN_OPTIONS,
         )
 
 

@@ -11,6 +11,7 @@ from redis.asyncio.client import PubSub
 from redis.asyncio.connection import parse_url
 from socketio.async_pubsub_manager import AsyncPubSubManager
 
+from roost.core.logging import current_request_id
 from roost.core.redis_pool import SOCKET_TIMEOUT_SECONDS, RedisPool
 
 logger = logging.getLogger(__name__)
@@ -44,6 +45,8 @@ class RedisRelay(AsyncPubSubManager):  # type: ignore[misc]
                 await self._redis.publish(self.channel, json.dumps(data))
 
     async def _listen(self) -> AsyncIterator[bytes]:
+        # The first socket starts this task, which would log under its id.
+        current_request_id.set(None)
         while True:
             try:
                 async with self._redis.pubsub() as subscription:

@@ -1,4 +1,4 @@
-"""These tests wait for the production timeouts, so each takes 10 to 20 seconds."""
+"""These tests wait for the production timeouts, so most take 10 to 25 seconds."""
 
 import asyncio
 
@@ -9,6 +9,7 @@ from roost.core.database import Database, open_database
 from roost.health.monitor import monitor_dependencies
 from roost.sync.models import VersionCounter
 from tests.support.http import get_error
+from tests.support.processes import wait_until
 from tests.support.proxy import HANG_MARKER, create_database_proxy
 from tests.support.sync import create_drink_mutations
 
@@ -58,7 +59,7 @@ async def test_account_recovers_from_a_process_frozen_between_statements(rider):
 
 
 async def test_account_recovers_from_a_process_frozen_inside_a_batch(
-    rider, context, frozen_connection, database_proxy
+    rider, context, frozen_connection, caplog
 ):
     rows = [{"value": "x" * 1000}] * 500 + [{"value": HANG_MARKER}]
     batch_task = asyncio.create_task(frozen_connection.execute(text("SELECT md5(:value)"), rows))
@@ -66,6 +67,7 @@ async def test_account_recovers_from_a_process_frozen_inside_a_batch(
 
     try:
         assert set(await post_drink_until_saved(rider)) == {503, 200}
+        await wait_until(lambda: "Terminated 1 stalled" in caplog.text)
     finally:
         monitor_task.cancel()
         await asyncio.gather(batch_task, monitor_task, return_exceptions=True)
