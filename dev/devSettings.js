@@ -14,6 +14,7 @@ export const devSettings = createStore(
       notificationPermission: 'granted',
       storeEntitlement: null,
       session: null,
+      unrevokedTokens: [],
     }),
     {
       name: 'roost-dev-settings',

@@ -3,6 +3,7 @@ import {devSettings} from './devSettings';
 /** Adds the dev menu's offline switch to the real `connectivity`. */
 export function createFakeConnectivity(connectivity) {
   return {
+    ...connectivity,
     isOnline: () => connectivity.isOnline() && !devSettings.getState().isOffline,
     subscribe(listener) {
       const unsubscribeFromDevice = connectivity.subscribe(listener);
@@ -17,6 +18,14 @@ export function createFakeConnectivity(connectivity) {
       };
     },
   };
+}
+
+/** Makes `fetch` fail as it does without a network while the offline switch is on. */
+export function addOfflineSwitch(fetch) {
+  return request =>
+    devSettings.getState().isOffline
+      ? Promise.reject(new TypeError('Network request failed'))
+      : fetch(request);
 }
 
 /** Tells the dev server how its fake language model answers this request. */

@@ -1,3 +1,4 @@
+import {version} from '../app.json';
 import {Button} from '../src/components/Button';
 import {connectivity} from '../src/platform/connectivity';
 import {createPhotoFile} from '../src/platform/photoFile';
@@ -8,14 +9,14 @@ import {fakeHealth} from './fakeHealth';
 import {fakeIdentity} from './fakeIdentity';
 import {fakeLifecycle} from './fakeLifecycle';
 import {fakeLinks} from './fakeLinks';
-import {createFakeConnectivity, fetchWithModelMode} from './fakeNetwork';
+import {addOfflineSwitch, createFakeConnectivity, fetchWithModelMode} from './fakeNetwork';
 import {fakeNotifications} from './fakeNotifications';
 
 /** The stand-ins of every dev build, on a phone too. */
 export const fakeServices = {
   billing: fakeBilling,
   connectivity: createFakeConnectivity(connectivity),
-  fetch: fetchWithModelMode,
+  fetch: addOfflineSwitch(fetchWithModelMode),
   identity: fakeIdentity,
   lifecycle: fakeLifecycle,
 };
@@ -25,6 +26,8 @@ export const fakeNativeServices = {
   ...createFakeCameraServices(async () => createPhotoFile('file:///meal.jpg')),
   config: {
     apiUrl: 'http://localhost:8000',
+    appVersion: version,
+    storeUrl: 'https://store.example/roost',
     termsUrl: 'https://roost.example/terms',
     privacyUrl: 'https://roost.example/privacy',
     supportEmail: 'support@roost.example',
@@ -43,5 +46,7 @@ export const fakeNativeServices = {
     loadSession: async () => devSettings.getState().session,
     saveSession: async session => devSettings.setState({session}),
     clearSession: async () => devSettings.setState({session: null}),
+    loadUnrevokedTokens: async () => devSettings.getState().unrevokedTokens,
+    saveUnrevokedTokens: async unrevokedTokens => devSettings.setState({unrevokedTokens}),
   },
 };

@@ -12,13 +12,13 @@ export function createTestCredential(riderName) {
 export async function signInTestRider(apiUrl, name) {
   const services = {
     config: {apiUrl},
-    connectivity: {isOnline: () => true},
+    connectivity: {reportOnline() {}},
     fetch: request => fetch(request),
   };
   const session = await createApiClient(services).post('/auth/session', {
     body: createTestCredential(name),
   });
-  const api = createApiClient(services, {getToken: () => session.token, onError() {}});
+  const api = createApiClient(services, {getToken: () => session.token});
   return {name, session, api};
 }
 

@@ -70,6 +70,19 @@ test('sign-out erases the stored records', async ({page}) => {
   await expectErasedAccount(page, rider);
 });
 
+test('sign-out erases the stored records when its own request gets a 401', async ({page}) => {
+  const rider = await openStoredAccount(page);
+  await page.route('**/auth/session', async route => {
+    await rider.api.delete('/auth/session');
+    await route.continue();
+  });
+  const response = page.waitForResponse('**/auth/session');
+  await signOut(page);
+
+  expect((await response).status()).toBe(401);
+  await expectErasedAccount(page, rider);
+});
+
 test('sign-out revokes the token on the server', async ({page}) => {
   const rider = await openStoredAccount(page);
   await signOut(page);
@@ -90,6 +103,21 @@ test('sign-out warns of unsent changes and works offline', async ({page}) => {
   await pressButton(page, 'Erase them and sign out');
 
   await expectErasedAccount(page, rider);
+});
+
+test('a token signed out offline is revoked after a restart and reconnection', async ({page}) => {
+  const rider = await openStoredAccount(page);
+  await switchStandIns(page, {isOffline: true});
+  await signOut(page);
+  await expectErasedAccount(page, rider);
+  await page.reload();
+  await page.getByText('Continue with Apple').waitFor();
+
+  await switchStandIns(page, {isOffline: false});
+
+  await expect
+    .poll(() => rider.api.get('/entitlement').catch(error => error.code))
+    .toBe('unauthorized');
 });
 
 test('a lapsed rider deletes the account on the server and the phone', async ({page}) => {

@@ -4,7 +4,7 @@ import {exitWithMessage} from './lib/processes.mjs';
 
 const URL_SETTINGS = ['API_URL', 'TERMS_URL', 'PRIVACY_URL'];
 const REQUIRED_SETTINGS = {
-  ios: ['SUPPORT_EMAIL'],
+  ios: ['SUPPORT_EMAIL', 'APP_STORE_ID'],
   android: ['SUPPORT_EMAIL', 'GOOGLE_WEB_CLIENT_ID'],
 };
 const SIGNING_VARIABLES = {

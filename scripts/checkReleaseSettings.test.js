@@ -6,6 +6,7 @@ const SETTINGS = {
   PRIVACY_URL: 'https://roost.example/privacy',
   SUPPORT_EMAIL: 'support@roost.example',
   GOOGLE_WEB_CLIENT_ID: 'web-client-id',
+  APP_STORE_ID: '1234567890',
 };
 const SIGNING_ENVIRONMENT = {
   ROOST_KEYSTORE_PATH: '/keys/upload.keystore',

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import {devSettings} from '../dev/devSettings';
+import {addOfflineSwitch} from '../dev/fakeNetwork';
 import {fakeNativeServices, fakeServices} from '../dev/fakeServices';
 import {createProfileRecord} from '../dev/history/sampleProfile';
 import {App} from '../src/App';
@@ -38,7 +39,7 @@ export async function renderApp({
         ...fakeServices,
         createSocket: () => createFakeSocket(),
         DateTimeInput: FakeDateTimeInput,
-        fetch: api.fetch,
+        fetch: addOfflineSwitch(request => api.fetch(request)),
         ...services,
       }}
     />,

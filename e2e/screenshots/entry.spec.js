@@ -83,3 +83,13 @@ test('crash', async ({page}) => {
   await page.getByText('Share error report').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-crash-report');
 });
+
+test('update required', async ({page}) => {
+  await openApp(page, {rider: await createRider()});
+  await page.route(`${process.env.API_URL}/**`, route =>
+    route.fulfill({status: 426, json: {code: 'update_required', message: ''}}),
+  );
+  await pressButton(page, 'Add 500 ml of water');
+  await page.getByText('Time to update').waitFor();
+  await captureScreen(page, 'entry-update-required');
+});

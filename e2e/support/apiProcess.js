@@ -14,8 +14,8 @@ async function findFreePort() {
   return port;
 }
 
-/** A second dev server on the tests' database, which one test may kill and start again. */
-export async function createApiProcess({config}) {
+/** A second dev server that one test may kill and start again. `env` overrides its settings. */
+export async function createApiProcess({config}, env) {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   let child;
@@ -25,7 +25,7 @@ export async function createApiProcess({config}) {
     async start() {
       child = spawn('.venv/bin/python', ['-m', 'dev'], {
         cwd: SERVER_DIRECTORY,
-        env: {...process.env, ...config.webServer?.env, PORT: port},
+        env: {...process.env, ...config.webServer?.env, ...env, PORT: port},
         stdio: 'ignore',
       });
       exitPromise = once(child, 'exit');

@@ -8,12 +8,13 @@ export const TODAY = toLocalDate(Date.now());
 
 /** Creates an onboarded rider on the server. Returns `{name, session, api}`. */
 export async function createRider({
+  name = `e2e-${randomUUID()}`,
   profile,
   records = [],
   historyDayCount,
   entitlement = 'active',
 } = {}) {
-  const rider = await signInTestRider(process.env.API_URL, `e2e-${randomUUID()}`);
+  const rider = await signInTestRider(process.env.API_URL, name);
   const baseRecords = historyDayCount
     ? createHistory({today: TODAY, dayCount: historyDayCount, profile})
     : [createProfileRecord(profile)];

@@ -1,5 +1,5 @@
 import {useReminderScheduling} from '../data/hooks/account/useReminders';
-import {useImports} from '../data/hooks/connections/useConnections';
+import {useImports} from '../data/hooks/connections/useImports';
 import {useGroupEvents} from '../data/hooks/groups/useGroupEvents';
 import {useGroupRideReconciliation} from '../data/hooks/groups/useGroupRideReconciliation';
 import {useReadReceiptDelivery} from '../data/hooks/groups/useReadReceiptDelivery';

@@ -1,6 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useIsTrialOfferClosed} from '../data/hooks/account/useBilling';
+import {useIsUpdateRequired} from '../data/hooks/account/useIsUpdateRequired';
 import {useEntitlement, useHasBeenEntitled} from '../data/hooks/useEntitlement';
 import {useRiderProfile} from '../data/hooks/useRiderProfile';
 import {useSession} from '../data/hooks/useSession';
@@ -10,6 +11,7 @@ import {PaywallScreen} from '../screens/Paywall/PaywallScreen';
 import {RestoreScreen} from '../screens/Restore/RestoreScreen';
 import {LaunchScreen} from '../screens/SignIn/LaunchScreen';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
+import {UpdateScreen} from '../screens/Update/UpdateScreen';
 import {useTheme} from '../theme';
 import {MainNavigator} from './MainNavigator';
 
@@ -39,12 +41,20 @@ export function RootNavigator() {
 }
 
 function SignedInStages() {
+  const isUpdateRequired = useIsUpdateRequired();
   const hasRestoredRecords = useHasRestoredRecords();
   const profile = useRiderProfile();
   const {entitlement} = useEntitlement();
   const hasBeenEntitled = useHasBeenEntitled();
   const [isTrialOfferClosed, setIsTrialOfferClosed] = useIsTrialOfferClosed();
 
+  if (isUpdateRequired) {
+    return (
+      <SingleScreen name="Update">
+        <UpdateScreen />
+      </SingleScreen>
+    );
+  }
   if (!hasRestoredRecords || !entitlement) {
     return (
       <SingleScreen name="Restore">

@@ -7,4 +7,9 @@ NetInfo.configure({reachabilityShouldRun: () => false});
 const isOnlineStore = createStore(() => true);
 NetInfo.addEventListener(({isConnected}) => isOnlineStore.setState(isConnected !== false));
 
-export const connectivity = {isOnline: isOnlineStore.getState, subscribe: isOnlineStore.subscribe};
+export const connectivity = {
+  isOnline: isOnlineStore.getState,
+  subscribe: isOnlineStore.subscribe,
+  /** NetInfo can miss a reconnection that happens while the app is suspended. */
+  reportOnline: () => isOnlineStore.setState(true),
+};

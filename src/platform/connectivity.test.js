@@ -23,3 +23,11 @@ test('notifies a listener of a lost connection but not of a change of network', 
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('a response overrides a stale offline state', () => {
+  emitNetworkState({isConnected: false, type: 'none'});
+
+  connectivity.reportOnline();
+
+  expect(connectivity.isOnline()).toBe(true);
+});

@@ -37,3 +37,11 @@ test('a session that cannot be decrypted counts as signed out', async () => {
 
   expect(await tokenStorage.loadSession()).toBeNull();
 });
+
+test('an unrevoked token outlasts the session', async () => {
+  await tokenStorage.saveUnrevokedTokens(['session-token']);
+
+  await tokenStorage.clearSession();
+
+  expect(await tokenStorage.loadUnrevokedTokens()).toEqual(['session-token']);
+});

@@ -27,6 +27,16 @@ export function SessionProvider({services, children}) {
     );
   }, [services]);
 
+  useEffect(() => {
+    const {retryRevocations} = sessionStore.getState();
+    retryRevocations();
+    const unsubscribeFunctions = [
+      services.connectivity.subscribe(retryRevocations),
+      services.lifecycle.subscribeToForeground(retryRevocations),
+    ];
+    return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+  }, [services, sessionStore]);
+
   if (loadError) {
     throw loadError;
   }

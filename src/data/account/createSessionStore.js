@@ -1,11 +1,24 @@
 import {createStore} from 'zustand/vanilla';
 import {CodedError} from '../../domain/CodedError';
 import {createApiClient} from '../api/createApiClient';
+import {createTokenRevoker} from './createTokenRevoker';
 import {openAccount} from './openAccount';
+import {applySignInResponse, listStoredAccounts} from './storedAccounts';
+
+// The server's limit for `storedAccounts`.
+const MAX_STORED_ACCOUNT_COUNT = 20;
+
+async function requestSession(services, credential) {
+  const storedAccounts = (await listStoredAccounts())
+    .slice(0, MAX_STORED_ACCOUNT_COUNT)
+    .map(({userId, owner}) => ({userId, owner}));
+  return createApiClient(services).post('/auth/session', {body: {...credential, storedAccounts}});
+}
 
 /** The sign-in state. `account` is null while signed out. */
 export function createSessionStore(services) {
   const {identity, notifications, share, tokenStorage} = services;
+  const {revokeToken, retryRevocations} = createTokenRevoker(services);
 
   return createStore((set, get) => {
     let lastCleanup;
@@ -38,6 +51,7 @@ export function createSessionStore(services) {
       loadError: null,
       account: null,
       signOutError: null,
+      retryRevocations,
 
       async restoreSession() {
         try {
@@ -54,11 +68,11 @@ export function createSessionStore(services) {
       async signIn() {
         const credential = await identity.requestCredential();
         if (credential) {
-          const {userId, token} = await createApiClient(services).post('/auth/session', {
-            body: credential,
-          });
+          const response = await requestSession(services, credential);
           // The end of the previous session would otherwise clear this token or these records.
           await lastCleanup;
+          await applySignInResponse(response);
+          const {userId, token} = response;
           await tokenStorage.saveSession({userId, token});
           await startSession({userId, token});
         }
@@ -66,9 +80,10 @@ export function createSessionStore(services) {
 
       async signOut() {
         const {account} = get();
-        // Sign-out does not wait for the server. An unrevoked token is erased here, and expires.
-        account.revokeToken().catch(() => {});
-        await endSession(account, {shouldErase: true});
+        await Promise.all([
+          revokeToken(account.getToken()),
+          endSession(account, {shouldErase: true}),
+        ]);
       },
 
       async deleteAccount() {

@@ -1,6 +1,5 @@
-import {createFakeApi, fetchUntilAborted} from '../../../test/fakeApi';
-import {createFakeSocket} from '../../../test/fakeSocket';
-import {createSessionStore} from './createSessionStore';
+import {createErrorResponse, createFakeApi, fetchUntilAborted} from '../../../test/fakeApi';
+import {restoreSession} from '../../../test/sessionStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -12,25 +11,8 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
+const respondAsProxy = async () => new Response('<h1>Authorization Required</h1>', {status: 401});
 const rejectKeychainCall = () => Promise.reject(new Error('The Keychain is unavailable'));
-
-async function restoreSession({fetch = fetchUntilAborted, tokenStorage} = {}) {
-  const store = createSessionStore({
-    config: {apiUrl: 'http://localhost'},
-    connectivity: {isOnline: () => true},
-    createSocket: () => createFakeSocket(),
-    fetch,
-    notifications: {async cancelAll() {}},
-    share: {async deleteSharedFiles() {}},
-    tokenStorage: {
-      loadSession: async () => ({userId: 'user-1', token: 'token-1'}),
-      async clearSession() {},
-      ...tokenStorage,
-    },
-  });
-  await store.getState().restoreSession();
-  return {store, ...store.getState()};
-}
 
 test('sign-out does not wait for the server', async () => {
   const {store, signOut} = await restoreSession();
@@ -98,3 +80,31 @@ test('any response retries a sync that found the server unreachable', async () =
 
   expect(account.sync.state.getState().isSyncing).toBe(true);
 });
+
+test('a proxy’s 401 does not sign out', async () => {
+  const {store, account} = await restoreSession({fetch: respondAsProxy});
+
+  await account.sync.requestSync();
+
+  expect(store.getState().account).toBe(account);
+});
+
+test.each([
+  ['no response', () => Promise.reject(new TypeError('Network request failed')), 2],
+  ['a proxy’s 401', respondAsProxy, 2],
+  ['the server’s 401', async () => createErrorResponse(401, 'unauthorized'), 1],
+  ['a 204', async () => new Response(null, {status: 204}), 1],
+])(
+  'a revocation that got %s is retried only if it may have failed',
+  async (_, respond, requestCount) => {
+    const fetch = jest.fn(respond);
+    const {signOut, retryRevocations} = await restoreSession({fetch});
+    await signOut();
+    await jest.advanceTimersByTimeAsync(0);
+
+    await retryRevocations();
+
+    const headers = fetch.mock.calls.map(([request]) => request.headers.get('Authorization'));
+    expect(headers).toEqual(Array(requestCount).fill('Bearer token-1'));
+  },
+);

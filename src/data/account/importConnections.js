@@ -1,4 +1,3 @@
-import {buildStravaRemovalChanges} from '../../domain/connections/activityChanges';
 import {buildImportChanges} from '../../domain/connections/activityMatching';
 import {
   buildReadingChanges,
@@ -25,30 +24,17 @@ async function saveRecordings({account, saveRecords, signal}, recordings) {
   return {recordings: recordings.filter(isRideRecording), lastSyncAt: new Date().toISOString()};
 }
 
-/** Imports from Strava if it is connected, and resolves to the state that replaces `previous`. */
+/** Takes `{account, saveRecords, signal}` and resolves to `{recordings, lastSyncAt}`. */
 export async function importFromStrava(context) {
-  const {account, saveRecords, isEntitled, previous, signal} = context;
-  const connection = await account.api.get('/strava/connection', {signal});
-  if (connection.status === 'off' && previous && previous.status !== 'off') {
-    // The server has removed Strava's values from its copy, but not from unsent changes.
-    await saveRecords(buildStravaRemovalChanges);
-  }
-  if (connection.status !== 'connected' || !isEntitled) {
-    return connection;
-  }
-  try {
-    const params = {query: {dayCount: IMPORT_DAY_COUNT}};
-    const activities = await account.api.get('/strava/activities', {params, signal});
-    const recordings = activities.map(activity => ({provider: 'strava', ...activity}));
-    return {...connection, ...(await saveRecordings(context, recordings))};
-  } catch (error) {
-    return error.code === 'strava_expired'
-      ? {...connection, status: 'expired'}
-      : {...previous, ...connection, errorCode: error.code ?? 'unknown'};
-  }
+  const {account, signal} = context;
+  const params = {query: {dayCount: IMPORT_DAY_COUNT}};
+  const activities = await account.api.get('/strava/activities', {params, signal});
+  const recordings = activities.map(activity => ({provider: 'strava', ...activity}));
+  return saveRecordings(context, recordings);
 }
 
-async function saveHealthData(context) {
+/** Also takes `health`, and also resolves to `readings`. */
+export async function importFromHealth(context) {
   const {health, saveRecords, signal} = context;
   const now = new Date();
   const today = toLocalDate(now);
@@ -63,25 +49,14 @@ async function saveHealthData(context) {
   return {readings, ...(await saveRecordings(context, recordings))};
 }
 
-/** Imports from Health if it is connected, and resolves to the state that replaces `previous`. */
-export async function importFromHealth(context) {
-  const {account, health, isEntitled, previous} = context;
+export async function readHealthConnection({deviceStorage, health}) {
   const availability = await health.getAvailability();
   if (availability !== 'available') {
     return {status: availability};
   }
-  if ((await account.deviceStorage.getItem(HEALTH_ENABLED_KEY)) !== 'true') {
+  if ((await deviceStorage.getItem(HEALTH_ENABLED_KEY)) !== 'true') {
     return {status: 'off'};
   }
   const access = await health.getAccess();
-  if (access.grantedTypes.length === 0) {
-    return {status: 'denied', lastSyncAt: previous?.lastSyncAt};
-  }
-  const connection = {...previous, ...access, status: 'connected', errorCode: null};
-  try {
-    return isEntitled ? {...connection, ...(await saveHealthData(context))} : connection;
-  } catch (error) {
-    const errorCode = error.code === 'storage_failed' ? error.code : 'health_read_failed';
-    return {...connection, errorCode};
-  }
+  return access.grantedTypes.length > 0 ? {...access, status: 'connected'} : {status: 'denied'};
 }

@@ -1,4 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createStore} from 'zustand/vanilla';
+import {SIGNED_OUT_CODES} from '../../domain/CodedError';
 import {toLocalDate} from '../../domain/dates';
 import {createApiClient} from '../api/createApiClient';
 import {createSocketClient} from '../api/createSocketClient';
@@ -9,6 +11,7 @@ import {openChatQueue} from './openChatQueue';
 import {openQueryCache} from './openQueryCache';
 import {openReadReceipts} from './openReadReceipts';
 import {QUERY_KEYS} from './queryKeys';
+import {findOrAddStoredAccount, removeFromIndex, saveStoredAccount} from './storedAccounts';
 
 /** Opens everything that belongs to one signed-in account. No state is shared between accounts. */
 export async function openAccount({services, session, onUnauthorized}) {
@@ -16,12 +19,14 @@ export async function openAccount({services, session, onUnauthorized}) {
   let {token} = session;
   const closeController = new AbortController();
   const isOpen = () => !closeController.signal.aborted;
+  const isUpdateRequiredStore = createStore(() => false);
 
-  const storage = createAsyncStorage(`roost-${userId}`);
+  const storedAccount = await findOrAddStoredAccount(userId);
+  const storage = createAsyncStorage(storedAccount.databaseName);
   const deviceStorage = createDeviceStorage(storage);
   const records = createRecordStore({storage});
   const [queryCache] = await Promise.all([
-    openQueryCache(deviceStorage),
+    openQueryCache(deviceStorage, services.config.appVersion),
     records.load(toLocalDate(Date.now())),
   ]);
   const {queryClient} = queryCache;
@@ -36,6 +41,7 @@ export async function openAccount({services, session, onUnauthorized}) {
       }
     },
     onSuccess() {
+      isUpdateRequiredStore.setState(false);
       // The app counts as offline until a sync succeeds, and the next retry can be minutes away.
       const {error, isSyncing} = sync.state.getState();
       if (error?.code === 'offline' && !isSyncing) {
@@ -43,8 +49,10 @@ export async function openAccount({services, session, onUnauthorized}) {
       }
     },
     onError(error) {
-      if (error.status === 401 && isOpen()) {
+      if (SIGNED_OUT_CODES.includes(error.code) && isOpen()) {
         onUnauthorized(error);
+      } else if (error.code === 'update_required') {
+        isUpdateRequiredStore.setState(true);
       } else if (error.code === 'entitlement_required') {
         queryClient.invalidateQueries({queryKey: QUERY_KEYS.entitlement});
       }
@@ -57,6 +65,18 @@ export async function openAccount({services, session, onUnauthorized}) {
     openReadReceipts(deviceStorage),
   ]);
   const sync = createSyncEngine({records, sendSyncRequest: body => api.post('/sync', {body})});
+
+  // A session from release 0.1.0 has no owner yet. After a failure, the next sync tries again.
+  if (!storedAccount.owner) {
+    const unsubscribe = sync.state.subscribe((current, previous) => {
+      if (current.lastSyncAt !== previous.lastSyncAt) {
+        api
+          .get('/auth/owner')
+          .then(owner => saveStoredAccount({...storedAccount, owner}))
+          .then(unsubscribe, () => {});
+      }
+    });
+  }
 
   /** Stops all activity and keeps the stored data, unsent changes included. */
   async function closeAccount() {
@@ -72,6 +92,7 @@ export async function openAccount({services, session, onUnauthorized}) {
   async function eraseAccount() {
     await closeAccount();
     await records.erase();
+    await removeFromIndex(storedAccount);
   }
 
   return {
@@ -84,8 +105,8 @@ export async function openAccount({services, session, onUnauthorized}) {
     sync,
     queryClient,
     deviceStorage,
-    /** Unlike the requests of `api`, this one continues after `close()`. */
-    revokeToken: () => createApiClient(services, sessionHandlers).delete('/auth/session'),
+    isUpdateRequiredStore,
+    getToken: sessionHandlers.getToken,
     close: closeAccount,
     erase: eraseAccount,
   };

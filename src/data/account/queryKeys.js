@@ -12,8 +12,8 @@ export const QUERY_KEYS = {
   timerAlertPermission: ['timerAlertPermission'],
   workoutClock: ['workoutClock'],
 
-  allConnections: ['connections'],
   connection: provider => ['connections', provider],
+  lastImport: provider => ['connections', provider, 'lastImport'],
 
   allGroupData: ['groups'],
   blockedRiders: ['groups', 'blocks'],
@@ -24,4 +24,15 @@ export const QUERY_KEYS = {
   groupSchedules: ['groups', 'schedules'],
   messages: groupId => ['groups', 'messages', groupId],
   rideNotices: ['groups', 'rideNotices'],
+};
+
+/**
+ * By the first part of a persisted query's key: the oldest release whose stored data this one can
+ * read. Raise it when the app starts to need a new field. An upgrade discards an unlisted query.
+ */
+export const OLDEST_READABLE_VERSIONS = {
+  connections: '0.1.0',
+  entitlement: '0.1.0',
+  groups: '0.1.0',
+  modelConsent: '0.1.0',
 };

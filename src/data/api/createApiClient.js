@@ -7,7 +7,7 @@ const MODEL_TIMEOUT_MS = 90_000;
 function createResponseError(path, {status}, body) {
   // A proxy or a captive portal answers without the API's error body.
   const fallback = {code: 'service_unavailable', message: `${path} returned HTTP ${status}`};
-  return new CodedError({...(body?.code ? body : fallback), status});
+  return new CodedError({...(typeof body?.code === 'string' ? body : fallback), status});
 }
 
 /**
@@ -33,7 +33,10 @@ export function createApiClient({config, connectivity, fetch}, session) {
     );
     signals.forEach(source => source.addEventListener('abort', abortRequest));
     try {
-      const headers = session && {Authorization: `Bearer ${session.getToken()}`};
+      const headers = {
+        'X-App-Version': config.appVersion,
+        Authorization: session && `Bearer ${session.getToken()}`,
+      };
       return await client.request(method, path, {...options, headers, signal: controller.signal});
     } catch (cause) {
       const code = isCancelled() ? 'cancelled' : 'offline';
@@ -44,11 +47,10 @@ export function createApiClient({config, connectivity, fetch}, session) {
     }
   }
 
+  // It does not check `connectivity.isOnline()`, which can stay false after the signal returns.
   async function sendRequest(method, path, options = {}) {
-    if (!connectivity.isOnline()) {
-      throw new CodedError({code: 'offline', message: `${method} ${path} needs a connection`});
-    }
     const {data, error, response} = await fetchWithTimeout(method, path, options);
+    connectivity.reportOnline();
     const renewedToken = response.headers.get('X-Session-Token');
     if (renewedToken) {
       session.onTokenRenewed(renewedToken);
@@ -58,7 +60,7 @@ export function createApiClient({config, connectivity, fetch}, session) {
       return data;
     }
     const responseError = createResponseError(path, response, error);
-    session?.onError(responseError);
+    session?.onError?.(responseError);
     throw responseError;
   }
 

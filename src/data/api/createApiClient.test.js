@@ -1,9 +1,13 @@
 import {fetchUntilAborted} from '../../../test/fakeApi';
 import {createApiClient} from './createApiClient';
 
-function createClient(fetch, {isOnline = true, ...session} = {}) {
+function createClient(fetch, {reportOnline = () => {}, ...session} = {}) {
   return createApiClient(
-    {config: {apiUrl: 'http://localhost'}, connectivity: {isOnline: () => isOnline}, fetch},
+    {
+      config: {apiUrl: 'http://localhost', appVersion: '1.2.3'},
+      connectivity: {isOnline: () => false, reportOnline},
+      fetch,
+    },
     {getToken: () => 'token-1', onError() {}, ...session},
   );
 }
@@ -34,8 +38,20 @@ test.each([
   expect(await getCodeAfter(path, elapsedMs)).toBe(expected);
 });
 
-test('a request without a connection fails at once', async () => {
-  const api = createClient(fetchUntilAborted, {isOnline: false});
+test('a request carries the app version', async () => {
+  const api = createClient(async request => Response.json(request.headers.get('X-App-Version')));
+  expect(await api.get('/entitlement')).toBe('1.2.3');
+});
+
+test.each([200, 502])('a %d response marks an offline phone as online', async status => {
+  const reportOnline = jest.fn();
+  const api = createClient(async () => Response.json({}, {status}), {reportOnline});
+  await Promise.allSettled([api.get('/entitlement')]);
+  expect(reportOnline).toHaveBeenCalledTimes(1);
+});
+
+test('a network failure fails as offline', async () => {
+  const api = createClient(() => Promise.reject(new TypeError('Network request failed')));
   await expect(api.get('/entitlement')).rejects.toMatchObject({code: 'offline'});
 });
 

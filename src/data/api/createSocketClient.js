@@ -1,11 +1,14 @@
-import {CodedError, SIGNED_OUT_CODES} from '../../domain/CodedError';
+import {CodedError} from '../../domain/CodedError';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const HANDSHAKE_RETRY_DELAY_MS = 5000;
 
 /** The Socket.IO connection of one account. `session` is the one that createApiClient takes. */
 export function createSocketClient({config, connectivity, createSocket}, session) {
-  const socket = createSocket(config.apiUrl, () => ({token: session.getToken()}));
+  const socket = createSocket(config.apiUrl, () => ({
+    token: session.getToken(),
+    appVersion: config.appVersion,
+  }));
   let unsubscribeFromConnectivity;
   let retryTimer;
 
@@ -18,8 +21,7 @@ export function createSocketClient({config, connectivity, createSocket}, session
   }
 
   function reportError(body) {
-    const status = SIGNED_OUT_CODES.includes(body.code) ? 401 : undefined;
-    const error = new CodedError({...body, status});
+    const error = new CodedError(body);
     session.onError(error);
     return error;
   }

@@ -69,10 +69,27 @@ test('a closed client repeats no handshake after several were refused', () => {
   expect(socket.connected).toBe(false);
 });
 
-test('a refused token is reported like an HTTP 401', () => {
+test('a refused token is reported to the session', () => {
   const {onError, refuseHandshake} = openClient();
 
   refuseHandshake('unauthorized');
 
-  expect(onError.mock.calls[0][0].status).toBe(401);
+  expect(onError.mock.calls[0][0].code).toBe('unauthorized');
+});
+
+test('a proxy’s refusal of the WebSocket upgrade is not reported to the session', () => {
+  const {onError, socket} = openClient();
+
+  socket.receiveEvent('connect_error', new Error('websocket error'));
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
+test('the handshake carries the token and the app version', () => {
+  const createSocket = jest.fn(() => createFakeSocket());
+
+  createSocketClient({config: {appVersion: '1.2.3'}, createSocket}, {getToken: () => 'token-1'});
+
+  const [, getAuth] = createSocket.mock.lastCall;
+  expect(getAuth()).toEqual({token: 'token-1', appVersion: '1.2.3'});
 });

@@ -1,4 +1,5 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -65,6 +66,7 @@ export function DeleteAccountScreen({navigation}) {
       <CardList>
         <ListRow icon={Users} color="secondaryText" {...getRowText('groups')} />
         <ListRow icon={Unplug} color="secondaryText" {...getRowText('connections')} />
+        <ListRow icon={Hourglass} color="secondaryText" {...getRowText('retained')} />
       </CardList>
       {isConfirming ? <DeletionSheet onClose={() => setIsConfirming(false)} /> : null}
     </Screen>

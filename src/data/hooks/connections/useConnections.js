@@ -1,40 +1,46 @@
-// Each connection is a query whose fetch also imports, so imports run whenever queries refetch: on
-// return to the foreground, on reconnect and on pull to refresh.
-import {useQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
-import {importFromHealth, importFromStrava} from '../../account/importConnections';
+import {skipToken, useIsMutating, useQuery} from '@tanstack/react-query';
+import {readHealthConnection} from '../../account/importConnections';
 import {PERSISTED_QUERY} from '../../account/openQueryCache';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
-import {useEntitlement} from '../useEntitlement';
-import {useSaveRecords} from '../useSaveRecords';
 import {useServices} from '../useServices';
 
 // All riders share one Strava request quota, so quick app switches do not import again.
 const STRAVA_STALE_TIME_MS = 60_000;
 const NO_RECORDINGS = [];
 
-function useConnection(provider, runImport, staleTime) {
-  const account = useAccount();
+/** A query of the `status` of 'strava' or 'health'. useImports follows each fetch with an import. */
+export function useConnectionQuery(provider, refetchOnMount = false) {
+  const {api, deviceStorage} = useAccount();
   const {health} = useServices();
-  const {isEntitled} = useEntitlement();
-  const saveRecords = useSaveRecords();
-  const {data, error, isFetching, refetch} = useQuery({
-    ...PERSISTED_QUERY,
-    queryKey: QUERY_KEYS.connection(provider),
-    queryFn({client, queryKey, signal}) {
-      const previous = client.getQueryData(queryKey);
-      return runImport({account, health, isEntitled, saveRecords, previous, signal});
+  const optionsByProvider = {
+    strava: {
+      queryFn: ({signal}) => api.get('/strava/connection', {signal}),
+      staleTime: STRAVA_STALE_TIME_MS,
     },
-    refetchOnMount: false,
-    staleTime,
+    health: {queryFn: () => readHealthConnection({deviceStorage, health})},
+  };
+  return useQuery({
+    ...PERSISTED_QUERY,
+    ...optionsByProvider[provider],
+    queryKey: QUERY_KEYS.connection(provider),
+    refetchOnMount,
   });
+}
+
+function useConnection(provider) {
+  const {data, error, isFetching, refetch} = useConnectionQuery(provider);
+  const importKey = QUERY_KEYS.lastImport(provider);
+  const lastImport = useQuery({...PERSISTED_QUERY, queryKey: importKey, queryFn: skipToken}).data;
+  const isImporting = useIsMutating({mutationKey: importKey}) > 0;
+  const {errorCode, ...connection} = {...data, ...(data?.status === 'connected' && lastImport)};
   return {
     provider,
     recordings: NO_RECORDINGS,
-    ...data,
-    error: error ?? (data?.errorCode ? {code: data.errorCode} : null),
-    isSyncing: isFetching,
+    lastSyncAt: lastImport?.lastSyncAt,
+    ...connection,
+    error: error ?? (errorCode ? {code: errorCode} : null),
+    isSyncing: isFetching || isImporting,
     requestSync: () => refetch(),
   };
 }
@@ -47,17 +53,7 @@ function useConnection(provider, runImport, staleTime) {
 export function useConnections() {
   const {health} = useServices();
   return {
-    strava: {name: 'strava', ...useConnection('strava', importFromStrava, STRAVA_STALE_TIME_MS)},
-    health: {name: health.name, ...useConnection('health', importFromHealth, 0)},
+    strava: {name: 'strava', ...useConnection('strava')},
+    health: {name: health.name, ...useConnection('health')},
   };
-}
-
-/** Keeps both queries mounted, and imports at start and when the entitlement changes. */
-export function useImports() {
-  const {queryClient} = useAccount();
-  const {isEntitled} = useEntitlement();
-  useConnections();
-  useEffect(() => {
-    queryClient.invalidateQueries({queryKey: QUERY_KEYS.allConnections});
-  }, [queryClient, isEntitled]);
 }
