@@ -110,7 +110,10 @@ export function mergeChange(record, mutation, nowMs) {
   if (isStale || formulaVersion < record.fields.formulaVersion) {
     return {};
   }
-  const edit = {editedAt: Math.max(0, nowMs - Math.max(0, ageMs)), isAutomatic};
+  const edit = {
+    editedAt: Math.max(0, nowMs - Math.max(0, ageMs)),
+    ...(isAutomatic && {isAutomatic}),
+  };
   const isUnseen = name =>
     Boolean(baseFields) && !isEqual(getValue(record.fields, name), getValue(baseFields, name));
   if (operation !== 'delete') {
