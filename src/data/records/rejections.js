@@ -20,28 +20,21 @@ function omitRetypedFields(mutation, fields, laterMutations) {
   return filterFields(fields, name => !retypedNames.includes(name));
 }
 
-function getLostFields(mutation, {status, conflict}, laterMutations) {
-  const ownFields =
-    status === 'rejected'
-      ? getChangedFields(mutation.baseFields, mutation.fields)
-      : filterFields(mutation.fields, name => conflict.lostFieldNames.includes(name));
-  return {...omitRetypedFields(mutation, ownFields, laterMutations), ...conflict?.replacedFields};
-}
+const isTyped = rejection => hasTypedFields(rejection) && !rejection.isAutomatic;
 
-/** Returns `rejection`, or null if it holds nothing that the rider typed. */
-function keepIfTyped(rejection) {
-  return hasTypedFields(rejection) && !rejection.isAutomatic ? rejection : null;
-}
-
-function createRejection(mutation, result, laterMutations) {
+/** Returns a rejection for the mutation's own lost values, and one for those that it replaced. */
+function createRejections(mutation, {status, conflict, error}, laterMutations) {
   const {restoredState: _restoredState, baseFields = {}, ...change} = mutation;
   const {importedFields = []} = getCollection(mutation.collection);
-  return keepIfTyped({
-    ...change,
-    fields: getLostFields(mutation, result, laterMutations),
-    baseFields: filterFields(baseFields, name => !importedFields.includes(name)),
-    error: result.error,
-  });
+  change.baseFields = filterFields(baseFields, name => !importedFields.includes(name));
+  const ownFields =
+    status === 'rejected'
+      ? getChangedFields(baseFields, mutation.fields)
+      : filterFields(mutation.fields, name => conflict.lostFieldNames.includes(name));
+  return [
+    {...change, fields: omitRetypedFields(mutation, ownFields, laterMutations), error},
+    {...change, fields: {...conflict?.replacedFields}, mutationId: `${change.mutationId}:replaced`},
+  ].filter(isTyped);
 }
 
 /** Reads the rejections. Each of `corruptKeys` is reported as one until it is dismissed. */
@@ -70,14 +63,15 @@ export async function loadRejections(jsonStorage, storedKeys, corruptKeys) {
 
     /** Adds what `mutationResults` report as lost. `mutations` is the whole outbox, in order. */
     stageResults(mutations, mutationResults) {
-      const addedEntries = mutationResults
+      const addedRejections = mutationResults
         .filter(result => result.status === 'rejected' || result.conflict)
-        .map(result => {
+        .flatMap(result => {
           const index = mutations.findIndex(({mutationId}) => mutationId === result.mutationId);
-          const rejection = createRejection(mutations[index], result, mutations.slice(index + 1));
-          return [KEY_PREFIX + result.mutationId, rejection];
+          return createRejections(mutations[index], result, mutations.slice(index + 1));
         });
-      return stageEntries(addedEntries.filter(([, rejection]) => rejection));
+      return stageEntries(
+        addedRejections.map(rejection => [KEY_PREFIX + rejection.mutationId, rejection]),
+      );
     },
 
     /** Removes the refused values that `mutations`, a new save, corrects. */
@@ -87,7 +81,8 @@ export async function loadRejections(jsonStorage, storedKeys, corruptKeys) {
         .flatMap(([key, rejection]) => {
           const fields = omitRetypedFields(rejection, rejection.fields, mutations);
           const isChanged = Object.keys(fields).length < Object.keys(rejection.fields).length;
-          return isChanged ? [[key, keepIfTyped({...rejection, fields})]] : [];
+          const remainder = {...rejection, fields};
+          return isChanged ? [[key, isTyped(remainder) ? remainder : null]] : [];
         });
       return stageEntries(changedEntries);
     },
