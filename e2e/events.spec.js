@@ -73,7 +73,7 @@ test('results that two phones enter for different classes both survive', async (
   await expect.poll(() => fetchServerRecords(rider, 'eventResults')).toHaveLength(1);
   await switchStandIns(otherPage, {isOffline: false});
 
-  for (const position of ['3rd', '4th', '6th', '7th']) {
+  for (const position of ['3rd', '4th so far', '6th', '7th so far']) {
     await expect(getVisibleText(otherPage, position)).toBeVisible();
   }
 });

@@ -43,7 +43,7 @@ test('setting up an event', async ({page}) => {
   await captureScreen(page, 'events-add-motos');
   await chooseOption(page, 'Important');
   await page.getByRole('switch', {name: 'Repeat weekly'}).last().click();
-  await scrollToText(page, 'Motos a class');
+  await scrollToText(page, 'Motos each');
   await captureScreen(page, 'events-add-setup');
   await page.getByRole('switch', {name: 'Repeat weekly'}).last().click();
   await pressButton(page, 'Save event');

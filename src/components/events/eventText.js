@@ -33,11 +33,14 @@ export function formatResult(race) {
     : formatShortResult(race);
 }
 
-/** Formats as "3–5" or "3–DNF", up to the last part with a position, DNF or DNS. */
+/** Formats as "3rd", "3–5" or "3–DNF", up to the last part with a position, DNF or DNS. */
 export function formatPartPositions(parts) {
   const isKnown = part => hasPosition(part) || ['dnf', 'dns'].includes(part.raceOutcome);
-  return parts
-    .slice(0, parts.findLastIndex(isKnown) + 1)
+  const loggedParts = parts.slice(0, parts.findLastIndex(isKnown) + 1);
+  if (loggedParts.length === 1) {
+    return formatShortResult(loggedParts[0]);
+  }
+  return loggedParts
     .map(part => {
       if (hasPosition(part)) {
         return part.position;

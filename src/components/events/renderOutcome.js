@@ -1,5 +1,6 @@
 import {t} from 'i18next';
-import {getRaceOutcome, hasPosition} from '../../domain/rides/races';
+import {isPartUnlogged} from '../../domain/events/events';
+import {hasPosition} from '../../domain/rides/races';
 import {isRideCounted} from '../../domain/rides/rides';
 import {RowAction} from '../rides/RowAction';
 import {StatusChip} from '../StatusChip';
@@ -9,7 +10,7 @@ import {formatShortResult} from './eventText';
 /** Returns the `trailing` of the row of a ride that is over, or null for the default chevron. */
 export function renderOutcome(ride) {
   // An import completes a race without its outcome.
-  if (ride.status === 'planned' || (ride.type === 'race' && !getRaceOutcome(ride))) {
+  if (ride.status === 'planned' || (ride.type === 'race' && isPartUnlogged(ride))) {
     return isRideCounted(ride) ? <RowAction label={t('rides:list.noResult')} /> : null;
   }
   if (hasPosition(ride)) {

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {getRideDate, getRideResult, getRideTime} from '../../domain/rides/rides';
 import {
   formatDigitalDuration,
+  formatDuration,
   formatQuantity,
   formatRelativeDay,
   formatTime,
@@ -46,7 +47,8 @@ export function describeMeasurements(ride, units) {
   return joinDetails(
     distanceKm != null && formatQuantity(distanceKm, units.distance),
     elevationM != null && formatQuantity(elevationM, units.elevation),
-    durationMin != null && formatElapsedTime(durationMin),
+    durationMin != null &&
+      (durationMin < 60 ? formatDuration(durationMin) : formatElapsedTime(durationMin)),
   );
 }
 

@@ -5,7 +5,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {listStandaloneRides} from '../../domain/events/events';
 import {getRideDurationMin} from '../../domain/rides/rides';
+import {sumValues} from '../../domain/statistics';
 import {isPerformed} from '../../domain/training/performedWorkouts';
 import {isRace} from '../../domain/training/trainingDays';
 import {getWorkoutDurationMin} from '../../domain/training/workouts';
@@ -23,14 +25,17 @@ import {WORKOUT_COLORS} from './workoutAppearance';
 
 /** The workouts, rides or rest of one day of domain/training/trainingDays.js. */
 export function TrainingDayRows({day, today}) {
-  const {date, session, sessionWorkout, workouts, rides} = day;
+  const {date, session, sessionWorkout, workouts, rides, events} = day;
   const rowProps = {date, isToday: date === today, trailing: session?.taper ? <TaperChip /> : null};
   return (
     <Column role="listitem" gap="sm">
       {workouts.map(workout => (
         <WorkoutDayRow key={workout.id} workout={workout} isPast={date < today} {...rowProps} />
       ))}
-      {rides.map(ride => (
+      {events.map(event => (
+        <EventDayRow key={event.id} event={event} {...rowProps} />
+      ))}
+      {listStandaloneRides(rides, events).map(ride => (
         <RideDayRow key={ride.id} ride={ride} {...rowProps} />
       ))}
       {workouts.length + rides.length === 0 ? (
@@ -96,6 +101,26 @@ function RideDayRow({ride, trailing, ...rowProps}) {
       )}
       trailing={ride.status === 'completed' ? <DoneMark /> : plannedTrailing}
       onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
+    />
+  );
+}
+
+function EventDayRow({event, ...rowProps}) {
+  const {t} = useTranslation('training');
+  const navigation = useNavigation();
+  const {parts} = event;
+  return (
+    <DatedRow
+      {...rowProps}
+      color="ride"
+      title={getRideTitle(event)}
+      subtitle={joinDetails(
+        parts.length === 1 ? getRideTitle(parts[0]) : t('rideType.race'),
+        formatRideTime(event),
+        formatDuration(sumValues(parts.map(getRideDurationMin))),
+      )}
+      trailing={parts.at(-1).status === 'completed' ? <DoneMark /> : <Icon icon={Flag} />}
+      onPress={() => navigation.navigate('Event', {eventId: event.id})}
     />
   );
 }

@@ -169,13 +169,20 @@ function listForfeitedParts({event, raceClass, raceOutcome, now}) {
  * longer starts become DNS, so that they leave the targets and the training plan.
  */
 export function buildOverallChanges({event, raceClass, fields, now}) {
-  return [
-    buildCreateChange('eventResults', getEventResultId(event.id, raceClass), {
+  const id = getEventResultId(event.id, raceClass);
+  const updates = buildUpdateChanges(
+    'eventResults',
+    event.results.find(result => result.id === id) ?? {},
+    {
       ...fields,
       ...(['dnf', 'dns'].includes(fields.raceOutcome) && {position: null}),
-      eventId: event.id,
-      raceClass,
-    }),
+    },
+  );
+  return [
+    // The record may not exist yet, and a creation merges into one that another phone has made.
+    ...updates.map(update =>
+      buildCreateChange('eventResults', id, {...update.fields, eventId: event.id, raceClass}),
+    ),
     ...listForfeitedParts({event, raceClass, raceOutcome: fields.raceOutcome, now}).flatMap(part =>
       buildUpdateChanges('rides', part, NON_STARTER_FIELDS),
     ),

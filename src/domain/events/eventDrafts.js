@@ -1,6 +1,15 @@
 // A draft holds the initial values of the event form. Each of its `classes` has a `name`, and the
 // `previousName` by which the event's records know it unless it is new.
+import {toOffsetDateTime} from '../dates';
 import {getRepeatStart} from '../rides/rideDrafts';
+import {getRideDate} from '../rides/rides';
+
+const DEFAULT_START_TIME = '09:00';
+
+/** Returns a morning start on the date of a ride form's `values`. */
+export function getDefaultEventStart(values) {
+  return toOffsetDateTime(`${getRideDate(values)}T${DEFAULT_START_TIME}`);
+}
 
 export function createEventDraft(event) {
   const {tempC = null, humidityPct = null} =

@@ -37,13 +37,20 @@ export function joinEvents({eventRecords, rides, resultRecords}) {
 
 /** Returns the event, or undefined if there is none. */
 export function findEvent(snapshot, eventId) {
-  const record = snapshot.getRecord('events', eventId);
+  const record = eventId && snapshot.getRecord('events', eventId);
   if (!record) {
     return undefined;
   }
   const rides = snapshot.listAll('rides');
   const resultRecords = snapshot.listAll('eventResults');
   return joinEvents({eventRecords: [record], rides, resultRecords})[0];
+}
+
+/** Lists the events of `rides`, each with only those rides as its parts and no stored results. */
+export function listRideEvents(snapshot, rides) {
+  const eventIds = new Set(rides.flatMap(ride => ride.eventId ?? []));
+  const eventRecords = [...eventIds].flatMap(id => snapshot.getRecord('events', id) ?? []);
+  return joinEvents({eventRecords, rides, resultRecords: []});
 }
 
 /** Lists the `rides` that are in none of `events`, including any part of a deleted event. */

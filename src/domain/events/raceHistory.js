@@ -1,5 +1,6 @@
 // A `race` of the history is a race ride, or one class's overall at an event. An overall has the
-// result fields of a ride, with its `eventId`, `format` and that class's `parts`.
+// result fields of a ride, with its `eventId`, `format`, that class's `parts` and, until it has
+// an outcome, the provisional position as `standing`.
 import {countDaysBetween} from '../dates';
 import {groupItems} from '../groupItems';
 import {filterRacesByClass, getRaceOutcome} from '../rides/races';
@@ -36,6 +37,7 @@ export function createOverallRace(event, result) {
     status: hasTakenPlace ? 'completed' : 'planned',
     raceOutcome,
     position: raceOutcome === 'finished' ? result.position : null,
+    standing: raceOutcome ? null : (result.position ?? null),
     parts,
   };
 }

@@ -3,7 +3,6 @@ import {toOffsetDateTime} from '../dates';
 import {joinEvents, listEventDates, listStandaloneRides} from '../events/events';
 import {createOverallRace, normalizeRaceName} from '../events/raceHistory';
 import {groupItems} from '../groupItems';
-import {getProfile} from '../profile';
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
 import {getRaceOutcome, normalizeClassName} from '../rides/races';
 import {getRideDate} from '../rides/rides';
@@ -11,9 +10,7 @@ import {getRideDate} from '../rides/rides';
 const RIDE_ID_NAMESPACE = '6f1c1c0e-3a57-4b0c-9a0e-5d2f8c7b41a9';
 // A results file has no schedule, which every ride needs.
 const START_TIME = '10:00';
-const INTENSITY = 4;
-const MOTOCROSS_PLANNED_MIN = 30;
-const OFF_ROAD_PLANNED_MIN = 120;
+const IMPORTED_RIDE_FIELDS = {type: 'race', plannedMin: 120, intensity: 4, isImportedResult: true};
 
 /** Groups every stored race and event class by each of its dates. */
 function indexStoredRaces(snapshot) {
@@ -84,7 +81,7 @@ export function classifyResultRows(snapshot, rows) {
   return classifiedRows;
 }
 
-function buildRowChanges(row, plannedMin) {
+function buildRowChanges(row) {
   const {rideId, storedRace, date, raceOutcome, position} = row;
   const result = {raceOutcome, position, fieldSize: row.fieldSize ?? storedRace?.fieldSize};
   if (storedRace?.parts) {
@@ -100,18 +97,10 @@ function buildRowChanges(row, plannedMin) {
   if (storedRace) {
     return buildUpdateChanges('rides', storedRace, fields);
   }
-  const schedule = {
-    dateTime: toOffsetDateTime(`${date}T${START_TIME}`),
-    plannedMin,
-    intensity: INTENSITY,
-  };
-  return [buildCreateChange('rides', rideId, {...fields, ...schedule, type: 'race'})];
+  const dateTime = toOffsetDateTime(`${date}T${START_TIME}`);
+  return [buildCreateChange('rides', rideId, {...IMPORTED_RIDE_FIELDS, ...fields, dateTime})];
 }
 
 export function buildResultImportChanges(snapshot, rows) {
-  const isMotocross = getProfile(snapshot).discipline === 'motocross';
-  const plannedMin = isMotocross ? MOTOCROSS_PLANNED_MIN : OFF_ROAD_PLANNED_MIN;
-  return classifyResultRows(snapshot, rows).newRows.flatMap(row =>
-    buildRowChanges(row, plannedMin),
-  );
+  return classifyResultRows(snapshot, rows).newRows.flatMap(buildRowChanges);
 }

@@ -40,10 +40,15 @@ export function isNonStarter(ride) {
   return ride.type === 'race' && ride.raceOutcome === 'dns';
 }
 
-/** Whether the ride counts in targets and plans. */
+/** A race from a results file has a default schedule, which says nothing about its energy or load. */
+function hasUnknownDuration(ride) {
+  return ride.isImportedResult && getRideResult(ride).durationMin === null;
+}
+
+/** Whether the ride counts in targets, load and plans. */
 export function isRideCounted(ride) {
   if (ride.status !== 'planned') {
-    return ride.status === 'completed' && !isNonStarter(ride);
+    return ride.status === 'completed' && !isNonStarter(ride) && !hasUnknownDuration(ride);
   }
   return !ride.groupRideId || ride.attendance === 'going';
 }

@@ -1,5 +1,6 @@
 import {addDays, getWeekStart, listDates} from '../dates';
-import {getRideDate, getRideDurationMin, isRideCounted} from '../rides/rides';
+import {listRideEvents} from '../events/events';
+import {getRideDate, getRideDurationMin, isRideCounted, summarizeRides} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 import {sumValues} from '../statistics';
 import {getSessionWorkoutId, getWorkout, isPerformed} from './performedWorkouts';
@@ -14,8 +15,9 @@ export function listCountedRides(snapshot, startDate, endDate) {
 }
 
 /**
- * Returns `{date, session, rides, sessionWorkout, workouts, workout}`.
+ * Returns `{date, session, rides, events, sessionWorkout, workouts, workout}`.
  *
+ * - `events` group those of `rides` that are their parts.
  * - `sessionWorkout` is the session's workout, which may have been performed on another day.
  * - `workouts` take place on `date`. A ride displaces a planned one, never one that is started.
  * - `workout` is the one of them that stands for the day. Training logged by duration is never it.
@@ -33,7 +35,8 @@ export function getTrainingDay(snapshot, date) {
       .map(({id}) => getWorkout(snapshot, id)),
   ];
   const workout = workouts.find(({exercises}) => exercises.length > 0);
-  return {date, session, rides, sessionWorkout, workouts, workout};
+  const events = listRideEvents(snapshot, rides);
+  return {date, session, rides, events, sessionWorkout, workouts, workout};
 }
 
 export function listTrainingDays(snapshot, startDate, endDate) {
@@ -66,7 +69,7 @@ export function summarizeDays(days) {
   return {
     workoutCount: workouts.length,
     doneCount: doneWorkouts.length,
-    rideCount: rides.length,
+    rideCount: summarizeRides(rides).rideCount,
     durationMin: sumDurationsMin(doneWorkouts, rides),
   };
 }

@@ -4,7 +4,6 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {Card} from '../../components/Card';
-import {ChoiceField} from '../../components/form/ChoiceField';
 import {RideScheduleFields} from '../../components/rides/RideScheduleFields';
 import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {useToast} from '../../components/Toast';
@@ -13,13 +12,13 @@ import {useCreateRide} from '../../data/hooks/rides/useRideMutations';
 import {useAllRides} from '../../data/hooks/rides/useRideRecords';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {createEventParts, DEFAULT_EVENT_SETUP} from '../../domain/events/eventParts';
-import fieldBounds from '../../domain/fieldBounds.json';
 import {countWeeklyRepeats} from '../../domain/rides/localTime';
 import {createEditDraft, createNewDraft, createRepeatDraft} from '../../domain/rides/rideDrafts';
 import {hasRideEnded} from '../../domain/rides/rideSchedule';
 import {ConditionFields} from './ConditionFields';
 import {EventFields} from './EventFields';
 import {EventSetupFields} from './EventSetupFields';
+import {FormatField} from './FormatField';
 import {FormScreen} from './FormScreen';
 import {RepeatFields} from './RepeatFields';
 import {NameField, PriorityField, TypeField} from './RideFields';
@@ -53,10 +52,6 @@ export function NewRideForm({repeatedRide, draftOptions}) {
   const format = type === 'race' ? raceFormat : null;
   const isPast = !repeatUntil && hasRideEnded({dateTime, plannedMin}, now);
   const count = countWeeklyRepeats(dateTime, repeatUntil) + 1;
-  const formatOptions = [null, ...fieldBounds.Event.format.values].map(value => ({
-    value,
-    label: t(`events:formats.${value ?? 'single'}`),
-  }));
 
   const saveEvent = async values => {
     const parts = createEventParts(values);
@@ -88,14 +83,7 @@ export function NewRideForm({repeatedRide, draftOptions}) {
       onSave={format ? saveEvent : saveRide}>
       <TypeField control={control} />
       <Card>
-        {type === 'race' ? (
-          <ChoiceField
-            control={control}
-            name="format"
-            label={t('events:form.format')}
-            options={formatOptions}
-          />
-        ) : null}
+        {type === 'race' ? <FormatField form={form} /> : null}
         <NameField control={control} placeholder={getRideTitle({type, format})} />
         {format ? (
           <EventFields form={form} format={format} />

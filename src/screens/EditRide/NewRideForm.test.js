@@ -27,6 +27,14 @@ test('a race is saved with its priority', async () => {
   await expectSyncedRecord(api, 'rides', {type: 'race', priority: 'tertiary'});
 });
 
+test('a moto day starts in the morning', async () => {
+  await renderRaceForm();
+  await chooseOption('Moto day');
+  await pressButton('Save event');
+
+  expect(await screen.findByLabelText('First start 09:00')).toBeVisible();
+});
+
 test('two classes need different names', async () => {
   await renderRaceForm();
   await addSecondClass('250 B', '250b');

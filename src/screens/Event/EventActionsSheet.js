@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {formatEventDates, getClassOptions} from '../../components/events/eventText';
 import {ListRow} from '../../components/ListRow';
@@ -10,6 +11,7 @@ import {getRideTitle} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
 import {useToday} from '../../data/hooks/useClock';
 import {canAddPart} from '../../domain/events/eventParts';
+import {isEventCancelled} from '../../domain/events/events';
 
 /** `actions` is the result of useEventActions. */
 export function EventActionsSheet({event, actions, onClose}) {
@@ -36,6 +38,12 @@ export function EventActionsSheet({event, actions, onClose}) {
       color: 'warning',
       runAction: actions.cancelEvent,
     },
+    hasPartWithStatus('cancelled') &&
+      !isEventCancelled(event) && {
+        title: t('menu.restoreRest'),
+        icon: Undo,
+        runAction: actions.restoreEvent,
+      },
     {title: t('menu.deleteEvent'), icon: Trash, color: 'danger', runAction: actions.deleteEvent},
   ].filter(Boolean);
 

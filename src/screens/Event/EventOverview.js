@@ -44,6 +44,7 @@ export function EventOverview({event}) {
   const fuel = isEntitled ? dayFuel : NO_FUEL;
   const selectedPart = event.parts.find(part => part.id === selectedId);
   const selectedResult = event.results.find(result => result.id === selectedId);
+  const fuelCards = <FuelCards event={event} fuel={fuel} />;
 
   const openSheet = requireEntitlement(({id}) => setSelectedId(id));
   const closeSheet = () => setSelectedId(null);
@@ -89,8 +90,9 @@ export function EventOverview({event}) {
       ) : (
         <StageList event={event} nextPart={raceDay.nextPart} />
       )}
-      <FuelCards event={event} fuel={fuel} />
-      <OverallList event={event} raceDay={raceDay} onSelect={openSheet} />
+      {raceDay.phase === 'ended' ? null : fuelCards}
+      <OverallList raceDay={raceDay} onSelect={openSheet} />
+      {raceDay.phase === 'ended' ? fuelCards : null}
       {selectedPart ? (
         <MotoResultSheet event={event} part={selectedPart} onClose={closeSheet} />
       ) : null}

@@ -1,8 +1,7 @@
 import {t} from 'i18next';
 import {formatPartPositions, formatShortResult} from '../../components/events/eventText';
-import {formatElapsedTime} from '../../components/rides/rideText';
+import {formatElapsedTime, formatPosition} from '../../components/rides/rideText';
 import {summarizeEvent} from '../../domain/events/events';
-import {getRaceOutcome} from '../../domain/rides/races';
 import {getRideTime} from '../../domain/rides/rides';
 import {formatTime, formatValue, MISSING_VALUE_TEXT} from '../../i18n/format';
 
@@ -32,13 +31,12 @@ function listClassStats(overalls) {
   }));
 }
 
-function listStageStats(event, {hours, elevation}) {
-  const [result = {}] = event.results;
+function listStageStats(event, [overall], {hours, elevation}) {
   const {durationMin, elevationM} = summarizeEvent(event);
   return [
-    {
+    !overall.raceOutcome && {
       label: t('events:overall.title'),
-      value: getRaceOutcome(result) ? formatShortResult(result) : MISSING_VALUE_TEXT,
+      value: overall.standing ? formatPosition(overall.standing) : MISSING_VALUE_TEXT,
     },
     {label: t('events:hero.ridden'), unit: hours.symbol, value: formatElapsedTime(durationMin)},
     {
@@ -46,7 +44,7 @@ function listStageStats(event, {hours, elevation}) {
       unit: elevation.symbol,
       value: formatValue(elevationM, elevation),
     },
-  ];
+  ].filter(Boolean);
 }
 
 /** Returns the props of the hero's Stats: the schedule until there is a result, then the results. */
@@ -54,8 +52,10 @@ export function listEventStats(event, raceDay, units) {
   if (raceDay.phase === 'cancelled') {
     return [];
   }
-  if (raceDay.overalls.every(overall => overall.status === 'planned')) {
+  if (raceDay.overalls.every(overall => overall.status === 'planned' && !overall.standing)) {
     return listScheduleStats(event, raceDay, units);
   }
-  return event.format === 'motos' ? listClassStats(raceDay.overalls) : listStageStats(event, units);
+  return event.format === 'motos'
+    ? listClassStats(raceDay.overalls)
+    : listStageStats(event, raceDay.overalls, units);
 }

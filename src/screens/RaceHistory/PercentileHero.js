@@ -2,11 +2,13 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
+import {ProgressBar} from '../../components/ProgressBar';
 import {formatPosition} from '../../components/rides/rideText';
+import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {createPercentileSeries, summarizeRaces} from '../../domain/rides/races';
 import {FIXED_UNITS} from '../../domain/units';
-import {formatOptionalValue, MISSING_VALUE_TEXT} from '../../i18n/format';
+import {formatQuantity, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {PercentileChart} from './PercentileChart';
 
 export function PercentileHero({races}) {
@@ -19,11 +21,6 @@ export function PercentileHero({races}) {
       label: t('races.bestFinish'),
       value: bestPosition ? formatPosition(bestPosition) : MISSING_VALUE_TEXT,
     },
-    {
-      label: t('races.finishRate'),
-      unit: FIXED_UNITS.percent.symbol,
-      value: formatOptionalValue(finishRatePct, FIXED_UNITS.percent),
-    },
     {label: t('races.lastPercentile'), value: lastPercentile ?? MISSING_VALUE_TEXT},
   ];
   return (
@@ -34,6 +31,22 @@ export function PercentileHero({races}) {
       ) : (
         <Text color="secondaryText">{t('races.noFinishes')}</Text>
       )}
+      {finishRatePct === null ? null : <FinishRate ratePct={finishRatePct} />}
     </HeroCard>
+  );
+}
+
+function FinishRate({ratePct}) {
+  const {t} = useTranslation('events');
+  return (
+    <Row accessible gap="md">
+      <Text variant="caption" color="secondaryText">
+        {t('finishRate')}
+      </Text>
+      <Column isFlexible>
+        <ProgressBar progress={ratePct / 100} color="recovery" />
+      </Column>
+      <Text variant="rowTitle">{formatQuantity(ratePct, FIXED_UNITS.percent)}</Text>
+    </Row>
   );
 }

@@ -80,7 +80,7 @@ export function PlanCard({plan, days, today}) {
           </Text>
           {race ? (
             <Text variant="caption" color="secondaryText">
-              {joinDetails(progressText, earlierRaceText)}
+              {[progressText, earlierRaceText].filter(Boolean).join('\n')}
             </Text>
           ) : null}
         </Column>

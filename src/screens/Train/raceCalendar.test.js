@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {buildRally} from '../../../test/eventRecords';
+import {buildMotoDay, buildRally} from '../../../test/eventRecords';
 import {openTab, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {buildPlan, buildRace, buildSession, getOffsetDate} from '../../../test/trainingRecords';
@@ -24,6 +24,16 @@ test('the goal race is counted down before the first plan', async () => {
   await renderTrainTab(GOAL_RALLY);
 
   expect(await screen.findByText('Goal race · In 80 days')).toBeVisible();
+});
+
+test('a moto day is one row of the week', async () => {
+  await renderTrainTab([
+    buildPlan(0),
+    buildSession(0),
+    ...buildMotoDay(`${getOffsetDate(3)}T08:30`),
+  ]);
+
+  expect(await screen.findByText('Race · 08:30 · 1 h 15 min')).toBeVisible();
 });
 
 test('three race weekends in a row become training races in two taps', async () => {

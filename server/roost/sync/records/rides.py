@@ -42,6 +42,7 @@ class Ride(RaceResult):
     fluid_drunk_ml: float | None = Field(default=None, ge=0, le=15_000)
     sweat_test_min: float | None = Field(default=None, ge=5, le=1440)
     priority: RacePriority | None = None
+    is_imported_result: bool | None = None
     event_id: Identifier | None = None
     part_kind: EventPartKind | None = None
     part_number: int | None = Field(default=None, ge=1, le=30)
