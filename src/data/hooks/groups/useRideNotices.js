@@ -3,7 +3,6 @@ import {useStore} from 'zustand';
 import {PERSISTED_QUERY} from '../../account/openQueryCache';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
-import {LIVE_QUERY} from './groupCache';
 
 /** Returns the moves and cancellations of rides that the rider was going on, until dismissed. */
 export function useRideNotices() {
@@ -11,7 +10,6 @@ export function useRideNotices() {
   const receipts = useStore(readReceipts.state);
   const {data = []} = useQuery({
     ...PERSISTED_QUERY,
-    ...LIVE_QUERY,
     queryKey: QUERY_KEYS.rideNotices,
     queryFn: ({signal}) => api.get('/ride-notices', {signal}),
   });
