@@ -2,8 +2,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {joinDetails} from '../../i18n/format';
+import {SPACING} from '../../theme';
 import {formatRideStart} from '../rides/rideText';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
@@ -30,14 +31,14 @@ export function RideChangeSummary({change, title, today}) {
       <TintedIcon {...(APPEARANCES[change.kind] ?? APPEARANCES.moved)} />
       <Column isFlexible>
         <Text variant="rowTitle">{title}</Text>
-        <Row isWrapping style={styles.details}>
+        <View style={styles.details}>
           <Text variant="caption" style={styles.start}>
             {startText}
           </Text>
           <Text variant="caption" numberOfLines={2} style={styles.meetPoint}>
             {change.meetPoint}
           </Text>
-        </Row>
+        </View>
         {previousText ? (
           <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {t('rideChange.previous', {previousText})}
@@ -49,7 +50,7 @@ export function RideChangeSummary({change, title, today}) {
 }
 
 const styles = StyleSheet.create({
-  details: {rowGap: 0},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
   start: {flexShrink: 1, fontWeight: '600'},
   meetPoint: {flexShrink: 1},
 });
