@@ -4,6 +4,7 @@ from contextlib import suppress
 from roost.core.database import Database
 from roost.core.encryption import TokenCipher
 from roost.core.rate_limits import RateLimiter
+from roost.core.redis_pool import RedisPool
 from roost.core.scheduling import RequestScheduler
 from roost.core.settings import Settings
 from roost.core.sockets import Sockets
@@ -19,9 +20,10 @@ class AppContext:
         self.settings = settings
         self.providers = providers
         self.database = Database(settings)
-        self.rate_limiter = RateLimiter(settings.redis_url)
+        redis_pool = None if settings.redis_url is None else RedisPool(settings.redis_url)
+        self.rate_limiter = RateLimiter(redis_pool)
         self.scheduler = RequestScheduler()
-        self.sockets = Sockets(settings.redis_url)
+        self.sockets = Sockets(redis_pool)
         self.token_cipher = TokenCipher(settings.token_encryption_keys)
 
     async def close(self) -> None:

@@ -15,12 +15,12 @@ _parse_limit = cache(parse)
 
 
 class _RedisRateLimiter:
-    def __init__(self, redis_url: str) -> None:
-        self._redis_pool = RedisPool(redis_url)
+    def __init__(self, redis_pool: RedisPool) -> None:
+        self._redis_pool = redis_pool
         storage = RedisStorage(
-            f"async+{redis_url}",
+            f"async+{redis_pool.url}",
             implementation="redispy",
-            connection_pool=self._redis_pool.connections,  # type: ignore[arg-type]
+            connection_pool=redis_pool.connections,  # type: ignore[arg-type]
         )
         self._limiter = FixedWindowRateLimiter(storage)
 
@@ -32,9 +32,9 @@ class _RedisRateLimiter:
 class RateLimiter:
     """Counts in Redis across processes, or in memory while Redis is absent or unreachable."""
 
-    def __init__(self, redis_url: str | None) -> None:
+    def __init__(self, redis_pool: RedisPool | None) -> None:
         self._local_limiter = FixedWindowRateLimiter(MemoryStorage())
-        self._redis_limiter = None if redis_url is None else _RedisRateLimiter(redis_url)
+        self._redis_limiter = None if redis_pool is None else _RedisRateLimiter(redis_pool)
 
     async def enforce_limit(self, limit: str, *, scope: str, key: object) -> None:
         """Count one request by `key`, and raise `RateLimitedError` above `limit` ("10/minute")."""

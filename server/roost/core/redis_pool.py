@@ -2,7 +2,7 @@ import asyncio
 import logging
 import time
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from redis import exceptions
 from redis.asyncio import ConnectionPool
@@ -13,12 +13,14 @@ OPERATION_TIMEOUT_SECONDS = 1
 # Bounds each command of the worker and the subscription, which no request waits for.
 SOCKET_TIMEOUT_SECONDS = 2
 CIRCUIT_OPEN_SECONDS = 3
+CLOSE_TIMEOUT_SECONDS = 0.1
 
 
 class RedisPool:
     """Connections that open on first use and after a failure, with a circuit breaker."""
 
     def __init__(self, redis_url: str) -> None:
+        self.url = redis_url
         self.connections = ConnectionPool.from_url(
             redis_url,
             socket_timeout=SOCKET_TIMEOUT_SECONDS,
@@ -42,8 +44,14 @@ class RedisPool:
         except TimeoutError as error:
             logger.warning("A Redis operation timed out")
             self._circuit_close_time = time.monotonic() + CIRCUIT_OPEN_SECONDS
-            await self.connections.disconnect(inuse_connections=False)
+            await self._close_idle_connections()
             raise exceptions.TimeoutError("The Redis operation timed out") from error
         except exceptions.RedisError as error:
             logger.warning("A Redis operation failed with %s", type(error).__name__)
             raise
+
+    async def _close_idle_connections(self) -> None:
+        # Closing a TLS connection waits for a reply, which an unresponsive Redis never sends.
+        with suppress(TimeoutError):
+            async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+                await self.connections.disconnect(inuse_connections=False)

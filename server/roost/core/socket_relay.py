@@ -33,10 +33,10 @@ class RedisRelay(AsyncPubSubManager):  # type: ignore[misc]
 
     name = "redis"
 
-    def __init__(self, redis_url: str) -> None:
-        super().__init__(channel=get_channel_name(redis_url))
-        self._redis_pool = RedisPool(redis_url)
-        self._redis = Redis(connection_pool=self._redis_pool.connections)
+    def __init__(self, redis_pool: RedisPool) -> None:
+        super().__init__(channel=get_channel_name(redis_pool.url))
+        self._redis_pool = redis_pool
+        self._redis = Redis(connection_pool=redis_pool.connections)
 
     async def _publish(self, data: dict[str, Any]) -> None:
         # The event's change is already committed, and this process's sockets have received it.

@@ -5,6 +5,7 @@ from uuid import UUID
 import socketio
 from pydantic import BaseModel
 
+from roost.core.redis_pool import RedisPool
 from roost.core.socket_limits import SocketLimiter
 from roost.core.socket_relay import RedisRelay
 
@@ -16,10 +17,10 @@ library_logger.setLevel(logging.ERROR)
 class Sockets:
     """The Socket.IO server of one process. Each socket is in the room of its auth session."""
 
-    def __init__(self, redis_url: str | None) -> None:
+    def __init__(self, redis_pool: RedisPool | None) -> None:
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=None if redis_url is None else RedisRelay(redis_url),
+            client_manager=None if redis_pool is None else RedisRelay(redis_pool),
             # Polling would need sticky sessions.
             transports=["websocket"],
             # The handshake carries a token and no cookie, so the origin grants nothing.

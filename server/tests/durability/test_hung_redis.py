@@ -30,12 +30,11 @@ def settings(settings, redis_proxy):
         ("POST", "/groups/{id}/invitations", INVITATION_BODY, 503),
     ],
 )
-async def test_request_is_answered(create_rider, redis_proxy, method, path, body, expected_status):
-    owner = await create_rider(is_entitled=True, provider="google")
-    url = path.format_map(await create_group(owner))
+async def test_request_is_answered(group, redis_proxy, method, path, body, expected_status):
     redis_proxy.hang_connections()
 
-    response = await asyncio.wait_for(owner.request(method, url, json=body), RESPONSE_SECONDS)
+    async with asyncio.timeout(RESPONSE_SECONDS):
+        response = await group.owner.request(method, path.format(id=group.id), json=body)
 
     assert response.status_code == expected_status
 

@@ -4,6 +4,7 @@ import pytest
 
 from roost.core.errors import RateLimitedError, ServiceUnavailableError
 from roost.core.rate_limits import RateLimiter
+from roost.core.redis_pool import RedisPool
 from roost.providers.job_queue import ArqJobQueue
 from tests.support.processes import wait_until
 from tests.support.sync import create_drink_mutations, get_statuses, post_sync
@@ -41,8 +42,9 @@ async def test_rate_limit_is_shared_between_processes_after_a_redis_restart(ride
     for _ in range(3):
         await rider.get("/entitlement")
 
+    other_limiter = RateLimiter(RedisPool(redis_server.url))
     with pytest.raises(RateLimitedError):
-        await RateLimiter(redis_server.url).enforce_limit("3/hour", scope="user", key=rider.user_id)
+        await other_limiter.enforce_limit("3/hour", scope="user", key=rider.user_id)
 
 
 async def test_sync_works_while_redis_is_down(rider, redis_server):
