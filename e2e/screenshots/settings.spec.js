@@ -4,7 +4,7 @@ import {fillField, getVisibleText, openApp, pressButton, switchStandIns} from '.
 import {createTwoRiderGroup, seedMessages} from '../support/groups';
 import {createRider} from '../support/riders';
 import {corruptSyncedDrinks, openAppAtSettings} from '../support/settings';
-import {captureScreen} from './captureScreen';
+import {captureScreen, scrollToText} from './captureScreen';
 
 async function captureSection(page, heading, name) {
   await getVisibleText(page, heading).evaluate(element => element.scrollIntoView());
@@ -73,6 +73,8 @@ test('offline on trial with notifications denied, then a rejected change', async
   await captureScreen(page, 'settings-sign-out-unsent');
   await pressButton(page, 'Stay signed in');
   await pressButton(page, 'Delete account');
+  await scrollToText(page, 'You get no second free trial');
+  await captureScreen(page, 'settings-deletion-retained');
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete everything');
   await captureScreen(page, 'settings-deletion-offline');

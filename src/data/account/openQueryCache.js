@@ -15,7 +15,7 @@ export const PERSISTED_QUERY = {gcTime: Infinity, meta: {isPersisted: true}};
 
 function isReadable({queryKey}, storedVersion) {
   const oldestVersion = OLDEST_READABLE_VERSIONS[queryKey[0]];
-  return oldestVersion !== undefined && compare(storedVersion, oldestVersion, '>=');
+  return oldestVersion === undefined || compare(storedVersion, oldestVersion, '>=');
 }
 
 /**

@@ -28,7 +28,8 @@ export const QUERY_KEYS = {
 
 /**
  * By the first part of a persisted query's key: the oldest release whose stored data this one can
- * read. Raise it when the app starts to need a new field. An upgrade discards an unlisted query.
+ * read. Raise it when the app starts to need a new field. Unlisted keys hold the phone's own
+ * state, which cannot be fetched again, and are always kept.
  */
 export const OLDEST_READABLE_VERSIONS = {
   connections: '0.1.0',

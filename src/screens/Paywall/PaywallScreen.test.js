@@ -97,11 +97,14 @@ describe('a purchase whose receipt did not reach the server', () => {
     expect(await screen.findByText('Your payment went through')).toBeVisible();
   });
 
-  test('gives way to the plans and Restore if the server refuses it', async () => {
-    putEntitlement.mockReturnValue(createErrorResponse(403, 'receipt_invalid'));
+  test.each([
+    ['receipt_invalid', /could not be confirmed/],
+    ['restore_required', /Tap Restore to move it here/],
+  ])('gives way to the plans and Restore after %s', async (code, expectedText) => {
+    putEntitlement.mockReturnValue(createErrorResponse(403, code));
     await pressButton('Finish activating');
 
     expect(await screen.findByRole('button', {name: 'Restore'})).toBeVisible();
-    expect(await screen.findByText(/could not be confirmed/)).toBeVisible();
+    expect(await screen.findByText(expectedText)).toBeVisible();
   });
 });

@@ -6,6 +6,8 @@ import {useEntitlement} from '../useEntitlement';
 import {usePersistedState} from '../usePersistedState';
 import {useServices} from '../useServices';
 
+const RECEIPT_REFUSAL_CODES = ['receipt_invalid', 'restore_required'];
+
 export function useOffers() {
   const {billing} = useServices();
   return useQuery({queryKey: QUERY_KEYS.offers, queryFn: () => billing.getOffers()});
@@ -50,7 +52,7 @@ export function usePurchase() {
       await reportTransaction(transaction);
     },
     onSettled(_data, error) {
-      if (!error || error.code === 'receipt_invalid') {
+      if (!error || RECEIPT_REFUSAL_CODES.includes(error.code)) {
         setPendingReceipt(null);
       }
     },

@@ -1,8 +1,9 @@
-import {skipToken, useIsMutating, useQuery} from '@tanstack/react-query';
+import {useIsMutating, useQuery} from '@tanstack/react-query';
 import {readHealthConnection} from '../../account/importConnections';
 import {PERSISTED_QUERY} from '../../account/openQueryCache';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
+import {usePersistedState} from '../usePersistedState';
 import {useServices} from '../useServices';
 
 // All riders share one Strava request quota, so quick app switches do not import again.
@@ -31,7 +32,7 @@ export function useConnectionQuery(provider, refetchOnMount = false) {
 function useConnection(provider) {
   const {data, error, isFetching, refetch} = useConnectionQuery(provider);
   const importKey = QUERY_KEYS.lastImport(provider);
-  const lastImport = useQuery({...PERSISTED_QUERY, queryKey: importKey, queryFn: skipToken}).data;
+  const [lastImport] = usePersistedState(importKey);
   const isImporting = useIsMutating({mutationKey: importKey}) > 0;
   const {errorCode, ...connection} = {...data, ...(data?.status === 'connected' && lastImport)};
   return {
