@@ -1,8 +1,14 @@
 import {expect, test} from '@playwright/test';
 import {addDays} from '../src/domain/dates';
 import {formatDate} from '../src/i18n/format';
-import {buildCheckIn, buildDrink, OPTIMAL_READINGS} from '../test/readinessRecords';
-import {chooseOption, getVisibleText, openApp, pressButton} from './support/app';
+import {
+  buildCheckIn,
+  buildDrink,
+  buildRideWithLoad,
+  OPTIMAL_READINGS,
+} from '../test/readinessRecords';
+import {buildPlan, buildSession} from '../test/trainingRecords';
+import {chooseOption, getVisibleText, openApp, pressButton, switchStandIns} from './support/app';
 import {createRider, fetchServerRecords, TODAY} from './support/riders';
 import {completeUsualCheckIn, getScoreRing} from './support/today';
 
@@ -41,6 +47,22 @@ test('a check-in started before midnight is saved to the day that it started on'
   await expect
     .poll(() => fetchServerRecords(rider, 'checkIns'))
     .toContainEqual(expect.objectContaining({date: TODAY, slot: 'evening', soreness: 3}));
+});
+
+test('the morning after a long ride, the workout is lightened offline in one tap', async ({
+  page,
+}) => {
+  const records = [buildRideWithLoad(-1, 2520), buildPlan(0), buildSession(0)];
+  const rider = await createRider({records});
+  await openApp(page, {rider, time: '07:00'});
+  await switchStandIns(page, {isOffline: true});
+  await completeUsualCheckIn(page);
+  await expect(getVisibleText(page, /^You rode for 7\sh yesterday/)).toBeVisible();
+
+  await pressButton(page, 'Lighten');
+  await switchStandIns(page, {isOffline: false});
+
+  await expect.poll(() => fetchServerRecords(rider, 'sessions')).toMatchObject([{isLighter: true}]);
 });
 
 test('touching the chart selects that day', async ({page}) => {

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {chooseOption, pressButton} from '../../../test/interactions';
+import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {
   buildCheckIn,
   buildDrink,
@@ -48,6 +48,27 @@ test('editing a past check-in updates the score of that day', async () => {
   await chooseOption(/^Soreness 5/);
   await pressButton('Update my score');
   expect(await screen.findByLabelText('Sun 13 Jun 72')).toBeOnTheScreen();
+});
+
+test('a corrected water total recalculates the previous evening', async () => {
+  await chooseOption('Evening');
+  await pressButton('Previous day');
+  await pressButton('Add check-in');
+  await chooseOption(/^Sleep quality 4/);
+  await chooseOption(/^Soreness 2/);
+  await fillField('Water', '1400');
+  await pressButton('Get my score');
+  await screen.findByText('50');
+  await chooseOption('Morning');
+  await pressButton('Next day');
+  await pressButton('Edit check-in');
+  await fillField('Water', '2100');
+  await pressButton('Update my score');
+  await chooseOption('Evening');
+  await pressButton('Previous day');
+
+  expect(screen.getByText('2,100 of 2,800 ml That day · check-in')).toBeOnTheScreen();
+  expect(screen.getByText('75')).toBeOnTheScreen();
 });
 
 test('the evening offers no check-in before its slot starts', async () => {

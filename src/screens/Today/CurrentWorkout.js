@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Column, Row} from '../../components/Stack';
@@ -9,6 +10,7 @@ import {WORKOUT_COLORS, WORKOUT_ICONS} from '../../components/training/workoutAp
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/training/workouts';
 import {formatDuration, joinDetails} from '../../i18n/format';
+import {SPACING} from '../../theme';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
 /** Today's workout with Start and, once it is changed or skipped, the way back. */
@@ -55,8 +57,8 @@ function RestoreButton({workout}) {
 
   const renderButton = (labelKey, fields) => (
     <Button
-      isCompact
-      variant="secondary"
+      variant="link"
+      style={styles.link}
       label={t(labelKey)}
       onPress={requireEntitlement(() => updateWorkout.mutate(fields, {onError: toast.showError}))}
     />
@@ -70,3 +72,8 @@ function RestoreButton({workout}) {
   }
   return workout.isLighter ? renderButton('today:adjustments.restore', {isLighter: false}) : null;
 }
+
+const styles = StyleSheet.create({
+  // The touch target provides the space around the label.
+  link: {alignSelf: 'flex-start', margin: -SPACING.xs, marginBottom: -SPACING.md},
+});

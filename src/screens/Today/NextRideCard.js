@@ -10,13 +10,11 @@ import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useEvent} from '../../data/hooks/events/useEventRecords';
 import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
-import {useNextRide} from '../../data/hooks/rides/useRideRecords';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
-export function NextRideCard() {
-  const ride = useNextRide();
+export function NextRideCard({ride}) {
   return <Card>{ride ? <PlannedRide ride={ride} /> : <NoRidePlanned />}</Card>;
 }
 

@@ -18,11 +18,10 @@ import {formatDate} from '../../i18n/format';
 import {useCheckInSheet} from '../hooks/useCheckInSheet';
 import {CheckInCard} from './CheckInCard';
 import {LoadCard} from './LoadCard';
-import {NextRideCard} from './NextRideCard';
 import {RideNotices} from './RideNotices';
 import {ScoreCard} from './ScoreCard';
 import {StravaExpiryBanner} from './StravaExpiryBanner';
-import {TrainingCard} from './TrainingCard';
+import {TrainingCards} from './TrainingCards';
 import {WaterCard} from './WaterCard';
 
 /** The route param `isCheckInOpen` opens the check-in of a pressed reminder once. */
@@ -66,14 +65,14 @@ export function TodayScreen({navigation, route}) {
           onOpenDetail={() => navigation.navigate('ScoreDetail')}
           onCheckIn={() => openCheckIn()}
         />
-        <TrainingCard recommendation={advice} />
-        <Row isWrapping gap="md" align="stretch">
-          <LoadCard />
-          <WaterCard date={today} />
-        </Row>
-        {rideAwaitingResult ? <ResultPrompt ride={rideAwaitingResult} today={today} /> : null}
-        <StravaExpiryBanner />
-        <NextRideCard />
+        <TrainingCards recommendation={advice}>
+          <Row isWrapping gap="md" align="stretch">
+            <LoadCard />
+            <WaterCard date={today} />
+          </Row>
+          {rideAwaitingResult ? <ResultPrompt ride={rideAwaitingResult} today={today} /> : null}
+          <StravaExpiryBanner />
+        </TrainingCards>
         {evaluation.isCheckedIn ? (
           <CheckInCard evaluation={evaluation} onEdit={() => openCheckIn()} />
         ) : null}

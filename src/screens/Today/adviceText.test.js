@@ -64,7 +64,7 @@ test.each([
     {readings: {sleepHours: 5, sleepQuality: 1, soreness: 3}},
   ],
   [
-    'Go easy: You slept badly, and only 5 h 30 min, so keep today light.',
+    'Go easy: You had just 5 h 30 min of poor sleep, so keep today light.',
     {readings: {sleepHours: 5.5, sleepQuality: 2}},
   ],
   [

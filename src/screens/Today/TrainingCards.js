@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import {useNextRide} from '../../data/hooks/rides/useRideRecords';
+import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
+import {AdjustmentCard} from './AdjustmentCard';
+import {NextRideCard} from './NextRideCard';
+import {useRideOffer} from './useRideOffer';
+import {useWorkoutOffer} from './useWorkoutOffer';
+import {WorkoutCard} from './WorkoutCard';
+
+/**
+ * The workout and next ride cards around `children`, with the one that is today's training first.
+ * A change that `recommendation` calls for replaces the workout card until the rider decides.
+ */
+export function TrainingCards({recommendation, children}) {
+  const trainingPlan = useTrainingPlan();
+  const day = trainingPlan.currentDay;
+  const nextRide = useNextRide();
+  const workoutOffer = useWorkoutOffer(day, recommendation);
+  const rideOffer = useRideOffer(day, recommendation);
+  const [declinedKey, setDeclinedKey] = useState(null);
+
+  const offerKey = `${day.date}:${recommendation.level}`;
+  const canOffer = offerKey !== declinedKey && day.workout?.status !== 'started';
+  const offer = canOffer ? (workoutOffer ?? rideOffer) : null;
+  const isRideFirst = !offer && !day.workout && day.rides.includes(nextRide);
+  const rideCard = <NextRideCard ride={nextRide} />;
+  const workoutCard = offer ? (
+    <AdjustmentCard offer={offer} onKeep={() => setDeclinedKey(offerKey)} />
+  ) : (
+    <WorkoutCard {...trainingPlan} />
+  );
+
+  return (
+    <>
+      {isRideFirst ? rideCard : workoutCard}
+      {children}
+      {isRideFirst ? workoutCard : rideCard}
+    </>
+  );
+}
