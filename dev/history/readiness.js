@@ -74,7 +74,14 @@ export function createReadinessHistory({today, dayCount, random}) {
   );
   return [
     ...pastRecords,
-    createCheckIn(today, 'morning', {sleepHours: 7.5, sleepQuality: 4, soreness: 2, restingHr: 56}),
+    createCheckIn(today, 'morning', {
+      sleepHours: 7.5,
+      sleepQuality: 4,
+      soreness: 2,
+      restingHr: 56,
+      healthHrvMs: 66,
+      healthHrvMethod: 'sdnn',
+    }),
     ...createDrinks(today, 500),
     createWeightEntry(today, WEIGHT_KG),
   ];

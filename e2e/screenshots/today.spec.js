@@ -48,7 +48,7 @@ test('evening, imperial and offline', async ({page}) => {
   await pressButton(page, 'Get my score');
   await captureScreen(page, 'today-offline-sore');
   await pressButton(page, 'Add 16 fl oz of water');
-  await scrollToButton(page, 'Edit check-in');
+  await scrollToButton(page, 'Add 16 fl oz of water');
   await captureScreen(page, 'today-water-undo');
 });
 

@@ -70,13 +70,14 @@ function chooseBandWording({recommendation: {level}, dayType, evaluation}) {
     return {headline: null};
   }
   const scoreTopic = getScoreTopic(evaluation);
-  // The sentences for an estimate and for the evening prescribe no training.
+  if (dayType === 'open') {
+    return {headline: level, topic: scoreTopic};
+  }
+  // The sentences for an estimate and for the evening prescribe no training, so they suit any day.
   const keepsScoreTopic =
-    dayType === 'open' || scoreTopic === 'estimate' || evaluation.slot === 'evening';
-  return {
-    headline: ['open', 'unlogged_ride'].includes(dayType) ? level : dayType,
-    topic: keepsScoreTopic ? scoreTopic : dayType,
-  };
+    scoreTopic === 'estimate' || (evaluation.slot === 'evening' && scoreTopic !== 'balanced');
+  const keepsLevel = dayType === 'unlogged_ride' || (keepsScoreTopic && level === 'steady');
+  return {headline: keepsLevel ? level : dayType, topic: keepsScoreTopic ? scoreTopic : dayType};
 }
 
 /**

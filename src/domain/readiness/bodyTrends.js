@@ -1,6 +1,7 @@
 // A reading is `{date, value}`. A trend compares the mean of the last seven days with the usual
 // range, which comes from the 28 days before them.
 import {addDays, listDates} from '../dates';
+import {groupItems} from '../groupItems';
 import {calculateMean, calculateStandardDeviation} from '../statistics';
 import {findReading} from './scoreInputs';
 
@@ -9,6 +10,7 @@ export const MIN_BASELINE_READING_COUNT = 10;
 const RECENT_DAY_COUNT = 7;
 const BASELINE_DAY_COUNT = 28;
 const MIN_RECENT_READING_COUNT = 3;
+const MAX_WEEKLY_MEAN_DAY_COUNT = 90;
 const RANGE_DEVIATION_COUNT = 0.5;
 
 const LINEAR_SCALE = {transform: value => value, invert: value => value};
@@ -22,21 +24,21 @@ const METRICS = {
 export const BODY_METRICS = Object.keys(METRICS);
 
 /** SDNN and RMSSD are not comparable, so only readings by the latest one's method are listed. */
-function listHrvReadings(snapshot, startDate, endDate) {
-  const checkIns = snapshot
-    .listBetween('checkIns', startDate, endDate)
-    .filter(checkIn => checkIn.healthHrvMs != null);
-  return checkIns
-    .filter(checkIn => checkIn.healthHrvMethod === checkIns.at(-1).healthHrvMethod)
+function listHrvReadings(checkIns) {
+  const hrvCheckIns = checkIns.filter(checkIn => checkIn.healthHrvMs != null);
+  const method = hrvCheckIns.at(-1)?.healthHrvMethod;
+  return hrvCheckIns
+    .filter(checkIn => checkIn.healthHrvMethod === method)
     .map(({date, healthHrvMs}) => ({date, value: healthHrvMs}));
 }
 
 function listReadings({snapshot, metric, startDate, endDate}) {
+  const checkIns = snapshot.listBetween('checkIns', startDate, endDate);
   if (metric === 'hrvMs') {
-    return listHrvReadings(snapshot, startDate, endDate);
+    return listHrvReadings(checkIns);
   }
-  return listDates(startDate, endDate)
-    .map(date => ({date, value: findReading(snapshot.listOnDate('checkIns', date), metric)?.value}))
+  return [...groupItems(checkIns, checkIn => checkIn.date)]
+    .map(([date, dayCheckIns]) => ({date, value: findReading(dayCheckIns, metric)?.value}))
     .filter(({value}) => value != null);
 }
 
@@ -86,19 +88,36 @@ export function getBodyTrend({snapshot, metric, today}) {
   };
 }
 
+/** Returns the window of the moving mean for a chart of `dayCount` days. */
+export function getMeanDayCount(dayCount) {
+  return dayCount > MAX_WEEKLY_MEAN_DAY_COUNT ? BASELINE_DAY_COUNT : RECENT_DAY_COUNT;
+}
+
 /**
- * Lists the `dayCount` days up to `today` as `{date, value, mean}`, with the mean of the seven days
- * that end on each. A missing value or mean is null.
+ * Lists the `dayCount` days up to `today` as `{date, value, mean}`, with the moving mean that ends
+ * on each. A missing value or mean is null.
  */
 export function listBodyDays({snapshot, metric, today, dayCount}) {
-  const startDate = addDays(today, 2 - dayCount - RECENT_DAY_COUNT);
+  const {transform, invert} = METRICS[metric];
+  const windowSize = getMeanDayCount(dayCount);
+  const startDate = addDays(today, 2 - dayCount - windowSize);
   const readings = listReadings({snapshot, metric, startDate, endDate: today});
   const valuesByDate = new Map(readings.map(({date, value}) => [date, value]));
   const dates = listDates(startDate, today);
-  const values = dates.map(date => valuesByDate.get(date) ?? null);
-  return dates.slice(-dayCount).map((date, index) => {
-    const weekValues = values.slice(index, index + RECENT_DAY_COUNT);
-    const recordedValues = weekValues.filter(value => value !== null);
-    return {date, value: weekValues.at(-1), mean: calculateMetricMean(metric, recordedValues)};
-  });
+  let sum = 0;
+  let count = 0;
+  const updateWindow = (value, sign) => {
+    if (value !== undefined) {
+      sum += sign * transform(value);
+      count += sign;
+    }
+  };
+  return dates
+    .map((date, index) => {
+      const value = valuesByDate.get(date);
+      updateWindow(value, 1);
+      updateWindow(valuesByDate.get(dates[index - windowSize]), -1);
+      return {date, value: value ?? null, mean: count > 0 ? invert(sum / count) : null};
+    })
+    .slice(-dayCount);
 }

@@ -74,3 +74,12 @@ test('each day has its reading and the mean of the seven days up to it', () => {
     {date: '2027-06-15', value: null, mean: 56},
   ]);
 });
+
+test('the mean in a chart of a year covers four weeks', () => {
+  const snapshot = createSnapshot([
+    buildCheckIn('2027-05-18', 'morning', {restingHr: 90}),
+    buildCheckIn('2027-05-19', 'morning', {restingHr: 50}),
+    buildCheckIn(today, 'morning', {restingHr: 56}),
+  ]);
+  expect(listBodyDays({snapshot, metric: 'restingHr', today, dayCount: 365}).at(-1).mean).toBe(53);
+});

@@ -5,20 +5,15 @@ import {LineChart} from '../../components/LineChart';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
-import {
-  formatNumber,
-  formatRelativeDay,
-  joinDetails,
-  MISSING_VALUE_TEXT,
-} from '../../i18n/format';
+import {formatNumber, formatRelativeDay, joinDetails, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {listDateLabels} from './listDateLabels';
 
-const CHART_HEIGHT = 96;
-const TICK_COUNT = 2;
+const CHART_HEIGHT = 108;
+const TICK_COUNT = 3;
 /** `axisMargin` keeps the axis from collapsing when all readings are equal. */
 const APPEARANCES = {
-  sleepHours: {color: 'sleep', decimals: 1, axisMargin: 0.25},
-  restingHr: {color: 'recovery', decimals: 0, axisMargin: 1},
+  sleepHours: {color: 'sleep', decimals: 1, axisMargin: 0.5},
+  restingHr: {color: 'recovery', decimals: 0, axisMargin: 2},
   hrvMs: {color: 'hydration', decimals: 0, axisMargin: 2},
 };
 
@@ -45,7 +40,8 @@ export function BodyMetricChart({metric, trend}) {
 
   const {days, recentMean, usualRange} = trend;
   const unit = t(`body.${metric}.unit`);
-  const formatReading = value => (value === null ? MISSING_VALUE_TEXT : formatNumber(value, decimals));
+  const formatReading = value =>
+    value === null ? MISSING_VALUE_TEXT : formatNumber(value, decimals);
   const selectedDay =
     days.find(day => day.date === selectedDate) ?? days.findLast(day => day.value !== null);
   const selectedText = t(selectedDay.value === null ? 'body.noReading' : 'body.reading', {
@@ -62,7 +58,9 @@ export function BodyMetricChart({metric, trend}) {
       <Column>
         <Row accessible isWrapping gap="xs" align="baseline">
           <Text variant="numeral">{formatReading(recentMean)}</Text>
-          <Text variant="caption" color="secondaryText">{joinDetails(unit, rangeText)}</Text>
+          <Text variant="caption" color="secondaryText">
+            {joinDetails(unit, rangeText)}
+          </Text>
         </Row>
         <Row isSpread isWrapping gap="xs">
           <Text variant="caption" color="secondaryText">

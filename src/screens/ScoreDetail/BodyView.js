@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/Text';
-import {BODY_METRICS} from '../../domain/readiness/bodyTrends';
+import {BODY_METRICS, getMeanDayCount} from '../../domain/readiness/bodyTrends';
 import {BodyMetricCard} from './BodyMetricCard';
 
 export function BodyView({dayCount, rangeSelector}) {
@@ -14,7 +14,7 @@ export function BodyView({dayCount, rangeSelector}) {
         <BodyMetricCard key={metric} metric={metric} dayCount={dayCount} />
       ))}
       <Text variant="caption" color="secondaryText" align="center">
-        {t('body.explanation')}
+        {t('body.explanation', {dayCount: getMeanDayCount(dayCount)})}
       </Text>
     </>
   );

@@ -21,10 +21,12 @@ const CHART_HEIGHT = 116;
 export function LoadChartCard({load, selection, onSelect}) {
   const {t} = useTranslation('today');
   const [width, handleLayout] = useChartWidth();
-  const variant = useIsCompactWindow() ? 'numeralSmall' : 'numeral';
+  const isCompact = useIsCompactWindow();
+  const variant = isCompact ? 'numeralSmall' : 'numeral';
   const {periods, periodDayCount, weeklyLoad, chronicWeeklyLoad, status} = load;
   const context = periodDayCount === 1 ? 'daily' : 'weekly';
   const selectedLoadText = formatNumber(sumLoads(selection.activities));
+  const hasSelection = selection.index !== null;
   const isEmpty = periods.every(period => period.activities.length === 0);
 
   return (
@@ -38,11 +40,13 @@ export function LoadChartCard({load, selection, onSelect}) {
           label={t('load.usual_weekly')}
           value={chronicWeeklyLoad === null ? MISSING_VALUE_TEXT : formatNumber(chronicWeeklyLoad)}
         />
-        {chronicWeeklyLoad && selection.index === null ? (
-          <StatusChip
-            label={`${formatSignedNumber((weeklyLoad / chronicWeeklyLoad - 1) * 100)}%`}
-            color={LOAD_STATUS_COLORS[status]}
-          />
+        {chronicWeeklyLoad && !isCompact ? (
+          <View aria-hidden={hasSelection} style={hasSelection ? styles.hidden : null}>
+            <StatusChip
+              label={`${formatSignedNumber((weeklyLoad / chronicWeeklyLoad - 1) * 100)}%`}
+              color={LOAD_STATUS_COLORS[status]}
+            />
+          </View>
         ) : null}
       </Row>
       <ChartFrame
@@ -97,6 +101,8 @@ function LegendItem({color, label, isLine}) {
 const styles = StyleSheet.create({
   // Fits the longest date range, so the usual week stays in place while the selection moves.
   selectedLoad: {minWidth: '35%'},
+  // Removing the chip could unwrap the row and move the chart under the finger.
+  hidden: {opacity: 0},
   emptyNote: {position: 'absolute', top: 40, left: 0, right: 0},
   dot: {width: 7, height: 7, borderRadius: RADII.full},
   line: {width: 12, height: 1.5},

@@ -6,6 +6,7 @@ import {ListRow} from '../../components/ListRow';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {SPACING} from '../../theme';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
@@ -17,6 +18,7 @@ export function AdjustmentCard({offer: {overline, plannedText, adjustments}, onK
   const {t} = useTranslation('today');
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
+  const isCompact = useIsCompactWindow();
   const [bestAdjustment, ...otherAdjustments] = adjustments;
 
   const getText = ({name, textValues}, key) => t(`adjustments.${name}.${key}`, textValues);
@@ -37,7 +39,7 @@ export function AdjustmentCard({offer: {overline, plannedText, adjustments}, onK
         </Text>
       </Row>
       <ListRow
-        icon={bestAdjustment.icon}
+        icon={isCompact ? null : bestAdjustment.icon}
         color={bestAdjustment.color}
         title={getText(bestAdjustment, 'title')}
         subtitle={getText(bestAdjustment, 'subtitle')}

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useNextRide} from '../../data/hooks/rides/useRideRecords';
 import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
 import {AdjustmentCard} from './AdjustmentCard';
@@ -7,11 +8,15 @@ import {useRideOffer} from './useRideOffer';
 import {useWorkoutOffer} from './useWorkoutOffer';
 import {WorkoutCard} from './WorkoutCard';
 
+// A shorter window shows only one card under the score, and water must stay in view.
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 /**
  * The workout and next ride cards around `children`, with the one that is today's training first.
  * A change that `recommendation` calls for replaces the workout card until the rider decides.
  */
 export function TrainingCards({recommendation, children}) {
+  const {height} = useWindowDimensions();
   const trainingPlan = useTrainingPlan();
   const day = trainingPlan.currentDay;
   const nextRide = useNextRide();
@@ -23,6 +28,7 @@ export function TrainingCards({recommendation, children}) {
   const canOffer = offerKey !== declinedKey && day.workout?.status !== 'started';
   const offer = canOffer ? (workoutOffer ?? rideOffer) : null;
   const isRideFirst = !offer && !day.workout && day.rides.includes(nextRide);
+  const areChildrenFirst = !offer && height < MIN_TALL_WINDOW_HEIGHT;
   const rideCard = <NextRideCard ride={nextRide} />;
   const workoutCard = offer ? (
     <AdjustmentCard offer={offer} onKeep={() => setDeclinedKey(offerKey)} />
@@ -32,8 +38,9 @@ export function TrainingCards({recommendation, children}) {
 
   return (
     <>
+      {areChildrenFirst ? children : null}
       {isRideFirst ? rideCard : workoutCard}
-      {children}
+      {areChildrenFirst ? null : children}
       {isRideFirst ? workoutCard : rideCard}
     </>
   );
