@@ -3,6 +3,7 @@ import {createFoodHistory} from './food';
 import {createDerivedHistory, createReadinessHistory} from './readiness';
 import {createRideHistory} from './rides';
 import {createProfileRecord} from './sampleProfile';
+import {SAMPLE_EQUIPMENT} from './sampleWorkouts';
 import {createTrainingHistory} from './training';
 
 const HISTORY_BUILDERS = [
@@ -25,7 +26,7 @@ function createRandomSource(seed) {
 /** Returns a rider's records ({collection, id, fields}) for the `dayCount` days up to `today`. */
 export function createHistory({today, dayCount = 90, profile}) {
   const records = [
-    createProfileRecord(profile),
+    createProfileRecord({equipment: SAMPLE_EQUIPMENT, ...profile}),
     ...HISTORY_BUILDERS.flatMap(buildRecords =>
       buildRecords({today, dayCount, random: createRandomSource(20270615)}),
     ),

@@ -1,5 +1,7 @@
 import {getCatalogEntry} from '../../src/domain/training/exercises';
 
+export const SAMPLE_EQUIPMENT = ['barbell', 'bench', 'dumbbell', 'pull_up_bar'];
+
 /** Each row is `[exerciseId, sets, reps or seconds, restSec]`. */
 function createBlock(block, rows) {
   return rows.map(([exerciseId, sets, setLength, restSec]) => ({
@@ -28,16 +30,15 @@ function createWorkout(kind, focus, mainRows) {
 
 export const STRENGTH_WORKOUTS = [
   createWorkout('strength', 'legs_and_grip', [
-    ['bodyweight_squat', 4, 15, 90],
-    ['reverse_lunge', 3, 10, 60],
+    ['barbell_deadlift', 4, 5, 120],
+    ['goblet_squat', 3, 8, 90],
     ['attack_position_hold', 3, 45, 60],
-    ['towel_wring', 3, 40, 45],
+    ['farmer_carry', 3, 45, 60],
   ]),
   createWorkout('strength', 'full_body', [
-    ['lateral_lunge', 3, 10, 90],
-    ['push_up', 3, 12, 60],
-    ['prone_pull_down', 3, 12, 60],
-    ['seat_to_pegs', 3, 15, 60],
+    ['barbell_deadlift', 4, 5, 120],
+    ['barbell_bench_press', 3, 8, 90],
+    ['pull_up', 3, 6, 90],
     ['side_plank', 2, 30, 45],
   ]),
 ];

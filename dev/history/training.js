@@ -1,9 +1,10 @@
 import {addDays, listDates, toOffsetDateTime} from '../../src/domain/dates';
 import {getRideDate} from '../../src/domain/rides/rides';
 import {getPlanSettings} from '../../src/domain/training/trainingPlan';
+import {createPerformedWorkout} from './performedWorkouts';
 import {createRideHistory} from './rides';
 import {createProfileRecord} from './sampleProfile';
-import {CARDIO_WORKOUTS, RACE_OPENERS, STRENGTH_WORKOUTS} from './sampleWorkouts';
+import {CARDIO_WORKOUTS, RACE_OPENERS, SAMPLE_EQUIPMENT, STRENGTH_WORKOUTS} from './sampleWorkouts';
 
 const SKIP_PROBABILITY = 0.12;
 const REDUCTION_PCT_BY_DAYS_TO_RACE = [0, 60, 60, 60, 40, 40, 40, 40];
@@ -61,6 +62,15 @@ function createSessionFields({date, weekIndex, dayIndex, rideTypes, today, rando
   };
 }
 
+/** A done session stays planned in the plan, beside the records of what was performed. */
+function createSessionRecords(fields, weekIndex) {
+  const isDone = fields.status === 'done';
+  return [
+    {collection: 'sessions', id: fields.date, fields: isDone ? {...fields, status: 'planned'} : fields},
+    ...(isDone ? createPerformedWorkout(fields, weekIndex) : []),
+  ];
+}
+
 /** One plan a week around the sample rides. The active one began yesterday and ends on race day. */
 export function createTrainingHistory({today, dayCount, random}) {
   const rides = createRideHistory({today, dayCount, random});
@@ -76,21 +86,17 @@ export function createTrainingHistory({today, dayCount, random}) {
       endDate,
       status: weekIndex === 0 ? 'active' : 'superseded',
       source: 'ai',
-      settings: getPlanSettings(createProfileRecord().fields),
+      settings: getPlanSettings(createProfileRecord({equipment: SAMPLE_EQUIPMENT}).fields),
       raceDates: listDates(addDays(weekStart, -3), addDays(weekStart, 14)).filter(
         date => rideTypes.get(date) === 'race',
       ),
     };
     return [
       {collection: 'plans', id: planId, fields: planFields},
-      ...listDates(weekStart, endDate).map((date, dayIndex) => ({
-        collection: 'sessions',
-        id: date,
-        fields: {
-          planId,
-          ...createSessionFields({date, weekIndex, dayIndex, rideTypes, today, random}),
-        },
-      })),
+      ...listDates(weekStart, endDate).flatMap((date, dayIndex) => {
+        const fields = createSessionFields({date, weekIndex, dayIndex, rideTypes, today, random});
+        return createSessionRecords({...fields, planId}, weekIndex);
+      }),
     ];
   }).flat();
 }

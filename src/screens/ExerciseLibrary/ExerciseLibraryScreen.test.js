@@ -20,3 +20,22 @@ it('hides exercises that need missing equipment under My equipment', async () =>
   await chooseOption('My equipment');
   expect(await screen.findByText('No exercise found')).toBeOnTheScreen();
 });
+
+it.each([
+  ['abs', 'Plank, Body weight'],
+  ['calves', 'Calf raise, Body weight'],
+  ['back', 'Deadlift, Barbell'],
+])('finds exercises by the body area %s', async (query, expectedName) => {
+  await searchLibrary(query);
+  expect(await screen.findByRole('button', {name: expectedName})).toBeOnTheScreen();
+});
+
+it('starts a workout of chosen exercises', async () => {
+  await searchLibrary('');
+  await pressButton('New workout');
+  await fillField('Search exercises', 'bench press');
+  await fireEventAsync.press(await screen.findByRole('checkbox', {name: /^Bench press/}));
+  await pressButton('Continue with 1 exercise');
+  await pressButton('Start');
+  expect(await screen.findByRole('heading', {name: 'Bench press'})).toBeOnTheScreen();
+});

@@ -1,0 +1,94 @@
+import {createProfileRecord} from '../../../dev/history/sampleProfile';
+import {buildDeadliftRecords, buildLiftRecords, DEADLIFTS, getOffsetDate, SQUATS} from '../../../test/trainingRecords';
+import {createSnapshot} from '../records/recordSnapshot';
+import {getUnits, roundToDecimals} from '../units';
+import {getSuggestion} from './suggestions';
+
+function suggestLift({records, exercise = DEADLIFTS, workout, profile, dayOffset = 0, system = 'metric'}) {
+  return getSuggestion({
+    snapshot: createSnapshot([createProfileRecord(profile), ...records]),
+    workout: {kind: 'strength', exercises: [exercise], ...workout},
+    exercise,
+    date: getOffsetDate(dayOffset),
+    units: getUnits(system),
+  });
+}
+
+const buildDeadlifts = (...sets) =>
+  buildLiftRecords(-7, DEADLIFTS, sets.map(([loadKg, reps]) => ({loadKg, reps})));
+
+it.each([
+  ['a missing set', buildDeadlifts([100, 5]), 100],
+  ['a ramp of loads', buildDeadlifts([60, 5], [80, 5]), 85],
+  ['one heavier set among the working sets', buildDeadlifts([100, 5], [100, 5], [130, 5]), 105],
+  ['sets without a load', buildDeadlifts([null, 5], [null, 5]), null],
+  ['an attempt a year ago', buildDeadliftRecords(-365, 100), 90],
+])('the load that follows %s', (_name, records, expectedLoadKg) => {
+  expect(suggestLift({records}).loadKg).toBe(expectedLoadKg);
+});
+
+it.each([{taper: true}, {volumeReductionPct: 40}, {isLighter: true}])('holds the load in a workout with %j', workout => {
+  expect(suggestLift({records: buildDeadliftRecords(-7, 100), workout})).toMatchObject({loadKg: 100, reason: 'held'});
+});
+
+it('rounds a kilogram load to 5 lb after a change of units', () => {
+  const {loadKg} = suggestLift({records: buildDeadliftRecords(-7, 100), system: 'imperial'});
+  expect(getUnits('imperial').weight.toDisplay(loadKg)).toBeCloseTo(230, 6);
+});
+
+it('does not progress from the warm-up sets of the same exercise', () => {
+  const records = buildLiftRecords(-7, {...SQUATS, block: 'warm_up'}, [{reps: 10}, {reps: 10}]);
+  expect(suggestLift({records, exercise: SQUATS}).reason).toBe('first_attempt');
+});
+
+it.each([
+  [13, ['dumbbell'], null],
+  [14, ['dumbbell'], 'goblet_squat'],
+  [14, [], null],
+])('after %d squats with the equipment %j, the harder variation is %s', (reps, equipment, expectedId) => {
+  const records = buildLiftRecords(-7, SQUATS, [{reps}, {reps}]);
+  expect(suggestLift({records, exercise: SQUATS, profile: {equipment}}).harderId).toBe(expectedId);
+});
+
+describe('16 weeks with a hard attempt, three misses, a taper and a three-week break', () => {
+  // One character a week: . complete, h hard, m missed reps, t taper, - no workout.
+  const WEEKS = '...hm.mm.t.---..';
+
+  /** Follows each suggestion, and returns it as "load×reps" in the rider's units. */
+  function simulateWeeks({exercise, firstLoad, system = 'metric'}) {
+    const {weight} = getUnits(system);
+    const records = [];
+    const results = [...WEEKS].map((outcome, weekIndex) => {
+      if (outcome === '-') {
+        return outcome;
+      }
+      const dayOffset = 7 * weekIndex;
+      const suggestion = suggestLift({records, exercise, workout: {taper: outcome === 't'}, dayOffset, system});
+      const {length} = suggestion;
+      const set = {loadKg: suggestion.loadKg ?? weight.toMetric(firstLoad), reps: length, targetLength: length};
+      const lastSet = {...set, reps: outcome === 'm' ? length - 2 : length, isHard: outcome === 'h'};
+      records.push(...buildLiftRecords(dayOffset, exercise, [set, lastSet]));
+      return `${roundToDecimals(weight.toDisplay(set.loadKg), 4)}×${length}`;
+    });
+    return results.join(' ');
+  }
+
+  it('take a deadlift in kilograms', () => {
+    expect(simulateWeeks({exercise: DEADLIFTS, firstLoad: 80})).toBe(
+      '80×5 85×5 90×5 95×5 95×5 95×5 100×5 100×5 90×5 90×5 95×5 - - - 85×5 90×5',
+    );
+  });
+
+  it('take a deadlift in pounds', () => {
+    expect(simulateWeeks({exercise: DEADLIFTS, firstLoad: 185, system: 'imperial'})).toBe(
+      '185×5 195×5 205×5 215×5 215×5 215×5 225×5 225×5 200×5 200×5 210×5 - - - 190×5 200×5',
+    );
+  });
+
+  it('take a light dumbbell press', () => {
+    const exercise = {...SQUATS, exerciseId: 'overhead_press'};
+    expect(simulateWeeks({exercise, firstLoad: 14})).toBe(
+      '14×10 14×11 14×12 14×13 14×13 14×13 16×10 16×10 14×10 14×10 14×11 - - - 12×10 12×11',
+    );
+  });
+});

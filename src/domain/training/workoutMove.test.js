@@ -1,0 +1,28 @@
+import {buildRide} from '../../../test/rideRecords';
+import {buildRace, buildSession, getOffsetDate, REST_DAY} from '../../../test/trainingRecords';
+import {createSnapshot} from '../records/recordSnapshot';
+import {buildMoveWorkoutChanges, findMoveDate} from './workoutMove';
+
+const date = getOffsetDate(0);
+const buildRestDay = (dayOffset, fields) => buildSession(dayOffset, {...REST_DAY, ...fields});
+const findDate = records => findMoveDate({snapshot: createSnapshot([buildSession(0), ...records]), date});
+
+it('finds the next rest day', () => {
+  expect(findDate([buildSession(1), buildRestDay(2), buildRestDay(3)])).toBe(getOffsetDate(2));
+});
+
+it.each([
+  ['with a ride', [buildRestDay(1), buildRide(1)]],
+  ['in a taper', [buildRestDay(1, {volumeReductionPct: 40})]],
+  ['two days before a race', [buildRestDay(1), buildRace(3)]],
+  ['after a race', [buildRestDay(2, {restRecommendation: 'race_recovery'})]],
+  ['before three training days', [buildRestDay(1), buildSession(2), buildRide(3), buildSession(4)]],
+])('rejects a rest day %s', (_name, records) => {
+  expect(findDate(records)).toBeNull();
+});
+
+it('exchanges the workout and the rest day', () => {
+  const snapshot = createSnapshot([buildSession(0), buildRestDay(1)]);
+  const changes = buildMoveWorkoutChanges({snapshot, date, targetDate: getOffsetDate(1)});
+  expect(snapshot.applyChanges(changes).listAll('sessions')).toMatchObject([{kind: 'rest', exercises: []}, {kind: 'strength', focus: 'full_body'}]);
+});

@@ -1,0 +1,82 @@
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {renderApp} from '../../../test/renderApp';
+import {buildDeadliftRecords, buildPlan, buildSession, DEADLIFTS} from '../../../test/trainingRecords';
+
+/** Last week's deadlifts were 105 kg × 5. */
+async function startDeadlifts({history = buildDeadliftRecords(-7, 105), ...options} = {}) {
+  const records = [buildPlan(0), buildSession(0, {exercises: [DEADLIFTS]}), ...history];
+  const {api} = await renderApp({records, ...options});
+  await pressButton('Start');
+  return api;
+}
+
+async function completeFirstSet() {
+  await pressButton('Set done');
+  await pressButton('End rest');
+  await screen.findByText('Now');
+}
+
+it('shows last time, the suggestion with its reason, the warm-up and the plates', async () => {
+  await startDeadlifts();
+  expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('110');
+  expect(screen.getAllByText('Last time 105 × 5')).toHaveLength(2);
+  expect(screen.getByText('You finished every set last time. Stop with 2 reps left.')).toBeOnTheScreen();
+  expect(screen.getByText('20 × 8 · 55 × 5 · 85 × 3')).toBeOnTheScreen();
+  expect(screen.getByText('Each side of the bar: 25 + 20')).toBeOnTheScreen();
+});
+
+it('logs a first attempt without a weight in one tap', async () => {
+  await startDeadlifts({history: []});
+  await screen.findByText(/pick a light weight/);
+  await pressButton('Set done');
+  expect(await screen.findByRole('button', {name: 'Correct set 1: 5 reps'})).toBeOnTheScreen();
+});
+
+it('logs a changed set in two taps', async () => {
+  await startDeadlifts();
+  await pressButton('Decrease Reps');
+  await pressButton('Set done');
+  expect(await screen.findByRole('button', {name: 'Correct set 1: 110 kg × 4'})).toBeOnTheScreen();
+});
+
+it('carries a weight typed in pounds into the next set', async () => {
+  await startDeadlifts({profile: {unitSystem: 'imperial'}});
+  await fillField('Weight', '235');
+  await completeFirstSet();
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('235');
+});
+
+it('refuses a weight out of range', async () => {
+  await startDeadlifts();
+  await fillField('Weight', '1100');
+  await pressButton('Set done');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/500 kg/);
+});
+
+it('marks the last set as hard during its rest', async () => {
+  const api = await startDeadlifts({history: []});
+  await pressButton('Set done');
+  await fireEventAsync.press(await screen.findByRole('checkbox', {name: 'The last set felt hard'}));
+  await waitFor(async () => expect(await api.listRecords('workoutSets')).toMatchObject([{isHard: true}]));
+});
+
+describe('the summary', () => {
+  async function finishDeadlifts(options) {
+    const api = await startDeadlifts(options);
+    await completeFirstSet();
+    await pressButton('Set done');
+    return api;
+  }
+
+  it('names a new record', async () => {
+    await finishDeadlifts();
+    expect(await screen.findByText('Deadlift · 110 kg × 5')).toBeOnTheScreen();
+  });
+
+  it('saves the effort with one tap', async () => {
+    const api = await finishDeadlifts({history: []});
+    await chooseOption(/^7/);
+    await waitFor(async () => expect(await api.listRecords('workouts')).toMatchObject([{status: 'done', effort: 7}]));
+  });
+});

@@ -1,0 +1,40 @@
+import {screen} from '@testing-library/react-native';
+import {chooseOption, fillField, openTab, pressButton} from '../../../test/interactions';
+import {renderApp} from '../../../test/renderApp';
+import {buildDeadliftRecords} from '../../../test/trainingRecords';
+
+async function openStrength(options) {
+  const records = [...buildDeadliftRecords(-8, 105), ...buildDeadliftRecords(-1, 110)];
+  await renderApp({records, ...options});
+  await openTab('Train');
+  await pressButton(/^Strength/);
+}
+
+it('shows the estimated maximum, the best set and the next suggestion', async () => {
+  await openStrength();
+  expect(await screen.findByLabelText('Estimated max 128 kg')).toBeOnTheScreen();
+  expect(screen.getByText('110 kg × 5 yesterday')).toBeOnTheScreen();
+  expect(screen.getByText('Your best set. Next time: 115 kg × 5.')).toBeOnTheScreen();
+});
+
+it('shows a rider under 18 the top weight instead of an estimated maximum', async () => {
+  await openStrength({profile: {age: 16}});
+  expect(await screen.findByLabelText('Top weight 110 kg')).toBeOnTheScreen();
+});
+
+it('shows a lift from years ago under All', async () => {
+  await openStrength({records: buildDeadliftRecords(-800, 90)});
+  await chooseOption('All');
+  expect(await screen.findByLabelText('Estimated max 105 kg')).toBeOnTheScreen();
+});
+
+it('follows a corrected set in the next suggestion', async () => {
+  await openStrength();
+  await pressButton(/Your best set/);
+  await pressButton(/^110 kg × 5, 5/);
+  await pressButton(/^Correct set 2/);
+  await fillField('Reps', '3');
+  await pressButton('Save set');
+  await pressButton('Back');
+  expect(await screen.findByText('Next time: 110 kg × 5')).toBeOnTheScreen();
+});

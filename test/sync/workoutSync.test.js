@@ -1,0 +1,57 @@
+import {createProfileRecord} from '../../dev/history/sampleProfile';
+import {getWorkout} from '../../src/domain/training/performedWorkouts';
+import {buildSetCorrectionChanges} from '../../src/domain/training/setChanges';
+import {getTrainingDay} from '../../src/domain/training/trainingDays';
+import {buildPlanChanges, buildPlanRequest} from '../../src/domain/training/trainingPlan';
+import {buildWorkoutDoneChanges} from '../../src/domain/training/workoutChanges';
+import {buildDeadliftRecords, buildPlan, buildSession, getOffsetDate, REST_DAY} from '../trainingRecords';
+import {createFakeSyncServer} from './fakeSyncServer';
+import {installFakeTimers, startPhone} from './testPhone';
+
+const today = getOffsetDate(0);
+const getState = snapshot => ({snapshot, workout: getWorkout(snapshot, `session:${today}`)});
+
+/** Saves each of two `builders` on its own phone, syncs in that order, and returns the result. */
+async function mergeOfflineSaves(records, builders) {
+  installFakeTimers();
+  const {handleRequest} = createFakeSyncServer();
+  const phones = [await startPhone(handleRequest), await startPhone(handleRequest)];
+  await phones[0].saveAndSync(...records.map(record => ({operation: 'create', ...record})));
+  await phones[1].requestSync();
+  await Promise.all(phones.map((phone, index) => phone.records.save(builders[index])));
+  await phones[0].requestSync();
+  await phones[1].requestSync();
+  return getTrainingDay(phones[1].getState().snapshot, today).workouts;
+}
+
+const finishWorkout = snapshot => buildWorkoutDoneChanges({...getState(snapshot), now: Date.now()});
+
+const regeneratePlan = snapshot =>
+  buildPlanChanges({
+    snapshot,
+    request: buildPlanRequest({snapshot, today}),
+    response: {source: 'ai', sessions: [{...REST_DAY, date: today, taper: false}]},
+    planId: 'plan-2',
+    now: new Date(),
+  });
+
+test.each([
+  ['a Regenerate that syncs later', [finishWorkout, regeneratePlan]],
+  ['a Regenerate that syncs earlier', [regeneratePlan, finishWorkout]],
+  ['Done on the other phone too', [finishWorkout, finishWorkout]],
+])('a finished workout is listed once after %s', async (_name, builders) => {
+  const records = [createProfileRecord(), buildPlan(0), buildSession(0)];
+
+  expect(await mergeOfflineSaves(records, builders)).toMatchObject([{focus: 'full_body', status: 'done'}]);
+});
+
+test('corrections of two sets on two phones are both kept', async () => {
+  const correctSet = (index, reps) => snapshot => {
+    const state = getState(snapshot);
+    return buildSetCorrectionChanges({...state, set: state.workout.performedSets[index], fields: {reps}});
+  };
+
+  const [workout] = await mergeOfflineSaves(buildDeadliftRecords(0, 100), [correctSet(0, 6), correctSet(1, 4)]);
+
+  expect(workout.performedSets).toMatchObject([{reps: 6}, {reps: 4}]);
+});
