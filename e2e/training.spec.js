@@ -132,18 +132,9 @@ test('a 90 s rest shows 30 s after 60 s locked, and after a restart', async ({pa
 test('a guided workout reaches the server without a tap on its summary', async ({page}) => {
   const rider = await createRider({records: PLAN_RECORDS});
   await openApp(page, {rider});
-  for (const name of [
-    'Start',
-    'Set done',
-    'End rest',
-    'Set done',
-    'End rest',
-    'Skip exercise',
-  ]) {
+  for (const name of ['Start', 'Set done', 'End rest', 'Set done', 'End rest', 'Skip exercise']) {
     await pressButton(page, name);
   }
-  await expect
-    .poll(() => fetchServerRecords(rider, 'workouts'))
-    .toMatchObject([{status: 'done'}]);
+  await expect.poll(() => fetchServerRecords(rider, 'workouts')).toMatchObject([{status: 'done'}]);
   expect(await fetchServerRecords(rider, 'workoutSets')).toMatchObject([{reps: 10}, {reps: 10}]);
 });

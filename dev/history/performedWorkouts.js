@@ -62,6 +62,8 @@ export function createPerformedWorkout(session, weekIndex) {
   });
   return [
     {collection: 'workouts', id: workoutId, fields},
-    ...exercises.flatMap(exercise => Array.from({length: exercise.sets}, (_, index) => createSet(exercise, index + 1))),
+    ...exercises.flatMap(exercise =>
+      Array.from({length: exercise.sets}, (_, index) => createSet(exercise, index + 1)),
+    ),
   ];
 }

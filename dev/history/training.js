@@ -66,7 +66,11 @@ function createSessionFields({date, weekIndex, dayIndex, rideTypes, today, rando
 function createSessionRecords(fields, weekIndex) {
   const isDone = fields.status === 'done';
   return [
-    {collection: 'sessions', id: fields.date, fields: isDone ? {...fields, status: 'planned'} : fields},
+    {
+      collection: 'sessions',
+      id: fields.date,
+      fields: isDone ? {...fields, status: 'planned'} : fields,
+    },
     ...(isDone ? createPerformedWorkout(fields, weekIndex) : []),
   ];
 }

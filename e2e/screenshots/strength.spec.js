@@ -7,7 +7,14 @@ import {
   PLANK,
   SQUATS,
 } from '../../test/trainingRecords';
-import {chooseOption, fillField, getVisibleText, openApp, openTab, pressButton} from '../support/app';
+import {
+  chooseOption,
+  fillField,
+  getVisibleText,
+  openApp,
+  openTab,
+  pressButton,
+} from '../support/app';
 import {createRider} from '../support/riders';
 import {captureScreen} from './captureScreen';
 

@@ -4,7 +4,13 @@ import {buildSetCorrectionChanges} from '../../src/domain/training/setChanges';
 import {getTrainingDay} from '../../src/domain/training/trainingDays';
 import {buildPlanChanges, buildPlanRequest} from '../../src/domain/training/trainingPlan';
 import {buildWorkoutDoneChanges} from '../../src/domain/training/workoutChanges';
-import {buildDeadliftRecords, buildPlan, buildSession, getOffsetDate, REST_DAY} from '../trainingRecords';
+import {
+  buildDeadliftRecords,
+  buildPlan,
+  buildSession,
+  getOffsetDate,
+  REST_DAY,
+} from '../trainingRecords';
 import {createFakeSyncServer} from './fakeSyncServer';
 import {installFakeTimers, startPhone} from './testPhone';
 
@@ -42,16 +48,25 @@ test.each([
 ])('a finished workout is listed once after %s', async (_name, builders) => {
   const records = [createProfileRecord(), buildPlan(0), buildSession(0)];
 
-  expect(await mergeOfflineSaves(records, builders)).toMatchObject([{focus: 'full_body', status: 'done'}]);
+  expect(await mergeOfflineSaves(records, builders)).toMatchObject([
+    {focus: 'full_body', status: 'done'},
+  ]);
 });
 
 test('corrections of two sets on two phones are both kept', async () => {
   const correctSet = (index, reps) => snapshot => {
     const state = getState(snapshot);
-    return buildSetCorrectionChanges({...state, set: state.workout.performedSets[index], fields: {reps}});
+    return buildSetCorrectionChanges({
+      ...state,
+      set: state.workout.performedSets[index],
+      fields: {reps},
+    });
   };
 
-  const [workout] = await mergeOfflineSaves(buildDeadliftRecords(0, 100), [correctSet(0, 6), correctSet(1, 4)]);
+  const [workout] = await mergeOfflineSaves(buildDeadliftRecords(0, 100), [
+    correctSet(0, 6),
+    correctSet(1, 4),
+  ]);
 
   expect(workout.performedSets).toMatchObject([{reps: 6}, {reps: 4}]);
 });

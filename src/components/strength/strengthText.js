@@ -8,7 +8,7 @@ export function getLoadUnit(units) {
   return {...units.weight, decimals: 2};
 }
 
-function formatLength({reps, seconds}) {
+export function formatLength({reps, seconds}) {
   return reps ? t('strength:set.reps', {count: reps}) : formatSeconds(seconds);
 }
 

@@ -1,6 +1,7 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EQUIPMENT_TYPES} from '../../domain/training/exercises';
 import {ListRow} from '../ListRow';
 import {EquipmentSheet} from './EquipmentSheet';
 
@@ -8,7 +9,9 @@ import {EquipmentSheet} from './EquipmentSheet';
 export function EquipmentRow({equipment = [], saveProfile, requireEntitlement}) {
   const {t} = useTranslation('training');
   const [isEditing, setIsEditing] = useState(false);
-  const equipmentNames = equipment.map(type => t(`equipment.${type}`)).join(', ');
+  const equipmentNames = EQUIPMENT_TYPES.filter(type => equipment.includes(type))
+    .map(type => t(`equipment.${type}`))
+    .join(', ');
 
   return (
     <>

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {getCatalogEntry} from '../../domain/training/exercises';
+import {isOwnWorkout} from '../../domain/training/performedWorkouts';
 import {formatDate, formatDuration} from '../../i18n/format';
 
 const MAX_PLAIN_SECONDS = 119;
@@ -11,7 +12,9 @@ export function getWorkoutKindName({kind}) {
 
 export function getWorkoutTitle(workout) {
   return t([`training:focus.${workout.focus}`, `training:activity.${workout.activity}`], {
-    defaultValue: getWorkoutKindName(workout),
+    defaultValue: isOwnWorkout(workout.id)
+      ? t('training:own.workoutTitle')
+      : getWorkoutKindName(workout),
   });
 }
 
@@ -20,8 +23,10 @@ export function getExerciseName(exerciseId) {
 }
 
 /** `part` is 'summary' or 'detail'. */
-export function getRestAdvice({restRecommendation = 'sleep_and_nutrition'}, part) {
-  return t(`training:rest.${restRecommendation}.${part}`);
+export function getRestAdvice({restRecommendation}, part) {
+  return t(
+    [restRecommendation, 'sleep_and_nutrition'].map(name => `training:rest.${name}.${part}`),
+  );
 }
 
 /** Formats as "90 s", "2 min 24 s" or "35 min". */

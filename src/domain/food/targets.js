@@ -1,3 +1,4 @@
+import {isAdult} from '../profile';
 import {getRideDurationMin, isRideCounted} from '../rides/rides';
 import {sumValues} from '../statistics';
 import {KCAL_PER_G} from './nutrients';
@@ -10,7 +11,6 @@ const GOAL_KCAL = {lose: -400, maintain: 0, gain: 300};
 const RIDE_KCAL_PER_MIN = 8;
 const REFERENCE_INTENSITY = 3;
 const MIN_TARGET_KCAL = 1200;
-export const ADULT_AGE = 18;
 const PROTEIN_G_PER_KG = 1.8;
 const FAT_ENERGY_FRACTION = 0.25;
 
@@ -54,7 +54,7 @@ export function calculateTargetsFromTerms(
 
 /** Returns the first parameter of calculateTargetsFromTerms. */
 export function calculateProfileTerms(profile, adjustmentKcal) {
-  const minOffsetKcal = profile.age < ADULT_AGE ? 0 : -Infinity;
+  const minOffsetKcal = isAdult(profile) ? -Infinity : 0;
   const goalKcal = Math.max(GOAL_KCAL[profile.goal] ?? 0, minOffsetKcal);
   return {
     weightKg: profile.weightKg,

@@ -51,6 +51,7 @@ function createAttempts(snapshot, sets) {
         sets.length >= exercise.sets &&
         sets.every(set => getSetLength(set) >= getSuggestedReps(set)),
       isHard: sets.some(set => set.isHard),
+      isShortened: getSetLength(exercise) < getSetLength(exercises[0]),
     },
   ];
 }
@@ -70,8 +71,8 @@ export function listAttempts(snapshot, exerciseId) {
 }
 
 /**
- * Lists the latest attempts up to `date`, except that of `excludedWorkoutId`. It reads the whole
- * history only if the last six weeks have none.
+ * Lists the latest attempts up to `date`, except that of `excludedWorkoutId` and those that a lighter
+ * version shortened. It reads the whole history only if the last six weeks have none.
  */
 export function listRecentAttempts({snapshot, exerciseId, date, excludedWorkoutId}) {
   const groupMatchingSets = sets =>
@@ -81,7 +82,7 @@ export function listRecentAttempts({snapshot, exerciseId, date, excludedWorkoutI
         set =>
           set.exerciseId === exerciseId && set.date <= date && set.workoutId !== excludedWorkoutId,
       ),
-    );
+    ).filter(attempt => !attempt.isShortened);
   const attempts = groupMatchingSets(
     snapshot.listBetween('workoutSets', addDays(date, -RECENT_DAY_COUNT), date),
   );

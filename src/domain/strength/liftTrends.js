@@ -1,11 +1,11 @@
 import {groupItems} from '../groupItems';
+import {isAdult} from '../profile';
 import {getCatalogEntry, getSetLength} from '../training/exercises';
 import {groupAttempts} from './attempts';
 import {estimateMaxKg} from './progression';
-import {isAdult} from './weights';
 
 /** Returns what shows a lift's progress: 'estimated_max', 'load', 'reps' or 'seconds'. */
-export function getLiftMetric(exerciseId, profile) {
+function getLiftMetric(exerciseId, profile) {
   const {weightCount, measure} = getCatalogEntry(exerciseId);
   if (!weightCount) {
     return measure;
@@ -13,7 +13,7 @@ export function getLiftMetric(exerciseId, profile) {
   return measure === 'reps' && isAdult(profile) ? 'estimated_max' : 'load';
 }
 
-export function getMetricValue(set, metric) {
+function getMetricValue(set, metric) {
   return metric === 'estimated_max' ? estimateMaxKg(set) : (set.loadKg ?? getSetLength(set));
 }
 

@@ -2,7 +2,6 @@
 // `loadKg` is null for body weight, and `reps` is its shortest set, in seconds if the exercise is
 // timed. Optional: `targetReps`, the plan's prescription then, and `suggestedReps`.
 import {countDaysBetween} from '../dates';
-import {clamp} from '../statistics';
 import {roundToDecimals} from '../units';
 
 const BREAK_DAY_COUNT = 21;
@@ -76,7 +75,7 @@ function hasRepeatedMiss({attempts}) {
  * 'max_reps'.
  */
 export function getProgressionReason(options) {
-  const {attempts, date, isLoadHeld} = options;
+  const {attempts, date, targetReps, isLoadHeld} = options;
   const last = attempts.at(-1);
   if (!last) {
     return 'first_attempt';
@@ -84,7 +83,8 @@ export function getProgressionReason(options) {
   const conditions = {
     long_break: countDaysBetween(last.date, date) >= BREAK_DAY_COUNT,
     repeated_miss: hasRepeatedMiss(options),
-    new_target: isConversionNeeded(options),
+    // A held load never rises, not even for fewer reps.
+    new_target: isConversionNeeded(options) && !(isLoadHeld && targetReps < last.reps),
     missed: !last.isComplete,
     held: isLoadHeld,
     felt_hard: last.isHard,
@@ -101,11 +101,21 @@ function suggestBodyWeightReps(options, reason) {
   const repsByReason = {
     long_break: roundToMultiple(REDUCTION_FACTOR * last.reps, step),
     missed: last.suggestedReps ?? Math.max(last.reps, targetReps),
-    more_reps: last.reps + step,
+    more_reps: Math.max(last.reps + step, targetReps > last.targetReps ? targetReps : 0),
   };
   // A plan that asks for less than last time, such as the lighter version, shortens the sets too.
   const planRatio = Math.min(1, targetReps / (last.targetReps ?? targetReps));
   return Math.max(step, Math.round(planRatio * (repsByReason[reason] ?? last.reps)));
+}
+
+/** Returns the reps that were asked last time, unless the plan's have changed. */
+function getRepeatedReps(options) {
+  const {attempts, targetReps} = options;
+  const last = attempts.at(-1);
+  if (isConversionNeeded(options)) {
+    return targetReps;
+  }
+  return Math.min(last.suggestedReps ?? Math.max(last.reps, targetReps), getMaxReps(options));
 }
 
 function suggestWeightedSet(options, reason) {
@@ -134,10 +144,7 @@ function suggestWeightedSet(options, reason) {
     case 'more_load':
       return {loadKg: roundToDecimals(last.loadKg + incrementKg, LOAD_DECIMALS), reps: targetReps};
     default:
-      return {
-        loadKg: last.loadKg,
-        reps: last.suggestedReps ?? clamp(last.reps, targetReps, getMaxReps(options)),
-      };
+      return {loadKg: last.loadKg, reps: getRepeatedReps(options)};
   }
 }
 

@@ -5,7 +5,14 @@ const MISS = {isComplete: false};
 /** Each of `attempts` overrides a complete 100 kg × 5 on 1 June. The next one is a week later. */
 function suggestAfter(attempts, options) {
   return suggestNextSet({
-    attempts: attempts.map(fields => ({date: '2027-06-01', loadKg: 100, reps: 5, isComplete: true, isHard: false, ...fields})),
+    attempts: attempts.map(fields => ({
+      date: '2027-06-01',
+      loadKg: 100,
+      reps: 5,
+      isComplete: true,
+      isHard: false,
+      ...fields,
+    })),
     date: '2027-06-08',
     targetReps: 5,
     incrementKg: 5,
@@ -51,7 +58,14 @@ describe('a new rep target', () => {
     [10, 5, 115],
     [8, 5, 107.5],
   ])('converts 100 kg × %d to %d reps at %d kg', (reps, targetReps, expectedLoadKg) => {
-    expect(suggestAfter([{reps}], {targetReps, incrementKg: 2.5})).toEqual({loadKg: expectedLoadKg, reps: targetReps});
+    expect(suggestAfter([{reps}], {targetReps, incrementKg: 2.5})).toEqual({
+      loadKg: expectedLoadKg,
+      reps: targetReps,
+    });
+  });
+
+  it('does not raise a held load', () => {
+    expect(suggestAfter([{}], {targetReps: 3, isLoadHeld: true})).toEqual({loadKg: 100, reps: 3});
   });
 
   it('converts an incomplete attempt from the reps that were done', () => {
@@ -74,8 +88,12 @@ it.each([
   ['repeats the reps after one miss', [{...MISS, reps: 11, suggestedReps: 14}], {}, 14],
   ['falls to the reps done after two misses', [MISS, {...MISS, reps: 9}], {}, 9],
   ['falls by 10% after a break', [{reps: 20}], {date: '2027-08-01'}, 18],
+  ['follows a plan that asks for more', [{reps: 8, targetReps: 6}], {}, 12],
   ['stops at twice the planned reps', [{reps: 24}], {}, 24],
 ])('a body-weight exercise %s', (_name, attempts, options, expectedReps) => {
   const bodyWeightAttempts = attempts.map(attempt => ({...attempt, loadKg: null}));
-  expect(suggestAfter(bodyWeightAttempts, {targetReps: 12, ...options})).toEqual({loadKg: null, reps: expectedReps});
+  expect(suggestAfter(bodyWeightAttempts, {targetReps: 12, ...options})).toEqual({
+    loadKg: null,
+    reps: expectedReps,
+  });
 });

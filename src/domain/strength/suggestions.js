@@ -1,12 +1,12 @@
 import {addDays} from '../dates';
 import fieldBounds from '../fieldBounds.json';
-import {getProfile} from '../profile';
+import {getProfile, isAdult} from '../profile';
 import {getCatalogEntry, getSetLength, hasEquipmentFor} from '../training/exercises';
 import {listTrainingDays} from '../training/trainingDays';
 import {listWorkoutExercises} from '../training/workouts';
 import {isLift, listRecentAttempts} from './attempts';
 import {getHarderVariationReps, getProgressionReason, suggestNextSet} from './progression';
-import {getIncrementKg, getMinLoadKg, isAdult, roundLoad} from './weights';
+import {getIncrementKg, getMinLoadKg, roundLoad} from './weights';
 
 const PLAN_DAY_COUNT = 7;
 

@@ -1,10 +1,24 @@
 import {createProfileRecord} from '../../../dev/history/sampleProfile';
-import {buildDeadliftRecords, buildLiftRecords, DEADLIFTS, getOffsetDate, SQUATS} from '../../../test/trainingRecords';
+import {
+  buildDeadliftRecords,
+  buildLiftRecords,
+  DEADLIFTS,
+  getOffsetDate,
+  PLANK,
+  SQUATS,
+} from '../../../test/trainingRecords';
 import {createSnapshot} from '../records/recordSnapshot';
 import {getUnits, roundToDecimals} from '../units';
 import {getSuggestion} from './suggestions';
 
-function suggestLift({records, exercise = DEADLIFTS, workout, profile, dayOffset = 0, system = 'metric'}) {
+function suggestLift({
+  records,
+  exercise = DEADLIFTS,
+  workout,
+  profile,
+  dayOffset = 0,
+  system = 'metric',
+}) {
   return getSuggestion({
     snapshot: createSnapshot([createProfileRecord(profile), ...records]),
     workout: {kind: 'strength', exercises: [exercise], ...workout},
@@ -15,7 +29,11 @@ function suggestLift({records, exercise = DEADLIFTS, workout, profile, dayOffset
 }
 
 const buildDeadlifts = (...sets) =>
-  buildLiftRecords(-7, DEADLIFTS, sets.map(([loadKg, reps]) => ({loadKg, reps})));
+  buildLiftRecords(
+    -7,
+    DEADLIFTS,
+    sets.map(([loadKg, reps]) => ({loadKg, reps})),
+  );
 
 it.each([
   ['a missing set', buildDeadlifts([100, 5]), 100],
@@ -27,13 +45,27 @@ it.each([
   expect(suggestLift({records}).loadKg).toBe(expectedLoadKg);
 });
 
-it.each([{taper: true}, {volumeReductionPct: 40}, {isLighter: true}])('holds the load in a workout with %j', workout => {
-  expect(suggestLift({records: buildDeadliftRecords(-7, 100), workout})).toMatchObject({loadKg: 100, reason: 'held'});
-});
+it.each([{taper: true}, {volumeReductionPct: 40}, {isLighter: true}])(
+  'holds the load in a workout with %j',
+  workout => {
+    expect(suggestLift({records: buildDeadliftRecords(-7, 100), workout})).toMatchObject({
+      loadKg: 100,
+      reason: 'held',
+    });
+  },
+);
 
 it('rounds a kilogram load to 5 lb after a change of units', () => {
   const {loadKg} = suggestLift({records: buildDeadliftRecords(-7, 100), system: 'imperial'});
   expect(getUnits('imperial').weight.toDisplay(loadKg)).toBeCloseTo(230, 6);
+});
+
+it('does not progress from a set that the lighter version halved', () => {
+  const records = [
+    ...buildLiftRecords(-7, PLANK, [{seconds: 60}]),
+    ...buildLiftRecords(-3, PLANK, [{seconds: 30}], {isLighter: true}),
+  ];
+  expect(suggestLift({records, exercise: PLANK}).length).toBe(65);
 });
 
 it('does not progress from the warm-up sets of the same exercise', () => {
@@ -45,10 +77,15 @@ it.each([
   [13, ['dumbbell'], null],
   [14, ['dumbbell'], 'goblet_squat'],
   [14, [], null],
-])('after %d squats with the equipment %j, the harder variation is %s', (reps, equipment, expectedId) => {
-  const records = buildLiftRecords(-7, SQUATS, [{reps}, {reps}]);
-  expect(suggestLift({records, exercise: SQUATS, profile: {equipment}}).harderId).toBe(expectedId);
-});
+])(
+  'after %d squats with the equipment %j, the harder variation is %s',
+  (reps, equipment, expectedId) => {
+    const records = buildLiftRecords(-7, SQUATS, [{reps}, {reps}]);
+    expect(suggestLift({records, exercise: SQUATS, profile: {equipment}}).harderId).toBe(
+      expectedId,
+    );
+  },
+);
 
 describe('16 weeks with a hard attempt, three misses, a taper and a three-week break', () => {
   // One character a week: . complete, h hard, m missed reps, t taper, - no workout.
@@ -63,10 +100,24 @@ describe('16 weeks with a hard attempt, three misses, a taper and a three-week b
         return outcome;
       }
       const dayOffset = 7 * weekIndex;
-      const suggestion = suggestLift({records, exercise, workout: {taper: outcome === 't'}, dayOffset, system});
+      const suggestion = suggestLift({
+        records,
+        exercise,
+        workout: {taper: outcome === 't'},
+        dayOffset,
+        system,
+      });
       const {length} = suggestion;
-      const set = {loadKg: suggestion.loadKg ?? weight.toMetric(firstLoad), reps: length, targetLength: length};
-      const lastSet = {...set, reps: outcome === 'm' ? length - 2 : length, isHard: outcome === 'h'};
+      const set = {
+        loadKg: suggestion.loadKg ?? weight.toMetric(firstLoad),
+        reps: length,
+        targetLength: length,
+      };
+      const lastSet = {
+        ...set,
+        reps: outcome === 'm' ? length - 2 : length,
+        isHard: outcome === 'h',
+      };
       records.push(...buildLiftRecords(dayOffset, exercise, [set, lastSet]));
       return `${roundToDecimals(weight.toDisplay(set.loadKg), 4)}×${length}`;
     });

@@ -1,6 +1,7 @@
 // Gyms have either kilogram or pound weights, so each size is declared in the rider's own `units`.
 import fieldBounds from '../fieldBounds.json';
 import {stepQuantity} from '../numberInput';
+import {isAdult} from '../profile';
 import {roundToDecimals} from '../units';
 import {roundToMultiple} from './progression';
 
@@ -22,9 +23,6 @@ const WARM_UP_SETS = [
   {ratio: 0.5, reps: 5},
   {ratio: 0.75, reps: 3},
 ];
-const ADULT_AGE = 18;
-
-export const isAdult = profile => profile.age >= ADULT_AGE;
 
 export const isBarbellLift = entry => Boolean(entry.weightCount) && entry.equipment === 'barbell';
 
@@ -89,7 +87,7 @@ export function stepLoad({loadKg, direction, entry, units}) {
 export function listPlates(loadKg, units) {
   const {bar, plates} = SIZES[units.system];
   let remainder = roundToDecimals((units.weight.toDisplay(loadKg) - bar) / 2, 3);
-  if (remainder < 0) {
+  if (!(remainder >= 0 && loadKg <= fieldBounds.WorkoutSet.loadKg.max)) {
     return null;
   }
   const sidePlates = plates.flatMap(plate => {

@@ -17,7 +17,11 @@ it.each([
 ])('the increment of %s in %s units for %j is %d', (exerciseId, system, profile, expected) => {
   const units = getUnits(system);
   const entry = getCatalogEntry(exerciseId);
-  const incrementKg = getIncrementKg({entry, profile: {skill: 'expert', age: 30, ...profile}, units});
+  const incrementKg = getIncrementKg({
+    entry,
+    profile: {skill: 'expert', age: 30, ...profile},
+    units,
+  });
   expect(units.weight.toDisplay(incrementKg)).toBeCloseTo(expected, 6);
 });
 
@@ -27,6 +31,8 @@ it.each([
   [20, 'metric', []],
   [61, 'metric', null],
   [15, 'metric', null],
+  [1e12, 'metric', null],
+  [NaN, 'metric', null],
   [235, 'imperial', [45, 45, 5]],
 ])('a bar of %d in %s units takes the plates %j', (load, system, expected) => {
   const units = getUnits(system);
@@ -48,6 +54,11 @@ it.each([
   ['kettlebell_swing', 35, 1, 44],
 ])('the stepper of %s goes from %s lb by %d to %d lb', (exerciseId, load, direction, expected) => {
   const entry = getCatalogEntry(exerciseId);
-  const loadKg = stepLoad({loadKg: IMPERIAL.weight.toMetric(load), direction, entry, units: IMPERIAL});
+  const loadKg = stepLoad({
+    loadKg: IMPERIAL.weight.toMetric(load),
+    direction,
+    entry,
+    units: IMPERIAL,
+  });
   expect(IMPERIAL.weight.toDisplay(loadKg)).toBeCloseTo(expected, 6);
 });

@@ -12,11 +12,15 @@ export function getSessionWorkoutId(sessionDate) {
   return SESSION_ID_PREFIX + sessionDate;
 }
 
-/** Returns the session that `workoutId` performs, or undefined for the rider's own workout. */
+export function isOwnWorkout(workoutId) {
+  return !workoutId.startsWith(SESSION_ID_PREFIX);
+}
+
+/** Returns the session that `workoutId` performs, or undefined if it has none. */
 export function findSession(snapshot, workoutId) {
-  return workoutId.startsWith(SESSION_ID_PREFIX)
-    ? snapshot.listOnDate('sessions', workoutId.slice(SESSION_ID_PREFIX.length))[0]
-    : undefined;
+  return isOwnWorkout(workoutId)
+    ? undefined
+    : snapshot.listOnDate('sessions', workoutId.slice(SESSION_ID_PREFIX.length))[0];
 }
 
 /** Format 1 has no `workouts`: it marks the session itself as done. */

@@ -1,4 +1,5 @@
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
+import {sumValues} from '../statistics';
 import {updateExercise} from './exerciseEdits';
 import {buildPerformedChanges, buildSequentialChanges, clampDuration} from './workoutChanges';
 import {findCurrentExercise, getWorkoutStatus, listExerciseResults} from './workouts';
@@ -7,15 +8,21 @@ import {findCurrentExercise, getWorkoutStatus, listExerciseResults} from './work
  * Logs `set`: `{exerciseKey, exerciseId, number}` and its values. Its id follows from its position,
  * so logging it twice leaves one record. `elapsedMs` is the workout's time so far, if measured.
  */
-export function buildSetChanges({snapshot, workout, set, elapsedMs}) {
+export function buildSetChanges({snapshot, workout, set, elapsedMs = 0}) {
   const id = `${workout.id}:${set.exerciseKey}:${set.number}`;
   if (workout.performedSets.some(performedSet => performedSet.id === id)) {
     return [];
   }
+  const performedSets = [...workout.performedSets, set];
+  // A run that the rider timed on a watch takes longer than the clock measured.
+  const durationSec = Math.max(
+    elapsedMs / 1000,
+    sumValues(performedSets.map(({seconds = 0}) => seconds)),
+  );
   return [
     ...buildPerformedChanges(snapshot, workout, {
-      status: getWorkoutStatus({...workout, performedSets: [...workout.performedSets, set]}),
-      durationMin: clampDuration(Math.max(workout.durationMin ?? 0, (elapsedMs ?? 0) / 60_000)),
+      status: getWorkoutStatus({...workout, performedSets}),
+      durationMin: clampDuration(Math.max(workout.durationMin ?? 0, durationSec / 60)),
     }),
     buildCreateChange('workoutSets', id, {...set, date: workout.date, workoutId: workout.id}),
   ];

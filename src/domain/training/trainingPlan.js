@@ -1,6 +1,11 @@
 import {addDays} from '../dates';
 import {getProfile} from '../profile';
-import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
+import {
+  buildCreateChange,
+  buildDeleteChange,
+  buildUpdateChanges,
+  markAutomatic,
+} from '../records/recordChanges';
 import {getPlanRaceFields, getRaceChange, listRequestRides} from './planRaces';
 import {getTrainingDay, listTrainingDays} from './trainingDays';
 
@@ -92,7 +97,7 @@ export function buildPlanChanges({snapshot, request, response, planId, now}) {
     ...sessionsAfterEnd
       .filter(({date}) => !isKept(date))
       .map(session => buildDeleteChange('sessions', session.id)),
-  ];
+  ].map(markAutomatic);
 }
 
 function haveRidesChanged({snapshot, plan, today}) {

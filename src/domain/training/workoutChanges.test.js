@@ -33,28 +33,49 @@ const EXERCISES = [
 
 function logNextSet(state) {
   const set = createNextSet(findCurrentExercise(listExerciseResults(state.workout)));
-  return buildSetChanges({...state, set, elapsedMs: 120_000 * (state.workout.performedSets.length + 1)});
+  return buildSetChanges({
+    ...state,
+    set,
+    elapsedMs: 120_000 * (state.workout.performedSets.length + 1),
+  });
 }
 
 const logSets = setCount => [buildWorkoutStartChanges, ...Array(setCount).fill(logNextSet)];
 const setFields = fields => state => buildWorkoutUpdateChanges({...state, fields});
-const editExercises = (applyEdit, ...args) => state => setFields({exercises: applyEdit(state.workout, ...args)})(state);
+const editExercises =
+  (applyEdit, ...args) =>
+  state =>
+    setFields({exercises: applyEdit(state.workout, ...args)})(state);
 
 /** Applies `builders` at START_TIME to the workout of a session, and returns the result. */
 function runBuilders(builders, {dayOffset = 0, session, records = []} = {}) {
   const workoutId = `session:${getOffsetDate(dayOffset)}`;
-  const initialSnapshot = createSnapshot([buildSession(dayOffset, {exercises: EXERCISES, ...session}), ...records]);
-  const timedBuilders = builders.map(buildChanges => state => buildChanges({...state, now: START_TIME}));
-  const snapshot = initialSnapshot.applyChanges(buildSequentialChanges(initialSnapshot, workoutId, timedBuilders));
+  const initialSnapshot = createSnapshot([
+    buildSession(dayOffset, {exercises: EXERCISES, ...session}),
+    ...records,
+  ]);
+  const timedBuilders = builders.map(
+    buildChanges => state => buildChanges({...state, now: START_TIME}),
+  );
+  const snapshot = initialSnapshot.applyChanges(
+    buildSequentialChanges(initialSnapshot, workoutId, timedBuilders),
+  );
   return {snapshot, workout: getWorkout(snapshot, workoutId)};
 }
 
 const describeResults = ({workout}) =>
-  listExerciseResults(workout).map(({exerciseId, sets, performedSets}) => `${exerciseId} ${performedSets.length}/${sets}`);
+  listExerciseResults(workout).map(
+    ({exerciseId, sets, performedSets}) => `${exerciseId} ${performedSets.length}/${sets}`,
+  );
 
 describe('a started workout', () => {
   it('is done with its last set', () => {
     expect(runBuilders(logSets(19)).workout).toMatchObject({status: 'done', durationMin: 38});
+  });
+
+  it('lasts at least as long as its timed sets', () => {
+    const exercises = [{exerciseId: 'steady_run', sets: 1, seconds: 2100, restSec: 0}];
+    expect(runBuilders(logSets(1), {session: {exercises}}).workout.durationMin).toBe(35);
   });
 
   it('reopens when its last set is undone', () => {
@@ -67,26 +88,40 @@ describe('a started workout', () => {
   });
 
   it('keeps 4 sets with the original exercise after a swap', () => {
-    const result = runBuilders([...logSets(4), editExercises(swapExercise, 'bodyweight_squat', 'wall_sit')]);
+    const result = runBuilders([
+      ...logSets(4),
+      editExercises(swapExercise, 'bodyweight_squat', 'wall_sit'),
+    ]);
     expect(describeResults(result).slice(0, 2)).toEqual(['bodyweight_squat 4/5', 'wall_sit 0/1']);
   });
 
   it('keeps the logged sets when it becomes lighter', () => {
     const result = runBuilders([...logSets(9), setFields({isLighter: true})]);
-    expect(describeResults(result)).toEqual(['bodyweight_squat 5/5', 'push_up 4/4', 'superman 0/4']);
+    expect(describeResults(result)).toEqual([
+      'bodyweight_squat 5/5',
+      'push_up 4/4',
+      'superman 0/4',
+    ]);
   });
 
   it('keeps the logged sets of a removed exercise', () => {
-    const {workout} = runBuilders([...logSets(2), editExercises(removeExercise, 'bodyweight_squat')]);
+    const {workout} = runBuilders([
+      ...logSets(2),
+      editExercises(removeExercise, 'bodyweight_squat'),
+    ]);
     expect(getWorkoutTotals(workout).setCount).toBe(16);
   });
 
   it('lists the sets of an exercise that another phone removed', () => {
-    expect(describeResults(runBuilders([...logSets(2), setFields({exercises: []})]))).toEqual(['bodyweight_squat 2/2']);
+    expect(describeResults(runBuilders([...logSets(2), setFields({exercises: []})]))).toEqual([
+      'bodyweight_squat 2/2',
+    ]);
   });
 
   it('refuses a 31st exercise', () => {
-    expect(() => runBuilders([editExercises(addExercises, Array(28).fill('plank'))])).toThrow('the maximum is 30');
+    expect(() => runBuilders([editExercises(addExercises, Array(28).fill('plank'))])).toThrow(
+      'the maximum is 30',
+    );
   });
 
   it('stays on a day with a ride', () => {
@@ -110,7 +145,9 @@ describe('Done', () => {
     [5, 0],
     [-1, -1],
   ])('dates the workout of day offset %d at offset %d', (dayOffset, expectedOffset) => {
-    expect(runBuilders([buildWorkoutDoneChanges], {dayOffset}).workout.date).toBe(getOffsetDate(expectedOffset));
+    expect(runBuilders([buildWorkoutDoneChanges], {dayOffset}).workout.date).toBe(
+      getOffsetDate(expectedOffset),
+    );
   });
 
   it('frees the day of a workout that was done early', () => {
@@ -125,7 +162,9 @@ it('moves the sets with a corrected date', () => {
 });
 
 it('deletes the sets with their workout', () => {
-  expect(runBuilders([...logSets(3), buildWorkoutDeleteChanges]).snapshot.listAll('workoutSets')).toEqual([]);
+  expect(
+    runBuilders([...logSets(3), buildWorkoutDeleteChanges]).snapshot.listAll('workoutSets'),
+  ).toEqual([]);
 });
 
 describe('listPerformedWorkouts', () => {
@@ -136,21 +175,36 @@ describe('listPerformedWorkouts', () => {
     ['omits a started workout without a set', [...logSets(1), buildStepUndoChanges], {}, []],
     ['has the minutes so far of a started workout', logSets(3), {}, [{durationMin: 6}]],
     ['has a done session of format 1', [], FORMAT_1_RESULT, [{durationMin: 42}]],
-    ['has that session once after a correction', [setFields({effort: 8})], FORMAT_1_RESULT, [{durationMin: 42, effort: 8}]],
+    [
+      'has that session once after a correction',
+      [setFields({effort: 8})],
+      FORMAT_1_RESULT,
+      [{durationMin: 42, effort: 8}],
+    ],
     ['omits that session after its deletion', [buildWorkoutDeleteChanges], FORMAT_1_RESULT, []],
   ])('%s', (_name, builders, session, expected) => {
-    expect(listPerformedWorkouts(runBuilders(builders, {session}).snapshot, TODAY, TODAY)).toMatchObject(expected);
+    expect(
+      listPerformedWorkouts(runBuilders(builders, {session}).snapshot, TODAY, TODAY),
+    ).toMatchObject(expected);
   });
 });
 
 it.each([
   [-3, -2],
   [-1, -1],
-])('the last workout of a record at day offset %d and a format 1 session is at %d', (dayOffset, expectedOffset) => {
-  const workouts = [buildWorkout(dayOffset).fields];
-  const sessions = [buildSession(-2, {status: 'done'}).fields, buildSession(0, {status: 'skipped'}).fields];
-  expect(findLastWorkoutDate({workouts, sessions, today: TODAY})).toBe(getOffsetDate(expectedOffset));
-});
+])(
+  'the last workout of a record at day offset %d and a format 1 session is at %d',
+  (dayOffset, expectedOffset) => {
+    const workouts = [buildWorkout(dayOffset).fields];
+    const sessions = [
+      buildSession(-2, {status: 'done'}).fields,
+      buildSession(0, {status: 'skipped'}).fields,
+    ];
+    expect(findLastWorkoutDate({workouts, sessions, today: TODAY})).toBe(
+      getOffsetDate(expectedOffset),
+    );
+  },
+);
 
 describe('the progress of format 1', () => {
   const migrateProgress = fields => {
@@ -160,10 +214,16 @@ describe('the progress of format 1', () => {
 
   it('resumes after its skipped exercises and logged sets', () => {
     const workout = migrateProgress({exerciseIndex: 1, completedSetCounts: [2, 3, 0]});
-    expect(createNextSet(findCurrentExercise(listExerciseResults(workout)))).toMatchObject({exerciseId: 'push_up', number: 4});
+    expect(createNextSet(findCurrentExercise(listExerciseResults(workout)))).toMatchObject({
+      exerciseId: 'push_up',
+      number: 4,
+    });
   });
 
   it('is done if its summary was never saved', () => {
-    expect(migrateProgress({exerciseIndex: 3, completedSetCounts: [5, 6, 0]})).toMatchObject({status: 'done', durationMin: 10});
+    expect(migrateProgress({exerciseIndex: 3, completedSetCounts: [5, 6, 0]})).toMatchObject({
+      status: 'done',
+      durationMin: 10,
+    });
   });
 });

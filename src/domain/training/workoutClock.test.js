@@ -22,7 +22,9 @@ function runSteps(exercise, ...steps) {
   };
   return steps.reduce(
     (clock, step) =>
-      typeof step === 'number' ? advanceClock(clock, clock.updatedAt + step * 1000) : step(clock, clockStep),
+      typeof step === 'number'
+        ? advanceClock(clock, clock.updatedAt + step * 1000)
+        : step(clock, clockStep),
     createClock({workout: {id: 'workout-1'}, now: 0}),
   );
 }
@@ -34,7 +36,9 @@ describe('rest', () => {
     ['extends by 15 s', [60, extendRest], 45_000],
     ['does not grow when the clock is set back', [-3600], 90_000],
   ])('%s', (_name, steps, expectedMs) => {
-    expect(runSteps(SQUATS, startRest, ...steps).timers).toMatchObject([{phase: 'rest', remainingMs: expectedMs}]);
+    expect(runSteps(SQUATS, startRest, ...steps).timers).toMatchObject([
+      {phase: 'rest', remainingMs: expectedMs},
+    ]);
   });
 
   it('waits for the rider after it expires', () => {
@@ -59,7 +63,10 @@ describe('a timed set', () => {
   });
 
   it('times each side separately', () => {
-    expect(runSteps(SIDE_PLANK, startWork, 40).timers[0]).toMatchObject({phase: 'second_side', remainingMs: 30_000});
+    expect(runSteps(SIDE_PLANK, startWork, 40).timers[0]).toMatchObject({
+      phase: 'second_side',
+      remainingMs: 30_000,
+    });
   });
 
   it('runs every cardio interval without a tap', () => {

@@ -5,7 +5,8 @@ import {buildMoveWorkoutChanges, findMoveDate} from './workoutMove';
 
 const date = getOffsetDate(0);
 const buildRestDay = (dayOffset, fields) => buildSession(dayOffset, {...REST_DAY, ...fields});
-const findDate = records => findMoveDate({snapshot: createSnapshot([buildSession(0), ...records]), date});
+const findDate = records =>
+  findMoveDate({snapshot: createSnapshot([buildSession(0), ...records]), date});
 
 it('finds the next rest day', () => {
   expect(findDate([buildSession(1), buildRestDay(2), buildRestDay(3)])).toBe(getOffsetDate(2));
@@ -24,5 +25,8 @@ it.each([
 it('exchanges the workout and the rest day', () => {
   const snapshot = createSnapshot([buildSession(0), buildRestDay(1)]);
   const changes = buildMoveWorkoutChanges({snapshot, date, targetDate: getOffsetDate(1)});
-  expect(snapshot.applyChanges(changes).listAll('sessions')).toMatchObject([{kind: 'rest', exercises: []}, {kind: 'strength', focus: 'full_body'}]);
+  expect(snapshot.applyChanges(changes).listAll('sessions')).toMatchObject([
+    {kind: 'rest', exercises: []},
+    {kind: 'strength', focus: 'full_body'},
+  ]);
 });

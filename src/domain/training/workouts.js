@@ -1,4 +1,5 @@
 // A workout is a planned session of a kind that has exercises, or a performed one: see getWorkout.
+import fieldBounds from '../fieldBounds.json';
 import {groupItems} from '../groupItems';
 import {sumValues} from '../statistics';
 import {getCatalogEntry} from './exercises';
@@ -19,7 +20,7 @@ export function isWorkout(session) {
 }
 
 export function getExerciseBlock(exercise) {
-  return exercise.block ?? 'main';
+  return fieldBounds.Exercise.block.values.includes(exercise.block) ? exercise.block : 'main';
 }
 
 /** Returns the easy mobility session that takes the place of a workout with `isReplaced`. */

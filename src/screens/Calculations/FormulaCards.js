@@ -6,6 +6,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Gauge from 'lucide-react-native/icons/gauge';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Zap from 'lucide-react-native/icons/zap';
@@ -26,6 +27,7 @@ const TOPICS = [
   {name: 'fuel', icon: Backpack, color: 'accentText'},
   {name: 'targets', icon: Utensils, color: 'nutrition'},
   {name: 'training', icon: Dumbbell, color: 'accentText'},
+  {name: 'strength', icon: TrendingUp, color: 'positive'},
   {name: 'races', icon: Trophy, color: 'sleep'},
 ];
 

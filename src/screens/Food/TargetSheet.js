@@ -14,7 +14,7 @@ import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
-import {ADULT_AGE} from '../../domain/food/targets';
+import {isAdult} from '../../domain/profile';
 import {formatDate, formatNumber, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
@@ -40,7 +40,7 @@ export function TargetSheet({date, onClose}) {
 
   const terms = targets.breakdown ? listTerms(targets) : [];
   const describeTerm = (name, kcal) =>
-    name === 'goal' && kcal === 0 && goal === 'lose' && age < ADULT_AGE
+    name === 'goal' && kcal === 0 && goal === 'lose' && !isAdult({age})
       ? t('target.goal.underage')
       : t(`target.${name}.detail`, {context: getSignContext(kcal)});
 

@@ -14,7 +14,11 @@ import {SetTable} from './SetTable';
 export function ExerciseDetails({step, units, isResting, onEditSet, onSwap}) {
   const {t} = useTranslation('training');
   const {exercise, suggestion, set} = step;
-  const cue = <Text color="secondaryText">{t(`exercises:${exercise.exerciseId}.cue`)}</Text>;
+  const cue = (
+    <Text variant={suggestion ? 'caption' : 'body'} color="secondaryText">
+      {t(`exercises:${exercise.exerciseId}.cue`)}
+    </Text>
+  );
   const heading = (
     <Text role="heading" variant="title">
       {getExerciseName(exercise.exerciseId)}

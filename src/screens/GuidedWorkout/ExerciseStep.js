@@ -1,6 +1,6 @@
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
@@ -22,6 +22,8 @@ import {TimerPanel} from './TimerPanel';
 
 // These take the set as the rider entered it.
 const SET_ACTIONS = ['completeSet', 'startTimer'];
+// In a lower window, the pictures give way to a lift's sets after the first.
+const MIN_FULL_LAYOUT_HEIGHT = 640;
 
 export function ExerciseStep({
   workout,
@@ -39,6 +41,8 @@ export function ExerciseStep({
   const loadKg = useWatch({control, name: 'loadKg'});
   const [timer] = clock.timers;
   const doneCount = exercise.performedSets.length;
+  const {height} = useWindowDimensions();
+  const hasPictures = height >= MIN_FULL_LAYOUT_HEIGHT || !step.suggestion || doneCount === 0;
   const previousStep = findPreviousStep(workout);
   const elapsedTime = formatDigitalDuration(Math.floor(clock.elapsedMs / 1000));
 
@@ -94,9 +98,11 @@ export function ExerciseStep({
 
   return (
     <Screen header={header} footer={footer}>
-      <HeroCard style={styles.pictures}>
-        <ExercisePictures exerciseId={exercise.exerciseId} />
-      </HeroCard>
+      {hasPictures ? (
+        <HeroCard style={styles.pictures}>
+          <ExercisePictures exerciseId={exercise.exerciseId} />
+        </HeroCard>
+      ) : null}
       <ExerciseDetails
         step={step}
         units={units}
@@ -111,7 +117,7 @@ export function ExerciseStep({
 
 const styles = StyleSheet.create({
   clock: {fontVariant: ['tabular-nums']},
-  pictures: {flexGrow: 1, minHeight: 132, padding: SPACING.md},
+  pictures: {flexGrow: 1, minHeight: 132, padding: SPACING.sm},
   // One height for the timer and the set's fields, so the pictures keep their size.
   panel: {minHeight: 78, justifyContent: 'center'},
 });

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
-import {formatSet, formatShortSet} from '../../components/strength/strengthText';
+import {formatLength, formatSet, formatShortSet} from '../../components/strength/strengthText';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {isBarbellLift, listWarmUpSets} from '../../domain/strength/weights';
@@ -38,7 +38,9 @@ export function SetTable({
           {index + 1}
         </Text>
         <Text variant="caption" color="secondaryText" style={styles.lastSet}>
-          {lastSet ? t('table.lastTime', {set: formatShortSet(lastSet, units)}) : ''}
+          {lastSet
+            ? t('table.lastTime', {set: formatShortSet(lastSet, units)})
+            : t('table.target', {length: formatLength(nextSet)})}
         </Text>
       </>
     );

@@ -1,7 +1,12 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
-import {buildDeadliftRecords, buildPlan, buildSession, DEADLIFTS} from '../../../test/trainingRecords';
+import {
+  buildDeadliftRecords,
+  buildPlan,
+  buildSession,
+  DEADLIFTS,
+} from '../../../test/trainingRecords';
 
 /** Last week's deadlifts were 105 kg × 5. */
 async function startDeadlifts({history = buildDeadliftRecords(-7, 105), ...options} = {}) {
@@ -21,7 +26,9 @@ it('shows last time, the suggestion with its reason, the warm-up and the plates'
   await startDeadlifts();
   expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('110');
   expect(screen.getAllByText('Last time 105 × 5')).toHaveLength(2);
-  expect(screen.getByText('You finished every set last time. Stop with 2 reps left.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('You finished every set last time. Stop with 2 reps left.'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('20 × 8 · 55 × 5 · 85 × 3')).toBeOnTheScreen();
   expect(screen.getByText('Each side of the bar: 25 + 20')).toBeOnTheScreen();
 });
@@ -58,7 +65,9 @@ it('marks the last set as hard during its rest', async () => {
   const api = await startDeadlifts({history: []});
   await pressButton('Set done');
   await fireEventAsync.press(await screen.findByRole('checkbox', {name: 'The last set felt hard'}));
-  await waitFor(async () => expect(await api.listRecords('workoutSets')).toMatchObject([{isHard: true}]));
+  await waitFor(async () =>
+    expect(await api.listRecords('workoutSets')).toMatchObject([{isHard: true}]),
+  );
 });
 
 describe('the summary', () => {
@@ -77,6 +86,8 @@ describe('the summary', () => {
   it('saves the effort with one tap', async () => {
     const api = await finishDeadlifts({history: []});
     await chooseOption(/^7/);
-    await waitFor(async () => expect(await api.listRecords('workouts')).toMatchObject([{status: 'done', effort: 7}]));
+    await waitFor(async () =>
+      expect(await api.listRecords('workouts')).toMatchObject([{status: 'done', effort: 7}]),
+    );
   });
 });

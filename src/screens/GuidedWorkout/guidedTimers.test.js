@@ -42,7 +42,9 @@ it('logs a set whose timer expires after the screen is closed', async () => {
   const api = await startTimer(PLANK, 'Start timer');
   await pressButton('Close');
   await unlockPhoneAt('2027-06-15T23:55');
-  await waitFor(async () => expect(await api.listRecords('workoutSets')).toMatchObject([{seconds: 40}]));
+  await waitFor(async () =>
+    expect(await api.listRecords('workoutSets')).toMatchObject([{seconds: 40}]),
+  );
 });
 
 it('resumes after midnight', async () => {

@@ -12,7 +12,11 @@ async function openForm(records) {
 }
 
 async function chooseDate(dayOffset) {
-  await fireEventAsync(await screen.findByLabelText('Date'), 'change', new Date(`${getOffsetDate(dayOffset)}T12:00`));
+  await fireEventAsync(
+    await screen.findByLabelText('Date'),
+    'change',
+    new Date(`${getOffsetDate(dayOffset)}T12:00`),
+  );
 }
 
 it('logs a past bicycle ride by duration and effort', async () => {

@@ -16,7 +16,7 @@ import {formatDate, formatNumber, joinDetails} from '../../i18n/format';
 import {isLoadMetric} from './liftText';
 
 const TICK_COUNT = 3;
-const DOMAIN_MARGIN = 0.05;
+const DOMAIN_MARGIN = 0.01;
 const MAX_DAY_LABEL_SPAN = 300;
 
 function listDateLabels(points) {

@@ -37,7 +37,15 @@ it('swaps an exercise for a similar one', async () => {
 
 it('keeps the new sets when a Reset is undone after a new start', async () => {
   await openWorkout();
-  for (const name of ['Start', 'Set done', 'Close', 'Reset', 'Start', 'Increase Reps', 'Set done']) {
+  for (const name of [
+    'Start',
+    'Set done',
+    'Close',
+    'Reset',
+    'Start',
+    'Increase Reps',
+    'Set done',
+  ]) {
     await pressButton(name);
   }
   await screen.findByRole('timer');
@@ -49,9 +57,9 @@ it('keeps the new sets when a Reset is undone after a new start', async () => {
 describe('editing', () => {
   const expectExercises = names =>
     waitFor(() =>
-      expect(screen.getAllByLabelText(/^Picture of/).map(image => image.props['aria-label'])).toEqual(
-        names.map(name => `Picture of ${name}`),
-      ),
+      expect(
+        screen.getAllByLabelText(/^Picture of/).map(image => image.props['aria-label']),
+      ).toEqual(names.map(name => `Picture of ${name}`)),
     );
 
   it.each([

@@ -8,8 +8,8 @@ import {
 } from '../../../domain/training/progressMigration';
 import {isWorkout} from '../../../domain/training/workouts';
 import {loadWorkoutProgress, removeWorkoutProgress} from '../../account/workoutStorage';
+import {saveWithDerivedRecords} from '../../records/saveRecords';
 import {useAccount} from '../useAccount';
-import {useSaveRecords} from '../useSaveRecords';
 import {useWorkoutClock} from './useWorkoutClock';
 
 const SEARCH_DAY_COUNT = 14;
@@ -17,7 +17,6 @@ const SEARCH_DAY_COUNT = 14;
 /** Turns each guided workout that format 1 left under way into records and a clock, at launch. */
 export function useProgressMigration() {
   const {deviceStorage, records} = useAccount();
-  const saveRecords = useSaveRecords();
   const {isLoading, updateClock} = useWorkoutClock();
   const getSnapshot = () => records.state.getState().snapshot;
 
@@ -28,7 +27,7 @@ export function useProgressMigration() {
     }
     const workout = getWorkout(getSnapshot(), getSessionWorkoutId(date));
     if (isProgressValid(progress, workout)) {
-      await saveRecords(snapshot => buildProgressMigrationChanges({snapshot, workout, progress}));
+      await saveWithDerivedRecords(records, snapshot => buildProgressMigrationChanges({snapshot, workout, progress}));
       await updateClock(() => migrateClock({workout, progress}));
     }
     await removeWorkoutProgress(deviceStorage, date);

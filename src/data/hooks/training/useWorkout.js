@@ -89,7 +89,7 @@ export function useCorrectSet(workoutId) {
   );
 }
 
-/** Returns a mutation and the `workoutId` that it creates, so that a double tap creates one. */
+/** Returns a mutation and the one `workoutId` that it creates. Its screen closes after a success. */
 function useWorkoutCreation(buildChanges) {
   const [workoutId] = useState(() => createUuid());
   const mutation = useRecordMutation((variables, snapshot) =>
