@@ -52,3 +52,15 @@ test('a double tap on a water button logs two drinks', async ({page}) => {
   await doubleTapButton(page, /^Add 250/);
   await expect(page.getByText(/^500 (of|\/)/)).toBeVisible();
 });
+
+test('a double tap does not reach an input that its first tap revealed', async ({page}) => {
+  await openFoodTab(page);
+  await pressButton(page, 'Add to dinner');
+  const searchField = page.getByRole('textbox');
+  const {x, y} = await searchField.boundingBox();
+  await pressButton(page, /^Add to dinner/);
+  await getSheet(page).waitFor();
+  await page.mouse.dblclick(x + 10, y + 10, {delay: 50});
+  await expect(getSheet(page)).toHaveCount(0);
+  await expect(searchField).not.toBeFocused();
+});

@@ -35,5 +35,7 @@ export const OLDEST_READABLE_VERSIONS = {
   connections: '0.1.0',
   entitlement: '0.1.0',
   groups: '0.1.0',
+  isTrialOfferClosed: '0.1.0',
   modelConsent: '0.1.0',
+  pendingReceipt: '0.1.0',
 };

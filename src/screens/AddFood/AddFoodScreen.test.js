@@ -193,6 +193,16 @@ describe('an estimate', () => {
     expect(deletePhoto.mock.calls).toMatchObject([[{uri: 'file:///meal.jpg'}]]);
   });
 
+  test('that arrives while the meal chooser is open appears over it', async () => {
+    let resolveEstimate;
+    const estimatePromise = new Promise(resolve => (resolveEstimate = resolve));
+    await submitPhoto({estimateMeal: () => estimatePromise});
+    await pressButton(/^Add to snacks/);
+    await screen.findByRole('radio', {name: 'Dinner'});
+    await act(async () => resolveEstimate({items: [RICE]}));
+    expect(await screen.findByText('Check your meal')).toBeVisible();
+  });
+
   test('that is discarded saves nothing', async () => {
     await submitPhoto();
     await screen.findByText('Check your meal');

@@ -86,6 +86,11 @@ describe('Strava', () => {
 });
 
 describe('Health', () => {
+  test('the rider is told before connecting that readings are saved', async () => {
+    await openConnections();
+    expect(await screen.findByText(/are saved to your Roost account/)).toBeVisible();
+  });
+
   test('nothing is read before the rider connects', async () => {
     const readSamples = jest.fn();
     await openConnections({services: {health: {...fakeHealth, readSamples}}});

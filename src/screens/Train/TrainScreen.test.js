@@ -32,6 +32,8 @@ async function renderTrainTab({routes, ...options} = {}) {
   await openTab('Train');
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('without consent', () => {
   const getConsent = () => ({isGranted: false, processorName: 'Example AI'});
 
@@ -57,6 +59,19 @@ it('restores the previous plan on Undo', async () => {
   await screen.findByText('Power');
   await pressButton('Undo');
   expect(await screen.findByText('Full body')).toBeOnTheScreen();
+});
+
+it('keeps a workout that was done before the Undo of its plan', async () => {
+  // The toast must outlast the steps on a slow machine.
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+  await renderTrainTab();
+  await pressButton('Regenerate plan');
+  await pressButton(/Power/);
+  await pressButton('Done');
+  await screen.findByRole('button', {name: 'Mark as not done'});
+  await pressButton('Undo');
+  await pressButton('Back');
+  expect(await screen.findByRole('img', {name: 'Done'})).toBeVisible();
 });
 
 it('opens the Paywall when the server reports no entitlement', async () => {
