@@ -33,7 +33,8 @@ function findSourceRide({snapshot, ride, today}) {
     snapshot
       .listBetween('rides', addDays(endDate, -RECENT_DAY_COUNT), endDate)
       .filter(other => other.status === 'completed' && isRideCounted(other))
-      .filter(other => other.dateTime < ride.dateTime && getImportedHeartRate(other)),
+      .filter(other => Date.parse(other.dateTime) < Date.parse(ride.dateTime))
+      .filter(getImportedHeartRate),
   );
   return rides.findLast(other => other.type === ride.type) ?? rides.at(-1);
 }

@@ -1,3 +1,4 @@
+import {buildPackMoveChanges} from '../fuel/packLog';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {listWeeklyRepeats} from '../rides/localTime';
 import {normalizeClassName} from '../rides/races';
@@ -111,6 +112,9 @@ export function buildEventUpdateChanges({snapshot, event, values, idPrefix}) {
         raceClass: revisedParts[index].raceClass,
         ...(part.status === 'planned' || !hasPlannedPart ? pickConditions(values) : {}),
       }),
+    ),
+    ...event.parts.flatMap((ride, index) =>
+      buildPackMoveChanges({snapshot, ride, dateTime: revisedParts[index].dateTime}),
     ),
     ...buildPartCreationChanges({
       eventId: event.id,

@@ -1,10 +1,10 @@
 // Carbohydrate loading moves energy from the target of a race day to that of the loading day.
 // `carbLoadKcal` is positive on the loading day and negative on the race day.
 import {addDays} from '../dates';
+import {listRideEvents} from '../events/events';
 import {KCAL_PER_G} from '../food/nutrients';
 import {calculateRideKcal} from '../food/targets';
 import {getRideDate, isRideCounted} from '../rides/rides';
-import {sortRidesByStart} from '../rides/rideSchedule';
 import {clamp} from '../statistics';
 
 const LONG_RACE_MIN = 90;
@@ -12,36 +12,37 @@ const CARBS_G_PER_KG = 8;
 const MAX_RACE_ENERGY_RATIO = 0.5;
 const MAX_EVENT_DAY_COUNT = 30;
 
-const isRace = ride => ride.type === 'race' && isRideCounted(ride);
+const isCountedRace = ride => ride.type === 'race' && isRideCounted(ride);
 
-/** Lists the parts of the event of `race` in order, or `race` alone. */
-function listEventParts(snapshot, race) {
+/** Lists the parts of the event of `race`, or `race` alone. It reads no old months, unlike findEvent. */
+function listRaceParts(snapshot, race) {
   if (!race.eventId) {
     return [race];
   }
-  const [startDate, endDate] = [-1, 1].map(sign =>
-    addDays(getRideDate(race), sign * MAX_EVENT_DAY_COUNT),
+  const date = getRideDate(race);
+  const rides = snapshot.listBetween(
+    'rides',
+    addDays(date, -MAX_EVENT_DAY_COUNT),
+    addDays(date, MAX_EVENT_DAY_COUNT),
   );
-  return sortRidesByStart(
-    snapshot.listBetween('rides', startDate, endDate).filter(ride => ride.eventId === race.eventId),
-  );
+  return listRideEvents(snapshot, rides).find(event => event.id === race.eventId)?.parts ?? [race];
 }
 
 /** Returns the day before `race`, or before the first day of its event. */
 function getLoadingDate(snapshot, race) {
-  return addDays(getRideDate(listEventParts(snapshot, race)[0]), -1);
+  return addDays(getRideDate(listRaceParts(snapshot, race)[0]), -1);
 }
 
 /** Returns the long race for which `date` is the loading day, preferring one the rider loads for. */
 export function findCarbLoadRace(snapshot, date) {
-  if (snapshot.listOnDate('rides', date).some(isRace)) {
+  if (snapshot.listOnDate('rides', date).some(isCountedRace)) {
     return undefined;
   }
   const races = snapshot
     .listOnDate('rides', addDays(date, 1))
     .filter(ride => ride.type === 'race' && getLoadingDate(snapshot, ride) === date)
-    .flatMap(race => listEventParts(snapshot, race))
-    .filter(race => isRace(race) && race.plannedMin > LONG_RACE_MIN);
+    .flatMap(race => listRaceParts(snapshot, race))
+    .filter(race => isCountedRace(race) && race.plannedMin > LONG_RACE_MIN);
   return races.find(race => race.isCarbLoading) ?? races[0];
 }
 

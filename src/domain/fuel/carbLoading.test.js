@@ -1,6 +1,7 @@
 import {createRideSnapshot} from '../../../test/fuelRecords';
 import {buildDerivedChanges} from '../derivation/derivedRecords';
 import {getCarbLoadOffer, getDayTargets} from '../food/dayTargets';
+import {buildCreateChange} from '../records/recordChanges';
 
 const LOADING_DAY = '2027-07-10';
 const RACE_DAY = '2027-07-11';
@@ -36,9 +37,9 @@ test.each([
 });
 
 test.each([
-  [RACE, [5774, 924]],
-  [LOADED_RACE, [4254, 544]],
-])('race day falls by what the day before gains: %#', (race, expected) => {
+  ['has its whole ride energy without loading', RACE, [5774, 924]],
+  ['falls by what the day before gains', LOADED_RACE, [4254, 544]],
+])('race day %s', (_, race, expected) => {
   expect(getTargets(createRideSnapshot({'11T09:00': race}, PROFILE), RACE_DAY, RACE_DAY)).toEqual(
     expected,
   );
@@ -76,7 +77,9 @@ test.each([
   ['the second stage of a rally', {'09T09:00': STAGE, '11T09:00': STAGE}, undefined],
   ['a race after another race day', {'10T09:00': RACE, '11T09:00': RACE}, undefined],
 ])('the offer on the day before %s', (_, ridesByStart, expectedRaceId) => {
-  const snapshot = createRideSnapshot(ridesByStart, PROFILE);
+  const snapshot = createRideSnapshot(ridesByStart, PROFILE).applyChanges([
+    buildCreateChange('events', 'rally', {format: 'stages'}),
+  ]);
 
   expect(getCarbLoadOffer({snapshot, today: LOADING_DAY})?.race.id).toBe(expectedRaceId);
 });

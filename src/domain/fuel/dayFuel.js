@@ -1,24 +1,23 @@
 import {addDays} from '../dates';
 import {getProfile} from '../profile';
 import {calculateHeatFactor, REPLACED_LOSS_RATIO} from '../rides/hydration';
-import {getRideDate, isRideCounted} from '../rides/rides';
+import {addLocalMinutes, countLocalMinutesBetween} from '../rides/localTime';
+import {getRideDate, getRideTime, isRideCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 import {calculatePreRideMeal, calculateRecoveryMeal} from './carbohydrate';
 
-const MINUTE_MS = 60_000;
 const PRE_RIDE_LEAD_MIN = 150;
 const MAX_HOURLY_RECOVERY_GAP_MIN = 24 * 60;
 const MAX_TRAINING_PIT_MIN = 180;
 const PIT = {carbsGPerHour: 30, sweatRatio: 0.5, maxFluidMlPerHour: 750};
 
-/** Returns the time `offsetMin` after the start as HH:mm, in the UTC offset of `ride`. */
+/** Returns the wall-clock time `offsetMin` after the start of `ride` as HH:mm. */
 export function getTimeAfterStart(ride, offsetMin) {
-  const wallClockMs = Date.parse(`${ride.dateTime.slice(0, 16)}Z`) + offsetMin * MINUTE_MS;
-  return new Date(wallClockMs).toISOString().slice(11, 16);
+  return getRideTime({dateTime: addLocalMinutes(ride.dateTime, offsetMin)});
 }
 
 function calculateGapMin(ride, nextRide) {
-  return (Date.parse(nextRide.dateTime) - Date.parse(ride.dateTime)) / MINUTE_MS - ride.plannedMin;
+  return countLocalMinutesBetween(ride.dateTime, nextRide.dateTime) - ride.plannedMin;
 }
 
 /** Returns null if the rides overlap, or if they are far apart and not both races. */

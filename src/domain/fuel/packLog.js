@@ -110,9 +110,12 @@ export function buildPackLogChanges({snapshot, ride, pack, intake, entryName}) {
 }
 
 /** Moves the logged intake of `ride` with it when its start is corrected to `dateTime`. */
-export function buildPackMoveChanges({snapshot, ride, dateTime}) {
+export function buildPackMoveChanges({snapshot, ride, dateTime = ride.dateTime}) {
+  if (!ride.pack || dateTime === ride.dateTime) {
+    return [];
+  }
   return ['drinks', 'foodEntries'].flatMap(collection => {
-    const record = ride.pack && dateTime && snapshot.getRecord(collection, getIntakeId(ride));
+    const record = snapshot.getRecord(collection, getIntakeId(ride));
     return record ? buildUpdateChanges(collection, record, getTimeFields({dateTime})) : [];
   });
 }

@@ -6,7 +6,8 @@ export const MAX_SODIUM_MG_PER_HOUR = 1200;
 export const MAX_MAGNESIUM_MG = 350;
 export const SWEAT_SODIUM_MG_PER_L = {light: 500, average: 800, salty: 1200};
 export const REPLACED_LOSS_RATIO = 0.8;
-export const RISK_LEVELS = [
+
+const RISK_LEVELS = [
   {level: 'low', minPct: 0},
   {level: 'moderate', minPct: 30},
   {level: 'high', minPct: 60},

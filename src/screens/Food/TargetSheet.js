@@ -64,7 +64,7 @@ export function TargetSheet({date, onClose}) {
       <Column gap="sm" style={styles.total}>
         <NutrientStats nutrients={targets} />
         <Text variant="caption" color="secondaryText">
-          {t('target.macros')}
+          {t('target.macros', {context: targets.carbLoadKcal ? 'carbLoad' : undefined})}
         </Text>
       </Column>
     </Sheet>

@@ -11,13 +11,14 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useLoggedIntake} from '../../data/hooks/fuel/useRideFuel';
 import {useUpdateRide} from '../../data/hooks/rides/useRideMutations';
-import {useNow} from '../../data/hooks/useClock';
+import {useNow, useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {
   calculateHourlyIntake,
   calculateShareIntake,
   findPackShare,
 } from '../../domain/fuel/packLog';
+import {getRideDate} from '../../domain/rides/rides';
 import {hasRideEnded} from '../../domain/rides/rideSchedule';
 import {formatQuantity, formatValue} from '../../i18n/format';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
@@ -27,6 +28,7 @@ import {IntakeSheet} from './IntakeSheet';
 export function IntakeCard({ride, pack}) {
   const {t} = useTranslation('fuel');
   const now = useNow();
+  const today = useToday();
   const toast = useToast();
   const units = useUnits();
   const intake = useLoggedIntake(ride);
@@ -34,7 +36,7 @@ export function IntakeCard({ride, pack}) {
   const requireEntitlement = useEntitlementGate();
   const [isEditing, setIsEditing] = useState(false);
 
-  if (!pack || !hasRideEnded(ride, now)) {
+  if (!pack || !hasRideEnded(ride, now) || getRideDate(ride) > today) {
     return null;
   }
 

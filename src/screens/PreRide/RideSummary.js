@@ -14,7 +14,7 @@ export function RideSummary({ride, pack}) {
   return (
     <>
       <SummaryHero ride={ride} />
-      {hasStarted ? <IntakeCard ride={ride} pack={pack} /> : null}
+      {hasStarted || ride.pack ? <IntakeCard ride={ride} pack={pack} /> : null}
       {hasStarted ? <RecordingList ride={ride} /> : null}
       {ride.notes ? (
         <Card>
