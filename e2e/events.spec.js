@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {addDays} from '../src/domain/dates';
 import {buildMotoDay} from '../test/eventRecords';
-import {fillField, getVisibleText, pressButton, switchStandIns} from './support/app';
+import {fillField, pressButton, switchStandIns} from './support/app';
 import {chooseResultsFile, logPosition, openEvent, openRaceForm} from './support/events';
 import {createRider, fetchServerRecords, TODAY} from './support/riders';
 import {openRideTab} from './support/rides';
@@ -73,8 +73,13 @@ test('results that two phones enter for different classes both survive', async (
   await expect.poll(() => fetchServerRecords(rider, 'eventResults')).toHaveLength(1);
   await switchStandIns(otherPage, {isOffline: false});
 
-  for (const position of ['3rd', '4th so far', '6th', '7th so far']) {
-    await expect(getVisibleText(otherPage, position)).toBeVisible();
+  for (const name of [
+    /^09:30 .* 3rd$/,
+    /^10:30 .* 6th$/,
+    /^250 B overall 4th/,
+    /^Open B overall 7th/,
+  ]) {
+    await expect(otherPage.getByRole('button', {name})).toBeVisible();
   }
 });
 

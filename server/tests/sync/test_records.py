@@ -47,6 +47,8 @@ VALID_FIELDS = {
     },
     "fuelProducts": {"kind": "gel", "name": "Cola gel", "carbsG": 22.5, "sodiumMg": 40},
     "rides": RIDE | {"stravaActivity": {"externalId": "17", "startTime": "2027-06-15T07:31:00Z"}},
+    "events": {"format": "motos", "name": "Sandhill MX", "priority": "secondary"},
+    "eventResults": {"eventId": "event", "raceClass": "250 B", "position": 4, "fieldSize": 22},
     "plans": {"createdAt": "2027-06-15T07:30:00Z", "weekStart": DATE, "status": "active"},
     "sessions": {
         "date": DATE,
