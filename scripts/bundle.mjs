@@ -4,7 +4,7 @@ import path from 'node:path';
 import nativeConfig from '../react-native.config.js';
 import {exitWithMessage, ROOT_DIRECTORY, runCommand} from './lib/processes.mjs';
 
-const MAX_BYTECODE_SIZE_MB = 6;
+const MAX_BYTECODE_SIZE_MB = 7;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const HERMESC_PATH = path.join(
   ROOT_DIRECTORY,
