@@ -3,6 +3,7 @@
 // case the value is null.
 import {addDays, listDates} from '../dates';
 import {getTargetFields} from '../food/dayTargets';
+import {listDayEntries} from '../food/meals';
 import {calculateMean, sumValues} from '../statistics';
 import {getSlotId} from './slots';
 import {getDayWater} from './water';
@@ -65,7 +66,7 @@ export function findReading(checkIns, name) {
 }
 
 function findConsumedKcal(snapshot, date) {
-  const entries = snapshot.listOnDate('foodEntries', date);
+  const entries = listDayEntries(snapshot, date);
   return entries.length === 0
     ? null
     : {value: sumValues(entries.map(entry => entry.kcal)), source: 'food'};

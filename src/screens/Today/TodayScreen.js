@@ -22,6 +22,7 @@ import {RideNotices} from './RideNotices';
 import {ScoreCard} from './ScoreCard';
 import {StravaExpiryBanner} from './StravaExpiryBanner';
 import {TrainingCards} from './TrainingCards';
+import {UnsavedChangeBanner} from './UnsavedChangeBanner';
 import {WaterCard} from './WaterCard';
 
 /** The route param `isCheckInOpen` opens the check-in of a pressed reminder once. */
@@ -58,6 +59,7 @@ export function TodayScreen({navigation, route}) {
   return (
     <>
       <Screen header={header} onRefresh={refreshData}>
+        <UnsavedChangeBanner />
         <RideNotices />
         <ScoreCard
           evaluation={evaluation}
