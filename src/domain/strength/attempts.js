@@ -65,9 +65,17 @@ export function groupAttempts(snapshot, sets) {
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
+/** Omits the sets that one phone added to a workout while another deleted it. */
+export function listExerciseSets(snapshot, exerciseIds) {
+  return snapshot
+    .listAll('workoutSets')
+    .filter(
+      set => exerciseIds.includes(set.exerciseId) && snapshot.getRecord('workouts', set.workoutId),
+    );
+}
+
 export function listAttempts(snapshot, exerciseId) {
-  const sets = snapshot.listAll('workoutSets').filter(set => set.exerciseId === exerciseId);
-  return groupAttempts(snapshot, sets);
+  return groupAttempts(snapshot, listExerciseSets(snapshot, [exerciseId]));
 }
 
 /**

@@ -1,7 +1,7 @@
 import {groupItems} from '../groupItems';
 import {isAdult} from '../profile';
 import {getCatalogEntry, getSetLength} from '../training/exercises';
-import {groupAttempts} from './attempts';
+import {groupAttempts, listExerciseSets} from './attempts';
 import {estimateMaxKg} from './progression';
 
 /** Returns what shows a lift's progress: 'estimated_max', 'load', 'reps' or 'seconds'. */
@@ -44,19 +44,16 @@ export function listRecords(sets) {
 }
 
 export function listLiftRecords(snapshot, exerciseId) {
-  return listRecords(snapshot.listAll('workoutSets').filter(set => set.exerciseId === exerciseId));
+  return listRecords(listExerciseSets(snapshot, [exerciseId]));
 }
 
 /** Lists one `{type, set}` for each lift in which `workout` beat an earlier record. */
 export function listNewRecords(snapshot, workout) {
   const attempts = groupAttempts(snapshot, workout.performedSets);
-  const liftIds = new Set(attempts.map(attempt => attempt.exerciseId));
-  const earlierSets = snapshot
-    .listAll('workoutSets')
-    .filter(
-      set =>
-        liftIds.has(set.exerciseId) && set.date <= workout.date && set.workoutId !== workout.id,
-    );
+  const liftIds = attempts.map(attempt => attempt.exerciseId);
+  const earlierSets = listExerciseSets(snapshot, liftIds).filter(
+    set => set.date <= workout.date && set.workoutId !== workout.id,
+  );
   return attempts.flatMap(({exerciseId, loadKg, sets}) => {
     const comparableSets = earlierSets.filter(
       set => set.exerciseId === exerciseId && Boolean(set.loadKg) === Boolean(loadKg),

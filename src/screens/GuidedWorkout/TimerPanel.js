@@ -61,6 +61,7 @@ export function TimerPanel({timer, setLabel, isPaused, ratedSet, onAction, onHar
         {isRest ? (
           <Button
             isCompact
+            isRepeatable
             variant="secondary"
             label={t('guided.extendRest', {seconds: REST_EXTENSION_SEC})}
             style={styles.button}
