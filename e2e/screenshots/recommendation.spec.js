@@ -55,6 +55,9 @@ test('ill', async ({page}) => {
 test('sore before a training ride', async ({page}) => {
   await openToday(page, {soreness: 4}, [buildRide(-1), buildRide(0, {plannedMin: 180})]);
   await captureScreen(page, 'today-shorten-ride');
+  await pressButton(page, 'Log result');
+  await chooseOption(page, /^Effort 6/);
+  await captureScreen(page, 'today-result-effort');
 });
 
 test('a hot race day', async ({page}) => {

@@ -1,8 +1,9 @@
 import {test} from '@playwright/test';
 import {buildCheckIn} from '../../test/readinessRecords';
 import {chooseOption, fillField, openApp, pressButton, switchStandIns} from '../support/app';
+import {connectStrava, openConnections, syncStrava} from '../support/connections';
 import {createRider, TODAY} from '../support/riders';
-import {getScoreRing} from '../support/today';
+import {completeUsualCheckIn, getScoreRing} from '../support/today';
 import {captureScreen} from './captureScreen';
 
 /** Scrolls in the smallest viewport, so that the button is visible in every variant. */
@@ -62,6 +63,18 @@ test('Health data only', async ({page}) => {
   await captureScreen(page, 'today-detail-partial');
   await pressButton(page, 'Add check-in');
   await captureScreen(page, 'today-check-in-health');
+});
+
+test('expired Strava connection', async ({page}) => {
+  await openApp(page, {rider: await createRider(), time: '07:00'});
+  await openConnections(page);
+  const athlete = await connectStrava(page);
+  await athlete.revokeAccess();
+  await syncStrava(page);
+  await pressButton(page, 'Back');
+  await completeUsualCheckIn(page);
+  await scrollToButton(page, 'Fix');
+  await captureScreen(page, 'today-strava-expired');
 });
 
 test('lapsed', async ({page}) => {

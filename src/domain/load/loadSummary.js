@@ -6,7 +6,7 @@ export const WEEK_DAY_COUNT = 7;
 
 const CHRONIC_DAY_COUNT = 28;
 const MIN_CHRONIC_DAY_COUNT = 14;
-const MIN_DATE = '0000-01-01';
+const MAX_LOOKBACK_DAY_COUNT = 3650;
 
 /** Health backfills days from before the rider used the app, so its readings do not count. */
 function findFirstRecordDate(snapshot, startDate, endDate) {
@@ -20,12 +20,13 @@ function findFirstRecordDate(snapshot, startDate, endDate) {
 
 /** Returns the later of `startDate` and the date of the rider's first record, `today` with none. */
 function getCoverageStartDate(snapshot, startDate, today) {
-  // A record in the week before `startDate` makes reading the whole history unnecessary.
-  const recordDate =
-    findFirstRecordDate(snapshot, addDays(startDate, -WEEK_DAY_COUNT), startDate) ??
-    findFirstRecordDate(snapshot, MIN_DATE, today) ??
-    today;
-  return recordDate > startDate ? recordDate : startDate;
+  // Any earlier record is enough, and a doubling range finds one without reading the whole history.
+  for (let dayCount = WEEK_DAY_COUNT; dayCount < MAX_LOOKBACK_DAY_COUNT; dayCount *= 2) {
+    if (findFirstRecordDate(snapshot, addDays(startDate, -dayCount), startDate)) {
+      return startDate;
+    }
+  }
+  return findFirstRecordDate(snapshot, startDate, today) ?? today;
 }
 
 /** Returns 'below', 'usual', 'above' or 'well_above', or null when `chronicWeeklyLoad` is null. */

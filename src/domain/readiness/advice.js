@@ -7,6 +7,7 @@ import {isInputRecorded} from './scoreInputs';
 
 const LOW_SUB_SCORE = 80;
 const RACE_DAY_TYPES = ['race', 'race_heat', 'race_extreme_heat'];
+const RECOVERY_DAY_TYPES = ['after_race', 'trained', 'rest_day'];
 const EXTREME_HEAT_DAY_TYPES = ['race_extreme_heat', 'extreme_heat'];
 /** The advice for these concerns a ride still to come, so it applies in any slot and to any score. */
 const RIDE_DAY_TYPES = [...RACE_DAY_TYPES, 'extreme_heat', 'heat'];
@@ -59,7 +60,7 @@ function chooseCautiousWording({recommendation, dayType, evaluation: {slot, scor
   if (slot === 'evening') {
     return {headline, action: 'evening'};
   }
-  return {headline, action: ['rest_day', 'trained'].includes(dayType) ? dayType : level};
+  return {headline, action: RECOVERY_DAY_TYPES.includes(dayType) ? dayType : level};
 }
 
 function chooseBandWording({recommendation: {level}, dayType, evaluation}) {

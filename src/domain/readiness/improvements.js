@@ -34,8 +34,12 @@ export function listLargeShortfalls(evaluation) {
  */
 export function findBestImprovement(evaluation) {
   const {values} = evaluation;
+  const score = calculateScore(values);
+  if (!score) {
+    return null;
+  }
   const calculatePoints = changedValues =>
-    calculateScore({...values, ...changedValues}).total - calculateScore(values).total;
+    calculateScore({...values, ...changedValues}).total - score.total;
   return listDifferences(evaluation)
     .map(({input, difference: fullDifference}) => {
       const limit = MAX_DIFFERENCES[input] ?? Infinity;

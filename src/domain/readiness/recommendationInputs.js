@@ -7,18 +7,22 @@ import {findReading} from './scoreInputs';
 import {getSlotId} from './slots';
 
 /**
- * Returns the argument of getRecommendation for `evaluation`, and `previousDayActivities` for the
- * sentence. Only the day's own readings count, never a mean.
+ * Returns the argument of getRecommendation for `evaluation`, with `hasBackOffMorning` and
+ * `previousDayActivities` for the sentence. Only the day's own readings count, never a mean.
  */
 export function gatherRecommendationInputs({snapshot, evaluation: {date, score, values}}) {
   const getReading = name =>
     findReading(snapshot.listOnDate('checkIns', date), name)?.value ?? null;
-  const morningBand = snapshot.getRecord('scores', getSlotId(date, 'morning'))?.band;
-  const {previousDayLoad, threeDayLoad, chronicWeeklyLoad} = getLoadSummary({snapshot, today: date});
+  const morningScore = snapshot.getRecord('scores', getSlotId(date, 'morning'));
+  const hasBackOffMorning = morningScore?.band === 'back_off';
+  const {previousDayLoad, threeDayLoad, chronicWeeklyLoad} = getLoadSummary({
+    snapshot,
+    today: date,
+  });
   const previousDate = addDays(date, -1);
   return {
     // Water and food can lift the evening score, but they do not undo a Back off morning.
-    band: morningBand === 'back_off' ? morningBand : (score?.band ?? null),
+    band: hasBackOffMorning ? 'back_off' : (score?.band ?? null),
     sleepHours: getReading('sleepHours'),
     sleepQuality: getReading('sleepQuality'),
     soreness: getReading('soreness'),
@@ -29,6 +33,7 @@ export function gatherRecommendationInputs({snapshot, evaluation: {date, score, 
     threeDayLoad,
     chronicWeeklyLoad,
     isIll: isIllOnDate(snapshot, date),
+    hasBackOffMorning,
     previousDayActivities: listActivities(snapshot, previousDate, previousDate),
   };
 }

@@ -11,7 +11,7 @@ export function CheckInCard({evaluation: {slot, inputs}, onEdit}) {
   const summary = joinDetails(
     isInputRecorded(sleepHours) &&
       t('checkIn.sleepSummary', {duration: formatDuration(sleepHours.value * 60)}),
-    isInputRecorded(soreness) && t(`ratings.soreness.${soreness.value}`),
+    isInputRecorded(soreness) && t(`ratings.soreness.${soreness.value}`, {defaultValue: ''}),
   );
   return (
     <Card>

@@ -165,7 +165,7 @@ describe('a lapsed rider', () => {
     await renderApp({records, entitlement: 'expired'});
     await pressButton('Performance Score 97 of 100, Scored');
     await screen.findByText('Scored');
-    expect(screen.queryByText(/peak|NaN/, {includeHiddenElements: true})).toBeNull();
+    expect(screen.queryByText(/peak|NaN|\{\{/, {includeHiddenElements: true})).toBeNull();
   });
 
   test.each(['See plans', 'Add 250 ml of water'])('reaches the Paywall from %s', async name => {

@@ -34,6 +34,8 @@ function getReasonValues({level, reason, inputs}) {
         context: activities.every(activity => activity.ride) ? 'ride' : '',
       };
     }
+    case 'band':
+      return {context: inputs.hasBackOffMorning ? 'morning' : ''};
     default:
       return {context: level};
   }

@@ -89,8 +89,12 @@ test.each([
     {records: [buildRideWithLoad(-20, 2400), buildRideWithLoad(-2, 2520)]},
   ],
   [
-    'Back off: Today’s score was low, so keep today light.',
+    'Back off: Your score is low, so keep today light.',
     {readings: {sleepHours: 6, sleepQuality: 1, soreness: null, waterMl: 0}},
+  ],
+  [
+    'Go easy: You rode for 7 h yesterday, so rest and eat well today.',
+    {records: [buildRace(-1, {status: 'completed', durationMin: 420})]},
   ],
   ['Rest: Your muscles are wrecked, so take today off.', {readings: {soreness: 5}}],
   ['Rest: You are ill, so no training until you feel well.', {readings: {isIll: true}}],
@@ -114,7 +118,7 @@ test('a Back off morning keeps the evening easy', () => {
   const fields = {date: TODAY, slot: 'morning', total: 40, band: 'back_off'};
   const records = [{collection: 'scores', id: `${TODAY}:morning`, fields}];
   expect(formatAdvice({records, slot: 'evening'})).toBe(
-    'Go easy: Today’s score was low, so take it easy and get an early night.',
+    'Go easy: You scored low this morning, so take it easy and get an early night.',
   );
 });
 
