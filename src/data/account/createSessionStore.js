@@ -1,16 +1,14 @@
 import {createStore} from 'zustand/vanilla';
 import {CodedError} from '../../domain/CodedError';
+import fieldBounds from '../../domain/fieldBounds.json';
 import {createApiClient} from '../api/createApiClient';
 import {createTokenRevoker} from './createTokenRevoker';
 import {openAccount} from './openAccount';
 import {applySignInResponse, listStoredAccounts} from './storedAccounts';
 
-// The server's limit for `storedAccounts`.
-const MAX_STORED_ACCOUNT_COUNT = 20;
-
 async function requestSession(services, credential) {
   const storedAccounts = (await listStoredAccounts())
-    .slice(0, MAX_STORED_ACCOUNT_COUNT)
+    .slice(0, fieldBounds.SignInRequest.storedAccounts.maxItems)
     .map(({userId, owner}) => ({userId, owner}));
   return createApiClient(services).post('/auth/session', {body: {...credential, storedAccounts}});
 }
