@@ -40,8 +40,8 @@ def register_handshake(context: AppContext) -> None:
             if not isinstance(token, str):
                 raise UnauthorizedError("auth.token or the Authorization header must hold a token")
             user = await authenticate_token(context, token.removeprefix("Bearer "))
-            context.sockets.limiter.admit_connection(environ, user.id)
             check_app_version(context.settings, auth_fields.get("appVersion"))
+            context.sockets.limiter.admit_connection(environ, user.id)
         except Exception as error:
             body = _report_error("connect", error)
             raise exceptions.ConnectionRefusedError(body["message"], body) from error

@@ -18,8 +18,9 @@ class RecordingSocket(socketio.AsyncClient):
         self.on("*", lambda event, payload: self._events.append((event, payload)))
         self.on("connect_error", lambda refusal: setattr(self, "refusal", refusal))
 
-    async def open(self, url, token):
-        await self.connect(url, auth={"token": token}, transports=["websocket"], wait_timeout=30)
+    async def open(self, url, token, **auth_fields):
+        auth = {"token": token} | auth_fields
+        await self.connect(url, auth=auth, transports=["websocket"], wait_timeout=30)
 
     def get_payloads(self, event):
         return [payload for name, payload in self._events if name == event]
