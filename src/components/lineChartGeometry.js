@@ -4,7 +4,7 @@ import {area, curveMonotoneX, line} from 'd3-shape';
 const PLOT_PADDING = 8;
 
 /** Maps `points` ({x, y}; a null y is a gap) to pixel positions and SVG paths. */
-export function createLineChartGeometry({points, scatterPoints, yDomain, width, height}) {
+export function createLineChartGeometry({points, scatterPoints = [], yDomain, width, height}) {
   const scaleX = scaleLinear([points[0].x, points.at(-1).x], [PLOT_PADDING, width - PLOT_PADDING]);
   const scaleY = scaleLinear(yDomain, [height - PLOT_PADDING, PLOT_PADDING]);
   const hasValue = point => point?.y != null;

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {chooseOption, fillField, openTab, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
-import {buildDeadliftRecords} from '../../../test/trainingRecords';
+import {buildDeadliftRecords, buildLiftRecords, PLANK} from '../../../test/trainingRecords';
 
 async function openStrength(options) {
   const records = [...buildDeadliftRecords(-8, 105), ...buildDeadliftRecords(-1, 110)];
@@ -15,6 +15,16 @@ it('shows the estimated maximum, the best set and the next suggestion', async ()
   expect(await screen.findByLabelText('Estimated max 128 kg')).toBeOnTheScreen();
   expect(screen.getByText('110 kg × 5 yesterday')).toBeOnTheScreen();
   expect(screen.getByText('Your best set. Next time: 115 kg × 5.')).toBeOnTheScreen();
+});
+
+it('lists another lift with its change over the period', async () => {
+  const records = [
+    ...buildDeadliftRecords(-1, 110),
+    ...buildLiftRecords(-20, PLANK, [{seconds: 50}]),
+    ...buildLiftRecords(-3, PLANK, [{seconds: 75}]),
+  ];
+  await openStrength({records});
+  expect(await screen.findByText('+25 s')).toBeOnTheScreen();
 });
 
 it('shows a rider under 18 the top weight instead of an estimated maximum', async () => {
