@@ -59,6 +59,7 @@ function createRaceFields(raceIndex, progress, random) {
     type: 'race',
     name: RACE_NAMES[raceIndex % RACE_NAMES.length],
     intensity: 5,
+    effort: 8 + (raceIndex % 2),
     raceClass: progress > 0.5 ? 'Silver' : 'Bronze',
     raceOutcome: isFinished ? 'finished' : 'dnf',
     position: isFinished ? Math.ceil(fieldSize * rankRatio) : undefined,

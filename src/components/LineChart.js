@@ -5,6 +5,7 @@ import {
   Group,
   LinearGradient,
   Path,
+  Points,
   RoundedRect,
 } from '@shopify/react-native-skia';
 import {useMemo} from 'react';
@@ -106,9 +107,10 @@ export function LineChart({
                 />
               </Path>
             ) : null}
-            {geometry.scatterPath ? (
-              <Path
-                path={geometry.scatterPath}
+            {geometry.dots.length > 0 ? (
+              <Points
+                points={geometry.dots}
+                mode="points"
                 style="stroke"
                 strokeWidth={scatterPoints.length > MAX_LARGE_DOT_COUNT ? 3 : 5}
                 strokeCap="round"
@@ -140,7 +142,12 @@ export function LineChart({
                   r={index === selectedIndex ? 7 : 4.5}
                   color={getPointColor(points[index])}
                 />
-                <Circle cx={cx} cy={cy} r={index === selectedIndex ? 4 : 2} color={colors.onAccent} />
+                <Circle
+                  cx={cx}
+                  cy={cy}
+                  r={index === selectedIndex ? 4 : 2}
+                  color={colors.onAccent}
+                />
               </Group>
             ))}
           </Canvas>

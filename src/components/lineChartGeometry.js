@@ -16,8 +16,7 @@ export function createLineChartGeometry({points, scatterPoints = [], yDomain, wi
     scaleY,
     linePath: line(getX, getY).defined(hasValue).curve(curveMonotoneX)(points),
     areaPath: area(getX, height, getY).defined(hasValue).curve(curveMonotoneX)(points),
-    // With a round cap, each of these very short segments is drawn as a dot.
-    scatterPath: scatterPoints.map(point => `M${getX(point)},${getY(point)}h0.01`).join(''),
+    dots: scatterPoints.map(point => ({x: getX(point), y: getY(point)})),
     markers: points.flatMap((point, index) => {
       const isIsolated = !hasValue(points[index - 1]) && !hasValue(points[index + 1]);
       return hasValue(point) ? [{index, cx: getX(point), cy: getY(point), isIsolated}] : [];

@@ -55,6 +55,9 @@ const UNIT_SYSTEMS = {
   },
 };
 
+/** The step of a weigh-in's stepper, in each system's weight unit. */
+export const WEIGHT_STEPS = {metric: 0.1, imperial: 0.2};
+
 export function getUnits(unitSystem) {
   return UNIT_SYSTEMS[unitSystem] ?? UNIT_SYSTEMS.metric;
 }

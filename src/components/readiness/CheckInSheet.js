@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {SLEEP_STEP_HOURS} from '../../domain/readiness/checkIns';
+import {WEIGHT_STEPS} from '../../domain/units';
 import {formatDate} from '../../i18n/format';
 import {ErrorBanner} from '../Banner';
 import {Button} from '../Button';
@@ -15,7 +16,6 @@ import {SwitchRow} from '../SwitchRow';
 
 const RATINGS = [1, 2, 3, 4, 5];
 const WATER_STEPS = {metric: 250, imperial: 8};
-const WEIGHT_STEPS = {metric: 0.1, imperial: 0.2};
 const WATER_START_STEP_COUNT = 8;
 const RESTING_HR_START_BPM = 60;
 

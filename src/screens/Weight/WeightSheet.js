@@ -10,9 +10,8 @@ import {useToday} from '../../data/hooks/useClock';
 import {useRecords} from '../../data/hooks/useRecords';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import fieldBounds from '../../domain/fieldBounds.json';
+import {WEIGHT_STEPS} from '../../domain/units';
 import {formatDate, formatQuantity} from '../../i18n/format';
-
-const WEIGHT_STEPS = {metric: 0.1, imperial: 0.2};
 
 /** Edits `entry`, or logs a new weight without one. */
 export function WeightSheet({entry, onClose}) {
