@@ -80,7 +80,7 @@ test('recent heart rate sets the intensity until the rider switches back', async
   await pressButton(page, 'Back');
   await pressButton(page, 'Open pre-ride plan');
   await expect(page.getByText('152 bpm on Creek beds')).toBeVisible();
-  await expect(page.getByLabel('Intensity 4/5')).toBeVisible();
+  await expect(page.getByText('4/5 · Race pace')).toBeVisible();
 
   await page.getByRole('switch', {name: 'Intensity from heart rate'}).click();
 

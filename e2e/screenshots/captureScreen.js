@@ -12,7 +12,9 @@ const DEVICES = [
 const devToolsSessions = new WeakMap();
 
 export function scrollToText(page, text) {
-  return getVisibleText(page, text).evaluate(element => element.scrollIntoView());
+  return getVisibleText(page, text)
+    .first()
+    .evaluate(element => element.scrollIntoView());
 }
 
 /** Saves the current state as build/screenshots/<width>-<scheme>/<name>.png, in all four variants. */

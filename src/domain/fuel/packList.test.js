@@ -58,6 +58,19 @@ test('a ride under an hour packs no carbohydrate', () => {
   expect(countByKind(calculateList({plannedMin: 45}))).toEqual({tablet: 2});
 });
 
+test('sodium comes from the drink mix before salt tablets', () => {
+  const products = listProducts([
+    {id: 'gel', kind: 'gel', carbsG: 23, sodiumMg: 60},
+    {id: 'bar', kind: 'bar', carbsG: 34, sodiumMg: 80},
+  ]);
+
+  expect(countByKind(calculateList({plannedMin: 120, tempC: 30, products}))).toEqual({
+    mix: 3,
+    bar: 1,
+    tablet: 2,
+  });
+});
+
 test('a nutrient that no product has is named as a shortfall', () => {
   expect(calculateList({products: [GEL]}).deviations).toEqual([{field: 'sodiumMg', amount: -3200}]);
 });

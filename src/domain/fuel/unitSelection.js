@@ -5,9 +5,11 @@ import {isDissolved} from './products';
 const BEAM_WIDTH = 16;
 const NO_AMOUNTS = {unitCount: 0, carbsG: 0, dissolvedCarbsG: 0, sodiumMg: 0, magnesiumMg: 0};
 const AMOUNT_FIELDS = Object.keys(NO_AMOUNTS);
-// Among selections of similar accuracy, these prefer few products and more than one source of carbs.
+// Among selections of similar accuracy, these prefer few products, more than one source of
+// carbohydrate, and sodium from products that also have carbohydrate.
 const PRODUCT_PENALTY = 0.15;
-const SINGLE_SOURCE_PENALTY = 0.6;
+const CARBS_SHARE_PENALTY = 0.6;
+const SALT_SHARE_PENALTY = 1.5;
 
 function addUnit({counts, amounts}, product, index) {
   return {
@@ -22,23 +24,33 @@ function addUnit({counts, amounts}, product, index) {
   };
 }
 
+function calculatePenalty({counts, amounts}, products) {
+  const calculateSquaredShare = (field, amount) => (amount / (amounts[field] || 1)) ** 2;
+  // The drink is one source, however many products are dissolved in it.
+  let penalty = CARBS_SHARE_PENALTY * calculateSquaredShare('carbsG', amounts.dissolvedCarbsG);
+  products.forEach((product, index) => {
+    const count = counts[index];
+    if (count === 0) {
+      return;
+    }
+    penalty += PRODUCT_PENALTY;
+    if (product.carbsG === 0) {
+      penalty +=
+        SALT_SHARE_PENALTY * calculateSquaredShare('sodiumMg', count * (product.sodiumMg ?? 0));
+    } else if (!isDissolved(product)) {
+      penalty += CARBS_SHARE_PENALTY * calculateSquaredShare('carbsG', count * product.carbsG);
+    }
+  });
+  return penalty;
+}
+
 function evaluateSelection({counts, amounts}, products, goals) {
-  let cost = 0;
+  let cost = calculatePenalty({counts, amounts}, products);
   let missedWeight = 0;
   goals.forEach(({field, target, scale, tolerance, weight}) => {
     const error = Math.abs(amounts[field] - target);
     cost += (error / scale) ** 2;
     missedWeight += error > tolerance ? weight : 0;
-  });
-  const calculateSourceCost = carbsG =>
-    SINGLE_SOURCE_PENALTY * (carbsG / (amounts.carbsG || 1)) ** 2;
-  // The drink is one source, however many products are dissolved in it.
-  cost += calculateSourceCost(amounts.dissolvedCarbsG);
-  products.forEach((product, index) => {
-    if (counts[index] > 0) {
-      cost += PRODUCT_PENALTY;
-      cost += isDissolved(product) ? 0 : calculateSourceCost(counts[index] * product.carbsG);
-    }
   });
   return {counts, amounts, cost, missedWeight};
 }

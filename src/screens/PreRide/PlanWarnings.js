@@ -7,6 +7,9 @@ import {MAX_MAGNESIUM_MG, MAX_SODIUM_MG_PER_HOUR} from '../../domain/rides/hydra
 import {calculateFluidDeficit} from '../../domain/rides/intakeSchedule';
 import {formatDuration, formatNumber, formatQuantity} from '../../i18n/format';
 
+// The sweat formula has no ceiling, and a larger deficit is not physically plausible.
+const MAX_STATED_DEFICIT_PCT = 10;
+
 /** Names the caps that apply and an excessive fluid deficit, followed by one piece of advice. */
 export function PlanWarnings({ride, plan}) {
   const {t} = useTranslation('fuel');
@@ -26,7 +29,8 @@ export function PlanWarnings({ride, plan}) {
     deficit.isExcessive &&
       t('warnings.deficit', {
         volume: formatRoundedVolume(deficit.volumeMl, units),
-        percent: formatNumber(deficit.bodyWeightPct, 1),
+        percent: formatNumber(Math.min(deficit.bodyWeightPct, MAX_STATED_DEFICIT_PCT), 1),
+        context: deficit.bodyWeightPct > MAX_STATED_DEFICIT_PCT ? 'severe' : undefined,
       }),
   ].filter(Boolean);
 

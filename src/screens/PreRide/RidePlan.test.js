@@ -66,7 +66,7 @@ describe('the cramp risk', () => {
     const records = [buildRide(-2, {status: 'completed', stravaActivity})];
     await renderRidePlan(buildRide(120, {type: 'race', intensity: 5}).fields, {records});
 
-    expect(await screen.findByText('Flat out')).toBeVisible();
+    expect(await screen.findByText('5/5 · Flat out')).toBeVisible();
   });
 });
 
@@ -95,6 +95,14 @@ describe('a cap', () => {
     await renderRidePlan({plannedMin: 600, tempC: 20});
 
     expect(await screen.findByText(/2 L down, 2.5% of your body weight/)).toBeVisible();
+  });
+
+  test('states no deficit beyond 10% of body weight', async () => {
+    await renderRidePlan({plannedMin: 450, tempC: 38}, {profile: {sweatRateLph: 2.5}});
+
+    expect(
+      await screen.findByText(/over 10% of your body weight, which is dangerous/),
+    ).toBeVisible();
   });
 });
 

@@ -9,7 +9,7 @@ import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {MAX_RISK_PCT} from '../../domain/rides/hydration';
-import {formatQuantity} from '../../i18n/format';
+import {formatQuantity, joinDetails} from '../../i18n/format';
 
 const FACTOR_APPEARANCE = {
   sweat: {icon: Droplets, color: 'hydration'},
@@ -27,7 +27,10 @@ export function RiskFactors({plan}) {
       volume: formatRoundedVolume(plan.fluidLossL * 1000, units),
       temperature: formatQuantity(plan.tempC, units.temperature),
     }),
-    intensity: t(`intensities.${plan.intensity}`),
+    intensity: joinDetails(
+      t('stats.outOfFive', {value: plan.intensity}),
+      t(`intensities.${plan.intensity}`),
+    ),
     humidity: t('factors.humidityDetail', {humidityPct: plan.humidityPct}),
     recovery:
       plan.lastRecoveryScore == null
