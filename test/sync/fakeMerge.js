@@ -19,9 +19,9 @@ function listInvalidNames({collection, fields: storedFields}, changedFields) {
   if (collection === 'drinks' && !(fields.volumeMl > 0)) {
     return ['volumeMl'];
   }
-  return fields.position > fields.fieldSize
-    ? ['fieldSize', 'position'].filter(name => name in changedFields)
-    : [];
+  const isBeyondField = ({position, fieldSize}) => position > fieldSize;
+  const isCause = name => !isBeyondField({...fields, [name]: storedFields[name]});
+  return isBeyondField(fields) ? ['fieldSize', 'position'].filter(isCause) : [];
 }
 
 function keepValidFields(record) {

@@ -30,6 +30,7 @@ export function SyncStatusScreen({navigation}) {
           <ErrorBanner error={isOffline ? null : status.error} />
           <Button
             label={t('sync.action')}
+            variant={unsavedChanges.length > 0 ? 'secondary' : 'primary'}
             isLoading={status.isSyncing}
             onPress={status.requestSync}
           />

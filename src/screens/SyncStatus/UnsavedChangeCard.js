@@ -9,7 +9,7 @@ import {describeLostValues, formatChangeTitle} from '../../components/sync/unsav
 import {useToast} from '../../components/Toast';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {useUnsavedChangeActions} from '../../data/hooks/useUnsavedChanges';
-import {LostValueRow} from './LostValueRow';
+import {LostValueTable} from './LostValueTable';
 
 /** A position beyond the field size would be refused again, so only the form can settle it. */
 function needsResultForm({collection, record, recordFields}) {
@@ -23,6 +23,9 @@ export function UnsavedChangeCard({change}) {
   const values = describeLostValues(change, useUnits());
   const {applyChange, dismissChange} = useUnsavedChangeActions();
   const title = formatChangeTitle(change);
+  const message = needsResultForm(change)
+    ? t('positionBeyondField', {replace: change.recordFields})
+    : t(`reasons.${change.reason}.message`);
 
   const handleApply = () =>
     applyChange(change).then(undo => toast.showUndo(t('applied'), undo), toast.showError);
@@ -37,10 +40,10 @@ export function UnsavedChangeCard({change}) {
 
   return (
     <Card>
-      <ListRow title={title} subtitle={t(`reasons.${change.reason}.message`)} />
-      {values.map(value => (
-        <LostValueRow key={value.name} value={value} hasCurrentValue={Boolean(change.record)} />
-      ))}
+      <ListRow title={title} subtitle={message} />
+      {values.length > 0 ? (
+        <LostValueTable values={values} hasCurrentValues={Boolean(change.record)} />
+      ) : null}
       <Row align="stretch">
         {(values.length > 0 ? [mainAction, dismissal] : [dismissal]).map(action => (
           <Button

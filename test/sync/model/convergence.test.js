@@ -11,8 +11,13 @@ import {
 } from './actions';
 import {runSimulation} from './simulation';
 
-const {SYNC_SEQUENCE_COUNT = 100, SYNC_SEED = 1} = process.env;
-const RUN_PARAMETERS = {numRuns: Number(SYNC_SEQUENCE_COUNT), seed: Number(SYNC_SEED)};
+const {SYNC_SEQUENCE_COUNT = 100, SYNC_SEED = 1, SYNC_SERVER_URL} = process.env;
+const RUN_PARAMETERS = {
+  numRuns: Number(SYNC_SEQUENCE_COUNT),
+  seed: Number(SYNC_SEED),
+  // Shrinking a sequence takes thousands of runs, which is too slow over HTTP.
+  endOnFailure: Boolean(SYNC_SERVER_URL),
+};
 const PHONE_COUNT = 3;
 
 jest.setTimeout(Math.max(60_000, RUN_PARAMETERS.numRuns * 10_000));
