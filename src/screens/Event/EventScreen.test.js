@@ -57,6 +57,14 @@ describe('a moto day', () => {
     expect(await screen.findByRole('heading', {name: 'Dangerous heat'})).toBeVisible();
   });
 
+  test('times name their zone when it is not the phone’s', async () => {
+    const partFields = [{dateTime: '2027-07-18T01:00:00+05:45'}];
+    await renderEvent(buildMotoDay('2027-07-18T08:30', {partFields}));
+
+    expect(await screen.findByLabelText('First start 01:00 UTC+5:45')).toBeVisible();
+    expect(screen.getByText('01:00 UTC+5:45')).toBeVisible();
+  });
+
   test('logging leads a lapsed rider to the Paywall', async () => {
     await renderMotoDay({}, {entitlement: 'expired'});
     await pressButton('Log 250 B, moto 2');

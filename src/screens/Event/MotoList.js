@@ -8,7 +8,7 @@ import {renderOutcome} from '../../components/events/renderOutcome';
 import {listMealAmounts} from '../../components/fuel/fuelText';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {getRideTitle} from '../../components/rides/rideText';
+import {formatRideZone, getRideTitle} from '../../components/rides/rideText';
 import {RowAction} from '../../components/rides/RowAction';
 import {Text} from '../../components/Text';
 import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
@@ -104,7 +104,7 @@ function PartRow({part, isCurrent, onLog, onMarkDone}) {
 
   return (
     <TimedRow
-      time={formatTime(getRideTime(part))}
+      time={`${formatTime(getRideTime(part))}\n${formatRideZone(part.dateTime)}`.trim()}
       isCurrent={isCurrent}
       title={getRideTitle(part)}
       onPress={() => navigation.navigate('PreRide', {rideId: part.id})}

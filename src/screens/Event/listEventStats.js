@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {formatPartPositions, formatShortResult} from '../../components/events/eventText';
-import {formatElapsedTime, formatPosition} from '../../components/rides/rideText';
+import {formatElapsedTime, formatPosition, formatRideZone} from '../../components/rides/rideText';
 import {summarizeEvent} from '../../domain/events/events';
 import {getRideTime} from '../../domain/rides/rides';
 import {formatTime, formatValue, MISSING_VALUE_TEXT} from '../../i18n/format';
@@ -8,7 +8,11 @@ import {formatTime, formatValue, MISSING_VALUE_TEXT} from '../../i18n/format';
 function listScheduleStats(event, {overalls, dayCount}, {hours}) {
   const motoCount = overalls.flatMap(overall => overall.parts).length;
   return [
-    {label: t('events:hero.firstStart'), value: formatTime(getRideTime(event))},
+    {
+      label: t('events:hero.firstStart'),
+      unit: formatRideZone(event.dateTime),
+      value: formatTime(getRideTime(event)),
+    },
     event.format === 'motos'
       ? {label: t('events:hero.motos'), value: motoCount}
       : {label: t('events:hero.days'), value: dayCount},
