@@ -2,8 +2,10 @@
 // `{record?, lostNames?, replacedFields?, isInvalid?, isRejected?}`.
 import isEqual from 'fast-deep-equal';
 import {filterFields, getChangedFields} from '../../src/domain/records/recordFields';
+import {clamp} from '../../src/domain/statistics';
 import {addReplacedEdits, hasPrecedence, hasReplaced, isTyped} from './fakeEdits';
 
+const MAX_AGE_MS = 3650 * 86_400_000;
 const REJECTION = {isInvalid: true, isRejected: true};
 
 const getValue = (fields, name) => fields[name] ?? null;
@@ -111,7 +113,7 @@ export function mergeChange(record, mutation, nowMs) {
     return {};
   }
   const edit = {
-    editedAt: Math.max(0, nowMs - Math.max(0, ageMs)),
+    editedAt: nowMs - clamp(ageMs, 0, MAX_AGE_MS),
     ...(isAutomatic && {isAutomatic}),
   };
   const isUnseen = name =>

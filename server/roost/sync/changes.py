@@ -12,6 +12,8 @@ from roost.sync.schemas import Conflict, Fields, Mutation, SyncedRecord
 from roost.sync.validation import merge_fields
 
 FORMULA_VERSION_FIELD = "formulaVersion"
+# Ten years. A greater age comes from a clock that was corrected after the change.
+MAX_AGE_MS = 3650 * 86_400_000
 
 
 def merge_change(record: SyncedRecord, mutation: Mutation, arrival_time_ms: int) -> MergeResult:
@@ -20,7 +22,7 @@ def merge_change(record: SyncedRecord, mutation: Mutation, arrival_time_ms: int)
     if _has_older_formula(record, mutation):
         return MergeResult()
 
-    edited_at = max(0, arrival_time_ms - max(0, mutation.age_ms))
+    edited_at = arrival_time_ms - min(max(0, mutation.age_ms), MAX_AGE_MS)
     edit = Edit(edited_at=edited_at, is_automatic=mutation.is_automatic)
     if mutation.operation == "delete":
         return _delete_record(record, mutation, edit)

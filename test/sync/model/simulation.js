@@ -5,7 +5,8 @@ import {createComparedServer} from './comparedServer';
 import {startSimulatedPhone} from './simulatedPhone';
 
 const {SYNC_SERVER_URL} = process.env;
-const ACTION_INTERVAL_MS = 60_000;
+// An edit time identifies its edit. Even intervals would give unrelated edits the same one.
+const getIntervalMs = timeMs => 60_000 + Math.round(Math.abs(Math.sin(timeMs)) * 1e9);
 
 /** Reduces a request to what release 0.1.0 sends for the same changes. */
 function toFirstReleaseRequest({cursor, epoch, mutations}) {
@@ -67,7 +68,7 @@ export async function runSimulation(sequence, {phoneCount, olderPhoneIndex}) {
     ['completeSync', 'restartApp'].map(type => ({type, phoneIndex})),
   );
   for (const {type, phoneIndex, argument} of [...sequence, ...finalSequence]) {
-    timeMs += ACTION_INTERVAL_MS;
+    timeMs += getIntervalMs(timeMs);
     if (type in serverActions) {
       await serverActions[type]();
     } else {
