@@ -15,7 +15,7 @@ const HISTORY_BUILDERS = [
 ];
 
 /** A Park–Miller generator, so that a history is the same on every run. */
-function createRandomSource(seed) {
+export function createRandomSource(seed) {
   let state = seed;
   return () => {
     state = (state * 48271) % 2147483647;

@@ -91,7 +91,7 @@ export function createReadinessHistory({today, dayCount, random}) {
 export function createDerivedHistory({records, today}) {
   let snapshot = createSnapshot(records);
   const dates = listDates(snapshot.listAll('checkIns')[0]?.date ?? today, today);
-  // The weight-trend adjustment continues from stored targets, so each batch is applied in turn.
+  // An accepted expenditure continues from stored targets, so each batch is applied in turn.
   for (let index = 0; index < dates.length; index += BATCH_DAY_COUNT) {
     const range = {startDate: dates[index], endDate: dates[index + BATCH_DAY_COUNT - 1] ?? today};
     snapshot = snapshot.applyChanges(

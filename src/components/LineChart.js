@@ -26,12 +26,14 @@ const NO_ITEMS = [];
  * are those of ChartFrame.
  *
  * - `scatterPoints` are drawn as faint dots, such as the readings behind a mean.
+ * - `projectedPoint` ({x, y, hasMarker}) is joined to the last point by a dotted line.
  * - `colorZones` ({minY, color}, descending) replace `color` from their `minY` up.
  * - `yRange` ({min, max}) is shaded instead of the area under the line.
  */
 export function LineChart({
   points,
   scatterPoints = NO_ITEMS,
+  projectedPoint,
   yDomain,
   yTicks,
   yRange,
@@ -43,8 +45,8 @@ export function LineChart({
   const {colors} = useTheme();
   const [width, handleLayout] = useChartWidth();
   const geometry = useMemo(
-    () => createLineChartGeometry({points, scatterPoints, yDomain, width, height}),
-    [points, scatterPoints, yDomain, width, height],
+    () => createLineChartGeometry({points, scatterPoints, projectedPoint, yDomain, width, height}),
+    [points, scatterPoints, projectedPoint, yDomain, width, height],
   );
 
   const {selectedIndex, onSelect} = frameProps;
@@ -99,7 +101,7 @@ export function LineChart({
                 color={applyAlpha(colors.secondaryText, 0.5)}
               />
             ) : null}
-            {geometry.areaPath && !yRange ? (
+            {geometry.areaPath && !yRange && !projectedPoint ? (
               <Path path={geometry.areaPath}>
                 <LinearGradient
                   {...gradientAxis}
@@ -133,6 +135,16 @@ export function LineChart({
                   />
                 ) : null}
               </Path>
+            ) : null}
+            {projectedPoint ? (
+              <Group style="stroke" strokeWidth={2} strokeCap="round" color={colors[color]}>
+                <Path path={geometry.projectionPath}>
+                  <DashPathEffect intervals={[2, 6]} />
+                </Path>
+                {projectedPoint.hasMarker ? (
+                  <Circle cx={scaleX(projectedPoint.x)} cy={scaleY(projectedPoint.y)} r={5} />
+                ) : null}
+              </Group>
             ) : null}
             {markers.map(({index, cx, cy}) => (
               <Group key={index}>

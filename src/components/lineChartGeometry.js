@@ -4,8 +4,16 @@ import {area, curveMonotoneX, line} from 'd3-shape';
 const PLOT_PADDING = 8;
 
 /** Maps `points` ({x, y}; a null y is a gap) to pixel positions and SVG paths. */
-export function createLineChartGeometry({points, scatterPoints = [], yDomain, width, height}) {
-  const scaleX = scaleLinear([points[0].x, points.at(-1).x], [PLOT_PADDING, width - PLOT_PADDING]);
+export function createLineChartGeometry({
+  points,
+  scatterPoints = [],
+  projectedPoint,
+  yDomain,
+  width,
+  height,
+}) {
+  const endPoint = projectedPoint ?? points.at(-1);
+  const scaleX = scaleLinear([points[0].x, endPoint.x], [PLOT_PADDING, width - PLOT_PADDING]);
   const scaleY = scaleLinear(yDomain, [height - PLOT_PADDING, PLOT_PADDING]);
   const hasValue = point => point?.y != null;
   const getX = point => scaleX(point.x);
@@ -16,6 +24,7 @@ export function createLineChartGeometry({points, scatterPoints = [], yDomain, wi
     scaleY,
     linePath: line(getX, getY).defined(hasValue).curve(curveMonotoneX)(points),
     areaPath: area(getX, height, getY).defined(hasValue).curve(curveMonotoneX)(points),
+    projectionPath: projectedPoint && line(getX, getY)([points.at(-1), projectedPoint]),
     dots: scatterPoints.map(point => ({x: getX(point), y: getY(point)})),
     markers: points.flatMap((point, index) => {
       const isIsolated = !hasValue(points[index - 1]) && !hasValue(points[index + 1]);

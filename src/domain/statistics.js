@@ -11,12 +11,26 @@ export function calculateMean(values) {
   return values.length === 0 ? null : sumValues(values) / values.length;
 }
 
-/** Returns the least-squares slope of `points`, which need at least two distinct `x` values. */
-export function calculateSlope(points) {
-  const meanX = calculateMean(points.map(({x}) => x));
-  const meanY = calculateMean(points.map(({y}) => y));
-  const covariance = sumValues(points.map(({x, y}) => (x - meanX) * (y - meanY)));
-  return covariance / sumValues(points.map(({x}) => (x - meanX) ** 2));
+/** Returns the median, or null when `values` is empty. */
+export function calculateMedian(values) {
+  // A typed array sorts numerically without calling a comparator.
+  const sortedValues = new Float64Array(values).sort();
+  const middle = (values.length - 1) / 2;
+  return values.length === 0
+    ? null
+    : (sortedValues[Math.floor(middle)] + sortedValues[Math.ceil(middle)]) / 2;
+}
+
+/** Returns the median of the pairwise slopes of at least two `points` with distinct `x` values. */
+export function calculateTheilSenSlope(points) {
+  const slopes = [];
+  points.forEach(({x, y}, index) => {
+    for (let otherIndex = 0; otherIndex < index; otherIndex += 1) {
+      const other = points[otherIndex];
+      slopes.push((y - other.y) / (x - other.x));
+    }
+  });
+  return calculateMedian(slopes);
 }
 
 /** Returns the sample standard deviation of at least two `values`. */

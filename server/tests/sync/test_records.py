@@ -45,6 +45,23 @@ VALID_FIELDS = {
         "portions": [{"label": "1 bar", "grams": 50}],
         "isFavorite": True,
     },
+    "recipes": {
+        "name": "Porridge",
+        "servingCount": 2,
+        "editDate": DATE,
+        "ingredients": [
+            {
+                "name": "Oats",
+                "source": "search",
+                "grams": 160,
+                "kcalPer100g": 379,
+                "proteinPer100g": 13,
+                "carbsPer100g": 68,
+                "fatPer100g": 6.5,
+                "portions": [],
+            }
+        ],
+    },
     "fuelProducts": {"kind": "gel", "name": "Cola gel", "carbsG": 22.5, "sodiumMg": 40},
     "rides": RIDE | {"stravaActivity": {"externalId": "17", "startTime": "2027-06-15T07:31:00Z"}},
     "events": {"format": "motos", "name": "Sandhill MX", "priority": "secondary"},

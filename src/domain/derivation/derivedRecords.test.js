@@ -146,6 +146,64 @@ describe('weight and goal', () => {
   });
 });
 
+describe('a corrected weight', () => {
+  test('deleting a typing error of the first day restores the weight from onboarding', () => {
+    const entry = buildWeightEntry('2027-06-01', 151);
+    const mistyped = saveRecords(onboarded, '2027-06-01', [entry]);
+    const snapshot = saveRecords(mistyped, '2027-06-01', [{...entry, operation: 'delete'}]);
+    expect(snapshot.getRecord('targets', '2027-06-01')).toMatchObject({weightKg: 80, kcal: 2492});
+  });
+
+  test('removes its adjustment from today on, a week later', () => {
+    const mistyped = saveRecords(checkedIn, TUESDAY, [buildWeightEntry('2027-06-13', 88)]);
+    const snapshot = saveRecords(mistyped, '2027-06-22', [
+      buildWeightEntry('2027-06-13', 80),
+      buildMeal('2027-06-22', 500),
+    ]);
+    expect(snapshot.listBetween('targets', TUESDAY, '2027-06-22')).toMatchObject([
+      {adjustmentKcal: -100},
+      {adjustmentKcal: 0},
+    ]);
+  });
+});
+
+describe.each([
+  ['a chosen rate', {weightGoal: {goal: 'lose', weeklyRateKg: 0.5}}, 1942],
+  ['an accepted expenditure', {acceptedExpenditure: {date: WEDNESDAY, kcal: 2700}}, 2300],
+])('%s', (_description, fields, expectedKcal) => {
+  const losing = saveRecords(checkedIn, TUESDAY, [buildUpdate('profiles', 'me', {goal: 'lose'})]);
+  const logged = saveRecords(losing, WEDNESDAY, [buildMeal(WEDNESDAY, 500)]);
+  const edited = saveRecords(logged, WEDNESDAY, [buildUpdate('profiles', 'me', fields)]);
+  const listTargetsKcal = snapshot =>
+    refreshSnapshot(snapshot, toInstant('2027-06-18'))
+      .listBetween('targets', TUESDAY, WEDNESDAY)
+      .map(target => target.kcal);
+
+  test('applies from its day on', () => {
+    expect(listTargetsKcal(edited)).toEqual([2092, expectedKcal]);
+  });
+
+  test('stays in past targets once it is removed', () => {
+    const removal = buildUpdate('profiles', 'me', {weightGoal: null, acceptedExpenditure: null});
+    expect(listTargetsKcal(saveRecords(edited, '2027-06-17', [removal]))).toEqual([
+      2092,
+      expectedKcal,
+    ]);
+  });
+
+  test('corrects a target that an offline phone stored without it', () => {
+    const outdatedFields = logged.getRecord('targets', WEDNESDAY);
+    const pulled = edited.applyChanges([
+      buildUpdate('targets', WEDNESDAY, {
+        weeklyRateKg: null,
+        expenditureKcal: null,
+        ...outdatedFields,
+      }),
+    ]);
+    expect(listTargetsKcal(pulled)).toEqual([2092, expectedKcal]);
+  });
+});
+
 describe('buildRefreshChanges', () => {
   const EVENING = toInstant(TUESDAY, '18:00');
 

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {addDays} from '../dates';
 import {getProfile} from '../profile';
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
@@ -6,10 +7,11 @@ import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
 const FIELDS_BY_START_DATE = {
   bodyStartDate: ['weightKg', 'heightCm', 'age', 'sex'],
   goalStartDate: ['goal'],
+  energyStartDate: ['weightGoal', 'acceptedExpenditure'],
 };
 
 function getStartDates({previousProfile, profile, today, lastValidDate}) {
-  const isChanged = name => previousProfile && previousProfile[name] !== profile[name];
+  const isChanged = name => previousProfile && !isEqual(previousProfile[name], profile[name]);
   return Object.fromEntries(
     Object.entries(FIELDS_BY_START_DATE)
       .filter(([dateName, names]) => names.some(isChanged) || profile[dateName] > lastValidDate)
@@ -29,7 +31,11 @@ export function buildProfileChanges({previousSnapshot, snapshot, today}) {
     .listAll('weightEntries')
     .findLast(entry => entry.date <= lastValidDate);
   const isWeightEdited = profile.weightKg !== previousProfile?.weightKg;
-  const weightKg = isWeightEdited ? profile.weightKg : (latestEntry?.kg ?? profile.weightKg);
+  // A weigh-in replaces the entry of its day, so deleting it can leave no entry at all.
+  const typedWeightKg = isWeightEdited
+    ? profile.weightKg
+    : (profile.typedWeightKg ?? profile.weightKg);
+  const weightKg = isWeightEdited || !latestEntry ? typedWeightKg : latestEntry.kg;
 
   const date = latestEntry?.date > today ? latestEntry.date : today;
   const isEntryRequired = isWeightEdited && weightKg !== latestEntry?.kg;
@@ -41,6 +47,10 @@ export function buildProfileChanges({previousSnapshot, snapshot, today}) {
   });
   return [
     ...(isEntryRequired ? [buildCreateChange('weightEntries', date, {date, kg: weightKg})] : []),
-    ...buildUpdateChanges('profiles', profile, {weightKg, ...startDates}),
+    ...buildUpdateChanges('profiles', profile, {
+      weightKg,
+      typedWeightKg: typedWeightKg === weightKg ? null : typedWeightKg,
+      ...startDates,
+    }),
   ];
 }

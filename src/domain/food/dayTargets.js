@@ -7,17 +7,32 @@ import {
 import {getProfile} from '../profile';
 import {hasNewerFormula} from '../records/formulaVersion';
 import {getRecordFields} from '../records/recordFields';
-import {
-  calculateProfileTerms,
-  calculateTargets,
-  calculateTargetsFromTerms,
-  getTargetBreakdown,
-} from './targets';
+import {getAcceptedExpenditureKcal} from './expenditure';
+import {calculateProfileTerms, calculateTargetsFromTerms, getTargetBreakdown} from './targets';
 import {getAdjustmentKcal} from './weightTrend';
 
 function findWeightKgOnDate(snapshot, date) {
   const entries = snapshot.listAll('weightEntries');
   return (entries.findLast(entry => entry.date <= date) ?? entries[0])?.kg;
+}
+
+function calculateDayTerms({snapshot, profile, date}) {
+  return calculateProfileTerms(profile, {
+    adjustmentKcal: getAdjustmentKcal({snapshot, profile, date}),
+    expenditureKcal: getAcceptedExpenditureKcal({snapshot, profile, date}),
+  });
+}
+
+/** Whether `target` lacks the goal, rate or accepted expenditure that `profile` had on its day. */
+function hasOutdatedGoal(target, profile) {
+  const startDates = [profile.goalStartDate, profile.energyStartDate].filter(Boolean);
+  if (startDates.length === 0 || startDates.some(startDate => startDate > target.date)) {
+    return false;
+  }
+  return (
+    calculateProfileTerms(profile).goalKcal !== target.goalKcal ||
+    Boolean(profile.acceptedExpenditure) !== Boolean(target.expenditureKcal)
+  );
 }
 
 /**
@@ -26,20 +41,16 @@ function findWeightKgOnDate(snapshot, date) {
  */
 function getPastTerms({snapshot, profile, target}) {
   const {date} = target;
-  const {weightKg, restingKcal, goalKcal} = calculateProfileTerms(profile, 0);
+  const {weightKg, restingKcal} = calculateProfileTerms(profile);
   const terms = {...target};
   const isBodyOutdated = profile.bodyStartDate <= date && restingKcal !== target.restingKcal;
   if (isBodyOutdated && weightKg === findWeightKgOnDate(snapshot, date)) {
     Object.assign(terms, {weightKg, restingKcal});
   }
-  if (profile.goalStartDate <= date && goalKcal !== target.goalKcal) {
-    const {adjustmentKcal} = calculateProfileTerms(
-      profile,
-      getAdjustmentKcal({snapshot, profile, date}),
-    );
-    Object.assign(terms, {goalKcal, adjustmentKcal});
-  }
-  return terms;
+  const dayProfile = {...profile, weightKg: terms.weightKg};
+  return hasOutdatedGoal(target, dayProfile)
+    ? {...calculateDayTerms({snapshot, profile: dayProfile, date}), restingKcal: terms.restingKcal}
+    : terms;
 }
 
 function getTargetsBeforeCarbLoad({snapshot, date, today, target}) {
@@ -55,8 +66,8 @@ function getTargetsBeforeCarbLoad({snapshot, date, today, target}) {
     const {kcal, proteinG, carbsG, fatG} = pastTarget;
     return {date, kcal, proteinG, carbsG, fatG, weightKg: pastTarget.weightKg ?? weightKg};
   }
-  const adjustmentKcal = getAdjustmentKcal({snapshot, profile, date});
-  return {date, ...calculateTargets({profile: {...profile, weightKg}, rides, adjustmentKcal})};
+  const terms = calculateDayTerms({snapshot, profile: {...profile, weightKg}, date});
+  return {date, ...calculateTargetsFromTerms(terms, rides)};
 }
 
 /** Returns the energy that `date` gains as a loading day. A past day keeps its stored amount. */

@@ -1,7 +1,8 @@
 import {isAdult} from '../profile';
 import {getRideDurationMin, isRideCounted} from '../rides/rides';
-import {sumValues} from '../statistics';
+import {clamp, sumValues} from '../statistics';
 import {KCAL_PER_G} from './nutrients';
+import {getWeightGoal, GOAL_SIGNS, KCAL_PER_BODY_KG} from './weightGoal';
 
 const ACTIVITY_FACTOR = 1.4;
 const SEX_OFFSET_KCAL = {male: 5, female: -161};
@@ -11,6 +12,7 @@ const GOAL_KCAL = {lose: -400, maintain: 0, gain: 300};
 const RIDE_KCAL_PER_MIN = 8;
 const REFERENCE_INTENSITY = 3;
 const MIN_TARGET_KCAL = 1200;
+const MAX_EXPENDITURE_DEVIATION = 0.2;
 const PROTEIN_G_PER_KG = 1.8;
 const FAT_ENERGY_FRACTION = 0.25;
 
@@ -21,21 +23,43 @@ function calculateRestingKcal({weightKg, heightCm, age, sex}) {
   return Math.round(restingKcal * 100) / 100;
 }
 
+/** Returns the formula's daily expenditure before riding. */
+export function calculateFormulaKcal(profile) {
+  return Math.round(calculateRestingKcal(profile) * ACTIVITY_FACTOR);
+}
+
+export function clampExpenditureKcal(profile, kcal) {
+  const formulaKcal = calculateFormulaKcal(profile);
+  const marginKcal = Math.floor(formulaKcal * MAX_EXPENDITURE_DEVIATION);
+  return clamp(kcal, formulaKcal - marginKcal, formulaKcal + marginKcal);
+}
+
 export function calculateRideKcal(ride) {
   return (getRideDurationMin(ride) * RIDE_KCAL_PER_MIN * ride.intensity) / REFERENCE_INTENSITY;
 }
+
+export function sumRideKcal(rides) {
+  return sumValues(rides.filter(isRideCounted).map(calculateRideKcal));
+}
+
+const getBaseKcal = ({expenditureKcal, restingKcal}) =>
+  expenditureKcal ?? restingKcal * ACTIVITY_FACTOR;
 
 /**
  * Returns the Targets fields for one day's `rides`. The first parameter holds every term that
  * depends on the profile, so a stored Targets record can be passed to recalculate a past day.
  */
-export function calculateTargetsFromTerms(
-  {weightKg, restingKcal, goalKcal, adjustmentKcal},
-  rides,
-) {
-  const rideKcal = sumValues(rides.filter(isRideCounted).map(calculateRideKcal));
-  const unboundedKcal = restingKcal * ACTIVITY_FACTOR + rideKcal + goalKcal + adjustmentKcal;
-  const kcal = Math.max(Math.round(unboundedKcal), Math.ceil(restingKcal), MIN_TARGET_KCAL);
+export function calculateTargetsFromTerms(terms, rides) {
+  const {weightKg, restingKcal, goalKcal, adjustmentKcal} = terms;
+  const {weeklyRateKg = null, expenditureKcal = null} = terms;
+  const rideKcal = sumRideKcal(rides);
+  const restDayKcal = getBaseKcal(terms) + goalKcal + adjustmentKcal;
+  const floorKcal = Math.max(Math.ceil(restingKcal), MIN_TARGET_KCAL);
+  const kcal = Math.round(
+    weeklyRateKg || expenditureKcal
+      ? Math.max(restDayKcal, floorKcal) + rideKcal
+      : Math.max(restDayKcal + rideKcal, floorKcal),
+  );
   const proteinG = PROTEIN_G_PER_KG * weightKg;
   const fatKcal = kcal * FAT_ENERGY_FRACTION;
   const carbsKcal = Math.max(0, kcal - fatKcal - proteinG * KCAL_PER_G.proteinG);
@@ -49,43 +73,48 @@ export function calculateTargetsFromTerms(
     rideKcal: Math.round(rideKcal),
     goalKcal,
     adjustmentKcal,
+    weeklyRateKg,
+    expenditureKcal,
   };
 }
 
 /** Returns the first parameter of calculateTargetsFromTerms. */
-export function calculateProfileTerms(profile, adjustmentKcal) {
+export function calculateProfileTerms(profile, {adjustmentKcal = 0, expenditureKcal = null} = {}) {
+  const {weeklyRateKg} = getWeightGoal(profile);
   const minOffsetKcal = isAdult(profile) ? -Infinity : 0;
-  const goalKcal = Math.max(GOAL_KCAL[profile.goal] ?? 0, minOffsetKcal);
+  const goalKcal = weeklyRateKg
+    ? GOAL_SIGNS[profile.goal] * Math.round((weeklyRateKg * KCAL_PER_BODY_KG) / 7)
+    : Math.max(GOAL_KCAL[profile.goal] ?? 0, minOffsetKcal);
   return {
     weightKg: profile.weightKg,
     restingKcal: calculateRestingKcal(profile),
     goalKcal,
-    adjustmentKcal: Math.max(adjustmentKcal, minOffsetKcal - goalKcal),
+    adjustmentKcal: expenditureKcal ? 0 : Math.max(adjustmentKcal, minOffsetKcal - goalKcal),
+    weeklyRateKg,
+    expenditureKcal,
   };
 }
 
-/** Returns the Targets fields for a day with `rides` and the weight-trend `adjustmentKcal`. */
-export function calculateTargets({profile, rides = [], adjustmentKcal = 0}) {
-  return calculateTargetsFromTerms(calculateProfileTerms(profile, adjustmentKcal), rides);
+/**
+ * Returns the Targets fields for a day with `rides`. A measured `expenditureKcal` replaces the
+ * formula and the weight-trend `adjustmentKcal`.
+ */
+export function calculateTargets({profile, rides = [], adjustmentKcal, expenditureKcal}) {
+  const terms = calculateProfileTerms(profile, {adjustmentKcal, expenditureKcal});
+  return calculateTargetsFromTerms(terms, rides);
 }
 
 /**
  * Splits `kcal`, less `carbLoadKcal`, into integer terms that sum to it, or returns null for a record
- * without terms. `baseKcal` is the resting rate × 1.4; `minimumKcal` is what the lower bound added.
+ * without terms. `baseKcal` is the expenditure before riding; `minimumKcal` is what the floor added.
  */
-export function getTargetBreakdown({
-  kcal,
-  restingKcal,
-  rideKcal,
-  goalKcal,
-  adjustmentKcal,
-  carbLoadKcal,
-}) {
+export function getTargetBreakdown(targets) {
+  const {kcal, restingKcal, rideKcal, goalKcal, adjustmentKcal, carbLoadKcal} = targets;
   if (restingKcal == null) {
     return null;
   }
   const remainderKcal = kcal - rideKcal - goalKcal - adjustmentKcal - (carbLoadKcal ?? 0);
-  const excessKcal = remainderKcal - Math.round(restingKcal * ACTIVITY_FACTOR);
+  const excessKcal = remainderKcal - Math.round(getBaseKcal(targets));
   // An excess of 1 kcal is a rounding difference and belongs to the base term.
   const minimumKcal = excessKcal > 1 ? excessKcal : 0;
   return {baseKcal: remainderKcal - minimumKcal, rideKcal, goalKcal, adjustmentKcal, minimumKcal};

@@ -1,24 +1,34 @@
 import {addDays, countDaysBetween, getWeekStart} from '../dates';
-import {calculateSlope, clamp} from '../statistics';
+import {groupItems} from '../groupItems';
+import {calculateTheilSenSlope, clamp} from '../statistics';
+import {roundToDecimals} from '../units';
 
-const TREND_DAY_COUNT = 14;
 const MIN_SPAN_DAY_COUNT = 7;
 const TOLERANCE_KG = 0.3;
 const STEP_KCAL = 100;
 const MAX_ADJUSTMENT_KCAL = 300;
-const MAX_LOOKBACK_WEEK_COUNT = 26;
 
-/**
- * Returns the change in kg along the least-squares line from the first to the last of `entries`
- * (sorted by date), or null when they span fewer than seven days.
- */
-export function calculateWeightChangeKg(entries) {
-  const points = entries.map(({date, kg}) => ({x: countDaysBetween(entries[0].date, date), y: kg}));
-  const spanDayCount = points.at(-1)?.x ?? 0;
+const stepCacheByEntries = new WeakMap();
+
+function convertToPoints(entries, startDate) {
+  return entries.map(({date, kg}) => ({x: countDaysBetween(startDate, date), y: kg}));
+}
+
+function fitPoints(points) {
+  const spanDayCount = points.length > 0 ? points.at(-1).x - points[0].x : 0;
   if (spanDayCount < MIN_SPAN_DAY_COUNT) {
     return null;
   }
-  return Math.round(calculateSlope(points) * spanDayCount * 1000) / 1000;
+  const kgPerDay = calculateTheilSenSlope(points);
+  return {kgPerDay, spanDayCount, changeKg: roundToDecimals(kgPerDay * spanDayCount, 3)};
+}
+
+/**
+ * Returns `{kgPerDay, spanDayCount, changeKg}` of the Theil–Sen line from the first to the last of
+ * `entries` (sorted by date), or null when they span fewer than seven days.
+ */
+export function fitWeightTrend(entries) {
+  return fitPoints(convertToPoints(entries, entries[0]?.date));
 }
 
 function getStepKcal(goal, changeKg) {
@@ -28,29 +38,51 @@ function getStepKcal(goal, changeKg) {
   return changeKg < -TOLERANCE_KG && goal !== 'lose' ? STEP_KCAL : 0;
 }
 
-/**
- * Returns the accumulated weight-trend adjustment in effect on `date`. It continues from the latest
- * stored target of an earlier week, so the cost does not depend on the length of the history.
- */
-export function getAdjustmentKcal({snapshot, profile, date}) {
-  const goalStartDate = profile.goalStartDate ?? '';
-
-  const listBefore = (collection, monday, dayCount) =>
-    snapshot
-      .listBetween(collection, addDays(monday, -dayCount), addDays(monday, -1))
-      .filter(record => record.date >= goalStartDate);
-
-  function accumulateAdjustment(monday, remainingWeekCount) {
-    if (monday <= goalStartDate || remainingWeekCount === 0) {
-      return 0;
-    }
-    const previousKcal =
-      listBefore('targets', monday, 7).at(-1)?.adjustmentKcal ??
-      accumulateAdjustment(addDays(monday, -7), remainingWeekCount - 1);
-    const changeKg = calculateWeightChangeKg(listBefore('weightEntries', monday, TREND_DAY_COUNT));
-    const stepKcal = getStepKcal(profile.goal, changeKg ?? 0);
-    return clamp(previousKcal + stepKcal, -MAX_ADJUSTMENT_KCAL, MAX_ADJUSTMENT_KCAL);
+/** Lists `{date, changeKg, adjustmentKcal}` for each Monday whose 14 days went against `goal`. */
+function calculateSteps(entries, goal) {
+  if (entries.length === 0) {
+    return [];
   }
+  const firstMonday = getWeekStart(entries[0].date);
+  const pointsByWeek = groupItems(convertToPoints(entries, firstMonday), ({x}) =>
+    Math.floor(x / 7),
+  );
+  const steps = [];
+  pointsByWeek.forEach((points, weekIndex) => {
+    const previousPoints = pointsByWeek.get(weekIndex - 1) ?? [];
+    const changeKg = fitPoints(previousPoints.concat(points))?.changeKg ?? 0;
+    const stepKcal = getStepKcal(goal, changeKg);
+    if (stepKcal !== 0) {
+      const totalKcal = (steps.at(-1)?.adjustmentKcal ?? 0) + stepKcal;
+      steps.push({
+        date: addDays(firstMonday, 7 * (weekIndex + 1)),
+        changeKg,
+        adjustmentKcal: clamp(totalKcal, -MAX_ADJUSTMENT_KCAL, MAX_ADJUSTMENT_KCAL),
+      });
+    }
+  });
+  return steps;
+}
 
-  return accumulateAdjustment(getWeekStart(date), MAX_LOOKBACK_WEEK_COUNT);
+/** The steps are replayed from the weights alone, so a corrected weight corrects them. */
+function listSteps(snapshot, {goal, goalStartDate = ''}) {
+  const entries = snapshot.listAll('weightEntries');
+  const key = `${goal}:${goalStartDate}`;
+  if (stepCacheByEntries.get(entries)?.key !== key) {
+    const goalEntries = entries.filter(entry => entry.date >= goalStartDate);
+    stepCacheByEntries.set(entries, {key, steps: calculateSteps(goalEntries, goal)});
+  }
+  return stepCacheByEntries.get(entries).steps;
+}
+
+/** Returns the accumulated weight-trend adjustment in effect on `date`. */
+export function getAdjustmentKcal({snapshot, profile, date}) {
+  return listSteps(snapshot, profile).findLast(step => step.date <= date)?.adjustmentKcal ?? 0;
+}
+
+/** Returns `{date, changeKg}` of the latest step in the direction of `adjustmentKcal`, if any. */
+export function findAdjustmentCause({snapshot, profile, date, adjustmentKcal}) {
+  return listSteps(snapshot, profile).findLast(
+    step => step.date <= date && step.changeKg * adjustmentKcal < 0,
+  );
 }

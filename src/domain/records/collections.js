@@ -24,11 +24,28 @@ const COLLECTIONS = {
   foodEntries: {
     dateField: 'date',
     derivedDayCount: 7,
-    internalFields: ['loggedAt', 'portionLabel', 'source'],
+    internalFields: [
+      'loggedAt',
+      'portionLabel',
+      'source',
+      'amountUnit',
+      'gramsPerMl',
+      'waterMlPer100g',
+    ],
   },
   fuelProducts: {},
   plans: {dateField: 'weekStart', isDerived: true},
-  profiles: {affectsProfile: true, internalFields: ['weightKg', 'bodyStartDate', 'goalStartDate']},
+  profiles: {
+    affectsProfile: true,
+    internalFields: [
+      'weightKg',
+      'typedWeightKg',
+      'bodyStartDate',
+      'goalStartDate',
+      'energyStartDate',
+    ],
+  },
+  recipes: {internalFields: ['editDate']},
   rides: {
     dateField: 'dateTime',
     derivedDayCount: 1,
@@ -37,7 +54,7 @@ const COLLECTIONS = {
   },
   savedFoods: {
     dateField: 'date',
-    internalFields: ['date', 'lastGrams', 'portions', 'dataset', 'source'],
+    internalFields: ['date', 'lastGrams', 'amountUnit', 'portions', 'dataset', 'source'],
   },
   scores: {dateField: 'date', isDerived: true},
   sessions: {dateField: 'date'},

@@ -1,3 +1,4 @@
+import Flame from 'lucide-react-native/icons/flame';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Motorbike from 'lucide-react-native/icons/motorbike';
@@ -8,25 +9,37 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import {useTranslation} from 'react-i18next';
 import {getSignContext} from '../../components/food/foodText';
 import {NutrientStats} from '../../components/food/NutrientStats';
+import {
+  describeAdjustment,
+  describeProjection,
+  getRateUnit,
+} from '../../components/food/weightText';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useFoodDay} from '../../data/hooks/food/useFoodDay';
-import {useRiderProfile} from '../../data/hooks/useRiderProfile';
+import {useAdjustmentCause, useWeightProgress} from '../../data/hooks/food/useWeights';
+import {useToday} from '../../data/hooks/useClock';
+import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {isAdult} from '../../domain/profile';
-import {formatDate, formatNumber, formatSignedNumber} from '../../i18n/format';
+import {formatDate, formatNumber, formatQuantity, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
-function listTerms({breakdown, restingKcal, carbLoadKcal}) {
+function listTerms({breakdown, restingKcal, expenditureKcal, carbLoadKcal}) {
   const {baseKcal, rideKcal, goalKcal, adjustmentKcal, minimumKcal} = breakdown;
   const roundedRestingKcal = Math.round(restingKcal);
+  const baseTerms = expenditureKcal
+    ? [{name: 'measured', icon: Flame, color: 'sleep', kcal: baseKcal}]
+    : [
+        {name: 'resting', icon: HeartPulse, color: 'sleep', kcal: roundedRestingKcal},
+        {name: 'living', icon: Footprints, color: 'hydration', kcal: baseKcal - roundedRestingKcal},
+      ];
   return [
-    {name: 'resting', icon: HeartPulse, color: 'sleep', kcal: roundedRestingKcal},
-    {name: 'living', icon: Footprints, color: 'hydration', kcal: baseKcal - roundedRestingKcal},
+    ...baseTerms,
     {name: 'rides', icon: Motorbike, color: 'ride', kcal: rideKcal},
     {name: 'goal', icon: Target, color: 'accentText', kcal: goalKcal},
-    {name: 'trend', icon: Scale, color: 'positive', kcal: adjustmentKcal},
+    !expenditureKcal && {name: 'trend', icon: Scale, color: 'positive', kcal: adjustmentKcal},
     minimumKcal && {name: 'minimum', icon: ShieldCheck, color: 'warning', kcal: minimumKcal},
     carbLoadKcal && {name: 'carbLoad', icon: Wheat, color: 'nutrition', kcal: carbLoadKcal},
   ].filter(Boolean);
@@ -37,12 +50,33 @@ export function TargetSheet({date, onClose}) {
   const styles = useStyles();
   const {targets} = useFoodDay(date);
   const {age, goal} = useRiderProfile();
+  const today = useToday();
+  const unit = useUnits().weight;
+  const cause = useAdjustmentCause(targets);
+  const {projection} = useWeightProgress();
 
   const terms = targets.breakdown ? listTerms(targets) : [];
-  const describeTerm = (name, kcal) =>
-    name === 'goal' && kcal === 0 && goal === 'lose' && !isAdult({age})
-      ? t('target.goal.underage')
+  const describeGoal = kcal => {
+    if (kcal === 0 && goal === 'lose' && !isAdult({age})) {
+      return t('target.goal.underage');
+    }
+    const context = getSignContext(kcal);
+    const {weeklyRateKg} = targets;
+    const reason = weeklyRateKg
+      ? t('target.goal.rate', {context, weight: formatQuantity(weeklyRateKg, getRateUnit(unit))})
+      : t('target.goal.detail', {context});
+    return projection && date === today
+      ? `${reason}. ${describeProjection({projection, today, unit})}`
+      : reason;
+  };
+  const describeTerm = (name, kcal) => {
+    if (name === 'trend') {
+      return describeAdjustment({adjustmentKcal: kcal, cause, today, unit});
+    }
+    return name === 'goal'
+      ? describeGoal(kcal)
       : t(`target.${name}.detail`, {context: getSignContext(kcal)});
+  };
 
   return (
     <Sheet overline={formatDate(date, 'full')} title={t('target.title')} onClose={onClose}>

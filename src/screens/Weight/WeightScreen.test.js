@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {fillField, pressButton} from '../../../test/interactions';
-import {buildWeightEntry} from '../../../test/readinessRecords';
+import {buildMeal, buildWeightEntry} from '../../../test/readinessRecords';
 import {renderFoodTab, TODAY, YESTERDAY} from '../../../test/renderFoodTab';
+import {listDates} from '../../domain/dates';
 
 async function logWeight(text) {
   await pressButton(/^Weight/);
@@ -22,7 +23,7 @@ test('a new weight changes the target of today', async () => {
 test('a weight in pounds reads back as typed', async () => {
   await renderFoodTab({profile: {unitSystem: 'imperial'}});
   await logWeight('233');
-  expect(await screen.findByLabelText('Today 233 lb')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: /^233 lb/})).toBeOnTheScreen();
 });
 
 test('a weight outside its bounds gets a field error', async () => {
@@ -38,4 +39,52 @@ test('deleting the latest weight makes the previous one current', async () => {
   await pressButton('Delete');
   await pressButton('Back');
   expect(await screen.findByLabelText('Weight, 78 kg')).toBeOnTheScreen();
+});
+
+// Four weeks of 2,200 kcal a day while losing 0.5 kg a week, down to 80 kg.
+const LOSING_RECORDS = listDates('2027-05-18', YESTERDAY).flatMap((date, index) => [
+  buildMeal(date, 2200),
+  buildWeightEntry(date, 80 + (27 - index) / 14),
+]);
+
+async function saveGoal(textByLabel) {
+  await renderFoodTab({profile: {goal: 'lose'}, records: LOSING_RECORDS});
+  await pressButton(/^Weight/);
+  await pressButton('Weight goal');
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await fillField(label, text);
+  }
+  await pressButton('Save');
+}
+
+test('a goal and a rate are explained under the target', async () => {
+  await saveGoal({'Goal weight': '75', 'Pace per week': '0,5'});
+  await screen.findByLabelText('Goal 75 kg');
+  await pressButton('Back');
+  await pressButton('Why this target?');
+  expect(screen.getByText(/lose 0.5 kg a week.*reach 75 kg in late August/)).toBeOnTheScreen();
+});
+
+test('a goal below a BMI of 18.5 gets a field error', async () => {
+  await saveGoal({'Goal weight': '59'});
+  expect(await screen.findByText(/Enter 60 kg or more/)).toBeOnTheScreen();
+});
+
+test('an accepted expenditure becomes the target', async () => {
+  await renderFoodTab({records: LOSING_RECORDS});
+  await pressButton(/^Weight/);
+  await pressButton('Use this for my target');
+  await pressButton('Back');
+  expect(await screen.findByLabelText('2,750 kcal left')).toBeOnTheScreen();
+});
+
+test('an adjustment names the weeks that caused it after the weight has fallen', async () => {
+  const records = Object.entries({'2027-05-03': 83, '2027-05-16': 84, [TODAY]: 80}).map(
+    ([date, kg]) => buildWeightEntry(date, kg),
+  );
+  await renderFoodTab({profile: {goal: 'lose'}, records});
+  await pressButton('Why this target?');
+  expect(
+    screen.getByText('Your weight rose 1 kg in the two weeks before 17 May'),
+  ).toBeOnTheScreen();
 });

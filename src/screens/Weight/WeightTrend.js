@@ -1,22 +1,35 @@
+import Scale from 'lucide-react-native/icons/scale';
 import Target from 'lucide-react-native/icons/target';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {getSignContext} from '../../components/food/foodText';
+import {describeAdjustment} from '../../components/food/weightText';
 import {ListRow} from '../../components/ListRow';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Column} from '../../components/Stack';
 import {useFoodDay} from '../../data/hooks/food/useFoodDay';
+import {useAdjustmentCause, useWeightProgress} from '../../data/hooks/food/useWeights';
 import {useToday} from '../../data/hooks/useClock';
+import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {isGoalWeightOffered} from '../../domain/food/weightGoal';
+import {isAdult} from '../../domain/profile';
 import {formatSignedNumber} from '../../i18n/format';
+import {ExpenditureCard} from './ExpenditureCard';
 import {WeightChartCard} from './WeightChartCard';
 
 const RANGE_DAY_COUNTS = {month: 30, quarter: 91, year: 365};
 
-export function WeightTrend() {
+export function WeightTrend({onEditGoal}) {
   const {t} = useTranslation('food');
-  const {adjustmentKcal} = useFoodDay(useToday()).targets;
+  const today = useToday();
+  const profile = useRiderProfile();
+  const unit = useUnits().weight;
+  const {targets} = useFoodDay(today);
+  const cause = useAdjustmentCause(targets);
+  const goalStatus = useWeightProgress().projection?.status ?? 'unset';
   const [range, setRange] = useState('month');
+
+  const {adjustmentKcal} = targets;
 
   return (
     <Column gap="md">
@@ -30,16 +43,27 @@ export function WeightTrend() {
         value={range}
         onChange={setRange}
       />
-      <Card>
-        <ListRow
-          icon={Target}
-          title={t('weight.adjustment', {
-            context: getSignContext(adjustmentKcal),
-            change: formatSignedNumber(adjustmentKcal),
-          })}
-          subtitle={t('weight.adjustmentHint')}
-        />
-      </Card>
+      {isGoalWeightOffered(profile) && ['unset', 'reached'].includes(goalStatus) ? (
+        <Card>
+          <ListRow
+            icon={Target}
+            title={t(`goal.prompts.${goalStatus}.title`)}
+            subtitle={t(`goal.prompts.${goalStatus}.detail`)}
+            onPress={onEditGoal}
+          />
+        </Card>
+      ) : null}
+      {isAdult(profile) ? <ExpenditureCard /> : null}
+      {adjustmentKcal ? (
+        <Card>
+          <ListRow
+            icon={Scale}
+            color="positive"
+            title={t('weight.adjustment', {change: formatSignedNumber(adjustmentKcal)})}
+            subtitle={describeAdjustment({adjustmentKcal, cause, today, unit})}
+          />
+        </Card>
+      ) : null}
     </Column>
   );
 }

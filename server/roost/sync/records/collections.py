@@ -1,6 +1,6 @@
 from roost.sync.records.base import RecordSchema
 from roost.sync.records.events import Event, EventResult
-from roost.sync.records.food import FoodEntry, SavedFood, Targets, WeightEntry
+from roost.sync.records.food import FoodEntry, Recipe, SavedFood, Targets, WeightEntry
 from roost.sync.records.fuel import FuelProduct
 from roost.sync.records.imports import ActivityLink
 from roost.sync.records.profile import Profile
@@ -18,6 +18,7 @@ RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "weightEntries": WeightEntry,
     "foodEntries": FoodEntry,
     "savedFoods": SavedFood,
+    "recipes": Recipe,
     "fuelProducts": FuelProduct,
     "rides": Ride,
     "events": Event,

@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from roost.sync.records.base import DateText, DateTimeText, FormulaVersion, Identifier, RecordSchema
-from roost.sync.records.profile import WeightKg
+from roost.sync.records.profile import ExpenditureKcal, WeeklyRateKg, WeightKg
 
 MAX_FOOD_NAME_LENGTH = 200
 MAX_FOOD_GRAMS = 3000
@@ -19,6 +19,7 @@ FoodGrams = Annotated[float, Field(ge=1, le=MAX_FOOD_GRAMS)]
 FoodName = Annotated[str, Field(min_length=1, max_length=MAX_FOOD_NAME_LENGTH)]
 Barcode = Annotated[str, Field(pattern=r"^[0-9]{8,14}$")]
 EntrySource = Literal["barcode", "search", "ai", "manual"]
+AmountUnit = Literal["serving", "oz", "ml", "fl_oz"]
 
 
 class Targets(RecordSchema):
@@ -32,6 +33,8 @@ class Targets(RecordSchema):
     ride_kcal: TargetComponentKcal | None = None
     goal_kcal: TargetComponentKcal | None = None
     adjustment_kcal: TargetComponentKcal | None = None
+    weekly_rate_kg: WeeklyRateKg | None = None
+    expenditure_kcal: ExpenditureKcal | None = None
     carb_load_kcal: TargetComponentKcal | None = Field(
         default=None, description="Positive on the day before a race, and negative on its day."
     )
@@ -60,6 +63,10 @@ class FoodEntry(RecordSchema):
     protein_per_100g: MacroGramsPer100g | None = None
     carbs_per_100g: MacroGramsPer100g | None = None
     fat_per_100g: MacroGramsPer100g | None = None
+    amount_unit: AmountUnit | None = Field(default=None, description="Absent for grams.")
+    grams_per_ml: float | None = Field(default=None, ge=0.01, le=10)
+    water_ml_per_100g: float | None = Field(default=None, ge=0, le=10_000)
+    recipe_id: Identifier | None = None
     logged_at: DateTimeText | None = None
 
 
@@ -68,10 +75,7 @@ class SavedPortion(RecordSchema):
     grams: FoodGrams
 
 
-class SavedFood(RecordSchema):
-    """A distinct food that the rider has logged or marked as a favourite."""
-
-    date: DateText = Field(description="The day of the last use, which selects the phone's shard.")
+class FoodValues(RecordSchema):
     name: FoodName
     source: EntrySource
     kcal_per_100g: KcalPer100g
@@ -82,5 +86,24 @@ class SavedFood(RecordSchema):
     barcode: Barcode | None = None
     brand: FoodName | None = None
     dataset: Identifier | None = Field(default=None, description="`source` of the food response.")
+    is_drink: bool | None = Field(default=None, description="Overrides the app's detection.")
+
+
+class SavedFood(FoodValues):
+    """A distinct food that the rider has logged or marked as a favourite."""
+
+    date: DateText = Field(description="The day of the last use, which selects the phone's shard.")
     last_grams: FoodGrams | None = None
+    amount_unit: AmountUnit | None = None
     is_favorite: bool | None = None
+
+
+class Ingredient(FoodValues):
+    grams: FoodGrams
+
+
+class Recipe(RecordSchema):
+    name: FoodName
+    serving_count: int = Field(ge=1, le=50)
+    ingredients: list[Ingredient] = Field(min_length=1, max_length=40)
+    edit_date: DateText

@@ -20,6 +20,21 @@ Equipment = Literal[
 WeightKg = Annotated[float, Field(ge=35, le=200)]
 SweatRateLph = Annotated[float, Field(ge=0.3, le=3.0)]
 TrainDaysPerWeek = Annotated[int, Field(ge=2, le=6)]
+WeeklyRateKg = Annotated[float, Field(ge=0.05, le=1.5)]
+ExpenditureKcal = Annotated[int, Field(ge=1, le=10_000)]
+
+
+class WeightGoal(RecordSchema):
+    goal: Literal["lose", "gain"] = Field(description="Applies while the profile has this goal.")
+    kg: WeightKg | None = None
+    weekly_rate_kg: WeeklyRateKg | None = None
+
+
+class AcceptedExpenditure(RecordSchema):
+    """The measured expenditure on the day that the rider chose it for their targets."""
+
+    date: DateText
+    kcal: ExpenditureKcal
 
 
 class Profile(RecordSchema):
@@ -37,6 +52,12 @@ class Profile(RecordSchema):
     unit_system: Literal["metric", "imperial"] | None = None
     body_start_date: DateText | None = None
     goal_start_date: DateText | None = None
+    energy_start_date: DateText | None = None
+    typed_weight_kg: WeightKg | None = Field(
+        default=None, description="The weight last typed in the profile, if `weightKg` differs."
+    )
+    weight_goal: WeightGoal | None = None
+    accepted_expenditure: AcceptedExpenditure | None = None
     equipment: list[Equipment] | None = Field(default=None, max_length=20)
     pack_size_ml: float | None = Field(default=None, ge=250, le=10_000)
     measured_sweat_rate_lph: SweatRateLph | None = Field(
