@@ -65,19 +65,6 @@ export function groupAttempts(snapshot, sets) {
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
-/** Omits the sets that one phone added to a workout while another deleted it. */
-export function listExerciseSets(snapshot, exerciseIds) {
-  return snapshot
-    .listAll('workoutSets')
-    .filter(
-      set => exerciseIds.includes(set.exerciseId) && snapshot.getRecord('workouts', set.workoutId),
-    );
-}
-
-export function listAttempts(snapshot, exerciseId) {
-  return groupAttempts(snapshot, listExerciseSets(snapshot, [exerciseId]));
-}
-
 /**
  * Lists the latest attempts up to `date`, except that of `excludedWorkoutId` and those that a lighter
  * version shortened. It reads the whole history only if the last six weeks have none.

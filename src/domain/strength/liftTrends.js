@@ -1,7 +1,7 @@
 import {groupItems} from '../groupItems';
 import {isAdult} from '../profile';
 import {getCatalogEntry, getSetLength} from '../training/exercises';
-import {groupAttempts, listExerciseSets} from './attempts';
+import {groupAttempts} from './attempts';
 import {estimateMaxKg} from './progression';
 
 /** Returns what shows a lift's progress: 'estimated_max', 'load', 'reps' or 'seconds'. */
@@ -43,6 +43,15 @@ export function listRecords(sets) {
     .filter(({set}, index, records) => set !== records[index - 1]?.set);
 }
 
+/** Omits the sets that one phone added to a workout while another deleted it. */
+function listExerciseSets(snapshot, exerciseIds) {
+  return snapshot
+    .listAll('workoutSets')
+    .filter(
+      set => exerciseIds.includes(set.exerciseId) && snapshot.getRecord('workouts', set.workoutId),
+    );
+}
+
 export function listLiftRecords(snapshot, exerciseId) {
   return listRecords(listExerciseSets(snapshot, [exerciseId]));
 }
@@ -64,7 +73,7 @@ export function listNewRecords(snapshot, workout) {
 }
 
 /** Returns `{exerciseId, metric, attempts, points}`, with each day's best `value` as a point. */
-export function createLiftTrend(attempts, profile) {
+function createLiftTrend(attempts, profile) {
   const [{exerciseId}] = attempts;
   const metric = getLiftMetric(exerciseId, profile);
   const setsByDate = groupItems(
@@ -78,9 +87,15 @@ export function createLiftTrend(attempts, profile) {
   return {exerciseId, metric, attempts, points};
 }
 
-/** Lists the trend of each lift between two dates: the heaviest first, then the most frequent. */
-export function listLiftTrends({snapshot, profile, startDate, endDate}) {
-  const attempts = groupAttempts(snapshot, snapshot.listBetween('workoutSets', startDate, endDate));
+/**
+ * Lists the trend of each lift between two dates, the heaviest first and then the most frequent.
+ * `exerciseId` limits it to that lift.
+ */
+export function listLiftTrends({snapshot, profile, startDate, endDate, exerciseId}) {
+  const sets = snapshot
+    .listBetween('workoutSets', startDate, endDate)
+    .filter(set => !exerciseId || set.exerciseId === exerciseId);
+  const attempts = groupAttempts(snapshot, sets);
   return [...groupItems(attempts, attempt => attempt.exerciseId).values()]
     .sort(
       (first, second) => second.at(-1).loadKg - first.at(-1).loadKg || second.length - first.length,

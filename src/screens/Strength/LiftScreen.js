@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CardList} from '../../components/Card';
@@ -17,7 +18,7 @@ import {
 } from '../../components/strength/strengthText';
 import {Text} from '../../components/Text';
 import {getExerciseName} from '../../components/training/trainingText';
-import {useLiftOutlook, useLiftTrend} from '../../data/hooks/training/useStrength';
+import {useLiftOutlook, useLiftTrends} from '../../data/hooks/training/useStrength';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatDate} from '../../i18n/format';
@@ -25,12 +26,14 @@ import {SPACING} from '../../theme';
 import {AttemptRow} from './AttemptRow';
 import {LiftHero} from './LiftHero';
 import {formatSetDay} from './liftText';
+import {PERIOD_DAY_COUNTS, PeriodControl} from './PeriodControl';
 
-/** One lift's whole history, with its next suggestion and its records. */
+/** One lift's history, with its next suggestion and its records. */
 export function LiftScreen({navigation, route}) {
   const {t} = useTranslation('strength');
   const {exerciseId} = route.params;
-  const trend = useLiftTrend(exerciseId);
+  const [period, setPeriod] = useState(route.params.period);
+  const [trend] = useLiftTrends(PERIOD_DAY_COUNTS[period], exerciseId);
   const attempts = [...(trend?.attempts ?? [])].reverse();
 
   const renderAttempt = ({item: attempt, index}) => (
@@ -55,9 +58,14 @@ export function LiftScreen({navigation, route}) {
         data={attempts}
         keyExtractor={attempt => attempt.sets[0].id}
         renderItem={renderAttempt}
-        ListHeaderComponent={trend ? <LiftOverview trend={trend} /> : null}
+        ListHeaderComponent={
+          <Column gap="md">
+            {trend ? <LiftOverview key={period} trend={trend} /> : null}
+            <PeriodControl period={period} onChange={setPeriod} />
+          </Column>
+        }
         ListEmptyComponent={
-          <EmptyState icon={Dumbbell} title={t('empty.all')} message={t('empty.message')} />
+          <EmptyState icon={Dumbbell} title={t(`empty.${period}`)} message={t('empty.message')} />
         }
         contentContainerStyle={SCREEN_PADDING}
       />

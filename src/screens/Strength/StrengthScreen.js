@@ -7,24 +7,22 @@ import {EmptyState} from '../../components/EmptyState';
 import {HeroCard} from '../../components/HeroCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import {Skeleton} from '../../components/Skeleton';
 import {useLiftTrends} from '../../data/hooks/training/useStrength';
 import {useIsHistoryLoaded} from '../../data/hooks/useRecords';
 import {BestSetCard} from './BestSetCard';
 import {LiftHero} from './LiftHero';
 import {LiftRow} from './LiftRow';
-
-const DAY_COUNTS = {quarter: 91, year: 365, all: 36_500};
+import {PERIOD_DAY_COUNTS, PeriodControl} from './PeriodControl';
 
 /** The heaviest lift's trend, and a row for each other lift of the period. */
 export function StrengthScreen({navigation}) {
   const {t} = useTranslation('strength');
   const isHistoryLoaded = useIsHistoryLoaded();
   const [period, setPeriod] = useState('quarter');
-  const [mainTrend, ...otherTrends] = useLiftTrends(DAY_COUNTS[period]);
+  const [mainTrend, ...otherTrends] = useLiftTrends(PERIOD_DAY_COUNTS[period]);
 
-  const openLift = ({exerciseId}) => navigation.navigate('Lift', {exerciseId});
+  const openLift = ({exerciseId}) => navigation.navigate('Lift', {exerciseId, period});
   const header = <StackHeader title={t('title')} onBack={navigation.goBack} />;
 
   if (!isHistoryLoaded) {
@@ -58,12 +56,7 @@ export function StrengthScreen({navigation}) {
           ))}
         </CardList>
       ) : null}
-      <SegmentedControl
-        label={t('period.label')}
-        options={Object.keys(DAY_COUNTS).map(value => ({value, label: t(`period.${value}`)}))}
-        value={period}
-        onChange={setPeriod}
-      />
+      <PeriodControl period={period} onChange={setPeriod} />
     </Screen>
   );
 }

@@ -1,12 +1,6 @@
 import {useMemo} from 'react';
 import {addDays} from '../../../domain/dates';
-import {listAttempts} from '../../../domain/strength/attempts';
-import {
-  createLiftTrend,
-  listLiftRecords,
-  listLiftTrends,
-  listNewRecords,
-} from '../../../domain/strength/liftTrends';
+import {listLiftRecords, listLiftTrends, listNewRecords} from '../../../domain/strength/liftTrends';
 import {getNextSuggestion, getSuggestion} from '../../../domain/strength/suggestions';
 import {useToday} from '../useClock';
 import {useIsHistoryLoaded, useSnapshot} from '../useRecords';
@@ -24,25 +18,16 @@ export function useSuggestion(workout, exercise) {
   );
 }
 
-/** Lists the trends of the lifts done in the last `dayCount` days. */
-export function useLiftTrends(dayCount) {
+/** Lists the trends of the last `dayCount` days: of every lift, or only of `exerciseId`. */
+export function useLiftTrends(dayCount, exerciseId) {
   const snapshot = useSnapshot();
   const profile = useRiderProfile();
-  const today = useToday();
+  const endDate = useToday();
+  const startDate = addDays(endDate, -dayCount);
   return useMemo(
-    () => listLiftTrends({snapshot, profile, startDate: addDays(today, -dayCount), endDate: today}),
-    [snapshot, profile, today, dayCount],
+    () => listLiftTrends({snapshot, profile, startDate, endDate, exerciseId}),
+    [snapshot, profile, startDate, endDate, exerciseId],
   );
-}
-
-/** Returns the trend of one lift's whole history, or undefined if it has none. */
-export function useLiftTrend(exerciseId) {
-  const snapshot = useSnapshot();
-  const profile = useRiderProfile();
-  return useMemo(() => {
-    const attempts = listAttempts(snapshot, exerciseId);
-    return attempts.length > 0 ? createLiftTrend(attempts, profile) : undefined;
-  }, [snapshot, profile, exerciseId]);
 }
 
 /** Returns the `{records, suggestion}` of a trend's lift. */
