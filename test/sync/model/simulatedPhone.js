@@ -127,6 +127,7 @@ export async function startSimulatedPhone({handleRequest, getTimeMs, onChangeSav
   return {
     listRides,
     getState: phone.getState,
+    dropAbandonedRequests: () => abandonedRequests.splice(0),
 
     async runAction(type, argument) {
       jest.setSystemTime(getTimeMs() + clockErrorDays * DAY_MS);

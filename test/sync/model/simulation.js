@@ -60,7 +60,11 @@ export async function runSimulation(sequence, {phoneCount, olderPhoneIndex}) {
 
   const serverActions = {
     createBackup: async () => (backup = await server.createBackup()),
-    restoreBackup: () => server.restoreBackup(backup, {shouldRotateEpoch: false}),
+    restoreBackup() {
+      // The server is stopped for a restore, which closes the connections of late requests.
+      phones.forEach(phone => phone.dropAbandonedRequests());
+      return server.restoreBackup(backup, {shouldRotateEpoch: false});
+    },
     rotateEpoch: server.rotateEpoch,
   };
   // Three rounds: a phone can start an epoch in the first, after which the others upload.
