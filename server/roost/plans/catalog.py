@@ -6,8 +6,7 @@ from pydantic import TypeAdapter
 
 from roost.core.schemas import CamelCaseModel
 from roost.sync.records.profile import Equipment, Skill
-
-LoadedArea = Literal["wrist", "elbow", "shoulder", "back", "hip", "knee", "ankle"]
+from roost.sync.records.season_types import LoadedArea
 
 MAX_DIFFICULTY_BY_SKILL: dict[Skill, int] = {"novice": 1, "intermediate": 2, "expert": 3, "pro": 3}
 

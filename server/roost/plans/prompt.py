@@ -8,6 +8,16 @@ from roost.plans.taper import STRENGTH_FREE_DAYS
 from roost.plans.workout import KIND_BY_FOCUS
 from roost.providers.language_model import Prompt
 
+REQUEST_FIELDS = {
+    "start_date",
+    "discipline",
+    "skill",
+    "train_days_per_week",
+    "rides",
+    "equipment",
+    "previous_days",
+    "kept_days",
+}
 CATALOG_FIELDS = {"id", "category", "equipment", "measure", "is_per_side", "difficulty"}
 INSTRUCTIONS = f"""\
 You are a strength and conditioning coach for off-road motorcycle riders. The user message is a
@@ -35,7 +45,9 @@ Rules:
 
 
 def create_plan_prompt(request: PlanRequest, schedule: Schedule) -> Prompt:
-    week = request.model_copy(update={"rides": schedule.nearby_rides}).model_dump(mode="json")
+    week = request.model_copy(update={"rides": schedule.nearby_rides}).model_dump(
+        mode="json", include=REQUEST_FIELDS
+    )
     week["workoutDays"] = [
         {"date": day.isoformat(), "daysToRace": schedule.count_days_to_race(day)}
         for day in schedule.workout_dates

@@ -35,6 +35,9 @@ async def test_valid_output_becomes_the_plan(consenting_rider, scripted_model):
         "focus": "full_body",
         "volumeReductionPct": 0,
         "restRecommendation": None,
+        "restReason": None,
+        "isDeload": None,
+        "rideSession": None,
         "exercises": [
             {"exerciseId": "push_up", "block": "main", "sets": 5, "reps": 10, "restSec": 60}
         ],

@@ -6,6 +6,7 @@ from roost.core.schemas import is_none
 from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
 from roost.sync.records.events import RacePriority
 from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek
+from roost.sync.records.ride_sessions import RideSession
 
 PlanSource = Literal["ai", "template"]
 SessionKind = Literal["strength", "cardio", "mobility", "rest", "ride"]
@@ -24,6 +25,9 @@ SessionFocus = Literal[
 ]
 RestRecommendation = Literal[
     "sleep_and_nutrition", "easy_walk", "light_stretching", "race_preparation", "race_recovery"
+]
+RestReason = Literal[
+    "head_injury", "injury", "race_recovery", "race_preparation", "consecutive_days", "weekly_limit"
 ]
 ExerciseBlock = Literal["warm_up", "main", "cool_down"]
 VolumeReductionPct = Literal[0, 40, 60]
@@ -76,6 +80,11 @@ class PlannedSession(RecordSchema):
     focus: SessionFocus | None = None
     volume_reduction_pct: VolumeReductionPct | None = None
     rest_recommendation: RestRecommendation | None = None
+    rest_reason: RestReason | None = Field(
+        default=None, description="Why a day that the rider chose for training stays free."
+    )
+    is_deload: bool | None = None
+    ride_session: RideSession | None = None
 
 
 class Session(PlannedSession):
