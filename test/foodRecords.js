@@ -1,6 +1,7 @@
 // Foods, and builders for the `{collection, id, fields}` records that logging them creates.
 import {buildEntryFields} from '../src/domain/food/foodChanges';
 import {convertFoodResponse} from '../src/domain/food/foods';
+import {convertItemToIngredient} from '../src/domain/food/recipes';
 import {buildSavedFoodChange} from '../src/domain/food/savedFoods';
 
 export const OAT_BAR_RESPONSE = {
@@ -33,4 +34,26 @@ export function buildFoodEntry({date, meal = 'snack', food = OAT_BAR, grams = 50
 export function buildSavedFood(food, savedFields) {
   const {collection, id, fields} = buildSavedFoodChange(food, {date: '2022-06-01', ...savedFields});
   return {collection, id, fields};
+}
+
+/** Returns the entry and the saved food that logging creates. */
+export function buildLoggedFood({food = OAT_BAR, grams = 50, ...options}) {
+  return [
+    buildFoodEntry({food, grams, ...options}),
+    buildSavedFood(food, {date: options.date, lastGrams: grams}),
+  ];
+}
+
+/** Four servings of 300 g and 455 kcal. */
+export function buildRecipe(fields) {
+  const items = [
+    {food: buildFood('Beans'), grams: 1000},
+    {food: OAT_BAR, grams: 200},
+  ];
+  const ingredients = items.map(convertItemToIngredient);
+  return {
+    collection: 'recipes',
+    id: 'chilli',
+    fields: {name: 'Chilli', servingCount: 4, editDate: '2027-06-01', ingredients, ...fields},
+  };
 }

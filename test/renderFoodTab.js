@@ -1,5 +1,5 @@
-import {act, waitFor} from '@testing-library/react-native';
-import {openTab} from './interactions';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {openTab, pressButton} from './interactions';
 import {renderApp} from './renderApp';
 
 export const TODAY = '2027-06-15';
@@ -22,4 +22,15 @@ export async function renderFoodTab(options) {
         return records;
       }),
   };
+}
+
+export async function openAddFood(buttonName, options) {
+  const result = await renderFoodTab(options);
+  await pressButton(buttonName);
+  return result;
+}
+
+/** By label, because the header of Add Food has a button with the same text. */
+export async function submitSheet() {
+  await fireEventAsync.press(await screen.findByLabelText('Add to snacks'));
 }

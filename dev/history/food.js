@@ -1,7 +1,8 @@
 import {addDays, listDates} from '../../src/domain/dates';
+import {findPortionLabel} from '../../src/domain/food/amounts';
 import {buildEntryFields} from '../../src/domain/food/foodChanges';
-import {findPortionLabel} from '../../src/domain/food/foods';
 import {sumNutrients} from '../../src/domain/food/nutrients';
+import {convertItemToIngredient} from '../../src/domain/food/recipes';
 import {buildSavedFoodChange} from '../../src/domain/food/savedFoods';
 import {calculateTargets} from '../../src/domain/food/targets';
 import {applyChangeToFields} from '../../src/domain/records/recordFields';
@@ -35,6 +36,14 @@ const PRODUCT_RECORDS = [
   {kind: 'gel', name: 'Cola gel', carbsG: 23, sodiumMg: 60},
   {kind: 'bar', name: 'Flapjack', carbsG: 34, proteinG: 3, fatG: 7, sodiumMg: 80},
 ].map(fields => ({collection: 'fuelProducts', id: `sample-${fields.kind}`, fields}));
+const RECIPES = [
+  {name: 'Bolognese', servingCount: 4, gramsByFood: {beef: 500, pasta: 1100, broccoli: 300}},
+  {
+    name: 'Race-day porridge',
+    servingCount: 1,
+    gramsByFood: {oats: 100, banana: 118, peanutButter: 16},
+  },
+];
 const TODAY_MEALS = ['breakfast', 'lunch'];
 const FAVORITE_FOODS = [SAMPLE_FOODS.banana, SAMPLE_FOODS.energyBar];
 
@@ -79,5 +88,15 @@ export function createFoodHistory({today, dayCount, random}) {
   const savedFoods = [...lastUseByFood].map(([food, lastUse]) =>
     buildSavedFoodChange(food, {...lastUse, isFavorite: FAVORITE_FOODS.includes(food)}),
   );
-  return [...entries, ...savedFoods, ...PRODUCT_RECORDS].map(convertToRecord);
+  const recipes = RECIPES.map(({gramsByFood, ...fields}, index) => {
+    const ingredients = Object.entries(gramsByFood).map(([key, grams]) =>
+      convertItemToIngredient({food: SAMPLE_FOODS[key], grams}),
+    );
+    return {
+      collection: 'recipes',
+      id: `recipe-${index}`,
+      fields: {...fields, ingredients, editDate: today},
+    };
+  });
+  return [...entries, ...savedFoods, ...recipes, ...PRODUCT_RECORDS].map(convertToRecord);
 }

@@ -1,4 +1,6 @@
 import {test} from '@playwright/test';
+import {addDays, listDates, toLocalDate} from '../../src/domain/dates';
+import {buildMeal, buildWeightEntry} from '../../test/readinessRecords';
 import {chooseOption, fillField, pressButton, switchStandIns} from '../support/app';
 import {getSheet, openFoodTab, quickAddCalories, submitSheet} from '../support/food';
 import {captureScreen} from './captureScreen';
@@ -141,4 +143,62 @@ test('estimate', async ({page}) => {
 test('lapsed rider', async ({page}) => {
   await openFoodTab(page, {historyDayCount: 3, entitlement: 'expired'});
   await captureScreen(page, 'food-lapsed');
+});
+
+test('recipes', async ({page}) => {
+  await openFoodTab(page, {historyDayCount: 14});
+  await pressButton(page, 'More for Breakfast');
+  await captureScreen(page, 'food-meal-actions');
+  await pressButton(page, /^Copy breakfast/);
+  await captureScreen(page, 'food-copy-meal');
+  await closeSheet(page);
+  await pressButton(page, /^My foods/);
+  await captureScreen(page, 'food-my-recipes');
+  await pressButton(page, /^Bolognese/);
+  await captureScreen(page, 'food-recipe');
+  await pressButton(page, 'Add ingredient');
+  await fillField(page, 'Search food', 'milk');
+  await captureWithText(page, 'All foods', 'food-recipe-search');
+  await pressButton(page, /^Milk, whole 1/);
+  await chooseOption(page, 'fl oz');
+  await fillField(page, 'Amount', '8 1/2');
+  await captureScreen(page, 'food-recipe-amount');
+  await pressButton(page, 'Add to recipe');
+  await pressButton(page, 'Save');
+  await chooseOption(page, 'Foods');
+  await captureScreen(page, 'food-my-foods');
+  await pressButton(page, /^Banana/);
+  await captureScreen(page, 'food-my-food-edit');
+});
+
+test('first recipe', async ({page}) => {
+  await openFoodTab(page);
+  await pressButton(page, 'Search food');
+  await fillField(page, 'Search food', '5012345678900');
+  await captureScreen(page, 'food-add-barcode');
+  await pressButton(page, 'Clear search');
+  await pressButton(page, 'My foods');
+  await captureScreen(page, 'food-my-recipes-empty');
+  await pressButton(page, 'New recipe');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'food-recipe-errors');
+});
+
+test('weight goal', async ({page}) => {
+  const today = toLocalDate(Date.now());
+  const records = listDates(addDays(today, -29), today).flatMap((date, index) => [
+    buildMeal(date, 1950),
+    buildWeightEntry(date, Math.round(1006 - 0.8 * index + 4 * Math.sin(index * 2.3)) / 10),
+  ]);
+  const weightGoal = {goal: 'lose', kg: 92, weeklyRateKg: 0.6};
+  await openFoodTab(page, {profile: {goal: 'lose', weightGoal}, records});
+  await pressButton(page, /^Weight/);
+  await captureScreen(page, 'food-weight-goal');
+  await pressButton(page, 'Weight goal');
+  await captureScreen(page, 'food-weight-goal-sheet');
+  await closeSheet(page);
+  await pressButton(page, 'Use this for my target');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Why this target?');
+  await captureScreen(page, 'food-target-measured');
 });

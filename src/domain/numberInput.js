@@ -4,11 +4,24 @@ const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 // Groups: integer part, thousands separator, fraction after a different separator.
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const DURATION_PATTERN = /^(\d{1,2})(?::([0-5]\d)| ?h(?: ?([0-5]?\d)(?: ?m(?:in)?)?)?)$/i;
+const FRACTION_PATTERN = /^(?:(\d+) +)?(\d+) ?[/⁄] ?([1-9]\d*)$/;
+const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/;
 // Absorbs floating-point error in a converted bound: 131 °F is 55.00000000000001 °C.
 const METRIC_DECIMALS = 8;
 
+/** Reads "1/2", "1 1/2" or "1½". "11/2" may be 1½ without its space, so it is not read. */
+function parseFraction(text) {
+  const expandedText = text.replace(
+    VULGAR_FRACTION_PATTERN,
+    glyph => ` ${glyph.normalize('NFKD')}`,
+  );
+  const [, whole = 0, numerator, denominator] = FRACTION_PATTERN.exec(expandedText.trim()) ?? [];
+  const fraction = numerator / denominator;
+  return fraction < 1 || numerator?.length === 1 ? {value: Number(whole) + fraction} : null;
+}
+
 /** Reads typed text as `{value}`, or as `{error: 'ambiguous' | 'invalid'}`. Empty text is null. */
-export function parseNumber(text, {allowsThousands, minutesPerUnit} = {}) {
+export function parseNumber(text, {allowsThousands, allowsFractions, minutesPerUnit} = {}) {
   const normalizedText = text.trim().replace(/\s+/g, ' ').replace('−', '-');
   if (normalizedText === '') {
     return {value: null};
@@ -17,6 +30,10 @@ export function parseNumber(text, {allowsThousands, minutesPerUnit} = {}) {
   if (duration) {
     const minutes = Number(duration[1]) * 60 + Number(duration[2] ?? duration[3] ?? 0);
     return {value: minutes / minutesPerUnit};
+  }
+  const fraction = allowsFractions && parseFraction(normalizedText);
+  if (fraction) {
+    return fraction;
   }
   const grouped = GROUPED_PATTERN.exec(normalizedText);
   if (grouped) {

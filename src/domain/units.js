@@ -1,7 +1,7 @@
 // Records are metric. A unit converts for display and entry only; converted values are stored
 // unrounded so that they read back as typed.
 
-function createUnit(symbol, {metricPerUnit = 1, offset = 0, decimals = 0, ...options} = {}) {
+export function createUnit(symbol, {metricPerUnit = 1, offset = 0, decimals = 0, ...options} = {}) {
   return {
     symbol,
     decimals,
@@ -11,7 +11,7 @@ function createUnit(symbol, {metricPerUnit = 1, offset = 0, decimals = 0, ...opt
   };
 }
 
-const ML_PER_FLUID_OUNCE = 29.5735295625;
+export const ML_PER_FLUID_OUNCE = 29.5735295625;
 const FLUID_OUNCE = createUnit('fl oz', {metricPerUnit: ML_PER_FLUID_OUNCE});
 
 /** Units that are the same in both systems. */

@@ -1,13 +1,17 @@
 import {isScannedCode, useObjectOutput} from 'react-native-vision-camera';
+import {normalizeBarcode} from '../domain/food/barcode';
 
 // AVFoundation reports UPC-A as EAN-13 with a leading zero.
-const BARCODE_TYPES = ['ean-13', 'ean-8', 'upc-e'];
+const BARCODE_TYPES = ['ean-13', 'ean-8', 'upc-e', 'qr', 'data-matrix'];
 
 export function useBarcodeOutput({onScan}) {
   return useObjectOutput({
     types: BARCODE_TYPES,
     onObjectsScanned(objects) {
-      const code = objects.find(object => isScannedCode(object) && object.value);
+      // A pack can show an advertising QR code beside its barcode.
+      const code = objects
+        .filter(isScannedCode)
+        .find(({value, type}) => value && normalizeBarcode(value, type));
       if (code) {
         onScan({text: code.value, format: code.type});
       }

@@ -8,10 +8,18 @@ SHORT_CODE_LENGTH = 8
 _BARCODE_PATTERN = re.compile(r"[0-9]{8}|[0-9]{12,14}")
 _SEPARATOR_PATTERN = re.compile(r"[\s\u2010-\u2015-]")
 _UPC_E_PATTERN = re.compile(r"[01][0-9]{7}")
+# The GTIN is GS1 application identifier 01, in a Digital Link or an element string.
+_GS1_PATTERN = re.compile(
+    r"^https?://[^?#]+/01/([0-9]{8}|[0-9]{12,14})(?:[/?#]|$)"
+    r"|(?:(?:^(?:\][a-z][0-9])?|[^ -~])(?:1[1-7][0-9]{6})*01|\(01\) ?)([0-9]{14})",
+    re.IGNORECASE,
+)
 
 
 def normalize_barcode(text: str) -> str | None:
     """Return the GTIN-14 of `text`, or None. EAN-8 wins if UPC-E is valid too."""
+    if match := _GS1_PATTERN.search(text.strip()):
+        return _convert_to_gtin(match[1] or match[2])
     digits = _SEPARATOR_PATTERN.sub("", text)
     if not _BARCODE_PATTERN.fullmatch(digits):
         return None

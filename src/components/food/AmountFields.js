@@ -3,69 +3,85 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import fieldBounds from '../../domain/fieldBounds.json';
+import {
+  AMOUNT_UNITS,
+  countPortions,
+  findPortion,
+  formatPortionCount,
+  getAmountUnit,
+} from '../../domain/food/amounts';
+import {calculateItemWaterMl} from '../../domain/food/drinks';
 import {calculateItemNutrients, isValidAmount, REFERENCE_GRAMS} from '../../domain/food/foods';
-import {FIXED_UNITS, roundToDecimals} from '../../domain/units';
-import {formatNumber} from '../../i18n/format';
+import {joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
+import {ChipGroup} from '../ChipGroup';
 import {StepperField} from '../form/StepperField';
 import {SegmentedControl} from '../SegmentedControl';
-import {Row} from '../Stack';
+import {Column, Row} from '../Stack';
 import {Text} from '../Text';
 import {FoodDetailsSheet} from './FoodDetailsSheet';
 import {formatCredit, formatGrams, formatKcal, splitFoodName} from './foodText';
 import {NutrientStats} from './NutrientStats';
 
-const GRAMS_STEP = 10;
+const STEPS = {serving: 0.5, g: 10, oz: 0.5, ml: 50, fl_oz: 1};
 const MAX_PORTION_COUNT = 3;
 const EDIT_OPTIONS = {shouldDirty: true, shouldValidate: true};
 
-/** Returns `grams` as a multiple of `portion`, or null if it is not a whole number of halves. */
-function countPortions(grams, portion) {
-  const count = roundToDecimals(grams / portion.grams, 3);
-  return count > 0 && Number.isInteger(count * 2) ? count : null;
-}
-
-/** The label of `selectedPortion` shows its multiple, such as "1.5 × bar". */
-function listPortionOptions(portions, selectedPortion, portionCount) {
-  const isMultiple = portionCount !== null && portionCount !== 1;
-  const options = portions.map(({label, grams}) => ({
-    value: grams,
-    label:
-      isMultiple && grams === selectedPortion.grams
-        ? `${formatNumber(portionCount, 1)} × ${label.replace(/^1 (?=\D)/, '')}`
-        : label,
+/** The label of `selectedPortion` shows its multiple. */
+function listPortionOptions(portions, selectedPortion, grams) {
+  const options = portions.map(portion => ({
+    value: portion.grams,
+    label: formatPortionCount(
+      portion === selectedPortion ? countPortions(grams, portion) : 1,
+      portion,
+    ),
   }));
   return options.some(({value}) => value === REFERENCE_GRAMS)
     ? options
     : [...options, {value: REFERENCE_GRAMS, label: formatGrams(REFERENCE_GRAMS)}];
 }
 
-/** Edits the `food` and `grams` of `form`. `remainingKcal` is the day's budget without this item. */
+/** Edits the `food` and `grams` of `form`. `remainingKcal`, if any, is the day's budget without them. */
 export function AmountFields({form: {control, setValue}, remainingKcal}) {
   const {t} = useTranslation('food');
   const [food, grams] = useWatch({control, name: ['food', 'grams']});
   const [isEditingFood, setIsEditingFood] = useState(false);
-  const portions = food.portions.slice(0, MAX_PORTION_COUNT);
-  const [portion, setPortion] = useState(
-    () =>
-      portions.find(option => option.grams === grams) ??
-      portions.find(option => grams % option.grams === 0),
-  );
+  const [portionGrams, setPortionGrams] = useState(() => findPortion({food, grams})?.grams);
 
+  const portion = food.portions.find(option => option.grams === portionGrams);
+  const servingPortion = portion ?? food.portions[0];
+  const unitNames = AMOUNT_UNITS.filter(name => name !== 'serving' || servingPortion);
+  const unitName = unitNames.find(name => name === food.amountUnit) ?? 'g';
+  const isHalfMultiple =
+    portion && grams > 0 && Number.isInteger(countPortions(grams, portion) * 2);
+  const countedPortion =
+    unitName === 'serving' && grams > 0 ? servingPortion : isHalfMultiple && portion;
+  const options = listPortionOptions(
+    food.portions.slice(0, MAX_PORTION_COUNT),
+    countedPortion,
+    grams,
+  );
   const {qualifiers} = splitFoodName(food.name);
   const nutrients = calculateItemNutrients({food, grams});
   const kcalAfter = remainingKcal - nutrients.kcal;
-  const portionCount = portion ? countPortions(grams, portion) : null;
-  const options = listPortionOptions(portions, portion, portionCount);
+  const budgetText = t(kcalAfter < 0 ? 'amount.overAfter' : 'amount.leftAfter', {
+    energy: formatKcal(Math.abs(kcalAfter)),
+  });
 
+  const handleUnitChange = name =>
+    setValue('food', {...food, amountUnit: name === 'g' ? null : name}, EDIT_OPTIONS);
   const handlePortionChange = value => {
-    setPortion(portions.find(option => option.grams === value));
+    if (!food.portions.some(option => option.grams === value)) {
+      handleUnitChange('g');
+    }
+    setPortionGrams(value);
     setValue('grams', value, EDIT_OPTIONS);
   };
   const handleFoodEdit = item => {
     setValue('food', item.food, EDIT_OPTIONS);
     setValue('grams', item.grams, EDIT_OPTIONS);
+    setPortionGrams(findPortion(item)?.grams);
     setIsEditingFood(false);
   };
 
@@ -77,26 +93,35 @@ export function AmountFields({form: {control, setValue}, remainingKcal}) {
         control={control}
         name="grams"
         label={t('amount.label')}
-        hint={t(kcalAfter < 0 ? 'amount.overAfter' : 'amount.leftAfter', {
-          energy: formatKcal(Math.abs(kcalAfter)),
-        })}
-        unit={FIXED_UNITS.grams}
+        hint={remainingKcal === undefined ? null : budgetText}
+        unit={getAmountUnit(food, servingPortion)}
         bounds={fieldBounds.FoodEntry.grams}
-        step={portionCount ? portion.grams / 2 : GRAMS_STEP}
+        step={unitName === 'g' && isHalfMultiple ? portion.grams / 2 : STEPS[unitName]}
         startValue={REFERENCE_GRAMS}
         isRequired
       />
-      {options.length > 1 ? (
+      <Column gap="sm">
         <SegmentedControl
-          label={t('amount.portion')}
-          options={options}
-          value={portionCount ? portion.grams : grams}
-          onChange={handlePortionChange}
+          label={t('amount.unit')}
+          options={unitNames.map(value => ({value, label: t(`amount.units.${value}`)}))}
+          value={unitName}
+          onChange={handleUnitChange}
         />
-      ) : null}
+        {options.length > 1 ? (
+          <ChipGroup
+            label={t('amount.portion')}
+            options={options}
+            value={countedPortion ? countedPortion.grams : grams}
+            onChange={handlePortionChange}
+          />
+        ) : null}
+      </Column>
       <Row style={styles.source}>
         <Text variant="caption" color="secondaryText" style={styles.credit}>
-          {formatCredit([food]) ?? t('amount.ownFood', {context: food.source})}
+          {joinDetails(
+            calculateItemWaterMl({food, grams}) > 0 ? t('details.isDrink') : null,
+            formatCredit([food]) ?? t('amount.ownFood', {context: food.source}),
+          )}
         </Text>
         <Button
           variant="link"

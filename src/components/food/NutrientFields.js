@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {convertToPer100g, MACRO_NAMES, PER_100G_FIELDS} from '../../domain/food/nutrients';
+import {isNutrientTooHigh} from '../../domain/food/foodDetails';
+import {MACRO_NAMES} from '../../domain/food/nutrients';
 import {FIXED_UNITS} from '../../domain/units';
 import {FieldRow} from '../form/FieldRow';
 import {NumberField} from '../form/NumberField';
 
 /**
  * The `kcal` field, after the field in `children` if any, above the three macronutrient fields.
- * In a form with `servingGrams`, each value must be possible in that weight.
+ * In a form with `servingGrams`, the values must be possible in that weight.
  */
 export function NutrientFields({control, children}) {
   const {t} = useTranslation('food');
@@ -17,13 +18,10 @@ export function NutrientFields({control, children}) {
     name,
     label: t(`nutrients.${name}`),
     bounds: fieldBounds.FoodEntry[name],
-    validate(_value, values) {
-      const field = PER_100G_FIELDS[name];
-      const isPossible =
-        !values.servingGrams ||
-        convertToPer100g(values, values.servingGrams)[field] <= fieldBounds.FoodEntry[field].max;
-      return isPossible || t('details.tooHigh', {context: name});
-    },
+    validate: (_value, values) =>
+      !values.servingGrams ||
+      !isNutrientTooHigh(values, name) ||
+      t('details.tooHigh', {context: name}),
   });
 
   return (
@@ -38,6 +36,7 @@ export function NutrientFields({control, children}) {
             key={name}
             {...getFieldProps(name)}
             unit={FIXED_UNITS.grams}
+            deps={MACRO_NAMES}
             placeholder="0"
           />
         ))}

@@ -1,12 +1,35 @@
 import {t} from 'i18next';
+import {findPortionLabel, getAmountUnit} from '../../domain/food/amounts';
+import {getDefaultGrams} from '../../domain/food/foods';
+import {scaleNutrients, sumNutrients} from '../../domain/food/nutrients';
 import {FIXED_UNITS} from '../../domain/units';
-import {formatDate, formatNumber, formatQuantity} from '../../i18n/format';
+import {formatDate, formatNumber, formatQuantity, joinDetails} from '../../i18n/format';
 
 const MAX_TITLE_LENGTH = 36;
 
 export const formatKcal = kcal => formatQuantity(kcal, FIXED_UNITS.kcal);
 
 export const formatGrams = grams => t('food:grams', {grams: formatNumber(grams, 1)});
+
+/** Formats `grams` in the unit of `food`, which may be an entry. */
+export function formatAmount(food, grams) {
+  const unit = getAmountUnit(food);
+  return unit === FIXED_UNITS.grams ? formatGrams(grams) : formatQuantity(grams, unit);
+}
+
+/** Returns the origin of `food`, its usual amount and the energy of that amount. */
+export function describeFood(food) {
+  const grams = getDefaultGrams(food);
+  return joinDetails(
+    food.source === 'ai' ? t('food:estimate.title') : food.brand,
+    findPortionLabel({food, grams}) ?? formatAmount(food, grams),
+    formatKcal(scaleNutrients(food, grams).kcal),
+  );
+}
+
+export function summarizeEntries(entries) {
+  return joinDetails(formatKcal(sumNutrients(entries).kcal), ...entries.map(entry => entry.name));
+}
 
 /** Returns the i18next context that words `value` by its sign. */
 export function getSignContext(value) {

@@ -10,7 +10,11 @@ const INPUT_DECIMALS = 2;
 // The form stores these keys and not their messages, so that a message follows a change of unit.
 const ERROR_KEYS = ['invalid', 'ambiguous', 'outOfRange', 'notInteger'];
 
-function getKeyboardType(bounds) {
+function getKeyboardType(bounds, unit) {
+  if (unit.allowsFractions) {
+    // The keypads that have a slash and a space.
+    return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+  }
   if (bounds.min < 0) {
     return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   }
@@ -60,12 +64,12 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
   const formattedText = Number.isFinite(field.value)
     ? String(roundToDecimals(unit.toDisplay(field.value), INPUT_DECIMALS))
     : '';
-  const isDraftCurrent = draft !== null && Object.is(draft.value, field.value);
+  const isDraftCurrent = draft?.symbol === unit.symbol && Object.is(draft.value, field.value);
 
   const handleChangeText = text => {
     const {value = NaN, error} = parseQuantity(text, unit);
     parseErrorRef.current = error ?? 'invalid';
-    setDraft({text, value});
+    setDraft({text, value, symbol: unit.symbol});
     field.onChange(value);
   };
 
@@ -76,7 +80,7 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
     inputProps: {
       ref: field.ref,
       value: isDraftCurrent ? draft.text : formattedText,
-      keyboardType: getKeyboardType(bounds),
+      keyboardType: getKeyboardType(bounds, unit),
       selectTextOnFocus: true,
       onChangeText: handleChangeText,
     },

@@ -2,6 +2,10 @@ const GTIN_LENGTH = 14;
 const BARCODE_PATTERN = /^(\d{8}|\d{12,14})$/;
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
 const UPC_E_PATTERN = /^[01]\d{7}$/;
+// The GTIN is GS1 application identifier 01: a path segment of a Digital Link, or a field of an
+// element string, after a symbology identifier, a group separator or dates (11 to 17).
+const DIGITAL_LINK_PATTERN = /^https?:\/\/[^?#]+\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
+const ELEMENT_STRING_PATTERN = /(?:(?:^(?:\][a-z]\d)?|[^ -~])(?:1[1-7]\d{6})*01|\(01\) ?)(\d{14})/i;
 
 /** Returns `digits` padded to GTIN-14, or null if the check digit is wrong. */
 function toGtin(digits) {
@@ -32,6 +36,11 @@ function expandUpcE(digits) {
  * as both are read as EAN-8; the server's lookup tries both readings.
  */
 export function normalizeBarcode(text, format) {
+  const gs1Match =
+    DIGITAL_LINK_PATTERN.exec(text.trim()) ?? ELEMENT_STRING_PATTERN.exec(text.trim());
+  if (gs1Match) {
+    return toGtin(gs1Match[1]);
+  }
   const digits = text.replace(SEPARATOR_PATTERN, '');
   if (!BARCODE_PATTERN.test(digits)) {
     return null;

@@ -1,11 +1,22 @@
 import {toLocalDate} from '../dates';
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
-import {findPortionLabel, pickFoodFields} from './foods';
+import {findPortionLabel, getGramsPerMl} from './amounts';
+import {getWaterMlPer100g} from './drinks';
+import {pickFoodFields} from './foods';
 import {resolveEntryTotals, scaleNutrients} from './nutrients';
 import {buildSavedFoodChange, findSavedFood} from './savedFoods';
 
 function getAmountFields(item) {
-  return {...pickFoodFields(item.food), grams: item.grams, portionLabel: findPortionLabel(item)};
+  const {food, grams} = item;
+  return {
+    ...pickFoodFields(food),
+    grams,
+    portionLabel: findPortionLabel(item),
+    amountUnit: food.amountUnit ?? null,
+    gramsPerMl: food.amountUnit ? getGramsPerMl(food) : null,
+    waterMlPer100g: getWaterMlPer100g(food) || null,
+    recipeId: food.recipeId ?? null,
+  };
 }
 
 /** Returns the FoodEntry fields of `item`, without its date and meal. */
@@ -19,16 +30,23 @@ export function buildEntryTotalChanges(entry) {
   return resolvedEntry === entry ? [] : buildUpdateChanges('foodEntries', entry, resolvedEntry);
 }
 
-function buildLastUseChange({food, grams}, now) {
-  return buildSavedFoodChange(food, {date: toLocalDate(now), lastGrams: grams});
+function buildLastUseChanges({food, grams}, now) {
+  return food.recipeId
+    ? []
+    : [buildSavedFoodChange(food, {date: toLocalDate(now), lastGrams: grams})];
 }
 
-/** Creates `entries`, given as fields or as records to copy, in `meal` on `date`. */
+/** Creates `entries`, given as fields or as records to copy, on `date` in `meal` or their own. */
 export function buildEntryCreations({entries, date, meal, now, createId}) {
   return entries.map(({id: _id, ...fields}, index) => {
     // One millisecond apart, which preserves the order of entries that are saved together.
     const loggedAt = new Date(now.getTime() + index).toISOString();
-    return buildCreateChange('foodEntries', createId(), {...fields, date, meal, loggedAt});
+    return buildCreateChange('foodEntries', createId(), {
+      ...fields,
+      date,
+      meal: meal ?? fields.meal,
+      loggedAt,
+    });
   });
 }
 
@@ -36,7 +54,7 @@ export function buildEntryCreations({entries, date, meal, now, createId}) {
 export function buildItemCreations({items, ...options}) {
   return [
     ...buildEntryCreations({entries: items.map(buildEntryFields), ...options}),
-    ...items.map(item => buildLastUseChange(item, options.now)),
+    ...items.flatMap(item => buildLastUseChanges(item, options.now)),
   ];
 }
 
@@ -48,12 +66,15 @@ function buildSavedFoodUpdate({snapshot, entry, item, now}) {
   const isCorrected =
     buildUpdateChanges('foodEntries', entry, pickFoodFields(item.food)).length > 0;
   if (isCorrected) {
-    return [buildLastUseChange(item, now)];
+    return buildLastUseChanges(item, now);
   }
   const savedFood = findSavedFood(snapshot, entry);
-  return savedFood && savedFood.lastGrams === entry.grams
-    ? buildUpdateChanges('savedFoods', savedFood, {lastGrams: item.grams})
-    : [];
+  if (!savedFood) {
+    return [];
+  }
+  const {portions, isDrink, amountUnit} = item.food;
+  const lastAmount = savedFood.lastGrams === entry.grams && {lastGrams: item.grams, amountUnit};
+  return buildUpdateChanges('savedFoods', savedFood, {portions, isDrink, ...lastAmount});
 }
 
 /** Sets `fields` of `entry`. `item` is passed when its food or amount was edited. */

@@ -1,10 +1,15 @@
 // The details of a food are what its label prints: `{name, servingGrams, kcal, proteinG, carbsG,
-// fatG}`, with the `grams` eaten.
-import {isValidAmount, REFERENCE_GRAMS} from './foods';
-import {convertToPer100g, PER_100G_FIELDS, scaleNutrients} from './nutrients';
+// fatG}`, with `isDrink` and the `grams` eaten.
+import fieldBounds from '../fieldBounds.json';
+import {filterFields} from '../records/recordFields';
+import {sumValues} from '../statistics';
+import {isValidAmount, REFERENCE_GRAMS, SERVING_LABEL} from './foods';
+import {convertToPer100g, MACRO_NAMES, PER_100G_FIELDS, scaleNutrients} from './nutrients';
 
 const NO_NUTRIENTS = {kcal: null, proteinG: null, carbsG: null, fatG: null};
 const NEW_FOOD = {source: 'manual', portions: []};
+// Labels round each value, so the macros can slightly outweigh a small serving.
+const MAX_MACRO_FRACTION = 1.1;
 
 /** Without `item`, returns the empty details of a new food called `name`. */
 export function getFoodDetails({item, servingGrams = REFERENCE_GRAMS, name = ''}) {
@@ -12,21 +17,56 @@ export function getFoodDetails({item, servingGrams = REFERENCE_GRAMS, name = ''}
     name: item?.food.name ?? name,
     servingGrams,
     ...(item ? scaleNutrients(item.food, servingGrams) : NO_NUTRIENTS),
-    grams: isValidAmount(item?.grams) && item.grams !== servingGrams ? item.grams : null,
+    isDrink: item?.food.isDrink ?? null,
+    grams: isValidAmount(item?.grams) ? item.grams : null,
   };
 }
 
-/** Empty `grams` is one serving. Details are rounded, so unedited ones do not replace `food`'s. */
-export function convertDetailsToItem({details, initialDetails, food = NEW_FOOD}) {
-  const isNutritionEdited = ['servingGrams', ...Object.keys(PER_100G_FIELDS)].some(
-    name => details[name] !== initialDetails[name],
+/** Returns the nutrients that still show `food` at `previousGrams`, scaled to the new serving. */
+export function rescaleUneditedNutrients({details, food, previousGrams}) {
+  const previousNutrients = scaleNutrients(food, previousGrams);
+  return filterFields(
+    scaleNutrients(food, details.servingGrams),
+    name => details[name] === previousNutrients[name],
   );
+}
+
+/** Whether a serving cannot hold nutrient `name`. An excess of all macros is that of the largest. */
+export function isNutrientTooHigh(details, name) {
+  const field = PER_100G_FIELDS[name];
+  const macroGrams = MACRO_NAMES.map(macroName => details[macroName] ?? 0);
+  const largestName = MACRO_NAMES[macroGrams.indexOf(Math.max(...macroGrams))];
+  return (
+    convertToPer100g(details, details.servingGrams)[field] > fieldBounds.FoodEntry[field].max ||
+    (name === largestName && sumValues(macroGrams) > details.servingGrams * MAX_MACRO_FRACTION)
+  );
+}
+
+function addServingPortion(portions, grams) {
+  if (grams === REFERENCE_GRAMS || portions.some(portion => portion.grams === grams)) {
+    return portions;
+  }
+  return [{label: SERVING_LABEL, grams}, ...portions.filter(({label}) => label !== SERVING_LABEL)];
+}
+
+/** Empty `grams` is one serving. Details are rounded, so unedited ones do not replace `food`'s. */
+export function convertDetailsToItem({details, food = NEW_FOOD}) {
+  const {name, servingGrams, isDrink, grams} = details;
+  const nutrients = scaleNutrients(food, servingGrams);
+  const editedFields = Object.keys(nutrients)
+    .filter(nutrientName => details[nutrientName] !== nutrients[nutrientName])
+    .map(nutrientName => PER_100G_FIELDS[nutrientName]);
   return {
     food: {
       ...food,
-      ...(isNutritionEdited && {...convertToPer100g(details, details.servingGrams), dataset: null}),
-      name: details.name.trim(),
+      ...filterFields(convertToPer100g(details, servingGrams), field =>
+        editedFields.includes(field),
+      ),
+      ...(editedFields.length > 0 && {dataset: null}),
+      name: name.trim(),
+      isDrink,
+      portions: addServingPortion(food.portions, servingGrams),
     },
-    grams: details.grams ?? details.servingGrams,
+    grams: grams ?? servingGrams,
   };
 }

@@ -17,6 +17,10 @@ test.each([
   ['scrambled EGGS', ['Egg, scrambled']],
   ['creme brulee', ['Crème brûlée']],
   ['shepherd’s', ["Shepherd's pie"]],
+  ['egg (2 oz)', ['Egg, scrambled']],
+  ['2 eggs', ['Egg, scrambled']],
+  ['shepherdspie', ["Shepherd's pie"]],
+  ['100', []],
   ['rambled', []],
 ])('the query "%s" finds the saved foods %j', (query, expectedNames) => {
   const records = ['Egg, scrambled', 'Crème brûlée', "Shepherd's pie"].map(name =>
@@ -63,5 +67,12 @@ test('a correction applies when only the server matches the query', () => {
   const records = [buildSavedFood({...OAT_BAR, kcalPer100g: 380})];
   expect(searchFoods(records, 'oat bra', [OAT_BAR_RESPONSE]).databaseFoods).toMatchObject([
     {kcalPer100g: 380},
+  ]);
+});
+
+test('a food typed for a barcode does not hide its product', () => {
+  const records = [buildSavedFood({...OAT_BAR, name: 'Bar', source: 'manual'})];
+  expect(listNames(searchFoods(records, 'bar', [OAT_BAR_RESPONSE]).databaseFoods)).toEqual([
+    'Oat bar',
   ]);
 });

@@ -1,9 +1,10 @@
-// A food is `{name, source, portions, brand?, barcode?, dataset?, lastGrams?}` with the four
-// per-100 g values. An item is `{food, grams}`.
+// A food is `{name, source, portions, brand?, barcode?, dataset?, lastGrams?, amountUnit?,
+// isDrink?, recipeId?}` with the four per-100 g values. An item is `{food, grams}`.
 import fieldBounds from '../fieldBounds.json';
 import {convertToPer100g, PER_100G_FIELDS, scaleNutrients} from './nutrients';
 
 export const REFERENCE_GRAMS = 100;
+export const SERVING_LABEL = '1 serving';
 
 const FOOD_FIELDS = ['name', 'source', 'brand', 'barcode', ...Object.values(PER_100G_FIELDS)];
 
@@ -13,16 +14,17 @@ export function pickFoodFields(food) {
 }
 
 /** Identifies a food or the food of an entry. An estimated "Banana" is not the database's. */
-export function getFoodKey({barcode, source, name, brand}) {
-  return barcode ?? [source, name, brand].join('\n').toLowerCase();
+export function getFoodKey({recipeId, barcode, source, name, brand}) {
+  return recipeId ?? barcode ?? [source, name, brand].join('\n').toLowerCase();
 }
 
 export function getDefaultGrams(food) {
   return food.lastGrams ?? food.portions[0]?.grams ?? REFERENCE_GRAMS;
 }
 
-export function findPortionLabel({food, grams}) {
-  return food.portions.find(portion => portion.grams === grams)?.label ?? null;
+/** Whether the rider typed `food` for a barcode that could not be looked up. */
+export function isTypedProduct(food) {
+  return Boolean(food.barcode) && food.source === 'manual';
 }
 
 export function isValidAmount(grams) {

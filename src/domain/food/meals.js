@@ -1,4 +1,4 @@
-import {toLocalTime} from '../dates';
+import {addDays, toLocalDate, toLocalTime} from '../dates';
 import {resolveEntryTotals} from './nutrients';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'];
@@ -13,6 +13,12 @@ export function getDefaultMeal(now) {
   const time = toLocalTime(now);
   const range = MEAL_TIMES.find(({startTime, endTime}) => time >= startTime && time < endTime);
   return range?.meal ?? 'snack';
+}
+
+/** Whether the breakfast after `date` has begun at `now`. */
+export function isMealDayOver(date, now) {
+  const isNight = toLocalTime(now) < MEAL_TIMES[0].startTime;
+  return addDays(toLocalDate(now), isNight ? -1 : 0) > date;
 }
 
 const getLoggedAtMs = entry => (entry.loggedAt ? Date.parse(entry.loggedAt) : 0);

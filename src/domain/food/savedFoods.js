@@ -1,13 +1,15 @@
 // One `savedFoods` record exists per distinct food, so no lookup reads the history of entries.
 import {v5 as createNameUuid} from 'uuid';
 import {addDays, listDates} from '../dates';
-import {buildCreateChange} from '../records/recordChanges';
+import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {getFoodKey, pickFoodFields} from './foods';
 import {listDayEntries} from './meals';
+import {convertQuickAddToItem, convertRecipeToFood} from './recipes';
 
 const ID_NAMESPACE = '0b0f6f0e-6c1d-4a53-9d0a-5f1e7c2b8a44';
 const RECENT_DAY_COUNT = 30;
 const MAX_RECENT_COUNT = 20;
+const MAX_RECIPE_COUNT = 6;
 const SAME_MEAL_WEIGHT = 4;
 
 // A key can be longer than a record id may be.
@@ -24,8 +26,28 @@ export function buildSavedFoodChange(food, fields) {
     ...pickFoodFields(food),
     portions: food.portions,
     dataset: food.dataset ?? null,
+    isDrink: food.isDrink ?? null,
+    amountUnit: food.amountUnit ?? null,
     ...fields,
   });
+}
+
+/** The values of a food that is already saved stay as they are. */
+export function buildFavoriteChanges({snapshot, food, isFavorite, today}) {
+  const savedFood = findSavedFood(snapshot, food);
+  const fields = {date: today, isFavorite};
+  return savedFood
+    ? buildUpdateChanges('savedFoods', savedFood, fields)
+    : [buildSavedFoodChange(food, fields)];
+}
+
+/** Replaces `savedFood` by `food`. A new name can change the id of the record. */
+export function buildSavedFoodEditChanges({savedFood, food}) {
+  const {date, lastGrams = null, isFavorite = null} = savedFood;
+  const change = buildSavedFoodChange(food, {date, lastGrams, isFavorite});
+  return change.id === savedFood.id
+    ? buildUpdateChanges('savedFoods', savedFood, change.fields)
+    : [buildDeleteChange('savedFoods', savedFood.id), change];
 }
 
 /** Returns the food as `entry` recorded it, or null for a quick-add entry. */
@@ -33,15 +55,33 @@ export function getEntryFood(snapshot, entry) {
   if (entry.kcalPer100g == null) {
     return null;
   }
-  const {portions = [], dataset} = findSavedFood(snapshot, entry) ?? {};
-  return {...pickFoodFields(entry), portions, dataset, lastGrams: entry.grams};
+  const {recipeId, amountUnit, gramsPerMl, waterMlPer100g} = entry;
+  const recipe = recipeId && snapshot.getRecord('recipes', recipeId);
+  const currentFood = recipe ? convertRecipeToFood(recipe) : findSavedFood(snapshot, entry);
+  const {portions = [], dataset, isDrink} = currentFood ?? {};
+  return {
+    ...pickFoodFields(entry),
+    ...(recipeId && {recipeId, waterMlPer100g}),
+    portions,
+    dataset,
+    isDrink,
+    amountUnit,
+    gramsPerMl,
+  };
 }
+
+export function convertEntryToItem(snapshot, entry) {
+  const food = getEntryFood(snapshot, entry);
+  return food && entry.grams ? {food, grams: entry.grams} : convertQuickAddToItem(entry);
+}
+
+export const compareNames = (first, second) => first.name.localeCompare(second.name);
 
 export function listFavoriteFoods(snapshot) {
   return snapshot
     .listAll('savedFoods')
     .filter(food => food.isFavorite)
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort(compareNames);
 }
 
 /** Lists the foods of the last 30 days by frequency and recency, preferring those of `meal`. */
@@ -49,7 +89,7 @@ export function listRecentFoods({snapshot, meal, today}) {
   const usageByKey = new Map();
   listDates(addDays(today, 1 - RECENT_DAY_COUNT), today).forEach((date, index) => {
     listDayEntries(snapshot, date)
-      .filter(entry => entry.kcalPer100g != null)
+      .filter(entry => entry.kcalPer100g != null && !entry.recipeId)
       .forEach(entry => {
         const key = getFoodKey(entry);
         const weight = (entry.meal === meal ? SAME_MEAL_WEIGHT : 1) / (RECENT_DAY_COUNT - index);
@@ -59,7 +99,22 @@ export function listRecentFoods({snapshot, meal, today}) {
   return [...usageByKey.values()]
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_RECENT_COUNT)
-    .map(({entry}) => findSavedFood(snapshot, entry) ?? getEntryFood(snapshot, entry));
+    .flatMap(({entry}) => findSavedFood(snapshot, entry) ?? []);
+}
+
+/** Lists the recipes that were last logged or edited, as foods in the order of their names. */
+export function listRecentRecipes({snapshot, today}) {
+  const entries = snapshot
+    .listBetween('foodEntries', addDays(today, 1 - RECENT_DAY_COUNT), today)
+    .filter(entry => entry.recipeId);
+  const logDateById = new Map(entries.map(entry => [entry.recipeId, entry.date]));
+  const getLastDate = ({id, editDate}) =>
+    logDateById.get(id) > editDate ? logDateById.get(id) : editDate;
+  return [...snapshot.listAll('recipes')]
+    .sort((first, second) => getLastDate(second).localeCompare(getLastDate(first)))
+    .slice(0, MAX_RECIPE_COUNT)
+    .sort(compareNames)
+    .map(convertRecipeToFood);
 }
 
 export function excludeFoods(foods, excludedFoods) {

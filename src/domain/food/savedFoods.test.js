@@ -1,12 +1,12 @@
-import {buildFood, buildFoodEntry, buildSavedFood, OAT_BAR} from '../../../test/foodRecords';
+import {buildFood, buildLoggedFood, buildSavedFood, OAT_BAR} from '../../../test/foodRecords';
 import {buildMeal} from '../../../test/readinessRecords';
 import {createSnapshot} from '../records/recordSnapshot';
 import {findSavedFood, listRecentFoods} from './savedFoods';
 
-const buildEntry = (name, date, meal) => buildFoodEntry({food: buildFood(name), date, meal});
+const buildEntry = (name, date, meal) => buildLoggedFood({food: buildFood(name), date, meal});
 
 function listRecentNames(records, meal = 'snack') {
-  const snapshot = createSnapshot(records);
+  const snapshot = createSnapshot(records.flat());
   return listRecentFoods({snapshot, meal, today: '2027-06-15'}).map(food => food.name);
 }
 
@@ -31,6 +31,11 @@ describe('recent foods', () => {
   test('cover 30 days', () => {
     const records = [buildEntry('Nuts', '2027-05-16'), buildEntry('Cake', '2027-05-17')];
     expect(listRecentNames(records)).toEqual(['Cake']);
+  });
+
+  test('exclude a deleted food', () => {
+    const [entry] = buildEntry('Nuts', '2027-06-14');
+    expect(listRecentNames([entry])).toEqual([]);
   });
 
   test('exclude quick-add entries', () => {

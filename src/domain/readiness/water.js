@@ -1,4 +1,5 @@
 import {addDays} from '../dates';
+import {listFoodDrinks} from '../food/drinks';
 import {sumValues} from '../statistics';
 import {getSlotId} from './slots';
 
@@ -55,8 +56,10 @@ function sumLaterDrinksMl(drinks, {slot, waterTypedAt, loggedWaterMl = 0}) {
  * latest typed total plus the drinks logged after it, or else the sum of all drinks.
  */
 export function getDayWater(snapshot, date) {
-  const drinks = snapshot.listOnDate('drinks', date);
   const checkIn = listWaterCheckIns(snapshot, date).at(-1);
+  // The next morning's total covers the whole day, including meals that are logged later.
+  const foodDrinks = checkIn?.slot === 'morning' ? [] : listFoodDrinks(snapshot, date);
+  const drinks = snapshot.listOnDate('drinks', date).concat(foodDrinks);
   if (checkIn) {
     return {value: checkIn.waterMl + sumLaterDrinksMl(drinks, checkIn), source: 'manual'};
   }

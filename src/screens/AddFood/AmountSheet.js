@@ -13,12 +13,12 @@ import {getDefaultGrams} from '../../domain/food/foods';
 import {joinDetails} from '../../i18n/format';
 import {useItemLogging} from './useItemLogging';
 
-export function AmountSheet({initialFood, target, onAdded, onClose}) {
+export function AmountSheet({initialFood, target, onAdded, onClose, children}) {
   const {t} = useTranslation('food');
   const form = useForm({defaultValues: {food: initialFood, grams: getDefaultGrams(initialFood)}});
   const food = useWatch({control: form.control, name: 'food'});
   const {totals, targets} = useFoodDay(target.date);
-  const favorite = useFavoriteFood(food);
+  const favorite = useFavoriteFood(initialFood);
   const {logItems, isPending, error} = useItemLogging({target, onAdded});
   const handleAdd = form.handleSubmit(item => logItems([item]));
 
@@ -30,14 +30,16 @@ export function AmountSheet({initialFood, target, onAdded, onClose}) {
       title={splitFoodName(food.name).title}
       isDirty={form.formState.isDirty}
       headerAction={
-        <IconButton
-          icon={Star}
-          label={t('amount.favorite')}
-          role="switch"
-          aria-checked={favorite.isFavorite}
-          isPrimary={favorite.isFavorite}
-          onPress={favorite.toggleFavorite}
-        />
+        food.recipeId ? null : (
+          <IconButton
+            icon={Star}
+            label={t('amount.favorite')}
+            role="switch"
+            aria-checked={favorite.isFavorite}
+            isPrimary={favorite.isFavorite}
+            onPress={favorite.toggleFavorite}
+          />
+        )
       }
       onShow={() => form.setFocus('grams')}
       onClose={onClose}
@@ -47,6 +49,7 @@ export function AmountSheet({initialFood, target, onAdded, onClose}) {
           <Button label={t(`addTo.${target.meal}`)} isLoading={isPending} onPress={handleAdd} />
         </>
       }>
+      {children}
       <AmountFields form={form} remainingKcal={targets.kcal - totals.kcal} />
     </Sheet>
   );

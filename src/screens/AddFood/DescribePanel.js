@@ -7,22 +7,15 @@ import {Card} from '../../components/Card';
 import {TextField} from '../../components/form/TextField';
 import {Text} from '../../components/Text';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {EstimateSheets} from './EstimateSheets';
-import {useEstimateRequest} from './useEstimateRequest';
 
-/** `form` holds the description as `text`. */
-export function DescribePanel({target, form, onAdded}) {
+/** `form` holds the description as `text`. `estimate` is the result of useEstimateRequest. */
+export function DescribePanel({form, estimate}) {
   const {t} = useTranslation('food');
-  const estimate = useEstimateRequest();
 
   const handleEstimate = form.handleSubmit(({text}) => {
     Keyboard.dismiss();
     estimate.mutate({text: text.trim()});
   });
-  const handleAdded = addition => {
-    form.reset();
-    onAdded(addition);
-  };
 
   return (
     <>
@@ -52,7 +45,6 @@ export function DescribePanel({target, form, onAdded}) {
           {t('describe.hint')}
         </Text>
       )}
-      <EstimateSheets estimate={estimate} target={target} onAdded={handleAdded} />
     </>
   );
 }

@@ -1,31 +1,24 @@
-import {useState} from 'react';
 import {useFieldArray, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {FoodDetailsSheet} from '../../components/food/FoodDetailsSheet';
+import {ItemList} from '../../components/food/ItemList';
 import {NutrientStats} from '../../components/food/NutrientStats';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {calculateItemNutrients} from '../../domain/food/foods';
 import {sumNutrients} from '../../domain/food/nutrients';
-import {EstimateItemRow} from './EstimateItemRow';
 import {useItemLogging} from './useItemLogging';
 
 export function EstimateReviewSheet({initialItems, target, onAdded, onClose}) {
   const {t} = useTranslation('food');
   const {control, handleSubmit} = useForm({defaultValues: {items: initialItems}});
-  const {fields, remove, update} = useFieldArray({control, name: 'items'});
+  const fieldArray = useFieldArray({control, name: 'items'});
   const items = useWatch({control, name: 'items'});
   const {logItems, isPending, error} = useItemLogging({target, onAdded});
-  const [editedIndex, setEditedIndex] = useState(null);
 
   const handleAdd = handleSubmit(values => logItems(values.items));
-  const handleItemEdit = item => {
-    update(editedIndex, item);
-    setEditedIndex(null);
-  };
 
   return (
     <Sheet
@@ -41,29 +34,11 @@ export function EstimateReviewSheet({initialItems, target, onAdded, onClose}) {
       }>
       <NutrientStats nutrients={sumNutrients(items.map(calculateItemNutrients))} />
       <Column>
-        {fields.map(({id, food}, index) => (
-          <EstimateItemRow
-            key={id}
-            control={control}
-            index={index}
-            food={food}
-            onEdit={() => setEditedIndex(index)}
-            onRemove={fields.length > 1 ? () => remove(index) : null}
-          />
-        ))}
+        <ItemList control={control} fieldArray={fieldArray} minItemCount={1} />
         <Text variant="caption" color="secondaryText">
           {t('estimate.hint')}
         </Text>
       </Column>
-      {editedIndex === null ? null : (
-        <FoodDetailsSheet
-          item={items[editedIndex]}
-          servingGrams={items[editedIndex].grams || undefined}
-          submitLabel={t('actions.done')}
-          onSubmit={handleItemEdit}
-          onClose={() => setEditedIndex(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,18 +1,23 @@
-import SquarePen from 'lucide-react-native/icons/square-pen';
-import Zap from 'lucide-react-native/icons/zap';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {QuickAddSheet} from '../../components/food/QuickAddSheet';
 import {Row} from '../../components/Stack';
 import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
+import {SPACING} from '../../theme';
 import {NewFoodSheet} from './NewFoodSheet';
 
-const BUTTON_PROPS = {isCompact: true, variant: 'secondary', style: {flexGrow: 1}};
+const BUTTON_PROPS = {
+  isCompact: true,
+  variant: 'secondary',
+  style: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+};
 
-/** The two ways to log without a connection or a camera. `name` prefills a new food. */
-export function ManualActions({target, name, onAdded}) {
+/** The alternatives to choosing a search result. `query` prefills a description or a new food. */
+export function ManualActions({target, query, onAdded, onDescribe}) {
   const {t} = useTranslation('food');
+  const navigation = useNavigation();
   const createEntries = useCreateFoodEntries();
   const [sheetName, setSheetName] = useState(null);
 
@@ -26,15 +31,22 @@ export function ManualActions({target, name, onAdded}) {
 
   return (
     <Row isWrapping>
+      {query ? (
+        <Button {...BUTTON_PROPS} label={t('search.estimate')} onPress={() => onDescribe(query)} />
+      ) : (
+        <Button
+          {...BUTTON_PROPS}
+          label={t('myFoods.title')}
+          onPress={() => navigation.navigate('MyFoods')}
+        />
+      )}
       <Button
         {...BUTTON_PROPS}
-        icon={Zap}
         label={t('quickAdd.title')}
         onPress={() => setSheetName('quickAdd')}
       />
       <Button
         {...BUTTON_PROPS}
-        icon={SquarePen}
         label={t('details.newTitle')}
         onPress={() => setSheetName('newFood')}
       />
@@ -42,7 +54,7 @@ export function ManualActions({target, name, onAdded}) {
         <QuickAddSheet {...target} {...sheetProps} createEntries={createEntries} />
       ) : null}
       {sheetName === 'newFood' ? (
-        <NewFoodSheet {...sheetProps} target={target} name={name} />
+        <NewFoodSheet {...sheetProps} target={target} name={query} />
       ) : null}
     </Row>
   );

@@ -8,17 +8,15 @@ import {ViewfinderFrame} from '../../components/food/ViewfinderFrame';
 import {Spinner} from '../../components/Spinner';
 import {useIsOffline} from '../../data/hooks/useIsOffline';
 import {SPACING} from '../../theme';
-import {EstimateSheets} from './EstimateSheets';
 import {PhotoCapture} from './PhotoCapture';
-import {useEstimateRequest} from './useEstimateRequest';
 
 /** Sending the same photo again cannot resolve these errors. */
 const PHOTO_ERROR_CODES = ['no_food_found', 'photo_invalid', 'payload_too_large', 'model_refused'];
 
-export function PhotoPanel({target, onAdded, onSearch}) {
+/** `estimate` is the result of useEstimateRequest. */
+export function PhotoPanel({estimate, onSearch}) {
   const {t} = useTranslation('food');
   const isOffline = useIsOffline();
-  const estimate = useEstimateRequest();
 
   const {error, variables} = estimate;
   const hasPhoto = estimate.isPending || estimate.isSuccess;
@@ -51,7 +49,6 @@ export function PhotoPanel({target, onAdded, onSearch}) {
       ) : (
         <PhotoCapture onPhoto={photo => estimate.mutate({photo})} />
       )}
-      <EstimateSheets estimate={estimate} target={target} onAdded={onAdded} />
     </>
   );
 }

@@ -1,24 +1,16 @@
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {InputBox} from '../../components/form/InputBox';
-import {Icon} from '../../components/Icon';
+import {FoodSearchInput} from '../../components/food/FoodSearchInput';
 import {useToast} from '../../components/Toast';
-import {Touchable} from '../../components/Touchable';
-import {getDefaultGrams} from '../../domain/food/foods';
-import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
+import {getDefaultGrams, getFoodKey} from '../../domain/food/foods';
 import {AmountSheet} from './AmountSheet';
 import {ManualActions} from './ManualActions';
-import {SearchResults} from './SearchResults';
+import {QueryResults} from './QueryResults';
 import {SuggestedFoods} from './SuggestedFoods';
 import {useItemLogging} from './useItemLogging';
 
-const MAX_QUERY_LENGTH = 200;
-
-export function SearchPanel({target, autoFocus, additions, onAdded, onDescribe}) {
+export function SearchPanel({target, autoFocus, additions, onAdded, onUndo, onDescribe}) {
   const {t} = useTranslation('food');
-  const styles = useStyles();
   const toast = useToast();
   const {logItems} = useItemLogging({target, onAdded, onError: toast.showError});
   const [text, setText] = useState('');
@@ -27,10 +19,14 @@ export function SearchPanel({target, autoFocus, additions, onAdded, onDescribe})
   const [searchIndex, setSearchIndex] = useState(0);
 
   const query = text.trim();
+  const mealAdditions = additions.filter(addition => addition.target.meal === target.meal);
   const listProps = {
-    addedKeys: additions.flatMap(addition => addition.foodKeys ?? []),
+    addedKeys: mealAdditions.map(addition => addition.foodKey),
     onSelect: setSelectedFood,
-    onAdd: food => logItems([{food, grams: getDefaultGrams(food)}]),
+    onToggle(food) {
+      const addition = mealAdditions.findLast(({foodKey}) => foodKey === getFoodKey(food));
+      return addition ? onUndo(addition) : logItems([{food, grams: getDefaultGrams(food)}]);
+    },
   };
 
   const resetSearch = () => {
@@ -47,28 +43,30 @@ export function SearchPanel({target, autoFocus, additions, onAdded, onDescribe})
 
   return (
     <>
-      <InputBox
+      <FoodSearchInput
         key={searchIndex}
-        icon={Search}
-        label={t('search.label')}
         placeholder={t('search.placeholder')}
         value={text}
-        maxLength={MAX_QUERY_LENGTH}
         autoFocus={autoFocus || searchIndex > 0}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        style={styles.input}
-        onChangeText={setText}>
-        {text ? (
-          <Touchable aria-label={t('search.clear')} style={styles.clear} onPress={resetSearch}>
-            <Icon icon={CircleX} color="secondaryText" />
-          </Touchable>
-        ) : null}
-      </InputBox>
-      {query ? <SearchResults query={query} listProps={listProps} onDescribe={onDescribe} /> : null}
-      <ManualActions target={target} name={query} onAdded={handleSheetAdded} />
-      {query ? null : <SuggestedFoods meal={target.meal} listProps={listProps} />}
+        onChangeText={setText}
+        onClear={resetSearch}
+      />
+      <ManualActions
+        target={target}
+        query={query}
+        onAdded={handleSheetAdded}
+        onDescribe={onDescribe}
+      />
+      {query ? (
+        <QueryResults
+          query={query}
+          listProps={listProps}
+          target={target}
+          onAdded={handleSheetAdded}
+        />
+      ) : (
+        <SuggestedFoods meal={target.meal} listProps={listProps} />
+      )}
       {selectedFood ? (
         <AmountSheet
           initialFood={selectedFood}
@@ -80,14 +78,3 @@ export function SearchPanel({target, autoFocus, additions, onAdded, onDescribe})
     </>
   );
 }
-
-const useStyles = createStyleHook(({colors}) => ({
-  input: {borderRadius: RADII.full, backgroundColor: colors.surface},
-  clear: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginRight: -SPACING.md,
-  },
-}));

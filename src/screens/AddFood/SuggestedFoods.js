@@ -1,13 +1,13 @@
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
+import {FoodList} from '../../components/food/FoodList';
 import {useSuggestedFoods} from '../../data/hooks/food/useSavedFoods';
-import {FoodList} from './FoodList';
 
 export function SuggestedFoods({meal, listProps}) {
   const {t} = useTranslation('food');
-  const {favorites, recents} = useSuggestedFoods(meal);
-  if (favorites.length === 0 && recents.length === 0) {
+  const {recipes, favorites, recents} = useSuggestedFoods(meal);
+  if (recipes.length + favorites.length + recents.length === 0) {
     return (
       <EmptyState
         icon={Utensils}
@@ -18,6 +18,7 @@ export function SuggestedFoods({meal, listProps}) {
   }
   return (
     <>
+      <FoodList title={t('myFoods.recipes.label')} foods={recipes} {...listProps} />
       <FoodList title={t('search.favorites')} foods={favorites} {...listProps} />
       <FoodList title={t('search.recents')} foods={recents} {...listProps} />
     </>

@@ -1,18 +1,17 @@
 import {useState} from 'react';
 import {useNow} from '../../data/hooks/useClock';
 import {toLocalDate} from '../../domain/dates';
-import {getDefaultMeal} from '../../domain/food/meals';
+import {getDefaultMeal, isMealDayOver} from '../../domain/food/meals';
 
 /**
  * Returns `[target, setMeal]`, where `target` is the `{date, meal}` of new entries. Without
- * `pastDate`, a screen that stays open overnight moves to the new day and its default meal.
+ * `pastDate`, a screen that stays open until the next morning moves to that day's default meal.
  */
 export function useEntryTarget({pastDate, meal: initialMeal}) {
   const now = useNow();
-  const date = pastDate ?? toLocalDate(now);
-  const [target, setTarget] = useState({date, meal: initialMeal});
-  if (target.date !== date) {
-    setTarget({date, meal: getDefaultMeal(now)});
+  const [target, setTarget] = useState({date: pastDate ?? toLocalDate(now), meal: initialMeal});
+  if (!pastDate && isMealDayOver(target.date, now)) {
+    setTarget({date: toLocalDate(now), meal: getDefaultMeal(now)});
   }
-  return [target, meal => setTarget({date, meal})];
+  return [target, meal => setTarget({...target, meal})];
 }

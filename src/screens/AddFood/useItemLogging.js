@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useLogFoodItems} from '../../data/hooks/food/useFoodMutations';
 import {getFoodKey} from '../../domain/food/foods';
 
-/** Returns `logItems(items)`, which saves to `target` and calls `onAdded({name, foodKeys, undo})`. */
+/** Returns `logItems(items)`, which saves to `target` and calls `onAdded({name, foodKey, undo})`. */
 export function useItemLogging({target, onAdded, onError}) {
   const {t} = useTranslation('food');
   const {mutateAsync, isPending, error} = useLogFoodItems();
@@ -13,7 +13,7 @@ export function useItemLogging({target, onAdded, onError}) {
       undo =>
         onAdded({
           name: t('itemsName', {count: items.length, name: items[0].food.name}),
-          foodKeys: items.map(item => getFoodKey(item.food)),
+          foodKey: items.length === 1 ? getFoodKey(items[0].food) : null,
           undo,
         }),
       saveError => onError?.(saveError),

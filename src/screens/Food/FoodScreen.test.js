@@ -1,6 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {fakeNativeServices} from '../../../dev/fakeServices';
-import {buildFoodEntry} from '../../../test/foodRecords';
+import {buildFoodEntry, buildLoggedFood} from '../../../test/foodRecords';
 import {chooseOption, doubleTapButton, fillField, pressButton} from '../../../test/interactions';
 import {buildMeal} from '../../../test/readinessRecords';
 import {renderFoodTab, TODAY, YESTERDAY} from '../../../test/renderFoodTab';
@@ -102,3 +102,49 @@ test.each([/^Oat bar/, 'Quick add', 'Search food', /^Copy from/])(
     expect(await screen.findByRole('button', {name: /^Restore/})).toBeOnTheScreen();
   },
 );
+
+test("a label's serving size leaves the typed amount unchanged", async () => {
+  await renderFoodTab({records});
+  await pressButton(/^Oat bar/);
+  await fillField('Amount', '100');
+  await pressButton('Edit food');
+  await fillField('Serving size', '30');
+  await fillField('Calories', '113');
+  await pressButton('Done');
+  await pressButton('Save');
+  expect(await screen.findByLabelText('Oat bar, 100 g, 377 kcal')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Servings', '1 1/2', 'Oat bar, 1.5 × bar, 75 g, 308 kcal'],
+  ['oz', '½', 'Oat bar, 0.5 oz, 58 kcal'],
+])(
+  'an amount in %s typed as %s reads back in that unit',
+  async (unitLabel, text, expectedLabel) => {
+    await renderFoodTab({records: buildLoggedFood({date: TODAY})});
+    await pressButton(/^Oat bar/);
+    await chooseOption(unitLabel);
+    await fillField('Amount', text);
+    await pressButton('Save');
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+test('a meal is copied to any day and meal', async () => {
+  const {waitForRecords} = await renderFoodTab({records});
+  await pressButton('More for Snacks');
+  await pressButton(/^Copy snacks/);
+  await pickDate('Copy to', '2027-06-10');
+  await chooseOption('Lunch');
+  await pressButton('Copy');
+  expect(await waitForRecords('foodEntries', {date: '2027-06-10', meal: 'lunch'})).toHaveLength(2);
+});
+
+test('a copied day keeps its meals', async () => {
+  const {waitForRecords} = await renderFoodTab({records: [...records, buildMeal(TODAY, 500)]});
+  await pressButton(/^Copy this day/);
+  await doubleTapButton('Copy');
+  const entries = await waitForRecords('foodEntries', {date: YESTERDAY});
+  const copies = entries.filter(entry => entry.date === YESTERDAY);
+  expect(copies.map(entry => entry.meal).sort()).toEqual(['dinner', 'snack']);
+});

@@ -1,8 +1,9 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {formatGrams, formatKcal} from '../../components/food/foodText';
+import {formatAmount, formatKcal, summarizeEntries} from '../../components/food/foodText';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Stack';
@@ -17,7 +18,7 @@ import {formatNumber, joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
-export function MealCard({date, meal, isToday, onAdd, onEdit}) {
+export function MealCard({date, meal, isToday, onAdd, onEdit, onOpenActions}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
   const toast = useToast();
@@ -46,6 +47,14 @@ export function MealCard({date, meal, isToday, onAdd, onEdit}) {
             {entries.length > 0 ? formatKcal(sumNutrients(entries).kcal) : t('nothingLogged')}
           </Text>
         </Row>
+        {entries.length > 0 ? (
+          <Touchable
+            aria-label={t('mealActions', {meal: t(`meals.${meal}`)})}
+            style={styles.actions}
+            onPress={() => onOpenActions(entries)}>
+            <Icon icon={Ellipsis} color="secondaryText" />
+          </Touchable>
+        ) : null}
         <IconButton icon={Plus} label={t(`addTo.${meal}`)} onPress={onAdd} />
       </Row>
       {entries.map(entry => (
@@ -59,10 +68,7 @@ export function MealCard({date, meal, isToday, onAdd, onEdit}) {
               {t(isToday ? 'copy.yesterday' : 'copy.previousDay')}
             </Text>
             <Text variant="caption" color="secondaryText" numberOfLines={1}>
-              {joinDetails(
-                formatKcal(sumNutrients(previousEntries).kcal),
-                ...previousEntries.map(entry => entry.name),
-              )}
+              {summarizeEntries(previousEntries)}
             </Text>
           </Column>
         </Touchable>
@@ -71,9 +77,10 @@ export function MealCard({date, meal, isToday, onAdd, onEdit}) {
   );
 }
 
-function EntryRow({entry: {name, grams, portionLabel, kcal}, onPress}) {
+function EntryRow({entry, onPress}) {
   const styles = useStyles();
-  const amounts = [portionLabel, grams && formatGrams(grams)].filter(Boolean);
+  const {name, grams, portionLabel, kcal} = entry;
+  const amounts = [portionLabel, grams && formatAmount(entry, grams)].filter(Boolean);
   return (
     <Touchable
       aria-label={[name, ...amounts, formatKcal(kcal)].join(', ')}
@@ -95,6 +102,13 @@ function EntryRow({entry: {name, grams, portionLabel, kcal}, onPress}) {
 const useStyles = createStyleHook(({colors}) => ({
   card: {gap: 0, paddingVertical: 2},
   header: {marginRight: -6, paddingVertical: SPACING.sm},
+  actions: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: -SPACING.sm,
+  },
   title: {fontSize: 18},
   row: {
     minHeight: MIN_TOUCH_SIZE,

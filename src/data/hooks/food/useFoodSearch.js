@@ -1,28 +1,26 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {mergeSearchResults} from '../../../domain/food/foodSearch';
+import {filterFoods, mergeSearchResults} from '../../../domain/food/foodSearch';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';
+import {useIsOffline} from '../useIsOffline';
 
 const DEBOUNCE_MS = 200;
 
 /**
- * Returns the rider's `savedFoods` and the server's `databaseFoods` for a non-empty `query`. A new
+ * Returns the rider's `savedFoods` and the server's `databaseFoods` for `query`. A new
  * query cancels the request of the previous one, so a late response never replaces a newer one.
  */
 export function useFoodSearch(query) {
   const {api, records} = useAccount();
-  const {
-    data: responses,
-    error,
-    isPending,
-    isPlaceholderData,
-    refetch,
-  } = useQuery({
+  const isOffline = useIsOffline();
+  const {data, error, isPending, isPlaceholderData, refetch} = useQuery({
     queryKey: QUERY_KEYS.foodSearch(query),
     async queryFn({signal}) {
       await new Promise(resolve => setTimeout(resolve, DEBOUNCE_MS));
-      return signal.aborted ? [] : api.get('/food/search', {params: {query: {q: query}}, signal});
+      return signal.aborted || !query
+        ? []
+        : api.get('/food/search', {params: {query: {q: query}}, signal});
     },
     placeholderData: keepPreviousData,
     staleTime: Infinity,
@@ -30,9 +28,15 @@ export function useFoodSearch(query) {
   });
 
   // Not subscribed to the snapshot: logging a result would move its row to the saved foods.
-  const results = useMemo(
-    () => mergeSearchResults({snapshot: records.state.getState().snapshot, query, responses}),
-    [records, query, responses],
-  );
-  return {...results, isLoading: isPending || isPlaceholderData, error, refetch};
+  const results = useMemo(() => {
+    const responses = isPlaceholderData ? filterFoods(data, query) : data;
+    return mergeSearchResults({snapshot: records.state.getState().snapshot, query, responses});
+  }, [records, query, data, isPlaceholderData]);
+  return {
+    ...results,
+    isLoading: isPending || isPlaceholderData,
+    isOffline: isOffline && error?.code === 'offline',
+    error,
+    refetch,
+  };
 }

@@ -1,21 +1,22 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatKcal} from '../../components/food/foodText';
-import {FieldFrame} from '../../components/form/FieldFrame';
-import {InputBox} from '../../components/form/InputBox';
-import {useNumberInput} from '../../components/form/useNumberInput';
-import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
-import {Row} from '../../components/Stack';
 import fieldBounds from '../../domain/fieldBounds.json';
+import {getAmountUnit} from '../../domain/food/amounts';
 import {calculateItemNutrients} from '../../domain/food/foods';
-import {FIXED_UNITS} from '../../domain/units';
 import {createStyleHook, SPACING} from '../../theme';
+import {FieldFrame} from '../form/FieldFrame';
+import {InputBox} from '../form/InputBox';
+import {useNumberInput} from '../form/useNumberInput';
+import {IconButton} from '../IconButton';
+import {ListRow} from '../ListRow';
+import {Row} from '../Stack';
+import {formatKcal} from './foodText';
 
-export function EstimateItemRow({control, index, food, onEdit, onRemove}) {
+export function ItemRow({control, index, food, onEdit, onRemove}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
+  const unit = getAmountUnit(food);
   const {
     value: grams,
     error,
@@ -23,7 +24,7 @@ export function EstimateItemRow({control, index, food, onEdit, onRemove}) {
   } = useNumberInput({
     control,
     name: `items.${index}.grams`,
-    unit: FIXED_UNITS.grams,
+    unit,
     bounds: fieldBounds.FoodEntry.grams,
     isRequired: true,
   });
@@ -43,14 +44,14 @@ export function EstimateItemRow({control, index, food, onEdit, onRemove}) {
           />
           <InputBox
             {...inputProps}
-            label={t('estimate.amount', {name})}
-            suffix={FIXED_UNITS.grams.symbol}
+            label={t('item.amount', {name})}
+            suffix={unit.symbol}
             hasError={Boolean(error)}
             maxFontSizeMultiplier={1.2}
             style={styles.amount}
           />
           {onRemove ? (
-            <IconButton icon={Trash} label={t('estimate.remove', {name})} onPress={onRemove} />
+            <IconButton icon={Trash} label={t('item.remove', {name})} onPress={onRemove} />
           ) : null}
         </Row>
       </FieldFrame>
@@ -61,5 +62,5 @@ export function EstimateItemRow({control, index, food, onEdit, onRemove}) {
 const useStyles = createStyleHook(({colors}) => ({
   row: {paddingVertical: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.separator},
   description: {flex: 1},
-  amount: {width: 96},
+  amount: {width: 104},
 }));
