@@ -2,10 +2,11 @@
 
 import math
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
+from dataclasses import replace
 from typing import NamedTuple
 
-from roost.foods.models import Food, SearchTier
+from roost.foods.models import Food, FoodSource, SearchTier
 from roost.foods.terms import split_terms
 from roost.foods.vocabulary import QueryWord
 
@@ -19,6 +20,8 @@ NAME_COVERAGE_WEIGHT = 1.0
 EXACT_PHRASE_BONUS = 2.0
 COMMON_FOOD_BONUS = 3.0
 GENERIC_FOOD_BONUS = 0.3
+# Puts the dish "Sushi" above even the most scanned product of that name.
+GENERIC_NAME_BONUS = 1.5
 POPULARITY_WEIGHT = 0.25
 CATEGORY_PENALTY = 0.4
 RARELY_LOGGED_PENALTY = 1.5
@@ -26,8 +29,8 @@ REGIONAL_FOOD_PENALTY = 3.0
 
 # Some USDA names put a category before the food: "Fish, sardine", "Beverages, almond milk".
 _CATEGORY_PATTERN = re.compile(
-    "(Alcoholic beverage|Beverages|Candies|Cereals|Cereals ready-to-eat|Cheese|Cookies|Crustaceans"
-    "|Fast foods|Fish|Melons|Mollusks|Nuts|Sauce|Seeds|Snacks|Spices|Squash), "
+    "(Alcoholic beverage|Beverages|Candies|Cereals|Cereals ready-to-eat|Cheese|Coffee|Cookies"
+    "|Crustaceans|Fast foods|Fish|Melons|Mollusks|Nuts|Sauce|Seeds|Snacks|Spices|Squash), "
 )
 _RARELY_LOGGED_PATTERN = re.compile(
     "^Babyfood|^Infant formula|^Fish oil|unprepared|dry,? mix|concentrate|dehydrated|imitation"
@@ -47,20 +50,27 @@ class _NameMatch(NamedTuple):
     name_coverage: float
     is_exact_phrase: bool
 
-    def calculate_score(self, prior_score: float) -> float:
+    def calculate_score(self, prior_score: float, whole_name_bonus: float = 0) -> float:
         return self.query_coverage * (
             prior_score
             + HEAD_COVERAGE_WEIGHT * self.head_coverage
             + NAME_COVERAGE_WEIGHT * self.name_coverage
             + EXACT_PHRASE_BONUS * self.is_exact_phrase
+            + whole_name_bonus * (self.name_coverage >= 1)
         )
 
 
-def rank_foods(foods: Iterable[Food], words: Sequence[QueryWord]) -> list[Food]:
+def rank_foods(foods: Sequence[Food], words: Sequence[QueryWord]) -> list[Food]:
     """Sort `foods` best first, keeping one of those that share a code, or a name and brand."""
+    common_food_words = _trust_corrections(words, foods)
+
+    def get_sort_key(food: Food) -> tuple[float, str, str]:
+        is_common = food.tier == SearchTier.GENERIC and food.popularity > 0
+        return -_score_food(food, common_food_words if is_common else words), food.name, food.code
+
     seen_keys: set[object] = set()
     ranked_foods = []
-    for food in sorted(foods, key=lambda food: (-_score_food(food, words), food.name, food.code)):
+    for food in sorted(foods, key=get_sort_key):
         keys = {food.code, (food.name.lower(), food.brand.lower())}
         if seen_keys.isdisjoint(keys):
             ranked_foods.append(food)
@@ -68,9 +78,24 @@ def rank_foods(foods: Iterable[Food], words: Sequence[QueryWord]) -> list[Food]:
     return ranked_foods
 
 
+def _trust_corrections(words: Sequence[QueryWord], foods: Sequence[Food]) -> list[QueryWord]:
+    """Make each correction a full match, unless a top product has the word as typed ("milka")."""
+
+    def is_misspelled(word: QueryWord) -> bool:
+        return bool(word.corrected_forms) and not any(
+            word.text in split_terms(f"{food.name} {food.brand}")
+            for food in foods
+            if food.tier == SearchTier.TOP_PRODUCTS
+        )
+
+    return [replace(word, completions=[]) if is_misspelled(word) else word for word in words]
+
+
 def _score_food(food: Food, words: Sequence[QueryWord]) -> float:
     prior_score = _calculate_prior_score(food)
-    scores = [_match_name(food.name, food.brand, words).calculate_score(prior_score)]
+    is_dish = food.tier == SearchTier.GENERIC and food.source == FoodSource.USDA_FDC
+    name_bonus = GENERIC_NAME_BONUS * is_dish
+    scores = [_match_name(food.name, food.brand, words).calculate_score(prior_score, name_bonus)]
     for synonym in food.synonyms:
         match = _match_name(synonym, food.brand, words)
         # Part of a synonym is weak evidence: "cherry" does not mean "cherry tomatoes".
@@ -78,7 +103,7 @@ def _score_food(food: Food, words: Sequence[QueryWord]) -> float:
         scores.append(weight * match.calculate_score(prior_score))
     if food.tier == SearchTier.GENERIC and (category := _CATEGORY_PATTERN.match(food.name)):
         match = _match_name(food.name[category.end() :], food.brand, words)
-        scores.append(match.calculate_score(prior_score - CATEGORY_PENALTY))
+        scores.append(match.calculate_score(prior_score - CATEGORY_PENALTY, name_bonus))
     return max(scores)
 
 
@@ -108,8 +133,8 @@ def _match_name(name: str, brand: str, words: Sequence[QueryWord]) -> _NameMatch
         name_match_sum += match if index < len(name_terms) else 0
     return _NameMatch(
         query_coverage=match_sum / len(words),
-        head_coverage=head_match_sum / (len(head_terms) or 1),
-        name_coverage=name_match_sum / (len(name_terms) or 1),
+        head_coverage=min(1, head_match_sum / (len(head_terms) or 1)),
+        name_coverage=min(1, name_match_sum / (len(name_terms) or 1)),
         is_exact_phrase=len(words) > 1 and name_terms == [word.text for word in words],
     )
 

@@ -2,6 +2,8 @@
 
 import string
 from dataclasses import dataclass
+from itertools import chain, pairwise
+from typing import NamedTuple
 
 from sqlalchemy import delete, text
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,11 +15,12 @@ MAX_COMPLETION_COUNT = 8
 MIN_COMPLETED_LENGTH = 2
 # Below this share of the foods that it is a prefix of, a word such as "chick" counts as unfinished.
 MIN_COMPLETE_WORD_SHARE = 0.05
+MIN_PART_LENGTH = 3
 MIN_CORRECTED_LENGTH = 3
 MAX_CORRECTED_LENGTH = 20
 MIN_CORRECTION_FOOD_COUNT = 3
 # Product names contain misspellings, so a word is corrected even if it occurs in some, provided
-# that the correction is this many times more frequent.
+# that the correction is this many times more frequent, or is generic and more frequent.
 MIN_CORRECTION_FREQUENCY_RATIO = 20
 MIN_TRIGRAM_SIMILARITY = 0.45
 
@@ -32,14 +35,20 @@ _INSERT_TERMS_STATEMENT = text(f"""
     ) AS occurrences
     GROUP BY term ORDER BY term COLLATE "C"
 """)
-_COMPLETIONS_QUERY = text(f"""
+_TERMS_QUERY = text(f"""
     SELECT term, food_count, is_generic FROM food_terms
-    WHERE term >= :word AND term < :end OR term = ANY(:forms)
-    ORDER BY term = ANY(:forms) DESC, food_count DESC LIMIT {MAX_COMPLETION_COUNT}
+    WHERE term = ANY(string_to_array(:terms, ' '))
+    UNION
+    SELECT completions.* FROM unnest(string_to_array(:prefixes, ' ')) AS prefix, LATERAL (
+        SELECT term, food_count, is_generic FROM food_terms
+        WHERE term >= prefix AND term < prefix || '{_LAST_CHARACTER}'
+        ORDER BY food_count DESC LIMIT {MAX_COMPLETION_COUNT}
+    ) AS completions
 """)
 _EDITS_QUERY = text("""
     SELECT term FROM food_terms
-    WHERE term = ANY(string_to_array(:edits, ' ')) AND food_count > :min_count
+    WHERE term = ANY(string_to_array(:edits, ' '))
+        AND (food_count > :min_count OR is_generic AND food_count > :food_count)
     ORDER BY food_count DESC, term LIMIT 1
 """)
 _SIMILAR_QUERY = text(f"""
@@ -48,6 +57,12 @@ _SIMILAR_QUERY = text(f"""
         AND similarity(term, :word) >= {MIN_TRIGRAM_SIMILARITY}
     ORDER BY similarity(term, :word) DESC, food_count DESC, term LIMIT 1
 """)
+
+
+class _Entry(NamedTuple):
+    term: str
+    food_count: int
+    is_generic: bool
 
 
 @dataclass(frozen=True)
@@ -70,17 +85,63 @@ async def rebuild_vocabulary(session: AsyncSession) -> None:
     await session.execute(text("ANALYZE food_terms"))
 
 
-async def expand_word(session: AsyncSession, word: str) -> QueryWord:
+async def expand_words(session: AsyncSession, words: list[str]) -> list[QueryWord]:
+    """Expand each of `words`. Joined words, such as "peanutbutter", become two."""
+    entries = await _fetch_entries(session, words)
+    terms = {entry.term for entry in entries}
+    query_words = []
+    for word in words:
+        query_word = await _expand_word(session, word, entries)
+        parts = _find_parts(query_word, entries)
+        # Both words of "oat meal" match "oatmeal".
+        query_word.forms.update(terms & {"".join(pair) for pair in pairwise(words) if word in pair})
+        query_words += await expand_words(session, list(parts)) if parts else [query_word]
+    return query_words
+
+
+async def _fetch_entries(session: AsyncSession, words: list[str]) -> list[_Entry]:
+    """Fetch the inflections, the possible parts and the frequent completions of `words`."""
+    terms = [term for word in words for term in chain(list_inflections(word), *_list_splits(word))]
+    terms += map("".join, pairwise(words))
+    prefixes = [word for word in words if len(word) >= MIN_COMPLETED_LENGTH]
+    parameters = {"terms": " ".join(terms), "prefixes": " ".join(prefixes)}
+    return [_Entry(*row) for row in await session.execute(_TERMS_QUERY, parameters)]
+
+
+def _list_splits(word: str) -> list[tuple[str, str]]:
+    indexes = range(MIN_PART_LENGTH, min(len(word), MAX_CORRECTED_LENGTH) - MIN_PART_LENGTH + 1)
+    return [(word[:index], word[index:]) for index in indexes]
+
+
+def _find_parts(word: QueryWord, entries: list[_Entry]) -> tuple[str, str] | None:
+    """Return the two generic terms that `word` joins, if it is much rarer than both."""
+    own_entries = _select_entries(word.text, word.forms, entries)
+    if any(entry.is_generic for entry in own_entries):
+        return None
+    min_count = MIN_CORRECTION_FREQUENCY_RATIO * sum(entry.food_count for entry in own_entries)
+    terms = {entry.term for entry in entries if entry.is_generic and entry.food_count > min_count}
+    parts = next(filter(terms.issuperset, _list_splits(word.text)), None)
+    # One typing error is likelier: "pinapple" is not a pin and an apple.
+    return (
+        parts if parts and word.corrected_forms.isdisjoint(_list_single_edits(word.text)) else None
+    )
+
+
+def _select_entries(word: str, forms: set[str], entries: list[_Entry]) -> list[_Entry]:
+    return [entry for entry in entries if entry.term in forms or entry.term.startswith(word)]
+
+
+async def _expand_word(session: AsyncSession, word: str, all_entries: list[_Entry]) -> QueryWord:
     forms = list_inflections(word)
     if len(word) < MIN_COMPLETED_LENGTH:
         return QueryWord(word, forms, corrected_forms=set(), completions=[], is_complete=False)
-    parameters = {"word": word, "end": word + _LAST_CHARACTER, "forms": list(forms)}
-    entries = (await session.execute(_COMPLETIONS_QUERY, parameters)).all()
-    food_count = sum(entry.food_count for entry in entries)
-    exact_count = sum(entry.food_count for entry in entries if entry.term in forms)
-    correction = None
-    if not any(entry.is_generic for entry in entries):
-        correction = await _find_correction(session, word, food_count)
+    entries = _select_entries(word, forms, all_entries)
+    generic_entries = [entry for entry in entries if entry.is_generic]
+    # A product called "Cauli rice" does not make "cauli" a complete word.
+    trusted_entries = generic_entries or entries
+    food_count = sum(entry.food_count for entry in trusted_entries)
+    exact_count = sum(entry.food_count for entry in trusted_entries if entry.term in forms)
+    correction = None if generic_entries else await _find_correction(session, word, food_count)
     return QueryWord(
         word,
         forms,
@@ -97,7 +158,7 @@ async def _find_correction(session: AsyncSession, word: str, food_count: int) ->
     min_count = food_count * MIN_CORRECTION_FREQUENCY_RATIO
     edits = " ".join(_list_single_edits(word))
     correction: str | None = await session.scalar(
-        _EDITS_QUERY, {"edits": edits, "min_count": min_count}
+        _EDITS_QUERY, {"edits": edits, "min_count": min_count, "food_count": food_count}
     )
     if correction is None and food_count < MIN_CORRECTION_FOOD_COUNT:
         correction = await session.scalar(_SIMILAR_QUERY, {"word": word, "min_count": min_count})

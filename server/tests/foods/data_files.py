@@ -3,6 +3,8 @@
 import csv
 import json
 
+from roost.foods.barcodes import calculate_check_digit
+
 OAT_BAR_BARCODE = "5012345678900"
 OAT_BAR = {
     "code": OAT_BAR_BARCODE,
@@ -19,6 +21,13 @@ OAT_BAR = {
     "carbohydrates-total_100g": "",
     "fat_100g": "14",
 }
+
+
+def create_products(names, **fields):
+    return [
+        {"code": f"{number}{calculate_check_digit(str(number))}", "product_name": name} | fields
+        for number, name in enumerate(names, start=10**11)
+    ]
 
 
 def format_tsv(*overrides):

@@ -5,16 +5,22 @@ import pytest
 from dev.food_seed import import_seed_foods
 from roost.core.database import open_database
 from roost.core.settings import DatabaseSettings
+from roost.foods.importer import import_foods
+from roost.foods.models import FoodSource
 from roost.foods.schemas import FoodResponse
 from roost.foods.service import search_foods
+from tests.foods.data_files import create_products, format_tsv
 
 
 @pytest.fixture(scope="module")
-async def seeded_session(database_url):
+async def seeded_session(database_url, tmp_path_factory):
     """One uncommitted import for the whole module."""
+    path = tmp_path_factory.mktemp("foods") / "obscure_products.csv"
+    path.write_text(format_tsv(*create_products(["Cauli", "Cauli rice", "Pinapple", "Tomatoe"])))
     settings = DatabaseSettings(database_url=database_url)
     async with open_database(settings) as database, database.open_session() as session:
         await import_seed_foods(session)
+        await import_foods(session, FoodSource.OPEN_FOOD_FACTS, path)
         yield session
         await session.rollback()
 
@@ -24,6 +30,19 @@ async def seeded_session(database_url):
     [
         ("egg", "Egg"),
         ("2 eggs", "Egg"),
+        ("eggs x2", "Egg"),
+        ("2eggs", "Egg"),
+        ("cola (12 oz)", "Cola"),
+        ("rice100g", "White rice, cooked"),
+        ("chicken 150 g breast", "Chicken breast, cooked"),
+        ("1 1/2 cups of milk", "Milk, whole"),
+        ("½ banana", "Banana"),
+        ("milk 2%", "Milk, semi-skimmed (2%)"),
+        ("peanutbutter", "Peanut butter"),
+        ("grilled chickenbreast", "Chicken breast, cooked"),
+        ("cauli", "Cauliflower"),
+        ("pinapple", "Pineapple"),
+        ("tomatoe", "Tomato"),
         ("eggnog", "Eggnog"),
         ("boiled egg", "Egg, boiled"),
         ("porridge", "Porridge, made with water"),

@@ -1,10 +1,12 @@
+import csv
 import gzip
+import io
 
 import pytest
 
 from roost.foods.readers.open_food_facts import read_open_food_facts
 from roost.foods.readers.records import InvalidRowError, SkipReason
-from tests.foods.data_files import format_jsonl, format_tsv, parse_only_row
+from tests.foods.data_files import OAT_BAR, format_jsonl, format_tsv, parse_only_row
 
 NUTRIENTS = {"energy-kcal": 410, "proteins": 8, "carbohydrates": 62, "fat": 14}
 
@@ -104,6 +106,19 @@ def test_byte_order_mark_and_crlf_are_accepted(parse_product):
     content = "\ufeff" + format_tsv({}).replace("\n", "\r\n")
 
     assert parse_product(content).nutrients == (410, 8, 62, 14)
+
+
+@pytest.mark.parametrize("quoting", [csv.QUOTE_MINIMAL, csv.QUOTE_ALL])
+@pytest.mark.parametrize("delimiter", [",", ";", "\t"])
+def test_extract_saved_by_a_spreadsheet_is_read(parse_product, delimiter, quoting):
+    file = io.StringIO()
+    product = OAT_BAR | {"product_name": 'Oat bar, "big"; soft'}
+    rows = [["My extract"], [], product.keys(), product.values()]
+    csv.writer(file, delimiter=delimiter, quoting=quoting).writerows(rows)
+
+    record = parse_product(file.getvalue())
+
+    assert (record.name, record.nutrients) == ('Oat bar, "big"; soft', (410, 8, 62, 14))
 
 
 def test_gzipped_jsonl_is_read_from_nutriments(parse_product):

@@ -1,13 +1,6 @@
 import pytest
 
-from roost.foods.barcodes import calculate_check_digit
-
-
-def create_products(names, **fields):
-    return [
-        {"code": f"{number}{calculate_check_digit(str(number))}", "product_name": name} | fields
-        for number, name in enumerate(names, start=10**11)
-    ]
+from tests.foods.data_files import create_products
 
 
 async def search_names(rider, query):

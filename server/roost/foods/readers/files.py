@@ -62,7 +62,7 @@ def find_column_indexes(
     if missing_columns:
         raise FoodFileError(
             f"The header of {file.name} lacks the columns {', '.join(missing_columns)}. "
-            "Expected the publisher's UTF-8 file with its original header and delimiter"
+            "Expected a UTF-8 file with the publisher's column names"
         )
     return indexes
 
@@ -70,8 +70,14 @@ def find_column_indexes(
 def read_csv_rows(
     file: Traversable, *, encoding: str = "utf-8-sig", delimiter: str = ",", quotechar: str = '"'
 ) -> Iterator[list[str]]:
-    """Yield the non-empty rows of `file`, which must all have as many fields as the first."""
     lines = read_lines(file, encoding)
+    return parse_csv_rows(file, lines, delimiter=delimiter, quotechar=quotechar)
+
+
+def parse_csv_rows(
+    file: Traversable, lines: Iterator[str], *, delimiter: str, quotechar: str = '"'
+) -> Iterator[list[str]]:
+    """Yield the non-empty rows in `lines`, which must all have as many fields as the first."""
     reader = csv.reader(lines, delimiter=delimiter, quotechar=quotechar, strict=True)
     field_count = 0
     try:

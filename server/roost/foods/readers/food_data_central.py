@@ -63,6 +63,10 @@ _IDS_BY_NUTRIENT = {
 _NUTRIENT_IDS = {nutrient_id for ids in _IDS_BY_NUTRIENT.values() for nutrient_id in ids}
 _GENERIC_DATA_TYPES = {"foundation_food", "sr_legacy_food", "survey_fndds_food"}
 _METRIC_SERVING_UNITS = {"g", "gm", "grm", "ml", "mlt"}
+# The survey's "not further specified" and "not specified as to".
+_UNSPECIFIED_PATTERN = re.compile(r"(,| or) NFS\b|, NS as to [^,]*")
+# The survey's weight for a portion of unknown size, which is the usual one.
+_USUAL_PORTION = "Quantity not specified"
 
 _HAS_PRODUCTS_QUERY = "SELECT 1 FROM food WHERE data_type = 'branded_food'"
 # Measure unit 9999 is "undetermined": the modifier then holds the unit.
@@ -126,9 +130,18 @@ def _parse_food(row: _JoinedRow) -> FoodRecord:
         raise InvalidRowError(SkipReason.NOT_A_FOOD)
     return FoodRecord(
         code=clean_text(row["fdc_id"]),
-        name=parse_name(row["description"]),
+        name=parse_name(_UNSPECIFIED_PATTERN.sub("", row["description"])),
         nutrients=_parse_amounts(row),
-        grams_by_portion=parse_portions(json.loads(row["portions"])),
+        grams_by_portion=parse_portions(_order_portions(json.loads(row["portions"]))),
+    )
+
+
+def _order_portions(portions: list[tuple[str, str]]) -> list[tuple[str, str]]:
+    """Put the usual weight first, under a household measure if one has that weight."""
+    usual_weight = dict(portions).get(_USUAL_PORTION)
+    return sorted(
+        (portion for portion in portions if not portion[0].startswith("Guideline amount")),
+        key=lambda portion: (portion[1] != usual_weight, portion[0] == _USUAL_PORTION),
     )
 
 

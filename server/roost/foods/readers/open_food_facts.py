@@ -1,17 +1,21 @@
-"""Reads the tab-separated and the JSONL export of Open Food Facts."""
+"""Reads the tab-separated and the JSONL export of Open Food Facts, and CSV extracts of it."""
 
+import re
 from collections.abc import Callable, Iterator
 from functools import partial
+from itertools import chain, islice
 from pathlib import Path
+from typing import Any
 
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
-from roost.foods.readers.files import FoodFileError, find_column_indexes, read_lines
+from roost.foods.readers.files import FoodFileError, find_column_indexes, parse_csv_rows, read_lines
 from roost.foods.readers.portions import parse_portions
 from roost.foods.readers.records import (
     DataSet,
     FoodRecord,
     InvalidRowError,
+    RowT,
     SkipReason,
     clean_text,
     parse_barcode,
@@ -23,7 +27,11 @@ from roost.foods.readers.records import (
 # Bounds the memory of a batch. A JSONL line holds the whole product and is many times longer.
 TSV_BATCH_ROW_COUNT = 2500
 JSONL_BATCH_ROW_COUNT = 250
+# A spreadsheet may have a title above its header.
+MAX_HEADER_LINE_COUNT = 10
 
+_HEADER_PATTERN = re.compile("product_name", re.IGNORECASE)
+_QUOTED_FIELD_PATTERN = re.compile(r'"((?:[^"]|"")*)"')
 _REQUIRED_COLUMNS = ("code", "product_name", "proteins_100g", "carbohydrates_100g", "fat_100g")
 _PRODUCT_COLUMNS = (
     "code",
@@ -78,15 +86,29 @@ class _JsonProduct(BaseModel, coerce_numbers_to_str=True):
 _LineDecoder = Callable[[str], dict[str, str] | None]
 
 
-def read_open_food_facts(path: Path) -> DataSet[str]:
+def read_open_food_facts(path: Path) -> DataSet[Any]:
     lines = (line for line in read_lines(path) if not line.isspace())
-    decode_line: _LineDecoder
     if path.name.lower().removesuffix(".gz").endswith((".jsonl", ".json")):
-        decode_line = _decode_json_line
-        batch_row_count = JSONL_BATCH_ROW_COUNT
-    else:
-        decode_line = _create_tsv_decoder(path, next(lines, ""))
-        batch_row_count = TSV_BATCH_ROW_COUNT
+        return _create_line_data_set(path, lines, _decode_json_line, JSONL_BATCH_ROW_COUNT)
+    header_line = next(filter(_HEADER_PATTERN.search, islice(lines, MAX_HEADER_LINE_COUNT)), "")
+    delimiter = max("\t,;", key=header_line.count)
+    if delimiter != "\t" or '"' in header_line:
+        return _read_extract(path, chain([header_line], lines), delimiter)
+    header = header_line.split("\t")
+    decode_line = partial(_decode_tsv_line, _find_used_columns(path, header), len(header))
+    return _create_line_data_set(path, lines, decode_line, TSV_BATCH_ROW_COUNT)
+
+
+def _read_extract(path: Path, lines: Iterator[str], delimiter: str) -> DataSet[list[str]]:
+    """Read a file saved by a spreadsheet or a data tool, which unlike the export has quoting."""
+    rows = parse_csv_rows(path, lines, delimiter=delimiter)
+    decode_row = partial(_select_values, _find_used_columns(path, next(rows, [])))
+    return DataSet(rows, partial(_parse_product, decode_row), TSV_BATCH_ROW_COUNT)
+
+
+def _create_line_data_set(
+    path: Path, lines: Iterator[str], decode_line: _LineDecoder, batch_row_count: int
+) -> DataSet[str]:
     return DataSet(
         rows=_reject_truncation(path, lines, decode_line),
         parse_row=partial(_parse_product, decode_line),
@@ -107,11 +129,13 @@ def _reject_truncation(
         )
 
 
-def _create_tsv_decoder(path: Path, header_line: str) -> _LineDecoder:
-    header = header_line.split("\t")
+def _find_used_columns(path: Path, header: list[str]) -> dict[str, int]:
     indexes = find_column_indexes(path, header, _REQUIRED_COLUMNS)
-    used_indexes = {column: index for column, index in indexes.items() if column in _EMPTY_ROW}
-    return partial(_decode_tsv_line, used_indexes, len(header))
+    return {column: index for column, index in indexes.items() if column in _EMPTY_ROW}
+
+
+def _select_values(indexes: dict[str, int], values: list[str]) -> dict[str, str]:
+    return _EMPTY_ROW | {column: values[index].strip() for column, index in indexes.items()}
 
 
 def _decode_tsv_line(indexes: dict[str, int], field_count: int, line: str) -> dict[str, str] | None:
@@ -119,7 +143,14 @@ def _decode_tsv_line(indexes: dict[str, int], field_count: int, line: str) -> di
     values = line.split("\t")
     if len(values) != field_count:
         return None
-    return _EMPTY_ROW | {column: values[index].strip() for column, index in indexes.items()}
+    row = _select_values(indexes, values)
+    return {column: _unquote_field(value) for column, value in row.items()} if '"' in line else row
+
+
+def _unquote_field(value: str) -> str:
+    """Undo the quoting that a spreadsheet adds to some fields of a tab-separated file."""
+    match = _QUOTED_FIELD_PATTERN.fullmatch(value)
+    return match[1].replace('""', '"') if match else value
 
 
 def _decode_json_line(line: str) -> dict[str, str] | None:
@@ -146,8 +177,10 @@ def _get_nutrient_values(product: _JsonProduct) -> dict[str, object]:
     }
 
 
-def _parse_product(decode_line: _LineDecoder, line: str) -> FoodRecord:
-    row = decode_line(line)
+def _parse_product(
+    decode_row: Callable[[RowT], dict[str, str] | None], raw_row: RowT
+) -> FoodRecord:
+    row = decode_row(raw_row)
     if row is None:
         raise InvalidRowError(SkipReason.MALFORMED_ROW)
     name = parse_name(row["product_name"])
