@@ -32,6 +32,7 @@ test('guided sets with their load', async ({page}) => {
   await pressButton(page, 'Start');
   await captureScreen(page, 'strength-guided-first-set');
   await pressButton(page, 'Set done');
+  await page.getByRole('timer').waitFor();
   await page.clock.fastForward(30_000);
   await captureScreen(page, 'strength-guided-rest');
   for (const name of ['End rest', 'Set done', 'End rest']) {

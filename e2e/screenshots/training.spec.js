@@ -1,5 +1,4 @@
 import {test} from '@playwright/test';
-import {buildCheckIn} from '../../test/readinessRecords';
 import {buildRide} from '../../test/rideRecords';
 import {buildPlan, buildRace, buildSession, REST_DAY} from '../../test/trainingRecords';
 import {
@@ -11,7 +10,7 @@ import {
   pressButton,
   switchStandIns,
 } from '../support/app';
-import {createRider, TODAY} from '../support/riders';
+import {createRider} from '../support/riders';
 import {captureScreen} from './captureScreen';
 
 async function waitForGeneratedPlan(page) {
@@ -78,12 +77,14 @@ test('guided workout', async ({page}) => {
   await pressButton(page, 'Start');
   await captureScreen(page, 'training-guided-timed');
   await pressButton(page, 'Start timer');
+  await page.getByRole('timer').waitFor();
   await page.clock.fastForward(20_000);
   await captureScreen(page, 'training-guided-work');
   for (const name of ['Set done', 'End rest', 'Set done', 'End rest']) {
     await pressButton(page, name);
   }
   await pressButton(page, 'Set done');
+  await page.getByRole('timer').waitFor();
   await page.clock.fastForward(30_000);
   await pressButton(page, 'Pause timer');
   await captureScreen(page, 'training-guided-paused');
@@ -99,7 +100,6 @@ test('plan update and its failures', async ({page}) => {
     buildSession(-1, {status: 'skipped', kind: 'cardio', focus: 'race_simulation'}),
     buildSession(0, {focus: 'upper_body_and_core'}),
     buildRace(10, {name: 'International Black Ridge Extreme Hard Enduro Championship'}),
-    buildCheckIn(TODAY, 'morning', {sleepHours: 4, sleepQuality: 1, soreness: 5}),
   ];
   await openApp(page, {
     rider: await createRider({records}),
@@ -107,7 +107,7 @@ test('plan update and its failures', async ({page}) => {
     settings: {modelMode: 'slow'},
   });
   await getVisibleText(page, 'Review').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'training-today-back-off');
+  await captureScreen(page, 'training-today-update');
   await pressButton(page, 'Review');
   await captureScreen(page, 'training-update');
   await pressButton(page, 'Update');
