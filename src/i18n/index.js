@@ -12,6 +12,7 @@ import fuel from './en/fuel.json';
 import groups from './en/groups.json';
 import profile from './en/profile.json';
 import rides from './en/rides.json';
+import season from './en/season.json';
 import settings from './en/settings.json';
 import strength from './en/strength.json';
 import sync from './en/sync.json';
@@ -31,6 +32,7 @@ const en = {
   groups,
   profile,
   rides,
+  season,
   settings,
   strength,
   sync,

@@ -34,6 +34,7 @@ const COLLECTIONS = {
     ],
   },
   fuelProducts: {},
+  injuries: {},
   plans: {dateField: 'weekStart', isDerived: true},
   profiles: {
     affectsProfile: true,
@@ -57,7 +58,7 @@ const COLLECTIONS = {
     internalFields: ['date', 'lastGrams', 'amountUnit', 'portions', 'dataset', 'source'],
   },
   scores: {dateField: 'date', isDerived: true},
-  sessions: {dateField: 'date'},
+  sessions: {dateField: 'date', internalFields: ['isEdited', 'restReason', 'restRecommendation']},
   targets: {dateField: 'date', isDerived: true},
   weightEntries: {dateField: 'date', affectsProfile: true},
   workoutSets: {dateField: 'date'},

@@ -3,6 +3,7 @@ from roost.sync.records.events import Event, EventResult
 from roost.sync.records.food import FoodEntry, Recipe, SavedFood, Targets, WeightEntry
 from roost.sync.records.fuel import FuelProduct
 from roost.sync.records.imports import ActivityLink
+from roost.sync.records.injuries import Injury
 from roost.sync.records.profile import Profile
 from roost.sync.records.readiness import CheckIn, Drink, Score
 from roost.sync.records.rides import Ride
@@ -28,4 +29,5 @@ RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "sessions": Session,
     "workouts": PerformedWorkout,
     "workoutSets": WorkoutSet,
+    "injuries": Injury,
 }

@@ -17,6 +17,7 @@ Equipment = Literal[
     "rower",
     "exercise_bike",
 ]
+WeekdayKind = Literal["workout", "ride", "off"]
 WeightKg = Annotated[float, Field(ge=35, le=200)]
 SweatRateLph = Annotated[float, Field(ge=0.3, le=3.0)]
 TrainDaysPerWeek = Annotated[int, Field(ge=2, le=6)]
@@ -59,6 +60,9 @@ class Profile(RecordSchema):
     weight_goal: WeightGoal | None = None
     accepted_expenditure: AcceptedExpenditure | None = None
     equipment: list[Equipment] | None = Field(default=None, max_length=20)
+    weekday_kinds: list[WeekdayKind] | None = Field(
+        default=None, min_length=7, max_length=7, description="Monday to Sunday."
+    )
     pack_size_ml: float | None = Field(default=None, ge=250, le=10_000)
     measured_sweat_rate_lph: SweatRateLph | None = Field(
         default=None, description="`sweatRateLph` counts as measured while it equals this value."

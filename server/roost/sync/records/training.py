@@ -5,8 +5,9 @@ from pydantic import Field
 from roost.core.schemas import is_none
 from roost.sync.records.base import DateText, DateTimeText, Identifier, RecordSchema
 from roost.sync.records.events import RacePriority
-from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek
+from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek, WeekdayKind
 from roost.sync.records.ride_sessions import RideSession
+from roost.sync.records.season_types import InjuredArea, Phase
 
 PlanSource = Literal["ai", "template"]
 SessionKind = Literal["strength", "cardio", "mobility", "rest", "ride"]
@@ -40,6 +41,15 @@ class PlanSettings(RecordSchema):
     skill: Skill
     train_days_per_week: TrainDaysPerWeek
     equipment: list[Equipment] = Field(max_length=20)
+    weekday_kinds: list[WeekdayKind] | None = Field(default=None, max_length=7)
+
+
+class PlanPhase(RecordSchema):
+    """The phase of a week at the time that a plan was generated for it."""
+
+    start_date: DateText
+    phase: Phase
+    is_deload: bool
 
 
 class PlanRace(RecordSchema):
@@ -59,6 +69,8 @@ class Plan(RecordSchema):
     settings: PlanSettings | None = None
     race_dates: list[DateText] | None = Field(default=None, max_length=31)
     races: list[PlanRace] | None = Field(default=None, max_length=1000)
+    phases: list[PlanPhase] | None = Field(default=None, max_length=2)
+    injured_areas: list[InjuredArea] | None = Field(default=None, max_length=20)
 
 
 class Exercise(RecordSchema):
@@ -92,6 +104,9 @@ class Session(PlannedSession):
     status: Literal["planned", "done", "skipped"]
     is_lighter: bool | None = None
     is_replaced: bool | None = None
+    is_edited: bool | None = Field(
+        default=None, description="The rider changed its exercises, or moved a workout in or out."
+    )
     # Format 1 recorded a finished workout here, with the status "done".
     duration_min: int | None = Field(default=None, ge=1)
     completed_set_count: int | None = Field(default=None, ge=1)

@@ -28,6 +28,7 @@ class PerformedWorkout(RecordSchema):
     duration_min: int | None = Field(default=None, ge=1, le=1440)
     effort: Effort | None = None
     is_lighter: bool | None = None
+    is_deload: bool | None = None
     taper: bool | None = None
     volume_reduction_pct: VolumeReductionPct | None = None
 
