@@ -7,8 +7,9 @@ const MIN_SPAN_DAY_COUNT = 7;
 const TOLERANCE_KG = 0.3;
 const STEP_KCAL = 100;
 const MAX_ADJUSTMENT_KCAL = 300;
+const EMPTY_REPLAY = {entries: [], steps: []};
 
-const stepCacheByEntries = new WeakMap();
+let lastReplay = EMPTY_REPLAY;
 
 function convertToPoints(entries, startDate) {
   return entries.map(({date, kg}) => ({x: countDaysBetween(startDate, date), y: kg}));
@@ -38,16 +39,17 @@ function getStepKcal(goal, changeKg) {
   return changeKg < -TOLERANCE_KG && goal !== 'lose' ? STEP_KCAL : 0;
 }
 
-/** Lists `{date, changeKg, adjustmentKcal}` for each Monday whose 14 days went against `goal`. */
-function calculateSteps(entries, goal) {
-  if (entries.length === 0) {
-    return [];
-  }
-  const firstMonday = getWeekStart(entries[0].date);
-  const pointsByWeek = groupItems(convertToPoints(entries, firstMonday), ({x}) =>
+/**
+ * Lists `{date, changeKg, adjustmentKcal}` for each Monday whose 14 days went against `goal`. Those
+ * up to `changedDate` are taken from `previousSteps`.
+ */
+function replaySteps({entries, goal, goalStartDate, previousSteps, changedDate}) {
+  const startDate = addDays(getWeekStart(changedDate), -7);
+  const laterEntries = entries.filter(({date}) => date >= startDate && date >= goalStartDate);
+  const pointsByWeek = groupItems(convertToPoints(laterEntries, startDate), ({x}) =>
     Math.floor(x / 7),
   );
-  const steps = [];
+  const steps = previousSteps.filter(step => step.date <= changedDate);
   pointsByWeek.forEach((points, weekIndex) => {
     const previousPoints = pointsByWeek.get(weekIndex - 1) ?? [];
     const changeKg = fitPoints(previousPoints.concat(points))?.changeKg ?? 0;
@@ -55,7 +57,7 @@ function calculateSteps(entries, goal) {
     if (stepKcal !== 0) {
       const totalKcal = (steps.at(-1)?.adjustmentKcal ?? 0) + stepKcal;
       steps.push({
-        date: addDays(firstMonday, 7 * (weekIndex + 1)),
+        date: addDays(startDate, 7 * (weekIndex + 1)),
         changeKg,
         adjustmentKcal: clamp(totalKcal, -MAX_ADJUSTMENT_KCAL, MAX_ADJUSTMENT_KCAL),
       });
@@ -64,15 +66,30 @@ function calculateSteps(entries, goal) {
   return steps;
 }
 
-/** The steps are replayed from the weights alone, so a corrected weight corrects them. */
+/** Returns the earliest date at which two sorted lists of entries differ, if any. */
+function findChangedDate(previousEntries, entries) {
+  let index = 0;
+  while (index < entries.length && entries[index] === previousEntries[index]) {
+    index += 1;
+  }
+  return [previousEntries[index]?.date, entries[index]?.date].sort()[0];
+}
+
+/**
+ * The steps follow from the weights alone, so a corrected weight corrects them. They are replayed
+ * from the first changed entry, so a new weigh-in costs one fit however long the history is.
+ */
 function listSteps(snapshot, {goal, goalStartDate = ''}) {
   const entries = snapshot.listAll('weightEntries');
   const key = `${goal}:${goalStartDate}`;
-  if (stepCacheByEntries.get(entries)?.key !== key) {
-    const goalEntries = entries.filter(entry => entry.date >= goalStartDate);
-    stepCacheByEntries.set(entries, {key, steps: calculateSteps(goalEntries, goal)});
-  }
-  return stepCacheByEntries.get(entries).steps;
+  const {entries: previousEntries, steps: previousSteps} =
+    lastReplay.key === key ? lastReplay : EMPTY_REPLAY;
+  const changedDate = entries !== previousEntries && findChangedDate(previousEntries, entries);
+  const steps = changedDate
+    ? replaySteps({entries, goal, goalStartDate, previousSteps, changedDate})
+    : previousSteps;
+  lastReplay = {key, entries, steps};
+  return steps;
 }
 
 /** Returns the accumulated weight-trend adjustment in effect on `date`. */

@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import {buildWeightEntry} from '../../../test/readinessRecords';
-import {listDates} from '../dates';
+import {addDays, listDates} from '../dates';
 import {createSnapshot} from '../records/recordSnapshot';
 import {getAdjustmentKcal} from './weightTrend';
 
@@ -67,4 +68,27 @@ test('the adjustment persists through weeks without records', () => {
 test('weights from before the goal started are ignored', () => {
   const records = buildTrend(1);
   expect(getAdjustment(records, {goal: 'lose', goalStartDate: '2027-06-12'})).toBe(0);
+});
+
+test('any sequence of edits gives the adjustment of its final weights', () => {
+  const editArbitrary = fc.record({
+    operation: fc.constantFrom('create', 'create', 'delete'),
+    dayIndex: fc.nat(41),
+    kg: fc.integer({min: 78, max: 82}),
+  });
+  const profile = {goal: 'maintain'};
+  fc.assert(
+    fc.property(fc.array(editArbitrary, {minLength: 20}), edits => {
+      let snapshot = createSnapshot();
+      const adjustmentsKcal = edits.map(({operation, dayIndex, kg}) => {
+        const entry = buildWeightEntry(addDays('2027-05-03', dayIndex), kg);
+        snapshot = snapshot.applyChanges([{operation, ...entry}]);
+        return getAdjustmentKcal({snapshot, profile, date: MONDAY});
+      });
+      const records = snapshot
+        .listAll('weightEntries')
+        .map(({date, kg}) => buildWeightEntry(date, kg));
+      expect(adjustmentsKcal.at(-1)).toBe(getAdjustment(records, profile));
+    }),
+  );
 });

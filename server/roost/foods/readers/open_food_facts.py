@@ -30,7 +30,7 @@ JSONL_BATCH_ROW_COUNT = 250
 # A spreadsheet may have a title above its header.
 MAX_HEADER_LINE_COUNT = 10
 
-_HEADER_PATTERN = re.compile("product_name", re.IGNORECASE)
+_HEADER_PATTERN = re.compile("product_name|_100g", re.IGNORECASE)
 _QUOTED_FIELD_PATTERN = re.compile(r'"((?:[^"]|"")*)"')
 _REQUIRED_COLUMNS = ("code", "product_name", "proteins_100g", "carbohydrates_100g", "fat_100g")
 _PRODUCT_COLUMNS = (
