@@ -19,7 +19,7 @@ const COLLECTIONS = {
     internalFields: ['source', 'loggedWaterMl', 'suggestedSleepHours', 'waterTypedAt'],
   },
   drinks: {dateField: 'date', derivedDayCount: 7, internalFields: ['loggedAt']},
-  eventResults: {},
+  eventResults: {isDeferred: true},
   events: {},
   foodEntries: {
     dateField: 'date',
