@@ -3,11 +3,13 @@ import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../recor
 import {listWeeklyRepeats} from '../rides/localTime';
 import {normalizeClassName} from '../rides/races';
 import {buildRideCreationChanges, trimTextFields} from '../rides/rideChanges';
+import {isNonStarter} from '../rides/rides';
 import {hasRideStarted} from '../rides/rideSchedule';
 import {copyParts, createClassMotos, createNextPart} from './eventParts';
 import {findEvent, getEventResultId, isScoredPart, listClassParts} from './events';
 
 const NON_STARTER_FIELDS = {status: 'completed', raceOutcome: 'dns'};
+const REINSTATED_FIELDS = {status: 'planned', raceOutcome: null};
 
 const omitUndefined = fields =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
@@ -158,37 +160,44 @@ export function buildRideDeletionChanges(snapshot, rideId) {
     : [buildDeleteChange('rides', rideId)];
 }
 
-/** Lists the planned parts that the rider does not start, given the class's overall outcome. */
-function listForfeitedParts({event, raceClass, raceOutcome, now}) {
+/** Makes DNS the planned parts that `outcome` forfeits, and reinstates those of `previousOutcome`. */
+function buildForfeitChanges({event, raceClass, previousOutcome, outcome = previousOutcome, now}) {
   const classParts = event.results.length === 1 ? event.parts : listClassParts(event, raceClass);
-  return classParts.filter(
-    part =>
-      part.status === 'planned' &&
-      (raceOutcome === 'dns' || (raceOutcome === 'dnf' && !hasRideStarted(part, now))),
-  );
+  return classParts.flatMap(part => {
+    const isForfeitedBy = raceOutcome =>
+      raceOutcome === 'dns' || (raceOutcome === 'dnf' && !hasRideStarted(part, now));
+    if (isForfeitedBy(outcome)) {
+      return part.status === 'planned' ? buildUpdateChanges('rides', part, NON_STARTER_FIELDS) : [];
+    }
+    return isForfeitedBy(previousOutcome) && isNonStarter(part)
+      ? buildUpdateChanges('rides', part, REINSTATED_FIELDS)
+      : [];
+  });
 }
 
 /**
  * Saves `fields` of the overall in `raceClass`. After a DNF or DNS the parts that the rider no
- * longer starts become DNS, so that they leave the targets and the training plan.
+ * longer starts become DNS, so that they leave the targets and the training plan. A correction
+ * of that outcome plans them again.
  */
 export function buildOverallChanges({event, raceClass, fields, now}) {
   const id = getEventResultId(event.id, raceClass);
-  const updates = buildUpdateChanges(
-    'eventResults',
-    event.results.find(result => result.id === id) ?? {},
-    {
-      ...fields,
-      ...(['dnf', 'dns'].includes(fields.raceOutcome) && {position: null}),
-    },
-  );
+  const previousResult = event.results.find(result => result.id === id) ?? {};
+  const updates = buildUpdateChanges('eventResults', previousResult, {
+    ...fields,
+    ...(['dnf', 'dns'].includes(fields.raceOutcome) && {position: null}),
+  });
   return [
     // The record may not exist yet, and a creation merges into one that another phone has made.
     ...updates.map(update =>
       buildCreateChange('eventResults', id, {...update.fields, eventId: event.id, raceClass}),
     ),
-    ...listForfeitedParts({event, raceClass, raceOutcome: fields.raceOutcome, now}).flatMap(part =>
-      buildUpdateChanges('rides', part, NON_STARTER_FIELDS),
-    ),
+    ...buildForfeitChanges({
+      event,
+      raceClass,
+      previousOutcome: previousResult.raceOutcome,
+      outcome: fields.raceOutcome,
+      now,
+    }),
   ];
 }

@@ -207,6 +207,24 @@ describe('the overall', () => {
     ]);
   });
 
+  test.each([
+    ['dnf', null, 5],
+    ['dns', 'finished', 5],
+    ['dns', 'dnf', 3],
+  ])('a %s corrected to %s leaves %d days planned', (mistake, raceOutcome, expectedCount) => {
+    let {snapshot} = loadEvent(RALLY);
+    [{raceOutcome: mistake}, {raceOutcome}].forEach(fields => {
+      const event = findEvent(snapshot, 'rally');
+      snapshot = snapshot.applyChanges(
+        buildOverallChanges({event, raceClass: 'Bronze', fields, now}),
+      );
+    });
+    const plannedParts = findEvent(snapshot, 'rally').parts.filter(
+      part => part.status === 'planned' && !part.raceOutcome,
+    );
+    expect(plannedParts).toHaveLength(expectedCount);
+  });
+
   test('a DNS in one class leaves practice and the other class', () => {
     const event = saveOverall(MOTO_DAY, 'Open B', {raceOutcome: 'dns'});
     expect(listPartValues(event, 'raceOutcome')).toEqual([

@@ -2,8 +2,14 @@
 // its `results`, one per class. It has the `type` and `dateTime` of a ride, so lists can mix both.
 import {groupItems} from '../groupItems';
 import {filterRacesByClass, getRaceOutcome, normalizeClassName} from '../rides/races';
-import {getRideDate, getRideDurationMin, getRideResult, isRideCounted} from '../rides/rides';
-import {hasRideEnded, sortRidesByStart} from '../rides/rideSchedule';
+import {
+  getRideDate,
+  getRideDurationMin,
+  getRideResult,
+  isNonStarter,
+  isRideCounted,
+} from '../rides/rides';
+import {hasRideEnded, hasRideStarted, sortRidesByStart} from '../rides/rideSchedule';
 import {sumValues} from '../statistics';
 
 export const isScoredPart = part => part.partKind !== 'practice';
@@ -84,6 +90,11 @@ export function hasEventEnded(event, now) {
       part => hasRideEnded(part, now) || (part.status === 'cancelled' && !isCancelled),
     )
   );
+}
+
+/** Whether `part` is a DNS ahead of its start, as after an overall DNF. */
+export function isPartForfeited(part, now) {
+  return isNonStarter(part) && !hasRideStarted(part, now);
 }
 
 export function isPartUnlogged(part) {

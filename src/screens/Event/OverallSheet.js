@@ -3,7 +3,7 @@ import {describeParts, getClassOptions} from '../../components/events/eventText'
 import {getRideTitle} from '../../components/rides/rideText';
 import {useSaveOverall} from '../../data/hooks/events/useEventMutations';
 import {useNow} from '../../data/hooks/useClock';
-import {findClassFieldSize, listClassParts} from '../../domain/events/events';
+import {findClassFieldSize, isPartForfeited, listClassParts} from '../../domain/events/events';
 import {findNextRide} from '../../domain/rides/rideSchedule';
 import {ResultSheet} from './ResultSheet';
 
@@ -15,7 +15,10 @@ export function OverallSheet({event, result, onClose}) {
 
   const {raceClass} = result;
   const parts = listClassParts(event, raceClass);
-  const isRacing = Boolean(findNextRide(parts, now));
+  const hasRetired = ['dnf', 'dns'].includes(result.raceOutcome);
+  const isRacing =
+    Boolean(findNextRide(parts, now)) ||
+    (hasRetired && parts.some(part => isPartForfeited(part, now)));
   const getHint = raceOutcome =>
     t(isRacing && ['dnf', 'dns'].includes(raceOutcome) ? 'overall.forfeitHint' : 'overall.hint');
 
