@@ -46,6 +46,8 @@ export function getEasyRideFields({plannedMin, intensity}) {
   return {
     plannedMin: Math.min(plannedMin, clamp(halfMin, MIN_EASY_RIDE_MIN, MAX_EASY_RIDE_MIN)),
     intensity: Math.min(intensity, EASY_RIDE_INTENSITY),
+    // Otherwise the heart rate of a recent hard ride would replace `intensity` in the ride's plan.
+    isManualIntensity: true,
   };
 }
 

@@ -51,5 +51,6 @@ test.each([
   expect(getEasyRideFields({plannedMin, intensity: 4})).toEqual({
     plannedMin: expectedMin,
     intensity: 2,
+    isManualIntensity: true,
   });
 });
