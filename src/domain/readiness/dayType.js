@@ -5,6 +5,7 @@ import {getRideHeat} from '../rides/heat';
 import {getRideDate} from '../rides/rides';
 import {hasRideEnded, isAwaitingResult} from '../rides/rideSchedule';
 import {getTrainingDay, isRace, listCountedRides} from '../training/trainingDays';
+import {isRaceRecoveryDay} from './raceRecovery';
 
 const TAPER_DAY_COUNT = 7;
 // A training race has no taper, but the day before it is no day to go hard either.
@@ -43,7 +44,10 @@ export function getDayType({snapshot, now, isDeload = false}) {
     ['race', hasPendingRace],
     ['extreme_heat', isHeatExtreme],
     ['heat', isHeatDangerous],
-    ['after_race', recentRides.some(isRace) || session?.restRecommendation === 'race_recovery'],
+    [
+      'after_race',
+      isRaceRecoveryDay(snapshot, today) || session?.restRecommendation === 'race_recovery',
+    ],
     ['trained', isFree && hasTrained],
     ['rest_day', isFree && (session?.kind === 'rest' || workout?.status === 'skipped')],
     ['taper', session?.taper || isRaceNear(snapshot, today)],

@@ -32,6 +32,20 @@ test('a race that the rider did not start needs no recovery', () => {
   expect(getDayTypeAt('07:00', [race])).toBe('open');
 });
 
+test.each([
+  ['a race of 239 minutes', 1, 239, 1],
+  ['a race of four hours', 2, 240, 1],
+  ['three race days', 3, 15, 3],
+  ['seven race days', 5, 360, 7],
+])('without a plan, %s is followed by %d rest days', (_, restDayCount, durationMin, dayCount) => {
+  const buildRaces = daysAgo =>
+    Array.from({length: dayCount}, (_race, index) =>
+      buildRace(-daysAgo - index, {status: 'completed', durationMin}),
+    );
+  expect(getDayTypeAt('07:00', buildRaces(restDayCount))).toBe('after_race');
+  expect(getDayTypeAt('07:00', buildRaces(restDayCount + 1))).toBe('open');
+});
+
 test('every recovery day of the plan follows a race', () => {
   const session = buildSession(0, {...REST_DAY, restRecommendation: 'race_recovery'});
   expect(getDayTypeAt('07:00', [session])).toBe('after_race');
