@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import {sumItems} from '../../domain/fuel/packList';
 import {PACK_SHARES} from '../../domain/fuel/packLog';
 import {getProductKind} from '../../domain/fuel/products';
 import {formatQuantity, joinDetails} from '../../i18n/format';
@@ -21,7 +22,7 @@ export function roundMealGrams(grams) {
   return Math.round(grams / 5) * 5;
 }
 
-/** Lists the amounts of a meal or a pit from getDayFuel. */
+/** Lists the amounts of a meal from getDayFuel. */
 export function listMealAmounts({carbsG, proteinG, fluidMl}, units) {
   const formatGrams = (name, grams = 0) => {
     const roundedGrams = roundMealGrams(grams);
@@ -45,6 +46,16 @@ export function formatItem({product, count}) {
   return product.name
     ? t('fuel:amounts.product', {context: kind, count, name: product.name})
     : t(`fuel:kinds.${kind}.count`, {count});
+}
+
+export function listPackAmounts({fluidMl, items}, units) {
+  return [formatRoundedVolume(fluidMl, units), ...items.map(formatItem)];
+}
+
+/** Lists the fluid and items of `pit`, and its carbohydrate in grams if no item provides any. */
+export function listPitAmounts(pit, units) {
+  const carbsG = sumItems(pit.items, 'carbsG') > 0 ? 0 : pit.carbsG;
+  return [...listPackAmounts(pit, units), ...listMealAmounts({carbsG}, units)];
 }
 
 /** Describes the result of summarizePack. */

@@ -2,6 +2,7 @@
 export const QUERY_KEYS = {
   cameraPermission: ['cameraPermission'],
   crashReport: ['crashReport'],
+  declinedOfferKey: ['declinedOfferKey'],
   entitlement: ['entitlement'],
   foodSearch: query => ['foodSearch', query],
   isTrialOfferClosed: ['isTrialOfferClosed'],

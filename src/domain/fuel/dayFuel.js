@@ -1,10 +1,15 @@
+import {findRecentHeartRate} from '../connections/heartRateIntensity';
 import {addDays} from '../dates';
 import {getProfile} from '../profile';
-import {calculateHeatFactor, REPLACED_LOSS_RATIO} from '../rides/hydration';
+import {calculateHeatFactor, MAX_SODIUM_MG_PER_HOUR, REPLACED_LOSS_RATIO} from '../rides/hydration';
 import {addLocalMinutes, countLocalMinutesBetween} from '../rides/localTime';
 import {getRideDate, getRideTime, isRideCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
+import {sumValues} from '../statistics';
 import {calculatePreRideMeal, calculateRecoveryMeal} from './carbohydrate';
+import {packPeriods} from './packList';
+import {listProducts} from './products';
+import {calculateRidePlan, getFuelNeeds} from './ridePlan';
 
 const PRE_RIDE_LEAD_MIN = 150;
 const MAX_HOURLY_RECOVERY_GAP_MIN = 24 * 60;
@@ -21,7 +26,7 @@ function calculateGapMin(ride, nextRide) {
 }
 
 /** Returns null if the rides overlap, or if they are far apart and not both races. */
-function calculatePit(ride, nextRide, {sweatRateLph}) {
+function calculatePit(ride, nextRide, {sweatRateLph, sodiumMgPerL}) {
   const durationMin = calculateGapMin(ride, nextRide);
   const isRaceDay = ride.type === 'race' && nextRide.type === 'race';
   if (durationMin <= 0 || (!isRaceDay && durationMin > MAX_TRAINING_PIT_MIN)) {
@@ -32,14 +37,38 @@ function calculatePit(ride, nextRide, {sweatRateLph}) {
     REPLACED_LOSS_RATIO * PIT.sweatRatio * sweatRateLph * heatFactor * 1000,
     PIT.maxFluidMlPerHour,
   );
+  const sodiumMgPerHour = Math.min((sodiumMgPerL * fluidMlPerHour) / 1000, MAX_SODIUM_MG_PER_HOUR);
+  const scaleToPit = amountPerHour => Math.round((amountPerHour * durationMin) / 60);
   return {
     previousRideId: ride.id,
     nextRideId: nextRide.id,
     time: getTimeAfterStart(ride, ride.plannedMin),
     durationMin,
-    fluidMl: Math.round((fluidMlPerHour * durationMin) / 60),
-    carbsG: Math.round((PIT.carbsGPerHour * durationMin) / 60),
+    fluidMl: scaleToPit(fluidMlPerHour),
+    sodiumMg: scaleToPit(sodiumMgPerHour),
+    carbsG: scaleToPit(PIT.carbsGPerHour),
   };
+}
+
+/** `rides` are those of one day, in order of start. */
+function listPits(rides, profile) {
+  return rides
+    .slice(1)
+    .map((ride, index) => calculatePit(rides[index], ride, getFuelNeeds(profile)))
+    .filter(Boolean);
+}
+
+/** Returns the planned `{fluidMl, carbsG}` of the rides that count on `date` and of their pits. */
+export function sumPlannedIntake({snapshot, date, today}) {
+  const profile = getProfile(snapshot);
+  const rides = sortRidesByStart(snapshot.listOnDate('rides', date).filter(isRideCounted));
+  const plans = rides.flatMap(ride => {
+    const heartRate = findRecentHeartRate({snapshot, ride, age: profile.age, today});
+    return calculateRidePlan({ride, profile, heartRate}) ?? [];
+  });
+  const intakes = [...plans, ...listPits(rides, profile)];
+  const sumField = field => sumValues(intakes.map(intake => intake[field]));
+  return {fluidMl: sumField('fluidMl'), carbsG: sumField('carbsG')};
 }
 
 /**
@@ -47,7 +76,8 @@ function calculatePit(ride, nextRide, {sweatRateLph}) {
  * can be a group ride without an answer. Each `time` is HH:mm.
  *
  * - `before`: `{rideId, time, carbsG, fluidMl}` for the first ride, or null.
- * - `pits`: `[{previousRideId, nextRideId, time, durationMin, fluidMl, carbsG}]`.
+ * - `pits`: `[{previousRideId, nextRideId, time, durationMin, fluidMl, sodiumMg, carbsG, items}]`.
+ * - `pitItems`: the items (see packPeriods) of all pits together.
  * - `after`: `{rideId, time, carbsG, proteinG, isHourly}` for the last ride, or null. With
  *   `isHourly`, the next ride is within 24 hours and `carbsG` repeats hourly for four hours.
  */
@@ -62,6 +92,8 @@ export function getDayFuel({snapshot, date, rideId}) {
   const [firstRide, lastRide, nextRide] = [rides[0], rides.at(-1), nearbyRides[rides.length]];
   const preRideMeal = calculatePreRideMeal(rides, profile.weightKg);
   const recoveryMeal = calculateRecoveryMeal(rides, profile.weightKg);
+  const products = listProducts(snapshot.listAll('fuelProducts'));
+  const {legs: pits, items: pitItems} = packPeriods(listPits(rides, profile), products);
 
   return {
     before: preRideMeal && {
@@ -69,10 +101,8 @@ export function getDayFuel({snapshot, date, rideId}) {
       rideId: firstRide.id,
       time: getTimeAfterStart(firstRide, -PRE_RIDE_LEAD_MIN),
     },
-    pits: rides
-      .slice(1)
-      .map((ride, index) => calculatePit(rides[index], ride, profile))
-      .filter(Boolean),
+    pits,
+    pitItems,
     after: recoveryMeal && {
       ...recoveryMeal,
       rideId: lastRide.id,

@@ -28,7 +28,6 @@ function splitIntoLegs(plan, serviceStopsMin) {
     fluidMl: calculatePeriodIntake(plan, 'fluidMl', period),
     sodiumMg: calculatePeriodIntake(plan, 'sodiumMg', period),
     carbsG: carbsParts[index],
-    maxMagnesiumMg: Math.floor((MAX_MAGNESIUM_MG * period.durationMin) / plannedMin),
   }));
 }
 
@@ -71,6 +70,28 @@ function mergeItems(items, products) {
 }
 
 /**
+ * Packs `periods`, each `{durationMin, fluidMl, sodiumMg, carbsG}`, with the `products` that are not
+ * excluded. Returns `{legs, items}`: the periods with their own `items`, and all items together.
+ */
+export function packPeriods(periods, products) {
+  const includedProducts = products.filter(product => !product.isExcluded);
+  const totalMin = sumField(periods, 'durationMin');
+  const legsByPeriod = new Map();
+  // The longest period is packed last, because it has most room to correct the totals.
+  [...periods]
+    .sort((first, second) => first.durationMin - second.durationMin)
+    .forEach(period => {
+      const maxMagnesiumMg = Math.floor((MAX_MAGNESIUM_MG * period.durationMin) / totalMin);
+      const leg = {...period, maxMagnesiumMg};
+      const items = selectLegItems(leg, [...legsByPeriod.values()], includedProducts);
+      legsByPeriod.set(period, {...leg, items});
+    });
+  const legs = periods.map(period => legsByPeriod.get(period));
+  const legItems = legs.flatMap(leg => leg.items);
+  return {legs, items: mergeItems(legItems, includedProducts)};
+}
+
+/**
  * Turns a `plan` from calculateRidePlan into whole units of the `products` that are not excluded.
  *
  * - `legs`: `[{startMin, endMin, durationMin, fluidMl, sodiumMg, carbsG, items}]`, whose amounts are
@@ -79,21 +100,9 @@ function mergeItems(items, products) {
  * - `deviations`: `[{field, amount}]` for each total outside its tolerance. A shortfall is negative.
  */
 export function calculatePackList({plan, serviceStopsMin, products}) {
-  const includedProducts = products.filter(product => !product.isExcluded);
-  const legs = [];
-  // The longest leg is packed last, because it has most room to correct the totals.
-  splitIntoLegs(plan, serviceStopsMin)
-    .sort(
-      (first, second) => first.durationMin - second.durationMin || first.startMin - second.startMin,
-    )
-    .forEach(leg => legs.push({...leg, items: selectLegItems(leg, legs, includedProducts)}));
-
-  const items = mergeItems(
-    legs.flatMap(leg => leg.items),
-    includedProducts,
-  );
+  const {legs, items} = packPeriods(splitIntoLegs(plan, serviceStopsMin), products);
   const deviations = Object.keys(GOALS)
     .map(field => ({field, amount: sumItems(items, field) - plan[field]}))
     .filter(({field, amount}) => Math.abs(amount) > GOALS[field].toleranceRatio * plan[field]);
-  return {legs: legs.sort((first, second) => first.startMin - second.startMin), items, deviations};
+  return {legs, items, deviations};
 }

@@ -1,9 +1,6 @@
-import {findRecentHeartRate} from '../connections/heartRateIntensity';
-import {getProfile} from '../profile';
 import {getRideHeat} from '../rides/heat';
 import {calculateHydrationPlan, SWEAT_SODIUM_MG_PER_L} from '../rides/hydration';
-import {hasRideConditions, isRideCounted} from '../rides/rides';
-import {sumValues} from '../statistics';
+import {hasRideConditions} from '../rides/rides';
 import {DEFAULT_LONG_RIDE_CARBS_G_PER_HOUR, getCarbsGPerHour} from './carbohydrate';
 
 /** Returns the profile's terms of a ride plan, with the defaults for those that are not set. */
@@ -43,14 +40,4 @@ export function calculateRidePlan({ride, profile, heartRate, lastRecoveryScore})
     carbsGPerHour,
     carbsG: Math.round((carbsGPerHour * plannedMin) / 60),
   };
-}
-
-/** Returns the planned fluid of the rides that count on `date`, which raises its water goal. */
-export function sumPlannedFluidMl({snapshot, date}) {
-  const profile = getProfile(snapshot);
-  const getFluidMl = ride => {
-    const heartRate = findRecentHeartRate({snapshot, ride, age: profile.age, today: date});
-    return calculateRidePlan({ride, profile, heartRate})?.fluidMl ?? 0;
-  };
-  return sumValues(snapshot.listOnDate('rides', date).filter(isRideCounted).map(getFluidMl));
 }

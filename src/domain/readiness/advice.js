@@ -57,6 +57,9 @@ function chooseCautiousWording({recommendation, dayType, evaluation: {slot, scor
     return {headline: 'easy', action: dayType};
   }
   const headline = level === 'easy' && score?.band === 'back_off' ? 'back_off' : level;
+  if (level === 'easy' && dayType === 'heat') {
+    return {headline, action: dayType};
+  }
   if (slot === 'evening') {
     return {headline, action: 'evening'};
   }

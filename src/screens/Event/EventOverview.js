@@ -5,10 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {getClassOptions} from '../../components/events/eventText';
 import {IconButton} from '../../components/IconButton';
+import {RestWarning} from '../../components/readiness/RestWarning';
 import {getRideTitle} from '../../components/rides/rideText';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {useDayFuel} from '../../data/hooks/fuel/useDayFuel';
+import {useRestAdvice} from '../../data/hooks/readiness/useRestAdvice';
 import {useNow} from '../../data/hooks/useClock';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {useRefresh} from '../../data/hooks/useRefresh';
@@ -25,7 +27,7 @@ import {OverallSheet} from './OverallSheet';
 import {StageList} from './StageList';
 import {useEventActions} from './useEventActions';
 
-const NO_FUEL = {before: null, pits: [], after: null};
+const NO_FUEL = {before: null, pits: [], pitItems: [], after: null};
 
 export function EventOverview({event}) {
   const {t} = useTranslation('events');
@@ -40,6 +42,7 @@ export function EventOverview({event}) {
   const [selectedId, setSelectedId] = useState(null);
 
   const raceDay = getRaceDay(event, now);
+  const restAdvice = useRestAdvice(raceDay.nextPart);
   const dayFuel = useDayFuel(raceDay.date);
   const fuel = isEntitled ? dayFuel : NO_FUEL;
   const selectedPart = event.parts.find(part => part.id === selectedId);
@@ -77,6 +80,7 @@ export function EventOverview({event}) {
       }
       footer={renderFooter(raceDay)}
       onRefresh={refreshData}>
+      {restAdvice ? <RestWarning {...restAdvice} /> : null}
       <EventHero event={event} raceDay={raceDay} />
       <ConditionsCard raceDay={raceDay} onAddConditions={actions.editEvent} />
       {event.format === 'motos' && raceDay.dayCount === 1 ? (

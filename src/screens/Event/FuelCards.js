@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {formatRoundedVolume, roundMealGrams} from '../../components/fuel/fuelText';
+import {formatItem, formatRoundedVolume, roundMealGrams} from '../../components/fuel/fuelText';
 import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useNow, useToday} from '../../data/hooks/useClock';
@@ -8,10 +8,10 @@ import {useUnits} from '../../data/hooks/useRiderProfile';
 import {getRideDate} from '../../domain/rides/rides';
 import {hasRideEnded, hasRideStarted} from '../../domain/rides/rideSchedule';
 import {sumValues} from '../../domain/statistics';
-import {formatTime} from '../../i18n/format';
+import {formatTime, joinDetails} from '../../i18n/format';
 
 /** Shows the `fuel` of getDayFuel that belongs to `event`: what to bring until the first start. */
-export function FuelCards({event, fuel: {before, pits, after}}) {
+export function FuelCards({event, fuel: {before, pits, pitItems, after}}) {
   const {t} = useTranslation('events');
   const now = useNow();
   const today = useToday();
@@ -34,6 +34,7 @@ export function FuelCards({event, fuel: {before, pits, after}}) {
         <FuelCard
           carbsG={sumValues(pits.map(pit => pit.carbsG))}
           fluidMl={sumValues(pits.map(pit => pit.fluidMl))}
+          items={pitItems}
           title={t('fuel.pits')}
           advice={t('fuel.pitsAdvice', {count: pits.length})}
         />
@@ -49,7 +50,7 @@ export function FuelCards({event, fuel: {before, pits, after}}) {
   );
 }
 
-function FuelCard({title, advice, carbsG, proteinG, fluidMl, isHourly}) {
+function FuelCard({title, advice, carbsG, proteinG, fluidMl, items = [], isHourly}) {
   const {t} = useTranslation('events');
   const units = useUnits();
   const stats = [
@@ -76,6 +77,9 @@ function FuelCard({title, advice, carbsG, proteinG, fluidMl, isHourly}) {
           <Stat key={stat.label} variant="numeralSmall" {...stat} />
         ))}
       </StatGroup>
+      {items.length > 0 ? (
+        <Text variant="label">{joinDetails(...items.map(formatItem))}</Text>
+      ) : null}
       <Text variant="caption" color="secondaryText">
         {advice}
       </Text>

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {CardList} from '../../components/Card';
 import {renderOutcome} from '../../components/events/renderOutcome';
-import {listMealAmounts} from '../../components/fuel/fuelText';
+import {listPitAmounts} from '../../components/fuel/fuelText';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {formatRideZone, getRideTitle} from '../../components/rides/rideText';
@@ -64,7 +64,7 @@ function PitRow({pit}) {
       isCurrent
       time={t('parts.now')}
       title={t('parts.pit', {duration: formatDuration(pit.durationMin)})}
-      subtitle={joinDetails(...listMealAmounts(pit, units))}
+      subtitle={joinDetails(...listPitAmounts(pit, units))}
       trailing={<Icon icon={CupSoda} color="accentText" />}
     />
   );

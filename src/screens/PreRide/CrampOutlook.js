@@ -13,18 +13,19 @@ export function CrampOutlook({ride, plan}) {
   const {t} = useTranslation('fuel');
   const history = useCrampHistory(ride);
 
+  // In dangerous heat, the heat advice is the only advice.
+  const hasAdvice = !plan.heat?.isDangerous;
   if (!history) {
-    // In dangerous heat, the heat advice is the only advice.
-    return plan.heat?.isDangerous ? null : <Text>{t(`outlook.${plan.level}`)}</Text>;
+    return hasAdvice ? <Text>{t(`outlook.${plan.level}`)}</Text> : null;
   }
   const {rideCount, crampCount, meanOnsetMin} = history;
   const onset = meanOnsetMin && {
     context: 'onset',
     onset: formatDuration(roundOnsetMin(meanOnsetMin)),
   };
-  return (
-    <Text>
-      {t(crampCount > 0 ? 'outlook.cramps' : 'outlook.noCramps', {rideCount, crampCount, ...onset})}
-    </Text>
-  );
+  const sentences = [
+    t(crampCount > 0 ? 'outlook.cramps' : 'outlook.noCramps', {rideCount, crampCount, ...onset}),
+    crampCount > 0 && hasAdvice && t('outlook.pacing'),
+  ];
+  return <Text>{sentences.filter(Boolean).join(' ')}</Text>;
 }

@@ -2,12 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {CardList} from '../../components/Card';
+import {listPackAmounts} from '../../components/fuel/fuelText';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {joinDetails} from '../../i18n/format';
 import {TimelineStep} from './TimelineStep';
-import {describeDeviation, listPackAmounts} from './timelineText';
+import {describeDeviation} from './timelineText';
 
 /** `fuel` is the result of useRideFuel. */
 export function PackTimeline({fuel: {plan, packList, steps}}) {

@@ -2,11 +2,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
+import {RestWarning} from '../../components/readiness/RestWarning';
 import {RideNotFound} from '../../components/rides/RideNotFound';
 import {getRideTitle} from '../../components/rides/rideText';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {useRideFuel} from '../../data/hooks/fuel/useRideFuel';
+import {useRestAdvice} from '../../data/hooks/readiness/useRestAdvice';
 import {useRide} from '../../data/hooks/rides/useRideRecords';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {isScheduledByGroup} from '../../domain/rides/rides';
@@ -31,6 +33,7 @@ function RideDetails({ride, onBack}) {
   const {t} = useTranslation('rides');
   const fuel = useRideFuel(ride);
   const actions = useRideActions(ride, fuel);
+  const restAdvice = useRestAdvice(ride);
   const refreshData = useRefresh();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -43,6 +46,7 @@ function RideDetails({ride, onBack}) {
       }
       footer={<MainAction ride={ride} actions={actions} />}
       onRefresh={refreshData}>
+      {restAdvice ? <RestWarning {...restAdvice} /> : null}
       {isScheduledByGroup(ride) ? <AttendanceCard ride={ride} /> : null}
       {ride.status === 'completed' ? (
         <RideSummary ride={ride} pack={fuel.pack} />

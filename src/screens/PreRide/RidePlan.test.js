@@ -165,7 +165,9 @@ describe('the pack list', () => {
     await renderRidePlan(HOT_MOTO, {records: [{...secondMoto, id: 'second', fields}]});
 
     expect(
-      await screen.findByLabelText('In the pits. 10:15 · for 1 h 30 min. 45 g carbs, 870 ml fluid'),
+      await screen.findByLabelText(
+        'In the pits. 10:15 · for 1 h 30 min. 870 ml, 1 scoop, 1 gel, 1 salt tab',
+      ),
     ).toBeVisible();
   });
 

@@ -2,10 +2,10 @@
 import {t} from 'i18next';
 import {getIntakeUnit} from '../../components/fuel/fuelAppearance';
 import {
-  formatItem,
-  formatRoundedVolume,
   formatVolume,
   listMealAmounts,
+  listPackAmounts,
+  listPitAmounts,
 } from '../../components/fuel/fuelText';
 import {getRideTitle} from '../../components/rides/rideText';
 import {countRefills} from '../../domain/rides/intakeSchedule';
@@ -18,8 +18,13 @@ import {
   joinDetails,
 } from '../../i18n/format';
 
-export function listPackAmounts({fluidMl, items}, units) {
-  return [formatRoundedVolume(fluidMl, units), ...items.map(formatItem)];
+const isLeg = ({kind}) => kind === 'start' || kind === 'service';
+
+function listStepAmounts(step, units) {
+  if (step.kind === 'pit') {
+    return listPitAmounts(step, units);
+  }
+  return isLeg(step) ? listPackAmounts(step, units) : listMealAmounts(step, units);
 }
 
 function describeRefills(leg, {packSizeMl, units}) {
@@ -43,8 +48,8 @@ export function describeStep(step, {packSizeMl, units}) {
   return {
     title: t(`fuel:timeline.steps.${step.kind}`),
     schedule: joinDetails(formatTime(step.time), duration),
-    amounts: step.items ? listPackAmounts(step, units) : listMealAmounts(step, units),
-    warning: step.items ? describeRefills(step, {packSizeMl, units}) : null,
+    amounts: listStepAmounts(step, units),
+    warning: isLeg(step) ? describeRefills(step, {packSizeMl, units}) : null,
     note: step.kind === 'finish' ? describeRecovery(step) : null,
   };
 }

@@ -9,9 +9,11 @@ import {RiskChip} from '../../components/rides/RiskChip';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useEvent} from '../../data/hooks/events/useEventRecords';
+import {usePlannedIntake} from '../../data/hooks/fuel/useDayFuel';
 import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
+import {getRideDate} from '../../domain/rides/rides';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
 export function NextRideCard({ride}) {
@@ -54,10 +56,15 @@ function PlannedRide({ride}) {
   const units = useUnits();
   const {plan, isLocked} = useHydrationPlan(ride);
   const event = useEvent(ride.eventId);
+  const dayIntake = usePlannedIntake(getRideDate(ride));
 
   const schedule = joinDetails(formatRideStart(ride, today), formatDuration(ride.plannedMin));
-  const amounts = plan ? listMealAmounts(plan, units) : [];
-  const packText = amounts.length > 0 && t('nextRide.pack', {amounts: joinDetails(...amounts)});
+  // A rider packs once for a moto day, and takes most of it in the pits.
+  const isMotoDay = event?.format === 'motos';
+  const amounts = plan ? listMealAmounts(isMotoDay ? dayIntake : plan, units) : [];
+  const packText =
+    amounts.length > 0 &&
+    t('nextRide.pack', {context: isMotoDay ? 'day' : '', amounts: joinDetails(...amounts)});
 
   return (
     <>

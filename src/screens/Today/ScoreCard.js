@@ -5,13 +5,13 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '../../components/Button';
 import {HeroCard} from '../../components/HeroCard';
 import {Icon} from '../../components/Icon';
+import {formatAdviceSentence, getHeadlineColor} from '../../components/readiness/adviceText';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {SPACING} from '../../theme';
-import {formatAdviceSentence, getHeadlineColor} from './adviceText';
 import {ScoreRing} from './ScoreRing';
 import {SubScoreBars} from './SubScoreBars';
 

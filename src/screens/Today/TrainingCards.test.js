@@ -50,6 +50,13 @@ describe('on an easy day', () => {
     expect(await screen.findByRole('button', {name: 'Start'})).toBeOnTheScreen();
   });
 
+  test('Undo brings back the offer after Keep plan', async () => {
+    await renderToday(EASY_READINGS);
+    await pressButton('Keep plan');
+    await pressButton('Undo');
+    expect(await screen.findByRole('button', {name: 'Lighten'})).toBeOnTheScreen();
+  });
+
   test('one tap shortens a training ride', async () => {
     const {api} = await renderToday(EASY_READINGS, [buildRide(0)]);
     await pressButton('Shorten');

@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {toLocalDate} from '../../../domain/dates';
-import {sumPlannedFluidMl} from '../../../domain/fuel/ridePlan';
+import {sumPlannedIntake} from '../../../domain/fuel/dayFuel';
 import {
   calculateWaterTargetMl,
   findLatestDrink,
@@ -12,11 +12,11 @@ import {useRecordMutation} from '../useRecordMutation';
 import {useRecords} from '../useRecords';
 import {useRiderProfile} from '../useRiderProfile';
 
-/** `goalMl` includes `rideFluidMl`, the planned fluid of that day's rides. */
+/** `goalMl` includes `rideFluidMl`, the planned fluid of that day's rides and pits. */
 export function useDayWater(date) {
   const {weightKg} = useRiderProfile();
   return useRecords(snapshot => {
-    const rideFluidMl = sumPlannedFluidMl({snapshot, date});
+    const rideFluidMl = sumPlannedIntake({snapshot, date, today: date}).fluidMl;
     const latestDrink = findLatestDrink(snapshot, date);
     return {
       waterMl: getDayWater(snapshot, date)?.value ?? 0,

@@ -96,6 +96,10 @@ test.each([
     'Go easy: You rode for 7 h yesterday, so rest and eat well today.',
     {records: [buildRace(-1, {status: 'completed', durationMin: 420})]},
   ],
+  [
+    'Go easy: You are very sore, and the heat is dangerous, so ride briefly at a cooler hour or not at all.',
+    {readings: {soreness: 4}, records: [buildRide(0, DANGEROUS_HEAT)]},
+  ],
   ['Rest: Your muscles are wrecked, so take today off.', {readings: {soreness: 5}}],
   ['Rest: You are ill, so no training until you feel well.', {readings: {isIll: true}}],
   [
