@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {resolveEntryTotals} from '../food/nutrients';
 
 const FORMAT_VERSION = 1;
 // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
@@ -30,13 +31,18 @@ function createCsvFile([tableName, records]) {
   return {name: `roost-${tableName}.csv`, mimeType: 'text/csv', text: BYTE_ORDER_MARK + text};
 }
 
+function listRecords(snapshot, collection) {
+  const records = snapshot.listAll(collection);
+  return collection === 'foodEntries' ? records.map(resolveEntryTotals) : records;
+}
+
 /**
  * Returns the files of an export as `{name, mimeType, text}`. `format` is 'json' or 'csv'.
  * `account` and `messages` are null when the rider exports without the server's data.
  */
 export function createExportFiles({format, snapshot, account = null, messages = null, now}) {
   const records = Object.fromEntries(
-    snapshot.listCollections().map(collection => [collection, snapshot.listAll(collection)]),
+    snapshot.listCollections().map(collection => [collection, listRecords(snapshot, collection)]),
   );
   if (format === 'csv') {
     return Object.entries({...records, messages, account: account && [account]})

@@ -13,6 +13,16 @@ function parseRidesCsv(...rides) {
   return Papa.parse(exportRides('csv', rides)[0].text, {header: true}).data;
 }
 
+test('a food entry has the totals of its amount, not its outdated stored ones', () => {
+  const per100g = {kcalPer100g: 200, proteinPer100g: 10, carbsPer100g: 30, fatPer100g: 4};
+  const fields = {...per100g, date: '2027-01-04', grams: 300, kcal: 200, proteinG: 10};
+  const snapshot = createSnapshot([{collection: 'foodEntries', id: 'entry', fields}]);
+
+  const [file] = createExportFiles({format: 'json', snapshot, now: NOW});
+
+  expect(JSON.parse(file.text).records.foodEntries).toMatchObject([{kcal: 600, proteinG: 30}]);
+});
+
 describe('JSON', () => {
   test('holds the records, account and messages unchanged', () => {
     const serverData = {account: {displayName: 'Sam'}, messages: [{text: '+1'}]};
