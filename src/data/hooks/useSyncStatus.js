@@ -13,12 +13,13 @@ export function useSyncStatus() {
   };
 }
 
-/** Whether any record change or chat message exists only on this phone. */
+/** Whether any pending change, unsaved value or chat message exists only on this phone. */
 export function useHasUnsentChanges() {
   const {records, chatQueue} = useAccount();
   const hasPendingRecords = useStore(records.state, state => state.pendingCount > 0);
   const hasQueuedMessages = useStore(chatQueue.state, messages => messages.length > 0);
-  return hasPendingRecords || hasQueuedMessages;
+  const hasUnsavedChanges = useUnsavedChanges().length > 0;
+  return hasPendingRecords || hasQueuedMessages || hasUnsavedChanges;
 }
 
 /** Whether this phone has received the account's records from the server at least once. */

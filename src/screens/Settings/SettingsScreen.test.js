@@ -102,3 +102,21 @@ test('a rejection without a collection is listed and can be dismissed', async ()
 
   expect(await screen.findByRole('heading', {name: 'Up to date'})).toBeVisible();
 });
+
+test('sign-out warns of a value that the server refused', async () => {
+  const rejection = {
+    mutationId: 'mutation-1',
+    collection: 'weightEntries',
+    id: '2027-01-04',
+    fields: {date: '2027-01-04', kg: 81},
+    error: {code: 'account_storage_full'},
+  };
+  await createAsyncStorage('roost-full').setItem(
+    'rejection:mutation-1',
+    JSON.stringify({formatVersion: 1, data: rejection}),
+  );
+  await openSettings({settings: {session: {userId: 'full', token: 'test-token'}}});
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('You have unsent changes')).toBeOnTheScreen();
+});
