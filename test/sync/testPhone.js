@@ -58,6 +58,15 @@ export async function startPhone(sendRequest = failOffline) {
       await phone.requestSync();
     },
 
+    /** Completes one sync of an offline phone through `handleRequest`, and leaves it offline. */
+    async syncOnce(handleRequest) {
+      // The first call waits for a sync that a save has started, which fails.
+      await phone.requestSync();
+      phone.sendRequest = handleRequest;
+      await phone.requestSync();
+      phone.sendRequest = failOffline;
+    },
+
     /** Discards everything in memory, and resolves when the first screen could render. */
     async restartApp(today = TODAY) {
       phone.sync?.stop();

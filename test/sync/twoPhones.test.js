@@ -11,7 +11,7 @@ import {
 import {buildCheckIn, buildMeal} from '../readinessRecords';
 import {REFERENCE_RIDE} from '../rideRecords';
 import {createFakeSyncServer} from './fakeSyncServer';
-import {failOffline, installFakeTimers, startPhone} from './testPhone';
+import {installFakeTimers, startPhone} from './testPhone';
 
 const TUESDAY = '2027-06-15';
 const WEDNESDAY = '2027-06-16';
@@ -38,12 +38,9 @@ function saveOffline(phone, dateTime, ...changes) {
 async function syncPhones(dateTime, ...phones) {
   jest.setSystemTime(new Date(dateTime));
   for (const phone of phones) {
-    await phone.requestSync();
-    phone.sendRequest = server.handleRequest;
-    await phone.requestSync();
+    await phone.syncOnce(server.handleRequest);
     await phone.records.save(snapshot => buildRefreshChanges({snapshot, now: new Date()}));
-    await phone.requestSync();
-    phone.sendRequest = failOffline;
+    await phone.syncOnce(server.handleRequest);
   }
 }
 
