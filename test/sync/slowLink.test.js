@@ -25,6 +25,20 @@ test('a large save is uploaded in requests of about 100 kB', async () => {
   expect(phone.getState().pendingCount).toBe(0);
 });
 
+test('a large save is uploaded over a link on which requests above 30 kB time out', async () => {
+  const server = createFakeSyncServer();
+  const phone = await startPhone(body =>
+    JSON.stringify(body).length > 30_000 ? failOffline() : server.handleRequest(body),
+  );
+  await phone.saveAndSync(...createDrinks(100, {name: 'x'.repeat(2000)}));
+
+  for (let retryIndex = 0; retryIndex < 5; retryIndex += 1) {
+    await phone.requestSync();
+  }
+
+  expect(phone.getState().pendingCount).toBe(0);
+});
+
 test('the pull after a restore continues where a failure interrupted it', async () => {
   const server = createFakeSyncServer({pageSize: 2});
   const phone = await startPhone(server.handleRequest);

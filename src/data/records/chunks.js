@@ -2,7 +2,7 @@
 // server's body limit and Android's limit of about 2 MB for one stored value.
 export const MAX_CHUNK_LENGTH = 250_000;
 
-export function getJsonLength(value) {
+function getJsonLength(value) {
   return JSON.stringify(value).length;
 }
 
@@ -19,4 +19,14 @@ export function splitIntoChunks(items, maxCount = Infinity) {
   return [items.slice(0, middleIndex), items.slice(middleIndex)].flatMap(half =>
     splitIntoChunks(half, maxCount),
   );
+}
+
+/** Returns the leading `items` within `maxLength` of JSON, and always at least the first one. */
+export function limitJsonLength(items, maxLength) {
+  let jsonLength = 0;
+  const overflowIndex = items.findIndex(item => {
+    jsonLength += getJsonLength(item);
+    return jsonLength > maxLength;
+  });
+  return overflowIndex === -1 ? items : items.slice(0, Math.max(1, overflowIndex));
 }

@@ -2,11 +2,14 @@ import {createStore} from 'zustand/vanilla';
 import {CodedError, SIGNED_OUT_CODES} from '../../domain/CodedError';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {clamp} from '../../domain/statistics';
+import {limitJsonLength} from './chunks';
 import {getRecordKey} from './recordKey';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
 const PAGE_BYTE_BOUNDS = fieldBounds.SyncRequest.maxPageBytes;
+// A request is not compressed. At the largest page size this gives 100 kB: 4 seconds at 200 kbit/s.
+const REQUEST_TO_PAGE_RATIO = 100_000 / PAGE_BYTE_BOUNDS.max;
 
 /** Exponential backoff, with jitter so that phones do not all return at once after an outage. */
 function getRetryDelayMs(failureCount) {
@@ -15,7 +18,7 @@ function getRetryDelayMs(failureCount) {
 }
 
 /** Without this check, an unanswered batch would be sent again in a loop with no delay. */
-function assertBatchAnswered({mutations}, {mutationResults}) {
+function assertBatchAnswered(mutations, {mutationResults}) {
   const answeredIds = new Set(mutationResults.map(result => result.mutationId));
   if (!mutations.every(mutation => answeredIds.has(mutation.mutationId))) {
     throw new CodedError({code: 'internal_error', message: 'mutationResults is incomplete'});
@@ -23,7 +26,7 @@ function assertBatchAnswered({mutations}, {mutationResults}) {
 }
 
 /**
- * Keeps `records`, a record store, in step with the server. `sendSyncRequest(body)` resolves to the
+ * Synchronizes `records`, a record store, with the server. `sendSyncRequest(body)` resolves to the
  * response body of POST /sync or throws a CodedError.
  */
 export function createSyncEngine({records, sendSyncRequest}) {
@@ -50,12 +53,12 @@ export function createSyncEngine({records, sendSyncRequest}) {
     }
   }
 
+  /** Requests and pages shrink after a failure and grow slowly, so a slow link makes progress. */
   function scalePageSize(factor) {
     const {min, max} = PAGE_BYTE_BOUNDS;
     maxPageBytes = clamp(Math.round(maxPageBytes * factor), min, max);
   }
 
-  /** Pages shrink after a failure and grow slowly again, so that a slow link makes progress. */
   async function fetchPage(request) {
     assertActive();
     const response = await sendSyncRequest({...request, maxPageBytes});
@@ -87,10 +90,11 @@ export function createSyncEngine({records, sendSyncRequest}) {
   async function exchangeBatch() {
     const {request, hasCorruptData} = await records.prepareSync();
     if (!hasCorruptData && !fullPull) {
-      const response = await fetchPage(request);
+      const mutations = limitJsonLength(request.mutations, maxPageBytes * REQUEST_TO_PAGE_RATIO);
+      const response = await fetchPage({...request, mutations});
       const isSameEpoch = request.epoch === undefined || request.epoch === response.epoch;
       if (isSameEpoch) {
-        assertBatchAnswered(request, response);
+        assertBatchAnswered(mutations, response);
         await records.applyPage(response);
         return response.hasMore;
       }

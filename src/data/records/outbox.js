@@ -2,14 +2,12 @@
 // under its own key, so a save never rewrites earlier ones.
 import {v4 as createUuid} from 'uuid';
 import {CodedError} from '../../domain/CodedError';
-import {getJsonLength, MAX_CHUNK_LENGTH, splitIntoChunks} from './chunks';
+import {MAX_CHUNK_LENGTH, splitIntoChunks} from './chunks';
 import {CORRUPT_VALUE} from './jsonStorage';
 
 const SEGMENT_PREFIX = 'outbox:';
 // Acknowledging a mutation writes up to two keys, and one transaction holds at most 999.
 const MAX_BATCH_COUNT = 250;
-// About 4 seconds at 200 kbit/s, which leaves time for the response before the request times out.
-const MAX_BATCH_LENGTH = 100_000;
 
 const getSequence = segmentKey => Number(segmentKey.slice(SEGMENT_PREFIX.length));
 
@@ -63,20 +61,6 @@ export async function loadOutbox(jsonStorage, storedKeys) {
     return {entries, commit, mutations};
   }
 
-  /** Returns the oldest mutations that fit in one request. */
-  function getNextBatch() {
-    const batch = [];
-    let jsonLength = 0;
-    for (const mutation of listMutations().slice(0, MAX_BATCH_COUNT)) {
-      jsonLength += getJsonLength(mutation);
-      if (jsonLength > MAX_BATCH_LENGTH && batch.length > 0) {
-        break;
-      }
-      batch.push(toRequestMutation(mutation));
-    }
-    return batch;
-  }
-
   /** Removes the mutations with `mutationIds`, a Set. */
   function stageRemoval(mutationIds) {
     const isRemoved = mutation => mutationIds.has(mutation.mutationId);
@@ -96,7 +80,7 @@ export async function loadOutbox(jsonStorage, storedKeys) {
 
   return {
     corruptKeys: storedSegments.filter(([, value]) => value === CORRUPT_VALUE).map(([key]) => key),
-    getNextBatch,
+    getNextBatch: () => listMutations().slice(0, MAX_BATCH_COUNT).map(toRequestMutation),
     getPendingCount: () => pendingCount,
     listMutations,
     stageChanges,
