@@ -65,6 +65,28 @@ test('the morning after a long ride, the workout is lightened offline in one tap
   await expect.poll(() => fetchServerRecords(rider, 'sessions')).toMatchObject([{isLighter: true}]);
 });
 
+test.describe('with a change on offer', () => {
+  test.use({viewport: {width: 320, height: 568}});
+  test.beforeEach(async ({page}) => {
+    const checkIn = buildCheckIn(TODAY, 'morning', {...OPTIMAL_READINGS, sleepHours: 5});
+    const rider = await createRider({records: [checkIn, buildPlan(0), buildSession(0)]});
+    await openApp(page, {rider, time: '07:00'});
+  });
+
+  test('water is above the fold on a small phone', async ({page}) => {
+    await expect(page.getByRole('button', {name: 'Add 250 ml of water'})).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
+  test('Keep plan holds after a restart', async ({page}) => {
+    await pressButton(page, 'Keep plan');
+    await page.clock.runFor(1000);
+    await page.reload();
+    await expect(page.getByRole('button', {name: 'Start', exact: true})).toBeVisible();
+  });
+});
+
 test('touching the chart selects that day', async ({page}) => {
   await openApp(page, {rider: await createRider({historyDayCount: 40}), time: '07:00'});
   await getScoreRing(page).click();

@@ -38,7 +38,7 @@ export function TrainingCards({recommendation, children}) {
   const canOffer = offerKey !== declinedKey && day.workout?.status !== 'started';
   const offer = canOffer ? (workoutOffer ?? rideOffer) : null;
   const isRideFirst = !offer && !day.workout && day.rides.includes(nextRide);
-  const areChildrenFirst = !offer && height < MIN_TALL_WINDOW_HEIGHT;
+  const areChildrenFirst = height < MIN_TALL_WINDOW_HEIGHT;
   const rideCard = <NextRideCard ride={nextRide} />;
   const workoutCard = offer ? (
     <AdjustmentCard offer={offer} onKeep={handleKeep} />
