@@ -6,6 +6,7 @@ import {Card} from '../../components/Card';
 import {RideChangeSummary} from '../../components/groups/RideChangeSummary';
 import {IconButton} from '../../components/IconButton';
 import {Touchable} from '../../components/Touchable';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useRideNotices} from '../../data/hooks/groups/useRideNotices';
 import {useToday} from '../../data/hooks/useClock';
 import {useRecords} from '../../data/hooks/useRecords';
@@ -27,6 +28,7 @@ function RideNoticeCard({notice, onDismiss}) {
   const copy = useRecords(snapshot => findScheduledCopy(snapshot, notice.rideId));
 
   const title = t('rideChange.notice', {context: notice.kind, name: notice.groupName});
+  useAnnouncement(title);
   const openRide = () =>
     copy ? navigation.navigate('PreRide', {rideId: copy.id}) : navigation.navigate('Groups');
 

@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {devSettings} from '../../../dev/devSettings';
 import {buildRideChange} from '../../../test/groupResponses';
 import {pressButton} from '../../../test/interactions';
@@ -27,6 +28,16 @@ test('a cancelled ride shows its meeting point', async () => {
 
   expect(await screen.findByText('Mud Hounds ride cancelled')).toBeOnTheScreen();
   expect(screen.getByText('Old mill car park')).toBeOnTheScreen();
+});
+
+test('screen readers announce a notice', async () => {
+  await renderNotice({groupName: 'Quarry Crew'});
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Quarry Crew ride moved',
+    ),
+  );
 });
 
 test('a notice dismissed offline goes at once, and from the server on reconnection', async () => {
