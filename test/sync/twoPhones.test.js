@@ -80,13 +80,27 @@ describe('A checks in offline at 07:05 and reconnects after B checked in at 12:0
   });
 });
 
-test('notes that a later edit replaces unseen are shown on the phone that replaced them', async () => {
-  await saveOffline(phoneA, `${TUESDAY}T09:00`, buildUpdate('rides', 'ride', {notes: 'Dusty'}));
-  await saveOffline(phoneB, `${TUESDAY}T12:00`, buildUpdate('rides', 'ride', {notes: 'Muddy'}));
-  await syncPhones(`${TUESDAY}T13:00`, phoneA, phoneB);
-  expect(listUnsaved(phoneB)).toMatchObject([
-    {reason: 'edited', fields: {notes: 'Dusty'}, record: {notes: 'Muddy'}},
-  ]);
+describe('B’s later notes replace A’s, which B had not seen', () => {
+  const saveNotes = (phone, time, notes) =>
+    saveOffline(phone, `${TUESDAY}T${time}`, buildUpdate('rides', 'ride', {notes}));
+
+  beforeEach(async () => {
+    await saveNotes(phoneA, '09:00', 'Dusty');
+    await saveNotes(phoneB, '12:00', 'Muddy');
+    await syncPhones(`${TUESDAY}T13:00`, phoneA, phoneB);
+  });
+
+  test('B shows the replaced notes', () => {
+    expect(listUnsaved(phoneB)).toMatchObject([
+      {reason: 'edited', fields: {notes: 'Dusty'}, record: {notes: 'Muddy'}},
+    ]);
+  });
+
+  test('once they are typed again, a later edit does not repeat the question', async () => {
+    await saveNotes(phoneB, '14:00', 'Dusty');
+    await saveNotes(phoneB, '15:00', 'Dusty and hot');
+    expect(listUnsaved(phoneB)).toEqual([]);
+  });
 });
 
 test('two edits of a ride that another phone deleted restore it together', async () => {

@@ -1,5 +1,6 @@
 // A rejection is a mutation whose `fields` are the typed values that the server did not keep: its
 // own, or those of another phone that it replaced. It is stored until the rider answers it.
+import isEqual from 'fast-deep-equal';
 import {getCollection} from '../../domain/records/collections';
 import {filterFields, getChangedFields} from '../../domain/records/recordFields';
 import {hasTypedFields} from '../../domain/records/unsavedChanges';
@@ -12,12 +13,20 @@ function createCorruptionRejection(key) {
   return {mutationId: key, error: {code: 'storage_failed', message: `${key} is corrupt`}};
 }
 
-/** A value that the rider has replaced on the same phone is no longer theirs to lose. */
-function omitRetypedFields(mutation, fields, laterMutations) {
-  const retypedNames = laterMutations
-    .filter(later => !later.isAutomatic && getRecordKey(later) === getRecordKey(mutation))
-    .flatMap(later => Object.keys(getChangedFields(later.baseFields, later.fields)));
-  return filterFields(fields, name => !retypedNames.includes(name));
+/** Returns the values that the typed ones of `mutations` change in the record of `reference`. */
+function getRetypedFields(reference, mutations) {
+  const changedFields = mutations
+    .filter(mutation => !mutation.isAutomatic && getRecordKey(mutation) === getRecordKey(reference))
+    .map(({baseFields, fields}) => getChangedFields(baseFields, fields));
+  return Object.assign({}, ...changedFields);
+}
+
+/** Any new value resolves a refused field. A field that lost a conflict needs the lost value. */
+function getUnresolvedFields(rejection, mutations) {
+  const retypedFields = getRetypedFields(rejection, mutations);
+  const isResolved = name =>
+    rejection.error ? name in retypedFields : isEqual(retypedFields[name], rejection.fields[name]);
+  return filterFields(rejection.fields, name => !isResolved(name));
 }
 
 const isTyped = rejection => hasTypedFields(rejection) && !rejection.isAutomatic;
@@ -31,8 +40,10 @@ function createRejections(mutation, {status, conflict, error}, laterMutations) {
     status === 'rejected'
       ? getChangedFields(baseFields, mutation.fields)
       : filterFields(mutation.fields, name => conflict.lostFieldNames.includes(name));
+  // A value that one of `laterMutations` replaces is outdated, so its loss is not reported.
+  const retypedFields = getRetypedFields(mutation, laterMutations);
   return [
-    {...change, fields: omitRetypedFields(mutation, ownFields, laterMutations), error},
+    {...change, fields: filterFields(ownFields, name => !(name in retypedFields)), error},
     {...change, fields: {...conflict?.replacedFields}, mutationId: `${change.mutationId}:replaced`},
   ].filter(isTyped);
 }
@@ -74,12 +85,12 @@ export async function loadRejections(jsonStorage, storedKeys, corruptKeys) {
       );
     },
 
-    /** Removes the refused values that `mutations`, a new save, corrects. */
+    /** Removes the fields that `mutations`, a new save, resolves. */
     stageCorrections(mutations) {
       const changedEntries = entries
-        .filter(([, rejection]) => rejection.error && rejection.fields)
+        .filter(([, rejection]) => rejection.fields)
         .flatMap(([key, rejection]) => {
-          const fields = omitRetypedFields(rejection, rejection.fields, mutations);
+          const fields = getUnresolvedFields(rejection, mutations);
           const isChanged = Object.keys(fields).length < Object.keys(rejection.fields).length;
           const remainder = {...rejection, fields};
           return isChanged ? [[key, isTyped(remainder) ? remainder : null]] : [];
