@@ -1,18 +1,17 @@
 import {SIGNED_OUT_CODES} from '../../domain/CodedError';
 import {createApiClient} from '../api/createApiClient';
+import {createTaskQueue} from '../createTaskQueue';
 
 /** Keeps each signed-out token in secure storage until the server has revoked it. */
 export function createTokenRevoker(services) {
   const {tokenStorage} = services;
-  let lastWrite = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function writeTokens(updateTokens) {
-    const write = lastWrite.then(async () => {
+    return enqueueTask(async () => {
       const tokens = updateTokens(await tokenStorage.loadUnrevokedTokens());
       await tokenStorage.saveUnrevokedTokens(tokens);
-    });
-    lastWrite = write.catch(console.error);
-    return lastWrite;
+    }).catch(console.error);
   }
 
   async function sendRevocation(token) {

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
+import {createTaskQueue} from '../createTaskQueue';
 
 const STORAGE_KEY = 'chatQueue';
 const RETRY_DELAY_SECONDS = 5;
@@ -25,19 +26,17 @@ async function loadEntries(deviceStorage) {
 export async function openChatQueue({deviceStorage, socket}) {
   const storedEntries = await loadEntries(deviceStorage);
   const state = createStore(() => storedEntries);
-  let lastWrite = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let isSending = false;
   let isClosed = false;
   let retryTimer;
 
   function writeEntries(updateEntries) {
-    const write = lastWrite.then(async () => {
+    return enqueueTask(async () => {
       const entries = updateEntries(state.getState());
       await deviceStorage.setItem(STORAGE_KEY, JSON.stringify(entries));
       state.setState(entries, true);
     });
-    lastWrite = write.catch(() => {});
-    return write;
   }
 
   const replaceEntry = (entry, ...replacements) =>
