@@ -16,10 +16,9 @@ import {UnsavedChangeCard} from './UnsavedChangeCard';
 
 export function SyncStatusScreen({navigation}) {
   const {t} = useTranslation('settings');
-  const today = useToday();
   const isOffline = useIsOffline();
   const status = useSyncStatus();
-  const {unsavedChanges, lastSyncAt} = status;
+  const {unsavedChanges} = status;
 
   return (
     <Screen
@@ -37,15 +36,7 @@ export function SyncStatusScreen({navigation}) {
         </>
       }>
       <TopicHero {...describeSyncStatus(status)}>
-        <StatGroup>
-          <Stat label={t('sync.pendingCount')} value={formatNumber(status.pendingCount)} />
-          {lastSyncAt ? (
-            <Stat
-              label={t('sync.lastSync', {day: formatRelativeDay(toLocalDate(lastSyncAt), today)})}
-              value={formatLocalTime(lastSyncAt)}
-            />
-          ) : null}
-        </StatGroup>
+        {unsavedChanges.length === 0 ? <SyncStats {...status} /> : null}
       </TopicHero>
       {unsavedChanges.map(change => (
         <UnsavedChangeCard key={change.mutationIds[0]} change={change} />
@@ -54,5 +45,21 @@ export function SyncStatusScreen({navigation}) {
         {t('sync.footnote')}
       </Text>
     </Screen>
+  );
+}
+
+function SyncStats({pendingCount, lastSyncAt}) {
+  const {t} = useTranslation('settings');
+  const today = useToday();
+  return (
+    <StatGroup>
+      <Stat label={t('sync.pendingCount')} value={formatNumber(pendingCount)} />
+      {lastSyncAt ? (
+        <Stat
+          label={t('sync.lastSync', {day: formatRelativeDay(toLocalDate(lastSyncAt), today)})}
+          value={formatLocalTime(lastSyncAt)}
+        />
+      ) : null}
+    </StatGroup>
   );
 }
