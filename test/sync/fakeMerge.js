@@ -13,7 +13,7 @@ const omitNulls = fields => filterFields(fields, name => fields[name] !== null);
 const getFieldEdit = (record, name) => record.fieldEdits?.[name] ?? record.edit;
 const hasTypedValue = (record, name) =>
   name in record.fields && isTyped(getFieldEdit(record, name));
-const hasNeverHad = (record, name) => !(name in record.fields) && !record.fieldEdits?.[name];
+const isFieldUnwritten = (record, name) => !(name in record.fields) && !record.fieldEdits?.[name];
 
 /** Of the server's rules, the tests need two: a drink's volume, and a position within its field. */
 function listInvalidNames({collection, fields: storedFields}, changedFields) {
@@ -155,11 +155,11 @@ export function mergeCopy(record, copy) {
   const values = names.flatMap(name => {
     const value = getValue(copy.fields, name);
     const [edit, storedEdit] = [copy, record].map(side => getFieldEdit(side, name));
-    const isConcurrent = edit && !hasReplaced(edit, storedEdit) && !hasNeverHad(record, name);
+    const isConcurrent = edit && !hasReplaced(edit, storedEdit) && !isFieldUnwritten(record, name);
     const isSkipped =
       isEqual([value, edit], [getValue(record.fields, name), storedEdit]) ||
       hasReplaced(storedEdit, edit, record.version >= copy.version) ||
-      (isConcurrent && hasNeverHad(copy, name));
+      (isConcurrent && isFieldUnwritten(copy, name));
     return isSkipped ? [] : [{name, value, edit, isConcurrent}];
   });
   return mergeValues(record, values);

@@ -12,7 +12,7 @@ class UpdateRequiredError(AppError):
 
 def _parse_version(version: object) -> list[int]:
     if not (isinstance(version, str) and re.fullmatch(APP_VERSION_PATTERN, version)):
-        raise ValidationFailedError("The app version must have the form 1.2.3")
+        raise ValidationFailedError("X-App-Version or auth.appVersion must have the form 1.2.3")
     return [int(part) for part in version.split(".")]
 
 
@@ -21,6 +21,6 @@ def check_app_version(settings: Settings, app_version: object) -> None:
     minimum_version = settings.minimum_app_version
     if app_version is not None and _parse_version(app_version) < _parse_version(minimum_version):
         raise UpdateRequiredError(
-            f"App version {app_version} is below {minimum_version}",
+            f"App version {app_version} is below MINIMUM_APP_VERSION={minimum_version}",
             {"minimumVersion": minimum_version},
         )

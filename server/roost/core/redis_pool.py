@@ -42,10 +42,11 @@ class RedisPool:
             async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
                 yield
         except TimeoutError as error:
-            logger.warning("A Redis operation timed out")
+            message = f"A Redis operation exceeded {OPERATION_TIMEOUT_SECONDS} s"
+            logger.warning(message)
             self._circuit_close_time = time.monotonic() + CIRCUIT_OPEN_SECONDS
             await self._close_idle_connections()
-            raise exceptions.TimeoutError("The Redis operation timed out") from error
+            raise exceptions.TimeoutError(message) from error
         except exceptions.RedisError as error:
             logger.warning("A Redis operation failed with %s", type(error).__name__)
             raise

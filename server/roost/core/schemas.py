@@ -24,6 +24,10 @@ def is_none(value: object) -> bool:
     return value is None
 
 
+def is_empty(value: object) -> bool:
+    return not value
+
+
 def _reject_unstorable_text(value: object) -> None:
     if isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
         raise ValueError("text must not contain NUL or a lone surrogate")

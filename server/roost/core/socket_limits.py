@@ -53,7 +53,7 @@ class SocketLimiter:
         """Count the connection of a handshake's `environ` for `user_id` until it closes."""
         connection: _Connection = environ["asgi.scope"][CONNECTION_SCOPE_KEY]
         if connection.is_closed or connection.user_id is not None:
-            raise ForbiddenError("The connection is closed or has already signed in")
+            raise ForbiddenError("The connection is closed or has already completed a handshake")
         if self._connection_counts[user_id] >= MAX_SOCKETS_PER_ACCOUNT:
             raise TooManySocketsError(f"The account already has {MAX_SOCKETS_PER_ACCOUNT} sockets")
         connection.handshake_timeout.reschedule(None)

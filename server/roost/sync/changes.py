@@ -69,8 +69,8 @@ def _delete_record(record: SyncedRecord, mutation: Mutation, edit: Edit) -> Merg
 def _change_deleted_record(tombstone: SyncedRecord, mutation: Mutation, edit: Edit) -> MergeResult:
     changed_fields = _get_changed_fields(mutation)
     is_creation = mutation.operation == "create" and not mutation.base_fields
-    is_revival = bool(mutation.base_fields) and not is_typed(tombstone.edit)
-    if not (is_creation or is_revival):
+    is_undeletion = bool(mutation.base_fields) and not is_typed(tombstone.edit)
+    if not (is_creation or is_undeletion):
         return MergeResult(conflict=Conflict(lost_field_names=sorted(changed_fields)))
     state = {
         "is_deleted": False,

@@ -5,15 +5,11 @@ from typing import Annotated, Self
 
 from pydantic import Field
 
-from roost.core.schemas import MAX_SAFE_INTEGER, CamelCaseModel
+from roost.core.schemas import MAX_SAFE_INTEGER, CamelCaseModel, is_empty
 
 MAX_REPLACED_TIME_COUNT = 20
 
 TimeMs = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
-
-
-def is_empty(value: object) -> bool:
-    return not value
 
 
 class Edit(CamelCaseModel):

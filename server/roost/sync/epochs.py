@@ -49,7 +49,13 @@ async def resolve_epoch(database: Database, user_id: UUID, request: SyncRequest)
     if request.epoch != epoch or not (request.cursor > version or is_mutation_lost):
         return epoch, version
 
-    logger.warning("Starting a sync epoch for user_id=%s: the phone has lost versions", user_id)
+    logger.warning(
+        "Starting a sync epoch for user_id=%s: cursor=%d, version=%d, is_mutation_lost=%s",
+        user_id,
+        request.cursor,
+        version,
+        is_mutation_lost,
+    )
     async with database.engine.begin() as connection:
         counters = await queries.lock_counters(connection, user_id)
         start_version = max(counters.version + 1, clock.get_time_ms())

@@ -122,7 +122,7 @@ async def save_counters(
 async def get_page(
     connection: AsyncConnection, user_id: UUID, cursor: int, max_bytes: int
 ) -> tuple[list[SyncedRecord], bool]:
-    """Return the records after `cursor` that start within `max_bytes`, and if more may follow."""
+    """Return the records after `cursor` that start within `max_bytes`, and `has_more`."""
     parameters = {"user_id": user_id, "cursor": cursor, "max_bytes": max_bytes}
     rows = (await connection.execute(SELECT_PAGE, parameters)).all()
     has_more = len(rows) > MAX_PAGE_RECORD_COUNT or bool(rows and rows[-1].end_offset >= max_bytes)

@@ -35,7 +35,7 @@ def _is_deleted_by(record: SyncedRecord, tombstone: SyncedRecord) -> bool:
     )
 
 
-def _has_never_had(record: SyncedRecord, field_name: str) -> bool:
+def _is_field_unwritten(record: SyncedRecord, field_name: str) -> bool:
     return field_name not in record.fields and field_name not in record.field_edits
 
 
@@ -48,8 +48,8 @@ def _merge_live_records(record: SyncedRecord, copy: SyncedRecord) -> MergeResult
             continue
         if _has_replaced(stored_edit, edit, record.version >= copy.version):
             continue
-        if edit is None or edit.has_replaced(stored_edit) or _has_never_had(record, name):
+        if edit is None or edit.has_replaced(stored_edit) or _is_field_unwritten(record, name):
             merge.accept_value(name, value, edit)
-        elif not _has_never_had(copy, name):
+        elif not _is_field_unwritten(copy, name):
             merge.resolve_concurrent_value(name, value, edit)
     return merge.get_result()

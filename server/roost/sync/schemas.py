@@ -3,8 +3,8 @@ from typing import Annotated, Any, Literal, Self
 from pydantic import Field, SkipValidation, model_validator
 
 from roost.core.errors import ErrorBody
-from roost.core.schemas import MAX_SAFE_INTEGER, CamelCaseModel, Schema, is_none
-from roost.sync.edits import Edit, is_empty
+from roost.core.schemas import MAX_SAFE_INTEGER, CamelCaseModel, Schema, is_empty, is_none
+from roost.sync.edits import Edit
 from roost.sync.records.base import Identifier
 from roost.sync.records.collections import RECORD_SCHEMAS
 
