@@ -221,3 +221,37 @@ test('a described meal is estimated from its text', async ({page}) => {
 
   await expectSyncedEntries(rider, [{grams: 150, kcal: 195, meal: 'lunch', source: 'ai'}]);
 });
+
+test('a meal saved as a recipe is logged again in 2 actions', async ({page}) => {
+  const rider = await openFoodTab(page, {time: '19:00', historyDayCount: 2});
+  await pressButton(page, 'More for Lunch');
+  await pressButton(page, /^Save as a recipe/);
+  await fillField(page, 'Recipe name', 'Usual lunch');
+  await pressButton(page, 'Save');
+  await performActions(2, [
+    () => pressButton(page, 'Search food'),
+    () => pressButton(page, 'Add Usual lunch'),
+  ]);
+
+  await expectSyncedEntries(rider, [
+    {name: 'Usual lunch', portionLabel: '1 serving', meal: 'dinner'},
+  ]);
+  expect(await fetchServerRecords(rider, 'recipes')).toContainEqual(
+    expect.objectContaining({name: 'Usual lunch'}),
+  );
+});
+
+test('a drink typed in millilitres counts as water', async ({page}) => {
+  const rider = await openFoodTab(page);
+  await pressButton(page, 'Search food');
+  await fillField(page, 'Search food', 'cola (12 oz)');
+  await pressButton(page, /^Cola 1 can/);
+  await chooseOption(page, 'ml');
+  await fillField(page, 'Amount', '450');
+  await submitSheet(page);
+  await expectSyncedEntries(rider, [{name: 'Cola', amountUnit: 'ml'}]);
+
+  await pressButton(page, 'Done');
+  await openTab(page, 'Today');
+  await expect(getVisibleText(page, /^450\b/).first()).toBeVisible();
+});

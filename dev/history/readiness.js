@@ -57,9 +57,11 @@ function createPastDay({date, daysAgo, random}) {
       createCheckIn(date, 'evening', {soreness: toRating(1.2 + 4 * fatigue + random())}),
     );
   }
+  const trendKg = WEIGHT_KG + 0.9 * sampleSine(daysAgo, WEIGHT_PERIOD_DAYS);
   if (daysAgo % 2 === 0) {
-    const trendKg = WEIGHT_KG + 0.9 * sampleSine(daysAgo, WEIGHT_PERIOD_DAYS);
     records.push(createWeightEntry(date, trendKg + (random() - 0.5) * 0.5));
+  } else if (daysAgo % 21 === 0) {
+    records.push(createWeightEntry(date, trendKg));
   }
   return records;
 }

@@ -193,10 +193,10 @@ test('weight goal', async ({page}) => {
   const weightGoal = {goal: 'lose', kg: 92, weeklyRateKg: 0.6};
   await openFoodTab(page, {profile: {goal: 'lose', weightGoal}, records});
   await pressButton(page, /^Weight/);
-  await captureScreen(page, 'food-weight-goal');
   await pressButton(page, 'Weight goal');
   await captureScreen(page, 'food-weight-goal-sheet');
   await closeSheet(page);
+  await captureScreen(page, 'food-weight-goal');
   await pressButton(page, 'Use this for my target');
   await pressButton(page, 'Back');
   await pressButton(page, 'Why this target?');

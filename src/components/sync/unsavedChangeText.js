@@ -68,7 +68,9 @@ function formatFieldValue(name, value, units) {
   const items = Object.values(value);
   return items.some(item => typeof item === 'object')
     ? t('sync:itemCount', {count: items.length})
-    : items.map(item => formatFieldValue(name, item, units)).join(', ');
+    : Object.entries(value)
+        .map(([key, item]) => formatFieldValue(Array.isArray(value) ? name : key, item, units))
+        .join(', ');
 }
 
 /** Lists `{name, label, lostText, currentText}` for each typed field of an unsaved change. */

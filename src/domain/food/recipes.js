@@ -19,7 +19,7 @@ export function convertItemToIngredient(item) {
   return {
     ...filterFields(fields, name => fields[name] != null),
     portions: [],
-    isDrink: calculateItemWaterMl(item) > 0,
+    isDrink: !item.food.recipeId && calculateItemWaterMl(item) > 0,
     grams: item.grams,
   };
 }

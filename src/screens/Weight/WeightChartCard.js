@@ -44,9 +44,10 @@ function createSeries(weights, projection, unit) {
   const projectedPoint = projection?.date && getProjectedPoint(weights, projection, unit);
   const endPoint = projectedPoint ?? points.at(-1);
   const values = [...points, ...scatterPoints, endPoint].map(({y}) => y);
-  const scale = scaleLinear()
-    .domain([Math.min(...values) - AXIS_MARGIN, Math.max(...values) + AXIS_MARGIN])
-    .nice(TICK_COUNT);
+  const scale = scaleLinear().domain([
+    Math.min(...values) - AXIS_MARGIN,
+    Math.max(...values) + AXIS_MARGIN,
+  ]);
   const xLabels = [0, 0.5, 1].map(fraction =>
     formatDate(
       addDays(weights[0].date, Math.round(fraction * (endPoint.x - points[0].x))),

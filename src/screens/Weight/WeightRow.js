@@ -27,7 +27,7 @@ export function WeightRow({entry, previousEntry, nextEntry, onPress}) {
       <DatedRow
         date={entry.date}
         isToday={entry.date === today}
-        color="nutrition"
+        color="positive"
         title={formatQuantity(entry.kg, unit)}
         trailing={change}
         onPress={onPress}
