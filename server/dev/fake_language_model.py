@@ -4,17 +4,13 @@ import asyncio
 import json
 from contextvars import ContextVar
 
-from pydantic import TypeAdapter
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from dev.fake_meals import estimate_fake_meal
+from dev.fake_plans import create_fake_plan_json
 from roost.core.errors import ValidationFailedError
 from roost.meals.model_output import MealOutput
-from roost.plans.schedule import Schedule
-from roost.plans.schemas import PlanRequest
-from roost.plans.template.week import create_template_workouts
-from roost.plans.workout import Workout
 from roost.providers.language_model import (
     ModelRefusedError,
     ModelTimeoutError,
@@ -48,7 +44,7 @@ class FakeLanguageModel:
             case "no_food" if is_meal:
                 return MealOutput(items=[]).model_dump_json()
             case "normal" | "no_food":
-                return _create_meal_json(prompt) if is_meal else _create_plan_json(prompt)
+                return _create_meal_json(prompt) if is_meal else create_fake_plan_json(prompt)
             case "invalid":
                 return "Here is what you asked for: {"
             case "slow":
@@ -60,16 +56,6 @@ class FakeLanguageModel:
                 raise ModelUnavailableError("The fake model is unavailable")
             case mode:
                 raise ValidationFailedError(f"{MODE_HEADER} has the unknown value {mode!r}")
-
-
-def _create_plan_json(prompt: Prompt) -> str:
-    request = PlanRequest.model_validate_json(prompt.input_json)
-    workouts = create_template_workouts(request, Schedule(request))
-    return (
-        TypeAdapter(dict[str, list[Workout]])
-        .dump_json({"sessions": workouts}, by_alias=True)
-        .decode()
-    )
 
 
 def _create_meal_json(prompt: Prompt) -> str:

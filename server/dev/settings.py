@@ -19,6 +19,7 @@ class DevSettings(Settings):
     sign_in_rate_limit: RateLimit = "100000/minute"
     user_rate_limit: RateLimit = "1000000/minute"
     plan_rate_limit: RateLimit = "1000/day"
+    template_plan_rate_limit: RateLimit = "1000/minute"
     meal_rate_limit: RateLimit = "1000/day"
     socket_event_rate_limit: RateLimit = "100000/minute"
     strava_rate_limit: RateLimit = "1000/minute"

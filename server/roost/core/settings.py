@@ -73,6 +73,7 @@ class Settings(DatabaseSettings):
     sign_in_rate_limit: RateLimit = "30/minute"
     user_rate_limit: RateLimit = "600/minute"
     plan_rate_limit: RateLimit = "30/day"
+    template_plan_rate_limit: RateLimit = "20/minute"
     meal_rate_limit: RateLimit = "60/day"
     join_rate_limit: RateLimit = "20/hour"
     invitation_rate_limit: RateLimit = "30/day"

@@ -6,8 +6,9 @@ from pydantic import TypeAdapter
 
 from roost.core.schemas import CamelCaseModel
 from roost.sync.records.profile import Equipment, Skill
-from roost.sync.records.season_types import LoadedArea
+from roost.sync.records.season_types import InjuredArea, LoadedArea
 
+MAX_DIFFICULTY = 3
 MAX_DIFFICULTY_BY_SKILL: dict[Skill, int] = {"novice": 1, "intermediate": 2, "expert": 3, "pro": 3}
 
 
@@ -34,6 +35,19 @@ class CatalogExercise(CamelCaseModel):
         allowance = 0 if self.equipment == "none" else 1
         return self.difficulty <= MAX_DIFFICULTY_BY_SKILL[skill] + allowance
 
+    def is_safe_with(self, injured_areas: Collection[InjuredArea]) -> bool:
+        return {"head", *self.loaded_areas}.isdisjoint(injured_areas)
+
+    @property
+    def is_strength_work(self) -> bool:
+        return self.category not in ("cardio", "mobility")
+
+    @property
+    def is_lift(self) -> bool:
+        """Whether it can be hard enough for few reps: it takes a load or is like a pull-up."""
+        is_hard = self.equipment != "none" and self.difficulty == MAX_DIFFICULTY
+        return self.measure == "reps" and (self.weight_count > 0 or is_hard)
+
 
 def _load_catalog() -> dict[str, CatalogExercise]:
     catalog_json = files("roost.plans").joinpath("exercise_catalog.json").read_bytes()
@@ -44,11 +58,14 @@ def _load_catalog() -> dict[str, CatalogExercise]:
 EXERCISE_CATALOG = _load_catalog()
 
 
-def list_suitable_exercises(
-    skill: Skill, equipment: Collection[Equipment]
-) -> list[CatalogExercise]:
-    return [
-        exercise
-        for exercise in EXERCISE_CATALOG.values()
-        if exercise.is_possible_with(equipment) and exercise.is_suitable_for(skill)
-    ]
+def filter_catalog(
+    skill: Skill, equipment: Collection[Equipment], injured_areas: Collection[InjuredArea]
+) -> dict[str, CatalogExercise]:
+    """Return, by id, the only exercises that a plan for this rider may hold."""
+    return {
+        entry.id: entry
+        for entry in EXERCISE_CATALOG.values()
+        if entry.is_possible_with(equipment)
+        and entry.is_suitable_for(skill)
+        and entry.is_safe_with(injured_areas)
+    }

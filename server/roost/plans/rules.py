@@ -1,73 +1,62 @@
-"""Applies the rest and taper rules to proposed workouts, whatever proposed them."""
+"""Turns a schedule and its workouts into sessions, applying the taper and the deload."""
 
-from dataclasses import replace
 from datetime import date
 
-from roost.plans.catalog import EXERCISE_CATALOG
-from roost.plans.schedule import ONE_DAY, Schedule
-from roost.plans.taper import get_volume_reduction_pct, is_strength_allowed, reduce_volume
-from roost.plans.workout import Workout, has_main_block
+from roost.plans.dates import ONE_DAY
+from roost.plans.riding.sessions import create_ride_session
+from roost.plans.schedule import Schedule
+from roost.plans.schemas import PlanRequest
+from roost.plans.volume import reduce_main_block
+from roost.plans.workout import KIND_BY_FOCUS, Workout, list_block, replace_main_block
 from roost.sync.records.training import PlannedSession, RestRecommendation, SessionKind
 
-NON_STRENGTH_CATEGORIES = ("cardio", "mobility")
+DELOAD_PCT = 35
 
 
-def create_sessions(schedule: Schedule, workouts: list[Workout]) -> list[PlannedSession]:
-    """Return one session per plan day. A workout that would break a rule becomes a rest day."""
-    workouts_by_date = _select_allowed_workouts(schedule, workouts)
+def create_sessions(
+    request: PlanRequest, schedule: Schedule, workouts: list[Workout]
+) -> list[PlannedSession]:
+    """Return a session for each of the schedule's session dates."""
+    workouts_by_date = {workout.date: workout for workout in workouts}
     kinds_by_date: dict[date, SessionKind] = {
         **schedule.recorded_kinds,
         **dict.fromkeys(schedule.session_dates, "rest"),
-        **dict.fromkeys(schedule.ride_dates, "ride"),
-        **{day: workout.kind for day, workout in workouts_by_date.items()},
+        **dict.fromkeys(schedule.ride_dates | schedule.suggested_ride_dates, "ride"),
+        **{workout.date: KIND_BY_FOCUS[workout.focus] for workout in workouts},
     }
     sessions = []
     for day in schedule.session_dates:
-        reduction_pct = get_volume_reduction_pct(day, schedule.races)
+        taper_pct = schedule.taper_pcts[day]
+        # Any taper is deeper than a deload, and replaces it.
+        is_deload = request.get_week(day).is_deload and not taper_pct
+        share = 1 - (DELOAD_PCT if is_deload else taper_pct) / 100
         fields: dict[str, object] = {
             "date": day.isoformat(),
             "kind": kinds_by_date[day],
-            "taper": reduction_pct > 0,
-            "volumeReductionPct": reduction_pct,
+            "taper": taper_pct > 0,
+            "volumeReductionPct": taper_pct,
+            "isDeload": is_deload or None,
             "exercises": [],
         }
         if workout := workouts_by_date.get(day):
+            main_block = reduce_main_block(list_block(workout.exercises, "main"), share)
             fields["focus"] = workout.focus
-            fields["exercises"] = [reduce_volume(item, reduction_pct) for item in workout.exercises]
-        elif kinds_by_date[day] == "rest":
+            fields["exercises"] = replace_main_block(workout.exercises, main_block)
+        elif kinds_by_date[day] == "ride":
+            fields["rideSession"] = create_ride_session(request, schedule, day, share)
+        else:
             previous_kind = kinds_by_date.get(day - ONE_DAY)
+            fields["restReason"] = schedule.find_rest_reason(day)
             fields["restRecommendation"] = _choose_rest_recommendation(schedule, day, previous_kind)
         sessions.append(PlannedSession.model_validate(fields))
     return sessions
 
 
-def _select_allowed_workouts(schedule: Schedule, workouts: list[Workout]) -> dict[date, Workout]:
-    # When there are too many, the well-spaced dates win over the earliest ones.
-    preferred_dates = schedule.workout_dates
-    selected: dict[date, Workout] = {}
-    for workout in sorted(workouts, key=lambda item: (item.date not in preferred_dates, item.date)):
-        if not is_strength_allowed(schedule.count_days_to_race(workout.date)):
-            workout = _remove_strength_work(workout)
-        if has_main_block(workout.exercises) and schedule.allows_workouts(
-            {*selected, workout.date}
-        ):
-            selected.setdefault(workout.date, workout)
-    return selected
-
-
-def _remove_strength_work(workout: Workout) -> Workout:
-    exercises = [
-        exercise
-        for exercise in workout.exercises
-        if workout.kind != "strength"
-        and EXERCISE_CATALOG[exercise.exercise_id].category in NON_STRENGTH_CATEGORIES
-    ]
-    return replace(workout, exercises=exercises)
-
-
 def _choose_rest_recommendation(
     schedule: Schedule, day: date, previous_kind: SessionKind | None
 ) -> RestRecommendation:
+    if schedule.find_rest_reason(day) == "head_injury":
+        return "sleep_and_nutrition"
     if day in schedule.recovery_dates:
         return "race_recovery"
     if day + ONE_DAY in schedule.race_dates:

@@ -3,7 +3,8 @@ from typing import Literal
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from roost.core.schemas import Schema, is_none
+from roost.core.schemas import Schema
+from roost.plans.dates import DAYS_PER_WEEK
 from roost.sync.records.base import Identifier
 from roost.sync.records.events import RacePriority
 from roost.sync.records.profile import Discipline, Equipment, Skill, TrainDaysPerWeek
@@ -17,7 +18,6 @@ from roost.sync.records.training import (
     VolumeReductionPct,
 )
 
-DAYS_PER_WEEK = 7
 MIN_START_YEAR = 2000
 MAX_START_YEAR = 2999
 
@@ -26,15 +26,15 @@ class PlanRide(Schema):
     date: datetime.date
     type: RideType
     priority: RacePriority | None = Field(
-        default=None, exclude_if=is_none, description="An unmarked race tapers like a primary one."
+        default=None, description="An unmarked race tapers like a primary one."
     )
     planned_min: PlannedMin | None = Field(
-        default=None, exclude_if=is_none, description="The actual duration, once it is logged."
+        default=None, description="The actual duration, once it is logged."
     )
 
 
 class RecordedDay(Schema):
-    """What the rider did on a day. A skipped session is `rest`."""
+    """What the rider did on a day."""
 
     date: datetime.date
     kind: SessionKind
@@ -56,6 +56,10 @@ class PlanWeek(Schema):
     phase: Phase
     progression_index: int = Field(ge=0, le=520, description="The step within the phase.")
     is_deload: bool
+
+    @property
+    def is_peaking(self) -> bool:
+        return self.phase in ("peak", "race")
 
 
 class GoalRace(Schema):
@@ -99,7 +103,7 @@ class PlanRequest(Schema):
     weeks: list[PlanWeek] = Field(
         default_factory=list,
         max_length=60,
-        description="A day in none of these weeks is planned as the first step of `base`.",
+        description="A day in none of these weeks is planned as the first step of `build`.",
     )
     workout_weekdays: list[Weekday] | None = Field(
         default=None, max_length=7, description="Replaces trainDaysPerWeek, also when empty."
@@ -131,6 +135,12 @@ class PlanRequest(Schema):
         if end_date and start_date and not 0 <= (end_date - start_date).days < DAYS_PER_WEEK:
             raise ValueError("the date must be from startDate to six days after it")
         return end_date
+
+    def get_week(self, day: datetime.date) -> PlanWeek:
+        for week in self.weeks:
+            if 0 <= (day - week.start_date).days < DAYS_PER_WEEK:
+                return week
+        return PlanWeek(start_date=day, phase="build", progression_index=0, is_deload=False)
 
 
 class PlanResponse(Schema):

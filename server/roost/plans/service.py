@@ -10,6 +10,7 @@ from roost.plans.rules import create_sessions
 from roost.plans.schedule import Schedule
 from roost.plans.schemas import PlanRequest, PlanResponse
 from roost.plans.template.week import create_template_workouts
+from roost.plans.workout import Workout
 from roost.providers.language_model import InvalidModelOutputError
 from roost.providers.structured_output import generate_valid_output
 
@@ -17,35 +18,46 @@ logger = logging.getLogger(__name__)
 
 
 async def generate_plan(context: AppContext, user_id: UUID, request: PlanRequest) -> PlanResponse:
-    settings = context.settings
-    await context.rate_limiter.enforce_limit(settings.plan_rate_limit, scope="plan", key=user_id)
+    await _enforce_rate_limit(context, user_id, request)
     schedule = Schedule(request)
+    templates = create_template_workouts(request, schedule)
+    model_workouts = await _request_model_workouts(context, user_id, request, schedule, templates)
+    return PlanResponse(
+        source="ai" if model_workouts else "template",
+        sessions=create_sessions(request, schedule, model_workouts or templates),
+    )
+
+
+async def _enforce_rate_limit(context: AppContext, user_id: UUID, request: PlanRequest) -> None:
+    settings = context.settings
+    limit, scope = (
+        (settings.template_plan_rate_limit, "template_plan")
+        if request.source == "template"
+        else (settings.plan_rate_limit, "plan")
+    )
+    await context.rate_limiter.enforce_limit(limit, scope=scope, key=user_id)
+
+
+async def _request_model_workouts(
+    context: AppContext,
+    user_id: UUID,
+    request: PlanRequest,
+    schedule: Schedule,
+    templates: list[Workout],
+) -> list[Workout] | None:
+    """Return the model's version of `templates`, or None when the template is to be used."""
     model = context.providers.language_model
-    if model is None or not schedule.workout_dates or not await has_consent(context, user_id):
-        return create_template_plan(request, schedule)
+    if request.source == "template" or model is None or not templates:
+        return None
+    if not await has_consent(context, user_id):
+        return None
     try:
         return await generate_valid_output(
             model,
-            create_plan_prompt(request, schedule),
-            partial(create_model_plan, request, schedule),
-            settings.language_model_timeout_seconds,
+            create_plan_prompt(request, schedule, templates),
+            partial(convert_plan_output, request=request, templates=templates),
+            context.settings.language_model_timeout_seconds,
         )
     except InvalidModelOutputError as error:
         logger.warning("Using the template after two invalid model outputs: %s", error.message)
-        return create_template_plan(request, schedule)
-
-
-def create_template_plan(request: PlanRequest, schedule: Schedule) -> PlanResponse:
-    workouts = create_template_workouts(request, schedule)
-    return PlanResponse(source="template", sessions=create_sessions(schedule, workouts))
-
-
-def create_model_plan(request: PlanRequest, schedule: Schedule, output_json: str) -> PlanResponse:
-    sessions = create_sessions(schedule, convert_plan_output(output_json, request.equipment))
-    workout_count = sum(1 for session in sessions if session.exercises)
-    requested_count = len(schedule.workout_dates)
-    if workout_count < requested_count / 2:
-        raise InvalidModelOutputError(
-            f"Only {workout_count} of the {requested_count} workoutDays have a usable session"
-        )
-    return PlanResponse(source="ai", sessions=sessions)
+        return None

@@ -1,11 +1,10 @@
 """The reduction of training volume in the seven days before a race."""
 
-import math
 from collections.abc import Collection
 from datetime import date
 
 from roost.plans.schemas import PlanRide
-from roost.sync.records.training import Exercise, VolumeReductionPct
+from roost.sync.records.training import VolumeReductionPct
 
 TAPER_DAYS = 7
 LATE_TAPER_DAYS = 3
@@ -31,23 +30,3 @@ def _get_race_reduction_pct(day: date, race: PlanRide) -> VolumeReductionPct:
 
 def is_strength_allowed(days_to_race: int | None) -> bool:
     return days_to_race is None or days_to_race > STRENGTH_FREE_DAYS
-
-
-def reduce_volume(exercise: Exercise, reduction_pct: int) -> Exercise:
-    """Return `exercise` with sets x (reps or seconds) reduced by `reduction_pct`.
-
-    Sets are removed first, so each remaining set stays close to its usual length.
-    """
-    scaled_sets = exercise.sets * (100 - reduction_pct) / 100
-    sets = math.ceil(scaled_sets)
-
-    def scale_amount(amount: int | None) -> int | None:
-        return None if amount is None else max(1, round(amount * scaled_sets / sets))
-
-    return exercise.model_copy(
-        update={
-            "sets": sets,
-            "reps": scale_amount(exercise.reps),
-            "seconds": scale_amount(exercise.seconds),
-        }
-    )

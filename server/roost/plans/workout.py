@@ -17,15 +17,15 @@ KIND_BY_FOCUS: dict[SessionFocus, SessionKind] = {
     "hips_and_forearms": "mobility",
     "back_and_shoulders": "mobility",
 }
+MIN_MAIN_EXERCISE_COUNTS: dict[SessionKind, int] = {"strength": 3, "cardio": 1, "mobility": 2}
 
 
 @dataclass(frozen=True)
 class Workout:
-    """A proposal from the model or the template, before the rest and taper rules."""
+    """A proposal from the model or the template, before a taper or a deload reduces it."""
 
     date: date
-    kind: SessionKind
-    focus: SessionFocus | None
+    focus: SessionFocus
     exercises: list[Exercise]
 
 
@@ -44,8 +44,31 @@ def create_exercise(
     )
 
 
-def has_main_block(exercises: list[Exercise]) -> bool:
-    return any(exercise.block == "main" for exercise in exercises)
+def get_set_length(exercise: Exercise) -> int:
+    return exercise.reps or exercise.seconds or 0
+
+
+def list_block(exercises: list[Exercise], block: ExerciseBlock) -> list[Exercise]:
+    return [exercise for exercise in exercises if exercise.block == block]
+
+
+def replace_main_block(exercises: list[Exercise], main_block: list[Exercise]) -> list[Exercise]:
+    """Return `main_block` between the warm-up and cool-down drills that it does not repeat."""
+    main_ids = {exercise.exercise_id for exercise in main_block}
+    drills = [exercise for exercise in exercises if exercise.exercise_id not in main_ids]
+    return [*list_block(drills, "warm_up"), *main_block, *list_block(drills, "cool_down")]
+
+
+def is_steady_cardio(exercise: Exercise) -> bool:
+    return EXERCISE_CATALOG[exercise.exercise_id].is_steady_cardio
+
+
+def list_set_work(exercises: list[Exercise]) -> list[Exercise]:
+    return [exercise for exercise in exercises if not is_steady_cardio(exercise)]
+
+
+def calculate_steady_seconds(exercises: list[Exercise]) -> int:
+    return sum(map(get_set_length, filter(is_steady_cardio, exercises)))
 
 
 def estimate_duration_seconds(exercises: list[Exercise]) -> int:

@@ -8,10 +8,11 @@ import pytest
 
 from roost.meals.model_output import convert_meal_output
 from roost.meals.prompt import create_meal_prompt
+from roost.plans.model_output import convert_plan_output
 from roost.plans.prompt import create_plan_prompt
 from roost.plans.schedule import Schedule
 from roost.plans.schemas import PlanRequest
-from roost.plans.service import create_model_plan
+from roost.plans.template.week import create_template_workouts
 from roost.providers.language_model import (
     InvalidModelOutputError,
     ModelRefusedError,
@@ -73,8 +74,10 @@ async def test_nine_in_ten_plans_are_valid(generate_output):
     for discipline, variant in cases:
         request = PlanRequest(**PLAN_BODY | RIDER_VARIANTS[variant] | {"discipline": discipline})
         schedule = Schedule(request)
-        prompt = create_plan_prompt(request, schedule)
-        if not await generate_output(prompt, partial(create_model_plan, request, schedule)):
+        templates = create_template_workouts(request, schedule)
+        prompt = create_plan_prompt(request, schedule, templates)
+        convert_output = partial(convert_plan_output, request=request, templates=templates)
+        if not await generate_output(prompt, convert_output):
             failures.append((discipline, variant))
 
     assert report_passed_share(failures, len(cases)) >= MIN_VALID_PLAN_SHARE

@@ -5,9 +5,11 @@ from tests.support.plans import (
     create_recorded_days,
     create_rides,
     create_template_sessions,
+    get_date,
     get_kinds,
     get_workout_offsets,
 )
+from tests.support.seasons import create_weekday_fields
 
 
 def test_plan_covers_seven_days_from_its_start():
@@ -111,3 +113,54 @@ def test_rest_recommendations_follow_the_adjacent_days():
         "race_preparation",
         None,
     ]
+
+
+def test_end_date_shortens_the_plan():
+    sessions = create_template_sessions(startDate=get_date(4), endDate=get_date(6))
+
+    assert [session.date for session in sessions] == ["2027-06-18", "2027-06-19", "2027-06-20"]
+
+
+def test_earlier_days_of_the_week_count_towards_the_available_days():
+    sessions = create_template_sessions(
+        startDate=get_date(4), previousDays=create_recorded_days(0, 2)
+    )
+
+    assert min(get_workout_offsets(sessions)) == 7
+
+
+@pytest.mark.parametrize("start_offset", range(7))
+def test_chosen_weekdays_hold_whatever_day_the_plan_starts(start_offset):
+    sessions = create_template_sessions(startDate=get_date(start_offset), workoutWeekdays=[2, 4, 6])
+
+    assert {offset % 7 for offset in get_workout_offsets(sessions)} == {1, 3, 5}
+
+
+def test_week_without_workout_weekdays_has_only_rides():
+    sessions = create_template_sessions(**create_weekday_fields("--R--R-"))
+
+    assert get_kinds(sessions) == ["rest", "rest", "ride", "rest", "rest", "ride", "rest"]
+
+
+@pytest.mark.parametrize(
+    ("weekdays", "rides", "expected_reasons"),
+    [
+        ("W-RW-RR", [], {}),
+        ("-WRWR--", [], {"2027-06-17": "consecutive_days"}),
+        ("RWR-RWR", [], {"2027-06-19": "weekly_limit"}),
+        ("W-W----", create_races(-1), {"2027-06-14": "race_recovery"}),
+        ("R-W----", create_races(-1), {"2027-06-14": "race_recovery"}),
+        ("W----R-", create_races(6), {"2027-06-19": "race_preparation"}),
+    ],
+)
+def test_chosen_day_that_stays_free_names_the_rule(weekdays, rides, expected_reasons):
+    sessions = create_template_sessions(**create_weekday_fields(weekdays), rides=rides)
+
+    reasons = {session.date: session.rest_reason for session in sessions if session.rest_reason}
+    assert reasons == expected_reasons
+
+
+def test_rides_do_not_displace_the_only_workout():
+    sessions = create_template_sessions(**create_weekday_fields("RRWRRRR"))
+
+    assert sessions[2].kind == "strength"

@@ -1,16 +1,18 @@
 import pytest
 
-from roost.plans.taper import reduce_volume
+from roost.plans.volume import reduce_main_block
 from roost.plans.workout import create_exercise
-from tests.support.language_model import create_exercise_output, create_session_output
+from tests.support.language_model import create_session_output
 from tests.support.plans import (
     create_model_sessions,
     create_races,
     create_template_sessions,
-    get_date,
+    create_weeks,
+    describe_block,
     get_kinds,
-    get_main_exercise_ids,
 )
+
+MONDAY_GYM = {"workoutWeekdays": [1], "equipment": ["dumbbell"]}
 
 
 def test_race_five_days_ahead_marks_the_five_days_before_it():
@@ -71,52 +73,67 @@ def test_training_race_every_weekend_leaves_a_full_strength_session():
 
 
 @pytest.mark.parametrize(
-    ("sets", "reps", "reduction_pct", "expected"),
-    [
-        (3, 10, 0, (3, 10)),
-        (5, 10, 40, (3, 10)),
-        (5, 10, 60, (2, 10)),
-        (3, 10, 40, (2, 9)),
-        (1, 1, 60, (1, 1)),
-    ],
+    ("sets", "share", "expected_sets"),
+    [(3, 1, 3), (5, 0.6, 3), (5, 0.4, 2), (3, 0.6, 2), (1, 0.4, 1)],
 )
-def test_reduction_removes_sets_before_reps(sets, reps, reduction_pct, expected):
-    exercise = create_exercise("push_up", "main", sets=sets, set_length=reps, rest_sec=60)
+def test_reduction_removes_sets_and_keeps_reps(sets, share, expected_sets):
+    exercise = create_exercise("push_up", "main", sets=sets, set_length=10, rest_sec=60)
 
-    reduced_exercise = reduce_volume(exercise, reduction_pct)
+    [reduced_exercise] = reduce_main_block([exercise], share)
 
-    assert (reduced_exercise.sets, reduced_exercise.reps) == expected
+    assert (reduced_exercise.sets, reduced_exercise.reps) == (expected_sets, 10)
 
 
-def test_reduction_shortens_a_single_timed_set():
+def test_reduction_shortens_steady_cardio():
     exercise = create_exercise("steady_run", "main", sets=1, set_length=2400, rest_sec=0)
 
-    assert reduce_volume(exercise, 40).seconds == 1440
+    assert reduce_main_block([exercise], 0.6)[0].seconds == 1440
+
+
+def test_reduction_drops_accessories_to_reach_the_nearest_total():
+    exercises = [
+        create_exercise(exercise_id, "main", sets=2, set_length=10, rest_sec=60)
+        for exercise_id in ("glute_bridge", "push_up", "superman", "dead_bug", "calf_raise")
+    ]
+
+    reduced_ids = [exercise.exercise_id for exercise in reduce_main_block(exercises, 0.4)]
+
+    assert reduced_ids == ["glute_bridge", "push_up", "superman", "dead_bug"]
+
+
+def test_late_taper_is_fewer_sets_of_normal_work():
+    session = create_template_sessions(
+        **MONDAY_GYM, weeks=create_weeks("base", 3), rides=create_races(3)
+    )[0]
+
+    assert describe_block(session)[:3] == [
+        ("romanian_deadlift", 2, 10),
+        ("push_up", 2, 12),
+        ("dumbbell_row", 2, 10),
+    ]
+
+
+@pytest.mark.parametrize("block", ["warm_up", "cool_down"])
+def test_taper_keeps_the_drills(block):
+    usual_session = create_template_sessions(**MONDAY_GYM)[0]
+
+    tapered_session = create_template_sessions(**MONDAY_GYM, rides=create_races(3))[0]
+
+    assert describe_block(tapered_session, block) == describe_block(usual_session, block)
+
+
+def test_deload_and_taper_do_not_multiply():
+    tapered_session, deloaded_and_tapered_session = (
+        create_template_sessions(
+            **MONDAY_GYM, rides=create_races(5), weeks=create_weeks("build", 3, is_deload=is_deload)
+        )[0]
+        for is_deload in (False, True)
+    )
+
+    assert deloaded_and_tapered_session == tapered_session
 
 
 def test_model_volume_is_reduced_once():
-    session_output = create_session_output(create_exercise_output(sets=5, reps=10))
+    session = create_model_sessions(create_session_output(), **MONDAY_GYM, rides=create_races(5))[0]
 
-    [exercise] = create_model_sessions(session_output, rides=create_races(5))[0].exercises
-
-    assert (exercise.sets, exercise.reps) == (3, 10)
-
-
-def test_model_strength_session_two_days_before_a_race_becomes_rest():
-    sessions = create_model_sessions(
-        create_session_output(), create_session_output(date=get_date(5)), rides=create_races(2)
-    )
-
-    assert get_kinds(sessions) == ["rest", "rest", "ride", "rest", "rest", "strength", "rest"]
-
-
-def test_lifts_are_removed_from_a_cardio_session_two_days_before_a_race():
-    session_output = create_session_output(
-        create_exercise_output(exerciseId="squat_jump"),
-        create_exercise_output(exerciseId="steady_run", sets=1, seconds=600),
-        kind="cardio",
-    )
-
-    sessions = create_model_sessions(session_output, rides=create_races(2))
-
-    assert get_main_exercise_ids(sessions[0]) == ["steady_run"]
+    assert describe_block(session)[0] == ("push_up", 2, 10)

@@ -3,19 +3,20 @@ from typing import get_args
 
 import pytest
 
-from roost.plans.catalog import EXERCISE_CATALOG
-from roost.plans.schemas import PlanRequest
-from roost.plans.template.exercises import create_routine_exercises
-from roost.plans.template.routines import ROUTINES
+from roost.plans.catalog import EXERCISE_CATALOG, filter_catalog
+from roost.plans.dosage import Dosage
+from roost.plans.schemas import PlanWeek
+from roost.plans.template.exercises import add_drills, create_main_block, is_focus_possible
 from roost.plans.workout import estimate_duration_seconds
 from roost.sync.records.profile import Discipline, Equipment, Skill
 from roost.sync.records.training import SessionFocus
-from tests.support.language_model import PLAN_BODY
 from tests.support.plans import (
     create_recorded_days,
     create_rides,
     create_template_sessions,
+    create_weeks,
     get_date,
+    get_focuses,
     get_main_exercise_ids,
 )
 
@@ -24,24 +25,24 @@ ALL_EQUIPMENT = list(get_args(Equipment))
 
 @pytest.fixture(scope="module")
 def all_workouts():
-    """The exercises of every focus, for every kind of rider and both rotations."""
+    """The exercises of every focus, for every kind of rider at the least and the most volume."""
     equipment_sets = [[], ALL_EQUIPMENT, *([item] for item in ALL_EQUIPMENT)]
-    requests = [
-        PlanRequest.model_validate(
-            PLAN_BODY | {"discipline": discipline, "skill": skill, "equipment": equipment}
-        )
-        for discipline, skill, equipment in product(
-            get_args(Discipline), get_args(Skill), equipment_sets
-        )
-    ]
-    return [
-        create_routine_exercises(ROUTINES[focus], request, rotation_index)
-        for focus, request, rotation_index in product(get_args(SessionFocus), requests, (0, 1))
-    ]
+    weeks = [*create_weeks("peak"), *create_weeks("build", 20, day_offset=7)]
+    workouts = []
+    for discipline, skill, equipment, week in product(
+        get_args(Discipline), get_args(Skill), equipment_sets, map(PlanWeek.model_validate, weeks)
+    ):
+        allowed_ids = filter_catalog(skill, equipment, [])
+        dosage = Dosage(discipline, skill, week)
+        for focus in get_args(SessionFocus):
+            main_block = create_main_block(focus, allowed_ids, dosage, week.start_date)
+            workouts.append(add_drills(focus, allowed_ids, main_block))
+    return workouts
 
 
-def get_focuses(sessions):
-    return {session.focus for session in sessions if session.exercises}
+@pytest.mark.parametrize("focus", get_args(SessionFocus))
+def test_novice_can_do_every_session_without_equipment(focus):
+    assert is_focus_possible(focus, filter_catalog("novice", [], []))
 
 
 def test_every_workout_has_a_warm_up_a_main_block_and_a_cool_down(all_workouts):
@@ -68,12 +69,12 @@ def test_every_workout_lasts_between_15_and_105_minutes(all_workouts):
     [
         ("hard_enduro", {"full_body", "intervals"}),
         ("enduro", {"full_body", "race_simulation"}),
-        ("cross_country", {"full_body", "steady_endurance"}),
+        ("cross_country", {"full_body", "race_simulation"}),
         ("motocross", {"power", "intervals"}),
     ],
 )
 def test_discipline_decides_the_sessions_of_a_two_day_week(discipline, expected_focuses):
-    assert get_focuses(create_template_sessions(discipline=discipline)) == expected_focuses
+    assert set(get_focuses(create_template_sessions(discipline=discipline))) == expected_focuses
 
 
 @pytest.mark.parametrize("discipline", get_args(Discipline))
@@ -137,7 +138,7 @@ def test_ride_replaces_the_steady_endurance_session():
         discipline="cross_country", trainDaysPerWeek=3, rides=create_rides(5)
     )
 
-    assert get_focuses(sessions) == {"full_body", "race_simulation"}
+    assert set(get_focuses(sessions)) == {"full_body", "race_simulation"}
 
 
 def test_lightest_session_precedes_a_ride():

@@ -32,13 +32,22 @@ async def post_plan(rider, **overrides):
     return await rider.post("/ai/plan", json=PLAN_BODY | overrides)
 
 
-def create_exercise_output(**overrides):
-    return {"exerciseId": "push_up", "sets": 5, "reps": 10, "restSec": 60} | overrides
+def create_exercise_output(exercise_id="push_up", **overrides):
+    return {"exerciseId": exercise_id, "sets": 3, "reps": 10, "restSec": 60} | overrides
+
+
+# One exercise of each category that a full-body workout covers.
+FULL_BODY_OUTPUTS = [
+    create_exercise_output("push_up"),
+    create_exercise_output("glute_bridge"),
+    create_exercise_output("superman"),
+    create_exercise_output("plank", sets=2, reps=None, seconds=30),
+    create_exercise_output("towel_wring", sets=2, reps=None, seconds=30),
+]
 
 
 def create_session_output(*exercises, **overrides):
-    exercises = exercises or [create_exercise_output()]
-    return {"date": "2027-06-14", "kind": "strength", "exercises": exercises} | overrides
+    return {"date": "2027-06-14", "exercises": exercises or FULL_BODY_OUTPUTS} | overrides
 
 
 def create_plan_json(*sessions):

@@ -12,10 +12,9 @@ LIGHT_SQUAT: Movement = (
     "goblet_squat",
     "step_up",
     "lateral_lunge",
-    "seat_to_pegs",
     "reverse_lunge",
 )
-SQUAT: Movement = ("barbell_back_squat", "goblet_squat", "bodyweight_squat")
+SQUAT: Movement = ("barbell_back_squat", "goblet_squat", "step_up", "bodyweight_squat")
 LIGHT_HINGE: Movement = (
     "romanian_deadlift",
     "kettlebell_swing",
@@ -43,7 +42,7 @@ UPPER_BACK: Movement = (
 PUSH: Movement = ("barbell_bench_press", "push_up", "dumbbell_floor_press", "knee_push_up")
 SHOULDERS: Movement = ("overhead_press", "pike_push_up", "bench_dip", "plank_shoulder_tap", "plank")
 GRIP_HOLD: Movement = ("farmer_carry", "dead_hang", "fingertip_hold", "towel_wring")
-FOREARMS: Movement = ("reverse_wrist_curl", "finger_flick", "wrist_curl")
+FOREARMS: Movement = ("reverse_wrist_curl", "wrist_curl", "finger_flick", "towel_wring")
 FRONT_CORE: Movement = ("hanging_knee_raise", "hollow_hold", "dead_bug", "plank")
 SIDE_CORE: Movement = ("suitcase_carry", "pallof_press", "side_plank", "russian_twist", "bird_dog")
 BALANCE: Movement = ("single_leg_reach", "skater_hop", "single_leg_stand")
@@ -51,8 +50,11 @@ STANCE_HOLD: Movement = ("attack_position_hold", "wall_sit", "corner_leg_hold")
 STANCE_DRILL: Movement = ("brake_and_drive", "seat_to_pegs")
 CALVES: Movement = ("calf_raise",)
 
-WHOLE_BODY_SPRINT: Movement = ("burpee", "jumping_jack")
+WHOLE_BODY_SPRINT: Movement = ("burpee", "jumping_jack", "skater_hop", "bodyweight_squat")
 FLOOR_SPRINT: Movement = ("mountain_climber", "seat_to_pegs")
 LEG_SPRINT: Movement = ("high_knees",)
 
-STEADY_CARDIO: Movement = ("steady_row", "steady_bike", "steady_run", "brisk_walk")
+STEADY_CARDIO: Movement = ("steady_bike", "steady_row", "steady_run", "brisk_walk")
+
+# In this order, these replace the strength movements that an injury rules out.
+SUBSTITUTES = (PUSH, PULL, LIGHT_HINGE, FOREARMS, FRONT_CORE, STANCE_HOLD, BALANCE, CALVES)

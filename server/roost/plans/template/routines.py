@@ -26,6 +26,9 @@ CARDIO_WARM_UP: Drills = {"brisk_walk": 300, "leg_swing": 10, "arm_circle": 50}
 LOWER_BODY_COOL_DOWN: Drills = {"hip_flexor_stretch": 50, "hamstring_stretch": 50}
 UPPER_BODY_COOL_DOWN: Drills = {"forearm_stretch": 50, "childs_pose": 75}
 WHOLE_BODY_COOL_DOWN: Drills = {"hip_flexor_stretch": 50, "forearm_stretch": 50}
+# In this order, these replace the drills that an injury rules out.
+SUBSTITUTE_WARM_UP: Drills = {"brisk_walk": 240, "leg_swing": 10, "arm_circle": 50, "cat_cow": 10}
+SUBSTITUTE_COOL_DOWN: Drills = {**LOWER_BODY_COOL_DOWN, **UPPER_BODY_COOL_DOWN}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -38,6 +41,7 @@ class Routine:
     accessories: tuple[Movement, ...] = ()
     stretches: Drills = field(default_factory=dict)
     cool_down: Drills
+    is_progressive: bool = True
 
 
 # Grip work comes last, because tired hands would limit every lift after it.
@@ -74,8 +78,8 @@ ROUTINES: dict[SessionFocus, Routine] = {
         warm_up=LOWER_BODY_WARM_UP,
         primary=(movements.JUMP, movements.SQUAT),
         accessories=(
+            movements.PULL,
             movements.LIGHT_HINGE,
-            movements.UPPER_BACK,
             movements.PUSH,
             movements.FRONT_CORE,
             movements.FOREARMS,
@@ -113,18 +117,25 @@ ROUTINES: dict[SessionFocus, Routine] = {
     ),
     "race_openers": Routine(
         warm_up=CARDIO_WARM_UP,
-        steady_cardio_factor=0.8,
+        steady_cardio_factor=0.6,
         intervals=(movements.LEG_SPRINT,),
         cool_down=WHOLE_BODY_COOL_DOWN,
+        is_progressive=False,
     ),
     "hips_and_forearms": Routine(
         warm_up={"brisk_walk": 300, "cat_cow": 10},
-        stretches={"leg_swing": 10, **LOWER_BODY_COOL_DOWN, "forearm_stretch": 50},
+        stretches={"leg_swing": 10, **WHOLE_BODY_COOL_DOWN, "hamstring_stretch": 50},
         cool_down={"childs_pose": 75},
     ),
     "back_and_shoulders": Routine(
         warm_up={"brisk_walk": 300, "arm_circle": 50},
-        stretches={"cat_cow": 10, "thoracic_rotation": 8, "bird_dog": 8, "forearm_stretch": 50},
+        stretches={
+            "cat_cow": 10,
+            "thoracic_rotation": 8,
+            "bird_dog": 8,
+            "forearm_stretch": 50,
+            "hamstring_stretch": 50,
+        },
         cool_down={"childs_pose": 75},
     ),
 }

@@ -1,112 +1,46 @@
 """Chooses the sessions of a template week and the day of each."""
 
-from collections.abc import Mapping
+from collections.abc import Collection
 from datetime import date
-from itertools import permutations
 
-from roost.plans.schedule import DAYS_PER_WEEK, ONE_DAY, Schedule
+from roost.plans.catalog import filter_catalog
+from roost.plans.dosage import get_dosage
+from roost.plans.schedule import Schedule
 from roost.plans.schemas import PlanRequest
-from roost.plans.taper import TAPER_DAYS
-from roost.plans.template.exercises import create_routine_exercises
-from roost.plans.template.routines import ROUTINES
+from roost.plans.template.assignment import assign_focuses
+from roost.plans.template.exercises import add_drills, create_main_block, is_focus_possible
+from roost.plans.template.focuses import list_focuses
 from roost.plans.workout import KIND_BY_FOCUS, Workout
-from roost.sync.records.profile import Discipline
 from roost.sync.records.training import SessionFocus
 
-# In order of importance: a week with three workouts takes the first three.
-FOCUSES_BY_DISCIPLINE: dict[Discipline, tuple[SessionFocus, ...]] = {
-    "hard_enduro": (
-        "full_body",
-        "intervals",
-        "legs_and_grip",
-        "steady_endurance",
-        "balance_and_core",
-    ),
-    "enduro": (
-        "full_body",
-        "race_simulation",
-        "legs_and_grip",
-        "steady_endurance",
-        "hips_and_forearms",
-    ),
-    "cross_country": (
-        "full_body",
-        "steady_endurance",
-        "race_simulation",
-        "legs_and_grip",
-        "back_and_shoulders",
-    ),
-    "motocross": (
-        "power",
-        "intervals",
-        "upper_body_and_core",
-        "steady_endurance",
-        "hips_and_forearms",
-    ),
+FOCUSES_BY_DAYS_TO_RACE: dict[int | None, tuple[SessionFocus, ...]] = {
+    2: ("race_openers", "steady_endurance", "hips_and_forearms", "back_and_shoulders"),
+    1: ("hips_and_forearms", "back_and_shoulders"),
 }
-FOCUS_BY_DAYS_TO_RACE: dict[int | None, SessionFocus] = {2: "race_openers", 1: "hips_and_forearms"}
-# How much of a session the rider still feels the next day, from 0 to 3.
-FATIGUE_BY_FOCUS: dict[SessionFocus, int] = {
-    "full_body": 3,
-    "legs_and_grip": 3,
-    "power": 3,
-    "upper_body_and_core": 3,
-    "intervals": 2,
-    "race_simulation": 2,
-    "balance_and_core": 1,
-    "steady_endurance": 1,
-    "race_openers": 0,
-    "hips_and_forearms": 0,
-    "back_and_shoulders": 0,
-}
-# Arriving fresh for a ride matters more than for any workout.
-RIDE_FATIGUE = 8
-CONSECUTIVE_STRENGTH_COST = 10
 
 
 def create_template_workouts(request: PlanRequest, schedule: Schedule) -> list[Workout]:
-    week_index = request.start_date.toordinal() // DAYS_PER_WEEK
-    return [
-        Workout(
-            day,
-            KIND_BY_FOCUS[focus],
-            focus,
-            create_routine_exercises(ROUTINES[focus], request, week_index + index),
-        )
-        for index, (day, focus) in enumerate(_assign_focuses(request.discipline, schedule).items())
-    ]
-
-
-def _assign_focuses(discipline: Discipline, schedule: Schedule) -> dict[date, SessionFocus]:
-    pre_race_focuses = {
-        day: focus
+    """Return a workout for each workout date, unless injuries leave too few exercises."""
+    allowed_ids = filter_catalog(request.skill, request.equipment, request.injured_areas)
+    possible_focuses = {focus for focus in KIND_BY_FOCUS if is_focus_possible(focus, allowed_ids)}
+    options_by_date = {
+        day: options
         for day in schedule.workout_dates
-        if (focus := FOCUS_BY_DAYS_TO_RACE.get(schedule.count_days_to_race(day)))
+        if (options := _list_options(day, request, schedule, possible_focuses))
     }
-    open_dates = [day for day in schedule.workout_dates if day not in pre_race_focuses]
-    focuses = list(FOCUSES_BY_DISCIPLINE[discipline])
-    if schedule.ride_dates.difference(schedule.race_dates).intersection(schedule.session_dates):
-        # A ride is the week's long aerobic session.
-        focuses.remove("steady_endurance")
-    assignments = (
-        dict(zip(open_dates, order, strict=True)) | pre_race_focuses
-        for order in permutations(focuses[: len(open_dates)])
-    )
-    return min(assignments, key=lambda assignment: _calculate_fatigue_cost(assignment, schedule))
+    workouts = []
+    for day, focus in assign_focuses(options_by_date, schedule).items():
+        main_block = create_main_block(focus, allowed_ids, get_dosage(request, day), day)
+        workouts.append(Workout(day, focus, add_drills(focus, allowed_ids, main_block)))
+    return workouts
 
 
-def _calculate_fatigue_cost(focuses: Mapping[date, SessionFocus], schedule: Schedule) -> int:
-    """Return a cost that grows with each hard session next to another, a ride or a race."""
-    kinds = schedule.recorded_kinds | {day: KIND_BY_FOCUS[focus] for day, focus in focuses.items()}
-    fatigue = {day: FATIGUE_BY_FOCUS[focus] for day, focus in focuses.items()}
-    fatigue |= dict.fromkeys(schedule.ride_dates, RIDE_FATIGUE)
-    cost = 0
-    for day in focuses:
-        cost += fatigue[day] * fatigue.get(day + ONE_DAY, 0)
-        if day - 2 * ONE_DAY in schedule.race_dates:
-            cost += fatigue[day] * RIDE_FATIGUE
-        if days_to_race := schedule.count_days_to_race(day):
-            cost += fatigue[day] * max(0, TAPER_DAYS - days_to_race)
-        if kinds[day] == kinds.get(day - ONE_DAY) == "strength":
-            cost += CONSECUTIVE_STRENGTH_COST
-    return cost
+def _list_options(
+    day: date, request: PlanRequest, schedule: Schedule, possible_focuses: Collection[SessionFocus]
+) -> list[SessionFocus]:
+    if pre_race_focuses := FOCUSES_BY_DAYS_TO_RACE.get(schedule.count_days_to_race(day)):
+        return [focus for focus in pre_race_focuses if focus in possible_focuses][:1]
+    practice_dates = schedule.ride_dates.difference(schedule.race_dates)
+    has_ride = bool(request.ride_weekdays or practice_dates.intersection(schedule.plan_dates))
+    phase = request.get_week(day).phase
+    return list_focuses(request.discipline, phase, possible_focuses, has_ride=has_ride)
