@@ -1,7 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {buildRide} from '../test/rideRecords';
 import {
-  chooseOption,
   fillField,
   getVisibleText,
   openApp,
@@ -67,7 +66,8 @@ test('Log Result takes a chosen activity, and a typed value wins over it', async
   await pressButton(page, 'Edit result');
 
   await pressButton(page, /Choose a recording/);
-  await chooseOption(page, /Hill climbs/);
+  await page.getByRole('checkbox', {name: /Hill climbs/}).click();
+  await pressButton(page, 'Done');
   await fillField(page, 'Elevation', '900');
   await pressButton(page, /^Save/);
 
@@ -101,13 +101,13 @@ test('disconnecting removes Strava’s values and keeps the typed ones', async (
 test('an activity deleted on Strava disappears from its ride', async ({page}) => {
   const records = [buildRide(-1, {elevationM: 900})];
   const {rider, athlete} = await startWithStrava(page, {records});
-  const listLinks = () => fetchServerRecords(rider, 'activityLinks');
-  await expect.poll(listLinks).toHaveLength(1);
+  const listRecordings = () => fetchServerRecords(rider, 'recordings');
+  await expect.poll(listRecordings).toHaveLength(1);
   await pressButton(page, 'Back');
 
   await athlete.setActivities([]);
   await athlete.sendEvent({object_type: 'activity', aspect_type: 'delete', object_id: 3});
-  await expect.poll(listLinks).toHaveLength(0);
+  await expect.poll(listRecordings).toHaveLength(0);
   await switchStandIns(page, {});
 
   await expect(getVisibleText(page, '900 m')).toBeVisible();

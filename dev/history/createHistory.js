@@ -1,7 +1,7 @@
 import {createEventHistory} from './events';
 import {createFoodHistory} from './food';
 import {createDerivedHistory, createReadinessHistory} from './readiness';
-import {createRideHistory} from './rides';
+import {createRecordedRideHistory} from './recordings';
 import {createProfileRecord} from './sampleProfile';
 import {SAMPLE_EQUIPMENT} from './sampleWorkouts';
 import {createTrainingHistory} from './training';
@@ -10,7 +10,7 @@ const HISTORY_BUILDERS = [
   createEventHistory,
   createFoodHistory,
   createReadinessHistory,
-  createRideHistory,
+  createRecordedRideHistory,
   createTrainingHistory,
 ];
 

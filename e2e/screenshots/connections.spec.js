@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {createFakeEntitlement} from '../../dev/fakeReceipts';
 import {buildRide} from '../../test/rideRecords';
-import {chooseOption, openApp, openTab, pressButton, switchStandIns} from '../support/app';
+import {openApp, openTab, pressButton, switchStandIns} from '../support/app';
 import {
   authorizeStrava,
   connectHealth,
@@ -89,6 +89,7 @@ test('imported rides', async ({page}) => {
   await captureScreen(page, 'connections-result');
   await pressButton(page, /^From Strava/);
   await captureScreen(page, 'connections-picker');
-  await chooseOption(page, /No recording/);
+  await page.getByRole('checkbox', {checked: true}).click();
+  await pressButton(page, 'Done');
   await captureScreen(page, 'connections-result-unmatched');
 });

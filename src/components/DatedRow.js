@@ -5,12 +5,31 @@ import {ListRow} from './ListRow';
 import {Row} from './Stack';
 import {Text} from './Text';
 
-/** A ListRow with a date gutter and a stripe in the color token `color`. */
-export function DatedRow({date, isToday, color, isOutlined, ...rowProps}) {
+/** A ListRow with a date gutter and a stripe in the color token `color`, or with a `thumbnail`. */
+export function DatedRow({date, isToday, color, isOutlined, thumbnail, ...rowProps}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const dateColor = isToday ? 'accentText' : 'secondaryText';
+  const cardStyle = [styles.card, isOutlined && styles.outlined];
 
+  if (thumbnail) {
+    const subtitle = (
+      <>
+        {`${formatDate(date, 'weekdayDay')} · `}
+        <Text variant="caption" color="secondaryText">
+          {rowProps.subtitle}
+        </Text>
+      </>
+    );
+    return (
+      <ListRow
+        {...rowProps}
+        leading={thumbnail}
+        subtitle={subtitle}
+        style={[cardStyle, styles.withThumbnail]}
+      />
+    );
+  }
   return (
     <Row>
       <View accessible aria-label={formatDate(date, 'full')} style={styles.gutter}>
@@ -23,7 +42,7 @@ export function DatedRow({date, isToday, color, isOutlined, ...rowProps}) {
       </View>
       <ListRow
         leading={<View style={[styles.stripe, {backgroundColor: colors[color]}]} />}
-        style={[styles.card, isOutlined && styles.outlined]}
+        style={cardStyle}
         {...rowProps}
       />
     </Row>
@@ -40,6 +59,7 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.row,
     backgroundColor: colors.surface,
   },
+  withThumbnail: {flex: undefined, paddingVertical: SPACING.md},
   outlined: {
     borderWidth: 1,
     borderStyle: 'dashed',

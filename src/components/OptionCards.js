@@ -5,17 +5,21 @@ import {Icon} from './Icon';
 import {ListRow} from './ListRow';
 import {Column} from './Stack';
 
-/** One choice among `options` ({value, label, description?, icon?, trailing?}), a card each. */
+/**
+ * One choice among `options` ({value, label, description?, icon?, trailing?}), a card each. An array
+ * `value` makes it a multiple choice.
+ */
 export function OptionCards({label, options, value, onChange}) {
   const styles = useStyles();
+  const isMultiple = Array.isArray(value);
   return (
-    <Column role="radiogroup" aria-label={label} gap="sm">
+    <Column role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} gap="sm">
       {options.map(option => {
-        const isSelected = option.value === value;
+        const isSelected = isMultiple ? value.includes(option.value) : option.value === value;
         return (
           <ListRow
             key={option.value}
-            role="radio"
+            role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
             icon={option.icon}
             title={option.label}

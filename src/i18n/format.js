@@ -18,6 +18,7 @@ const DATE_FORMATS = {
   monthShort: 'MMM',
   monthYear: 'MMMM YYYY',
   weekday: 'dddd',
+  weekdayDay: 'ddd D',
   weekdayShort: 'ddd',
 };
 

@@ -11,6 +11,7 @@ import formulas from './en/formulas.json';
 import fuel from './en/fuel.json';
 import groups from './en/groups.json';
 import profile from './en/profile.json';
+import recordings from './en/recordings.json';
 import rides from './en/rides.json';
 import season from './en/season.json';
 import settings from './en/settings.json';
@@ -31,6 +32,7 @@ const en = {
   fuel,
   groups,
   profile,
+  recordings,
   rides,
   season,
   settings,

@@ -5,6 +5,7 @@ import {useGroupRideReconciliation} from '../data/hooks/groups/useGroupRideRecon
 import {useReadReceiptDelivery} from '../data/hooks/groups/useReadReceiptDelivery';
 import {useStatusSharing} from '../data/hooks/groups/useStatusSharing';
 import {useDerivedRecordRefresh} from '../data/hooks/readiness/useDerivedRecordRefresh';
+import {useRematching} from '../data/hooks/recordings/useRematching';
 import {useProgressMigration} from '../data/hooks/training/useProgressMigration';
 import {useWorkoutTimers} from '../data/hooks/training/useWorkoutTimers';
 import {useDeepLinks} from './useDeepLinks';
@@ -19,6 +20,7 @@ export function BackgroundTasks() {
   useImports();
   useReadReceiptDelivery();
   useProgressMigration();
+  useRematching();
   useReminderPresses();
   useReminderScheduling();
   useStatusSharing();

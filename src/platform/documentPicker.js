@@ -6,6 +6,10 @@ import {CodedError} from '../domain/CodedError';
 const NO_SELECTION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 // Each copy has a directory of its own. A fixed name needs no escaping in its URI.
 const COPY_NAME = 'document';
+const FILE_SCHEME = 'file://';
+
+const toPath = uri =>
+  uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
 
 /** The copy downloads a cloud file on Android, and on iOS it moves the picked file. */
 async function readBytes(uri) {
@@ -19,7 +23,7 @@ async function readBytes(uri) {
   try {
     return new Uint8Array(await (await fetch(copy.localUri)).arrayBuffer());
   } finally {
-    await FileSystem.unlink(decodeURI(copy.localUri).replace('file://', ''));
+    await FileSystem.unlink(toPath(copy.localUri));
   }
 }
 
@@ -43,5 +47,12 @@ export const documentPicker = {
       }
       throw new CodedError({code: 'file_unreadable', message: cause.message, cause});
     }
+  },
+
+  /** Resolves to the file that another app opened in Roost, in the shape of pickFiles. */
+  async openFile(uri) {
+    // An Android content provider need not answer the query for a name and size.
+    const {filename, size} = await FileSystem.stat(toPath(uri)).catch(() => ({}));
+    return {name: filename ?? '', sizeBytes: size ?? null, readBytes: () => readBytes(uri)};
   },
 };

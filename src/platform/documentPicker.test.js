@@ -7,7 +7,7 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
 }));
-jest.mock('react-native-file-access', () => ({FileSystem: {unlink: jest.fn()}}));
+jest.mock('react-native-file-access', () => ({FileSystem: {stat: jest.fn(), unlink: jest.fn()}}));
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -53,4 +53,17 @@ test('a failed copy rejects with file_unreadable', async () => {
 test('a cancelled picker resolves to no files', async () => {
   pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
   expect(await documentPicker.pickFiles()).toEqual([]);
+});
+
+test('an opened file has the name and size of its decoded path', async () => {
+  FileSystem.stat.mockResolvedValue({filename: 'Ride #2.fit', size: 3});
+  const file = await documentPicker.openFile('file:///Inbox/Ride%20%232.fit');
+  expect(FileSystem.stat).toHaveBeenCalledWith('/Inbox/Ride #2.fit');
+  expect(file).toMatchObject({name: 'Ride #2.fit', sizeBytes: 3});
+});
+
+test('an opened file is readable when its provider gives no metadata', async () => {
+  FileSystem.stat.mockRejectedValue(new Error('ENOENT'));
+  const file = await documentPicker.openFile('content://mail/17');
+  expect([...(await file.readBytes())]).toEqual([1, 2, 3]);
 });

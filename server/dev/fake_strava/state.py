@@ -16,6 +16,13 @@ TOKEN_REUSE_SECONDS = 3600
 
 JsonObject = dict[str, Any]
 
+# An invented loop.
+SAMPLE_POLYLINE = (
+    "srsqGuqaj@cR_xAaf@qVwi@fnAwv@puB}NdgAtG`f@yXdd@ui@rK_LtyAfJncBhIhX|q@tcA~~@t_@`[p`@l[v[tFq"
+    "YcCfP|Spg@~UcJpa@ba@h|@xeApi@ha@x_AmdArx@kaCmLwfAoq@ikAa`@yQaVqe@q`@u`BaIafA}BweAk]eR{L@}P"
+    "g|@kYq]Fe]"
+)
+
 
 class FaultError(Exception):
     """Becomes a response with Strava's error body."""
@@ -33,11 +40,12 @@ def create_activity(activity_id: int, days_ago: int = 1, **overrides: object) ->
         "name": "Morning enduro",
         "sport_type": "EMountainBikeRide",
         "start_date": start.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:00Z"),
-        "elapsed_time": 9600,
-        "moving_time": 9300,
+        "elapsed_time": 9300,
+        "moving_time": 8400,
         "distance": 38400.0,
         "total_elevation_gain": 1120,
         "average_heartrate": 152.4,
+        "map": {"summary_polyline": SAMPLE_POLYLINE},
         "trainer": False,
         "private": False,
     } | overrides

@@ -37,6 +37,7 @@ def _convert_activity(activity: Activity) -> RecordingResponse:
         distance_km=activity.distance / 1000 if activity.distance else None,
         elevation_m=activity.total_elevation_gain if activity.distance else None,
         avg_hr=activity.average_heartrate,
+        polyline=(activity.map.summary_polyline or None) if activity.map else None,
     )
 
 

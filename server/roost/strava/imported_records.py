@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.sync import clock, queries
@@ -13,18 +14,31 @@ from roost.sync.schemas import SyncedRecord
 from roost.sync.service import save_batch
 
 RIDE_FIELD = "stravaActivity"
+ID_PREFIX = "strava:"
+RECORDING_COLLECTIONS = ("recordings", "tracks", "activityLinks")
 
 
 async def list_imported_records(
     session: AsyncSession, user_id: UUID, activity_id: int | None = None
 ) -> list[SyncedRecord]:
-    """List the rides and activity links of `activity_id`, or of every Strava activity."""
-    activity = {} if activity_id is None else {"externalId": str(activity_id)}
-    is_ride = (Record.collection == "rides") & Record.fields.contains({RIDE_FIELD: activity})
-    is_link = (Record.collection == "activityLinks") & Record.fields.contains(
-        activity | {"provider": "strava"}
+    """List the records that hold values of `activity_id`, or of any Strava activity."""
+    is_recording = (
+        Record.collection.in_(RECORDING_COLLECTIONS)
+        & Record.id.startswith(ID_PREFIX)
+        & ~Record.is_deleted
     )
-    statement = queries.SELECT_RECORDS.where(Record.user_id == user_id, is_ride | is_link)
+    is_ride = (Record.collection == "rides") & Record.fields.has_key(RIDE_FIELD)
+    if activity_id is not None:
+        is_recording &= Record.id == f"{ID_PREFIX}{activity_id}"
+        # A ride's totals name only one of its recordings.
+        ride_ids = (
+            select(Record.fields["rideId"].astext)
+            .where(Record.user_id == user_id, is_recording)
+            .correlate(None)
+        )
+        is_named = Record.fields.contains({RIDE_FIELD: {"externalId": str(activity_id)}})
+        is_ride &= is_named | Record.id.in_(ride_ids)
+    statement = queries.SELECT_RECORDS.where(Record.user_id == user_id, is_ride | is_recording)
     result = await session.execute(statement)
     return queries.RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
 
@@ -42,5 +56,6 @@ async def remove_imported_values(
         if record.collection == "rides":
             batch.store_record(write_fields(record, {RIDE_FIELD: None}, {RIDE_FIELD: edit}))
         else:
-            batch.store_record(create_tombstone(record, edit))
+            # A phone's unsent edit would revive a record that an automatic change deleted.
+            batch.store_record(create_tombstone(record, Edit(edited_at=edit.edited_at)))
     await save_batch(connection, user_id, batch)

@@ -44,6 +44,7 @@ class RecordingResponse(CamelCaseModel):
     distance_km: float | None
     elevation_m: float | None
     avg_hr: float | None
+    polyline: str | None
 
 
 class StravaEvent(BaseModel):

@@ -2,7 +2,7 @@ import time
 
 import pytest
 
-from dev.fake_strava.state import create_activity
+from dev.fake_strava.state import SAMPLE_POLYLINE, create_activity
 from tests.support.http import get_error
 from tests.support.strava import get_connection_status
 
@@ -21,11 +21,12 @@ async def test_activity_is_converted_to_the_units_of_a_ride(connected_rider, ath
             "kind": "cycling",
             "isIndoor": False,
             "startTime": "2100-06-15T07:35:00Z",
-            "endTime": "2100-06-15T10:15:00Z",
-            "durationMin": 155,
+            "endTime": "2100-06-15T10:10:00Z",
+            "durationMin": 140,
             "distanceKm": 38.4,
             "elevationM": 1120,
             "avgHr": 152.4,
+            "polyline": SAMPLE_POLYLINE,
         }
     ]
 

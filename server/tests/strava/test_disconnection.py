@@ -3,11 +3,12 @@ import pytest
 from tests.support.strava import (
     TIMES,
     connect_strava,
+    create_recording_mutations,
     get_connection_status,
     list_imported_ride_ids,
     sync_imported_ride,
 )
-from tests.support.sync import RIDE, post_sync
+from tests.support.sync import RIDE, create_mutation, post_sync
 
 
 @pytest.mark.parametrize("path", ["/strava/connection", "/account"])
@@ -30,10 +31,24 @@ async def test_phones_pull_their_rides_without_strava_values(connected_rider):
     await connected_rider.delete("/strava/connection")
 
     records = (await post_sync(connected_rider, cursor=cursor))["records"]
-    assert {record["id"]: (record["isDeleted"], record["fields"]) for record in records} == {
-        "ride": (False, RIDE | other_fields),
-        "strava:3": (True, {}),
+    assert {
+        record["collection"]: (record["isDeleted"], record["fields"]) for record in records
+    } == {
+        "rides": (False, RIDE | other_fields),
+        "recordings": (True, {}),
+        "tracks": (True, {}),
     }
+
+
+async def test_unsent_edit_does_not_revive_a_removed_recording(connected_rider):
+    await sync_imported_ride(connected_rider, "ride", "3")
+    base_fields = create_recording_mutations("ride", "3")[-1]["fields"]
+    edit = create_mutation("update", "recordings", "strava:3", {"isDismissed": True})
+    await connected_rider.delete("/strava/connection")
+
+    records = (await post_sync(connected_rider, edit | {"baseFields": base_fields}))["records"]
+
+    assert [record["collection"] for record in records if not record["isDeleted"]] == ["rides"]
 
 
 async def test_other_riders_keep_their_values(connected_rider, create_rider):

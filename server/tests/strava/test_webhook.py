@@ -3,10 +3,12 @@ import pytest
 from dev.fake_strava.state import create_activity
 from tests.support.strava import (
     ATHLETE_ID,
+    create_recording_mutations,
     get_connection_status,
     list_imported_ride_ids,
     sync_imported_ride,
 )
+from tests.support.sync import post_sync
 
 DEAUTHORIZATION = {
     "object_type": "athlete",
@@ -82,6 +84,14 @@ async def test_deleted_activity_is_removed_from_its_ride_only(importing_rider, a
     del athlete.activities[0]
 
     await send_event(DELETION)
+
+    assert await list_imported_ride_ids(importing_rider) == ["second"]
+
+
+async def test_deleted_second_recording_leaves_the_totals_of_its_ride(importing_rider, send_event):
+    await post_sync(importing_rider, *create_recording_mutations("first", "3"))
+
+    await send_event(DELETION | {"object_id": 3})
 
     assert await list_imported_ride_ids(importing_rider) == ["second"]
 

@@ -49,16 +49,24 @@ async def get_connection_status(rider):
     return (await rider.get("/strava/connection")).raise_for_status().json()["status"]
 
 
+def create_recording_mutations(ride_id, external_id):
+    recording_id = f"strava:{external_id}"
+    fields = {"date": "2027-06-15", "provider": "strava", "externalId": external_id}
+    return [
+        create_mutation("create", "tracks", recording_id, {"route": {"polyline": "_p~iF~ps|U"}}),
+        create_mutation("create", "recordings", recording_id, fields | TIMES | {"rideId": ride_id}),
+    ]
+
+
 async def sync_imported_ride(rider, ride_id, external_id, **fields):
     activity = {"externalId": external_id} | TIMES
     ride = RIDE | {"stravaActivity": activity | {"distanceKm": 38.4}} | fields
-    link = activity | {"date": "2027-06-15", "provider": "strava", "rideId": ride_id}
     response = await post_sync(
         rider,
         create_mutation("create", "rides", ride_id, ride),
-        create_mutation("create", "activityLinks", f"strava:{external_id}", link),
+        *create_recording_mutations(ride_id, external_id),
     )
-    assert get_statuses(response) == ["applied", "applied"]
+    assert get_statuses(response) == ["applied"] * 3
     return response
 
 

@@ -18,8 +18,14 @@ export function getConnectionName(connection) {
   return t(`connections:names.${connection.name}`);
 }
 
-export function formatProviders(activity) {
-  return t(`connections:names.${activity.length > 1 ? 'both' : activity[0].provider}`);
+/** Formats as "Strava" or "Strava and Health". */
+export function formatProviders(recordings) {
+  const names = recordings.map(({provider}) =>
+    t([`connections:names.${provider}`, 'connections:names.file']),
+  );
+  return [...new Set(names)].reduce((first, second) =>
+    t('connections:names.both', {first, second}),
+  );
 }
 
 /** Returns null for a connection that has never synced. */
@@ -36,4 +42,10 @@ export function formatMeasurements({distanceKm, elevationM, durationMin, avgHr},
     avgHr != null && formatQuantity(avgHr, units.bpm),
   ];
   return joinDetails(...parts.filter(Boolean).map(part => part.replaceAll(' ', '\u00A0')));
+}
+
+/** Formats the sources and name of `activity`, and on a second line its measurements. */
+export function describeActivity(activity, units) {
+  const name = activity.recordings.find(recording => recording.name)?.name;
+  return `${joinDetails(formatProviders(activity.recordings), name)}\n${formatMeasurements(activity, units)}`;
 }

@@ -1,12 +1,12 @@
-import {buildImportChanges} from '../../domain/connections/activityMatching';
 import {
   buildReadingChanges,
   calculateReadings,
   getRecentRange,
   getSampleRange,
 } from '../../domain/connections/healthReadings';
-import {IMPORT_DAY_COUNT, isRideRecording} from '../../domain/connections/recordings';
 import {toLocalDate} from '../../domain/dates';
+import {buildProviderImportChanges, convertWorkouts} from '../../domain/recordings/providerChanges';
+import {IMPORT_DAY_COUNT} from '../../domain/recordings/recordings';
 
 // The system grants Health access to the app, so each account on a phone opts in separately.
 const HEALTH_ENABLED_KEY = 'isHealthEnabled';
@@ -15,22 +15,24 @@ export function storeHealthEnabled(deviceStorage, isEnabled) {
   return deviceStorage.setItem(HEALTH_ENABLED_KEY, String(isEnabled));
 }
 
-async function saveRecordings({account, saveRecords, signal}, recordings) {
+async function saveWorkouts({account, saveRecords, signal}, provider, workouts) {
+  const recordings = convertWorkouts(provider, workouts);
   // Another phone may have cancelled a ride or chosen its activity.
   await account.sync.requestSync();
   await saveRecords(snapshot =>
-    signal.aborted ? [] : buildImportChanges({snapshot, recordings, now: new Date()}),
+    signal.aborted
+      ? []
+      : buildProviderImportChanges({snapshot, provider, recordings, now: new Date()}),
   );
-  return {recordings: recordings.filter(isRideRecording), lastSyncAt: new Date().toISOString()};
+  return {fetchedRecordings: recordings, lastSyncAt: new Date().toISOString()};
 }
 
-/** Takes `{account, saveRecords, signal}` and resolves to `{recordings, lastSyncAt}`. */
+/** Takes `{account, saveRecords, signal}` and resolves to `{fetchedRecordings, lastSyncAt}`. */
 export async function importFromStrava(context) {
   const {account, signal} = context;
   const params = {query: {dayCount: IMPORT_DAY_COUNT}};
-  const activities = await account.api.get('/strava/activities', {params, signal});
-  const recordings = activities.map(activity => ({provider: 'strava', ...activity}));
-  return saveRecordings(context, recordings);
+  const workouts = await account.api.get('/strava/activities', {params, signal});
+  return saveWorkouts(context, 'strava', workouts);
 }
 
 /** Also takes `health`, and also resolves to `readings`. */
@@ -45,8 +47,7 @@ export async function importFromHealth(context) {
       : buildReadingChanges({snapshot, readings, hrvMethod: health.hrvMethod, today}),
   );
   const workouts = await health.readWorkouts(getRecentRange(now, IMPORT_DAY_COUNT));
-  const recordings = workouts.map(workout => ({provider: 'health', ...workout}));
-  return {readings, ...(await saveRecordings(context, recordings))};
+  return {readings, ...(await saveWorkouts(context, 'health', workouts))};
 }
 
 export async function readHealthConnection({deviceStorage, health}) {

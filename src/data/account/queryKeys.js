@@ -11,6 +11,7 @@ export const QUERY_KEYS = {
   pendingReceipt: ['pendingReceipt'],
   reminderSettings: ['reminderSettings'],
   timerAlertPermission: ['timerAlertPermission'],
+  tracks: recordings => ['tracks', recordings],
   workoutClock: ['workoutClock'],
 
   connection: provider => ['connections', provider],

@@ -97,6 +97,12 @@ export function createRecordStore({storage}) {
      */
     save: buildChanges => enqueueOperation(() => getReplica().saveChanges(buildChanges)),
 
+    /**
+     * Resolves to a snapshot that also holds the on-demand records named by `references`
+     * ([{collection, id}]), or all of them if it is omitted. `state` is unchanged.
+     */
+    readRecords: references => enqueueTask(() => getReplica().readRecords(references)),
+
     dismissRejection: mutationId =>
       enqueueOperation(() => getReplica().dismissRejection(mutationId)),
 

@@ -1,7 +1,9 @@
 import {addDays} from '../../domain/dates';
+import {isOnDemand} from '../../domain/records/collections';
 import {applyChangeToFields, getRecordFields} from '../../domain/records/recordFields';
 import {createSnapshot} from '../../domain/records/recordSnapshot';
 import {loadCheckpoint} from './checkpoint';
+import {createOnDemandShards} from './onDemandShards';
 import {loadOutbox} from './outbox';
 import {guardPartialSnapshot, HistoryNotLoadedError} from './partialSnapshot';
 import {rebaseSnapshot} from './rebaseSnapshot';
@@ -12,6 +14,8 @@ import {createShards} from './shards';
 
 // Covers the 30-day score chart and the 14-day heart rate baseline before it.
 const RECENT_DAY_COUNT = 45;
+
+const omitOnDemand = items => items.filter(item => !isOnDemand(item));
 
 /** Adds to each change its time and `baseFields`: the record as the rider saw it before. */
 function addChangeOrigins(changes, findRecord) {
@@ -35,10 +39,25 @@ export async function loadReplica(jsonStorage, today) {
   const outbox = await loadOutbox(jsonStorage, storedKeys);
   const rejections = await loadRejections(jsonStorage, storedKeys, outbox.corruptKeys);
   const shards = createShards(jsonStorage, storedKeys);
+  const onDemandShards = createOnDemandShards(jsonStorage, storedKeys);
   let snapshot = createSnapshot();
+  // A release that does not know an on-demand collection stores it in `shards`. A full pull moves it.
+  let hasMisplacedRecords = false;
 
   function rebaseRecords(references) {
-    snapshot = rebaseSnapshot({snapshot, references, shards, outbox});
+    snapshot = rebaseSnapshot({snapshot, references: omitOnDemand(references), shards, outbox});
+  }
+
+  /** Returns the snapshot with the on-demand records of `references`, or without them with all. */
+  async function readRecords(references) {
+    const records = await onDemandShards.readRecords(references);
+    const recordsByKey = new Map(records.map(record => [getRecordKey(record), record]));
+    return rebaseSnapshot({
+      snapshot,
+      references: references ?? [...records, ...outbox.listMutations().filter(isOnDemand)],
+      shards: {findRecord: reference => recordsByKey.get(getRecordKey(reference))},
+      outbox,
+    });
   }
 
   async function writeTransaction(...stagedWrites) {
@@ -47,10 +66,14 @@ export async function loadReplica(jsonStorage, today) {
   }
 
   const recentStartDate = addDays(today, -RECENT_DAY_COUNT);
-  rebaseRecords([...(await shards.loadSince(recentStartDate)), ...outbox.listMutations()]);
+  const recentRecords = await shards.loadSince(recentStartDate);
+  hasMisplacedRecords = recentRecords.some(isOnDemand);
+  rebaseRecords([...recentRecords, ...outbox.listMutations()]);
 
   async function loadNextShard() {
-    rebaseRecords(await shards.loadNext());
+    const records = await shards.loadNext();
+    hasMisplacedRecords ||= records.some(isOnDemand);
+    rebaseRecords(records);
   }
 
   /** Loads the older months first only if `buildChanges` reads or changes one of their records. */
@@ -59,8 +82,15 @@ export async function loadReplica(jsonStorage, today) {
       ? snapshot
       : guardPartialSnapshot(snapshot, recentStartDate);
     try {
-      return addChangeOrigins(buildChanges(view), ({operation, collection, id}) =>
-        (operation === 'create' ? snapshot : view).getRecord(collection, id),
+      const changes = buildChanges(view);
+      const stored = changes.some(isOnDemand)
+        ? await readRecords(changes.filter(isOnDemand))
+        : snapshot;
+      return addChangeOrigins(changes, change =>
+        (change.operation === 'create' || isOnDemand(change) ? stored : view).getRecord(
+          change.collection,
+          change.id,
+        ),
       );
     } catch (error) {
       if (!(error instanceof HistoryNotLoadedError)) {
@@ -85,10 +115,11 @@ export async function loadReplica(jsonStorage, today) {
     }),
 
     loadNextShard,
+    readRecords,
 
     async saveChanges(buildChanges) {
       const addition = outbox.stageChanges(await collectChanges(buildChanges));
-      const nextSnapshot = snapshot.applyChanges(addition.mutations);
+      const nextSnapshot = snapshot.applyChanges(omitOnDemand(addition.mutations));
       await writeTransaction(addition, rejections.stageCorrections(addition.mutations));
       snapshot = nextSnapshot;
       return addition.mutations;
@@ -102,7 +133,11 @@ export async function loadReplica(jsonStorage, today) {
       const mutations = epoch === undefined ? [] : outbox.getNextBatch();
       return {
         request: {cursor, epoch, lastMutationId, mutations},
-        hasCorruptData: checkpoint.isCorrupt() || shards.hasCorruptShard(),
+        hasCorruptData:
+          checkpoint.isCorrupt() ||
+          shards.hasCorruptShard() ||
+          onDemandShards.hasCorruptShard() ||
+          hasMisplacedRecords,
       };
     },
 
@@ -113,7 +148,8 @@ export async function loadReplica(jsonStorage, today) {
       const removal = outbox.stageRemoval(new Set(results.map(({mutationId}) => mutationId)));
       const lastResult = results.findLast(({status}) => status === 'applied');
       await writeTransaction(
-        shards.stageUpsert(response.records),
+        shards.stageUpsert(omitOnDemand(response.records)),
+        await onDemandShards.stageUpsert(response.records.filter(isOnDemand)),
         removal,
         rejections.stageResults(outbox.listMutations(), results),
         checkpoint.stageResponse(response, lastResult?.mutationId),
@@ -122,12 +158,17 @@ export async function loadReplica(jsonStorage, today) {
     },
 
     async applyFullPull(response) {
-      const localRecords = shards.listRecords();
+      const localRecords = [...shards.listRecords(), ...(await onDemandShards.readRecords())];
       const changes = buildRecoveryChanges({localRecords, serverRecords: response.records});
       // Pending mutations were made on top of the lost changes, so they are sent after them.
       const recovery = outbox.stageChanges(changes, {isPrepended: true});
-      const replacement = shards.stageReplacement(response.records);
-      await writeTransaction(replacement, recovery, checkpoint.stageResponse(response));
+      await writeTransaction(
+        shards.stageReplacement(omitOnDemand(response.records)),
+        onDemandShards.stageReplacement(response.records.filter(isOnDemand)),
+        recovery,
+        checkpoint.stageResponse(response),
+      );
+      hasMisplacedRecords = false;
       rebaseRecords([...response.records, ...recovery.mutations]);
     },
   };

@@ -1,14 +1,13 @@
 import {addDays} from '../dates';
-import {getRideDate, isRideCounted} from '../rides/rides';
+import {getRecordedValue, getRideDate, isRideCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
-import {getRideActivity} from './recordings';
 
 const RECENT_DAY_COUNT = 14;
 /** The percentages of maximum heart rate at which intensities 2 to 5 start. */
 const INTENSITY_THRESHOLDS_PCT = [60, 70, 80, 90];
 
 function getImportedHeartRate(ride) {
-  return getRideActivity(ride).find(recording => recording.avgHr != null)?.avgHr;
+  return getRecordedValue(ride, 'avgHr');
 }
 
 /** Maps `avgHr` to an intensity from 1 to 5, by Tanaka's maximum heart rate for `age`. */

@@ -9,6 +9,7 @@
  * - `internalFields`: the same, for single fields that the app writes beside the rider's.
  * - `importedFields`: a provider's values, which must not outlive their record.
  * - `isDeferred`: no record is read from storage before the first screen appears.
+ * - `isOnDemand`: the records are in no snapshot, and stay on disk until `readRecords` asks.
  */
 const COLLECTIONS = {
   activityLinks: {dateField: 'date', isDeferred: true},
@@ -47,11 +48,20 @@ const COLLECTIONS = {
     ],
   },
   recipes: {internalFields: ['editDate']},
+  recordings: {dateField: 'date', isDerived: true},
   rides: {
     dateField: 'dateTime',
     derivedDayCount: 1,
     importedFields: ['stravaActivity'],
-    internalFields: ['pack'],
+    internalFields: [
+      'pack',
+      'stravaActivity',
+      'fileActivity',
+      'healthActivity',
+      'recordingIds',
+      'rejectedRecordingIds',
+      'isCompletedByRecording',
+    ],
   },
   savedFoods: {
     dateField: 'date',
@@ -60,6 +70,7 @@ const COLLECTIONS = {
   scores: {dateField: 'date', isDerived: true},
   sessions: {dateField: 'date', internalFields: ['isEdited', 'restReason', 'restRecommendation']},
   targets: {dateField: 'date', isDerived: true},
+  tracks: {isDerived: true, isOnDemand: true},
   weightEntries: {dateField: 'date', affectsProfile: true},
   workoutSets: {dateField: 'date'},
   workouts: {dateField: 'date', internalFields: ['startedAt']},
@@ -70,6 +81,11 @@ const UNKNOWN_COLLECTION = {dateField: 'date', isDeferred: true};
 
 export function getCollection(name) {
   return COLLECTIONS[name] ?? UNKNOWN_COLLECTION;
+}
+
+/** Takes a record, a change or a mutation. */
+export function isOnDemand({collection}) {
+  return Boolean(getCollection(collection).isOnDemand);
 }
 
 /** Returns the calendar day that a record belongs to, or null if the record is undated. */

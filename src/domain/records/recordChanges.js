@@ -23,3 +23,13 @@ export function buildUpdateChanges(collection, record, fields) {
 export function markAutomatic(change) {
   return {...change, isAutomatic: true};
 }
+
+/** Joins the changes of `builders`, each of which is given the snapshot after those before it. */
+export function chainChanges(snapshot, builders) {
+  let currentSnapshot = snapshot;
+  return builders.flatMap(buildChanges => {
+    const changes = buildChanges(currentSnapshot);
+    currentSnapshot = currentSnapshot.applyChanges(changes);
+    return changes;
+  });
+}

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import {isOnDemand} from './collections';
 import {
   buildCreateChange,
   buildDeleteChange,
@@ -38,7 +39,9 @@ function buildReverseChanges(record, change) {
 export function buildUndoChanges(snapshot, savedChanges) {
   let currentSnapshot = snapshot;
   return [...savedChanges].reverse().flatMap(change => {
-    const record = currentSnapshot.getRecord(change.collection, change.id);
+    const record = isOnDemand(change)
+      ? applyChangeToFields(change.baseFields, change)
+      : currentSnapshot.getRecord(change.collection, change.id);
     const reverseChanges = buildReverseChanges(record, change);
     currentSnapshot = currentSnapshot.applyChanges(reverseChanges);
     return change.isAutomatic ? reverseChanges.map(markAutomatic) : reverseChanges;

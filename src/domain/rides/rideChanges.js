@@ -46,6 +46,7 @@ export function buildRideCreationChanges(id, {repeatUntil, ...values}) {
 export function buildRideUpdateChanges(ride, fields) {
   return buildUpdateChanges('rides', ride, {
     ...trimTextFields(fields),
+    ...(fields.status && {isCompletedByRecording: null}),
     ...(fields.didCramp === false && CLEARED_CRAMP_FIELDS),
     ...CLEARED_FIELDS_BY_OUTCOME[fields.raceOutcome],
   });

@@ -30,8 +30,8 @@ const RESULT_DRAFT_FIELDS = [
   'fieldSize',
 ];
 const DEFAULT_TIME = '10:00';
-const DEFAULT_PLANNED_MIN = 120;
-const DEFAULT_INTENSITY = 3;
+export const DEFAULT_PLANNED_MIN = 120;
+export const DEFAULT_INTENSITY = 3;
 
 /** Returns `{dateTime, plannedMin, intensity}` for tomorrow, modelled on `lastRide` if given. */
 export function createScheduleDraft(now, lastRide) {

@@ -1,4 +1,3 @@
-import {getRideActivity} from '../connections/recordings';
 import {groupItems} from '../groupItems';
 import {isRideCounted} from './rides';
 
@@ -22,15 +21,6 @@ function isPlannedEndReached(ride, now) {
 
 export function hasRideEnded(ride, now) {
   return ride.status === 'completed' || isPlannedEndReached(ride, now);
-}
-
-/** Whether a result was logged before the planned end, with no recording to confirm it. */
-export function hasPrematureResult(ride, now) {
-  return (
-    ride.status === 'completed' &&
-    !isPlannedEndReached(ride, now) &&
-    getRideActivity(ride).length === 0
-  );
 }
 
 export function isAwaitingResult(ride, now) {

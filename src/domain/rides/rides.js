@@ -2,6 +2,16 @@ import {sumValues} from '../statistics';
 
 const RESULT_FIELDS = ['distanceKm', 'elevationM', 'durationMin', 'avgHr'];
 
+/**
+ * The ride fields that hold the totals of its recordings. Each covers its provider's and those of
+ * the providers after it, so the first one present is complete, and only one holds Strava's values.
+ */
+export const TOTALS_FIELDS = {
+  strava: 'stravaActivity',
+  file: 'fileActivity',
+  health: 'healthActivity',
+};
+
 /** Returns the calendar day of the ride in the UTC offset that it was planned in. */
 export function getRideDate(ride) {
   return ride.dateTime.slice(0, 10);
@@ -21,13 +31,24 @@ export function isScheduledByGroup(ride) {
   return Boolean(ride.groupRideId) && ride.status === 'planned';
 }
 
+/** Returns a measurement, `startTime` or `endTime` of the ride's recordings, or null. */
+export function getRecordedValue(ride, field) {
+  return (
+    ride.stravaActivity?.[field] ??
+    ride.fileActivity?.[field] ??
+    ride.healthActivity?.[field] ??
+    null
+  );
+}
+
+export function isRideRecorded(ride) {
+  return Object.values(TOTALS_FIELDS).some(field => ride[field]);
+}
+
 /** Returns each measurement as typed by the rider, else as imported, else null. */
 export function getRideResult(ride) {
   return Object.fromEntries(
-    RESULT_FIELDS.map(field => [
-      field,
-      ride[field] ?? ride.stravaActivity?.[field] ?? ride.healthActivity?.[field] ?? null,
-    ]),
+    RESULT_FIELDS.map(field => [field, ride[field] ?? getRecordedValue(ride, field)]),
   );
 }
 

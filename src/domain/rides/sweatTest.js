@@ -1,17 +1,15 @@
-import {getRideActivity} from '../connections/recordings';
 import fieldBounds from '../fieldBounds.json';
 import {roundToDecimals} from '../units';
 import {calculateSweatFactor} from './hydration';
-import {getRideDurationMin} from './rides';
+import {getRecordedValue, getRideDurationMin} from './rides';
 
 /**
  * Returns the time between the weigh-ins. Until it is typed, that is the recording's elapsed time,
  * because a rider also sweats while stopped.
  */
 export function getSweatTestMin(ride) {
-  const recording = getRideActivity(ride).find(({endTime}) => endTime);
-  const elapsedMin =
-    recording && (Date.parse(recording.endTime) - Date.parse(recording.startTime)) / 60_000;
+  const [startTime, endTime] = ['startTime', 'endTime'].map(name => getRecordedValue(ride, name));
+  const elapsedMin = endTime && (Date.parse(endTime) - Date.parse(startTime)) / 60_000;
   return Math.round(ride.sweatTestMin ?? elapsedMin ?? getRideDurationMin(ride));
 }
 

@@ -9,6 +9,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Utensils from 'lucide-react-native/icons/utensils';
+import Watch from 'lucide-react-native/icons/watch';
 import Zap from 'lucide-react-native/icons/zap';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,6 +29,7 @@ const TOPICS = [
   {name: 'targets', icon: Utensils, color: 'nutrition'},
   {name: 'training', icon: Dumbbell, color: 'accentText'},
   {name: 'strength', icon: TrendingUp, color: 'positive'},
+  {name: 'recordings', icon: Watch, color: 'ride'},
   {name: 'races', icon: Trophy, color: 'sleep'},
 ];
 

@@ -1,10 +1,13 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {ImportFilesCard} from '../../components/recordings/ImportFilesCard';
+import {NewRecordingsCard} from '../../components/recordings/NewRecordingsCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
 import {useConnections} from '../../data/hooks/connections/useConnections';
+import {useOfferedActivities} from '../../data/hooks/recordings/useRecordings';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {HealthCard} from './HealthCard';
@@ -15,6 +18,7 @@ export function ConnectionsScreen({navigation}) {
   const {t} = useTranslation('connections');
   const {strava, health} = useConnections();
   const {isEntitled} = useEntitlement();
+  const offerCount = useOfferedActivities().length;
   const refreshData = useRefresh();
 
   const activeConnections = [strava, health].filter(({status}) => status === 'connected');
@@ -39,8 +43,10 @@ export function ConnectionsScreen({navigation}) {
       footer={isEntitled ? syncButton : plansButton}
       onRefresh={refreshData}>
       <ImportsHero isConnected={isConnected} isLocked={!isEntitled} />
+      {offerCount > 0 ? <NewRecordingsCard count={offerCount} /> : null}
       <StravaCard connection={strava} />
       <HealthCard connection={health} />
+      <ImportFilesCard />
       <Text variant="caption" color="secondaryText" align="center">
         {t('footnote')}
       </Text>

@@ -3,7 +3,7 @@ import {fakeHealth} from '../../../dev/fakeHealth';
 import {fakeLinks, simulateDeepLink} from '../../../dev/fakeLinks';
 import {createErrorResponse} from '../../../test/fakeApi';
 import {pressButton} from '../../../test/interactions';
-import {buildRecording} from '../../../test/recordings';
+import {buildWorkout} from '../../../test/recordings';
 import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
 
@@ -69,7 +69,7 @@ describe('Strava', () => {
     const ride = buildRide(-1);
     let status = 'connected';
     const routes = {
-      'GET /strava/activities': () => [buildRecording('1', ride.fields.dateTime)],
+      'GET /strava/activities': () => [buildWorkout('1', ride.fields.dateTime)],
       'GET /strava/connection': () => ({...CONNECTION, status}),
     };
     const {api} = await openConnections({records: [ride], routes});
@@ -79,7 +79,7 @@ describe('Strava', () => {
     await screen.findByText('Connect with Strava');
     await waitFor(async () =>
       expect(await api.listRecords('rides')).toEqual([
-        {id: ride.id, ...ride.fields, status: 'completed'},
+        {id: ride.id, ...ride.fields, status: 'completed', isCompletedByRecording: true},
       ]),
     );
   });

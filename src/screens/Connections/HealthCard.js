@@ -17,7 +17,7 @@ import {HealthDetails} from './HealthDetails';
 const STATES_WITH_SETTINGS = ['denied', 'partly_granted', 'no_data', 'not_installed'];
 
 /** Returns the status, with 'connected' narrowed to 'partly_granted' or 'no_data' if either holds. */
-function getHealthState({status, isFullyGranted, readings, recordings}) {
+function getHealthState({status, isFullyGranted, readings, fetchedRecordings}) {
   if (status !== 'connected' || !readings) {
     return status;
   }
@@ -25,7 +25,7 @@ function getHealthState({status, isFullyGranted, readings, recordings}) {
     return 'partly_granted';
   }
   const readingCount = Object.values(readings).flatMap(Object.values).length;
-  return readingCount + recordings.length === 0 ? 'no_data' : status;
+  return readingCount + fetchedRecordings.length === 0 ? 'no_data' : status;
 }
 
 export function HealthCard({connection}) {

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {Column} from '../../components/Stack';
 import {useToday} from '../../data/hooks/useClock';
 import {HEALTH_DATA_TYPES} from '../../domain/connections/healthReadings';
-import {IMPORT_DAY_COUNT} from '../../domain/connections/recordings';
+import {IMPORT_DAY_COUNT} from '../../domain/recordings/recordings';
 import {FIXED_UNITS} from '../../domain/units';
 import {formatDuration, formatQuantity, formatRelativeDay, joinDetails} from '../../i18n/format';
 import {DetailRow} from './DetailRow';
 
 /** The latest value of each data type, or the reason why there is none. */
-export function HealthDetails({connection: {grantedTypes, readings, recordings}}) {
+export function HealthDetails({connection: {grantedTypes, readings, fetchedRecordings}}) {
   const {t} = useTranslation('connections');
   const today = useToday();
 
@@ -22,7 +22,7 @@ export function HealthDetails({connection: {grantedTypes, readings, recordings}}
       return {value: t('health.notAllowed'), color: 'warning'};
     }
     if (type === 'workouts') {
-      return {value: t('recordingCount', {recordingCount: recordings.length})};
+      return {value: t('recordingCount', {recordingCount: fetchedRecordings.length})};
     }
     const [date, value] = Object.entries(readings[type]).at(-1) ?? [];
     if (!date) {

@@ -5,7 +5,7 @@ import {Stat, StatGroup} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useImportTotals} from '../../data/hooks/connections/useImportedRecords';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {IMPORT_DAY_COUNT} from '../../domain/connections/recordings';
+import {IMPORT_DAY_COUNT} from '../../domain/recordings/recordings';
 import {formatNumber} from '../../i18n/format';
 
 export function ImportsHero({isConnected, isLocked}) {

@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {useDisconnectStrava} from '../../data/hooks/connections/useConnectionMutations';
 import {useEntitlement} from '../../data/hooks/useEntitlement';
-import {IMPORT_DAY_COUNT} from '../../domain/connections/recordings';
+import {IMPORT_DAY_COUNT} from '../../domain/recordings/recordings';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 import {ConnectionCard} from './ConnectionCard';
 import {DetailRow} from './DetailRow';
@@ -18,7 +18,7 @@ export function StravaCard({connection}) {
   const authorization = useStravaAuthorization();
   const disconnectStrava = useDisconnectStrava();
 
-  const {status, isAvailable, hasPrivateAccess, recordings, error} = connection;
+  const {status, isAvailable, hasPrivateAccess, fetchedRecordings, error} = connection;
   const isConnected = status === 'connected';
   const needsAuthorization = isAvailable && !(isConnected && hasPrivateAccess);
 
@@ -32,7 +32,7 @@ export function StravaCard({connection}) {
       {isConnected && isEntitled && !error ? (
         <DetailRow
           label={t('dataTypes.workouts', {dayCount: IMPORT_DAY_COUNT})}
-          value={t('recordingCount', {recordingCount: recordings.length})}
+          value={t('recordingCount', {recordingCount: fetchedRecordings.length})}
         />
       ) : null}
       {needsAuthorization && status !== 'off' ? (

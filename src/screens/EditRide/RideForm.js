@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {pickDirtyValues} from '../../components/form/pickDirtyValues';
 import {RideHeadingCard} from '../../components/rides/RideHeadingCard';
 import {RideScheduleFields} from '../../components/rides/RideScheduleFields';
@@ -11,7 +12,7 @@ import {useUpdateRide} from '../../data/hooks/rides/useRideMutations';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {createEditDraft} from '../../domain/rides/rideDrafts';
 import {hasRideConditions, isScheduledByGroup} from '../../domain/rides/rides';
-import {hasRideEnded} from '../../domain/rides/rideSchedule';
+import {hasRideEnded, hasRideStarted} from '../../domain/rides/rideSchedule';
 import {ConditionFields} from './ConditionFields';
 import {FormScreen} from './FormScreen';
 import {NameField, PriorityField, TypeField} from './RideFields';
@@ -24,6 +25,7 @@ export function RideForm({ride}) {
   const today = useToday();
   const updateRide = useUpdateRide();
   const [draft] = useState(() => createEditDraft(ride));
+  const [confirmation, setConfirmation] = useState(null);
   const form = useForm({defaultValues: draft});
   const {control} = form;
   const [type, dateTime, plannedMin] = useWatch({
@@ -36,12 +38,16 @@ export function RideForm({ride}) {
   const lacksConditions = !hasRideConditions(draft);
   const conditionFields = <ConditionFields control={control} isPast={isPast} />;
 
+  const confirmReopening = () =>
+    new Promise(resolve => setConfirmation({resolve})).finally(() => setConfirmation(null));
   const handleSave = async values => {
-    await updateRide.mutateAsync({
-      rideId: ride.id,
-      fields: pickDirtyValues(values, form.formState),
-    });
-    navigation.goBack();
+    const fields = pickDirtyValues(values, form.formState);
+    const isReopened =
+      ride.status === 'completed' && 'dateTime' in fields && !hasRideStarted(fields, now);
+    if (!isReopened || (await confirmReopening())) {
+      await updateRide.mutateAsync({rideId: ride.id, fields, isReopened});
+      navigation.goBack();
+    }
   };
 
   return (
@@ -60,6 +66,15 @@ export function RideForm({ride}) {
         </>
       )}
       {lacksConditions ? null : conditionFields}
+      {confirmation ? (
+        <ConfirmSheet
+          title={t('edit.reopen.title')}
+          message={t('edit.reopen.message')}
+          confirmLabel={t('edit.reopen.confirm')}
+          onConfirm={() => confirmation.resolve(true)}
+          onClose={() => confirmation.resolve(false)}
+        />
+      ) : null}
     </FormScreen>
   );
 }

@@ -5,23 +5,28 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {formatDayAndTime, formatProviders} from '../../components/connections/connectionText';
-import {PROVIDER_APPEARANCE} from '../../components/connections/providerAppearance';
+import {getProviderAppearance} from '../../components/connections/providerAppearance';
 import {ListRow} from '../../components/ListRow';
-import {useSelectableActivities} from '../../data/hooks/connections/useImportedRecords';
+import {useConnections} from '../../data/hooks/connections/useConnections';
+import {useSelectableActivities} from '../../data/hooks/recordings/useRecordings';
 import {useToday} from '../../data/hooks/useClock';
-import {getRideActivity} from '../../domain/connections/recordings';
+import {listRecordings} from '../../domain/recordings/activities';
+import {joinDetails} from '../../i18n/format';
 import {ActivitySheet} from './ActivitySheet';
 
-/** Sets the form's `activity`, which stays null until the rider chooses. */
+/** Sets the form's `activities`, which stay null until the rider chooses. */
 export function ActivityField({control, ride}) {
   const {t} = useTranslation('connections');
   const navigation = useNavigation();
   const today = useToday();
-  const {activities, isConnected} = useSelectableActivities(ride);
-  const {field} = useController({control, name: 'activity'});
+  const connections = useConnections();
+  const {heldActivities, freeActivities} = useSelectableActivities(ride);
+  const {field} = useController({control, name: 'activities'});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  const activities = [...heldActivities, ...freeActivities];
   if (activities.length === 0) {
+    const isConnected = Object.values(connections).some(({status}) => status === 'connected');
     const state = isConnected ? 'empty' : 'connect';
     return (
       <Card>
@@ -35,13 +40,16 @@ export function ActivityField({control, ride}) {
     );
   }
 
-  const activity = field.value ?? getRideActivity(ride);
+  const selectedActivities = field.value ?? heldActivities;
+  const recordings = listRecordings(selectedActivities);
   const rowProps =
-    activity.length > 0
+    recordings.length > 0
       ? {
-          ...PROVIDER_APPEARANCE[activity[0].provider],
-          title: t('picker.selected', {name: formatProviders(activity)}),
-          subtitle: formatDayAndTime(activity[0].startTime, today),
+          ...getProviderAppearance(recordings[0]),
+          title: t('picker.selected', {name: formatProviders(recordings)}),
+          subtitle: joinDetails(
+            ...selectedActivities.map(({startTime}) => formatDayAndTime(startTime, today)),
+          ),
         }
       : {
           icon: Watch,
@@ -49,19 +57,14 @@ export function ActivityField({control, ride}) {
           subtitle: t('picker.available', {activityCount: activities.length}),
         };
 
-  const handleChange = chosenActivity => {
-    field.onChange(chosenActivity);
-    setIsSheetOpen(false);
-  };
-
   return (
     <Card>
       <ListRow {...rowProps} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen ? (
         <ActivitySheet
           activities={activities}
-          value={activity}
-          onChange={handleChange}
+          value={selectedActivities}
+          onChange={field.onChange}
           onClose={() => setIsSheetOpen(false)}
         />
       ) : null}

@@ -1,49 +1,38 @@
 import {useTranslation} from 'react-i18next';
-import {
-  formatDayAndTime,
-  formatMeasurements,
-  formatProviders,
-} from '../../components/connections/connectionText';
+import {Button} from '../../components/Button';
+import {describeActivity, formatDayAndTime} from '../../components/connections/connectionText';
 import {OptionCards} from '../../components/OptionCards';
 import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getActivityFields} from '../../domain/connections/activityChanges';
-import {getRecordingId} from '../../domain/connections/recordings';
-import {getRideResult} from '../../domain/rides/rides';
-import {joinDetails} from '../../i18n/format';
 
-const NO_ACTIVITY_ID = 'none';
-
-const getActivityId = ([recording]) => (recording ? getRecordingId(recording) : NO_ACTIVITY_ID);
-
-/** `value` is one of `activities`, or an empty list for no recording. */
+/** `value` lists the chosen ones of `activities`. */
 export function ActivitySheet({activities, value, onChange, onClose}) {
   const {t} = useTranslation('connections');
   const today = useToday();
   const units = useUnits();
 
+  const selectedIds = value.map(activity => activity.id);
   const options = activities.map(activity => ({
-    value: getActivityId(activity),
-    label: formatDayAndTime(activity[0].startTime, today),
-    description: [
-      joinDetails(formatProviders(activity), activity[0].name),
-      formatMeasurements(getRideResult(getActivityFields(activity)), units),
-    ].join('\n'),
+    value: activity.id,
+    label: formatDayAndTime(activity.startTime, today),
+    description: describeActivity(activity, units),
   }));
-  const noActivityOption = {
-    value: NO_ACTIVITY_ID,
-    label: t('picker.none'),
-    description: t('picker.noneHint'),
-  };
+  const handleToggle = toggledId =>
+    onChange(activities.filter(({id}) => selectedIds.includes(id) !== (id === toggledId)));
 
   return (
-    <Sheet title={t('picker.title')} onClose={onClose}>
+    <Sheet
+      title={t('picker.title')}
+      footer={<Button label={t('picker.done')} onPress={onClose} />}
+      onClose={onClose}>
+      <Text color="secondaryText">{t('picker.hint')}</Text>
       <OptionCards
         label={t('picker.title')}
-        options={[...options, noActivityOption]}
-        value={getActivityId(value)}
-        onChange={id => onChange(activities.find(activity => getActivityId(activity) === id) ?? [])}
+        options={options}
+        value={selectedIds}
+        onChange={handleToggle}
       />
     </Sheet>
   );

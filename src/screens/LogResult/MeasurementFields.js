@@ -6,21 +6,23 @@ import {NumberField} from '../../components/form/NumberField';
 import {StepperField} from '../../components/form/StepperField';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {getActivityFields} from '../../domain/connections/activityChanges';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {getRideResult} from '../../domain/rides/rides';
+import {listRecordings, sumRecordings} from '../../domain/recordings/activities';
+import {getRecordedValue} from '../../domain/rides/rides';
 import {formatDuration, formatValue} from '../../i18n/format';
 
 const DURATION_STEP_MIN = 5;
+const IMPORTED_FIELDS = ['distanceKm', 'elevationM', 'durationMin'];
 
 /** Imported measurements are placeholders: a typed value overrides one, and clearing restores it. */
 export function MeasurementFields({control, ride}) {
   const {t} = useTranslation('rides');
   const units = useUnits();
-  const activity = useWatch({control, name: 'activity'});
+  const activities = useWatch({control, name: 'activities'});
 
-  const {stravaActivity, healthActivity} = activity ? getActivityFields(activity) : ride;
-  const imported = getRideResult({stravaActivity, healthActivity});
+  const imported = activities
+    ? (sumRecordings(listRecordings(activities)) ?? {})
+    : Object.fromEntries(IMPORTED_FIELDS.map(name => [name, getRecordedValue(ride, name)]));
   const fallbackMin = imported.durationMin ?? ride.plannedMin;
   const unitsByField = {distanceKm: units.distance, elevationM: units.elevation};
 
@@ -51,7 +53,7 @@ export function MeasurementFields({control, ride}) {
         step={DURATION_STEP_MIN}
         startValue={Math.round(fallbackMin)}
       />
-      {stravaActivity || healthActivity ? (
+      {IMPORTED_FIELDS.some(name => imported[name] != null) ? (
         <Text variant="caption" color="secondaryText">
           {t('result.importedHint')}
         </Text>

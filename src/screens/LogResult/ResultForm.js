@@ -33,7 +33,7 @@ export function ResultForm({ride}) {
   const saveResult = useSaveResult();
   const {pack} = useRideFuel(ride);
   const {control, formState, handleSubmit, setValue} = useForm({
-    defaultValues: {...createResultDraft(ride), activity: null, packShare: null},
+    defaultValues: {...createResultDraft(ride), activities: null, packShare: null},
   });
   const raceOutcome = useWatch({control, name: 'raceOutcome'});
 
@@ -45,7 +45,7 @@ export function ResultForm({ride}) {
     navigation.goBack();
     toast.showUndo(t('result.saved'), undo);
   };
-  const handleSave = handleSubmit(({activity, packShare, ...values}) => {
+  const handleSave = handleSubmit(({activities, packShare, ...values}) => {
     const fields = {
       status: 'completed',
       // The preselected outcome is not dirty, but saving confirms it.
@@ -59,7 +59,7 @@ export function ResultForm({ride}) {
         entryName: getPackEntryName(ride),
       };
     return saveResult
-      .mutateAsync({ride, fields, activity, packLog})
+      .mutateAsync({ride, fields, activities, packLog})
       .then(handleSaved, toast.showError);
   });
 

@@ -11,7 +11,7 @@ import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {Sheet} from '../../components/Sheet';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {isScheduledByGroup} from '../../domain/rides/rides';
-import {hasPrematureResult, hasRideStarted} from '../../domain/rides/rideSchedule';
+import {hasRideStarted} from '../../domain/rides/rideSchedule';
 
 /** `actions` is the result of useRideActions. */
 export function RideActionsSheet({ride, actions, onClose}) {
@@ -26,8 +26,9 @@ export function RideActionsSheet({ride, actions, onClose}) {
     {name: 'repeatRide', icon: Repeat},
     isPlanned && actions.sharePackList && {name: 'sharePackList', icon: Share},
     isPlanned && !hasRideStarted(ride, now) && {name: 'logResult', icon: Flag},
-    hasPrematureResult(ride, now) && {name: 'removeResult', icon: Undo, color: 'warning'},
-    isOwnRide && isPlanned && {name: 'cancelRide', icon: CalendarX, color: 'warning'},
+    ride.status === 'completed' && {name: 'removeResult', icon: Undo, color: 'warning'},
+    !ride.groupRideId &&
+      ride.status !== 'cancelled' && {name: 'cancelRide', icon: CalendarX, color: 'warning'},
     isOwnRide && {name: 'deleteRide', icon: Trash, color: 'danger'},
   ].filter(Boolean);
 

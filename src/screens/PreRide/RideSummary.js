@@ -4,8 +4,8 @@ import {Text} from '../../components/Text';
 import {isNonStarter} from '../../domain/rides/rides';
 import {IntakeCard} from './IntakeCard';
 import {RecordingList} from './RecordingList';
+import {RideAnalysis} from './RideAnalysis';
 import {SummaryDetails} from './SummaryDetails';
-import {SummaryHero} from './SummaryHero';
 import {SweatTestCard} from './SweatTestCard';
 
 export function RideSummary({ride, pack}) {
@@ -13,7 +13,7 @@ export function RideSummary({ride, pack}) {
   const hasStarted = !isNonStarter(ride);
   return (
     <>
-      <SummaryHero ride={ride} />
+      <RideAnalysis ride={ride} />
       {hasStarted || ride.pack ? <IntakeCard ride={ride} pack={pack} /> : null}
       {hasStarted ? <RecordingList ride={ride} /> : null}
       {ride.notes ? (

@@ -13,7 +13,8 @@ import {calculatePercentile, getRaceOutcome, hasPosition, isRanked} from '../../
 import {getRideResult, isNonStarter} from '../../domain/rides/rides';
 import {formatOptionalValue, joinDetails} from '../../i18n/format';
 
-export function SummaryHero({ride}) {
+/** `children` come before the measurements, and `footer` after them. */
+export function SummaryHero({ride, footer, children}) {
   const {t} = useTranslation('rides');
   const today = useToday();
   const isRace = ride.type === 'race';
@@ -26,7 +27,9 @@ export function SummaryHero({ride}) {
         <StatusChip label={t(`types.${ride.type}`)} color={RIDE_TYPE_COLORS[ride.type]} />
       </Row>
       {isRace ? <RaceResult race={ride} /> : null}
-      {isNonStarter(ride) ? null : <Measurements ride={ride} isSmall={isRace} />}
+      {children}
+      {isNonStarter(ride) ? null : <Measurements ride={ride} isSmall={isRace || Boolean(footer)} />}
+      {footer}
     </HeroCard>
   );
 }

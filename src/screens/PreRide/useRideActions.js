@@ -4,7 +4,6 @@ import {useToast} from '../../components/Toast';
 import {useDeleteRide, useUpdateRide} from '../../data/hooks/rides/useRideMutations';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {useShareText} from '../../data/hooks/useShareText';
-import {createClearedResult} from '../../domain/rides/rideDrafts';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 import {formatPackList} from './timelineText';
 
@@ -28,17 +27,19 @@ export function useRideActions(ride, fuel) {
     shareText.mutate(formatPackList({ride, fuel, packSizeMl, units}), {onError: toast.showError});
   const offerUndo = (savePromise, message) =>
     savePromise.then(undo => toast.showUndo(message, undo), toast.showError);
-  const createUpdateHandler = (fields, message) =>
-    requireEntitlement(() => offerUndo(updateRide.mutateAsync({rideId, fields}), message));
+  const createStatusHandler = (status, message) => {
+    const update = {rideId, fields: {status}, isReopened: ride.status === 'completed'};
+    return requireEntitlement(() => offerUndo(updateRide.mutateAsync(update), message));
+  };
 
   return {
     sharePackList: fuel.plan ? sharePackList : null,
     editRide: () => navigation.navigate('EditRide', {rideId}),
     repeatRide: () => navigation.navigate('EditRide', {repeatRideId: rideId}),
     logResult: () => navigation.navigate('LogResult', {rideId}),
-    cancelRide: createUpdateHandler({status: 'cancelled'}, t('menu.cancelled')),
-    restoreRide: createUpdateHandler({status: 'planned'}, t('menu.restored')),
-    removeResult: createUpdateHandler(createClearedResult(), t('menu.resultRemoved')),
+    cancelRide: createStatusHandler('cancelled', t('menu.cancelled')),
+    restoreRide: createStatusHandler('planned', t('menu.restored')),
+    removeResult: createStatusHandler('planned', t('menu.resultRemoved')),
     deleteRide: requireEntitlement(() => {
       offerUndo(deleteRide.mutateAsync(rideId), t('menu.deleted'));
       navigation.goBack();

@@ -16,7 +16,7 @@ function getInactiveReason(ride) {
 }
 
 /** A list row that opens `ride`. Without `subtitle` it shows the schedule. */
-export function DatedRideItem({ride, subtitle, trailing}) {
+export function DatedRideItem({ride, thumbnail, subtitle, trailing}) {
   const {t} = useTranslation('rides');
   const navigation = useNavigation();
   const today = useToday();
@@ -36,6 +36,7 @@ export function DatedRideItem({ride, subtitle, trailing}) {
       isToday={getRideDate(ride) === today}
       color={inactiveReason ? 'decorativeText' : RIDE_TYPE_COLORS[ride.type]}
       isOutlined={Boolean(inactiveReason)}
+      thumbnail={thumbnail}
       title={getRideTitle(ride)}
       subtitle={subtitle || schedule}
       trailing={inactiveReason ? null : trailing}

@@ -9,6 +9,7 @@ import {useNow, useToday} from '../../data/hooks/useClock';
 import {getRaceDay} from '../../domain/events/raceDay';
 import {getRideDate} from '../../domain/rides/rides';
 import {joinDetails} from '../../i18n/format';
+import {RideThumbnail} from './RideThumbnail';
 import {RideRisk} from './UpcomingRideItem';
 
 function renderTrailing({phase, nextPart, hottestPart, overalls, overallToLog}, t) {
@@ -23,7 +24,7 @@ function renderTrailing({phase, nextPart, hottestPart, overalls, overallToLog}, 
 }
 
 /** A list row that stands for all parts of `event`. */
-export function EventItem({event}) {
+export function EventItem({event, isPast}) {
   const {t} = useTranslation('events');
   const navigation = useNavigation();
   const today = useToday();
@@ -46,6 +47,7 @@ export function EventItem({event}) {
       isToday={getRideDate(event) === today}
       color={isCancelled ? 'decorativeText' : 'ride'}
       isOutlined={isCancelled}
+      thumbnail={isPast ? <RideThumbnail rides={event.parts} /> : null}
       title={getRideTitle(event)}
       subtitle={subtitle}
       trailing={renderTrailing(raceDay, t)}

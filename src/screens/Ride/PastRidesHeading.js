@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import Watch from 'lucide-react-native/icons/watch';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
+import {ImportFilesCard} from '../../components/recordings/ImportFilesCard';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Column, Row} from '../../components/Stack';
 
@@ -14,12 +16,19 @@ export function PastRidesHeading({isEmpty}) {
 
   return (
     <Column gap="md">
-      <Row isSpread gap="xs" align="flex-end">
+      <Row isSpread align="flex-end">
         <Column isFlexible>
           <SectionTitle>{t('list.pastRides')}</SectionTitle>
         </Column>
         {isEmpty ? null : (
-          <IconButton icon={Plus} label={t('list.logPastRide')} onPress={handleLogRide} />
+          <>
+            <IconButton
+              icon={Watch}
+              label={t('recordings:files.title')}
+              onPress={() => navigation.navigate('ImportRecordings')}
+            />
+            <IconButton icon={Plus} label={t('list.logPastRide')} onPress={handleLogRide} />
+          </>
         )}
       </Row>
       {isEmpty ? (
@@ -32,6 +41,7 @@ export function PastRidesHeading({isEmpty}) {
           />
         </Card>
       ) : null}
+      {isEmpty ? <ImportFilesCard /> : null}
     </Column>
   );
 }

@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {NewRecordingsCard} from '../../components/recordings/NewRecordingsCard';
 import {ResultPrompt} from '../../components/rides/ResultPrompt';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {formatDate} from '../../i18n/format';
+import {formatDate, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
-import {describeMonth} from './describeMonth';
+import {describeMonth, describeRidingTime} from './describeMonth';
 import {EventItem} from './EventItem';
 import {NextRideHero} from './NextRideHero';
 import {PastRideItem} from './PastRideItem';
@@ -13,6 +14,7 @@ import {UpcomingRideItem} from './UpcomingRideItem';
 
 const ITEM_COMPONENTS = {
   hero: NextRideHero,
+  offers: NewRecordingsCard,
   prompt: ResultPrompt,
   upcoming: UpcomingRideItem,
   pastHeading: PastRidesHeading,
@@ -35,7 +37,10 @@ function MonthTotals({month, rides}) {
   const units = useUnits();
   return (
     <Text role="heading" variant="overline" color="secondaryText" style={styles.month}>
-      {describeMonth(formatDate(`${month}-01`, 'monthYear'), rides, units)}
+      {joinDetails(
+        describeMonth(formatDate(`${month}-01`, 'monthYear'), rides, units),
+        describeRidingTime(rides),
+      )}
     </Text>
   );
 }

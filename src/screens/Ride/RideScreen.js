@@ -8,6 +8,7 @@ import {TabHeader} from '../../components/ScreenHeader';
 import {SectionedList} from '../../components/SectionedList';
 import {Skeleton} from '../../components/Skeleton';
 import {useAllEvents} from '../../data/hooks/events/useEventRecords';
+import {useOfferedActivities} from '../../data/hooks/recordings/useRecordings';
 import {useAllRides} from '../../data/hooks/rides/useRideRecords';
 import {useNow} from '../../data/hooks/useClock';
 import {useIsHistoryLoaded} from '../../data/hooks/useRecords';
@@ -25,13 +26,14 @@ export function RideScreen({navigation}) {
   const {t} = useTranslation('rides');
   const rides = useAllRides();
   const events = useAllEvents();
+  const offerCount = useOfferedActivities().length;
   const now = useNow();
   const units = useUnits();
   const isHistoryLoaded = useIsHistoryLoaded();
   const refreshData = useRefresh();
   const items = useMemo(
-    () => createListItems({rides, events, now, isHistoryLoaded}),
-    [rides, events, now, isHistoryLoaded],
+    () => createListItems({rides, events, offerCount, now, isHistoryLoaded}),
+    [rides, events, offerCount, now, isHistoryLoaded],
   );
 
   const currentMonth = toLocalDate(now).slice(0, 7);

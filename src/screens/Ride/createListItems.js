@@ -20,7 +20,7 @@ function createSectionItems(type, entries, {currentMonth, ridesByMonth}) {
       : [{type: 'month', id: `${type}:${period}`, month: period, rides: ridesByMonth.get(period)}]),
     ...monthEntries.map(entry =>
       isEvent(entry)
-        ? {type: 'event', id: entry.id, event: entry}
+        ? {type: 'event', id: entry.id, event: entry, isPast: type === 'past'}
         : {type, id: entry.id, ride: entry},
     ),
   ]);
@@ -39,7 +39,7 @@ function createPromptItems(pastEntries, now) {
 }
 
 /** Returns the Ride tab as a flat list of `{type, id, ...}` for RideListItem. */
-export function createListItems({rides, events, now, isHistoryLoaded}) {
+export function createListItems({rides, events, offerCount, now, isHistoryLoaded}) {
   const {nextRide, upcomingRides, pastRides} = partitionRides(rides, now);
   const nextEvent = events.find(event => event.id === nextRide?.eventId);
   const upcomingEntries = sortRidesByStart([
@@ -56,6 +56,7 @@ export function createListItems({rides, events, now, isHistoryLoaded}) {
   };
   return [
     {type: 'hero', id: 'hero', ride: nextRide, event: nextEvent},
+    ...(offerCount > 0 ? [{type: 'offers', id: 'offers', count: offerCount}] : []),
     ...createPromptItems(pastEntries, now),
     ...createSectionItems('upcoming', upcomingEntries, months),
     {type: 'pastHeading', id: 'pastHeading', isEmpty: isHistoryLoaded && pastEntries.length === 0},

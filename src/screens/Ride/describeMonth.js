@@ -1,6 +1,7 @@
 import {t} from 'i18next';
-import {summarizeRides} from '../../domain/rides/rides';
-import {formatNumber, joinDetails} from '../../i18n/format';
+import {getRideDurationMin, isRideCounted, summarizeRides} from '../../domain/rides/rides';
+import {sumValues} from '../../domain/statistics';
+import {formatDuration, formatNumber, joinDetails} from '../../i18n/format';
 
 /** Formats as "June · 3 rides · 131 km", without the totals that are zero. */
 export function describeMonth(monthName, rides, {distance}) {
@@ -10,4 +11,11 @@ export function describeMonth(monthName, rides, {distance}) {
     rideCount > 0 && t('rides:list.rideCount', {count: rideCount}),
     distanceKm > 0 && `${formatNumber(distance.toDisplay(distanceKm))} ${distance.symbol}`,
   );
+}
+
+/** Formats the time of those `rides` that took place in whole hours, or returns null for none. */
+export function describeRidingTime(rides) {
+  const riddenRides = rides.filter(ride => ride.status === 'completed' && isRideCounted(ride));
+  const hourCount = Math.round(sumValues(riddenRides.map(getRideDurationMin)) / 60);
+  return hourCount > 0 ? formatDuration(hourCount * 60) : null;
 }

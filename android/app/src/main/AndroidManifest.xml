@@ -58,6 +58,18 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="roost" />
             </intent-filter>
+            <!-- Android knows no type for FIT or TCX, so most apps send them as octet-stream. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <action android:name="android.intent.action.SEND" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="application/vnd.ant.fit" />
+                <data android:mimeType="application/gpx+xml" />
+                <data android:mimeType="application/vnd.garmin.tcx+xml" />
+                <data android:mimeType="application/gzip" />
+                <data android:mimeType="application/zip" />
+                <data android:mimeType="application/octet-stream" />
+            </intent-filter>
         </activity>
 
         <!-- Health Connect grants nothing without these: the activity up to Android 13, the alias from 14. -->

@@ -17,6 +17,10 @@ class Grant(Tokens):
     athlete: Athlete
 
 
+class ActivityMap(BaseModel):
+    summary_polyline: str | None = None
+
+
 class Activity(BaseModel):
     """Lengths are in metres and durations in seconds."""
 
@@ -30,6 +34,7 @@ class Activity(BaseModel):
     distance: float | None = None
     total_elevation_gain: float | None = None
     average_heartrate: float | None = None
+    map: ActivityMap | None = None
 
 
 class FaultDetail(BaseModel):

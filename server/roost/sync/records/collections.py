@@ -2,7 +2,7 @@ from roost.sync.records.base import RecordSchema
 from roost.sync.records.events import Event, EventResult
 from roost.sync.records.food import FoodEntry, Recipe, SavedFood, Targets, WeightEntry
 from roost.sync.records.fuel import FuelProduct
-from roost.sync.records.imports import ActivityLink
+from roost.sync.records.imports import ActivityLink, Recording, Track
 from roost.sync.records.injuries import Injury
 from roost.sync.records.profile import Profile
 from roost.sync.records.readiness import CheckIn, Drink, Score
@@ -24,6 +24,8 @@ RECORD_SCHEMAS: dict[str, type[RecordSchema]] = {
     "rides": Ride,
     "events": Event,
     "eventResults": EventResult,
+    "recordings": Recording,
+    "tracks": Track,
     "activityLinks": ActivityLink,
     "plans": Plan,
     "sessions": Session,

@@ -10,6 +10,7 @@ from roost.sync.records.profile import WeightKg
 
 RideType = Literal["training", "race", "group"]
 PlannedMin = Annotated[int, Field(ge=5, le=1440)]
+RecordingIds = Annotated[list[Identifier], Field(max_length=200)]
 CrampArea = Literal["hands", "forearms", "upper_arms", "core", "thighs", "calves"]
 
 
@@ -52,6 +53,10 @@ class Ride(RaceResult):
     attendance: Literal["going", "not_going"] | None = None
     external_id: Identifier | None = None
     strava_activity: ImportedActivity | None = None
+    file_activity: ImportedActivity | None = None
     health_activity: ImportedActivity | None = None
     is_manual_match: bool | None = None
+    recording_ids: RecordingIds | None = None
+    rejected_recording_ids: RecordingIds | None = None
+    is_completed_by_recording: bool | None = None
     is_manual_intensity: bool | None = None

@@ -47,7 +47,7 @@ export function useExport() {
       const serverData = isPhoneOnly
         ? {}
         : await fetchServerData(account).catch(throwServerDataError);
-      const {snapshot} = account.records.state.getState();
+      const snapshot = await account.records.readRecords();
       await share.shareFiles(createExportFiles({format, snapshot, ...serverData, now: new Date()}));
     },
   });

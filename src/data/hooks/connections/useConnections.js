@@ -37,7 +37,7 @@ function useConnection(provider) {
   const {errorCode, ...connection} = {...data, ...(data?.status === 'connected' && lastImport)};
   return {
     provider,
-    recordings: NO_RECORDINGS,
+    fetchedRecordings: NO_RECORDINGS,
     lastSyncAt: lastImport?.lastSyncAt,
     ...connection,
     error: error ?? (errorCode ? {code: errorCode} : null),
@@ -47,9 +47,9 @@ function useConnection(provider) {
 }
 
 /**
- * Returns `{strava, health}`, each with `{provider, name, status, lastSyncAt, recordings, error,
- * isSyncing, requestSync}`. `status` is undefined until it is known, then 'connected' or 'off';
- * Strava adds 'expired', and Health adds 'denied', 'not_installed' and 'unsupported'.
+ * Returns `{strava, health}`, each with `{provider, name, status, lastSyncAt, fetchedRecordings,
+ * error, isSyncing, requestSync}`. `status` is undefined until it is known, then 'connected' or
+ * 'off'; Strava adds 'expired', and Health adds 'denied', 'not_installed' and 'unsupported'.
  */
 export function useConnections() {
   const {health} = useServices();

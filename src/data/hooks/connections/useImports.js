@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {CodedError} from '../../../domain/CodedError';
-import {buildStravaRemovalChanges} from '../../../domain/connections/activityChanges';
+import {buildStravaRemovalChanges} from '../../../domain/recordings/providerChanges';
 import {importFromHealth, importFromStrava} from '../../account/importConnections';
 import {QUERY_KEYS} from '../../account/queryKeys';
 import {useAccount} from '../useAccount';

@@ -11,6 +11,7 @@ import {
 } from '../../../domain/events/eventChanges';
 import {findEvent} from '../../../domain/events/events';
 import {buildPriorityChanges} from '../../../domain/events/racePriorities';
+import {addRecordingErasure} from '../../../domain/recordings/riderChanges';
 import {useRecordMutation} from '../useRecordMutation';
 
 function useEventMutation(buildChanges) {
@@ -27,7 +28,10 @@ export const useCreateEvent = () => useRecordMutation(buildEventCreationChanges)
 export const useUpdateEvent = () => useEventMutation(buildEventUpdateChanges);
 export const useAddEventPart = () => useEventMutation(buildAddedPartChanges);
 export const useSetEventStatus = () => useEventMutation(buildEventStatusChanges);
-export const useDeleteEvent = () => useEventMutation(buildEventDeletionChanges);
+export const useDeleteEvent = () =>
+  useEventMutation(options =>
+    addRecordingErasure(options.snapshot, buildEventDeletionChanges(options)),
+  );
 export const useRepeatEvent = () => useEventMutation(buildEventRepeatChanges);
 export const useSaveOverall = () => useEventMutation(buildOverallChanges);
 

@@ -1,23 +1,32 @@
 import {CodedError} from '../../../domain/CodedError';
-import {buildManualMatchChanges} from '../../../domain/connections/activityChanges';
 import {buildRideDeletionChanges} from '../../../domain/events/eventChanges';
 import {buildPackLogChanges, buildPackMoveChanges} from '../../../domain/fuel/packLog';
 import {buildPinnedScheduleChanges} from '../../../domain/groups/groupRideResults';
-import {buildUpdateChanges} from '../../../domain/records/recordChanges';
+import {
+  addRecordingErasure,
+  buildReopenChanges,
+  buildSelectionChanges,
+} from '../../../domain/recordings/riderChanges';
+import {buildUpdateChanges, chainChanges} from '../../../domain/records/recordChanges';
 import {buildRideCreationChanges, buildRideUpdateChanges} from '../../../domain/rides/rideChanges';
 import {useRecordMutation} from '../useRecordMutation';
 
-function buildStoredRideUpdate({rideId, fields, activity, packLog}, snapshot) {
+function buildStoredRideUpdate({rideId, fields, isReopened, activities, packLog}, snapshot) {
   const ride = snapshot.getRecord('rides', rideId);
   if (!ride) {
     throw new CodedError({code: 'not_found', message: `Ride ${rideId} does not exist`});
   }
-  return [
-    ...buildRideUpdateChanges(ride, fields),
-    ...buildPackMoveChanges({snapshot, ride, dateTime: fields.dateTime}),
-    ...(activity ? buildManualMatchChanges(ride, activity) : []),
-    ...(packLog ? buildPackLogChanges({snapshot, ride, ...packLog}) : []),
-  ];
+  const now = new Date();
+  return chainChanges(snapshot, [
+    () =>
+      isReopened
+        ? buildReopenChanges({snapshot, ride, fields, now})
+        : buildRideUpdateChanges(ride, fields),
+    () => buildPackMoveChanges({snapshot, ride, dateTime: fields.dateTime}),
+    current =>
+      activities ? buildSelectionChanges({snapshot: current, ride, activities, now}) : [],
+    () => (packLog ? buildPackLogChanges({snapshot, ride, ...packLog}) : []),
+  ]);
 }
 
 /** A mutation that takes `{rideId, fields}` and creates a planned ride. */
@@ -26,8 +35,8 @@ export function useCreateRide() {
 }
 
 /**
- * A mutation that takes `{rideId, fields}`. An `activity` replaces the ride's recordings, and a
- * `packLog` (see buildPackLogChanges) its logged intake.
+ * A mutation that takes `{rideId, fields}`. `isReopened` removes the ride's result, `activities`
+ * replace its recordings, and a `packLog` (see buildPackLogChanges) its logged intake.
  */
 export function useUpdateRide() {
   return useRecordMutation(buildStoredRideUpdate);
@@ -56,7 +65,9 @@ export function useSavePartResult() {
 
 /** A mutation that takes the ride's id. */
 export function useDeleteRide() {
-  return useRecordMutation((rideId, snapshot) => buildRideDeletionChanges(snapshot, rideId));
+  return useRecordMutation((rideId, snapshot) =>
+    addRecordingErasure(snapshot, buildRideDeletionChanges(snapshot, rideId)),
+  );
 }
 
 /** A mutation that takes `{rideId, fields}` and, to update the profile, `sweatRateLph`. */

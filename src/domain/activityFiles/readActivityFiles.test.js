@@ -1,0 +1,48 @@
+import {zipSync} from 'fflate';
+import {simulateTrail} from '../../../dev/history/simulatedRides';
+import {buildFitFile, buildPickedFile} from '../../../test/activityFiles';
+import {NOW} from '../../../test/recordings';
+import {readActivityFiles} from './readActivityFiles';
+
+const RIDE_BYTES = buildFitFile({points: simulateTrail({durationSec: 600, distanceKm: 3})});
+
+const readFiles = (files, options) =>
+  readActivityFiles({
+    files,
+    now: NOW,
+    signal: new AbortController().signal,
+    onProgress: () => {},
+    ...options,
+  });
+
+test('a skipped file in a zip is named with its reason, and the others are read', async () => {
+  const bytes = zipSync({'all/course.fit': buildFitFile({fileType: 6}), 'ride.fit': RIDE_BYTES});
+  expect(await readFiles([buildPickedFile('export.zip', bytes)])).toMatchObject({
+    recordings: [{provider: 'file', durationMin: 10}],
+    skippedFiles: [{name: 'course.fit', error: {code: 'file_is_course'}}],
+  });
+});
+
+test('a file over 80 MB is refused without being read', async () => {
+  const file = {name: 'video.fit', sizeBytes: 80_000_001, readBytes: jest.fn()};
+  expect((await readFiles([file])).skippedFiles).toMatchObject([
+    {error: {code: 'recording_too_large'}},
+  ]);
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test('a ride dated in the future is skipped', async () => {
+  const {skippedFiles} = await readFiles([buildPickedFile('ride.fit', RIDE_BYTES)], {
+    now: new Date('2027-06-01'),
+  });
+  expect(skippedFiles).toMatchObject([{error: {code: 'recording_date_invalid'}}]);
+});
+
+test('cancelling stops before the next file', async () => {
+  const controller = new AbortController();
+  const secondFile = {name: 'second.fit', sizeBytes: 1, readBytes: jest.fn()};
+  const onProgress = ({readCount}) => readCount === 1 && controller.abort();
+  const files = [buildPickedFile('first.fit', RIDE_BYTES), secondFile];
+  expect(await readFiles(files, {signal: controller.signal, onProgress})).toBeNull();
+  expect(secondFile.readBytes).not.toHaveBeenCalled();
+});

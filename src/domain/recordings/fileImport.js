@@ -1,0 +1,80 @@
+import {CodedError} from '../CodedError';
+import {chainChanges} from '../records/recordChanges';
+import {analyzeSession} from '../tracks/createTrack';
+import {isOverlapping, selectDistinctActivities} from './activities';
+import {buildMatchChanges, findMatches} from './matchChanges';
+import {createRecording, findRecordingRide} from './recordings';
+import {buildRecordedRideChanges} from './riderChanges';
+
+// A logger that writes local time as UTC is up to 14 hours ahead.
+const MAX_CLOCK_LEAD_MS = 14 * 3_600_000;
+
+/** Returns the recording, with its `track`, of a session of parseActivityFile. */
+export function createFileRecording(session, now) {
+  const startMs = Date.parse(session.startTime);
+  if (!(startMs <= now.getTime() + MAX_CLOCK_LEAD_MS)) {
+    throw new CodedError({
+      code: 'recording_date_invalid',
+      message: `startTime ${session.startTime} is missing or in the future`,
+    });
+  }
+  const recording = createRecording({
+    ...session,
+    provider: 'file',
+    externalId: String(Math.floor(startMs / 1000)),
+    endTime: new Date(startMs + session.elapsedSec * 1000).toISOString(),
+    durationMin: session.ridingSec / 60,
+  });
+  return {...recording, ...analyzeSession(session)};
+}
+
+/** Of a damaged file and its intact copy, which have one id, it keeps the longer. */
+function listNewRecordings(snapshot, recordings) {
+  const entries = recordings
+    .filter(({id}) => !findRecordingRide(snapshot, id))
+    .sort((first, second) => Date.parse(first.endTime) - Date.parse(second.endTime))
+    .map(recording => [recording.id, snapshot.getRecord('recordings', recording.id) ?? recording]);
+  return [...new Map(entries).values()];
+}
+
+/**
+ * Returns `{recording, activity, ride}` for each of `recordings` that is not in the log yet, latest
+ * first. Without a `ride` to join, it becomes a new one.
+ */
+export function planFileImport({snapshot, recordings, now}) {
+  const newRecordings = new Set(listNewRecordings(snapshot, recordings));
+  const {activities, rideIds} = findMatches({snapshot, fetchedRecordings: [...newRecordings], now});
+  const findRide = activity => snapshot.getRecord('rides', rideIds.get(activity));
+  const loggedActivities = activities.filter(findRide);
+  const newActivities = activities.filter(activity => {
+    const files = activity.recordings.filter(recording => recording.provider === 'file');
+    return files.length > 0 && files.every(file => newRecordings.has(file));
+  });
+  const isUnlogged = activity => !loggedActivities.some(other => isOverlapping(activity, other));
+  return [
+    ...newActivities.filter(findRide),
+    ...selectDistinctActivities(newActivities.filter(isUnlogged)),
+  ]
+    .sort((first, second) => second.startMs - first.startMs)
+    .map(activity => {
+      const [recording, ...copies] = activity.recordings;
+      const otherCopies = copies.filter(copy => copy.provider !== 'file');
+      return {
+        recording,
+        activity: {...activity, recordings: [recording, ...otherCopies]},
+        ride: findRide(activity),
+      };
+    });
+}
+
+/** Takes the options of planFileImport and carries out its plan. */
+export function buildFileImportChanges(options) {
+  const {snapshot, now} = options;
+  const items = planFileImport(options);
+  const fetchedRecordings = items.filter(item => item.ride).map(item => item.recording);
+  const activities = items.filter(item => !item.ride).map(item => item.activity);
+  return chainChanges(snapshot, [
+    () => buildMatchChanges({snapshot, fetchedRecordings, now}),
+    current => buildRecordedRideChanges({snapshot: current, activities, now}),
+  ]);
+}
