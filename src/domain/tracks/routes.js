@@ -4,19 +4,30 @@ import {decode, encode} from '@googlemaps/polyline-codec';
 import simplify from 'simplify-js';
 import {projectPoints} from './geometry';
 
-// Simplification takes quadratic time on a circuit, so it starts from an even sample.
 const SAMPLES_PER_VERTEX = 5;
+const BLOCK_LENGTH = 40;
 const INITIAL_TOLERANCE_M = 1;
 const TOLERANCE_GROWTH = 1.4;
 
-/** Keeps at most `maxCount` of `points`, by Douglas-Peucker. */
+/** Douglas-Peucker takes quadratic time on the laps of a circuit, so it runs on short blocks. */
+function simplifyVertices(vertices, toleranceM) {
+  const keptVertices = [vertices[0]];
+  for (let start = 0; start < vertices.length - 1; start += BLOCK_LENGTH) {
+    const block = vertices.slice(start, start + BLOCK_LENGTH + 1);
+    keptVertices.push(...simplify(block, toleranceM, true).slice(1));
+  }
+  return keptVertices;
+}
+
+/** Keeps at most `maxCount` of `points`, starting from an even sample of them. */
 export function simplifyPoints(points, maxCount) {
   const stride = Math.ceil(points.length / (maxCount * SAMPLES_PER_VERTEX));
   let vertices = projectPoints(
     points.filter((_, index) => index % stride === 0 || index === points.length - 1),
   );
-  for (let toleranceM = INITIAL_TOLERANCE_M; vertices.length > maxCount;) {
-    vertices = simplify(vertices, toleranceM, true);
+  let toleranceM = INITIAL_TOLERANCE_M;
+  while (vertices.length > maxCount) {
+    vertices = simplifyVertices(vertices, toleranceM);
     toleranceM *= TOLERANCE_GROWTH;
   }
   return vertices.map(vertex => vertex.point);
