@@ -1,13 +1,16 @@
 import {createProfileRecord} from '../../dev/history/sampleProfile';
 import {getWorkout} from '../../src/domain/training/performedWorkouts';
+import {buildProgressMigrationChanges} from '../../src/domain/training/progressMigration';
 import {buildSetCorrectionChanges} from '../../src/domain/training/setChanges';
 import {getTrainingDay} from '../../src/domain/training/trainingDays';
 import {buildPlanChanges, buildPlanRequest} from '../../src/domain/training/trainingPlan';
 import {buildWorkoutDoneChanges} from '../../src/domain/training/workoutChanges';
 import {
   buildDeadliftRecords,
+  buildLiftRecords,
   buildPlan,
   buildSession,
+  DEADLIFTS,
   getOffsetDate,
   REST_DAY,
 } from '../trainingRecords';
@@ -69,4 +72,36 @@ test('corrections of two sets on two phones are both kept', async () => {
   ]);
 
   expect(workout.performedSets).toMatchObject([{reps: 6}, {reps: 4}]);
+});
+
+describe('the progress of format 1', () => {
+  const records = [buildSession(0, {exercises: [DEADLIFTS]})];
+  const migrateProgress = snapshot =>
+    buildProgressMigrationChanges({
+      ...getState(snapshot),
+      progress: {
+        exerciseIndex: 0,
+        completedSetCounts: [1],
+        elapsedMs: 120_000,
+        updatedAt: Date.now(),
+      },
+    });
+
+  test('reaches the other phone', async () => {
+    expect(await mergeOfflineSaves(records, [migrateProgress, () => []])).toMatchObject([
+      {status: 'started', durationMin: 2, performedSets: [{reps: 5}]},
+    ]);
+  });
+
+  test('does not overwrite the workout that the other phone logged', async () => {
+    const logWorkout = () =>
+      buildLiftRecords(0, DEADLIFTS, [{loadKg: 100, reps: 3}]).map(record => ({
+        operation: 'create',
+        ...record,
+      }));
+
+    expect(await mergeOfflineSaves(records, [logWorkout, migrateProgress])).toMatchObject([
+      {status: 'done', durationMin: 40, performedSets: [{loadKg: 100, reps: 3}]},
+    ]);
+  });
 });

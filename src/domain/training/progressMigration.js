@@ -1,5 +1,6 @@
 // Format 1 kept a guided workout on the phone until its summary was saved, as `progress`:
 // {planId, exerciseIndex, completedSetCounts, timers, isPaused, elapsedMs, updatedAt}.
+import {markAutomatic} from '../records/recordChanges';
 import {buildSetChanges} from './setChanges';
 import {
   buildSequentialChanges,
@@ -21,7 +22,10 @@ export function isProgressValid(progress, workout) {
   return workout?.status === 'planned' && progress.planId === workout.planId;
 }
 
-/** Starts `workout` with the sets and skipped exercises of `progress`. */
+/**
+ * Starts `workout` with the sets and skipped exercises of `progress`. The changes are automatic, so
+ * they never overwrite what the rider has logged on another phone.
+ */
 export function buildProgressMigrationChanges({snapshot, workout, progress}) {
   const {exerciseIndex, completedSetCounts, elapsedMs, updatedAt} = progress;
   const prescribed = listWorkoutExercises(workout);
@@ -40,7 +44,7 @@ export function buildProgressMigrationChanges({snapshot, workout, progress}) {
     state => buildWorkoutStartChanges({...state, now: updatedAt - elapsedMs}),
     state => buildWorkoutUpdateChanges({...state, fields: {exercises}}),
     ...sets.map(set => state => buildSetChanges({...state, set, elapsedMs})),
-  ]);
+  ]).map(markAutomatic);
 }
 
 /** Returns the clock of workoutClock.js that continues the timers of `progress`. */
