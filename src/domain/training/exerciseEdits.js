@@ -3,6 +3,7 @@ import {getCatalogEntry, isStrengthEntry, replaceExercise} from './exercises';
 import {getExerciseBlock} from './workouts';
 
 const DEFAULT_SET_COUNT = 3;
+const BARBELL_REST_SEC = 120;
 
 /** Gives each exercise without a `key` one that is unique in `exercises`. */
 export function addExerciseKeys(exercises) {
@@ -21,14 +22,17 @@ export function addExerciseKeys(exercises) {
   }));
 }
 
-function getDefaultDosage({category, equipment, weightCount, isSteadyCardio}) {
-  if (isSteadyCardio) {
+const getMinRestSec = ({equipment, weightCount}) =>
+  weightCount && equipment === 'barbell' ? BARBELL_REST_SEC : 0;
+
+function getDefaultDosage(entry) {
+  if (entry.isSteadyCardio) {
     return {sets: 1, restSec: 60};
   }
-  if (category === 'mobility') {
+  if (entry.category === 'mobility') {
     return {sets: 2, restSec: 10};
   }
-  return {sets: DEFAULT_SET_COUNT, restSec: weightCount && equipment === 'barbell' ? 120 : 60};
+  return {sets: DEFAULT_SET_COUNT, restSec: Math.max(60, getMinRestSec(entry))};
 }
 
 function createExercise(exerciseId) {
@@ -80,7 +84,8 @@ export function swapExercise(workout, key, exerciseId) {
   const performedCount = countPerformedSets(workout, key);
   return mapExerciseByKey(workout, key, original => {
     const sets = original.sets > performedCount ? original.sets - performedCount : original.sets;
-    const replacement = replaceExercise({...original, sets}, exerciseId);
+    const restSec = Math.max(original.restSec, getMinRestSec(getCatalogEntry(exerciseId)));
+    const replacement = replaceExercise({...original, sets, restSec}, exerciseId);
     return performedCount > 0 ? [{...original, isSkipped: true}, replacement] : replacement;
   });
 }

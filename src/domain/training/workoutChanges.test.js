@@ -140,6 +140,14 @@ describe('a started workout', () => {
   });
 });
 
+it.each([
+  ['barbell_hip_thrust', 120],
+  ['wall_sit', 90],
+])('a swap of squats with 90 s of rest to %s rests %d s', (exerciseId, expectedRestSec) => {
+  const {workout} = runBuilders([editExercises(swapExercise, 'bodyweight_squat', exerciseId)]);
+  expect(workout.exercises[0].restSec).toBe(expectedRestSec);
+});
+
 describe('Done', () => {
   it.each([
     [5, 0],
