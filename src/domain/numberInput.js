@@ -45,12 +45,15 @@ export function parseNumber(text, {allowsThousands, allowsFractions, minutesPerU
     : {error: 'invalid'};
 }
 
+/** Converts so that equal values in `unit` are always the same metric number. */
+export function toRoundedMetric(value, unit) {
+  return roundToDecimals(unit.toMetric(value), METRIC_DECIMALS);
+}
+
 /** Like parseNumber, with the value converted from `unit` to metric. */
 export function parseQuantity(text, unit) {
   const result = parseNumber(text, unit);
-  return result.value == null
-    ? result
-    : {value: roundToDecimals(unit.toMetric(result.value), METRIC_DECIMALS)};
+  return result.value == null ? result : {value: toRoundedMetric(result.value, unit)};
 }
 
 /** Converts metric bounds to `unit`, rounded inward so that both ends are valid entries. */
@@ -65,5 +68,5 @@ export function stepQuantity(metricValue, {step, unit, bounds}) {
   const stepCount = Math.floor(roundToDecimals(unit.toDisplay(metricValue) / step, 4)) + 1;
   const {min, max} = getDisplayBounds(bounds, unit);
   const displayValue = Math.min(max, Math.max(min, stepCount * step));
-  return roundToDecimals(unit.toMetric(displayValue), METRIC_DECIMALS);
+  return toRoundedMetric(displayValue, unit);
 }

@@ -2,8 +2,12 @@ import {addDays} from '../dates';
 import {groupItems} from '../groupItems';
 import {getCatalogEntry, getSetLength, isStrengthEntry} from '../training/exercises';
 import {getExerciseBlock, listWorkoutExercises} from '../training/workouts';
+import {isLongBreak} from './progression';
 
 const RECENT_DAY_COUNT = 42;
+
+export const isLoadHeld = ({taper, volumeReductionPct, isLighter, isDeload}) =>
+  Boolean(taper || volumeReductionPct || isLighter || isDeload);
 
 /** Whether `exercise` progresses. Warm-ups, stretches and the drills of a cardio workout do not. */
 export function isLift(workout, exercise) {
@@ -34,8 +38,12 @@ function createAttempts(snapshot, sets) {
   if (!exercise || !isLift(workout, exercise) || measuredSets.length === 0) {
     return [];
   }
-  const workingSets = listWorkingSets(measuredSets);
+  const workingSets = listWorkingSets(measuredSets).slice(0, exercise.sets);
+  // Extra sets cannot spoil prescribed ones that were all done at the working load.
+  const countedSets = workingSets.length === exercise.sets ? workingSets : sets;
   const getSuggestedReps = set => set.targetLength ?? getSetLength(exercise);
+  const isLoadLowered = ({number, loadKg}) =>
+    number > workingSets[0].number && loadKg < workingSets[0].loadKg;
   return [
     {
       workoutId,
@@ -48,9 +56,10 @@ function createAttempts(snapshot, sets) {
       targetReps: getSetLength(exercise),
       suggestedReps: getSuggestedReps(workingSets[0]),
       isComplete:
-        sets.length >= exercise.sets &&
-        sets.every(set => getSetLength(set) >= getSuggestedReps(set)),
+        countedSets.length >= exercise.sets &&
+        countedSets.every(set => getSetLength(set) >= getSuggestedReps(set) && !isLoadLowered(set)),
       isHard: sets.some(set => set.isHard),
+      isLoadHeld: isLoadHeld(workout),
       isShortened: getSetLength(exercise) < getSetLength(exercises[0]),
     },
   ];
@@ -63,6 +72,18 @@ export function groupAttempts(snapshot, sets) {
   return [...groupItems(sets, set => `${set.workoutId}:${set.exerciseKey}`).values()]
     .flatMap(attemptSets => createAttempts(snapshot, attemptSets))
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+/**
+ * A lighter workout that went well does not show that the full one would, so it is omitted unless
+ * that leaves a long break before `date`.
+ */
+function omitEasyAttempts(attempts, date) {
+  const fullAttempts = attempts.filter(
+    attempt => !attempt.isLoadHeld || !attempt.isComplete || attempt.isHard,
+  );
+  const last = fullAttempts.at(-1);
+  return last && !isLongBreak(last.date, date) ? fullAttempts : attempts;
 }
 
 /**
@@ -81,5 +102,7 @@ export function listRecentAttempts({snapshot, exerciseId, date, excludedWorkoutI
   const attempts = groupMatchingSets(
     snapshot.listBetween('workoutSets', addDays(date, -RECENT_DAY_COUNT), date),
   );
-  return attempts.length > 0 ? attempts : groupMatchingSets(snapshot.listAll('workoutSets'));
+  return attempts.length > 0
+    ? omitEasyAttempts(attempts, date)
+    : groupMatchingSets(snapshot.listAll('workoutSets'));
 }

@@ -26,7 +26,7 @@ const RECORD_COMPARATORS = {
   heaviest: (first, second) =>
     (first.loadKg ?? 0) - (second.loadKg ?? 0) || getSetLength(first) - getSetLength(second),
 };
-// A load typed in pounds and the same load suggested differ by a rounding error.
+// Equal estimated maximums can differ by a floating-point error.
 const RECORD_TOLERANCE = 0.001;
 
 /**

@@ -22,6 +22,10 @@ export function estimateMaxKg({loadKg, reps}) {
   return loadKg * getEpleyFactor(reps);
 }
 
+export function isLongBreak(lastDate, date) {
+  return countDaysBetween(lastDate, date) >= BREAK_DAY_COUNT;
+}
+
 export function roundToMultiple(value, step) {
   return roundToDecimals(
     Math.round(roundToDecimals(value / step, RATIO_DECIMALS)) * step,
@@ -81,7 +85,7 @@ export function getProgressionReason(options) {
     return 'first_attempt';
   }
   const conditions = {
-    long_break: countDaysBetween(last.date, date) >= BREAK_DAY_COUNT,
+    long_break: isLongBreak(last.date, date),
     repeated_miss: hasRepeatedMiss(options),
     // A held load never rises, not even for fewer reps.
     new_target: isConversionNeeded(options) && !(isLoadHeld && targetReps < last.reps),
@@ -131,11 +135,10 @@ function suggestWeightedSet(options, reason) {
   switch (reason) {
     case 'long_break':
     case 'repeated_miss': {
-      const loadKg = roundLoad(REDUCTION_FACTOR * equivalentKg);
+      const loadKg = Math.min(last.loadKg, roundLoad(REDUCTION_FACTOR * equivalentKg));
       // A light weight has no step 10% below it, so the sets get shorter instead.
-      return loadKg < equivalentKg
-        ? {loadKg, reps: targetReps}
-        : {loadKg: Math.min(loadKg, last.loadKg), reps: Math.max(step, targetReps - 2 * step)};
+      const reps = loadKg < equivalentKg ? targetReps : Math.max(step, targetReps - 2 * step);
+      return {loadKg, reps};
     }
     case 'new_target':
       return {loadKg: roundLoad(equivalentKg), reps: targetReps};

@@ -68,6 +68,10 @@ describe('a new rep target', () => {
     expect(suggestAfter([{}], {targetReps: 3, isLoadHeld: true})).toEqual({loadKg: 100, reps: 3});
   });
 
+  it('does not raise the load after a break', () => {
+    expect(suggestAfter([{reps: 12}], {date: '2027-08-01'})).toEqual({loadKg: 100, reps: 5});
+  });
+
   it('converts an incomplete attempt from the reps that were done', () => {
     const attempt = {...MISS, reps: 2, targetReps: 5};
     expect(suggestAfter([attempt], {targetReps: 10})).toEqual({loadKg: 80, reps: 10});

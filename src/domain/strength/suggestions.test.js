@@ -7,6 +7,7 @@ import {
   PLANK,
   SQUATS,
 } from '../../../test/trainingRecords';
+import {parseQuantity} from '../numberInput';
 import {createSnapshot} from '../records/recordSnapshot';
 import {getUnits, roundToDecimals} from '../units';
 import {getSuggestion} from './suggestions';
@@ -39,6 +40,8 @@ it.each([
   ['a missing set', buildDeadlifts([100, 5]), 100],
   ['a ramp of loads', buildDeadlifts([60, 5], [80, 5]), 85],
   ['one heavier set among the working sets', buildDeadlifts([100, 5], [100, 5], [130, 5]), 105],
+  ['an extra set of fewer reps', buildDeadlifts([100, 5], [100, 5], [100, 3]), 105],
+  ['an extra set at a lower load', buildDeadlifts([100, 5], [100, 5], [80, 5]), 105],
   ['sets without a load', buildDeadlifts([null, 5], [null, 5]), null],
   ['an attempt a year ago', buildDeadliftRecords(-365, 100), 90],
 ])('the load that follows %s', (_name, records, expectedLoadKg) => {
@@ -55,9 +58,30 @@ it.each([{taper: true}, {volumeReductionPct: 40}, {isLighter: true}])(
   },
 );
 
+it('holds a load that the rider lowered to finish the sets', () => {
+  const sets = [100, 100, 80].map(loadKg => ({loadKg, reps: 5}));
+  const records = buildLiftRecords(-7, {...DEADLIFTS, sets: 3}, sets);
+  expect(suggestLift({records}).loadKg).toBe(100);
+});
+
+it.each([
+  ['stays after a miss', buildDeadlifts([100, 5], [100, 3]), {loadKg: 100, reps: 5}, 100],
+  ['rises from the full workout', buildDeadliftRecords(-7, 100), {loadKg: 60, reps: 5}, 105],
+  ['stays if that was a miss', buildDeadliftRecords(-7, 100), {loadKg: 100, reps: 3}, 100],
+  ['rises from it after a break', buildDeadliftRecords(-30, 100), {loadKg: 90, reps: 5}, 95],
+])('with a lighter workout in between, the load %s', (_name, fullRecords, set, expectedLoadKg) => {
+  const records = [...fullRecords, ...buildLiftRecords(-3, DEADLIFTS, [set], {isLighter: true})];
+  expect(suggestLift({records}).loadKg).toBe(expectedLoadKg);
+});
+
 it('rounds a kilogram load to 5 lb after a change of units', () => {
   const {loadKg} = suggestLift({records: buildDeadliftRecords(-7, 100), system: 'imperial'});
   expect(getUnits('imperial').weight.toDisplay(loadKg)).toBeCloseTo(230, 6);
+});
+
+it('suggests 230 lb as the same number of kilograms as a typed 230', () => {
+  const {loadKg} = suggestLift({records: buildDeadliftRecords(-7, 100), system: 'imperial'});
+  expect(loadKg).toBe(parseQuantity('230', getUnits('imperial').weight).value);
 });
 
 it('does not progress from a set that the lighter version halved', () => {

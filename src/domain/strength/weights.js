@@ -1,6 +1,6 @@
 // Gyms have either kilogram or pound weights, so each size is declared in the rider's own `units`.
 import fieldBounds from '../fieldBounds.json';
-import {stepQuantity} from '../numberInput';
+import {stepQuantity, toRoundedMetric} from '../numberInput';
 import {isAdult} from '../profile';
 import {roundToDecimals} from '../units';
 import {roundToMultiple} from './progression';
@@ -26,6 +26,8 @@ const WARM_UP_SETS = [
 
 export const isBarbellLift = entry => Boolean(entry.weightCount) && entry.equipment === 'barbell';
 
+const isLoadValid = loadKg => loadKg > 0 && loadKg <= fieldBounds.WorkoutSet.loadKg.max;
+
 const isPoundKettlebell = (entry, units) =>
   entry.equipment === 'kettlebell' && units.system === 'imperial';
 
@@ -36,9 +38,8 @@ function getLoadStep(entry, units) {
 
 /** Returns the empty bar, or the lightest weight. */
 export function getMinLoadKg(entry, units) {
-  return units.weight.toMetric(
-    isBarbellLift(entry) ? SIZES[units.system].bar : getLoadStep(entry, units),
-  );
+  const load = isBarbellLift(entry) ? SIZES[units.system].bar : getLoadStep(entry, units);
+  return toRoundedMetric(load, units.weight);
 }
 
 /** Returns how much the load rises after a complete attempt. */
@@ -60,7 +61,10 @@ export function roundLoad({loadKg, entry, units}) {
   const load = roundToDecimals(units.weight.toDisplay(loadKg), 4);
   const isRound = load === roundToDecimals(load, 2);
   const step = isPoundKettlebell(entry, units) ? 1 : getLoadStep(entry, units);
-  return isRound ? loadKg : units.weight.toMetric(Math.max(step, roundToMultiple(load, step)));
+  return toRoundedMetric(
+    isRound ? load : Math.max(step, roundToMultiple(load, step)),
+    units.weight,
+  );
 }
 
 /** Returns the next weight in `direction`, 1 or −1. Without a `loadKg` it is the lightest. */
@@ -87,7 +91,7 @@ export function stepLoad({loadKg, direction, entry, units}) {
 export function listPlates(loadKg, units) {
   const {bar, plates} = SIZES[units.system];
   let remainder = roundToDecimals((units.weight.toDisplay(loadKg) - bar) / 2, 3);
-  if (!(remainder >= 0 && loadKg <= fieldBounds.WorkoutSet.loadKg.max)) {
+  if (!isLoadValid(loadKg) || remainder < 0) {
     return null;
   }
   const sidePlates = plates.flatMap(plate => {
@@ -100,6 +104,9 @@ export function listPlates(loadKg, units) {
 
 /** Lists the `{loadKg, reps}` that lead from the empty bar up to the working `loadKg`. */
 export function listWarmUpSets(loadKg, units) {
+  if (!isLoadValid(loadKg)) {
+    return [];
+  }
   const {bar, steps} = SIZES[units.system];
   const load = roundToDecimals(units.weight.toDisplay(loadKg), 3);
   const getLoad = ratio =>
