@@ -11,7 +11,7 @@ import {joinDetails} from '../../i18n/format';
 import {SetTable} from './SetTable';
 
 /** The name and cue of the current exercise. A lift adds its suggestion and its sets. */
-export function ExerciseDetails({step, units, isResting, onEditSet, onSwap}) {
+export function ExerciseDetails({step, loadKg, units, isResting, onEditSet, onSwap}) {
   const {t} = useTranslation('training');
   const {exercise, suggestion, set} = step;
   const cue = (
@@ -70,7 +70,13 @@ export function ExerciseDetails({step, units, isResting, onEditSet, onSwap}) {
           onAction={() => onSwap(suggestion.harderId)}
         />
       ) : null}
-      <SetTable step={step} units={units} isResting={isResting} onEditSet={onEditSet} />
+      <SetTable
+        step={step}
+        loadKg={loadKg}
+        units={units}
+        isResting={isResting}
+        onEditSet={onEditSet}
+      />
       {cue}
     </>
   );

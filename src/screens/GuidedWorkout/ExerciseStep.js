@@ -105,6 +105,7 @@ export function ExerciseStep({
       ) : null}
       <ExerciseDetails
         step={step}
+        loadKg={loadKg}
         units={units}
         isResting={timer?.phase === 'rest'}
         onEditSet={onEditSet}

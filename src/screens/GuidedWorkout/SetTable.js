@@ -12,9 +12,10 @@ import {getCatalogEntry} from '../../domain/training/exercises';
 import {joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
 
-/** One row per set: last time's, and this time's once it is done. A barbell lift has a warm-up. */
+/** One row per set: last time's, and this time's once it is done. A barbell warms up to `loadKg`. */
 export function SetTable({
   step: {exercise, suggestion, set: nextSet},
+  loadKg,
   units,
   isResting,
   onEditSet,
@@ -23,10 +24,8 @@ export function SetTable({
   const styles = useStyles();
   const {performedSets} = exercise;
   const hasWarmUp =
-    performedSets.length === 0 &&
-    nextSet.loadKg &&
-    isBarbellLift(getCatalogEntry(exercise.exerciseId));
-  const warmUpSets = hasWarmUp ? listWarmUpSets(nextSet.loadKg, units) : [];
+    performedSets.length === 0 && isBarbellLift(getCatalogEntry(exercise.exerciseId));
+  const warmUpSets = hasWarmUp ? listWarmUpSets(loadKg, units) : [];
 
   const renderRow = (_, index) => {
     const set = performedSets[index];

@@ -29,7 +29,7 @@ export function WorkoutSummary({workout, units, onAction, onEditSet, onClose}) {
   const updateWorkout = useUpdateWorkout(workout.id);
   const deleteWorkout = useDeleteWorkout(workout.id);
   const records = useNewRecords(workout);
-  const isDone = workout.status === 'done';
+  const isDone = workout.status === 'done' || workout.performedSets.length > 0;
 
   const handleClose = () => {
     if (!isDone) {

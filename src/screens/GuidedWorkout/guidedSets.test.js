@@ -40,6 +40,12 @@ it('logs a first attempt without a weight in one tap', async () => {
   expect(await screen.findByRole('button', {name: 'Correct set 1: 5 reps'})).toBeOnTheScreen();
 });
 
+it('leads the warm-up to the weight that the rider enters', async () => {
+  await startDeadlifts({history: [], profile: {unitSystem: 'imperial'}});
+  await fillField('Weight', '225');
+  expect(await screen.findByText('45 × 8 · 115 × 5 · 165 × 3')).toBeOnTheScreen();
+});
+
 it('logs a changed set in two taps', async () => {
   await startDeadlifts();
   await pressButton('Decrease Reps');
@@ -81,6 +87,17 @@ describe('the summary', () => {
   it('names a new record', async () => {
     await finishDeadlifts();
     expect(await screen.findByText('Deadlift · 110 kg × 5')).toBeOnTheScreen();
+  });
+
+  it('keeps the other sets when an added one is taken back', async () => {
+    const api = await finishDeadlifts({history: []});
+    await pressButton('Add a set of Deadlift');
+    await pressButton('Save set');
+    await screen.findByText('3 of 3 sets');
+    await pressButton('Back one set');
+    await screen.findByText('2 of 2 sets');
+    await pressButton('Close');
+    await waitFor(async () => expect(await api.listRecords('workoutSets')).toHaveLength(2));
   });
 
   it('saves the effort with one tap', async () => {
