@@ -85,7 +85,9 @@ function LiftOverview({trend}) {
         <ListRow
           icon={TrendingUp}
           title={t('record.next', {set: formatSuggestedSet(suggestion, units)})}
-          subtitle={getSuggestionReason(suggestion)}
+          subtitle={
+            suggestion.reason === 'held' ? t('record.nextHeld') : getSuggestionReason(suggestion)
+          }
         />
         {records.map(({type, set}) => (
           <ListRow

@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {chooseOption, fillField, openTab, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
-import {buildDeadliftRecords, buildLiftRecords, PLANK} from '../../../test/trainingRecords';
+import {
+  buildDeadliftRecords,
+  buildLiftRecords,
+  buildSession,
+  DEADLIFTS,
+  PLANK,
+} from '../../../test/trainingRecords';
 
 async function openStrength(options) {
   const records = [...buildDeadliftRecords(-8, 105), ...buildDeadliftRecords(-1, 110)];
@@ -36,6 +42,15 @@ it('shows a lift from years ago under All', async () => {
   await openStrength({records: buildDeadliftRecords(-800, 90)});
   await chooseOption('All');
   expect(await screen.findByLabelText('Estimated max 105 kg')).toBeOnTheScreen();
+});
+
+it('says that the next workout is the lighter one that holds the load', async () => {
+  const session = buildSession(2, {exercises: [DEADLIFTS], isLighter: true});
+  await openStrength({records: [...buildDeadliftRecords(-1, 110), session]});
+  await pressButton(/Your best set/);
+  expect(
+    await screen.findByText(/^Your next workout with this lift is a lighter/),
+  ).toBeOnTheScreen();
 });
 
 it('follows a corrected set in the next suggestion', async () => {
