@@ -86,7 +86,7 @@ export function ExerciseStep({
           <SetFields control={control} exerciseId={exercise.exerciseId} units={units} />
         )}
       </Column>
-      <StepHint step={step} loadKg={loadKg} units={units} />
+      <StepHint workout={workout} step={step} loadKg={loadKg} units={units} />
       <StepControls
         isTimed={Boolean(set.seconds)}
         timer={timer}

@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
-import {buildPlan, buildSession, SQUATS} from '../../../test/trainingRecords';
+import {
+  buildLiftRecords,
+  buildPlan,
+  buildSession,
+  PLANK,
+  SQUATS,
+} from '../../../test/trainingRecords';
 
 async function startWorkout(services) {
   await renderApp({records: [buildPlan(0), buildSession(0, {exercises: [SQUATS]})], services});
@@ -53,4 +59,13 @@ it('leaves the workout planned when every exercise is skipped', async () => {
   await pressButton('Skip exercise');
   await pressButton('Leave workout');
   expect(await screen.findByRole('button', {name: 'Start'})).toBeOnTheScreen();
+});
+
+it('announces the next exercise with its suggested reps', async () => {
+  const history = buildLiftRecords(-7, SQUATS, [{reps: 14}, {reps: 14}]);
+  await renderApp({
+    records: [buildPlan(0), buildSession(0, {exercises: [PLANK, SQUATS]}), ...history],
+  });
+  await pressButton('Start');
+  expect(await screen.findByText('Up next: Squat · 2 × 15')).toBeOnTheScreen();
 });

@@ -1,13 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/Text';
 import {formatVolume, getExerciseName} from '../../components/training/trainingText';
+import {useSuggestion} from '../../data/hooks/training/useStrength';
+import {createNextSet} from '../../domain/strength/suggestions';
 import {isBarbellLift, listPlates} from '../../domain/strength/weights';
 import {getCatalogEntry} from '../../domain/training/exercises';
 import {joinDetails} from '../../i18n/format';
 
 /** The plates for `loadKg` on a barbell; for any other exercise, what follows it. */
-export function StepHint({step: {exercise, nextExercise}, loadKg, units}) {
+export function StepHint({workout, step: {exercise, nextExercise}, loadKg, units}) {
   const {t} = useTranslation('training');
+  const nextSuggestion = useSuggestion(workout, nextExercise);
   const plates = isBarbellLift(getCatalogEntry(exercise.exerciseId))
     ? listPlates(loadKg, units)
     : null;
@@ -22,7 +25,7 @@ export function StepHint({step: {exercise, nextExercise}, loadKg, units}) {
       ? t('guided.upNext', {
           exercise: joinDetails(
             getExerciseName(nextExercise.exerciseId),
-            formatVolume(nextExercise),
+            formatVolume({...createNextSet(nextExercise, nextSuggestion), sets: nextExercise.sets}),
           ),
         })
       : t('guided.lastExercise');
