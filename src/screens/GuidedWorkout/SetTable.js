@@ -88,7 +88,13 @@ export function SetTable({
 
 const useStyles = createStyleHook(({colors}) => ({
   table: {gap: 0, paddingVertical: 0},
-  row: {minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  row: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   doneRow: {minHeight: MIN_TOUCH_SIZE},
   separated: {borderTopWidth: 1, borderTopColor: colors.separator},
   number: {minWidth: 18},

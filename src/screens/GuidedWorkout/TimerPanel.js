@@ -45,34 +45,36 @@ export function TimerPanel({timer, setLabel, isPaused, ratedSet, onAction, onHar
         <Text role="timer" variant="display" style={styles.countdown}>
           {formatDigitalDuration(Math.ceil(remainingMs / 1000))}
         </Text>
-        {isRest && ratedSet ? (
-          <Button
-            isCompact
-            role="checkbox"
-            aria-checked={Boolean(ratedSet.isHard)}
-            aria-label={t('strength:hard.lastSet')}
-            variant={ratedSet.isHard ? 'inverse' : 'secondary'}
-            icon={isCompact ? undefined : Flame}
-            label={t('strength:hard.short')}
-            style={styles.button}
-            onPress={() => onHardChange(ratedSet, !ratedSet.isHard)}
+        <Row>
+          {isRest && ratedSet ? (
+            <Button
+              isCompact
+              role="checkbox"
+              aria-checked={Boolean(ratedSet.isHard)}
+              aria-label={t('strength:hard.lastSet')}
+              variant={ratedSet.isHard ? 'inverse' : 'secondary'}
+              icon={isCompact ? undefined : Flame}
+              label={t('strength:hard.short')}
+              style={styles.button}
+              onPress={() => onHardChange(ratedSet, !ratedSet.isHard)}
+            />
+          ) : null}
+          {isRest ? (
+            <Button
+              isCompact
+              isRepeatable
+              variant="secondary"
+              label={t('guided.extendRest', {seconds: REST_EXTENSION_SEC})}
+              style={styles.button}
+              onPress={() => onAction('extendRest')}
+            />
+          ) : null}
+          <IconButton
+            icon={isPaused ? Play : Pause}
+            label={t(isPaused ? 'guided.resume' : 'guided.pause')}
+            onPress={() => onAction('togglePause')}
           />
-        ) : null}
-        {isRest ? (
-          <Button
-            isCompact
-            isRepeatable
-            variant="secondary"
-            label={t('guided.extendRest', {seconds: REST_EXTENSION_SEC})}
-            style={styles.button}
-            onPress={() => onAction('extendRest')}
-          />
-        ) : null}
-        <IconButton
-          icon={isPaused ? Play : Pause}
-          label={t(isPaused ? 'guided.resume' : 'guided.pause')}
-          onPress={() => onAction('togglePause')}
-        />
+        </Row>
       </Row>
       <ProgressBar progress={remainingMs / durationMs} color={color} />
     </Column>
