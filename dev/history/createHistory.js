@@ -4,6 +4,7 @@ import {createDerivedHistory, createReadinessHistory} from './readiness';
 import {createRecordedRideHistory} from './recordings';
 import {createProfileRecord} from './sampleProfile';
 import {SAMPLE_EQUIPMENT} from './sampleWorkouts';
+import {createSeasonHistory} from './season';
 import {createTrainingHistory} from './training';
 
 const HISTORY_BUILDERS = [
@@ -11,6 +12,7 @@ const HISTORY_BUILDERS = [
   createFoodHistory,
   createReadinessHistory,
   createRecordedRideHistory,
+  createSeasonHistory,
   createTrainingHistory,
 ];
 

@@ -5,7 +5,7 @@ import {getEventResultId} from '../../src/domain/events/events';
 import {applyChangeToFields} from '../../src/domain/records/recordFields';
 
 const RALLY = {format: 'stages', name: 'Carpathian Rally', classes: [{name: 'Bronze'}]};
-const DAYS_TO_RALLY = 75;
+export const DAYS_TO_RALLY = 75;
 const DAYS_SINCE_MOTO_DAY = 43;
 
 /** `start` is a local date-time. `partFields` adds fields to the parts with those indexes. */

@@ -15,7 +15,7 @@ const NOTES = [
   'Two clicks less rebound felt good.',
 ];
 
-function createRideRecord(date, time, fields) {
+export function createRideRecord(date, time, fields) {
   return {
     collection: 'rides',
     id: `sample-ride-${date}`,

@@ -1,15 +1,18 @@
 import {addDays, listDates, toOffsetDateTime} from '../../src/domain/dates';
 import {getRideDate} from '../../src/domain/rides/rides';
+import {getSeasonWeek} from '../../src/domain/season/seasonWeek';
 import {getPlanSettings} from '../../src/domain/training/trainingPlan';
+import {DAYS_TO_RALLY} from './events';
 import {createPerformedWorkout} from './performedWorkouts';
 import {createRideHistory} from './rides';
 import {createProfileRecord} from './sampleProfile';
 import {CARDIO_WORKOUTS, RACE_OPENERS, SAMPLE_EQUIPMENT, STRENGTH_WORKOUTS} from './sampleWorkouts';
 
 const SKIP_PROBABILITY = 0.12;
+const DELOAD_REDUCTION_PCT = 35;
 const REDUCTION_PCT_BY_DAYS_TO_RACE = [0, 60, 60, 60, 40, 40, 40, 40];
 
-function taperExercise(exercise, reductionPct) {
+function reduceExercise(exercise, reductionPct) {
   const field = exercise.sets > 1 ? 'sets' : 'seconds';
   return exercise.block === 'main'
     ? {...exercise, [field]: Math.round(exercise[field] * (1 - reductionPct / 100))}
@@ -32,7 +35,7 @@ function chooseRestRecommendation(previousRideType, daysToRace) {
   return daysToRace === 1 ? 'race_preparation' : 'sleep_and_nutrition';
 }
 
-function createSessionFields({date, weekIndex, dayIndex, rideTypes, today, random}) {
+function createSessionFields({date, weekIndex, dayIndex, rideTypes, firstPlanDate, today, random}) {
   const daysToRace = listDates(date, addDays(date, 7)).findIndex(
     day => rideTypes.get(day) === 'race',
   );
@@ -54,11 +57,15 @@ function createSessionFields({date, weekIndex, dayIndex, rideTypes, today, rando
     return {...fields, kind: 'rest', restRecommendation};
   }
   const pastStatus = weekIndex > 0 && random() < SKIP_PROBABILITY ? 'skipped' : 'done';
+  const primaryRaceDate = addDays(today, DAYS_TO_RALLY);
+  const {isDeload} = getSeasonWeek({date, primaryRaceDate, firstPlanDate});
+  const reductionPct = Math.max(volumeReductionPct, isDeload ? DELOAD_REDUCTION_PCT : 0);
   return {
     ...fields,
     ...workout,
+    isDeload,
     status: date < today ? pastStatus : 'planned',
-    exercises: workout.exercises.map(exercise => taperExercise(exercise, volumeReductionPct)),
+    exercises: workout.exercises.map(exercise => reduceExercise(exercise, reductionPct)),
   };
 }
 
@@ -79,8 +86,10 @@ function createSessionRecords(fields, weekIndex) {
 export function createTrainingHistory({today, dayCount, random}) {
   const rides = createRideHistory({today, dayCount, random});
   const rideTypes = new Map(rides.map(({fields}) => [getRideDate(fields), fields.type]));
+  const weekCount = Math.max(1, Math.floor(dayCount / 7));
+  const firstPlanDate = addDays(today, 6 - 7 * weekCount);
 
-  return Array.from({length: Math.max(1, Math.floor(dayCount / 7))}, (_, weekIndex) => {
+  return Array.from({length: weekCount}, (_, weekIndex) => {
     const weekStart = addDays(today, -1 - 7 * weekIndex);
     const endDate = addDays(weekStart, 6);
     const planId = `sample-plan-${weekStart}`;
@@ -98,7 +107,15 @@ export function createTrainingHistory({today, dayCount, random}) {
     return [
       {collection: 'plans', id: planId, fields: planFields},
       ...listDates(weekStart, endDate).flatMap((date, dayIndex) => {
-        const fields = createSessionFields({date, weekIndex, dayIndex, rideTypes, today, random});
+        const fields = createSessionFields({
+          date,
+          weekIndex,
+          dayIndex,
+          rideTypes,
+          firstPlanDate,
+          today,
+          random,
+        });
         return createSessionRecords({...fields, planId}, weekIndex);
       }),
     ];

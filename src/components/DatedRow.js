@@ -5,10 +5,16 @@ import {ListRow} from './ListRow';
 import {Row} from './Stack';
 import {Text} from './Text';
 
+/** A vertical line in the color token `color`, for a ListRow's `leading`. */
+export function Stripe({color}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return <View style={[styles.stripe, {backgroundColor: colors[color]}]} />;
+}
+
 /** A ListRow with a date gutter and a stripe in the color token `color`, or with a `thumbnail`. */
 export function DatedRow({date, isToday, color, isOutlined, thumbnail, ...rowProps}) {
   const styles = useStyles();
-  const {colors} = useTheme();
   const dateColor = isToday ? 'accentText' : 'secondaryText';
   const cardStyle = [styles.card, isOutlined && styles.outlined];
 
@@ -41,7 +47,7 @@ export function DatedRow({date, isToday, color, isOutlined, thumbnail, ...rowPro
         </Text>
       </View>
       <ListRow
-        leading={<View style={[styles.stripe, {backgroundColor: colors[color]}]} />}
+        leading={<Stripe color={color} />}
         style={cardStyle}
         {...rowProps}
       />

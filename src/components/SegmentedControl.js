@@ -1,23 +1,29 @@
 import {View} from 'react-native';
-import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../theme';
+import {createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** One choice among two to four short `options` ({value, label, icon?}). */
+/**
+ * One choice among two to four short `options` ({value, label, icon?, fillColor?}). `fillColor` is
+ * the color token of that option while it is selected.
+ */
 export function SegmentedControl({label, options, value, onChange}) {
   const styles = useStyles();
+  const {colors} = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'text' : 'secondaryText';
+        const selectedColor = option.fillColor ? 'onAccent' : 'text';
+        const color = isSelected ? selectedColor : 'secondaryText';
+        const backgroundColor = colors[option.fillColor ?? 'raisedSurface'];
         return (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isSelected && [styles.selected, {backgroundColor}]]}
             onPress={() => onChange(option.value)}>
             {option.icon ? <Icon icon={option.icon} color={color} size={16} /> : null}
             <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
@@ -48,5 +54,5 @@ const useStyles = createStyleHook(({colors}) => ({
     paddingHorizontal: 6,
     borderRadius: RADII.full,
   },
-  selected: {backgroundColor: colors.raisedSurface, boxShadow: `0 1px 4px -2px ${colors.scrim}`},
+  selected: {boxShadow: `0 1px 4px -2px ${colors.scrim}`},
 }));

@@ -6,6 +6,7 @@ import {useReadReceiptDelivery} from '../data/hooks/groups/useReadReceiptDeliver
 import {useStatusSharing} from '../data/hooks/groups/useStatusSharing';
 import {useDerivedRecordRefresh} from '../data/hooks/readiness/useDerivedRecordRefresh';
 import {useRematching} from '../data/hooks/recordings/useRematching';
+import {usePlanContinuation} from '../data/hooks/training/usePlanContinuation';
 import {useProgressMigration} from '../data/hooks/training/useProgressMigration';
 import {useWorkoutTimers} from '../data/hooks/training/useWorkoutTimers';
 import {useDeepLinks} from './useDeepLinks';
@@ -19,6 +20,7 @@ export function BackgroundTasks() {
   useGroupRideReconciliation();
   useImports();
   useReadReceiptDelivery();
+  usePlanContinuation();
   useProgressMigration();
   useRematching();
   useReminderPresses();

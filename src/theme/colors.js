@@ -8,6 +8,7 @@ const FIXED_COLORS = {
   hydration: '#2DB8FF',
   nutrition: '#FF8A3D',
   ride: '#FF8A3D',
+  rideFill: '#C2510A',
   fat: '#FFB836',
 };
 

@@ -13,9 +13,13 @@ import {Text} from '../Text';
 const BOUNDS = fieldBounds.Profile;
 export const SWEAT_RATE_PRESETS_LPH = {unknown: 1, light: 0.6, heavy: 1.6};
 
+/** The number of training days is omitted for a rider whose `weekdayKinds` replace it. */
 export function RoutineFields({control, setValue}) {
   const {t} = useTranslation('profile');
-  const [unitSystem, sweatRateLph] = useWatch({control, name: ['unitSystem', 'sweatRateLph']});
+  const [unitSystem, sweatRateLph, weekdayKinds] = useWatch({
+    control,
+    name: ['unitSystem', 'sweatRateLph', 'weekdayKinds'],
+  });
 
   const unit = getUnits(unitSystem).sweatRate;
   const {min, max} = BOUNDS.trainDaysPerWeek;
@@ -30,14 +34,16 @@ export function RoutineFields({control, setValue}) {
 
   return (
     <Column gap="xl">
-      <ChoiceField
-        as={NumberScale}
-        control={control}
-        name="trainDaysPerWeek"
-        label={t('fields.trainDaysPerWeek')}
-        options={dayOptions}
-        isRequired
-      />
+      {weekdayKinds ? null : (
+        <ChoiceField
+          as={NumberScale}
+          control={control}
+          name="trainDaysPerWeek"
+          label={t('fields.trainDaysPerWeek')}
+          options={dayOptions}
+          isRequired
+        />
+      )}
       <Column gap="sm">
         <NumberField
           control={control}

@@ -6,16 +6,17 @@ import {Text} from '../Text';
 
 const EMPTY_BAR_HEIGHT = 5;
 
-/** `bars` are `{key, ratio, color, caption, icon?, isCurrent?}`, with `ratio` from 0 to 1. */
+/** `bars` are `{key, ratio, color, caption, icon?, isCurrent?, isPale?}`, with `ratio` from 0 to 1. */
 export function DurationBars({bars, height, ...props}) {
   const {colors} = useTheme();
   return (
     <Row align="flex-end" style={styles.bars} {...props}>
-      {bars.map(({key, ratio, color, caption, icon, isCurrent}) => (
+      {bars.map(({key, ratio, color, caption, icon, isCurrent, isPale}) => (
         <Column key={key} isFlexible gap="xs">
           <View
             style={[
               styles.bar,
+              isPale && styles.pale,
               {
                 height: EMPTY_BAR_HEIGHT + ratio * (height - EMPTY_BAR_HEIGHT),
                 backgroundColor: colors[color],
@@ -41,5 +42,6 @@ export function DurationBars({bars, height, ...props}) {
 const styles = StyleSheet.create({
   bars: {gap: 5},
   bar: {alignItems: 'center', justifyContent: 'center', borderRadius: 8},
+  pale: {opacity: 0.55},
   caption: {letterSpacing: 0},
 });

@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {listStandaloneRides} from '../../domain/events/events';
 import {getRideDurationMin} from '../../domain/rides/rides';
 import {sumValues} from '../../domain/statistics';
@@ -15,22 +13,30 @@ import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
 import {DatedRow} from '../DatedRow';
 import {Icon} from '../Icon';
 import {formatRideTime, getRideTitle} from '../rides/rideText';
+import {formatRideSession, getRideSessionTitle} from '../season/seasonText';
 import {Sheet} from '../Sheet';
 import {Column} from '../Stack';
 import {StatusChip} from '../StatusChip';
 import {Text} from '../Text';
+import {DoneMark} from './DoneMark';
 import {TaperChip} from './SessionChips';
-import {getRestAdvice, getWorkoutKindName, getWorkoutTitle} from './trainingText';
+import {formatGrowth, getRestAdvice, getWorkoutKindName, getWorkoutTitle} from './trainingText';
 import {WORKOUT_COLORS} from './workoutAppearance';
 
-/** The workouts, rides or rest of one day of domain/training/trainingDays.js. */
-export function TrainingDayRows({day, today}) {
-  const {date, session, sessionWorkout, workouts, rides, events} = day;
+/** The workouts, rides or rest of a day of getTrainingDay. `growth` is that of findWorkoutGrowth. */
+export function TrainingDayRows({day, today, growth, onOpenRideSession}) {
+  const {date, session, rideSession, sessionWorkout, workouts, rides, events} = day;
   const rowProps = {date, isToday: date === today, trailing: session?.taper ? <TaperChip /> : null};
   return (
     <Column role="listitem" gap="sm">
       {workouts.map(workout => (
-        <WorkoutDayRow key={workout.id} workout={workout} isPast={date < today} {...rowProps} />
+        <WorkoutDayRow
+          key={workout.id}
+          workout={workout}
+          growth={workout === day.workout && growth}
+          isPast={date < today}
+          {...rowProps}
+        />
       ))}
       {events.map(event => (
         <EventDayRow key={event.id} event={event} {...rowProps} />
@@ -38,23 +44,22 @@ export function TrainingDayRows({day, today}) {
       {listStandaloneRides(rides, events).map(ride => (
         <RideDayRow key={ride.id} ride={ride} {...rowProps} />
       ))}
-      {workouts.length + rides.length === 0 ? (
+      {rideSession ? (
+        <RideSessionDayRow
+          rideSession={rideSession}
+          isPast={date < today}
+          onPress={onOpenRideSession}
+          {...rowProps}
+        />
+      ) : null}
+      {workouts.length + rides.length === 0 && !rideSession ? (
         <RestDayRow session={session} movedWorkout={sessionWorkout} {...rowProps} />
       ) : null}
     </Column>
   );
 }
 
-function DoneMark() {
-  const {t} = useTranslation('training');
-  return (
-    <View accessible role="img" aria-label={t('status.done')}>
-      <Icon icon={CircleCheck} color="positive" size={22} />
-    </View>
-  );
-}
-
-function WorkoutDayRow({workout, isPast, trailing, ...rowProps}) {
+function WorkoutDayRow({workout, growth, isPast, trailing, ...rowProps}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const {id, kind, focus, status, volumeReductionPct, isLighter} = workout;
@@ -69,16 +74,17 @@ function WorkoutDayRow({workout, isPast, trailing, ...rowProps}) {
     done: <DoneMark />,
     skipped: <StatusChip label={t('status.skipped')} />,
   };
+  const details = joinDetails(
+    isLighter ? t('status.lighter') : focus && getWorkoutKindName(workout),
+    formatDuration(getWorkoutDurationMin(workout)),
+    volumeReductionPct && t('volumeReduction', {percent: volumeReductionPct}),
+  );
   return (
     <DatedRow
       {...rowProps}
       color={status === 'skipped' ? 'decorativeText' : WORKOUT_COLORS[kind]}
       title={getWorkoutTitle(workout)}
-      subtitle={joinDetails(
-        isLighter ? t('status.lighter') : focus && getWorkoutKindName(workout),
-        formatDuration(getWorkoutDurationMin(workout)),
-        volumeReductionPct && t('volumeReduction', {percent: volumeReductionPct}),
-      )}
+      subtitle={growth ? `${details}\n${formatGrowth(growth)}` : details}
       trailing={trailingByStatus[status]}
       onPress={() => navigation.navigate('Workout', {workoutId: id})}
     />
@@ -103,6 +109,14 @@ function RideDayRow({ride, trailing, ...rowProps}) {
       onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
     />
   );
+}
+
+function RideSessionDayRow({rideSession, isPast, onPress, ...rowProps}) {
+  const {t} = useTranslation('season');
+  const stateProps = isPast
+    ? {color: 'decorativeText', subtitle: t('ride.notLogged')}
+    : {color: 'ride', subtitle: formatRideSession(rideSession), onPress};
+  return <DatedRow {...rowProps} {...stateProps} title={getRideSessionTitle(rideSession)} />;
 }
 
 function EventDayRow({event, ...rowProps}) {
@@ -147,7 +161,7 @@ function RestDayRow({session, movedWorkout, ...rowProps}) {
       <DatedRow
         {...restProps}
         title={t('rest.title')}
-        subtitle={getRestAdvice(session, 'summary')}
+        subtitle={session.isEdited ? t('season:move.vacated') : getRestAdvice(session, 'summary')}
         onPress={() => setIsAdviceOpen(true)}
       />
       {isAdviceOpen ? (

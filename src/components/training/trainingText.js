@@ -22,11 +22,13 @@ export function getExerciseName(exerciseId) {
   return t(`exercises:${exerciseId}.name`);
 }
 
-/** `part` is 'summary' or 'detail'. */
-export function getRestAdvice({restRecommendation}, part) {
-  return t(
-    [restRecommendation, 'sleep_and_nutrition'].map(name => `training:rest.${name}.${part}`),
-  );
+/** `part` is 'summary' or 'detail'. The reason why a chosen day stays free comes first. */
+export function getRestAdvice({restReason, restRecommendation}, part) {
+  const names = [restReason, restRecommendation, 'sleep_and_nutrition'];
+  return t([
+    `season:restReasons.${restReason}.${part}`,
+    ...names.map(name => `training:rest.${name}.${part}`),
+  ]);
 }
 
 /** Formats as "90 s", "2 min 24 s" or "35 min". */
@@ -42,6 +44,17 @@ export function formatSeconds(totalSeconds) {
 export function formatVolume({exerciseId, sets, reps, seconds}) {
   const key = getCatalogEntry(exerciseId).isPerSide ? 'volumePerSide' : 'volume';
   return t(`training:exercise.${key}`, {sets, setLength: reps ?? formatSeconds(seconds)});
+}
+
+/** Formats as "Row 4 × 6 min, up from 4 × 5 min". */
+export function formatGrowth({exercise, previousExercise}) {
+  const [volume, previousVolume] = [exercise, previousExercise].map(({sets, reps, seconds}) =>
+    t('training:exercise.volume', {sets, setLength: reps ?? formatSeconds(seconds)}).replaceAll(
+      ' ',
+      '\u00A0',
+    ),
+  );
+  return t('season:growth', {name: getExerciseName(exercise.exerciseId), volume, previousVolume});
 }
 
 /** Formats as "14–20 June" or "28 Jun – 4 Jul". */

@@ -5,6 +5,7 @@ export const QUERY_KEYS = {
   declinedOfferKey: ['declinedOfferKey'],
   entitlement: ['entitlement'],
   foodSearch: query => ['foodSearch', query],
+  isSetupOfferSkipped: ['isSetupOfferSkipped'],
   isTrialOfferClosed: ['isTrialOfferClosed'],
   modelConsent: ['modelConsent'],
   offers: ['offers'],

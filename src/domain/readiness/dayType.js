@@ -1,23 +1,18 @@
-import {addDays, countDaysBetween, toLocalDate} from '../dates';
-import {getRacePriority} from '../events/racePriorities';
+import {addDays, toLocalDate} from '../dates';
 import {listActivities} from '../load/activityLoad';
 import {getRideHeat} from '../rides/heat';
-import {getRideDate} from '../rides/rides';
 import {hasRideEnded, isAwaitingResult} from '../rides/rideSchedule';
+import {isRaceRecoveryDay} from '../training/raceRecovery';
 import {getTrainingDay, isRace, listCountedRides} from '../training/trainingDays';
-import {isRaceRecoveryDay} from './raceRecovery';
-
-const TAPER_DAY_COUNT = 7;
-// A training race has no taper, but the day before it is no day to go hard either.
-const TAPER_DAY_COUNTS_BY_PRIORITY = {secondary: 3, tertiary: 1};
+import {getTaperPct} from '../training/workoutLimits';
 
 /** Reads the races and not the plan, which can be missing or older than the race. */
 function isRaceNear(snapshot, today) {
-  const getTaperDayCount = race =>
-    TAPER_DAY_COUNTS_BY_PRIORITY[getRacePriority(snapshot, race)] ?? TAPER_DAY_COUNT;
-  return listCountedRides(snapshot, addDays(today, 1), addDays(today, TAPER_DAY_COUNT))
-    .filter(isRace)
-    .some(race => countDaysBetween(today, getRideDate(race)) <= getTaperDayCount(race));
+  const tomorrow = addDays(today, 1);
+  // A training race has no taper, but the day before it is no day to go hard either.
+  return (
+    getTaperPct(snapshot, today) > 0 || listCountedRides(snapshot, tomorrow, tomorrow).some(isRace)
+  );
 }
 
 /**

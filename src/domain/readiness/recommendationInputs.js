@@ -1,6 +1,7 @@
 import {addDays} from '../dates';
 import {listActivities} from '../load/activityLoad';
 import {getLoadSummary} from '../load/loadSummary';
+import {hasHeadInjury} from '../season/injuries';
 import {getBodyTrend} from './bodyTrends';
 import {isIllOnDate} from './checkIns';
 import {findReading} from './scoreInputs';
@@ -33,6 +34,7 @@ export function gatherRecommendationInputs({snapshot, evaluation: {date, score, 
     threeDayLoad,
     chronicWeeklyLoad,
     isIll: isIllOnDate(snapshot, date),
+    hasHeadInjury: hasHeadInjury(snapshot, date),
     hasBackOffMorning,
     previousDayActivities: listActivities(snapshot, previousDate, previousDate),
   };

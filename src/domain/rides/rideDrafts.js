@@ -69,13 +69,13 @@ function findPrefillRide(rides, now) {
 }
 
 /** Prefills from the last of `rides`. With `isPast`, the draft is a ride that has just ended. */
-export function createNewDraft({rides, now, type = 'training', isPast}) {
+export function createNewDraft({rides, now, type = 'training', priority = null, isPast}) {
   const schedule = createScheduleDraft(now, findPrefillRide(rides, now));
   const {tempC = null, humidityPct = null} =
     findPrefillRide(rides.filter(hasRideConditions), now) ?? {};
   const pastStart = moment(now).subtract(schedule.plannedMin, 'minutes').startOf('hour');
   const dateTime = isPast ? toOffsetDateTime(pastStart) : schedule.dateTime;
-  return {name: null, type, priority: null, ...schedule, dateTime, tempC, humidityPct};
+  return {name: null, type, priority, ...schedule, dateTime, tempC, humidityPct};
 }
 
 /** Returns the ride's start on the first date with its weekday after both the ride and today. */

@@ -1,7 +1,13 @@
 import {addDays} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {getProfile, isAdult} from '../profile';
-import {getCatalogEntry, getSetLength, hasEquipmentFor} from '../training/exercises';
+import {listInjuredAreas} from '../season/injuries';
+import {
+  getCatalogEntry,
+  getSetLength,
+  hasEquipmentFor,
+  isExerciseSafe,
+} from '../training/exercises';
 import {listTrainingDays} from '../training/trainingDays';
 import {listWorkoutExercises} from '../training/workouts';
 import {isLift, listRecentAttempts} from './attempts';
@@ -10,8 +16,8 @@ import {getIncrementKg, getMinLoadKg, roundLoad} from './weights';
 
 const PLAN_DAY_COUNT = 7;
 
-const isLoadHeld = ({taper, volumeReductionPct, isLighter}) =>
-  Boolean(taper || volumeReductionPct || isLighter);
+const isLoadHeld = ({taper, volumeReductionPct, isLighter, isDeload}) =>
+  Boolean(taper || volumeReductionPct || isLighter || isDeload);
 
 function getReserveReps(profile, workout) {
   return isLoadHeld(workout) || profile.skill === 'novice' || !isAdult(profile) ? 3 : 2;
@@ -47,6 +53,7 @@ export function getSuggestion({snapshot, workout, exercise, date, units}) {
     reps >= getHarderVariationReps(options) &&
     entry.harderId &&
     hasEquipmentFor(getCatalogEntry(entry.harderId), profile.equipment) &&
+    isExerciseSafe(entry.harderId, listInjuredAreas(snapshot, date)) &&
     !workout.exercises.some(other => other.exerciseId === entry.harderId);
   return {
     exerciseId,

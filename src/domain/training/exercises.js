@@ -17,6 +17,12 @@ export function hasEquipmentFor(entry, equipment = []) {
   );
 }
 
+/** Whether `exerciseId` loads none of `injuredAreas`. No exercise is safe with a head injury. */
+export function isExerciseSafe(exerciseId, injuredAreas = []) {
+  const loadedAreas = getCatalogEntry(exerciseId)?.loadedAreas ?? [];
+  return !injuredAreas.some(area => area === 'head' || loadedAreas.includes(area));
+}
+
 export function isStrengthEntry(entry) {
   return entry.category !== 'cardio' && entry.category !== 'mobility';
 }
@@ -27,7 +33,7 @@ export function getSetLength({reps, seconds}) {
 }
 
 /** Lists the catalog entries that can replace `exerciseId` among `exercises`, closest first. */
-export function listSimilarEntries({exercises, exerciseId, equipment}) {
+export function listSimilarEntries({exercises, exerciseId, equipment, injuredAreas}) {
   const original = getCatalogEntry(exerciseId);
   const getDistance = entry =>
     Math.abs(entry.difficulty - original.difficulty) +
@@ -40,6 +46,7 @@ export function listSimilarEntries({exercises, exerciseId, equipment}) {
       entry.isSteadyCardio === original.isSteadyCardio &&
       entry.difficulty <= original.difficulty + 1 &&
       hasEquipmentFor(entry, equipment) &&
+      isExerciseSafe(entry.id, injuredAreas) &&
       !exercises.some(exercise => exercise.exerciseId === entry.id),
   ).sort((first, second) => getDistance(first) - getDistance(second));
 }

@@ -2,8 +2,10 @@
 // `workoutSets` record. One that performs a planned session has that session's date in its id, so
 // two phones that both mark it done share one record.
 import {addDays, toLocalDate} from '../dates';
+import {listInjuredAreas} from '../season/injuries';
 import {addExerciseKeys} from './exerciseEdits';
-import {getRecoveryWorkout, getWorkoutDurationMin, isWorkout} from './workouts';
+import {isExerciseSafe} from './exercises';
+import {getExerciseBlock, getRecoveryWorkout, getWorkoutDurationMin, isWorkout} from './workouts';
 
 const SESSION_ID_PREFIX = 'session:';
 const RESUME_WINDOW_MS = 6 * 3_600_000;
@@ -37,6 +39,19 @@ function toSessionWorkout(session) {
   };
 }
 
+/** Returns `workout` without the exercises that load an injury, or undefined if no main one is left. */
+function removeUnsafeExercises(snapshot, workout) {
+  const injuredAreas = listInjuredAreas(snapshot, workout.date);
+  if (workout.status === 'done' || injuredAreas.length === 0) {
+    return workout;
+  }
+  const exercises = workout.exercises.filter(({exerciseId}) =>
+    isExerciseSafe(exerciseId, injuredAreas),
+  );
+  const hasMainWork = exercises.some(exercise => getExerciseBlock(exercise) === 'main');
+  return hasMainWork ? {...workout, exercises} : undefined;
+}
+
 /**
  * Returns the performed workout, else the planned one, else undefined. Both have `performedSets`,
  * a `key` on each exercise, and a `status` of 'planned', 'skipped', 'started' or 'done'.
@@ -45,7 +60,9 @@ export function getWorkout(snapshot, workoutId) {
   const record = snapshot.getRecord('workouts', workoutId);
   const session = findSession(snapshot, workoutId);
   if (!record) {
-    return isWorkout(session) ? toSessionWorkout(session) : undefined;
+    return isWorkout(session)
+      ? removeUnsafeExercises(snapshot, toSessionWorkout(session))
+      : undefined;
   }
   const performedSets = snapshot
     .listOnDate('workoutSets', record.date)

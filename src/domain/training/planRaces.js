@@ -18,14 +18,18 @@ function listPlanRides(snapshot, startDate) {
   return listCountedRides(snapshot, firstDate, addDays(startDate, MAX_RACE_DAY_OFFSET));
 }
 
+export function clampRideMin(durationMin) {
+  const {min, max} = fieldBounds.PlanRide.plannedMin;
+  return clamp(Math.round(durationMin), min, max);
+}
+
 /** Returns the `rides` of POST /ai/plan. Strava's policy bars its durations from a model's prompt. */
 export function listRequestRides(snapshot, today) {
-  const {min, max} = fieldBounds.PlanRide.plannedMin;
   return listPlanRides(snapshot, today).map(({stravaActivity, ...ride}) => ({
     date: getRideDate(ride),
     type: ride.type,
     priority: isRace(ride) ? getRacePriority(snapshot, ride) : undefined,
-    plannedMin: clamp(Math.round(getRideDurationMin(ride)), min, max),
+    plannedMin: clampRideMin(getRideDurationMin(ride)),
   }));
 }
 

@@ -2,9 +2,10 @@ import {addDays, getWeekStart, listDates} from '../dates';
 import {listRideEvents} from '../events/events';
 import {getRideDate, getRideDurationMin, isRideCounted, summarizeRides} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
+import {hasHeadInjury} from '../season/injuries';
 import {sumValues} from '../statistics';
 import {getSessionWorkoutId, getWorkout, isPerformed} from './performedWorkouts';
-import {getWorkoutDurationMin} from './workouts';
+import {getWorkoutDurationMin, isWorkout} from './workouts';
 
 const COUNTDOWN_DAY_COUNT = 365;
 
@@ -14,18 +15,35 @@ export function listCountedRides(snapshot, startDate, endDate) {
   return sortRidesByStart(snapshot.listBetween('rides', startDate, endDate).filter(isRideCounted));
 }
 
+/** Returns the stored session, or a rest day in its place while an injury rules it out. */
+function findDaySession(snapshot, date, sessionWorkout) {
+  const session = snapshot.getRecord('sessions', date);
+  if (!session || sessionWorkout) {
+    return session;
+  }
+  const restFields = {date, planId: session.planId, kind: 'rest'};
+  const isRidersOwnRide = session.kind === 'ride' && !session.rideSession;
+  if (hasHeadInjury(snapshot, date) && !isRidersOwnRide) {
+    return {...restFields, restReason: 'head_injury'};
+  }
+  return isWorkout(session) ? {...restFields, restReason: 'injury'} : session;
+}
+
 /**
- * Returns `{date, session, rides, events, sessionWorkout, workouts, workout}`.
+ * Returns `{date, session, rideSession, rides, events, sessionWorkout, workouts, workout}`.
  *
+ * - `rideSession` is the plan's suggestion, until the rider plans or cancels a ride on `date`.
  * - `events` group those of `rides` that are their parts.
  * - `sessionWorkout` is the session's workout, which may have been performed on another day.
  * - `workouts` take place on `date`. A ride displaces a planned one, never one that is started.
  * - `workout` is the one of them that stands for the day. Training logged by duration is never it.
  */
 export function getTrainingDay(snapshot, date) {
-  const session = snapshot.getRecord('sessions', date);
   const rides = listCountedRides(snapshot, date, date);
   const sessionWorkout = getWorkout(snapshot, getSessionWorkoutId(date));
+  const session = findDaySession(snapshot, date, sessionWorkout);
+  const isCancelled = snapshot.listOnDate('rides', date).some(ride => ride.status === 'cancelled');
+  const rideSession = rides.length === 0 && !isCancelled ? session?.rideSession : undefined;
   const isDisplaced = rides.length > 0 && ['planned', 'skipped'].includes(sessionWorkout?.status);
   const workouts = [
     ...(sessionWorkout?.date === date && !isDisplaced ? [sessionWorkout] : []),
@@ -36,7 +54,7 @@ export function getTrainingDay(snapshot, date) {
   ];
   const workout = workouts.find(({exercises}) => exercises.length > 0);
   const events = listRideEvents(snapshot, rides);
-  return {date, session, rides, events, sessionWorkout, workouts, workout};
+  return {date, session, rideSession, rides, events, sessionWorkout, workouts, workout};
 }
 
 export function listTrainingDays(snapshot, startDate, endDate) {
@@ -54,11 +72,9 @@ function sumDurationsMin(workouts, rides) {
 }
 
 /** Returns the minutes of riding and training on a day, planned or done. */
-export function getDayDurationMin({workouts, rides}) {
-  return sumDurationsMin(
-    workouts.filter(workout => workout.status !== 'skipped'),
-    rides,
-  );
+export function getDayDurationMin({workouts, rides, rideSession}) {
+  const activeWorkouts = workouts.filter(workout => workout.status !== 'skipped');
+  return sumDurationsMin(activeWorkouts, rides) + (rideSession?.durationMin ?? 0);
 }
 
 /** `rideCount` and `durationMin` cover only what was completed. */

@@ -1,20 +1,23 @@
-import {addDays} from '../dates';
-import {getProfile} from '../profile';
+import {addDays, getWeekStart} from '../dates';
 import {
   buildCreateChange,
   buildDeleteChange,
   buildUpdateChanges,
   markAutomatic,
 } from '../records/recordChanges';
-import {getPlanRaceFields, getRaceChange, listRequestRides} from './planRaces';
+import {toWeekdayKinds} from '../season/weekdays';
+import {isPerformed} from './performedWorkouts';
+import {getPlanRaceFields} from './planRaces';
 import {getTrainingDay, listTrainingDays} from './trainingDays';
+import {isWorkout} from './workouts';
 
-const PREVIOUS_DAY_COUNT = 3;
 // A plan has at most eight days.
-const MAX_PLAN_DAY_OFFSET = 7;
+export const MAX_PLAN_DAY_OFFSET = 7;
 
-export function getPlanSettings({discipline, skill, trainDaysPerWeek, equipment = []}) {
-  return {discipline, skill, trainDaysPerWeek, equipment: [...equipment].sort()};
+export function getPlanSettings(profile) {
+  const {discipline, skill, trainDaysPerWeek, equipment = [], weekdayKinds} = profile;
+  const settings = {discipline, skill, trainDaysPerWeek, equipment: [...equipment].sort()};
+  return weekdayKinds ? {...settings, weekdayKinds} : settings;
 }
 
 export function getPlanEndDate(plan) {
@@ -31,50 +34,77 @@ export function findActivePlan(snapshot) {
     .at(-1);
 }
 
-/** A workout that is not marked counts as trained, since the rider can still mark it done. */
-function toRecordedDay({date, workout}) {
-  return {date, kind: workout && workout.status !== 'skipped' ? workout.kind : 'rest'};
+/** Lists the training days from the first planned day of this week to the end of `plan`. */
+export function listPlanDays({snapshot, plan, today}) {
+  const weekStart = getWeekStart(today);
+  const [firstSession] = snapshot.listBetween('sessions', weekStart, today);
+  const [firstPlannedDate] = [firstSession?.date ?? today, plan.weekStart].sort();
+  const startDate = firstPlannedDate < weekStart ? weekStart : firstPlannedDate;
+  return listTrainingDays(snapshot, startDate, getPlanEndDate(plan));
 }
 
-/** A day is kept once its workout is skipped, started or done, also if that was on another day. */
-function isDayKept({sessionWorkout, workout}) {
-  return [sessionWorkout, workout].some(candidate => candidate && candidate.status !== 'planned');
+/**
+ * Whether no plan may change a day: its workout has been performed, also on another day, the rider
+ * has started another one on it, or they moved its workout away.
+ */
+export function isDayFinal({session, sessionWorkout, workout}) {
+  return sessionWorkout ? isPerformed(sessionWorkout) : Boolean(workout || session?.isEdited);
 }
 
-/** Returns the body of POST /ai/plan. */
-export function buildPlanRequest({snapshot, today}) {
-  const firstDate = addDays(today, -PREVIOUS_DAY_COUNT);
-  return {
-    startDate: today,
-    ...getPlanSettings(getProfile(snapshot)),
-    rides: listRequestRides(snapshot, today),
-    previousDays: listTrainingDays(snapshot, firstDate, addDays(today, -1)).map(toRecordedDay),
-    keptDays: listTrainingDays(snapshot, today, addDays(today, MAX_PLAN_DAY_OFFSET))
-      .filter(isDayKept)
-      .map(toRecordedDay),
-  };
+/** Returns the day's unfinished workout if the rider has skipped, started or changed it. */
+export function findKeptWorkout({sessionWorkout: workout}) {
+  if (!workout || isPerformed(workout)) {
+    return undefined;
+  }
+  const {status, isEdited, isLighter, isReplaced} = workout;
+  return status !== 'planned' || isEdited || isLighter || isReplaced ? workout : undefined;
 }
 
 function buildPlanFields({snapshot, request, response, now}) {
-  const {startDate} = request;
-  const dates = [addDays(startDate, 6), ...response.sessions.map(session => session.date)];
+  const {startDate, endDate = addDays(startDate, 6), weeks, injuredAreas} = request;
+  const lastDate = [endDate, ...response.sessions.map(session => session.date)].sort().at(-1);
   return {
     createdAt: now.toISOString(),
     weekStart: startDate,
-    endDate: dates.sort().at(-1),
+    endDate: lastDate,
     status: 'active',
     source: response.source,
-    settings: getPlanSettings(request),
+    settings: getPlanSettings({...request, weekdayKinds: toWeekdayKinds(request)}),
+    injuredAreas,
+    phases: weeks
+      .filter(week => week.startDate <= lastDate)
+      .map(({progressionIndex: _progressionIndex, ...phaseFields}) => phaseFields),
     ...getPlanRaceFields(snapshot, request),
   };
 }
 
-/** Returns the changes that replace the active plan and keep done, skipped and started sessions. */
+/** The server returns a session for one of `request.keptWorkouts` only if that one breaks a rule. */
+function buildSessionChanges({snapshot, request, planId}, session) {
+  const day = getTrainingDay(snapshot, session.date);
+  const keptWorkout = findKeptWorkout(day);
+  const isChangedSinceRequest =
+    keptWorkout && !request.keptWorkouts.some(({date}) => date === session.date);
+  if (isDayFinal(day) || isChangedSinceRequest) {
+    return [];
+  }
+  return [
+    ...(keptWorkout?.status === 'started' ? [buildDeleteChange('workouts', keptWorkout.id)] : []),
+    buildCreateChange('sessions', session.date, {
+      ...session,
+      planId,
+      status: keptWorkout?.status === 'skipped' && isWorkout(session) ? 'skipped' : 'planned',
+      isLighter: null,
+      isReplaced: null,
+      isEdited: null,
+    }),
+  ];
+}
+
+/** Returns the automatic changes that make `response` the active plan. */
 export function buildPlanChanges({snapshot, request, response, planId, now}) {
-  const isKept = date => isDayKept(getTrainingDay(snapshot, date));
   const planFields = buildPlanFields({snapshot, request, response, now});
-  const sessionsAfterEnd = snapshot.listBetween(
-    'sessions',
+  const daysAfterEnd = listTrainingDays(
+    snapshot,
     addDays(planFields.endDate, 1),
     addDays(planFields.endDate, MAX_PLAN_DAY_OFFSET),
   );
@@ -83,54 +113,18 @@ export function buildPlanChanges({snapshot, request, response, planId, now}) {
       buildUpdateChanges('plans', plan, {status: 'superseded'}),
     ),
     buildCreateChange('plans', planId, planFields),
-    ...response.sessions
-      .filter(({date}) => !isKept(date))
-      .map(session =>
-        buildCreateChange('sessions', session.date, {
-          ...session,
-          planId,
-          status: 'planned',
-          isLighter: null,
-          isReplaced: null,
-        }),
-      ),
-    ...sessionsAfterEnd
-      .filter(({date}) => !isKept(date))
-      .map(session => buildDeleteChange('sessions', session.id)),
+    ...response.sessions.flatMap(session =>
+      buildSessionChanges({snapshot, request, planId}, session),
+    ),
+    ...daysAfterEnd
+      .filter(day => day.session && !isDayFinal(day) && !findKeptWorkout(day))
+      .map(day => buildDeleteChange('sessions', day.date)),
   ].map(markAutomatic);
 }
 
-function haveRidesChanged({snapshot, plan, today}) {
-  return listTrainingDays(snapshot, today, getPlanEndDate(plan)).some(day => {
-    const hasRide = day.rides.length > 0;
-    return day.session && !isDayKept(day) && hasRide !== (day.session.kind === 'ride');
-  });
-}
-
-function haveSettingsChanged({snapshot, plan}) {
-  const profile = getProfile(snapshot);
-  const serializeSettings = fields => JSON.stringify(getPlanSettings(fields));
-  return serializeSettings(plan.settings ?? profile) !== serializeSettings(profile);
-}
-
-/**
- * Returns why `plan` should be generated again: 'ended', 'race_added', 'race_moved',
- * 'race_removed', 'priority_changed', 'rides_changed', 'settings_changed', 'last_day' or null.
- */
-export function getPlanUpdateReason({snapshot, plan, today}) {
-  const endDate = getPlanEndDate(plan);
-  if (today > endDate) {
-    return 'ended';
-  }
-  const raceChange = getRaceChange({snapshot, plan, today});
-  if (raceChange) {
-    return raceChange;
-  }
-  if (haveRidesChanged({snapshot, plan, today})) {
-    return 'rides_changed';
-  }
-  if (haveSettingsChanged({snapshot, plan})) {
-    return 'settings_changed';
-  }
-  return today === endDate ? 'last_day' : null;
+/** Whether `response` replaces a workout that the rider had started or changed in `snapshot`. */
+export function hasReplacedKeptWorkout({snapshot, response}) {
+  return response.sessions
+    .map(({date}) => findKeptWorkout(getTrainingDay(snapshot, date)))
+    .some(workout => workout && workout.status !== 'skipped');
 }

@@ -5,9 +5,10 @@ import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../recor
 import {clamp} from '../statistics';
 import {addExercises, getWorkoutKind} from './exerciseEdits';
 import {findSession, getWorkout, isPerformed, isUnderWay} from './performedWorkouts';
-import {getWorkoutDurationMin, getWorkoutStatus} from './workouts';
+import {findWorkoutConflict} from './workoutLimits';
+import {getWorkoutDurationMin, getWorkoutStatus, isWorkout} from './workouts';
 
-const REOPENED_SESSION_FIELDS = {status: 'planned', durationMin: null, completedSetCount: null};
+const CLEARED_RESULT_FIELDS = {durationMin: null, completedSetCount: null};
 
 /**
  * Calls each of `builders` with `{snapshot, workout}` as the ones before it left them, and returns
@@ -52,13 +53,26 @@ export function buildPerformedChanges(snapshot, workout, fields) {
       ...workout.performedSets.flatMap(set => buildUpdateChanges('workoutSets', set, {date})),
     ];
   }
-  const {date, kind, focus, status, exercises, durationMin, isLighter, taper, volumeReductionPct} =
-    workout;
+  const {date, kind, focus, status, exercises, durationMin} = workout;
+  const {isLighter, isDeload, taper, volumeReductionPct} = workout;
   const plannedFields = {date, kind, focus, status, exercises, durationMin};
-  const reductionFields = {isLighter, taper, volumeReductionPct};
+  const reductionFields = {isLighter, isDeload, taper, volumeReductionPct};
   return [
     buildCreateChange('workouts', workout.id, {...plannedFields, ...reductionFields, ...fields}),
   ];
+}
+
+const findSessionConflict = (snapshot, session) =>
+  isWorkout(session) ? findWorkoutConflict({snapshot, workout: session, date: session.date}) : null;
+
+function validateRestoredSession(snapshot, session) {
+  const conflict = findSessionConflict(snapshot, session);
+  if (conflict) {
+    throw new CodedError({
+      code: conflict,
+      message: `The session of ${session.date} would break the rule ${conflict}`,
+    });
+  }
 }
 
 /** Sets `fields` on the session until the workout is started, and on its own record from then. */
@@ -69,9 +83,13 @@ export function buildWorkoutUpdateChanges({snapshot, workout, fields}) {
     return buildPerformedChanges(snapshot, workout, {...fields, status});
   }
   const session = snapshot.getRecord('sessions', workout.date);
+  if (fields.status === 'planned' || fields.isReplaced === false) {
+    validateRestoredSession(snapshot, session);
+  }
   const exercises = fields.exercises?.map(({key: _key, ...exercise}) => exercise);
   // Editing the exercises of a replacement makes it the planned workout.
-  const editedFields = {exercises, kind: workout.kind, focus: workout.focus, isReplaced: null};
+  const {kind, focus} = workout;
+  const editedFields = {exercises, kind, focus, isReplaced: null, isEdited: true};
   return buildUpdateChanges('sessions', session, {...fields, ...(exercises && editedFields)});
 }
 
@@ -97,14 +115,26 @@ export function clampDuration(durationMin) {
   return clamp(Math.round(durationMin), min, max);
 }
 
-/** Deletes the performed workout and its sets. Its session, if any, is planned again. */
+/**
+ * Deletes the performed workout and its sets. Its session, if any, is planned again, or skipped if
+ * it would now break a rule.
+ */
 export function buildWorkoutDeleteChanges({snapshot, workout}) {
   const session = findSession(snapshot, workout.id);
   const hasRecord = Boolean(snapshot.getRecord('workouts', workout.id));
-  return [
+  const deleteChanges = [
     ...workout.performedSets.map(set => buildDeleteChange('workoutSets', set.id)),
     ...(hasRecord ? [buildDeleteChange('workouts', workout.id)] : []),
-    ...(session ? buildUpdateChanges('sessions', session, REOPENED_SESSION_FIELDS) : []),
+  ];
+  if (!session) {
+    return deleteChanges;
+  }
+  const status = findSessionConflict(snapshot.applyChanges(deleteChanges), session)
+    ? 'skipped'
+    : 'planned';
+  return [
+    ...deleteChanges,
+    ...buildUpdateChanges('sessions', session, {...CLEARED_RESULT_FIELDS, status}),
   ];
 }
 

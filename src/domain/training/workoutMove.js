@@ -1,10 +1,12 @@
 import {addDays} from '../dates';
 import {buildUpdateChanges} from '../records/recordChanges';
-import {getTrainingDay, isRace, listCountedRides, listTrainingDays} from './trainingDays';
+import {findSeasonWeek} from '../season/seasonWeeks';
+import {getTrainingDay, listTrainingDays} from './trainingDays';
+import {findWorkoutConflict} from './workoutLimits';
 
 const MAX_MOVE_DAY_COUNT = 7;
-const MAX_CONSECUTIVE_DAY_COUNT = 3;
-const STRENGTH_FREE_DAY_COUNT = 2;
+const MISSED_OFFER_DAY_COUNT = 3;
+const MOVABLE_STATUSES = ['planned', 'skipped'];
 const RACE_REST_RECOMMENDATIONS = ['race_preparation', 'race_recovery'];
 
 const REST_FIELDS = {
@@ -16,53 +18,77 @@ const REST_FIELDS = {
   restRecommendation: 'sleep_and_nutrition',
 };
 
-const buildSessionChanges = (snapshot, date, fields) =>
-  buildUpdateChanges('sessions', snapshot.getRecord('sessions', date), fields);
+export const isMovable = workout => MOVABLE_STATUSES.includes(workout?.status);
 
-/** Counts the consecutive training days next to `targetDate` in `direction`, −1 or 1. */
-function countAdjacentTrainingDays({snapshot, targetDate, vacatedDate, direction}) {
-  const isTrainingDay = date => {
-    const {workout, rides} = getTrainingDay(snapshot, date);
-    return rides.length > 0 || (date !== vacatedDate && workout && workout.status !== 'skipped');
-  };
-  let dayCount = 0;
-  while (isTrainingDay(addDays(targetDate, direction * (dayCount + 1)))) {
-    dayCount += 1;
+/** A workout keeps its volume, so it stays within its taper and never enters a deload week. */
+function findMoveConflict(snapshot, session, restSession) {
+  if (restSession.restReason === 'head_injury') {
+    return 'head_injury';
   }
-  return dayCount;
-}
-
-function canReceiveWorkout(snapshot, {date, session, rides, sessionWorkout}, workout) {
-  const countDays = direction =>
-    countAdjacentTrainingDays({snapshot, targetDate: date, vacatedDate: workout.date, direction});
-  const nextRides = listCountedRides(snapshot, date, addDays(date, STRENGTH_FREE_DAY_COUNT));
-  return (
-    session?.kind === 'rest' &&
-    !sessionWorkout &&
-    rides.length === 0 &&
-    !RACE_REST_RECOMMENDATIONS.includes(session.restRecommendation) &&
-    (session.volumeReductionPct ?? 0) === (workout.volumeReductionPct ?? 0) &&
-    !(workout.kind === 'strength' && nextRides.some(isRace)) &&
-    countDays(-1) + 1 + countDays(1) <= MAX_CONSECUTIVE_DAY_COUNT
-  );
-}
-
-/** Returns the next rest day that can take the workout of `date` within the plan's rules, or null. */
-export function findMoveDate({snapshot, date}) {
-  const {workout} = getTrainingDay(snapshot, date);
-  if (workout?.status !== 'planned') {
-    return null;
+  if (RACE_REST_RECOMMENDATIONS.includes(restSession.restRecommendation)) {
+    return restSession.restRecommendation;
   }
-  const days = listTrainingDays(snapshot, addDays(date, 1), addDays(date, MAX_MOVE_DAY_COUNT));
-  return days.find(day => canReceiveWorkout(snapshot, day, workout))?.date ?? null;
+  const hasSameVolume =
+    (restSession.volumeReductionPct ?? 0) === (session.volumeReductionPct ?? 0) &&
+    (session.isDeload || !findSeasonWeek(snapshot, restSession.date).isDeload);
+  const conflict = findWorkoutConflict({snapshot, workout: session, date: restSession.date});
+  return conflict ?? (hasSameVolume ? null : 'other_volume');
 }
 
-/** Moves the workout planned on `date` to `targetDate`, from findMoveDate, and rests on `date`. */
+/**
+ * Lists `{date, conflict}` for each rest day of the week from `today` on. `conflict` is why the
+ * workout of `date` cannot move there, or null.
+ */
+export function listMoveTargets({snapshot, date, today}) {
+  const {session, workout} = getTrainingDay(snapshot, date);
+  if (!isMovable(workout)) {
+    return [];
+  }
+  return listTrainingDays(snapshot, today, addDays(today, MAX_MOVE_DAY_COUNT))
+    .filter(day => day.session?.kind === 'rest')
+    .filter(day => !day.sessionWorkout && !day.workout && day.rides.length === 0)
+    .map(day => ({date: day.date, conflict: findMoveConflict(snapshot, session, day.session)}));
+}
+
+/** Returns the first day from `today` on that can take the workout of `date`, or null. */
+export function findMoveDate({snapshot, date, today = date}) {
+  return listMoveTargets({snapshot, date, today}).find(({conflict}) => !conflict)?.date ?? null;
+}
+
+/** Returns `{workout, targetDate}` for the latest missed workout that can still move, or null. */
+export function findMissedWorkoutOffer(snapshot, today) {
+  const offer = listTrainingDays(
+    snapshot,
+    addDays(today, -MISSED_OFFER_DAY_COUNT),
+    addDays(today, -1),
+  )
+    .filter(({workout}) => workout?.status === 'planned')
+    .map(({date, workout}) => ({workout, targetDate: findMoveDate({snapshot, date, today})}))
+    .findLast(({targetDate}) => targetDate);
+  return offer ?? null;
+}
+
+/** Moves the workout of `date` to `targetDate` if it still fits there, and rests on `date`. */
 export function buildMoveWorkoutChanges({snapshot, date, targetDate}) {
-  const {kind, focus, exercises} = snapshot.getRecord('sessions', date);
-  const movedFields = {kind, focus, exercises, status: 'planned', restRecommendation: null};
+  if (findMoveDate({snapshot, date, today: targetDate}) !== targetDate) {
+    return [];
+  }
+  const buildSessionChanges = (sessionDate, fields) =>
+    buildUpdateChanges('sessions', snapshot.getRecord('sessions', sessionDate), {
+      ...fields,
+      status: 'planned',
+      restReason: null,
+      isEdited: true,
+    });
+  const {kind, focus, exercises, isDeload} = snapshot.getRecord('sessions', date);
   return [
-    ...buildSessionChanges(snapshot, targetDate, movedFields),
-    ...buildSessionChanges(snapshot, date, REST_FIELDS),
+    ...buildSessionChanges(targetDate, {
+      kind,
+      focus,
+      exercises,
+      isDeload,
+      restRecommendation: null,
+    }),
+    ...buildSessionChanges(date, REST_FIELDS),
   ];
 }

@@ -1,7 +1,7 @@
 import {buildRide} from '../../../test/rideRecords';
 import {buildRace, buildSession, getOffsetDate, REST_DAY} from '../../../test/trainingRecords';
 import {createSnapshot} from '../records/recordSnapshot';
-import {buildMoveWorkoutChanges, findMoveDate} from './workoutMove';
+import {buildMoveWorkoutChanges, findMissedWorkoutOffer, findMoveDate} from './workoutMove';
 
 const date = getOffsetDate(0);
 const buildRestDay = (dayOffset, fields) => buildSession(dayOffset, {...REST_DAY, ...fields});
@@ -29,4 +29,30 @@ it('exchanges the workout and the rest day', () => {
     {kind: 'rest', exercises: []},
     {kind: 'strength', focus: 'full_body'},
   ]);
+});
+
+it('ignores a repeated move', () => {
+  const snapshot = createSnapshot([buildSession(0), buildRestDay(1), buildRestDay(2)]);
+  const move = {date, targetDate: getOffsetDate(1)};
+  const movedSnapshot = snapshot.applyChanges(buildMoveWorkoutChanges({snapshot, ...move}));
+  expect(buildMoveWorkoutChanges({snapshot: movedSnapshot, ...move})).toEqual([]);
+});
+
+describe('findMissedWorkoutOffer', () => {
+  const findOffer = session =>
+    findMissedWorkoutOffer(createSnapshot([session, buildRestDay(1)]), date);
+
+  it('offers the next rest day', () => {
+    expect(findOffer(buildSession(-2))).toMatchObject({
+      workout: {date: getOffsetDate(-2)},
+      targetDate: getOffsetDate(1),
+    });
+  });
+
+  it.each([
+    ['skipped', buildSession(-1, {status: 'skipped'})],
+    ['missed four days ago', buildSession(-4)],
+  ])('offers nothing for a workout that was %s', (_name, session) => {
+    expect(findOffer(session)).toBeNull();
+  });
 });

@@ -2,6 +2,9 @@ import {ChooseExercisesScreen} from '../../screens/ExerciseLibrary/ChooseExercis
 import {ExerciseLibraryScreen} from '../../screens/ExerciseLibrary/ExerciseLibraryScreen';
 import {GuidedWorkoutScreen} from '../../screens/GuidedWorkout/GuidedWorkoutScreen';
 import {LogTrainingScreen} from '../../screens/LogTraining/LogTrainingScreen';
+import {InjuriesScreen} from '../../screens/MyWeek/InjuriesScreen';
+import {MyWeekScreen} from '../../screens/MyWeek/MyWeekScreen';
+import {SeasonScreen} from '../../screens/Season/SeasonScreen';
 import {LiftScreen} from '../../screens/Strength/LiftScreen';
 import {StrengthScreen} from '../../screens/Strength/StrengthScreen';
 import {TrainingHistoryScreen} from '../../screens/TrainingHistory/TrainingHistoryScreen';
@@ -16,4 +19,7 @@ export const TRAINING_ROUTES = [
   {name: 'LogTraining', component: LogTrainingScreen, isForm: true, isPaid: true},
   {name: 'Strength', component: StrengthScreen},
   {name: 'Lift', component: LiftScreen},
+  {name: 'Season', component: SeasonScreen},
+  {name: 'MyWeek', component: MyWeekScreen, isForm: true, isPaid: true},
+  {name: 'Injuries', component: InjuriesScreen},
 ];

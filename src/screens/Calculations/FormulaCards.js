@@ -1,4 +1,5 @@
 import Backpack from 'lucide-react-native/icons/backpack';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -27,6 +28,7 @@ const TOPICS = [
   {name: 'hydration', icon: Droplets, color: 'hydration'},
   {name: 'fuel', icon: Backpack, color: 'accentText'},
   {name: 'targets', icon: Utensils, color: 'nutrition'},
+  {name: 'season', icon: CalendarRange, color: 'hydration'},
   {name: 'training', icon: Dumbbell, color: 'accentText'},
   {name: 'strength', icon: TrendingUp, color: 'positive'},
   {name: 'recordings', icon: Watch, color: 'ride'},

@@ -7,10 +7,10 @@ import {RideForm} from './RideForm';
 
 /**
  * Edits the ride `rideId` or the event `eventId`. Otherwise it adds one: a copy of `repeatRideId` or
- * `repeatEventId`, or one of `type` that is upcoming or, with `isPast`, already over.
+ * `repeatEventId`, or one of `type` and `priority` that is upcoming or, with `isPast`, already over.
  */
 export function EditRideScreen({navigation, route}) {
-  const {rideId, eventId, repeatRideId, repeatEventId, type, isPast} = route.params ?? {};
+  const {rideId, eventId, repeatRideId, repeatEventId, type, priority, isPast} = route.params ?? {};
   const ride = useRide(rideId);
   const repeatedRide = useRide(repeatRideId);
   const event = useEvent(eventId ?? repeatEventId ?? repeatedRide?.eventId);
@@ -24,5 +24,5 @@ export function EditRideScreen({navigation, route}) {
   if (rideId || eventId || repeatEventId) {
     return <RideNotFound isEvent={!rideId} onBack={navigation.goBack} />;
   }
-  return <NewRideForm repeatedRide={repeatedRide} draftOptions={{type, isPast}} />;
+  return <NewRideForm repeatedRide={repeatedRide} draftOptions={{type, priority, isPast}} />;
 }

@@ -16,6 +16,7 @@ import {AttendanceCard} from './AttendanceCard';
 import {MainAction} from './MainAction';
 import {RideActionsSheet} from './RideActionsSheet';
 import {RidePlan} from './RidePlan';
+import {RideSessionCard} from './RideSessionCard';
 import {RideSummary} from './RideSummary';
 import {useRideActions} from './useRideActions';
 
@@ -53,6 +54,7 @@ function RideDetails({ride, onBack}) {
       ) : (
         <RidePlan ride={ride} fuel={fuel} />
       )}
+      <RideSessionCard ride={ride} />
       {isMenuOpen ? (
         <RideActionsSheet ride={ride} actions={actions} onClose={() => setIsMenuOpen(false)} />
       ) : null}

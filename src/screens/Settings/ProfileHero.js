@@ -6,6 +6,7 @@ import {HeroStats} from '../../components/HeroStats';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {countTrainingWeekdays} from '../../domain/season/weekdays';
 import {formatValue, joinDetails} from '../../i18n/format';
 
 export function ProfileHero({onEdit}) {
@@ -20,7 +21,7 @@ export function ProfileHero({onEdit}) {
       unit: sweatRate.symbol,
       value: formatValue(profile.sweatRateLph, sweatRate),
     },
-    {label: t('profile.trainingDays'), value: profile.trainDaysPerWeek},
+    {label: t('profile.trainingDays'), value: countTrainingWeekdays(profile)},
   ];
   return (
     <HeroCard>

@@ -6,6 +6,7 @@ import Motorbike from 'lucide-react-native/icons/motorbike';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {formatRideSession, getRideSessionTitle} from '../../components/season/seasonText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
@@ -17,7 +18,7 @@ import {CurrentWorkout} from './CurrentWorkout';
 export function WorkoutCard({plan, currentDay, updateReason}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const {session, workout, rides} = currentDay;
+  const {session, rideSession, workout, rides} = currentDay;
 
   const openTrainTab = () => navigation.navigate('Train');
 
@@ -31,6 +32,10 @@ export function WorkoutCard({plan, currentDay, updateReason}) {
         ? [Flag, t('plan.raceDay')]
         : [Motorbike, t('card.rideDay')];
       return {icon, color: 'ride', title, subtitle: t('card.rideDayHint')};
+    }
+    if (rideSession) {
+      const title = getRideSessionTitle(rideSession);
+      return {icon: Motorbike, color: 'ride', title, subtitle: formatRideSession(rideSession)};
     }
     const [title, subtitle] =
       session?.kind === 'rest'

@@ -46,7 +46,7 @@ export function useWorkoutOffer({date, workout}, recommendation) {
         weekday: formatDate(moveDate, 'weekday'),
         shortWeekday: formatDate(moveDate, 'weekdayShort'),
       },
-      save: () => moveWorkout.mutateAsync(date),
+      save: () => moveWorkout.mutateAsync({date, targetDate: moveDate}),
     },
     skip: {icon: Moon, color: 'sleep', save: () => updateWorkout.mutateAsync({status: 'skipped'})},
   };

@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {HeroCard} from '../../components/HeroCard';
+import {countTrainingWeekdays} from '../../domain/season/weekdays';
 
 export function EmptyPlanCard({profile, hasPlanEnded, isGenerating, onGenerate}) {
   const {t} = useTranslation('training');
   const firstPlanMessage = t('plan.emptyMessage', {
-    dayCount: profile.trainDaysPerWeek,
+    dayCount: countTrainingWeekdays(profile),
     discipline: t(`profile:discipline.${profile.discipline}`).toLowerCase(),
   });
   return (

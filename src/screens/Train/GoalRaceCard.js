@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
@@ -9,20 +8,17 @@ import {countDaysBetween} from '../../domain/dates';
 import {findGoalRace} from '../../domain/events/racePriorities';
 import {getRideDate} from '../../domain/rides/rides';
 import {joinDetails} from '../../i18n/format';
+import {useOpenRace} from '../hooks/useOpenRace';
 
 /** The countdown to the goal race while there is no PlanCard to show it. */
 export function GoalRaceCard({today}) {
   const {t} = useTranslation('events');
-  const navigation = useNavigation();
+  const openRace = useOpenRace();
   const race = findGoalRace(useCalendarRaces());
   if (!race) {
     return null;
   }
   const count = countDaysBetween(today, getRideDate(race));
-  const handlePress = () =>
-    race.collection === 'events'
-      ? navigation.navigate('Event', {eventId: race.id})
-      : navigation.navigate('PreRide', {rideId: race.id});
   return (
     <Card>
       <ListRow
@@ -30,7 +26,7 @@ export function GoalRaceCard({today}) {
         color="ride"
         title={getRideTitle(race)}
         subtitle={joinDetails(t('countdown.goal'), t('countdown.days', {count}))}
-        onPress={handlePress}
+        onPress={() => openRace(race)}
       />
     </Card>
   );

@@ -2,21 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Flag from 'lucide-react-native/icons/flag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {EquipmentRow} from '../../components/training/EquipmentRow';
-import {useRiderProfile, useSaveProfile} from '../../data/hooks/useRiderProfile';
-import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
-export function TrainLinks({isTemplate, hasRace}) {
+export function TrainLinks({isTemplate}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const requireEntitlement = useEntitlementGate();
-  const {equipment} = useRiderProfile();
-  const saveProfile = useSaveProfile();
 
   return (
     <CardList>
@@ -28,15 +21,6 @@ export function TrainLinks({isTemplate, hasRace}) {
           subtitle={t('plan.templateHint')}
         />
       ) : null}
-      {hasRace ? null : (
-        <ListRow
-          icon={Flag}
-          color="ride"
-          title={t('plan.addRace')}
-          subtitle={t('plan.addRaceHint')}
-          onPress={() => navigation.navigate('EditRide', {type: 'race'})}
-        />
-      )}
       <ListRow
         icon={Trophy}
         color="warning"
@@ -50,11 +34,6 @@ export function TrainLinks({isTemplate, hasRace}) {
         title={t('history.title')}
         subtitle={t('history.hint')}
         onPress={() => navigation.navigate('TrainingHistory')}
-      />
-      <EquipmentRow
-        equipment={equipment}
-        saveProfile={saveProfile}
-        requireEntitlement={requireEntitlement}
       />
       <ListRow
         icon={BookOpen}

@@ -1,46 +1,70 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, ErrorBanner} from '../../components/Banner';
+import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
 import {ModelConsentSheet} from '../../components/ModelConsentSheet';
 import {Screen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
-import {Column} from '../../components/Stack';
+import {InjuryBanner} from '../../components/season/InjuryBanner';
 import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
-import {TrainingDayRows} from '../../components/training/TrainingDayRows';
 import {formatDateRange} from '../../components/training/trainingText';
+import {useInjuredAreas} from '../../data/hooks/season/useInjuries';
 import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
 import {useToday} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {addDays} from '../../domain/dates';
 import {EmptyPlanCard} from './EmptyPlanCard';
+import {FirstPlanOffer} from './FirstPlanOffer';
+import {GenerationError} from './GenerationError';
 import {GenerationProgress} from './GenerationProgress';
 import {GoalRaceCard} from './GoalRaceCard';
+import {MissedWorkoutBanner} from './MissedWorkoutBanner';
 import {PlanCard} from './PlanCard';
+import {PlanDays} from './PlanDays';
 import {PriorityPrompt} from './PriorityPrompt';
 import {ResumeBanner} from './ResumeBanner';
+import {SetupLinks} from './SetupLinks';
 import {TrainActions} from './TrainActions';
 import {TrainLinks} from './TrainLinks';
 import {usePlanGeneration} from './usePlanGeneration';
 
-export function TrainScreen({navigation}) {
+/** With the route parameter `shouldGenerate`, it generates a plan once. */
+export function TrainScreen({navigation, route}) {
   const {t} = useTranslation('training');
   const today = useToday();
   const profile = useRiderProfile();
+  const injuredAreas = useInjuredAreas();
   const refreshData = useRefresh();
-  const {plan, days, nextRace, updateReason} = useTrainingPlan();
-  const {generatePlan, cancelRequest, isGenerating, error, consentSheetProps} = usePlanGeneration();
-  const hasNoWorkouts = plan && !updateReason && !days.some(day => day.workout);
+  const {plan, days, updateReason} = useTrainingPlan();
+  const {generatePlan, generateTemplate, cancelRequest, isGenerating, error, consentSheetProps} =
+    usePlanGeneration();
+  const hasWorkouts = days.some(day => day.workout);
+  const isFilledByRides =
+    !hasWorkouts && !updateReason && !profile.weekdayKinds && injuredAreas.length === 0;
+
+  const shouldGenerate = route.params?.shouldGenerate;
+  const handleGenerationRequest = useEffectEvent(() => {
+    navigation.setParams({shouldGenerate: false});
+    generatePlan();
+  });
+  useEffect(() => {
+    if (shouldGenerate) {
+      handleGenerationRequest();
+    }
+  }, [shouldGenerate]);
 
   const renderFooter = () => {
     if (isGenerating) {
       return <GenerationProgress onCancel={cancelRequest} />;
     }
     if (error) {
-      return <ErrorBanner error={error} onRetry={generatePlan} />;
+      return (
+        <GenerationError error={error} onRetry={generatePlan} onUseTemplate={generateTemplate} />
+      );
     }
     return plan && updateReason ? (
       <PlanUpdateBanner
@@ -74,23 +98,26 @@ export function TrainScreen({navigation}) {
   return (
     <>
       <Screen requiresConnection header={header} footer={renderFooter()} onRefresh={refreshData}>
+        <InjuryBanner
+          injuredAreas={injuredAreas}
+          actionLabel={t('actions.edit')}
+          onAction={() => navigation.navigate('Injuries')}
+        />
         <ResumeBanner />
         {plan ? (
           <>
-            <PlanCard plan={plan} days={days} today={today} />
+            <PlanCard days={days.slice(0, 7)} today={today} />
+            <FirstPlanOffer today={today} />
             <PriorityPrompt />
-            {hasNoWorkouts ? (
+            <MissedWorkoutBanner today={today} />
+            {isFilledByRides ? (
               <Banner
                 icon={Info}
                 color="accentText"
                 message={t('plan.noWorkouts', {dayCount: profile.trainDaysPerWeek})}
               />
             ) : null}
-            <Column role="list" gap="sm">
-              {days.map(day => (
-                <TrainingDayRows key={day.date} day={day} today={today} />
-              ))}
-            </Column>
+            <PlanDays days={days} today={today} />
           </>
         ) : (
           <>
@@ -102,13 +129,12 @@ export function TrainScreen({navigation}) {
               isGenerating={isGenerating}
               onGenerate={generatePlan}
             />
+            <SetupLinks />
           </>
         )}
         <TrainActions />
-        <TrainLinks
-          isTemplate={plan?.source === 'template' && !hasNoWorkouts}
-          hasRace={Boolean(nextRace)}
-        />
+        {plan ? <SetupLinks /> : null}
+        <TrainLinks isTemplate={plan?.source === 'template' && hasWorkouts} />
       </Screen>
       {consentSheetProps ? <ModelConsentSheet {...consentSheetProps} /> : null}
     </>

@@ -14,6 +14,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {useToast} from '../../components/Toast';
 import {ExerciseSheet} from '../../components/training/ExerciseSheet';
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
+import {isMovable} from '../../domain/training/workoutMove';
 import {listExerciseResults} from '../../domain/training/workouts';
 import {formatDate} from '../../i18n/format';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
@@ -21,10 +22,12 @@ import {DosageSheet} from './DosageSheet';
 import {EditableExerciseRow} from './EditableExerciseRow';
 import {ExerciseList} from './ExerciseList';
 import {ExerciseRow} from './ExerciseRow';
+import {MoveRow} from './MoveRow';
 import {SwapSheet} from './SwapSheet';
 import {WorkoutActions} from './WorkoutActions';
 import {WorkoutOverviewCard} from './WorkoutOverviewCard';
 import {WorkoutProgress} from './WorkoutProgress';
+import {WorkoutWarnings} from './WorkoutWarnings';
 
 /** A workout that is planned, skipped or under way. */
 export function OpenWorkout({workout}) {
@@ -90,18 +93,22 @@ export function OpenWorkout({workout}) {
         <WorkoutOverviewCard workout={workout}>
           {workout.status === 'started' ? <WorkoutProgress workout={workout} /> : null}
         </WorkoutOverviewCard>
-        {isEditable && !isEditing ? (
+        <WorkoutWarnings workout={workout} />
+        {isEditing ? null : (
           <CardList>
-            <SwitchRow
-              icon={Feather}
-              color="warning"
-              title={t('workout.lighter')}
-              subtitle={t('workout.lighterHint')}
-              value={Boolean(workout.isLighter)}
-              onChange={requireEntitlement(handleLighterChange)}
-            />
+            {isEditable ? (
+              <SwitchRow
+                icon={Feather}
+                color="warning"
+                title={t('workout.lighter')}
+                subtitle={t('workout.lighterHint')}
+                value={Boolean(workout.isLighter)}
+                onChange={requireEntitlement(handleLighterChange)}
+              />
+            ) : null}
+            {isMovable(workout) ? <MoveRow workout={workout} /> : null}
           </CardList>
-        ) : null}
+        )}
         <ExerciseList exercises={listExerciseResults(workout)} renderExercise={renderExercise} />
         {isEditable && !isEditing ? addButton : null}
       </Screen>

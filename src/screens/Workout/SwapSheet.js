@@ -7,6 +7,7 @@ import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
 import {ExerciseThumbnail} from '../../components/training/ExercisePictures';
 import {getExerciseName} from '../../components/training/trainingText';
+import {useInjuredAreas} from '../../data/hooks/season/useInjuries';
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {swapExercise} from '../../domain/training/exerciseEdits';
@@ -17,11 +18,13 @@ export function SwapSheet({workout, exercise, onClose}) {
   const {t} = useTranslation('training');
   const toast = useToast();
   const {equipment} = useRiderProfile();
+  const injuredAreas = useInjuredAreas();
   const updateWorkout = useUpdateWorkout(workout.id);
   const entries = listSimilarEntries({
     exercises: workout.exercises,
     exerciseId: exercise.exerciseId,
     equipment,
+    injuredAreas,
   });
 
   const handleSelect = exerciseId => {

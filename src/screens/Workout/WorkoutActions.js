@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Row} from '../../components/Stack';
 import {useToast} from '../../components/Toast';
+import {useInjuredAreas} from '../../data/hooks/season/useInjuries';
 import {useFinishWorkout, useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
@@ -13,6 +14,7 @@ export function WorkoutActions({workout}) {
   const navigation = useNavigation();
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
+  const injuredAreas = useInjuredAreas();
   const updateWorkout = useUpdateWorkout(workout.id);
   const finishWorkout = useFinishWorkout(workout.id);
 
@@ -47,6 +49,7 @@ export function WorkoutActions({workout}) {
       />
       <Button
         label={t(workout.performedSets.length > 0 ? 'workout.resume' : 'workout.start')}
+        isDisabled={injuredAreas.includes('head')}
         style={styles.primary}
         onPress={() => navigation.navigate('GuidedWorkout', {workoutId: workout.id})}
       />

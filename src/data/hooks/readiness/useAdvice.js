@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 import {getAdvice} from '../../../domain/readiness/advice';
+import {findSeasonWeek} from '../../../domain/season/seasonWeeks';
 import {useNow} from '../useClock';
 import {useEntitlement} from '../useEntitlement';
-import {useSnapshot} from '../useRecords';
+import {useIsHistoryLoaded, useSnapshot} from '../useRecords';
 
 const NO_ADVICE = {level: null, headline: null};
 
@@ -11,8 +12,15 @@ export function useAdvice(evaluation) {
   const snapshot = useSnapshot();
   const now = useNow();
   const {isEntitled} = useEntitlement();
-  return useMemo(
-    () => (isEntitled || evaluation.score ? getAdvice({snapshot, evaluation, now}) : NO_ADVICE),
-    [snapshot, evaluation, now, isEntitled],
-  );
+  const isHistoryLoaded = useIsHistoryLoaded();
+  return useMemo(() => {
+    if (!isEntitled && !evaluation.score) {
+      return NO_ADVICE;
+    }
+    // The season counts from the first plan. Until that is loaded, today's session stands in.
+    const isDeload = isHistoryLoaded
+      ? findSeasonWeek(snapshot, evaluation.date).isDeload
+      : snapshot.getRecord('sessions', evaluation.date)?.isDeload;
+    return getAdvice({snapshot, evaluation, now, isDeload});
+  }, [snapshot, evaluation, now, isEntitled, isHistoryLoaded]);
 }

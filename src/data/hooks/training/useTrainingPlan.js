@@ -1,20 +1,13 @@
 import {useMemo} from 'react';
-import {
-  findNextRace,
-  getTrainingDay,
-  listTrainingDays,
-} from '../../../domain/training/trainingDays';
-import {
-  findActivePlan,
-  getPlanEndDate,
-  getPlanUpdateReason,
-} from '../../../domain/training/trainingPlan';
+import {getPlanUpdateReason} from '../../../domain/training/planUpdates';
+import {getTrainingDay} from '../../../domain/training/trainingDays';
+import {findActivePlan, listPlanDays} from '../../../domain/training/trainingPlan';
 import {useToday} from '../useClock';
 import {useSnapshot} from '../useRecords';
 import {useWorkoutUnderWay} from './useWorkout';
 
 /**
- * Returns `{plan, days, currentDay, nextRace, updateReason}`. `plan` is undefined and `days` empty
+ * Returns `{plan, days, currentDay, updateReason}`. `plan` is undefined and `days` empty
  * before the first plan and after the active one has ended. A workout under way is the current
  * day's, even if it began before midnight.
  */
@@ -29,9 +22,8 @@ export function useTrainingPlan() {
     const currentDay = getTrainingDay(snapshot, today);
     return {
       plan,
-      days: plan ? listTrainingDays(snapshot, plan.weekStart, getPlanEndDate(plan)) : [],
+      days: plan ? listPlanDays({snapshot, plan, today}) : [],
       currentDay: {...currentDay, workout: workoutUnderWay ?? currentDay.workout},
-      nextRace: findNextRace(snapshot, today),
       updateReason,
     };
   }, [snapshot, today, workoutUnderWay]);

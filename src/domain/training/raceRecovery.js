@@ -3,7 +3,7 @@ import {addDays, countDaysBetween} from '../dates';
 import {groupItems} from '../groupItems';
 import {getRideDate, getRideDurationMin} from '../rides/rides';
 import {sumValues} from '../statistics';
-import {isRace, listCountedRides} from '../training/trainingDays';
+import {isRace, listCountedRides} from './trainingDays';
 
 const MAX_REST_DAY_COUNT = 5;
 const LONG_RACE_DAY = {durationMin: 240, restDayCount: 2};

@@ -1,0 +1,65 @@
+import {addDays} from '../dates';
+import {getRideDurationMin} from '../rides/rides';
+import {calculateMean, sumValues} from '../statistics';
+import {
+  getDayDurationMin,
+  isRace,
+  listCountedRides,
+  listTrainingDays,
+  summarizeDays,
+} from '../training/trainingDays';
+import {getWorkoutDurationMin} from '../training/workouts';
+
+const USUAL_WEEK_SAMPLE_COUNT = 4;
+// A week that has no plan yet is estimated as this share of the rider's usual week.
+const VOLUME_RATIOS = {base: 1, build: 1, peak: 0.8, race: 0.4};
+const DELOAD_VOLUME_RATIO = 0.65;
+
+const getVolumeRatio = ({phase, isDeload}) =>
+  isDeload ? DELOAD_VOLUME_RATIO : VOLUME_RATIOS[phase];
+
+const sumRaceMin = rides => sumValues(rides.filter(isRace).map(getRideDurationMin));
+
+/** A skipped workout still counts as planned. */
+export function sumPlannedMin(days) {
+  const skippedWorkouts = days
+    .flatMap(day => day.workouts)
+    .filter(({status}) => status === 'skipped');
+  return sumValues([...days.map(getDayDurationMin), ...skippedWorkouts.map(getWorkoutDurationMin)]);
+}
+
+/** Returns the mean minutes of a planned day at full volume, without races. */
+function calculateUsualDayMin(weeks) {
+  const durationsMin = weeks.flatMap(week =>
+    week.days
+      .filter(day => day.session)
+      .map(day => (sumPlannedMin([day]) - sumRaceMin(day.rides)) / getVolumeRatio(week)),
+  );
+  return calculateMean(durationsMin.slice(-7 * USUAL_WEEK_SAMPLE_COUNT)) ?? 0;
+}
+
+/**
+ * Adds `plannedMin` and `doneMin` to each of `seasonWeeks`. The days after
+ * `lastPlannedDate` are estimated, and their races are added.
+ */
+export function addWeeklyMinutes({snapshot, seasonWeeks, lastPlannedDate}) {
+  const weeks = seasonWeeks.map(week => {
+    const [endDate] = [addDays(week.startDate, 6), lastPlannedDate].sort();
+    return {...week, days: listTrainingDays(snapshot, week.startDate, endDate)};
+  });
+  const usualDayMin = calculateUsualDayMin(weeks);
+  return weeks.map(({days, ...week}) => {
+    const {startDate} = week;
+    const laterRides = listCountedRides(
+      snapshot,
+      addDays(startDate, days.length),
+      addDays(startDate, 6),
+    );
+    const estimatedMin = (7 - days.length) * usualDayMin * getVolumeRatio(week);
+    return {
+      ...week,
+      plannedMin: Math.round(sumPlannedMin(days) + estimatedMin + sumRaceMin(laterRides)),
+      doneMin: summarizeDays(days).durationMin,
+    };
+  });
+}

@@ -1,0 +1,1 @@
+export const PHASE_COLORS = {base: 'hydration', build: 'accentText', peak: 'fat', race: 'ride'};

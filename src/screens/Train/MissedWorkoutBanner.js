@@ -1,0 +1,33 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {useToast} from '../../components/Toast';
+import {getWorkoutTitle} from '../../components/training/trainingText';
+import {useMissedWorkoutOffer, useMoveWorkout} from '../../data/hooks/training/useWorkoutMove';
+import {formatDate, formatRelativeDay} from '../../i18n/format';
+import {useEntitlementGate} from '../hooks/useEntitlementGate';
+
+export function MissedWorkoutBanner({today}) {
+  const {t} = useTranslation('season');
+  const toast = useToast();
+  const requireEntitlement = useEntitlementGate();
+  const offer = useMissedWorkoutOffer();
+  const moveWorkout = useMoveWorkout();
+  if (!offer) {
+    return null;
+  }
+  const {workout, targetDate} = offer;
+  const showUndo = undo =>
+    toast.showUndo(t('move.done', {day: formatDate(targetDate, 'weekday')}), undo);
+  const handleMove = () =>
+    moveWorkout.mutateAsync({date: workout.date, targetDate}).then(showUndo, toast.showError);
+  return (
+    <Banner
+      icon={CalendarClock}
+      message={t('move.missed', {title: getWorkoutTitle(workout)})}
+      detail={t('move.freeDay', {day: formatRelativeDay(targetDate, today)})}
+      actionLabel={t('move.action')}
+      onAction={requireEntitlement(handleMove)}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import {Fragment, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionTitle} from '../../components/SectionTitle';
+import {Column} from '../../components/Stack';
+import {TrainingDayRows} from '../../components/training/TrainingDayRows';
+import {useSnapshot} from '../../data/hooks/useRecords';
+import {getWeekStart} from '../../domain/dates';
+import {groupItems} from '../../domain/groupItems';
+import {findWorkoutGrowth} from '../../domain/season/workoutGrowth';
+import {RideSessionSheet} from './RideSessionSheet';
+
+/** The planned days of this week, and of the next under its own title. */
+export function PlanDays({days, today}) {
+  const {t} = useTranslation('season');
+  const snapshot = useSnapshot();
+  const [openDate, setOpenDate] = useState(null);
+  const openDay = days.find(day => day.date === openDate && day.session?.rideSession);
+  const findGrowth = ({date, workout}) =>
+    workout && date >= today ? findWorkoutGrowth(snapshot, workout) : null;
+  const weeks = [...groupItems(days, day => getWeekStart(day.date))];
+
+  return (
+    <>
+      {weeks.map(([weekStart, weekDays]) => (
+        <Fragment key={weekStart}>
+          {weekStart > today ? <SectionTitle>{t('nextWeek')}</SectionTitle> : null}
+          <Column role="list" gap="sm">
+            {weekDays.map(day => (
+              <TrainingDayRows
+                key={day.date}
+                day={day}
+                today={today}
+                growth={findGrowth(day)}
+                onOpenRideSession={() => setOpenDate(day.date)}
+              />
+            ))}
+          </Column>
+        </Fragment>
+      ))}
+      {openDay ? (
+        <RideSessionSheet
+          date={openDate}
+          rideSession={openDay.session.rideSession}
+          onClose={() => setOpenDate(null)}
+        />
+      ) : null}
+    </>
+  );
+}

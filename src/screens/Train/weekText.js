@@ -1,0 +1,53 @@
+import {t} from 'i18next';
+import {getWeekStart} from '../../domain/dates';
+import {sumPlannedMin} from '../../domain/season/weeklyHours';
+import {formatDuration, joinDetails, preventQuantityBreaks} from '../../i18n/format';
+
+const MIN_MENTIONED_CHANGE_MIN = 5;
+
+/** A head injury or a taper for a nearer race outweighs what the season's step would say. */
+function getWeekTopic({overview, days, today}) {
+  const weekDays = days.filter(day => getWeekStart(day.date) === getWeekStart(today));
+  const remainingSessions = weekDays.flatMap(day => (day.date >= today && day.session) || []);
+  if (remainingSessions.some(session => session.restReason === 'head_injury')) {
+    return 'paused';
+  }
+  if (overview.phase !== 'race' && remainingSessions.some(session => session.taper)) {
+    return 'taper';
+  }
+  return overview.change === 'new_phase' ? `new_${overview.phase}` : overview.change;
+}
+
+function formatComparison({overview: {previousPlannedMin}, days, today}) {
+  const isComparable = previousPlannedMin !== null && days[0].date === getWeekStart(today);
+  const changeMin = isComparable ? sumPlannedMin(days) - previousPlannedMin : 0;
+  const duration = formatDuration(Math.abs(changeMin));
+  return (
+    Math.abs(changeMin) >= MIN_MENTIONED_CHANGE_MIN &&
+    t(changeMin > 0 ? 'season:thisWeek.more' : 'season:thisWeek.less', {duration})
+  );
+}
+
+/** Returns `{overline, title, reason, volume}` for getWeekOverview's `overview` and seven `days`. */
+export function describeWeek(week) {
+  const {phase, weekNumber, weekCount, isNextWeekDeload} = week.overview;
+  const topic = getWeekTopic(week);
+  const plannedMin = sumPlannedMin(week.days);
+  const volumeText = joinDetails(
+    plannedMin > 0 && t('season:thisWeek.planned', {duration: formatDuration(plannedMin)}),
+    topic !== 'paused' && formatComparison(week),
+  );
+  const reason = [
+    t(`season:thisWeek.${topic}.reason`),
+    isNextWeekDeload && topic !== 'paused' && t('season:thisWeek.deloadNext'),
+  ];
+  return {
+    overline: joinDetails(
+      t(`season:phases.${phase}.title`),
+      weekCount > 1 && t('season:weekNumber', {weekNumber, weekCount}),
+    ),
+    title: t(`season:thisWeek.${topic}.title`),
+    reason: reason.filter(Boolean).join(' '),
+    volume: preventQuantityBreaks(volumeText),
+  };
+}
