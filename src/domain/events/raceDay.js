@@ -1,9 +1,12 @@
 import {countDaysBetween, toLocalDate} from '../dates';
 import {getRideHeat} from '../rides/heat';
-import {getRideDate} from '../rides/rides';
+import {addLocalMinutes} from '../rides/localTime';
+import {getRideDate, getRideDurationMin, isRideCounted} from '../rides/rides';
 import {findNextRide, hasRideEnded, hasRideStarted} from '../rides/rideSchedule';
 import {hasEventEnded, isEventCancelled, isPartUnlogged, listEventDates} from './events';
 import {createOverallRace} from './raceHistory';
+
+const RECOVERY_DURATION_MS = 4 * 60 * 60 * 1000;
 
 function getPhase(event, now) {
   if (isEventCancelled(event)) {
@@ -30,12 +33,25 @@ function findPartToLog(event, now) {
   return event.parts.slice(lastLoggedIndex + 1).find(part => isPartUnlogged(part) && isDue(part));
 }
 
+function getFuelDate({event, nextPart, now}) {
+  const today = toLocalDate(now);
+  const lastPartToday = event.parts.findLast(
+    part => isRideCounted(part) && getRideDate(part) === today,
+  );
+  const isFuelDueToday =
+    lastPartToday &&
+    now - Date.parse(addLocalMinutes(lastPartToday.dateTime, getRideDurationMin(lastPartToday))) <
+      RECOVERY_DURATION_MS;
+  return nextPart && !isFuelDueToday ? getRideDate(nextPart) : today;
+}
+
 /**
  * Returns the state of `event` at `now`:
  *
  * - `phase`: 'upcoming', 'ongoing', 'ended' or 'cancelled'.
  * - `daysToStart`, `dayNumber`, `dayCount`: only days with a part are numbered.
- * - `date`: today on a race day, else the date of `nextPart`. Fuel is planned for it.
+ * - `date`: the day whose fuel is shown. It is today until four hours after today's last finish,
+ *   then the date of `nextPart`.
  * - `hottestPart`: of the next day with a planned part, if its heat is high or above.
  * - `overalls`: one race per class, as in the race history.
  * - `partToLog`, `overallToLog`: the results that are due, if any.
@@ -60,7 +76,7 @@ export function getRaceDay(event, now) {
     daysToStart: countDaysBetween(today, dates[0]),
     dayNumber: dates.filter(date => date <= today).length,
     dayCount: dates.length,
-    date: nextPart && !dates.includes(today) ? getRideDate(nextPart) : today,
+    date: getFuelDate({event, nextPart, now}),
     nextPart,
     hottestPart,
     isHeatDangerous: Boolean(hottestPart && getRideHeat(hottestPart).isDangerous),

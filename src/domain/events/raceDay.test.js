@@ -8,7 +8,9 @@ const getState = (records, time) =>
 
 test.each([
   ['2027-05-01T12:00', {phase: 'upcoming', daysToStart: 3, date: '2027-05-04'}],
-  ['2027-05-05T23:59', {phase: 'ongoing', dayNumber: 2, date: '2027-05-05'}],
+  ['2027-05-05T16:59', {phase: 'ongoing', dayNumber: 2, date: '2027-05-05'}],
+  ['2027-05-05T17:00', {phase: 'ongoing', dayNumber: 2, date: '2027-05-06'}],
+  ['2027-05-05T23:59', {phase: 'ongoing', dayNumber: 2}],
   ['2027-05-06T00:00', {phase: 'ongoing', dayNumber: 3, dayCount: 5, date: '2027-05-06'}],
   ['2027-05-08T13:00', {phase: 'ended', overallToLog: {raceClass: 'Bronze'}}],
 ])('a rally from 4 May at %s', (time, expectedState) => {
