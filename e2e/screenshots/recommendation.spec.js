@@ -52,6 +52,12 @@ test('ill', async ({page}) => {
   await captureScreen(page, 'today-ill');
 });
 
+test('ill on a race day', async ({page}) => {
+  await openToday(page, {isIll: true}, [buildRace(0, {name: 'Granite Scramble'})]);
+  await pressButton(page, /^Granite Scramble.*Pack/s);
+  await captureScreen(page, 'fuel-plan-ill');
+});
+
 test('sore before a training ride', async ({page}) => {
   await openToday(page, {soreness: 4}, [buildRide(-1), buildRide(0, {plannedMin: 180})]);
   await captureScreen(page, 'today-shorten-ride');

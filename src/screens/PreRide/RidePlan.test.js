@@ -17,6 +17,17 @@ describe('heat', () => {
     expect(screen.getByText(/^95 °F and 65% humidity feel like 118 °F\. Gear off/)).toBeVisible();
   });
 
+  test('extreme heat leaves the cramp history without advice on how to start', async () => {
+    const records = [-7, -14, -21].map(dayOffset =>
+      buildRide(dayOffset, {status: 'completed', didCramp: true}),
+    );
+    await renderRidePlan({tempC: 40, humidityPct: 60}, {records});
+
+    expect(
+      await screen.findByText('You cramped on 3 of your last 3 rides this long.'),
+    ).toBeVisible();
+  });
+
   test('the warning leads to the signs of heat stroke', async () => {
     await renderRidePlan(HOT_MOTO);
     await pressButton('Know the signs of heat stroke');

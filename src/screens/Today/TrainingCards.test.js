@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {buildMotoDay} from '../../../test/eventRecords';
 import {pressButton} from '../../../test/interactions';
 import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
@@ -21,6 +22,11 @@ test('a Push day offers no change', async () => {
   await renderToday();
   await screen.findByRole('button', {name: 'Start'});
   expect(screen.queryByText('Keep plan')).toBeNull();
+});
+
+test('the amounts for a moto day include every moto and the pits', async () => {
+  await renderToday({}, buildMotoDay('2027-06-16T08:30', {tempC: 20, humidityPct: 50}));
+  expect(await screen.findByText(/For the day: 90 g carbs · 2\.4 L fluid$/)).toBeOnTheScreen();
 });
 
 describe('on an easy day', () => {
