@@ -46,7 +46,7 @@ function listStageStats(event, [overall], {hours, elevation}) {
     {
       label: t('events:hero.climbed'),
       unit: elevation.symbol,
-      value: formatValue(elevationM, elevation),
+      value: elevationM > 0 ? formatValue(elevationM, elevation) : MISSING_VALUE_TEXT,
     },
   ].filter(Boolean);
 }

@@ -13,6 +13,8 @@ import {
 import {formatDuration, formatQuantity, formatValue} from '../../i18n/format';
 import {RADII, useTheme} from '../../theme';
 
+const MAX_FONT_SCALE = 1.3;
+
 function describePeriod({startMin, endMin, durationMin}, t) {
   if (durationMin < 60) {
     return t(startMin > 0 ? 'hours.remainder' : 'hours.wholeRide', {
@@ -50,7 +52,7 @@ export function HourlyTable({plan}) {
             variant="caption"
             color="secondaryText"
             align="right"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.amount}>
             {name.replace(' ', '\n')}
           </Text>
@@ -86,12 +88,12 @@ function AmountRow({field, label, color, unit, periods}) {
     <Row accessible aria-label={[label, ...amounts].join('. ')} gap="xs">
       <Row style={styles.name}>
         <View style={[styles.stripe, {backgroundColor: colors[color]}]} />
-        <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.label}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
           {label}
           <Text
             variant="caption"
             color="secondaryText"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.unit}>{`, ${unit.symbol}`}</Text>
         </Text>
       </Row>
@@ -102,6 +104,7 @@ function AmountRow({field, label, color, unit, periods}) {
           align="right"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.amount}>
           {formatValue(period[field], unit)}
         </Text>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {getIntakeUnit} from '../../components/fuel/fuelAppearance';
 import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
@@ -16,11 +16,13 @@ import {CrampOutlook} from './CrampOutlook';
 
 const MAIN_FIELDS = ['fluidMl', 'carbsG', 'sodiumMg'];
 const MINOR_FIELDS = ['potassiumMg', 'magnesiumMg'];
+const MIN_OUTLOOK_WIDTH = 120;
 
 export function RiskHero({ride, plan}) {
   const {t} = useTranslation('rides');
   const today = useToday();
   const units = useUnits();
+  const {fontScale} = useWindowDimensions();
 
   const isHeatFirst = plan.heat?.isDangerous;
   return (
@@ -45,7 +47,10 @@ export function RiskHero({ride, plan}) {
             {t('risk.title')}
           </Text>
         </Column>
-        <Column gap="xs" align="flex-start" style={styles.outlook}>
+        <Column
+          gap="xs"
+          align="flex-start"
+          style={{flexGrow: 1, flexBasis: MIN_OUTLOOK_WIDTH * Math.min(2, fontScale)}}>
           {isHeatFirst ? <CrampChip plan={plan} format="level" /> : null}
           <CrampOutlook ride={ride} plan={plan} />
         </Column>
@@ -81,7 +86,3 @@ function PlanTotals({plan}) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  outlook: {flexGrow: 1, flexBasis: 120},
-});

@@ -6,13 +6,16 @@ import {SPACING} from '../../theme';
 import {describeSeason} from './seasonText';
 import {ShareSeasonButton} from './ShareSeasonButton';
 
+/** Leaves the space after each separator of joinDetails as the only line break opportunity. */
+const preventDetailBreaks = text => text.replace(/([^·]) /g, '$1\u00a0');
+
 export function SeasonHeading({year, races}) {
   return (
     <Row style={styles.heading}>
       <Column isFlexible gap="xs">
         <SectionTitle>{year}</SectionTitle>
         <Text variant="caption" color="secondaryText">
-          {describeSeason(year, races)}
+          {preventDetailBreaks(describeSeason(year, races))}
         </Text>
       </Column>
       <ShareSeasonButton year={year} races={races} />

@@ -24,16 +24,24 @@ export function ScoreCard({evaluation, advice, onOpenDetail, onCheckIn}) {
   const {fontScale} = useWindowDimensions();
   const {slot, score, isCheckedIn} = evaluation;
   const isCompact = useIsCompactWindow();
+  const partialChip = score?.isPartial ? (
+    <Row style={styles.tag}>
+      <StatusChip label={t('score.partial')} />
+    </Row>
+  ) : null;
 
   return (
     <HeroCard style={isCompact ? styles.compactCard : null}>
       <Row isWrapping gap={isCompact ? 'md' : 'xl'} style={styles.top}>
-        <ScoreRing
-          score={score}
-          isLocked={!(isEntitled || score)}
-          isCompact={isCompact}
-          onPress={onOpenDetail}
-        />
+        <Column gap="xs" align="center">
+          <ScoreRing
+            score={score}
+            isLocked={!(isEntitled || score)}
+            isCompact={isCompact}
+            onPress={onOpenDetail}
+          />
+          {isCompact ? partialChip : null}
+        </Column>
         <Column
           gap="xs"
           style={{flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH * Math.min(2, fontScale)}}>
@@ -63,11 +71,7 @@ export function ScoreCard({evaluation, advice, onOpenDetail, onCheckIn}) {
               {t('score.empty')}
             </Text>
           ) : null}
-          {score?.isPartial ? (
-            <Row style={styles.tag}>
-              <StatusChip label={t('score.partial')} />
-            </Row>
-          ) : null}
+          {isCompact ? null : partialChip}
         </Column>
       </Row>
       <SubScoreBars score={score} isCompact={isCompact} />
