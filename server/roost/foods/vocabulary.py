@@ -12,7 +12,8 @@ from roost.foods.models import FoodTerm, SearchTier
 from roost.foods.terms import list_inflections
 
 MAX_COMPLETION_COUNT = 8
-MIN_COMPLETED_LENGTH = 2
+# A shorter word is a prefix of too many terms to rank them quickly.
+MIN_COMPLETED_LENGTH = 3
 # Below this share of the foods that it is a prefix of, a word such as "chick" counts as unfinished.
 MIN_COMPLETE_WORD_SHARE = 0.05
 MIN_PART_LENGTH = 3
