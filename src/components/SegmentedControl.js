@@ -46,6 +46,7 @@ const useStyles = createStyleHook(({colors}) => ({
   },
   segment: {
     flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
