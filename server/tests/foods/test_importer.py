@@ -51,7 +51,11 @@ async def test_duplicates_are_merged_across_batches(database, import_path, write
     ("file_name", "content", "expected_message"),
     [
         ("products.csv", TWO_BATCH_TSV[:-10], "is truncated"),
-        ("products.csv.gz", gzip.compress(format_tsv(RENAMED_PRODUCT).encode())[:-4], "ended"),
+        (
+            "products.csv.gz",
+            gzip.compress(format_tsv(RENAMED_PRODUCT).encode(), mtime=0)[:-4],
+            "ended",
+        ),
         ("products.jsonl", format_jsonl()[:-5], "is truncated"),
         ("rides.csv", "date,distance\n2027-05-02,40\n", "lacks the columns code"),
         ("rides.jsonl", '{"distance": 40}\n', "no importable"),
