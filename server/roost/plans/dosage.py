@@ -52,7 +52,7 @@ SKILL_DOSAGES: dict[Skill, SkillDosage] = {
     "novice": SkillDosage(
         primary_sets=(2, 3),
         accessory_sets=(2, 3),
-        interval_sets=(2, 4),
+        interval_sets=(2, 6),
         set_length_factor=0.8,
         steady_cardio_minutes=30,
         extra_interval_rest_sec=15,
@@ -61,7 +61,7 @@ SKILL_DOSAGES: dict[Skill, SkillDosage] = {
     "intermediate": SkillDosage(
         primary_sets=(3, 4),
         accessory_sets=(2, 3),
-        interval_sets=(3, 6),
+        interval_sets=(3, 7),
         set_length_factor=1.0,
         steady_cardio_minutes=35,
         last_step=5,
@@ -69,7 +69,7 @@ SKILL_DOSAGES: dict[Skill, SkillDosage] = {
     "expert": SkillDosage(
         primary_sets=(3, 4),
         accessory_sets=(3, 4),
-        interval_sets=(4, 7),
+        interval_sets=(4, 8),
         set_length_factor=1.2,
         steady_cardio_minutes=40,
         last_step=6,
@@ -204,6 +204,9 @@ class Dosage:
         # With free weights a stronger rider adds load, not reps.
         if not entry.weight_count:
             set_length *= SKILL_DOSAGES[self.skill].set_length_factor
+        if entry.measure == "reps" and not entry.is_lift:
+            # With no load to add, fewer reps than in `base` would only be easier.
+            set_length = max(set_length, min(entry.set_length, MODERATE_REP_RANGE[0]))
         steps = REP_STEPS if entry.measure == "reps" else SECOND_STEPS
         return min(steps, key=lambda step: abs(step - set_length))
 

@@ -35,7 +35,7 @@ def test_session_that_an_injury_rules_out_is_replaced_by_one_of_its_kind():
         discipline="motocross", trainDaysPerWeek=3, injuredAreas=["shoulder"]
     )
 
-    assert sorted(get_focuses(sessions)) == ["intervals", "legs_and_grip", "power"]
+    assert sorted(get_focuses(sessions)) == ["balance_and_core", "intervals", "legs_and_grip"]
 
 
 def test_drills_that_an_injury_rules_out_are_replaced():

@@ -95,7 +95,7 @@ def test_novices_intervals_are_short_and_have_rest():
 
     exercise = find_exercise(convert_cardio_day(WALK_OUTPUT, output, skill="novice"), "high_knees")
 
-    assert (exercise.sets, exercise.seconds, exercise.rest_sec) == (4, 25, 45)
+    assert (exercise.sets, exercise.seconds, exercise.rest_sec) == (6, 25, 45)
 
 
 def test_steady_cardio_is_held_to_the_templates_duration():

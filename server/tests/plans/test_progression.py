@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.plans import (
     calculate_main_volume,
+    create_races,
     create_template_sessions,
     create_weeks,
     describe_block,
@@ -97,3 +98,29 @@ def test_each_day_follows_its_own_week():
     sessions = create_template_sessions(startDate="2027-06-18", weeks=weeks)
 
     assert [session.is_deload for session in sessions] == [None] * 3 + [True] * 4
+
+
+def test_body_weight_reps_do_not_fall_from_base_to_build():
+    session = create_template_sessions(discipline="motocross", weeks=create_weeks("build"))[0]
+
+    assert ("dead_bug", 2, 8) in describe_block(session)
+
+
+@pytest.mark.parametrize("start_date", ["2027-06-14", "2027-06-21"])
+def test_lift_does_not_alternate_with_a_body_weight_exercise(start_date):
+    session = create_template_sessions(
+        discipline="motocross", equipment=["dumbbell"], startDate=start_date
+    )[0]
+
+    assert ("romanian_deadlift", 2, 8) in describe_block(session)
+
+
+def test_openers_do_not_grow_with_the_step():
+    rides = create_races(2, priority="tertiary")
+
+    first_session, later_session = (
+        find_session("race_openers", create_weeks("build", step), workoutWeekdays=[1], rides=rides)
+        for step in (0, 5)
+    )
+
+    assert later_session == first_session

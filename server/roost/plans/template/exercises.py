@@ -20,7 +20,6 @@ from roost.plans.workout import (
     MIN_MAIN_EXERCISE_COUNTS,
     create_exercise,
     get_set_length,
-    replace_main_block,
 )
 from roost.sync.records.training import Exercise, ExerciseBlock, SessionFocus
 
@@ -72,11 +71,12 @@ def add_drills(
 ) -> list[Exercise]:
     """Return `main_block` between the warm-up and the cool-down of `focus`."""
     routine = ROUTINES[focus]
-    drills = [
-        *_create_drills(routine.warm_up, SUBSTITUTE_WARM_UP, "warm_up", allowed_ids),
-        *_create_drills(routine.cool_down, SUBSTITUTE_COOL_DOWN, "cool_down", allowed_ids),
+    unused_ids = set(allowed_ids).difference(exercise.exercise_id for exercise in main_block)
+    return [
+        *_create_drills(routine.warm_up, SUBSTITUTE_WARM_UP, "warm_up", unused_ids),
+        *main_block,
+        *_create_drills(routine.cool_down, SUBSTITUTE_COOL_DOWN, "cool_down", unused_ids),
     ]
-    return replace_main_block(drills, main_block)
 
 
 def _create_drills(
@@ -129,15 +129,15 @@ def _choose_exercises(
 
 
 def _list_choices(movement: Movement, allowed_ids: Collection[str]) -> list[CatalogExercise]:
-    """Return the choices of `movement` whose sets are about as long as the best one's."""
     entries = [EXERCISE_CATALOG[item] for item in movement if item in allowed_ids]
     entries = [entry for entry in entries if entry.id not in REGRESSION_IDS] or entries
-    return [
-        entry
-        for entry in entries
-        if entry.measure == entries[0].measure
-        and (
-            entry.is_steady_cardio
-            or math.isclose(entry.set_length, entries[0].set_length, rel_tol=SET_LENGTH_TOLERANCE)
-        )
-    ]
+    return [entry for entry in entries if _can_alternate_with(entry, entries[0])]
+
+
+def _can_alternate_with(entry: CatalogExercise, best_entry: CatalogExercise) -> bool:
+    if best_entry.is_lift and entry.equipment == "none":
+        return False
+    return entry.is_steady_cardio or (
+        entry.measure == best_entry.measure
+        and math.isclose(entry.set_length, best_entry.set_length, rel_tol=SET_LENGTH_TOLERANCE)
+    )

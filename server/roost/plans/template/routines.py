@@ -26,7 +26,7 @@ CARDIO_WARM_UP: Drills = {"brisk_walk": 300, "leg_swing": 10, "arm_circle": 50}
 LOWER_BODY_COOL_DOWN: Drills = {"hip_flexor_stretch": 50, "hamstring_stretch": 50}
 UPPER_BODY_COOL_DOWN: Drills = {"forearm_stretch": 50, "childs_pose": 75}
 WHOLE_BODY_COOL_DOWN: Drills = {"hip_flexor_stretch": 50, "forearm_stretch": 50}
-# In this order, these replace the drills that an injury rules out.
+# In this order, these replace the drills that an injury or the main block rules out.
 SUBSTITUTE_WARM_UP: Drills = {"brisk_walk": 240, "leg_swing": 10, "arm_circle": 50, "cat_cow": 10}
 SUBSTITUTE_COOL_DOWN: Drills = {**LOWER_BODY_COOL_DOWN, **UPPER_BODY_COOL_DOWN}
 
@@ -76,9 +76,8 @@ ROUTINES: dict[SessionFocus, Routine] = {
     ),
     "power": Routine(
         warm_up=LOWER_BODY_WARM_UP,
-        primary=(movements.JUMP, movements.SQUAT),
+        primary=(movements.JUMP, movements.SQUAT, movements.PULL),
         accessories=(
-            movements.PULL,
             movements.LIGHT_HINGE,
             movements.PUSH,
             movements.FRONT_CORE,
