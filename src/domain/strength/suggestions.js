@@ -2,22 +2,14 @@ import {addDays} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {getProfile, isAdult} from '../profile';
 import {listInjuredAreas} from '../season/injuries';
-import {
-  getCatalogEntry,
-  getSetLength,
-  hasEquipmentFor,
-  isExerciseSafe,
-} from '../training/exercises';
+import {findHarderEntry, getCatalogEntry, getSetLength} from '../training/exercises';
 import {listTrainingDays} from '../training/trainingDays';
 import {listWorkoutExercises} from '../training/workouts';
-import {isLift, listRecentAttempts} from './attempts';
+import {isLift, isLoadHeld, listRecentAttempts} from './attempts';
 import {getHarderVariationReps, getProgressionReason, suggestNextSet} from './progression';
 import {getIncrementKg, getMinLoadKg, roundLoad} from './weights';
 
 const PLAN_DAY_COUNT = 7;
-
-const isLoadHeld = ({taper, volumeReductionPct, isLighter, isDeload}) =>
-  Boolean(taper || volumeReductionPct || isLighter || isDeload);
 
 function getReserveReps(profile, workout) {
   return isLoadHeld(workout) || profile.skill === 'novice' || !isAdult(profile) ? 3 : 2;
@@ -49,12 +41,15 @@ export function getSuggestion({snapshot, workout, exercise, date, units}) {
   const {loadKg = null, reps = options.targetReps} = suggestNextSet(options) ?? {};
   const reason = getProgressionReason(options);
   const isHarderOffered =
-    (reason === 'more_reps' || reason === 'max_reps') &&
-    reps >= getHarderVariationReps(options) &&
-    entry.harderId &&
-    hasEquipmentFor(getCatalogEntry(entry.harderId), profile.equipment) &&
-    isExerciseSafe(entry.harderId, listInjuredAreas(snapshot, date)) &&
-    !workout.exercises.some(other => other.exerciseId === entry.harderId);
+    (reason === 'more_reps' || reason === 'max_reps') && reps >= getHarderVariationReps(options);
+  const harderEntry = isHarderOffered
+    ? findHarderEntry({
+        exercises: workout.exercises,
+        exerciseId,
+        equipment: profile.equipment,
+        injuredAreas: listInjuredAreas(snapshot, date),
+      })
+    : undefined;
   return {
     exerciseId,
     loadKg: loadKg && roundLoad({loadKg, entry, units}),
@@ -62,7 +57,7 @@ export function getSuggestion({snapshot, workout, exercise, date, units}) {
     reason,
     lastAttempt: options.attempts.at(-1),
     reserveReps: getReserveReps(profile, workout),
-    harderId: isHarderOffered ? entry.harderId : null,
+    harderId: harderEntry?.id ?? null,
   };
 }
 

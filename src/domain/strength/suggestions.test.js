@@ -48,7 +48,7 @@ it.each([
   expect(suggestLift({records}).loadKg).toBe(expectedLoadKg);
 });
 
-it.each([{taper: true}, {volumeReductionPct: 40}, {isLighter: true}])(
+it.each([{taper: true}, {volumeReductionPct: 40}, {isLighter: true}, {isDeload: true}])(
   'holds the load in a workout with %j',
   workout => {
     expect(suggestLift({records: buildDeadliftRecords(-7, 100), workout})).toMatchObject({
@@ -100,7 +100,7 @@ it('does not progress from the warm-up sets of the same exercise', () => {
 it.each([
   [13, ['dumbbell'], null],
   [14, ['dumbbell'], 'goblet_squat'],
-  [14, [], null],
+  [14, [], 'lateral_lunge'],
 ])(
   'after %d squats with the equipment %j, the harder variation is %s',
   (reps, equipment, expectedId) => {

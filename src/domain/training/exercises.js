@@ -51,6 +51,25 @@ export function listSimilarEntries({exercises, exerciseId, equipment, injuredAre
   ).sort((first, second) => getDistance(first) - getDistance(second));
 }
 
+/**
+ * Returns the catalog's harder variation for the options of listSimilarEntries. If the rider lacks
+ * its equipment, a harder similar entry for the same main area takes its place.
+ */
+export function findHarderEntry(options) {
+  const {exercises, exerciseId, equipment, injuredAreas} = options;
+  const {harderId, difficulty, trainedAreas} = getCatalogEntry(exerciseId);
+  const harderEntry = getCatalogEntry(harderId);
+  if (!harderEntry || exercises.some(exercise => exercise.exerciseId === harderId)) {
+    return undefined;
+  }
+  if (!hasEquipmentFor(harderEntry, equipment)) {
+    return listSimilarEntries(options).find(
+      entry => entry.difficulty > difficulty && entry.trainedAreas[0] === trainedAreas[0],
+    );
+  }
+  return isExerciseSafe(harderId, injuredAreas) ? harderEntry : undefined;
+}
+
 /** Returns `exercise` as `exerciseId`, with that one's set length. Steady cardio keeps its time. */
 export function replaceExercise({block, sets, seconds, restSec}, exerciseId) {
   const {measure, setLength, isSteadyCardio} = getCatalogEntry(exerciseId);
