@@ -1,10 +1,14 @@
 import {createProfileRecord} from '../../dev/history/sampleProfile';
 import {getWorkout} from '../../src/domain/training/performedWorkouts';
 import {buildProgressMigrationChanges} from '../../src/domain/training/progressMigration';
-import {buildSetCorrectionChanges} from '../../src/domain/training/setChanges';
+import {buildSetChanges, buildSetCorrectionChanges} from '../../src/domain/training/setChanges';
 import {getTrainingDay} from '../../src/domain/training/trainingDays';
 import {buildPlanChanges, buildPlanRequest} from '../../src/domain/training/trainingPlan';
-import {buildWorkoutDoneChanges} from '../../src/domain/training/workoutChanges';
+import {
+  buildSequentialChanges,
+  buildWorkoutDoneChanges,
+  buildWorkoutStartChanges,
+} from '../../src/domain/training/workoutChanges';
 import {
   buildDeadliftRecords,
   buildLiftRecords,
@@ -19,13 +23,14 @@ import {installFakeTimers, startPhone} from './testPhone';
 
 const today = getOffsetDate(0);
 const getState = snapshot => ({snapshot, workout: getWorkout(snapshot, `session:${today}`)});
+const toCreateChange = record => ({operation: 'create', ...record});
 
 /** Saves each of two `builders` on its own phone, syncs in that order, and returns the result. */
 async function mergeOfflineSaves(records, builders) {
   installFakeTimers();
   const {handleRequest} = createFakeSyncServer();
   const phones = [await startPhone(handleRequest), await startPhone(handleRequest)];
-  await phones[0].saveAndSync(...records.map(record => ({operation: 'create', ...record})));
+  await phones[0].saveAndSync(...records.map(toCreateChange));
   await phones[1].requestSync();
   await Promise.all(phones.map((phone, index) => phone.records.save(builders[index])));
   await phones[0].requestSync();
@@ -54,6 +59,33 @@ test.each([
   expect(await mergeOfflineSaves(records, builders)).toMatchObject([
     {focus: 'full_body', status: 'done'},
   ]);
+});
+
+test('a finished workout stays done after a later Start on the other phone', async () => {
+  const logWorkout = () => buildDeadliftRecords(0, 100).map(toCreateChange);
+  const startWorkout = snapshot =>
+    buildWorkoutStartChanges({...getState(snapshot), now: Date.now()});
+
+  expect(
+    await mergeOfflineSaves(
+      [buildSession(0, {exercises: [DEADLIFTS]})],
+      [logWorkout, startWorkout],
+    ),
+  ).toMatchObject([{status: 'done'}]);
+});
+
+test('a workout keeps its sets when Done on the other phone gives it another date', async () => {
+  const yesterday = getOffsetDate(-1);
+  const set = {exerciseKey: 'plank', exerciseId: 'plank', number: 1, seconds: 40};
+  const logSetYesterday = snapshot =>
+    buildSequentialChanges(snapshot, `session:${today}`, [
+      state => buildWorkoutStartChanges({...state, now: new Date(`${yesterday}T18:00`)}),
+      state => buildSetChanges({...state, set}),
+    ]);
+
+  expect(
+    await mergeOfflineSaves([buildSession(0)], [logSetYesterday, finishWorkout]),
+  ).toMatchObject([{date: today, performedSets: [set]}]);
 });
 
 test('corrections of two sets on two phones are both kept', async () => {
@@ -95,10 +127,7 @@ describe('the progress of format 1', () => {
 
   test('does not overwrite the workout that the other phone logged', async () => {
     const logWorkout = () =>
-      buildLiftRecords(0, DEADLIFTS, [{loadKg: 100, reps: 3}]).map(record => ({
-        operation: 'create',
-        ...record,
-      }));
+      buildLiftRecords(0, DEADLIFTS, [{loadKg: 100, reps: 3}]).map(toCreateChange);
 
     expect(await mergeOfflineSaves(records, [logWorkout, migrateProgress])).toMatchObject([
       {status: 'done', durationMin: 40, performedSets: [{loadKg: 100, reps: 3}]},

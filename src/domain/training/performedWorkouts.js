@@ -5,7 +5,13 @@ import {addDays, toLocalDate} from '../dates';
 import {listInjuredAreas} from '../season/injuries';
 import {addExerciseKeys} from './exerciseEdits';
 import {isExerciseSafe} from './exercises';
-import {getExerciseBlock, getRecoveryWorkout, getWorkoutDurationMin, isWorkout} from './workouts';
+import {
+  getExerciseBlock,
+  getRecoveryWorkout,
+  getWorkoutDurationMin,
+  getWorkoutStatus,
+  isWorkout,
+} from './workouts';
 
 const SESSION_ID_PREFIX = 'session:';
 const RESUME_WINDOW_MS = 6 * 3_600_000;
@@ -52,6 +58,14 @@ function removeUnsafeExercises(snapshot, workout) {
   return hasMainWork ? {...workout, exercises} : undefined;
 }
 
+/** A set keeps the date of the start if a phone that lacked it gave the workout another date. */
+function listPerformedSets(snapshot, {id, date, startedAt = date}) {
+  return [...new Set([date, startedAt.slice(0, date.length)])]
+    .flatMap(setDate => snapshot.listOnDate('workoutSets', setDate))
+    .filter(set => set.workoutId === id)
+    .sort((first, second) => first.number - second.number);
+}
+
 /**
  * Returns the performed workout, else the planned one, else undefined. Both have `performedSets`,
  * a `key` on each exercise, and a `status` of 'planned', 'skipped', 'started' or 'done'.
@@ -64,11 +78,10 @@ export function getWorkout(snapshot, workoutId) {
       ? removeUnsafeExercises(snapshot, toSessionWorkout(session))
       : undefined;
   }
-  const performedSets = snapshot
-    .listOnDate('workoutSets', record.date)
-    .filter(set => set.workoutId === workoutId)
-    .sort((first, second) => first.number - second.number);
-  return {...record, performedSets, completedSetCount: session?.completedSetCount};
+  const performedSets = listPerformedSets(snapshot, record);
+  // The stored status can be 'started' with no set left, as after a merge of two phones' changes.
+  const status = getWorkoutStatus({...record, performedSets});
+  return {...record, status, performedSets, completedSetCount: session?.completedSetCount};
 }
 
 /** A workout has a duration from its first set on. */
@@ -86,12 +99,12 @@ export function isUnderWay({status, date, startedAt}, now) {
 
 export function findWorkoutUnderWay(snapshot, now) {
   const today = toLocalDate(now);
-  const record = snapshot
+  return snapshot
     .listBetween('workouts', addDays(today, -1), today)
+    .map(({id}) => getWorkout(snapshot, id))
     .filter(workout => isUnderWay(workout, now))
     .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt))
     .at(-1);
-  return record && getWorkout(snapshot, record.id);
 }
 
 /** Returns `workout` as done if the rider logged sets and can no longer resume it. */

@@ -4,7 +4,7 @@ import fieldBounds from '../fieldBounds.json';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {clamp} from '../statistics';
 import {addExercises, getWorkoutKind} from './exerciseEdits';
-import {findSession, getWorkout, isPerformed, isUnderWay} from './performedWorkouts';
+import {findSession, getWorkout, isPerformed} from './performedWorkouts';
 import {findWorkoutConflict} from './workoutLimits';
 import {getWorkoutDurationMin, getWorkoutStatus, isWorkout} from './workouts';
 
@@ -93,11 +93,9 @@ export function buildWorkoutUpdateChanges({snapshot, workout, fields}) {
   return buildUpdateChanges('sessions', session, {...fields, ...(exercises && editedFields)});
 }
 
-/** Dates the workout `now`, unless it is under way or has sets. */
+/** Dates the workout `now`, unless it has sets. */
 export function buildWorkoutStartChanges({snapshot, workout, now}) {
-  return isPerformed(workout) || isUnderWay(workout, now)
-    ? []
-    : buildPerformedChanges(snapshot, workout, getStartFields(now));
+  return isPerformed(workout) ? [] : buildPerformedChanges(snapshot, workout, getStartFields(now));
 }
 
 /** Ends the workout with the sets that it has. One planned for a later day is dated `now`. */

@@ -134,6 +134,13 @@ describe('a started workout', () => {
     expect(findWorkoutUnderWay(snapshot, new Date(`${getOffsetDate(1)}T00:05`)).date).toBe(TODAY);
   });
 
+  it('is under way at 00:05 if it was set up at noon and its first set was at 23:50', () => {
+    const startAtNoon = state =>
+      buildWorkoutStartChanges({...state, now: new Date(`${TODAY}T12:00`)});
+    const {snapshot} = runBuilders([startAtNoon, ...logSets(1)]);
+    expect(findWorkoutUnderWay(snapshot, new Date(`${getOffsetDate(1)}T00:05`)).date).toBe(TODAY);
+  });
+
   it('is done the next morning', () => {
     const {workout} = runBuilders(logSets(1));
     expect(applyResumeTimeout(workout, new Date(`${getOffsetDate(1)}T07:00`)).status).toBe('done');

@@ -87,7 +87,9 @@ export function findCurrentExercise(exerciseResults) {
 /** A started workout ends with its last set, also when an edit removes the remaining ones. */
 export function getWorkoutStatus(workout) {
   const isOver =
-    workout.performedSets.length > 0 && !findCurrentExercise(listExerciseResults(workout));
+    workout.status !== 'done' &&
+    workout.performedSets.length > 0 &&
+    !findCurrentExercise(listExerciseResults(workout));
   return isOver ? 'done' : workout.status;
 }
 
