@@ -1,9 +1,10 @@
 import {createProfileRecord} from '../../dev/history/sampleProfile';
 import {getWorkout} from '../../src/domain/training/performedWorkouts';
+import {buildPlanRequest} from '../../src/domain/training/planRequest';
 import {buildProgressMigrationChanges} from '../../src/domain/training/progressMigration';
 import {buildSetChanges, buildSetCorrectionChanges} from '../../src/domain/training/setChanges';
 import {getTrainingDay} from '../../src/domain/training/trainingDays';
-import {buildPlanChanges, buildPlanRequest} from '../../src/domain/training/trainingPlan';
+import {buildPlanChanges} from '../../src/domain/training/trainingPlan';
 import {
   buildSequentialChanges,
   buildWorkoutDoneChanges,
