@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
 import {createSnapshot} from '../../domain/records/recordSnapshot';
+import {createTaskQueue} from '../createTaskQueue';
 import {createJsonStorage, createStorageError} from './jsonStorage';
 import {loadReplica} from './replica';
 
@@ -10,6 +11,7 @@ import {loadReplica} from './replica';
  */
 export function createRecordStore({storage}) {
   const jsonStorage = createJsonStorage(storage);
+  const runInOrder = createTaskQueue();
   const state = createStore(() => ({
     snapshot: createSnapshot(),
     isFullyLoaded: false,
@@ -20,7 +22,6 @@ export function createRecordStore({storage}) {
   let replica;
   let historyLoad = null;
   let isClosed = false;
-  let queueTail = Promise.resolve();
 
   function publishState() {
     const nextState = replica.getState();
@@ -33,9 +34,7 @@ export function createRecordStore({storage}) {
     if (isClosed) {
       return Promise.reject(createStorageError('The record store is closed'));
     }
-    const completion = queueTail.then(task);
-    queueTail = completion.catch(() => {});
-    return completion;
+    return runInOrder(task);
   }
 
   function getReplica() {
@@ -75,7 +74,7 @@ export function createRecordStore({storage}) {
 
   async function close() {
     isClosed = true;
-    await queueTail;
+    await runInOrder(() => {});
   }
 
   return {
