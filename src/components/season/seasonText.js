@@ -1,8 +1,14 @@
 import {t} from 'i18next';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
+/** Formats as "Wrist, back and knee". */
 export function formatInjuredAreas(injuredAreas) {
-  return injuredAreas.map(area => t(`season:injuries.areas.${area}`)).join(', ');
+  const names = injuredAreas
+    .map(area => t(`season:injuries.areas.${area}`))
+    .map((name, index) => (index === 0 ? name : name.toLowerCase()));
+  return names.length > 1
+    ? t('season:injuries.list', {firstNames: names.slice(0, -1).join(', '), lastName: names.at(-1)})
+    : names.join('');
 }
 
 /** The last key covers a focus that a newer release added. */

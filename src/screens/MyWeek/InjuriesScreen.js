@@ -21,12 +21,13 @@ export function InjuriesScreen({navigation}) {
 
   const renderArea = area => {
     const injury = injuries.find(candidate => candidate.area === area);
+    const hint = area === 'head' ? t('injuries.headHint') : null;
     return (
       <SwitchRow
         key={area}
         title={t(`injuries.areas.${area}`)}
         subtitle={
-          injury ? t('injuries.since', {date: formatDate(injury.startDate, 'dayMonth')}) : null
+          injury ? t('injuries.since', {date: formatDate(injury.startDate, 'dayMonth')}) : hint
         }
         value={Boolean(injury)}
         onChange={requireEntitlement(isInjured =>
@@ -50,7 +51,8 @@ export function InjuriesScreen({navigation}) {
           {t('injuries.message')}
         </Text>
       </Column>
-      <CardList>{INJURY_AREAS.map(renderArea)}</CardList>
+      <CardList>{renderArea('head')}</CardList>
+      <CardList>{INJURY_AREAS.filter(area => area !== 'head').map(renderArea)}</CardList>
       <Text variant="caption" color="secondaryText" align="center">
         {t('injuries.disclaimer')}
       </Text>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {clamp} from '../../domain/statistics';
 import {formatDate} from '../../i18n/format';
 import {applyAlpha, useTheme} from '../../theme';
 import {formatWeekHours} from './hoursText';
@@ -15,17 +16,20 @@ const MAX_WIDE_GAP_WEEK_COUNT = 26;
 export function SeasonChart({weeks, currentWeek}) {
   const {t} = useTranslation('season');
   const {colors} = useTheme();
-  const heightPerMin = CHART_HEIGHT / Math.max(1, ...weeks.map(week => week.plannedMin));
+  // A rally would flatten the training weeks, so its bar stops at the height of the biggest of them.
+  const scaledWeeks = weeks.filter(week => week.phase !== 'race' || week === weeks[0]);
+  const heightPerMin = CHART_HEIGHT / Math.max(1, ...scaledWeeks.map(week => week.plannedMin));
   const gap = weeks.length > MAX_WIDE_GAP_WEEK_COUNT ? 1 : 3;
 
   const renderBar = week => {
     const color = colors[week === currentWeek ? 'text' : PHASE_COLORS[week.phase]];
-    const height = Math.max(MIN_BAR_HEIGHT, week.plannedMin * heightPerMin);
+    const height = clamp(week.plannedMin * heightPerMin, MIN_BAR_HEIGHT, CHART_HEIGHT);
+    const doneRatio = week.doneMin / Math.max(1, week.plannedMin);
     return (
       <View
         key={week.startDate}
         style={[styles.bar, {height, backgroundColor: applyAlpha(color, 0.4)}]}>
-        <View style={{height: week.doneMin * heightPerMin, backgroundColor: color}} />
+        <View style={{height: doneRatio * height, backgroundColor: color}} />
       </View>
     );
   };
