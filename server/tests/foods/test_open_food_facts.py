@@ -102,19 +102,21 @@ def test_serving_becomes_a_portion(
     assert parse_product(content).grams_by_portion == expected_portions
 
 
-def test_byte_order_mark_and_crlf_are_accepted(parse_product):
-    content = "\ufeff" + format_tsv({}).replace("\n", "\r\n")
+@pytest.mark.parametrize("line_end", ["\r\n", "\r"])
+def test_byte_order_mark_and_line_end_are_accepted(parse_product, line_end):
+    content = "\ufeff" + format_tsv({}).replace("\n", line_end)
 
     assert parse_product(content).nutrients == (410, 8, 62, 14)
 
 
+@pytest.mark.parametrize("line_end", ["\r\n", "\r"])
 @pytest.mark.parametrize("quoting", [csv.QUOTE_MINIMAL, csv.QUOTE_ALL])
 @pytest.mark.parametrize("delimiter", [",", ";", "\t"])
-def test_extract_saved_by_a_spreadsheet_is_read(parse_product, delimiter, quoting):
+def test_extract_saved_by_a_spreadsheet_is_read(parse_product, delimiter, quoting, line_end):
     file = io.StringIO()
     product = OAT_BAR | {"product_name": 'Oat bar, "big"; soft'}
     rows = [["My extract"], [], product.keys(), product.values()]
-    csv.writer(file, delimiter=delimiter, quoting=quoting).writerows(rows)
+    csv.writer(file, delimiter=delimiter, quoting=quoting, lineterminator=line_end).writerows(rows)
 
     record = parse_product(file.getvalue())
 

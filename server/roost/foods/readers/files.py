@@ -18,13 +18,14 @@ class FoodFileError(Exception):
 def read_lines(file: Traversable, encoding: str = "utf-8-sig") -> Iterator[str]:
     """Yield the lines of `file`, decompressed if its name ends in .gz.
 
+    LF, CRLF and CR each end a line.
     An undecodable byte becomes U+FFFD, which rejects its row only if it is in a name or brand.
     """
     is_gzipped = file.name.lower().endswith(".gz")
     try:
         with file.open("rb") as stream:
             content = gzip.GzipFile(fileobj=stream) if is_gzipped else stream
-            yield from io.TextIOWrapper(content, encoding, errors="replace", newline="\n")
+            yield from io.TextIOWrapper(content, encoding, errors="replace")
     except (OSError, EOFError, zlib.error, zipfile.BadZipFile) as error:
         raise FoodFileError(f"Cannot read {file.name}: {error}") from error
 
