@@ -7,8 +7,14 @@ import {
 import {getProfile} from '../profile';
 import {hasNewerFormula} from '../records/formulaVersion';
 import {getRecordFields} from '../records/recordFields';
+import {hasNearbyRace, listNearbyRaces} from './deficitPause';
 import {getAcceptedExpenditureKcal} from './expenditure';
-import {calculateProfileTerms, calculateTargetsFromTerms, getTargetBreakdown} from './targets';
+import {
+  calculateGoalKcal,
+  calculateProfileTerms,
+  calculateTargetsFromTerms,
+  getTargetBreakdown,
+} from './targets';
 import {getAdjustmentKcal} from './weightTrend';
 
 function findWeightKgOnDate(snapshot, date) {
@@ -20,17 +26,21 @@ function calculateDayTerms({snapshot, profile, date}) {
   return calculateProfileTerms(profile, {
     adjustmentKcal: getAdjustmentKcal({snapshot, profile, date}),
     expenditureKcal: getAcceptedExpenditureKcal({snapshot, profile, date}),
+    isRaceNear: hasNearbyRace(snapshot, date),
   });
 }
 
 /** Whether `target` lacks the goal, rate or accepted expenditure that `profile` had on its day. */
-function hasOutdatedGoal(target, profile) {
+function hasOutdatedGoal({snapshot, profile, target}) {
   const startDates = [profile.goalStartDate, profile.energyStartDate].filter(Boolean);
   if (startDates.length === 0 || startDates.some(startDate => startDate > target.date)) {
     return false;
   }
+  // A race can be logged or cancelled after the day, so its goal is valid both paused and in full.
+  const isRaceNear = listNearbyRaces(snapshot, target.date).length > 0;
+  const {goalKcal} = calculateProfileTerms(profile, {isRaceNear});
   return (
-    calculateProfileTerms(profile).goalKcal !== target.goalKcal ||
+    ![goalKcal, calculateGoalKcal(profile)].includes(target.goalKcal) ||
     Boolean(profile.acceptedExpenditure) !== Boolean(target.expenditureKcal)
   );
 }
@@ -48,7 +58,7 @@ function getPastTerms({snapshot, profile, target}) {
     Object.assign(terms, {weightKg, restingKcal});
   }
   const dayProfile = {...profile, weightKg: terms.weightKg};
-  return hasOutdatedGoal(target, dayProfile)
+  return hasOutdatedGoal({snapshot, profile: dayProfile, target})
     ? {...calculateDayTerms({snapshot, profile: dayProfile, date}), restingKcal: terms.restingKcal}
     : terms;
 }

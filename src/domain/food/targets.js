@@ -1,6 +1,6 @@
-import {isAdult} from '../profile';
 import {getRideDurationMin, isRideCounted} from '../rides/rides';
 import {clamp, sumValues} from '../statistics';
+import {findDeficitPause} from './deficitPause';
 import {KCAL_PER_G} from './nutrients';
 import {getWeightGoal, GOAL_SIGNS, KCAL_PER_BODY_KG} from './weightGoal';
 
@@ -78,19 +78,25 @@ export function calculateTargetsFromTerms(terms, rides) {
   };
 }
 
-/** Returns the first parameter of calculateTargetsFromTerms. */
-export function calculateProfileTerms(profile, {adjustmentKcal = 0, expenditureKcal = null} = {}) {
+/** Returns the daily deficit or surplus of the goal, before any pause (see findDeficitPause). */
+export function calculateGoalKcal(profile) {
   const {weeklyRateKg} = getWeightGoal(profile);
-  const minOffsetKcal = isAdult(profile) ? -Infinity : 0;
-  const goalKcal = weeklyRateKg
+  return weeklyRateKg
     ? GOAL_SIGNS[profile.goal] * Math.round((weeklyRateKg * KCAL_PER_BODY_KG) / 7)
-    : Math.max(GOAL_KCAL[profile.goal] ?? 0, minOffsetKcal);
+    : (GOAL_KCAL[profile.goal] ?? 0);
+}
+
+/** Returns the first parameter of calculateTargetsFromTerms. */
+export function calculateProfileTerms(profile, options = {}) {
+  const {adjustmentKcal = 0, expenditureKcal = null, isRaceNear} = options;
+  const minOffsetKcal = findDeficitPause(profile, {isRaceNear}) ? 0 : -Infinity;
+  const goalKcal = Math.max(calculateGoalKcal(profile), minOffsetKcal);
   return {
     weightKg: profile.weightKg,
     restingKcal: calculateRestingKcal(profile),
     goalKcal,
     adjustmentKcal: expenditureKcal ? 0 : Math.max(adjustmentKcal, minOffsetKcal - goalKcal),
-    weeklyRateKg,
+    weeklyRateKg: goalKcal === 0 ? null : getWeightGoal(profile).weeklyRateKg,
     expenditureKcal,
   };
 }

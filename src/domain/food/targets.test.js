@@ -2,7 +2,7 @@ import {createProfileRecord} from '../../../dev/history/sampleProfile';
 import {calculateTargets, getTargetBreakdown} from './targets';
 
 const PLANNED_RIDE = {status: 'planned', plannedMin: 120, intensity: 3};
-const SMALL_PROFILE = {sex: 'female', weightKg: 40, heightCm: 150, age: 60, goal: 'lose'};
+const SMALL_PROFILE = {sex: 'female', weightKg: 42, heightCm: 150, age: 60, goal: 'lose'};
 
 const calculateWith = (overrides, options) =>
   calculateTargets({profile: createProfileRecord(overrides).fields, ...options});
@@ -59,10 +59,10 @@ test('a rider under 18 gets no deficit from the goal or the trend', () => {
 
 test('the breakdown reports what the lower bound added', () => {
   expect(getTargetBreakdown(calculateWith(SMALL_PROFILE))).toEqual({
-    baseKcal: 1227,
+    baseKcal: 1255,
     rideKcal: 0,
     goalKcal: -400,
     adjustmentKcal: 0,
-    minimumKcal: 373,
+    minimumKcal: 345,
   });
 });

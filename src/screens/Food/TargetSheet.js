@@ -18,11 +18,10 @@ import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useFoodDay} from '../../data/hooks/food/useFoodDay';
+import {useDeficitPause, useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useAdjustmentCause, useWeightProgress} from '../../data/hooks/food/useWeights';
 import {useToday} from '../../data/hooks/useClock';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
-import {isAdult} from '../../domain/profile';
 import {formatDate, formatNumber, formatQuantity, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
@@ -49,7 +48,8 @@ export function TargetSheet({date, onClose}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
   const {targets} = useFoodDay(date);
-  const {age, goal} = useRiderProfile();
+  const {goal} = useRiderProfile();
+  const deficitPause = useDeficitPause(date);
   const today = useToday();
   const unit = useUnits().weight;
   const cause = useAdjustmentCause(targets);
@@ -57,8 +57,8 @@ export function TargetSheet({date, onClose}) {
 
   const terms = targets.breakdown ? listTerms(targets) : [];
   const describeGoal = kcal => {
-    if (kcal === 0 && goal === 'lose' && !isAdult({age})) {
-      return t('target.goal.underage');
+    if (kcal === 0 && goal === 'lose' && deficitPause) {
+      return t(`target.goal.${deficitPause}`);
     }
     const context = getSignContext(kcal);
     const {weeklyRateKg} = targets;

@@ -8,6 +8,7 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useRiderProfile, useSaveProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import fieldBounds from '../../domain/fieldBounds.json';
+import {findDeficitPause} from '../../domain/food/deficitPause';
 import {calculateProfileTerms} from '../../domain/food/targets';
 import {
   calculateMinGoalKg,
@@ -27,6 +28,13 @@ function buildProfileFields(profile, values) {
   const {goal, kg, weeklyRateKg} = values;
   const isSet = isGoalWeightOffered({...profile, goal}) && Boolean(kg || weeklyRateKg);
   return {goal, weightGoal: isSet ? filterFields(values, name => values[name]) : null};
+}
+
+function getHintName(profile) {
+  if (profile.goal === 'lose') {
+    return findDeficitPause(profile) ?? 'lose';
+  }
+  return profile.goal === 'gain' && !isAdult(profile) ? 'underage' : profile.goal;
 }
 
 export function GoalSheet({onClose}) {
@@ -97,7 +105,7 @@ export function GoalSheet({onClose}) {
         />
       ) : null}
       <Text variant="caption" color="secondaryText">
-        {t(isAdult(profile) || goal === 'maintain' ? `goal.hints.${goal}` : 'goal.hints.underage')}
+        {t(`goal.hints.${getHintName(editedProfile)}`)}
       </Text>
     </Sheet>
   );
