@@ -162,8 +162,9 @@ export function isCoveredByRefresh({snapshot, change, today}) {
   const {operation, collection, id, fields = {}} = change;
   const previousFields = operation === 'create' ? {} : (snapshot.getRecord(collection, id) ?? {});
   const isRecent = date => date === null || date > addDays(today, -REFRESH_DAY_COUNT);
+  // buildProfileChanges compares a profile edit with the state before it, which a refresh lacks.
   return (
-    !getCollection(collection).affectsProfile &&
+    collection !== 'profiles' &&
     [previousFields, fields].every(values => isRecent(getRecordDate(collection, values)))
   );
 }

@@ -1,0 +1,52 @@
+import {createProfileRecord} from '../../dev/history/sampleProfile';
+import {saveWithDerivedRecords} from '../../src/data/records/saveRecords';
+import {buildRefreshChanges} from '../../src/domain/derivation/derivedRecords';
+import {buildMeal, buildWeightEntry} from '../readinessRecords';
+import {createFakeSyncServer} from './fakeSyncServer';
+import {installFakeTimers, startPhone, TODAY} from './testPhone';
+
+const NOW = new Date(`${TODAY}T08:00`);
+
+const buildCreation = record => ({operation: 'create', ...record});
+const getTarget = phone => phone.getState().snapshot.getRecord('targets', TODAY);
+
+beforeEach(installFakeTimers);
+
+/** The weights that lower the target by 100 kcal are in months that are not loaded yet. */
+async function saveAtLaunch(change) {
+  const phone = await startPhone(createFakeSyncServer().handleRequest);
+  const records = [
+    createProfileRecord({goal: 'lose'}),
+    buildWeightEntry('2026-06-02', 79),
+    ...['06', '08', '10'].map(month => buildWeightEntry(`2026-${month}-14`, 80)),
+  ];
+  await phone.saveAndSync(...records.map(buildCreation));
+  await phone.restartApp();
+  await saveWithDerivedRecords(phone.records, () => [change], NOW);
+  return phone;
+}
+
+describe.each([
+  ['a meal', buildMeal(TODAY, 500), 1992],
+  ['a weigh-in', buildWeightEntry(TODAY, 79), 1978],
+])('%s saved at launch', (_name, record, expectedKcal) => {
+  test('does not wait for the old months', async () => {
+    const phone = await saveAtLaunch(buildCreation(record));
+    expect(phone.getState().isFullyLoaded).toBe(false);
+  });
+
+  test('stores no target from the recent months alone', async () => {
+    expect(getTarget(await saveAtLaunch(buildCreation(record)))).toBeUndefined();
+  });
+
+  test('gets the adjusted target from the refresh', async () => {
+    const phone = await saveAtLaunch(buildCreation(record));
+    await phone.records.save(snapshot => buildRefreshChanges({snapshot, now: NOW}));
+    expect(getTarget(phone)).toMatchObject({kcal: expectedKcal, adjustmentKcal: -100});
+  });
+});
+
+test('a profile edit at launch stores the adjusted target', async () => {
+  const change = {operation: 'update', collection: 'profiles', id: 'me', fields: {weightKg: 79}};
+  expect(getTarget(await saveAtLaunch(change))).toMatchObject({kcal: 1978, adjustmentKcal: -100});
+});
