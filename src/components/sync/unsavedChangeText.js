@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {t} from 'i18next';
 import {getRecordDate} from '../../domain/records/collections';
 import {getTypedFields} from '../../domain/records/unsavedChanges';
@@ -9,6 +10,8 @@ import {
   joinDetails,
   MISSING_VALUE_TEXT,
 } from '../../i18n/format';
+import {formatGrams, splitFoodName} from '../food/foodText';
+import {getRateUnit} from '../food/weightText';
 
 /** A field's name ends in its stored unit. The values are keys of getUnits(). */
 const UNIT_NAMES_BY_SUFFIX = {
@@ -58,6 +61,9 @@ function formatFieldValue(name, value, units) {
   if (value == null || value.length === 0) {
     return MISSING_VALUE_TEXT;
   }
+  if (name === 'weeklyRateKg') {
+    return t('sync:weeklyRate', {weight: formatQuantity(value, getRateUnit(units.weight))});
+  }
   if (typeof value === 'number') {
     const unit = units[UNIT_NAMES_BY_SUFFIX[findUnitSuffix(name)]];
     return unit ? formatQuantity(value, unit) : formatNumber(value, 1);
@@ -73,13 +79,26 @@ function formatFieldValue(name, value, units) {
         .join(', ');
 }
 
+/** Formats one line for each of `ingredients` that `otherIngredients` lacks, and counts the rest. */
+function formatIngredients(ingredients, otherIngredients = []) {
+  const lines = ingredients
+    .filter(ingredient => !otherIngredients.some(other => isEqual(ingredient, other)))
+    .map(({name, grams}) => `${formatGrams(grams)} ${splitFoodName(name).title}`);
+  const count = ingredients.length - lines.length;
+  return [...lines, ...(count > 0 ? [t('sync:unchangedCount', {count})] : [])].join('\n');
+}
+
 /** Lists `{name, label, lostText, currentText}` for each typed field of an unsaved change. */
 export function describeLostValues(change, units) {
+  const formatVersion = (name, value, otherValue) =>
+    name === 'ingredients' && value
+      ? formatIngredients(value, otherValue)
+      : formatFieldValue(name, value, units);
   return Object.entries(getTypedFields(change)).map(([name, value]) => ({
     name,
     label: formatFieldLabel(name),
-    lostText: formatFieldValue(name, value, units),
-    currentText: formatFieldValue(name, change.record?.[name], units),
+    lostText: formatVersion(name, value, change.record?.[name]),
+    currentText: formatVersion(name, change.record?.[name], value),
   }));
 }
 

@@ -17,7 +17,6 @@ export function LostValueTable({values, hasCurrentValues}) {
   return (
     <Column>
       <Row aria-hidden align="flex-end" style={styles.header}>
-        <Column isFlexible />
         {columns.map(({field, title, color}) => (
           <Text key={field} variant="overline" color={color} style={styles.cell}>
             {title}
@@ -25,16 +24,23 @@ export function LostValueTable({values, hasCurrentValues}) {
         ))}
       </Row>
       {values.map(value => (
-        <Row key={value.name} accessible aria-label={describeRow(value)} style={styles.row}>
-          <Text variant="caption" color="secondaryText" style={styles.cell}>
+        <Column
+          key={value.name}
+          gap="xs"
+          accessible
+          aria-label={describeRow(value)}
+          style={styles.row}>
+          <Text variant="caption" color="secondaryText">
             {value.label}
           </Text>
-          {columns.map(({field, color}) => (
-            <Text key={field} selectable variant="label" color={color} style={styles.cell}>
-              {value[field]}
-            </Text>
-          ))}
-        </Row>
+          <Row align="flex-start">
+            {columns.map(({field, color}) => (
+              <Text key={field} selectable variant="label" color={color} style={styles.cell}>
+                {value[field]}
+              </Text>
+            ))}
+          </Row>
+        </Column>
       ))}
     </Column>
   );
@@ -43,7 +49,6 @@ export function LostValueTable({values, hasCurrentValues}) {
 const useStyles = createStyleHook(({colors}) => ({
   header: {paddingBottom: SPACING.xs},
   row: {
-    alignItems: 'flex-start',
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.separator,
