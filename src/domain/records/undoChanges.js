@@ -29,7 +29,7 @@ function buildReverseChanges(record, change) {
   const previousEntries = Object.keys(change.fields)
     .filter(name => isEqual(record[name], savedFields[name]))
     .map(name => [name, baseFields[name]]);
-  return buildUpdateChanges(collection, record, Object.fromEntries(previousEntries));
+  return buildUpdateChanges(collection, {...record, id}, Object.fromEntries(previousEntries));
 }
 
 /**

@@ -63,3 +63,11 @@ test('undo of an automatic change keeps all of a record that was edited since', 
   );
   expect(drinks).toMatchObject([{volumeMl: 1, loggedAt: LOGGED_AT}]);
 });
+
+test('a replaced on-demand record gets its previous fields back', () => {
+  const track = {collection: 'tracks', id: 'file:1'};
+  const change = {...track, operation: 'create', fields: {route: 'b'}, baseFields: {route: 'a'}};
+  expect(buildUndoChanges(createSnapshot(), [change])).toEqual([
+    {...track, operation: 'update', fields: {route: 'a'}},
+  ]);
+});
