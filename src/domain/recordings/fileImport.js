@@ -1,13 +1,15 @@
 import {CodedError} from '../CodedError';
 import {chainChanges} from '../records/recordChanges';
 import {analyzeSession} from '../tracks/createTrack';
-import {isOverlapping, selectDistinctActivities} from './activities';
+import {groupActivities, isOverlapping, selectDistinctActivities} from './activities';
 import {buildMatchChanges, findMatches} from './matchChanges';
-import {createRecording, findRecordingRide} from './recordings';
+import {buildRecordingCreationChanges, createRecording, findRecordingRide} from './recordings';
 import {buildRecordedRideChanges} from './riderChanges';
 
 // A logger that writes local time as UTC is up to 14 hours ahead.
 const MAX_CLOCK_LEAD_MS = 14 * 3_600_000;
+
+const compareEnds = (first, second) => Date.parse(first.endTime) - Date.parse(second.endTime);
 
 /** Returns the recording, with its `track`, of a session of parseActivityFile. */
 export function createFileRecording(session, now) {
@@ -29,12 +31,25 @@ export function createFileRecording(session, now) {
 }
 
 /** Of a damaged file and its intact copy, which have one id, it keeps the longer. */
-function listNewRecordings(snapshot, recordings) {
-  const entries = recordings
-    .filter(({id}) => !findRecordingRide(snapshot, id))
-    .sort((first, second) => Date.parse(first.endTime) - Date.parse(second.endTime))
-    .map(recording => [recording.id, snapshot.getRecord('recordings', recording.id) ?? recording]);
+function selectLongestCopies(recordings) {
+  const entries = [...recordings].sort(compareEnds).map(recording => [recording.id, recording]);
   return [...new Map(entries).values()];
+}
+
+function listNewRecordings(snapshot, recordings) {
+  return selectLongestCopies(recordings)
+    .filter(({id}) => !findRecordingRide(snapshot, id))
+    .map(recording => snapshot.getRecord('recordings', recording.id) ?? recording);
+}
+
+/** Lists the plan's items for the intact copies of damaged files that a ride already holds. */
+function listReplacements({snapshot, recordings}) {
+  return selectLongestCopies(recordings).flatMap(recording => {
+    const ride = findRecordingRide(snapshot, recording.id);
+    return ride && compareEnds(recording, snapshot.getRecord('recordings', recording.id)) > 0
+      ? [{recording, activity: groupActivities([recording])[0], ride}]
+      : [];
+  });
 }
 
 /**
@@ -51,20 +66,21 @@ export function planFileImport({snapshot, recordings, now}) {
     return files.length > 0 && files.every(file => newRecordings.has(file));
   });
   const isUnlogged = activity => !loggedActivities.some(other => isOverlapping(activity, other));
-  return [
+  const newItems = [
     ...newActivities.filter(findRide),
     ...selectDistinctActivities(newActivities.filter(isUnlogged)),
-  ]
-    .sort((first, second) => second.startMs - first.startMs)
-    .map(activity => {
-      const [recording, ...copies] = activity.recordings;
-      const otherCopies = copies.filter(copy => copy.provider !== 'file');
-      return {
-        recording,
-        activity: {...activity, recordings: [recording, ...otherCopies]},
-        ride: findRide(activity),
-      };
-    });
+  ].map(activity => {
+    const [recording, ...copies] = activity.recordings;
+    const otherCopies = copies.filter(copy => copy.provider !== 'file');
+    return {
+      recording,
+      activity: {...activity, recordings: [recording, ...otherCopies]},
+      ride: findRide(activity),
+    };
+  });
+  return [...newItems, ...listReplacements({snapshot, recordings})].sort(
+    (first, second) => second.activity.startMs - first.activity.startMs,
+  );
 }
 
 /** Takes the options of planFileImport and carries out its plan. */
@@ -74,7 +90,8 @@ export function buildFileImportChanges(options) {
   const fetchedRecordings = items.filter(item => item.ride).map(item => item.recording);
   const activities = items.filter(item => !item.ride).map(item => item.activity);
   return chainChanges(snapshot, [
-    () => buildMatchChanges({snapshot, fetchedRecordings, now}),
+    () => listReplacements(options).flatMap(item => buildRecordingCreationChanges(item.recording)),
+    current => buildMatchChanges({snapshot: current, fetchedRecordings, now}),
     current => buildRecordedRideChanges({snapshot: current, activities, now}),
   ]);
 }

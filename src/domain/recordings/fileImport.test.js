@@ -45,6 +45,20 @@ test.each([
   expect(importFiles(snapshot, copy)).toBe(snapshot);
 });
 
+describe('a truncated file', () => {
+  const truncatedFile = buildFile('09:00', {elapsedSec: 1800, distanceKm: 9});
+
+  test('is replaced by its intact copy', () => {
+    const snapshot = importFiles(addRides([]), truncatedFile);
+    expect(listDistances(importFiles(snapshot, buildFile('09:00')))).toEqual([38]);
+  });
+
+  test('never replaces its intact copy', () => {
+    const snapshot = importFiles(addRides([]), buildFile('09:00'));
+    expect(importFiles(snapshot, truncatedFile)).toBe(snapshot);
+  });
+});
+
 test('the file of a ride from Strava joins that ride, with the device’s totals', () => {
   const matched = importRecordings(
     addRides(['09:00']),
