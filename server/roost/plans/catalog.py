@@ -8,6 +8,9 @@ from roost.core.schemas import CamelCaseModel
 from roost.sync.records.profile import Equipment, Skill
 from roost.sync.records.season_types import InjuredArea, LoadedArea
 
+LIFT_CATEGORIES = ("legs", "pull", "push")
+# Any four weeks train all of these.
+COVERED_CATEGORIES = (*LIFT_CATEGORIES, "core", "grip")
 MAX_DIFFICULTY = 3
 MAX_DIFFICULTY_BY_SKILL: dict[Skill, int] = {"novice": 1, "intermediate": 2, "expert": 3, "pro": 3}
 

@@ -4,7 +4,13 @@ import datetime
 from collections.abc import Mapping
 from dataclasses import replace
 
-from roost.plans.catalog import EXERCISE_CATALOG, CatalogExercise, filter_catalog
+from roost.plans.catalog import (
+    COVERED_CATEGORIES,
+    EXERCISE_CATALOG,
+    LIFT_CATEGORIES,
+    CatalogExercise,
+    filter_catalog,
+)
 from roost.plans.dosage import Dosage, Role, clamp_to_range, get_dosage
 from roost.plans.schemas import PlanRequest
 from roost.plans.volume import LEADING_EXERCISE_COUNT
@@ -15,6 +21,7 @@ from roost.plans.workout import (
     calculate_steady_seconds,
     create_exercise,
     estimate_duration_seconds,
+    get_category,
     get_set_length,
     is_steady_cardio,
     list_block,
@@ -29,8 +36,6 @@ MAX_EXERCISE_COUNT = 8
 MAX_EXTRA_REST_SEC = 60
 # A main block shorter than this share of the template's is no workout.
 MIN_DURATION_SHARE = 0.3
-LIFT_CATEGORIES = ("legs", "pull", "push")
-COVERED_CATEGORIES = (*LIFT_CATEGORIES, "core", "grip")
 
 
 class ExerciseOutput(ModelOutput):
@@ -79,13 +84,9 @@ def convert_plan_output(
 
 
 def list_required_categories(template: Workout) -> list[str]:
-    categories = {_get_category(exercise) for exercise in list_block(template.exercises, "main")}
+    categories = {get_category(exercise) for exercise in list_block(template.exercises, "main")}
     is_strength = KIND_BY_FOCUS[template.focus] == "strength"
     return [category for category in COVERED_CATEGORIES if is_strength and category in categories]
-
-
-def _get_category(exercise: Exercise) -> str:
-    return EXERCISE_CATALOG[exercise.exercise_id].category
 
 
 def _convert_exercises(
@@ -172,9 +173,9 @@ def _fit_to_template(exercises: list[Exercise], template: Workout) -> list[Exerc
 def _add_missing_categories(exercises: list[Exercise], template: Workout) -> list[Exercise]:
     main_block = list_block(template.exercises, "main")
     return exercises + [
-        next(exercise for exercise in main_block if _get_category(exercise) == category)
+        next(exercise for exercise in main_block if get_category(exercise) == category)
         for category in list_required_categories(template)
-        if category not in map(_get_category, exercises)
+        if category not in map(get_category, exercises)
     ]
 
 

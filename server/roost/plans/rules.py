@@ -2,6 +2,7 @@
 
 from datetime import date
 
+from roost.plans.catalog import COVERED_CATEGORIES, EXERCISE_CATALOG
 from roost.plans.dates import ONE_DAY
 from roost.plans.riding.sessions import create_ride_session
 from roost.plans.schedule import Schedule
@@ -11,6 +12,7 @@ from roost.plans.workout import KIND_BY_FOCUS, Workout, list_block, replace_main
 from roost.sync.records.training import PlannedSession, RestRecommendation, SessionKind
 
 DELOAD_PCT = 35
+MAX_UNTRAINED_DAYS = 14
 
 
 def create_sessions(
@@ -24,6 +26,7 @@ def create_sessions(
         **dict.fromkeys(schedule.ride_dates | schedule.suggested_ride_dates, "ride"),
         **{workout.date: KIND_BY_FOCUS[workout.focus] for workout in workouts},
     }
+    overdue_categories = _find_overdue_categories(request)
     sessions = []
     for day in schedule.session_dates:
         taper_pct = schedule.taper_pcts[day]
@@ -39,7 +42,9 @@ def create_sessions(
             "exercises": [],
         }
         if workout := workouts_by_date.get(day):
-            main_block = reduce_main_block(list_block(workout.exercises, "main"), share)
+            main_block = reduce_main_block(
+                list_block(workout.exercises, "main"), share, overdue_categories
+            )
             fields["focus"] = workout.focus
             fields["exercises"] = replace_main_block(workout.exercises, main_block)
         elif kinds_by_date[day] == "ride":
@@ -50,6 +55,17 @@ def create_sessions(
             fields["restRecommendation"] = _choose_rest_recommendation(schedule, day, previous_kind)
         sessions.append(PlannedSession.model_validate(fields))
     return sessions
+
+
+def _find_overdue_categories(request: PlanRequest) -> set[str]:
+    """Return what the latest workouts left out, so that weekly tapers cannot always drop it."""
+    trained_categories = {
+        EXERCISE_CATALOG[exercise_id].category
+        for workout in request.recent_workouts
+        if (request.start_date - workout.date).days <= MAX_UNTRAINED_DAYS
+        for exercise_id in EXERCISE_CATALOG.keys() & workout.exercise_ids
+    }
+    return set(COVERED_CATEGORIES) - trained_categories if trained_categories else set()
 
 
 def _choose_rest_recommendation(

@@ -1,8 +1,9 @@
 """The reduction of a workout's main block. Reps, seconds per set and rest never change."""
 
 import math
+from collections.abc import Collection
 
-from roost.plans.workout import get_set_length, is_steady_cardio, list_set_work
+from roost.plans.workout import get_category, get_set_length, is_steady_cardio, list_set_work
 from roost.sync.records.training import Exercise
 
 # The exercises that open a main block keep a set. Those after them are accessories.
@@ -14,12 +15,17 @@ def calculate_volume(exercises: list[Exercise]) -> int:
     return sum(exercise.sets * get_set_length(exercise) for exercise in exercises)
 
 
-def reduce_main_block(exercises: list[Exercise], share: float) -> list[Exercise]:
-    """Return `exercises` with the reachable volume nearest to `share` of their own."""
+def reduce_main_block(
+    exercises: list[Exercise], share: float, kept_categories: Collection[str] = ()
+) -> list[Exercise]:
+    """Return `exercises` with the reachable volume nearest to `share` of their own.
+
+    An exercise of `kept_categories` keeps at least one set.
+    """
     if share >= 1:
         return exercises
     steady_work = [exercise for exercise in exercises if is_steady_cardio(exercise)]
-    set_work = _drop_sets(list_set_work(exercises), share)
+    set_work = _drop_sets(list_set_work(exercises), share, kept_categories)
     if not steady_work:
         return set_work
     # Steady cardio can take any length, so it makes up for the rounding of sets.
@@ -34,11 +40,15 @@ def _shorten_exercise(exercise: Exercise, share: float) -> Exercise:
     return exercise.model_copy(update={"seconds": min(seconds, minutes * 60)})
 
 
-def _drop_sets(exercises: list[Exercise], share: float) -> list[Exercise]:
+def _drop_sets(
+    exercises: list[Exercise], share: float, kept_categories: Collection[str]
+) -> list[Exercise]:
     """Round each exercise's share of sets up or down, so that no lift escapes the reduction."""
     set_counts_by_total: dict[int, tuple[int, ...]] = {0: ()}
     for index, exercise in enumerate(exercises):
         exact_sets = exercise.sets * share
+        if get_category(exercise) in kept_categories:
+            exact_sets = max(1, exact_sets)
         choices = (
             [max(1, round(exact_sets))]
             if index < LEADING_EXERCISE_COUNT

@@ -48,6 +48,10 @@ def get_set_length(exercise: Exercise) -> int:
     return exercise.reps or exercise.seconds or 0
 
 
+def get_category(exercise: Exercise) -> str:
+    return EXERCISE_CATALOG[exercise.exercise_id].category
+
+
 def list_block(exercises: list[Exercise], block: ExerciseBlock) -> list[Exercise]:
     return [exercise for exercise in exercises if exercise.block == block]
 

@@ -19,6 +19,8 @@ from tests.support.plans import (
 )
 from tests.support.seasons import plan_season, riders, sample_literal, weekday_choices
 
+LATE_TAPER_EVERY_WEEK = {"workoutWeekdays": [4, 5], "rides": create_races(*range(6, 112, 7))}
+
 season_settings = settings(max_examples=30)
 scheduled_riders = st.builds(dict.__or__, riders, st.just({}) | weekday_choices)
 injuries = st.lists(sample_literal(LoadedArea), max_size=2)
@@ -57,7 +59,7 @@ def test_weekly_volume_grows_by_at_most_ten_percent_a_step(rider, injured_areas)
 
 
 @season_settings
-@given(scheduled_riders)
+@given(scheduled_riders | riders.map(LATE_TAPER_EVERY_WEEK.__or__))
 def test_four_weeks_with_two_workouts_each_cover_the_whole_body(rider):
     for weeks in list_windows(plan_season(**rider), 4):
         if all(sum(bool(item.exercises) for item in week.sessions) >= 2 for week in weeks):

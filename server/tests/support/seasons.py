@@ -5,7 +5,12 @@ from typing import NamedTuple, get_args
 from hypothesis import strategies as st
 
 from roost.sync.records.profile import Discipline, Equipment, Skill
-from tests.support.plans import create_template_sessions, create_weeks, get_date
+from tests.support.plans import (
+    create_template_sessions,
+    create_weeks,
+    get_date,
+    get_main_exercise_ids,
+)
 
 
 def sample_literal(literal_type):
@@ -58,7 +63,12 @@ def describe_history(sessions):
     return {
         "previousDays": [{"date": item.date, "kind": item.kind} for item in sessions[-6:]],
         "recentWorkouts": [
-            {"date": item.date, "kind": item.kind, "focus": item.focus}
+            {
+                "date": item.date,
+                "kind": item.kind,
+                "focus": item.focus,
+                "exerciseIds": get_main_exercise_ids(item),
+            }
             for item in recent_sessions
             if item.exercises
         ],
