@@ -2,7 +2,7 @@
 import {addDays, getWeekStart} from '../dates';
 import {sumValues} from '../statistics';
 import {listTrainingDays} from '../training/trainingDays';
-import {findActivePlan, getPlanEndDate} from '../training/trainingPlan';
+import {findActivePlan, getPlanEndDate, isDayOpen} from '../training/trainingPlan';
 import {listSeasonWeeks} from './seasonWeeks';
 import {addWeeklyMinutes, sumPlannedMin} from './weeklyHours';
 
@@ -63,9 +63,21 @@ function getWeekChange(week, previousWeek) {
   return change;
 }
 
+/** A week is planned before the last one ends, whose sessions can then be missed or logged late. */
+function isStepOutdated({snapshot, week, today}) {
+  return listTrainingDays(snapshot, today, addDays(week.startDate, 6))
+    .filter(day => day.workout && isDayOpen(day))
+    .flatMap(day => snapshot.getRecord('plans', day.session.planId)?.phases ?? [])
+    .some(
+      ({startDate, progressionIndex}) =>
+        startDate === week.startDate && progressionIndex !== week.progressionIndex,
+    );
+}
+
 /**
  * Returns the current phase's summary with `change`, which names how this week differs from the
- * last, `isNextWeekDeload`, and `previousPlannedMin`, which is null unless last week was all planned.
+ * last, `isStepOutdated`, `isNextWeekDeload`, and `previousPlannedMin`, which is null unless last
+ * week was all planned.
  */
 export function getWeekOverview(snapshot, today) {
   const weeks = listSeasonWeeks(snapshot, today);
@@ -79,6 +91,7 @@ export function getWeekOverview(snapshot, today) {
   return {
     ...summarizePhase(findCurrentPhase(listPhases(weeks)), week),
     change: getWeekChange(week, weeks[index - 1]),
+    isStepOutdated: isStepOutdated({snapshot, week, today}),
     isNextWeekDeload: weeks[index + 1].isDeload,
     previousPlannedMin: previousDays.every(day => day.session) ? sumPlannedMin(previousDays) : null,
   };

@@ -92,6 +92,20 @@ it.each([
   expect(getWeekOverview(snapshot, getMonday(doneCounts.length)).change).toBe(expectedChange);
 });
 
+it.each([
+  [2, false],
+  [1, true],
+])(
+  'after %i sessions of three, a week planned at step 1 has isStepOutdated %s',
+  (doneCount, isOutdated) => {
+    const plan = buildPlanOn(FIRST_MONDAY, {
+      phases: [{startDate: getMonday(1), progressionIndex: 1}],
+    });
+    const snapshot = createRiderSnapshot([...buildWeeks([doneCount, 0]), plan]);
+    expect(getWeekOverview(snapshot, getMonday(1)).isStepOutdated).toBe(isOutdated);
+  },
+);
+
 describe('getSeasonOverview', () => {
   it('lists the phases up to the goal race', () => {
     const snapshot = createRiderSnapshot([...buildWeeks([3, 2, 3]), buildGoalRaceOn('2027-05-29')]);

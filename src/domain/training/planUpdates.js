@@ -6,7 +6,7 @@ import {listInjuredAreas} from '../season/injuries';
 import {findSeasonWeek} from '../season/seasonWeeks';
 import {getRaceChange} from './planRaces';
 import {listTrainingDays} from './trainingDays';
-import {findKeptWorkout, getPlanEndDate, getPlanSettings, isDayFinal} from './trainingPlan';
+import {getPlanEndDate, getPlanSettings, isDayOpen} from './trainingPlan';
 
 function haveRidesChanged({session, rides}) {
   return rides.length > 0
@@ -44,9 +44,7 @@ export function getPlanUpdateReason({snapshot, plan: activePlan, today}) {
   if (today > endDate) {
     return 'ended';
   }
-  const openDays = listTrainingDays(snapshot, today, endDate).filter(
-    day => day.session && !isDayFinal(day) && !findKeptWorkout(day),
-  );
+  const openDays = listTrainingDays(snapshot, today, endDate).filter(isDayOpen);
   const earlierPlans = openDays
     .filter(day => day.date < activePlan.weekStart)
     .flatMap(day => snapshot.getRecord('plans', day.session.planId) ?? []);

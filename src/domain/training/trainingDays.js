@@ -43,7 +43,8 @@ export function getTrainingDay(snapshot, date) {
   const sessionWorkout = getWorkout(snapshot, getSessionWorkoutId(date));
   const session = findDaySession(snapshot, date, sessionWorkout);
   const isCancelled = snapshot.listOnDate('rides', date).some(ride => ride.status === 'cancelled');
-  const rideSession = rides.length === 0 && !isCancelled ? session?.rideSession : undefined;
+  const isOpenRideDay = session?.kind === 'ride' && rides.length === 0 && !isCancelled;
+  const rideSession = isOpenRideDay ? session.rideSession : undefined;
   const isDisplaced = rides.length > 0 && ['planned', 'skipped'].includes(sessionWorkout?.status);
   const workouts = [
     ...(sessionWorkout?.date === date && !isDisplaced ? [sessionWorkout] : []),

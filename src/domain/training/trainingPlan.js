@@ -60,6 +60,11 @@ export function findKeptWorkout({sessionWorkout: workout}) {
   return status !== 'planned' || isEdited || isLighter || isReplaced ? workout : undefined;
 }
 
+/** Whether the day has a session that a new plan replaces. */
+export function isDayOpen(day) {
+  return Boolean(day.session) && !isDayFinal(day) && !findKeptWorkout(day);
+}
+
 function buildPlanFields({snapshot, request, response, now}) {
   const {startDate, endDate = addDays(startDate, 6), weeks, injuredAreas} = request;
   const lastDate = [endDate, ...response.sessions.map(session => session.date)].sort().at(-1);
@@ -71,9 +76,7 @@ function buildPlanFields({snapshot, request, response, now}) {
     source: response.source,
     settings: getPlanSettings({...request, weekdayKinds: toWeekdayKinds(request)}),
     injuredAreas,
-    phases: weeks
-      .filter(week => week.startDate <= lastDate)
-      .map(({progressionIndex: _progressionIndex, ...phaseFields}) => phaseFields),
+    phases: weeks.filter(week => week.startDate <= lastDate),
     ...getPlanRaceFields(snapshot, request),
   };
 }
@@ -116,9 +119,7 @@ export function buildPlanChanges({snapshot, request, response, planId, now}) {
     ...response.sessions.flatMap(session =>
       buildSessionChanges({snapshot, request, planId}, session),
     ),
-    ...daysAfterEnd
-      .filter(day => day.session && !isDayFinal(day) && !findKeptWorkout(day))
-      .map(day => buildDeleteChange('sessions', day.date)),
+    ...daysAfterEnd.filter(isDayOpen).map(day => buildDeleteChange('sessions', day.date)),
   ].map(markAutomatic);
 }
 

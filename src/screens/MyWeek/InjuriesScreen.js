@@ -3,7 +3,6 @@ import {CardList} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {InjuryBanner} from '../../components/season/InjuryBanner';
-import {Column} from '../../components/Stack';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
@@ -11,6 +10,7 @@ import {useOpenInjuries, useSetInjury} from '../../data/hooks/season/useInjuries
 import {INJURY_AREAS} from '../../domain/season/injuries';
 import {formatDate} from '../../i18n/format';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
+import {QuestionHeading} from './QuestionHeading';
 
 export function InjuriesScreen({navigation}) {
   const {t} = useTranslation('season');
@@ -43,14 +43,7 @@ export function InjuriesScreen({navigation}) {
       footer={
         injuries.length > 0 ? <InjuryBanner injuredAreas={injuries.map(({area}) => area)} /> : null
       }>
-      <Column gap="xs">
-        <Text role="heading" variant="heading">
-          {t('injuries.question')}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {t('injuries.message')}
-        </Text>
-      </Column>
+      <QuestionHeading question={t('injuries.question')} message={t('injuries.message')} />
       <CardList>{renderArea('head')}</CardList>
       <CardList>{INJURY_AREAS.filter(area => area !== 'head').map(renderArea)}</CardList>
       <Text variant="caption" color="secondaryText" align="center">

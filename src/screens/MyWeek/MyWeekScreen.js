@@ -7,7 +7,6 @@ import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {InjuriesRow} from '../../components/season/InjuriesRow';
-import {Column} from '../../components/Stack';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
@@ -17,7 +16,7 @@ import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
 import {useRiderProfile, useSaveProfile} from '../../data/hooks/useRiderProfile';
 import {getWeekdayKinds} from '../../domain/season/weekdays';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
-
+import {QuestionHeading} from './QuestionHeading';
 import {WeekdayRows} from './WeekdayRows';
 
 export function MyWeekScreen({navigation}) {
@@ -52,14 +51,7 @@ export function MyWeekScreen({navigation}) {
           onPress={handleSubmit(() => saveWeek().catch(toast.showError))}
         />
       }>
-      <Column gap="xs">
-        <Text role="heading" variant="heading">
-          {t('week.question')}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {t('week.message')}
-        </Text>
-      </Column>
+      <QuestionHeading question={t('week.question')} message={t('week.message')} />
       {isFlexible ? null : (
         <WeekdayRows value={weekdayKinds} onChange={createSetter('weekdayKinds')} />
       )}

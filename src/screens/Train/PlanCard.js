@@ -9,7 +9,6 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {DurationBars} from '../../components/training/DurationBars';
 import {WORKOUT_COLORS} from '../../components/training/workoutAppearance';
-import {useWeekOverview} from '../../data/hooks/season/useSeason';
 import {getDayDurationMin, isRace, summarizeDays} from '../../domain/training/trainingDays';
 import {formatDate} from '../../i18n/format';
 import {SPACING} from '../../theme';
@@ -46,11 +45,11 @@ function createDayBars(days, today) {
 }
 
 /** The phase and what is new this week, over a bar for each of the seven `days`. */
-export function PlanCard({days, today}) {
+export function PlanCard({overview, days, today}) {
   const {t} = useTranslation('season');
   const navigation = useNavigation();
   const {overline, title, reason, volume} = describeWeek({
-    overview: useWeekOverview(),
+    overview,
     days,
     today,
   });

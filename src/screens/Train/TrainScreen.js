@@ -12,6 +12,7 @@ import {InjuryBanner} from '../../components/season/InjuryBanner';
 import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
 import {formatDateRange} from '../../components/training/trainingText';
 import {useInjuredAreas} from '../../data/hooks/season/useInjuries';
+import {useWeekOverview} from '../../data/hooks/season/useSeason';
 import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
 import {useToday} from '../../data/hooks/useClock';
 import {useRefresh} from '../../data/hooks/useRefresh';
@@ -40,6 +41,7 @@ export function TrainScreen({navigation, route}) {
   const injuredAreas = useInjuredAreas();
   const refreshData = useRefresh();
   const {plan, days, updateReason} = useTrainingPlan();
+  const overview = useWeekOverview();
   const {generatePlan, generateTemplate, cancelRequest, isGenerating, error, consentSheetProps} =
     usePlanGeneration();
   const hasWorkouts = days.some(day => day.workout);
@@ -66,9 +68,9 @@ export function TrainScreen({navigation, route}) {
         <GenerationError error={error} onRetry={generatePlan} onUseTemplate={generateTemplate} />
       );
     }
-    return plan && updateReason ? (
+    return plan && (updateReason || overview.isStepOutdated) ? (
       <PlanUpdateBanner
-        reason={updateReason}
+        reason={updateReason ?? 'step_changed'}
         actionLabel={t('update.action')}
         onAction={generatePlan}
       />
@@ -106,7 +108,7 @@ export function TrainScreen({navigation, route}) {
         <ResumeBanner />
         {plan ? (
           <>
-            <PlanCard days={days.slice(0, 7)} today={today} />
+            <PlanCard overview={overview} days={days.slice(0, 7)} today={today} />
             <FirstPlanOffer today={today} />
             <PriorityPrompt />
             <MissedWorkoutBanner today={today} />

@@ -2,6 +2,7 @@ import {fireEventAsync, screen, within} from '@testing-library/react-native';
 import {createInjuryRecord} from '../../../dev/history/season';
 import {createErrorResponse} from '../../../test/fakeApi';
 import {openTab, pressButton} from '../../../test/interactions';
+import {buildCheckIn} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
 import {LONG_RIDE_DAY} from '../../../test/seasonRecords';
@@ -31,6 +32,8 @@ async function renderTrainTab(records, postPlan = createPlanResponse) {
   await renderApp({records, routes: {'GET /ai/consent': getConsent, 'POST /ai/plan': postPlan}});
   await openTab('Train');
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('builds the plan from the days chosen in My week', async () => {
   const postPlan = jest.fn(createPlanResponse);
@@ -97,4 +100,11 @@ it('tells a rider with a head injury on Today to get clearance', async () => {
   });
   expect(await screen.findByText(/until a clinician clears you/)).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Start'})).toBeNull();
+});
+
+it('tells a rested rider on Today to ease off in a deload week', async () => {
+  const readings = {sleepHours: 8, sleepQuality: 5, soreness: 1, waterMl: 2800};
+  jest.useFakeTimers({now: new Date(`${getOffsetDate(0)}T08:00`), advanceTimers: true});
+  await renderApp({records: [buildPlan(-21), buildCheckIn(getOffsetDate(0), 'morning', readings)]});
+  expect(await screen.findByText(/This is a lighter week/)).toBeVisible();
 });

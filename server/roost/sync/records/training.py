@@ -45,10 +45,11 @@ class PlanSettings(RecordSchema):
 
 
 class PlanPhase(RecordSchema):
-    """The phase of a week at the time that a plan was generated for it."""
+    """The phase and step of a week at the time that a plan was generated for it."""
 
     start_date: DateText
     phase: Phase
+    progression_index: int = Field(ge=0)
     is_deload: bool
 
 
