@@ -127,10 +127,13 @@ test('ended plan and a week of rides', async ({page}) => {
     buildSession(-9),
     ...[0, 2, 4, 5].map(offset => buildRide(offset)),
   ];
+  // A plan stays ended only while it cannot continue.
+  await page.route('**/ai/plan', route => route.abort());
   await openApp(page, {rider: await createRider({records})});
   await openTab(page, 'Train');
   await captureScreen(page, 'training-ended');
   await pressButton(page, 'Generate plan');
+  await page.unrouteAll();
   await pressButton(page, 'Allow');
   await waitForGeneratedPlan(page);
   await captureScreen(page, 'training-no-workouts');

@@ -46,11 +46,7 @@ export function DatedRow({date, isToday, color, isOutlined, thumbnail, ...rowPro
           {formatDate(date, 'weekdayShort')}
         </Text>
       </View>
-      <ListRow
-        leading={<Stripe color={color} />}
-        style={cardStyle}
-        {...rowProps}
-      />
+      <ListRow leading={<Stripe color={color} />} style={cardStyle} {...rowProps} />
     </Row>
   );
 }
