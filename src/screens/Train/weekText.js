@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {getWeekStart} from '../../domain/dates';
 import {sumPlannedMin} from '../../domain/season/weeklyHours';
-import {formatDuration, joinDetails, preventQuantityBreaks} from '../../i18n/format';
+import {formatDuration, joinDetails} from '../../i18n/format';
 
 const MIN_MENTIONED_CHANGE_MIN = 5;
 
@@ -48,6 +48,6 @@ export function describeWeek(week) {
     ),
     title: t(`season:thisWeek.${topic}.title`),
     reason: reason.filter(Boolean).join(' '),
-    volume: preventQuantityBreaks(volumeText),
+    volume: volumeText,
   };
 }
