@@ -7,6 +7,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
+import {createTaskQueue} from '../domain/createTaskQueue';
 
 const CHANNEL_ID = 'reminders';
 const TIMER_CHANNEL_ID = 'timers';
@@ -18,7 +19,7 @@ const PERMISSIONS = {
   [AuthorizationStatus.PROVISIONAL]: 'granted',
 };
 
-let lastOperation = Promise.resolve();
+const enqueueTask = createTaskQueue();
 let initialPressCheck;
 let hasUnhandledPress = false;
 let pressListener = null;
@@ -27,8 +28,7 @@ const isTimerId = id => id.startsWith(TIMER_ID_PREFIX);
 
 /** Runs operations in order, so that a cancellation also covers a replacement in progress. */
 function enqueueOperation(operation) {
-  lastOperation = lastOperation.then(operation).catch(console.error);
-  return lastOperation;
+  return enqueueTask(operation).catch(console.error);
 }
 
 function scheduleReminder({id, slot, timestampMs}) {

@@ -1,6 +1,6 @@
 import {SIGNED_OUT_CODES} from '../../domain/CodedError';
+import {createTaskQueue} from '../../domain/createTaskQueue';
 import {createApiClient} from '../api/createApiClient';
-import {createTaskQueue} from '../createTaskQueue';
 
 /** Keeps each signed-out token in secure storage until the server has revoked it. */
 export function createTokenRevoker(services) {

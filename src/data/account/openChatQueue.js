@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
-import {createTaskQueue} from '../createTaskQueue';
+import {createTaskQueue} from '../../domain/createTaskQueue';
 
 const STORAGE_KEY = 'chatQueue';
 const RETRY_DELAY_SECONDS = 5;

@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
+import {createTaskQueue} from '../../domain/createTaskQueue';
 import {createSnapshot} from '../../domain/records/recordSnapshot';
-import {createTaskQueue} from '../createTaskQueue';
 import {createJsonStorage, createStorageError} from './jsonStorage';
 import {loadReplica} from './replica';
 
