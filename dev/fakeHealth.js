@@ -29,7 +29,7 @@ const toIsoTime = (date, time) => new Date(`${date}T${time}`).toISOString();
 
 function filterReadableItems(type, items) {
   if (getMode() === 'failing') {
-    throw new Error('The fake Health store is set to fail');
+    throw new Error(`Cannot read ${type}: healthPermission is 'failing'`);
   }
   return getMode() !== 'no_data' && GRANTED_TYPES_BY_MODE[getMode()].includes(type) ? items : [];
 }

@@ -28,7 +28,7 @@ export function addOfflineSwitch(fetch) {
       : fetch(request);
 }
 
-/** Tells the dev server how its fake language model answers this request. */
+/** Sets the mode of the dev server's fake language model for this request. */
 export function fetchWithModelMode(request) {
   request.headers.set('X-Dev-Model-Mode', devSettings.getState().modelMode);
   return fetch(request);

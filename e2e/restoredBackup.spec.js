@@ -10,7 +10,7 @@ import {countStoredEntries} from './support/settings';
 const test = baseTest.extend({
   serverEnv: [{}, {option: true}],
 
-  /** The address of a server whose database stands for a backup: it lacks the test's records. */
+  /** The address of a server whose database simulates a backup: it lacks the test's records. */
   async restoredUrl({serverEnv}, provide, testInfo) {
     const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///roost_dev');
     databaseUrl.pathname += '_e2e_restored';

@@ -16,7 +16,7 @@ function Scene({xml, isDimmed}) {
   );
 }
 
-/** Each button stands for holding a product in front of the camera. */
+/** Each button simulates a barcode scan. */
 function BarcodeViewfinder({isActive, torchMode, onScan}) {
   return (
     <>

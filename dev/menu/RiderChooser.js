@@ -11,7 +11,7 @@ import {Sheet} from '../../src/components/Sheet';
 import {Spinner} from '../../src/components/Spinner';
 import {seedSampleRider} from '../seedSampleRider';
 
-/** Takes the place of the Apple or Google account sheet. */
+/** Replaces the Apple or Google account sheet. */
 export function RiderChooser({apiUrl, onChoose}) {
   const [riderName, setRiderName] = useState('');
   const [seeding, setSeeding] = useState({isPending: false});

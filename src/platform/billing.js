@@ -14,7 +14,10 @@ import {CodedError} from '../domain/CodedError';
 const TRIAL_OFFER = {planId: 'trial', trialDays: 7};
 
 function createUnavailableError() {
-  return new CodedError({code: 'purchases_unavailable', message: 'Store billing is not wired in'});
+  return new CodedError({
+    code: 'purchases_unavailable',
+    message: 'services.billing has no store implementation',
+  });
 }
 
 /**

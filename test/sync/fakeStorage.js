@@ -9,9 +9,12 @@ function assertKeyCount(keys) {
 
 /**
  * An AsyncStorage database over the Map `values`, with atomic batches and Android's limits.
- * `interceptWrite(commit)` decides whether and when each write takes effect.
+ * `interceptWrite(commitWrite)` decides whether and when each write takes effect.
  */
-export function createFakeStorage({values = new Map(), interceptWrite = commit => commit()} = {}) {
+export function createFakeStorage({
+  values = new Map(),
+  interceptWrite = commitWrite => commitWrite(),
+} = {}) {
   function readValue(key) {
     if (Buffer.byteLength(values.get(key) ?? '') > MAX_VALUE_BYTES) {
       throw new Error('Row too big to fit into CursorWindow');

@@ -45,7 +45,7 @@ export async function startPhone(sendRequest = failOffline) {
   const phone = {
     sendRequest,
     storedValues: new Map(),
-    interceptWrite: commit => commit(),
+    interceptWrite: commitWrite => commitWrite(),
 
     getState: () => phone.records.state.getState(),
     getDrink: id => phone.getState().snapshot.getRecord('drinks', id),
@@ -72,7 +72,7 @@ export async function startPhone(sendRequest = failOffline) {
       phone.sync?.stop();
       const storage = createFakeStorage({
         values: phone.storedValues,
-        interceptWrite: commit => phone.interceptWrite(commit),
+        interceptWrite: commitWrite => phone.interceptWrite(commitWrite),
       });
       phone.records = createRecordStore({storage});
       phone.sync = createSyncEngine({

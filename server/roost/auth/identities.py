@@ -29,7 +29,7 @@ async def get_identity(session: AsyncSession, user_id: UUID) -> Identity:
     statement = select(User.provider, User.subject).where(User.id == user_id)
     row = (await session.execute(statement)).one_or_none()
     if row is None:
-        raise AccountDeletedError("The account was deleted during the request")
+        raise AccountDeletedError(f"User {user_id} was deleted during the request")
     return Identity(row.provider, row.subject)
 
 

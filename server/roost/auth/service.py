@@ -91,8 +91,8 @@ async def authenticate_token(context: AppContext, token: str) -> AuthenticatedUs
             return user
         is_deleted = exists().where(DeletedAccount.user_id_digest == hash_user_id(user.id))
         if await connection.scalar(select(is_deleted)):
-            raise AccountDeletedError("The account was deleted")
-    raise UnauthorizedError("The session token is expired or revoked")
+            raise AccountDeletedError(f"User {user.id} was deleted")
+    raise UnauthorizedError(f"The session token of user {user.id} is expired or revoked")
 
 
 async def renew_token_if_due(context: AppContext, user: AuthenticatedUser) -> str | None:

@@ -47,7 +47,7 @@ def decode_session_token(token: str, secret: SecretStr) -> AuthenticatedUser:
             options={"require": ["sub", "sid", "iat"], "verify_exp": False, "verify_iat": False},
         )
     except (jwt.InvalidTokenError, UnicodeError) as error:
-        raise UnauthorizedError("The session token is invalid") from error
+        raise UnauthorizedError(f"The session token failed with {type(error).__name__}") from error
     return AuthenticatedUser(
         id=UUID(claims["sub"]),
         session_id=UUID(claims["sid"]),

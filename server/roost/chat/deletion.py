@@ -26,7 +26,9 @@ async def delete_message(
 ) -> None:
     message = await get_message(session, group.id, message_id)
     if user_id not in (message.user_id, group.owner_id):
-        raise ForbiddenError("Only the author or the owner of the group can delete a message")
+        raise ForbiddenError(
+            f"Only the author or the group owner can delete messageId {message_id}"
+        )
     erase_message(message)
     payload = MessageDeletionEvent.from_row(message)
     await emit_after_commit(context, session, group.id, "chat:delete", payload)

@@ -41,7 +41,7 @@ async def resolve_reports(session: AsyncSession, message_id: int, *, should_dele
 
 async def block_user(session: AsyncSession, user_id: UUID, blocked_user_id: UUID) -> None:
     if blocked_user_id == user_id:
-        raise ForbiddenError("userId must not be the user's own")
+        raise ForbiddenError(f"userId {blocked_user_id} is the authenticated user")
     # The list of blocks shows names, so it accepts only riders whose name the user already sees.
     has_visible_message = exists().where(
         GroupMember.user_id == user_id,
@@ -49,7 +49,7 @@ async def block_user(session: AsyncSession, user_id: UUID, blocked_user_id: UUID
         ChatMessage.user_id == blocked_user_id,
     )
     if not await session.scalar(select(has_visible_message)):
-        raise MessageNotFoundError("userId has no message in any of the user's groups")
+        raise MessageNotFoundError(f"userId {blocked_user_id} has no message in the user's groups")
     statement = insert(UserBlock).values(user_id=user_id, blocked_user_id=blocked_user_id)
     await session.execute(statement.on_conflict_do_nothing())
 

@@ -84,5 +84,5 @@ async def advance_read_marker(session: AsyncSession, member: GroupMember, messag
 async def get_message(session: AsyncSession, group_id: UUID, message_id: int) -> ChatMessage:
     message = await session.get(ChatMessage, (group_id, message_id))
     if message is None or message.is_deleted:
-        raise MessageNotFoundError("The group has no message with this messageId")
+        raise MessageNotFoundError(f"messageId {message_id} does not exist in group {group_id}")
     return message

@@ -37,7 +37,9 @@ class RedisPool:
         operations waits only once.
         """
         if time.monotonic() < self._circuit_close_time:
-            raise exceptions.TimeoutError("The circuit breaker is open")
+            raise exceptions.TimeoutError(
+                f"Redis circuit breaker open for {CIRCUIT_OPEN_SECONDS} s"
+            )
         try:
             async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
                 yield

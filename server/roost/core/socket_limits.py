@@ -11,7 +11,7 @@ import socketio
 from roost.core.errors import AppError, ForbiddenError
 from roost.core.logging import assign_request_id
 
-# Leaves room for the dead sockets of phones on a weak signal, which take 45 seconds to expire.
+# Includes the half-open sockets of phones on a weak signal, which take 45 seconds to expire.
 MAX_SOCKETS_PER_ACCOUNT = 10
 HANDSHAKE_TIMEOUT_SECONDS = 10
 CONNECTION_SCOPE_KEY = "roost.connection"
@@ -53,7 +53,7 @@ class SocketLimiter:
         """Count the connection of a handshake's `environ` for `user_id` until it closes."""
         connection: _Connection = environ["asgi.scope"][CONNECTION_SCOPE_KEY]
         if connection.is_closed or connection.user_id is not None:
-            raise ForbiddenError("The connection is closed or has already completed a handshake")
+            raise ForbiddenError(f"The connection of user {user_id} is closed or already admitted")
         if self._connection_counts[user_id] >= MAX_SOCKETS_PER_ACCOUNT:
             raise TooManySocketsError(f"The account already has {MAX_SOCKETS_PER_ACCOUNT} sockets")
         connection.handshake_timeout.reschedule(None)

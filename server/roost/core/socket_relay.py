@@ -67,5 +67,5 @@ async def _receive_message(subscription: PubSub) -> dict[str, Any]:
         await subscription.ping()
         message = await subscription.get_message(timeout=SOCKET_TIMEOUT_SECONDS)
     if message is None:
-        raise exceptions.TimeoutError("Redis did not reply to PING")
+        raise exceptions.TimeoutError(f"Redis did not reply to PING in {SOCKET_TIMEOUT_SECONDS} s")
     return message

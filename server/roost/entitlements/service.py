@@ -46,7 +46,7 @@ async def require_entitlement(context: AppContext, user_id: UUID) -> None:
     async with context.database.connect_autocommit() as connection:
         is_entitled = await connection.scalar(SELECT_IS_ENTITLED, {"user_id": user_id})
     if not is_entitled:
-        raise EntitlementRequiredError("This feature requires a trial or a subscription")
+        raise EntitlementRequiredError(f"User {user_id} has no active trial or subscription")
 
 
 async def _has_deleted_account_used_trial(session: AsyncSession, user_id: UUID) -> bool:
@@ -77,7 +77,7 @@ async def update_entitlement(
     if request.receipt is not None:
         receipt = await context.providers.receipt_verifier.verify_receipt(request.receipt)
         if receipt is None:
-            raise ReceiptInvalidError("The store did not confirm the receipt")
+            raise ReceiptInvalidError("receipt failed verification by the store")
         await _apply_receipt(session, user_id, receipt, is_restore=request.is_restore)
     elif request.state == "trial":
         await _start_trial(session, user_id)
@@ -101,7 +101,7 @@ async def _start_trial(session: AsyncSession, user_id: UUID) -> None:
     if await session.scalar(SELECT_IS_ENTITLED, {"user_id": user_id}):
         return
     if entitlement.has_used_trial:
-        raise TrialAlreadyUsedError("This identity has already used its trial")
+        raise TrialAlreadyUsedError(f"The identity of user {user_id} has already used its trial")
     entitlement.state = "trial"
     entitlement.expires_at = datetime.now(UTC) + TRIAL_DURATION
     entitlement.has_used_trial = True
@@ -121,7 +121,7 @@ async def _apply_receipt(
             raise RestoreRequiredError("The receipt of a deleted account requires isRestore=true")
         transaction.user_id = user_id
     if transaction.user_id != user_id:
-        raise ReceiptInvalidError("The receipt belongs to another account")
+        raise ReceiptInvalidError(f"Transaction {receipt.transaction_id} belongs to another user")
     entitlement = await _lock_entitlement(session, user_id)
     # A phone keeps reporting an expired subscription after a trial or another store's has begun.
     is_superseded = not is_new and receipt.transaction_id != entitlement.transaction_id

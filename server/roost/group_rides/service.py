@@ -20,7 +20,7 @@ MAX_LEAD_TIME = timedelta(days=731)
 async def get_ride(session: AsyncSession, group: Group, ride_id: UUID) -> GroupRide:
     ride = await session.get(GroupRide, ride_id, options=[selectinload(GroupRide.answers)])
     if ride is None or ride.group_id != group.id:
-        raise RideNotFoundError("The group has no ride with this rideId")
+        raise RideNotFoundError(f"rideId {ride_id} does not exist in group {group.id}")
     return ride
 
 

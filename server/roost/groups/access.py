@@ -32,7 +32,7 @@ async def lock_group_as_member(session: AsyncSession, group_id: UUID, user_id: U
 async def lock_group_as_owner(session: AsyncSession, group_id: UUID, user_id: UUID) -> Group:
     group = await lock_group_as_member(session, group_id, user_id)
     if group.owner_id != user_id:
-        raise ForbiddenError("This operation is restricted to the owner of the group")
+        raise ForbiddenError(f"User {user_id} is not the owner of group {group_id}")
     return group
 
 
@@ -40,5 +40,5 @@ async def require_socket_access(context: AppContext, user: AuthenticatedUser) ->
     """Raise if `user` has signed out or lapsed since the handshake."""
     async with context.database.connect_autocommit() as connection:
         if not await connection.scalar(SELECT_AUTH_SESSION, {"session_id": user.session_id}):
-            raise UnauthorizedError("The session token is revoked")
+            raise UnauthorizedError(f"The session token of user {user.id} is revoked")
     await require_entitlement(context, user.id)

@@ -53,7 +53,7 @@ async def join_group(context: AppContext, session: AsyncSession, user_id: UUID, 
     statement = select(Group).where(Group.code == code).with_for_update(key_share=True)
     group = await session.scalar(statement)
     if group is None:
-        raise UnknownCodeError("No group has this code")
+        raise UnknownCodeError(f"code {code!r} matches no group")
     await _lock_user(session, user_id)
     if await session.get(GroupMember, (group.id, user_id)) is None:
         await _add_member(context, session, group, user_id)
@@ -75,8 +75,8 @@ async def remove_member(
     context: AppContext, session: AsyncSession, group: Group, user_id: UUID
 ) -> None:
     if await session.get(GroupMember, (group.id, user_id)) is None:
-        raise NotFoundError("userId is not a member of this group")
-    # The removed rider knows the old code.
+        raise NotFoundError(f"userId {user_id} is not a member of group {group.id}")
+    # The previous code would let the removed rider rejoin.
     group.code = await _generate_unused_code(session)
     await _delete_membership(context, session, group, user_id)
 

@@ -26,12 +26,12 @@ async def estimate_meal(
 ) -> MealEstimate:
     description = text.strip() or None
     if description is None and photo is None:
-        raise ValidationFailedError("The request needs photo, text or both")
+        raise ValidationFailedError("At least one of photo and text is required")
     model = context.providers.language_model
     if model is None:
-        raise ModelNotConfiguredError("The server has no language model")
+        raise ModelNotConfiguredError("LANGUAGE_MODEL_URL is not set")
     if not await has_consent(context, user_id):
-        raise ConsentRequiredError("A meal estimate needs consent; see PUT /ai/consent")
+        raise ConsentRequiredError(f"User {user_id} has not consented; see PUT /ai/consent")
     settings = context.settings
     await context.rate_limiter.enforce_limit(settings.meal_rate_limit, scope="meal", key=user_id)
 

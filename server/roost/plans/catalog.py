@@ -34,7 +34,7 @@ class CatalogExercise(CamelCaseModel):
         return {self.equipment, self.extra_equipment} <= {"none", *equipment}
 
     def is_suitable_for(self, skill: Skill) -> bool:
-        # Equipment lets the rider choose the load, which brings the next level within reach.
+        # The load of equipment is adjustable, so one more difficulty level is allowed.
         allowance = 0 if self.equipment == "none" else 1
         return self.difficulty <= MAX_DIFFICULTY_BY_SKILL[skill] + allowance
 

@@ -133,7 +133,7 @@ class PlanRequest(Schema):
     ) -> datetime.date | None:
         start_date = info.data.get("start_date")
         if end_date and start_date and not 0 <= (end_date - start_date).days < DAYS_PER_WEEK:
-            raise ValueError("the date must be from startDate to six days after it")
+            raise ValueError("endDate must be from startDate to six days after it")
         return end_date
 
     def get_week(self, day: datetime.date) -> PlanWeek:

@@ -49,7 +49,7 @@ class ArqJobQueue:
             async with self._redis_pool.enforce_timeout():
                 await self._redis.enqueue_job(job.__name__, args, kwargs, _job_id=job_id)
         except RedisError as error:
-            raise ServiceUnavailableError("The job queue is unreachable") from error
+            raise ServiceUnavailableError(f"Redis failed to enqueue job {job.__name__}") from error
 
     async def check_health(self) -> QueueHealth:
         try:

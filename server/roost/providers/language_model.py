@@ -83,9 +83,11 @@ class ChatCompletionsClient:
     async def generate_json(self, prompt: Prompt) -> str:
         choice = (await self._fetch_completion(prompt)).choices[0]
         if choice.message.refusal or choice.finish_reason == "content_filter":
-            raise ModelRefusedError("The language model refused the request")
+            raise ModelRefusedError(f"The model refused; finish_reason is {choice.finish_reason}")
         if choice.finish_reason == "length":
-            raise InvalidModelOutputError("The output was truncated at the token limit")
+            raise InvalidModelOutputError(
+                f"The output was truncated at {MAX_COMPLETION_TOKENS} tokens"
+            )
         return choice.message.content or ""
 
     async def _fetch_completion(self, prompt: Prompt) -> _ChatCompletion:
@@ -93,13 +95,15 @@ class ChatCompletionsClient:
         try:
             response = await self._http_client.post("chat/completions", json=body)
         except httpx.RequestError as error:
-            raise ModelUnavailableError("The request to the language model failed") from error
+            raise ModelUnavailableError(
+                f"POST chat/completions failed with {type(error).__name__}"
+            ) from error
         if not response.is_success:
             raise ModelUnavailableError(f"The language model returned HTTP {response.status_code}")
         try:
             return _ChatCompletion.model_validate_json(response.content)
         except ValidationError as error:
-            raise ModelUnavailableError("The response is not a chat completion") from error
+            raise ModelUnavailableError("POST chat/completions returned an invalid body") from error
 
     def _create_request_body(self, prompt: Prompt) -> dict[str, Any]:
         user_content: list[dict[str, Any]] = [{"type": "text", "text": prompt.input_json}]

@@ -59,7 +59,7 @@ async def complete_authorization(
     try:
         grant = await get_client(context).exchange_code(request.code)
     except StravaExpiredError as error:
-        raise StravaAuthorizationInvalidError("Strava refused the code") from error
+        raise StravaAuthorizationInvalidError("code is invalid, expired or used") from error
 
     async with context.database.open_session() as session:
         previous = await session.get(StravaConnection, user_id)

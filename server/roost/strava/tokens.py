@@ -36,7 +36,7 @@ def encrypt_tokens(context: AppContext, tokens: Tokens) -> dict[str, object]:
 async def use_access_token(context: AppContext, user_id: UUID) -> AsyncIterator[str]:
     """Yield a current access token. A `StravaExpiredError` marks the connection expired."""
     async with context.database.open_session() as session:
-        connection = _check_connection(await session.get(StravaConnection, user_id))
+        connection = _check_connection(await session.get(StravaConnection, user_id), user_id)
     await release_request_permits()
     try:
         if _is_refresh_due(connection):
@@ -58,7 +58,7 @@ async def _refresh_tokens(
 ) -> StravaConnection:
     # A refresh invalidates the previous refresh token, so the row lock lasts until the commit.
     connection = _check_connection(
-        await session.get(StravaConnection, user_id, with_for_update=True)
+        await session.get(StravaConnection, user_id, with_for_update=True), user_id
     )
     if _is_refresh_due(connection):
         refresh_token = context.token_cipher.decrypt_token(connection.encrypted_refresh_token)
@@ -68,11 +68,11 @@ async def _refresh_tokens(
     return connection
 
 
-def _check_connection(connection: StravaConnection | None) -> StravaConnection:
+def _check_connection(connection: StravaConnection | None, user_id: UUID) -> StravaConnection:
     if connection is None:
-        raise StravaNotConnectedError("The account has no Strava connection")
+        raise StravaNotConnectedError(f"User {user_id} has no Strava connection")
     if connection.is_expired:
-        raise StravaExpiredError("The Strava connection has expired")
+        raise StravaExpiredError(f"The Strava connection of user {user_id} has expired")
     return connection
 
 

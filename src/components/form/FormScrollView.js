@@ -1,7 +1,7 @@
 import {createContext, useCallback, useMemo, useRef} from 'react';
 import {ScrollView} from 'react-native';
 
-// Room for a field's label above its control, and for its error below.
+// The margin for a field's label above its control, and for its error below.
 const FIELD_MARGIN = 48;
 
 /** `{scrollToView(view), focusedInputRef}` of the enclosing FormScrollView. */

@@ -4,7 +4,7 @@ function isSameEntitlement(first, second) {
   );
 }
 
-/** Returns the server's entitlement, after reporting any renewal or expiry that the store knows. */
+/** Returns the server's entitlement, after reporting any renewal or expiry from the store. */
 export async function fetchEntitlement({api, billing}) {
   const serverEntitlement = await api.get('/entitlement');
   try {

@@ -2,7 +2,7 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 import {createStore} from 'zustand/vanilla';
 
 /**
- * Stores what the rider has read until the server knows it. `state` maps a group's id to the receipt
+ * Stores read receipts until the server acknowledges them. `state` maps a group's id to the receipt
  * `{groupId, messageId}`, and a ride notice's id to `{noticeId}`.
  */
 export async function openReadReceipts(deviceStorage) {

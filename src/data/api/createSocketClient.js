@@ -59,7 +59,7 @@ export function createSocketClient({config, connectivity, createSocket}, session
     async sendEvent(event, payload) {
       // Socket.IO would buffer the event and send it ahead of older ones that await a retry.
       if (!socket.connected) {
-        throw new CodedError({code: 'offline', message: `${event} needs a connection`});
+        throw new CodedError({code: 'offline', message: `${event} requires a connected socket`});
       }
       const {data, error} = await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)

@@ -19,10 +19,13 @@ export async function loadCheckpoint(jsonStorage) {
       appliedMutationId ?? (epoch === getValue().epoch ? getValue().lastMutationId : null) ?? null;
     const hasCompletedFirstPull = getValue().hasCompletedFirstPull || !hasMore;
     const nextValue = {cursor, epoch, lastMutationId, hasCompletedFirstPull};
-    const commit = () => {
+    const commitToMemory = () => {
       value = nextValue;
     };
-    return {entries: isEqual(value, nextValue) ? [] : [[CHECKPOINT_KEY, nextValue]], commit};
+    return {
+      entries: isEqual(value, nextValue) ? [] : [[CHECKPOINT_KEY, nextValue]],
+      commitToMemory,
+    };
   }
 
   return {getValue, isCorrupt, stageResponse};

@@ -49,7 +49,7 @@ export function createSyncEngine({records, sendSyncRequest}) {
 
   function assertActive() {
     if (!isActive()) {
-      throw new Error('The sync engine is stopped');
+      throw new Error(`Sync is inactive: isStopped ${isStopped}, isClosed ${records.isClosed()}`);
     }
   }
 

@@ -5,7 +5,7 @@ const FORMAT_VERSION = 1;
 const MAX_KEYS_PER_READ = 500;
 const REMOVED_TEXT = '';
 
-/** Stands for a stored value that cannot be decoded. */
+/** The sentinel for a stored value that cannot be decoded. */
 export const CORRUPT_VALUE = Symbol('corrupt value');
 
 export function createStorageError(message, cause) {

@@ -13,7 +13,7 @@ function getShardName({id}) {
   return String([...id].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % SHARD_COUNT, 0));
 }
 
-/** Its `stage…` methods give `{entries, commit}`, as those of createShards do. */
+/** Its `stage…` methods give `{entries, commitToMemory}`, as those of createShards do. */
 export function createOnDemandShards(jsonStorage, storedKeys) {
   const keys = new Set(storedKeys.filter(key => key.startsWith(KEY_PREFIX)));
   let isCorrupt = false;
@@ -33,12 +33,12 @@ export function createOnDemandShards(jsonStorage, storedKeys) {
     const chunkEntries = [...groupItems(records, getShardName)].flatMap(([name, shardRecords]) =>
       splitIntoChunks(shardRecords).map((chunk, index) => [`${KEY_PREFIX}${name}:${index}`, chunk]),
     );
-    const commit = () => {
+    const commitToMemory = () => {
       previousKeys.forEach(key => keys.delete(key));
       chunkEntries.forEach(([key]) => keys.add(key));
       isCorrupt = false;
     };
-    return {entries: [...previousKeys.map(key => [key, null]), ...chunkEntries], commit};
+    return {entries: [...previousKeys.map(key => [key, null]), ...chunkEntries], commitToMemory};
   }
 
   return {

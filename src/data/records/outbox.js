@@ -29,7 +29,7 @@ function toRequestMutation({savedAt, ...mutation}) {
 }
 
 /**
- * Reads the outbox. Its `stage…` methods return `{entries, commit, mutations}`: the storage entries
+ * Reads the outbox. Its `stage…` methods return `{entries, commitToMemory, mutations}`: the storage entries
  * to write, a function that updates memory after the write, and the mutations added or removed.
  */
 export async function loadOutbox(jsonStorage, storedKeys) {
@@ -52,13 +52,13 @@ export async function loadOutbox(jsonStorage, storedKeys) {
     const chunks = splitIntoChunks(mutations, MAX_BATCH_COUNT);
     const start = isPrepended ? firstSequence - chunks.length : nextSequence;
     const entries = chunks.map((chunk, index) => [`${SEGMENT_PREFIX}${start + index}`, chunk]);
-    const commit = () => {
+    const commitToMemory = () => {
       segments.splice(isPrepended ? 0 : segments.length, 0, ...entries);
       firstSequence = Math.min(firstSequence, start);
       nextSequence = Math.max(nextSequence, start + chunks.length);
       pendingCount += mutations.length;
     };
-    return {entries, commit, mutations};
+    return {entries, commitToMemory, mutations};
   }
 
   /** Removes the mutations with `mutationIds`, a Set. */
@@ -71,11 +71,11 @@ export async function loadOutbox(jsonStorage, storedKeys) {
         return [key, remainingMutations.length > 0 ? remainingMutations : null];
       });
     const mutations = listMutations().filter(isRemoved);
-    const commit = () => {
+    const commitToMemory = () => {
       segments = [...new Map([...segments, ...entries])].filter(([, value]) => value !== null);
       pendingCount -= mutations.length;
     };
-    return {entries, commit, mutations};
+    return {entries, commitToMemory, mutations};
   }
 
   return {

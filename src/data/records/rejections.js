@@ -59,13 +59,13 @@ export async function loadRejections(jsonStorage, storedKeys, corruptKeys) {
   let rejections = entries.map(([, rejection]) => rejection);
 
   function stageEntries(changedEntries) {
-    const commit = () => {
+    const commitToMemory = () => {
       if (changedEntries.length > 0) {
         entries = [...new Map([...entries, ...changedEntries])].filter(([, value]) => value);
         rejections = entries.map(([, rejection]) => rejection);
       }
     };
-    return {entries: changedEntries, commit};
+    return {entries: changedEntries, commitToMemory};
   }
 
   return {

@@ -41,7 +41,7 @@ export async function loadReplica(jsonStorage, today) {
   const shards = createShards(jsonStorage, storedKeys);
   const onDemandShards = createOnDemandShards(jsonStorage, storedKeys);
   let snapshot = createSnapshot();
-  // A release that does not know an on-demand collection stores it in `shards`. A full pull moves it.
+  // An older release stores an unknown on-demand collection in `shards`. A full pull moves it.
   let hasMisplacedRecords = false;
 
   function rebaseRecords(references) {
@@ -62,7 +62,7 @@ export async function loadReplica(jsonStorage, today) {
 
   async function writeTransaction(...stagedWrites) {
     await jsonStorage.writeEntries(stagedWrites.flatMap(stagedWrite => stagedWrite.entries));
-    stagedWrites.forEach(stagedWrite => stagedWrite.commit());
+    stagedWrites.forEach(stagedWrite => stagedWrite.commitToMemory());
   }
 
   const recentStartDate = addDays(today, -RECENT_DAY_COUNT);
@@ -83,11 +83,11 @@ export async function loadReplica(jsonStorage, today) {
       : guardPartialSnapshot(snapshot, recentStartDate);
     try {
       const changes = buildChanges(view);
-      const stored = changes.some(isOnDemand)
+      const storedSnapshot = changes.some(isOnDemand)
         ? await readRecords(changes.filter(isOnDemand))
         : snapshot;
       return addChangeOrigins(changes, change =>
-        (change.operation === 'create' || isOnDemand(change) ? stored : view).getRecord(
+        (change.operation === 'create' || isOnDemand(change) ? storedSnapshot : view).getRecord(
           change.collection,
           change.id,
         ),

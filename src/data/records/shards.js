@@ -26,7 +26,7 @@ function getShardName(record) {
 
 /**
  * Holds the confirmed records. Its `stage…` methods need every shard loaded, and return
- * `{entries, commit}`: the storage entries to write, and a function that then updates memory.
+ * `{entries, commitToMemory}`: the storage entries to write, and a function that then updates memory.
  */
 export function createShards(jsonStorage, storedKeys) {
   const keys = new Set(storedKeys.filter(key => key.startsWith(KEY_PREFIX)));
@@ -77,7 +77,7 @@ export function createShards(jsonStorage, storedKeys) {
     const chunkEntries = [...changedShards].flatMap(([name, records]) =>
       splitIntoChunks(records).map((chunk, index) => [`${KEY_PREFIX}${name}:${index}`, chunk]),
     );
-    const commit = () => {
+    const commitToMemory = () => {
       previousKeys.forEach(key => keys.delete(key));
       chunkEntries.forEach(([key]) => keys.add(key));
       removedRecords.forEach(record => locationsByKey.delete(getRecordKey(record)));
@@ -87,7 +87,7 @@ export function createShards(jsonStorage, storedKeys) {
         corruptShardNames.delete(name);
       });
     };
-    return {entries: [...previousKeys.map(key => [key, null]), ...chunkEntries], commit};
+    return {entries: [...previousKeys.map(key => [key, null]), ...chunkEntries], commitToMemory};
   }
 
   const listRecords = () => [...locationsByKey.values()].map(({record}) => record);

@@ -1,4 +1,4 @@
-// Decodes the few FIT fields that Roost uses. A watch that dies mid-ride leaves a file with a wrong
+// Decodes the few FIT fields that Roost uses. A power loss mid-ride leaves a file with a wrong
 // size and no CRC, so decoding ignores both and stops at the first message that it cannot read.
 
 const MIN_HEADER_SIZE = 12;

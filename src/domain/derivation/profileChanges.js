@@ -21,7 +21,7 @@ function getStartDates({previousProfile, profile, today, lastValidDate}) {
 
 /**
  * Returns the changes that keep the profile's weight equal to the latest weight entry, and its
- * start dates current. `previousSnapshot` tells which of the two weights the rider edited.
+ * start dates current. `previousSnapshot` determines which of the two weights the rider edited.
  */
 export function buildProfileChanges({previousSnapshot, snapshot, today}) {
   const [previousProfile, profile] = [previousSnapshot, snapshot].map(getProfile);

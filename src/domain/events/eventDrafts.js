@@ -1,5 +1,5 @@
 // A draft holds the initial values of the event form. Each of its `classes` has a `name`, and the
-// `previousName` by which the event's records know it unless it is new.
+// `previousName` by which the event's records reference it unless it is new.
 import {toOffsetDateTime} from '../dates';
 import {getRepeatStart} from '../rides/rideDrafts';
 import {getRideDate} from '../rides/rides';

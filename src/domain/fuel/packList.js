@@ -77,7 +77,7 @@ export function packPeriods(periods, products) {
   const includedProducts = products.filter(product => !product.isExcluded);
   const totalMin = sumField(periods, 'durationMin');
   const legsByPeriod = new Map();
-  // The longest period is packed last, because it has most room to correct the totals.
+  // The longest period is packed last, because it can correct the totals the most.
   [...periods]
     .sort((first, second) => first.durationMin - second.durationMin)
     .forEach(period => {

@@ -17,7 +17,7 @@ const GENERIC_PRODUCTS = [
   },
 ];
 
-/** Returns the kind of `product`, or 'food' for one that this release does not know. */
+/** Returns the kind of `product`, or 'food' for a kind from a newer release. */
 export function getProductKind({kind}) {
   return PRODUCT_KINDS.includes(kind) ? kind : 'food';
 }
@@ -34,7 +34,7 @@ export function isDissolved(product) {
 /** Lists `storedProducts` by kind, with a generic product for each kind that they lack. */
 export function listProducts(storedProducts) {
   const genericProducts = GENERIC_PRODUCTS.filter(
-    ({id, kind}) => !storedProducts.some(stored => stored.kind === kind || stored.id === id),
+    ({id, kind}) => !storedProducts.some(product => product.kind === kind || product.id === id),
   );
   return [...storedProducts, ...genericProducts].sort(
     (first, second) =>

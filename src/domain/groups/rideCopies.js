@@ -27,7 +27,7 @@ function selectCurrentCopy(copies, groupRide) {
   return findOverlappingCopy([...ownCopies, ...scheduledCopies], groupRide) ?? scheduledCopies[0];
 }
 
-/** Returns the copy that stands for `groupRide` at its current time, if there is one. */
+/** Returns the copy that represents `groupRide` at its current time, if there is one. */
 export function findCurrentCopy(snapshot, groupRide) {
   return selectCurrentCopy(listCopies(snapshot, groupRide.id), groupRide);
 }

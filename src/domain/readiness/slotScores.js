@@ -12,7 +12,7 @@ const CHECK_IN_INPUTS = ['sleepHours', 'sleepQuality', 'soreness', 'restingHr'];
 export function createScoreEvaluator({snapshot, startDate, endDate, today}) {
   const gatherInputs = createInputGatherer({snapshot, startDate, endDate, today});
 
-  return function evaluate(date, slot) {
+  return function evaluateScore(date, slot) {
     const {inputs, references} = gatherInputs(date, slot);
     const entries = Object.entries(inputs);
     const values = {

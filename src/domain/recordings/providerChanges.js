@@ -30,14 +30,16 @@ export function convertWorkouts(provider, workouts) {
 
 /** Follows edits at the provider, for the recordings that a ride holds. */
 function buildRefreshChanges(snapshot, fetchedRecordings) {
-  return fetchedRecordings.flatMap(fetched => {
-    if (!findRecordingRide(snapshot, fetched.id)) {
+  return fetchedRecordings.flatMap(fetchedRecording => {
+    if (!findRecordingRide(snapshot, fetchedRecording.id)) {
       return [];
     }
-    const stored = snapshot.getRecord('recordings', fetched.id);
-    const {polyline, date: _date, ...fields} = fetched;
-    const isEdited = Object.keys(getChangedFields(stored, fields)).length > 0;
-    return isEdited || (polyline && !stored.hasTrack) ? buildRecordingCreationChanges(fetched) : [];
+    const storedRecording = snapshot.getRecord('recordings', fetchedRecording.id);
+    const {polyline, date: _date, ...fields} = fetchedRecording;
+    const isEdited = Object.keys(getChangedFields(storedRecording, fields)).length > 0;
+    return isEdited || (polyline && !storedRecording.hasTrack)
+      ? buildRecordingCreationChanges(fetchedRecording)
+      : [];
   });
 }
 

@@ -105,7 +105,7 @@ test('removing Strava removes its route and keeps the recording from Health', ()
 describe('a match of format 1 that today’s rules would refuse', () => {
   const times = {externalId: 'a', startTime: toDateTime('08:30'), endTime: toDateTime('08:50')};
   const stravaActivity = {...times, distanceKm: 9.5, durationMin: 18};
-  const stored = addRides(['11:00'], {status: 'completed', stravaActivity}).applyChanges([
+  const storedSnapshot = addRides(['11:00'], {status: 'completed', stravaActivity}).applyChanges([
     buildCreateChange('activityLinks', 'strava:a', {
       ...times,
       date: '2027-06-15',
@@ -115,7 +115,7 @@ describe('a match of format 1 that today’s rules would refuse', () => {
   ]);
   const rematchRecordings = snapshot =>
     snapshot.applyChanges(buildRematchChanges({snapshot, now: NOW}));
-  const migrated = rematchRecordings(stored);
+  const migrated = rematchRecordings(storedSnapshot);
 
   test('becomes a recording and keeps its values', () => {
     expect(migrated.listAll('recordings')).toMatchObject([{rideId: '11:00', distanceKm: 9.5}]);

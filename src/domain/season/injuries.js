@@ -3,7 +3,7 @@ import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
 
 export const INJURY_AREAS = fieldBounds.Injury.area.values;
 
-/** Lists the areas that are injured on `date`, of those that this release knows. */
+/** Lists the areas that are injured on `date`, except values from a newer release. */
 export function listInjuredAreas(snapshot, date) {
   const injuries = snapshot
     .listAll('injuries')

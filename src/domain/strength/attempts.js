@@ -82,8 +82,8 @@ function omitEasyAttempts(attempts, date) {
   const fullAttempts = attempts.filter(
     attempt => !attempt.isLoadHeld || !attempt.isComplete || attempt.isHard,
   );
-  const last = fullAttempts.at(-1);
-  return last && !isLongBreak(last.date, date) ? fullAttempts : attempts;
+  const lastAttempt = fullAttempts.at(-1);
+  return lastAttempt && !isLongBreak(lastAttempt.date, date) ? fullAttempts : attempts;
 }
 
 /**

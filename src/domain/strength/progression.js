@@ -55,21 +55,27 @@ export function getHarderVariationReps(options) {
 
 function isConversionNeeded(options) {
   const {attempts, targetReps, isTimed} = options;
-  const last = attempts.at(-1);
-  if (last.loadKg === null || isTimed) {
+  const lastAttempt = attempts.at(-1);
+  if (lastAttempt.loadKg === null || isTimed) {
     return false;
   }
-  if (last.targetReps) {
-    return last.targetReps !== targetReps;
+  if (lastAttempt.targetReps) {
+    return lastAttempt.targetReps !== targetReps;
   }
-  return last.reps > getMaxReps(options) || (last.isComplete && last.reps < targetReps);
+  return (
+    lastAttempt.reps > getMaxReps(options) ||
+    (lastAttempt.isComplete && lastAttempt.reps < targetReps)
+  );
 }
 
 /** A miss at a load that was already reduced starts a new count. */
 function hasRepeatedMiss({attempts}) {
-  const [previous, last] = [attempts.at(-2), attempts.at(-1)];
+  const [previousAttempt, lastAttempt] = [attempts.at(-2), attempts.at(-1)];
   return (
-    Boolean(previous) && !previous.isComplete && !last.isComplete && previous.loadKg <= last.loadKg
+    Boolean(previousAttempt) &&
+    !previousAttempt.isComplete &&
+    !lastAttempt.isComplete &&
+    previousAttempt.loadKg <= lastAttempt.loadKg
   );
 }
 
@@ -80,62 +86,68 @@ function hasRepeatedMiss({attempts}) {
  */
 export function getProgressionReason(options) {
   const {attempts, date, targetReps, isLoadHeld} = options;
-  const last = attempts.at(-1);
-  if (!last) {
+  const lastAttempt = attempts.at(-1);
+  if (!lastAttempt) {
     return 'first_attempt';
   }
   const conditions = {
-    long_break: isLongBreak(last.date, date),
+    long_break: isLongBreak(lastAttempt.date, date),
     repeated_miss: hasRepeatedMiss(options),
     // A held load never rises, not even for fewer reps.
-    new_target: isConversionNeeded(options) && !(isLoadHeld && targetReps < last.reps),
-    missed: !last.isComplete,
+    new_target: isConversionNeeded(options) && !(isLoadHeld && targetReps < lastAttempt.reps),
+    missed: !lastAttempt.isComplete,
     held: isLoadHeld,
-    felt_hard: last.isHard,
-    more_reps: last.reps < getMaxReps(options),
-    more_load: last.loadKg !== null,
+    felt_hard: lastAttempt.isHard,
+    more_reps: lastAttempt.reps < getMaxReps(options),
+    more_load: lastAttempt.loadKg !== null,
   };
   return Object.keys(conditions).find(reason => conditions[reason]) ?? 'max_reps';
 }
 
 function suggestBodyWeightReps(options, reason) {
   const {attempts, targetReps} = options;
-  const last = attempts.at(-1);
+  const lastAttempt = attempts.at(-1);
   const step = getRepStep(options);
   const repsByReason = {
-    long_break: roundToMultiple(REDUCTION_FACTOR * last.reps, step),
-    missed: last.suggestedReps ?? Math.max(last.reps, targetReps),
-    more_reps: Math.max(last.reps + step, targetReps > last.targetReps ? targetReps : 0),
+    long_break: roundToMultiple(REDUCTION_FACTOR * lastAttempt.reps, step),
+    missed: lastAttempt.suggestedReps ?? Math.max(lastAttempt.reps, targetReps),
+    more_reps: Math.max(
+      lastAttempt.reps + step,
+      targetReps > lastAttempt.targetReps ? targetReps : 0,
+    ),
   };
-  // A plan that asks for less than last time, such as the lighter version, shortens the sets too.
-  const planRatio = Math.min(1, targetReps / (last.targetReps ?? targetReps));
-  return Math.max(step, Math.round(planRatio * (repsByReason[reason] ?? last.reps)));
+  // A plan that prescribes less than last time, such as the lighter version, shortens the sets too.
+  const planRatio = Math.min(1, targetReps / (lastAttempt.targetReps ?? targetReps));
+  return Math.max(step, Math.round(planRatio * (repsByReason[reason] ?? lastAttempt.reps)));
 }
 
 /** Returns the reps that were asked last time, unless the plan's have changed. */
 function getRepeatedReps(options) {
   const {attempts, targetReps} = options;
-  const last = attempts.at(-1);
+  const lastAttempt = attempts.at(-1);
   if (isConversionNeeded(options)) {
     return targetReps;
   }
-  return Math.min(last.suggestedReps ?? Math.max(last.reps, targetReps), getMaxReps(options));
+  return Math.min(
+    lastAttempt.suggestedReps ?? Math.max(lastAttempt.reps, targetReps),
+    getMaxReps(options),
+  );
 }
 
 function suggestWeightedSet(options, reason) {
   const {attempts, targetReps, incrementKg, minLoadKg = incrementKg} = options;
-  const last = attempts.at(-1);
+  const lastAttempt = attempts.at(-1);
   const step = getRepStep(options);
   const roundLoad = loadKg =>
-    Math.max(Math.min(minLoadKg, last.loadKg), roundToMultiple(loadKg, incrementKg));
+    Math.max(Math.min(minLoadKg, lastAttempt.loadKg), roundToMultiple(loadKg, incrementKg));
   const equivalentKg = isConversionNeeded(options)
-    ? estimateMaxKg(last) / getEpleyFactor(targetReps)
-    : last.loadKg;
+    ? estimateMaxKg(lastAttempt) / getEpleyFactor(targetReps)
+    : lastAttempt.loadKg;
 
   switch (reason) {
     case 'long_break':
     case 'repeated_miss': {
-      const loadKg = Math.min(last.loadKg, roundLoad(REDUCTION_FACTOR * equivalentKg));
+      const loadKg = Math.min(lastAttempt.loadKg, roundLoad(REDUCTION_FACTOR * equivalentKg));
       // A light weight has no step 10% below it, so the sets get shorter instead.
       const reps = loadKg < equivalentKg ? targetReps : Math.max(step, targetReps - 2 * step);
       return {loadKg, reps};
@@ -143,11 +155,14 @@ function suggestWeightedSet(options, reason) {
     case 'new_target':
       return {loadKg: roundLoad(equivalentKg), reps: targetReps};
     case 'more_reps':
-      return {loadKg: last.loadKg, reps: last.reps + step};
+      return {loadKg: lastAttempt.loadKg, reps: lastAttempt.reps + step};
     case 'more_load':
-      return {loadKg: roundToDecimals(last.loadKg + incrementKg, LOAD_DECIMALS), reps: targetReps};
+      return {
+        loadKg: roundToDecimals(lastAttempt.loadKg + incrementKg, LOAD_DECIMALS),
+        reps: targetReps,
+      };
     default:
-      return {loadKg: last.loadKg, reps: getRepeatedReps(options)};
+      return {loadKg: lastAttempt.loadKg, reps: getRepeatedReps(options)};
   }
 }
 

@@ -53,7 +53,7 @@ export function listSimilarEntries({exercises, exerciseId, equipment, injuredAre
 
 /**
  * Returns the catalog's harder variation for the options of listSimilarEntries. If the rider lacks
- * its equipment, a harder similar entry for the same main area takes its place.
+ * its equipment, a harder similar entry for the same main area is returned instead.
  */
 export function findHarderEntry(options) {
   const {exercises, exerciseId, equipment, injuredAreas} = options;

@@ -19,7 +19,7 @@ export function buildSequentialChanges(initialSnapshot, workoutId, builders) {
   return builders.flatMap(buildChanges => {
     const workout = getWorkout(snapshot, workoutId);
     if (!workout) {
-      throw new CodedError({code: 'not_found', message: `No workout has the id ${workoutId}`});
+      throw new CodedError({code: 'not_found', message: `Workout ${workoutId} does not exist`});
     }
     const changes = buildChanges({snapshot, workout});
     snapshot = snapshot.applyChanges(changes);

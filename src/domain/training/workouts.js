@@ -23,7 +23,7 @@ export function getExerciseBlock(exercise) {
   return fieldBounds.Exercise.block.values.includes(exercise.block) ? exercise.block : 'main';
 }
 
-/** Returns the easy mobility session that takes the place of a workout with `isReplaced`. */
+/** Returns the easy mobility session that replaces a workout with `isReplaced`. */
 export function getRecoveryWorkout(workout) {
   return {
     ...workout,

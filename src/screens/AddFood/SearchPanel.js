@@ -15,7 +15,7 @@ export function SearchPanel({target, autoFocus, additions, onAdded, onUndo, onDe
   const {logItems} = useItemLogging({target, onAdded, onError: toast.showError});
   const [text, setText] = useState('');
   const [selectedFood, setSelectedFood] = useState(null);
-  // The key of the input: a new one takes the focus back after a sheet closes.
+  // The key of the input: a new one restores the focus after a sheet closes.
   const [searchIndex, setSearchIndex] = useState(0);
 
   const query = text.trim();

@@ -15,7 +15,7 @@ import {ChatThread} from './ChatThread';
 import {CollapsedOverview} from './CollapsedOverview';
 import {GroupOverview} from './GroupOverview';
 
-// Below this height, at the default text size, the overview would leave no room for the chat.
+// Below this height, at the default text size, the overview would take the chat's whole height.
 const MIN_EXPANDED_HEIGHT = 500;
 
 export function GroupScreen({navigation, route}) {
@@ -24,7 +24,7 @@ export function GroupScreen({navigation, route}) {
   const group = useGroup(groupId);
   const invitations = useInvitations(groupId);
   const {fontScale} = useWindowDimensions();
-  const [hasRoom, setHasRoom] = useState(true);
+  const [hasMinExpandedHeight, setHasMinExpandedHeight] = useState(true);
   const [isExpandedByRider, setIsExpandedByRider] = useState(null);
   const [isInviting, setIsInviting] = useState(false);
 
@@ -35,7 +35,7 @@ export function GroupScreen({navigation, route}) {
   const collapseOverview = () => setIsExpandedByRider(false);
   const openInviteSheet = () => setIsInviting(true);
   const handleLayout = ({nativeEvent}) =>
-    setHasRoom(nativeEvent.layout.height >= MIN_EXPANDED_HEIGHT * fontScale);
+    setHasMinExpandedHeight(nativeEvent.layout.height >= MIN_EXPANDED_HEIGHT * fontScale);
 
   return (
     <Screen
@@ -52,7 +52,7 @@ export function GroupScreen({navigation, route}) {
       }
       footer={<ChatComposer groupId={groupId} onFocus={collapseOverview} />}>
       <Column isFlexible gap="sm" onLayout={handleLayout}>
-        {(isExpandedByRider ?? hasRoom) ? (
+        {(isExpandedByRider ?? hasMinExpandedHeight) ? (
           <GroupOverview group={group} onInvite={openInviteSheet} onCollapse={collapseOverview} />
         ) : (
           <CollapsedOverview group={group} onExpand={() => setIsExpandedByRider(true)} />

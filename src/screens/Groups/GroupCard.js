@@ -23,7 +23,7 @@ function formatMessageTime({createdAt}, today) {
     : formatDate(createdAt, 'short');
 }
 
-/** Uses the author's first name, which leaves room for the text. */
+/** Uses the author's first name, so that less of the text is truncated. */
 function formatPreview(author, message) {
   return message.rideChange
     ? formatRideLineTitle(author, message.rideChange)

@@ -22,7 +22,7 @@ import {TimerPanel} from './TimerPanel';
 
 // These take the set as the rider entered it.
 const SET_ACTIONS = ['completeSet', 'startTimer'];
-// In a lower window, the pictures give way to a lift's sets after the first.
+// Below this window height, a lift's pictures are hidden after its first set.
 const MIN_FULL_LAYOUT_HEIGHT = 640;
 
 export function ExerciseStep({

@@ -23,7 +23,7 @@ function renderTrailing({phase, nextPart, hottestPart, overalls, overallToLog}, 
   return <Text variant="rowTitle">{results.join(', ')}</Text>;
 }
 
-/** A list row that stands for all parts of `event`. */
+/** A list row that represents all parts of `event`. */
 export function EventItem({event, isPast}) {
   const {t} = useTranslation('events');
   const navigation = useNavigation();

@@ -19,12 +19,12 @@ export function DosageSheet({workout, exercise, onClose}) {
   const {t} = useTranslation('training');
   const updateWorkout = useUpdateWorkout(workout.id);
   const lengthField = getLengthField(exercise.exerciseId);
-  const stored = workout.exercises.find(({key}) => key === exercise.key) ?? exercise;
+  const storedExercise = workout.exercises.find(({key}) => key === exercise.key) ?? exercise;
   const {control, formState, handleSubmit} = useForm({
     defaultValues: {
-      sets: stored.sets,
-      [lengthField.name]: stored[lengthField.name],
-      restSec: stored.restSec,
+      sets: storedExercise.sets,
+      [lengthField.name]: storedExercise[lengthField.name],
+      restSec: storedExercise.restSec,
     },
   });
   const fields = [

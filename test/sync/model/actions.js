@@ -1,7 +1,7 @@
 // Few ids and months, so that phones often change the same record and move it between shards.
 import fc from 'fast-check';
 
-/** Stands for a text that no other change has, so that each typed value can be traced. */
+/** The placeholder for a unique text, so that each typed value can be traced. */
 export const UNIQUE_TEXT = 'unique';
 export const TEXT_FIELDS = ['name', 'notes'];
 export const RIDE = {

@@ -24,9 +24,9 @@ export async function startSimulatedPhone({handleRequest, getTimeMs, onChangeSav
     [...phone.storedValues].filter(([, text]) => text).map(([key]) => key);
   const listRides = () => phone.getState().snapshot.listAll('rides');
 
-  phone.interceptWrite = async commit => {
+  phone.interceptWrite = async commitWrite => {
     if (!writeFault || writeFault.skipCount-- > 0) {
-      return commit();
+      return commitWrite();
     }
     const {kind} = writeFault;
     writeFault = null;
@@ -34,7 +34,7 @@ export async function startSimulatedPhone({handleRequest, getTimeMs, onChangeSav
       failWrite();
     }
     if (kind === 'crashAfterWrite') {
-      commit();
+      commitWrite();
     }
     crashKind = kind;
     return new Promise(() => {});
@@ -75,7 +75,7 @@ export async function startSimulatedPhone({handleRequest, getTimeMs, onChangeSav
     async saveChanges(changes) {
       const ridesById = new Map(listRides().map(ride => [ride.id, ride]));
       const previousKeys = new Set(listStoredKeys());
-      // After a crash the save never settles, so the disk tells whether it was stored.
+      // After a crash the save never settles, so its outcome is read from storage.
       phone.records.save(() => changes).catch(() => {});
       await flushPromises();
       const isNewSegment = key => key.startsWith('outbox:') && !previousKeys.has(key);

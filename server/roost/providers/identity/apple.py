@@ -79,7 +79,7 @@ class AppleIdentityProvider:
         except (httpx.HTTPError, ValueError) as error:
             raise ServiceUnavailableError(f"The request to {url} failed") from error
         if body.get("error") == "invalid_grant":
-            raise UnauthorizedError("Apple rejected the grant as expired or already used")
+            raise UnauthorizedError(f"{url} returned invalid_grant: the grant is expired or used")
         if not response.is_success:
             raise ServiceUnavailableError(
                 f"{url} returned status {response.status_code}, error {body.get('error')}"

@@ -51,7 +51,7 @@ class SigningKeyCache(Generic[KeyT]):
             return self._keys[key_id]
         if self._downloaded_at < self._attempted_at:
             raise ServiceUnavailableError(f"Could not download signing keys from {self._url}")
-        raise UnauthorizedError("identityToken is signed with an unknown key")
+        raise UnauthorizedError(f"The kid of identityToken is not among the keys at {self._url}")
 
     def _has_current_key(self, key_id: str) -> bool:
         return key_id in self._keys and time.monotonic() - self._downloaded_at < MAX_AGE_SECONDS

@@ -107,7 +107,9 @@ class StravaClient:
         if response.status_code in (HTTPStatus.BAD_REQUEST, HTTPStatus.UNAUTHORIZED):
             resources = [detail.resource for detail in _parse_body(response, Fault).errors]
             if "Application" in resources:
-                raise StravaUnavailableError("Strava refused the client id or the client secret")
+                raise StravaUnavailableError(
+                    "Strava refused STRAVA_CLIENT_ID or STRAVA_CLIENT_SECRET"
+                )
             raise StravaExpiredError(f"Strava refused the {fields['grant_type']} grant")
         return _parse_body(response, model)
 
@@ -121,11 +123,13 @@ class StravaClient:
         if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
             self._quota.raise_if_exhausted(now)
         if response.status_code == HTTPStatus.UNAUTHORIZED:
-            raise StravaExpiredError("Strava refused the access token")
+            raise StravaExpiredError(f"Strava refused the access token for GET {path}")
         return response
 
     async def _send_request(self, method: str, url: str, **options: Any) -> httpx.Response:  # noqa: ANN401
         try:
             return await self._http_client.request(method, url, **options)
         except httpx.HTTPError as error:
-            raise StravaUnavailableError("Strava is unreachable") from error
+            raise StravaUnavailableError(
+                f"{method} to Strava failed with {type(error).__name__}"
+            ) from error

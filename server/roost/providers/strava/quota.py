@@ -42,4 +42,6 @@ class RequestQuota:
     def raise_if_exhausted(self, now: float) -> None:
         if now < self._reset_time:
             retry_after_seconds = math.ceil(self._reset_time - now)
-            raise StravaRateLimitedError("Strava's request quota is exhausted", retry_after_seconds)
+            raise StravaRateLimitedError(
+                f"Strava's request quota resets in {retry_after_seconds} s", retry_after_seconds
+            )

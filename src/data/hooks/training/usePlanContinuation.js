@@ -10,7 +10,7 @@ import {useToday} from '../useClock';
 import {useEntitlement} from '../useEntitlement';
 import {useSaveRecords} from '../useSaveRecords';
 
-/** Nobody is waiting to retry, so a model's failure or its daily limit falls back to the template. */
+/** Runs without user input, so a model's failure or its daily limit falls back to the template. */
 async function fetchPlan({api, request, signal}) {
   try {
     return await api.post('/ai/plan', {body: request, signal});
