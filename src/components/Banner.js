@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {createContext, useContext, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getErrorMessage} from '../i18n';
@@ -10,9 +9,7 @@ import {Icon} from './Icon';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
-
-/** The setter of a Screen's count of inline offline errors, which replace its own banner. */
-export const SetOfflineErrorCountContext = createContext(() => {});
+import {useHideOfflineBanner} from './useHideOfflineBanner';
 
 /** A tinted notice. `color` is a color token name. */
 export function Banner({
@@ -48,18 +45,10 @@ export function Banner({
 /** Shows a CodedError in the rider's words, and nothing when `error` is absent. */
 export function ErrorBanner({error, onRetry}) {
   const {t} = useTranslation();
-  const setOfflineErrorCount = useContext(SetOfflineErrorCountContext);
   const isOfflineError = error?.code === 'offline';
   const message = error ? getErrorMessage(error) : null;
   useAnnouncement(message);
-
-  useLayoutEffect(() => {
-    if (!isOfflineError) {
-      return undefined;
-    }
-    setOfflineErrorCount(count => count + 1);
-    return () => setOfflineErrorCount(count => count - 1);
-  }, [isOfflineError, setOfflineErrorCount]);
+  useHideOfflineBanner(isOfflineError);
 
   if (!error) {
     return null;

@@ -5,7 +5,7 @@ import {RefreshControl, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, SPACING, useTheme} from '../theme';
-import {SetOfflineErrorCountContext} from './Banner';
+import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 import {FormScrollView} from './form/FormScrollView';
 import {OfflineBanner} from './OfflineBanner';
 import {ToastOutlet} from './Toast';

@@ -11,7 +11,7 @@ import {
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {createStyleHook, ThemeScope, useTheme} from '../theme';
-import {SetOfflineErrorCountContext} from './Banner';
+import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 import {useAnnouncement} from './useAnnouncement';
 
 const SetLayersContext = createContext(null);
