@@ -27,14 +27,14 @@ export function createOverallRace(event, result) {
   const parts = listClassParts(event, result.raceClass).filter(part => part.status !== 'cancelled');
   const hasMissedAll = parts.length > 0 && parts.every(isNonStarter);
   const raceOutcome = result.raceOutcome ?? (hasMissedAll ? 'dns' : null);
-  const hasTakenPlace = raceOutcome || parts.some(part => part.status === 'completed');
+  const isCompleted = raceOutcome || parts.some(part => part.status === 'completed');
   return {
     ...result,
     type: event.type,
     format: event.format,
     name: event.name,
     dateTime: event.dateTime,
-    status: hasTakenPlace ? 'completed' : 'planned',
+    status: isCompleted ? 'completed' : 'planned',
     raceOutcome,
     position: raceOutcome === 'finished' ? result.position : null,
     standing: raceOutcome ? null : (result.position ?? null),

@@ -2,7 +2,7 @@
 import {isIntervalWorkout} from '../load/activityLoad';
 import {hasRideStarted} from '../rides/rideSchedule';
 import {clamp} from '../statistics';
-import {isMedicalRest, shouldEaseOff} from './recommendation';
+import {isMedicalRest, isEasyOrRest} from './recommendation';
 
 const EASY_RIDE_INTENSITY = 2;
 const MIN_EASY_RIDE_MIN = 30;
@@ -32,7 +32,7 @@ function listSuitableAdjustments(workout, recommendation) {
  * `moveDate` is null when no day can take it.
  */
 export function listWorkoutAdjustments({workout, recommendation, moveDate}) {
-  if (workout.status !== 'planned' || !shouldEaseOff(recommendation)) {
+  if (workout.status !== 'planned' || !isEasyOrRest(recommendation)) {
     return [];
   }
   return listSuitableAdjustments(workout, recommendation).filter(
@@ -55,7 +55,7 @@ export function getEasyRideFields({plannedMin, intensity}) {
 export function listRideAdjustments({ride, recommendation, now}) {
   const isAdjustable =
     ride.type === 'training' && ride.status === 'planned' && !hasRideStarted(ride, now);
-  if (!isAdjustable || !shouldEaseOff(recommendation)) {
+  if (!isAdjustable || !isEasyOrRest(recommendation)) {
     return [];
   }
   const isEasy = ride.plannedMin <= MAX_EASY_RIDE_MIN && ride.intensity <= EASY_RIDE_INTENSITY;

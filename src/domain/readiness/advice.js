@@ -1,6 +1,6 @@
 import {getDayType} from './dayType';
 import {listLargeShortfalls} from './improvements';
-import {getRecommendation, isMedicalRest, shouldEaseOff} from './recommendation';
+import {getRecommendation, isMedicalRest, isEasyOrRest} from './recommendation';
 import {gatherRecommendationInputs} from './recommendationInputs';
 import {SUB_SCORE_NAMES, SUB_SCORE_WEIGHTS} from './score';
 import {isInputRecorded} from './scoreInputs';
@@ -93,7 +93,7 @@ export function getAdvice({snapshot, evaluation, now, isDeload}) {
   const inputs = gatherRecommendationInputs({snapshot, evaluation});
   const recommendation = getRecommendation(inputs);
   const dayType = getDayType({snapshot, now, isDeload});
-  const chooseWording = shouldEaseOff(recommendation) ? chooseCautiousWording : chooseBandWording;
+  const chooseWording = isEasyOrRest(recommendation) ? chooseCautiousWording : chooseBandWording;
   return {
     ...recommendation,
     inputs,

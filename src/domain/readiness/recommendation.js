@@ -45,7 +45,7 @@ export function getRecommendation(values) {
   return {level, reason};
 }
 
-export function shouldEaseOff({level}) {
+export function isEasyOrRest({level}) {
   return level === 'easy' || level === 'rest';
 }
 
