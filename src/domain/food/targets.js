@@ -4,17 +4,17 @@ import {findDeficitPause} from './deficitPause';
 import {KCAL_PER_G} from './nutrients';
 import {getWeightGoal, GOAL_SIGNS, KCAL_PER_BODY_KG} from './weightGoal';
 
-const ACTIVITY_FACTOR = 1.4;
+export const ACTIVITY_FACTOR = 1.4;
 const SEX_OFFSET_KCAL = {male: 5, female: -161};
 // For a value from a newer release: the midpoint of the two.
 const UNKNOWN_SEX_OFFSET_KCAL = -78;
-const GOAL_KCAL = {lose: -400, maintain: 0, gain: 300};
-const RIDE_KCAL_PER_MIN = 8;
+export const GOAL_KCAL = {lose: -400, maintain: 0, gain: 300};
+export const RIDE_KCAL_PER_MIN = 8;
 const REFERENCE_INTENSITY = 3;
-const MIN_TARGET_KCAL = 1200;
+export const MIN_TARGET_KCAL = 1200;
 const MAX_EXPENDITURE_DEVIATION = 0.2;
-const PROTEIN_G_PER_KG = 1.8;
-const FAT_ENERGY_FRACTION = 0.25;
+export const PROTEIN_G_PER_KG = 1.8;
+export const FAT_ENERGY_FRACTION = 0.25;
 
 /** The Mifflin–St Jeor equation, rounded to 0.01 kcal. */
 function calculateRestingKcal({weightKg, heightCm, age, sex}) {

@@ -5,8 +5,8 @@ import {roundToDecimals} from '../units';
 
 const MIN_SPAN_DAY_COUNT = 7;
 const TOLERANCE_KG = 0.3;
-const STEP_KCAL = 100;
-const MAX_ADJUSTMENT_KCAL = 300;
+export const STEP_KCAL = 100;
+export const MAX_ADJUSTMENT_KCAL = 300;
 const EMPTY_REPLAY = {entries: [], steps: []};
 
 let lastReplay = EMPTY_REPLAY;

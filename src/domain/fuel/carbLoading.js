@@ -7,8 +7,8 @@ import {calculateRideKcal} from '../food/targets';
 import {getRideDate, isRideCounted} from '../rides/rides';
 import {clamp} from '../statistics';
 
-const LONG_RACE_MIN = 90;
-const CARBS_G_PER_KG = 8;
+export const LONG_RACE_MIN = 90;
+export const CARBS_G_PER_KG = 8;
 const MAX_RACE_ENERGY_RATIO = 0.5;
 const MAX_EVENT_DAY_COUNT = 30;
 

@@ -4,11 +4,11 @@ export const DEFAULT_LONG_RIDE_CARBS_G_PER_HOUR = 60;
 
 const MIN_FUELED_RIDE_MIN = 60;
 const LONG_RIDE_MIN = 150;
-const RECOVERY_RIDE_MIN = 90;
+export const RECOVERY_RIDE_MIN = 90;
 const MAX_EASY_INTENSITY = 2;
-const CARBS_G_PER_HOUR = {easy: 30, medium: 45};
-const PRE_RIDE_PER_KG = {carbsG: 2, fluidMl: 6};
-const RECOVERY_PER_KG = {carbsG: 1, proteinG: 0.3};
+export const CARBS_G_PER_HOUR = {easy: 30, medium: 45};
+export const PRE_RIDE_PER_KG = {carbsG: 2, fluidMl: 6};
+export const RECOVERY_PER_KG = {carbsG: 1, proteinG: 0.3};
 
 export function getCarbsGPerHour({plannedMin, intensity, longRideCarbsGPerHour}) {
   if (plannedMin < MIN_FUELED_RIDE_MIN) {

@@ -3,7 +3,7 @@ import {getRideDurationMin, isRideCounted} from '../rides/rides';
 import {calculateMean} from '../statistics';
 
 const HISTORY_DAY_COUNT = 365;
-const MAX_DURATION_DIFFERENCE_PCT = 35;
+export const MAX_DURATION_DIFFERENCE_PCT = 35;
 const MIN_RIDE_COUNT = 3;
 
 /**

@@ -5,7 +5,7 @@ import {sumValues} from '../statistics';
 import {listLegPeriods} from './serviceStops';
 import {selectUnits} from './unitSelection';
 
-const MAX_CARBS_G_PER_HOUR = 90;
+export const MAX_CARBS_G_PER_HOUR = 90;
 const MAX_DISSOLVED_CARBS_G_PER_ML = 0.08;
 const MAX_UNITS_PER_HOUR = 20;
 const GOALS = {

@@ -7,9 +7,9 @@ import {sumValues} from '../statistics';
 import {listPerformedWorkouts} from '../training/performedWorkouts';
 
 const EFFORTS_BY_INTENSITY = {1: 2, 2: 3, 3: 5, 4: 7, 5: 9};
-const EFFORTS_BY_WORKOUT_KIND = {strength: 6, cardio: 4, mobility: 2};
+export const EFFORTS_BY_WORKOUT_KIND = {strength: 6, cardio: 4, mobility: 2};
 const INTERVAL_FOCUSES = ['intervals', 'race_simulation'];
-const INTERVAL_EFFORT = 7;
+export const INTERVAL_EFFORT = 7;
 // For an intensity or a workout kind from a newer release.
 const FALLBACK_EFFORT = 5;
 

@@ -10,8 +10,8 @@ export const FULL_SLEEP_HOURS = 8;
 const DEFAULT_SLEEP_QUALITY = 3;
 // Health reports no soreness either, and its resting heart rate must still count.
 const DEFAULT_SORENESS = 2;
-const POINTS_PER_BPM = 3;
-const MAX_HEART_RATE_POINTS = 30;
+export const POINTS_PER_BPM = 3;
+export const MAX_HEART_RATE_POINTS = 30;
 // An exact half can be represented as 69.49999999999999, which must still round up.
 const ROUNDING_EPSILON = 1e-9;
 

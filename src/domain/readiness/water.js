@@ -3,7 +3,7 @@ import {listFoodDrinks} from '../food/drinks';
 import {sumValues} from '../statistics';
 import {getSlotId} from './slots';
 
-const WATER_ML_PER_KG = 35;
+export const WATER_ML_PER_KG = 35;
 
 // Format 1 has records without a time, which count as the oldest.
 const toTimestampMs = dateTime => (dateTime ? Date.parse(dateTime) : 0);

@@ -6,8 +6,8 @@ import {compareIds, isOverlapping} from './activities';
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const MAX_START_DIFFERENCE_MS = 180 * MINUTE_MS;
-const MIN_DURATION_MIN = 3;
-const MIN_DURATION_OUTSIDE_PLAN_MIN = 30;
+export const MIN_DURATION_MIN = 3;
+export const MIN_DURATION_OUTSIDE_PLAN_MIN = 30;
 const MIN_PLANNED_SHARE = 0.5;
 
 const getDurationMin = activity =>

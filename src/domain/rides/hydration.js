@@ -13,12 +13,12 @@ const RISK_LEVELS = [
   {level: 'high', minPct: 60},
 ];
 
-const MAX_FLUID_ML_PER_HOUR = 1400;
-const POTASSIUM_MG_PER_L = 200;
-const MAGNESIUM_MG_PER_L = 50;
-const HIGH_HUMIDITY_PCT = 70;
-const LOW_RECOVERY_SCORE = 45;
-const LATE_CAP = {
+export const MAX_FLUID_ML_PER_HOUR = 1400;
+export const POTASSIUM_MG_PER_L = 200;
+export const MAGNESIUM_MG_PER_L = 50;
+export const HIGH_HUMIDITY_PCT = 70;
+export const LOW_RECOVERY_SCORE = 45;
+export const LATE_CAP = {
   startMin: 180,
   measuredStartMin: 480,
   mlPerHour: 900,

@@ -13,7 +13,7 @@ import {getWorkoutDurationMin} from '../training/workouts';
 const USUAL_WEEK_SAMPLE_COUNT = 4;
 // A week that has no plan yet is estimated as this share of the rider's usual week.
 const VOLUME_RATIOS = {base: 1, build: 1, peak: 0.8, race: 0.4};
-const DELOAD_VOLUME_RATIO = 0.65;
+export const DELOAD_VOLUME_RATIO = 0.65;
 
 const getVolumeRatio = ({phase, isDeload}) =>
   isDeload ? DELOAD_VOLUME_RATIO : VOLUME_RATIOS[phase];

@@ -5,8 +5,8 @@ import {countDaysBetween} from '../dates';
 import {roundToDecimals} from '../units';
 
 const BREAK_DAY_COUNT = 21;
-const REDUCTION_FACTOR = 0.9;
-const MAX_INCREMENT_RATIO = 0.1;
+export const REDUCTION_FACTOR = 0.9;
+export const MAX_INCREMENT_RATIO = 0.1;
 const MAX_EXTRA_STEP_COUNT = 3;
 const SECONDS_STEP = 5;
 const HARDER_VARIATION_STEP_COUNT = 5;

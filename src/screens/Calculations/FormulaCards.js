@@ -19,6 +19,7 @@ import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {getFormulaValues} from './formulaValues';
 
 const TOPICS = [
   {name: 'score', icon: Gauge, color: 'positive'},
@@ -42,7 +43,8 @@ export function FormulaCards() {
 function FormulaCard({name, icon, color}) {
   const {t} = useTranslation('formulas');
   const [isExpanded, setIsExpanded] = useState(false);
-  const terms = isExpanded ? t(`${name}.terms`, {returnObjects: true}) : [];
+  const values = getFormulaValues(name);
+  const terms = isExpanded ? t(`${name}.terms`, {...values, returnObjects: true}) : [];
 
   return (
     <CardList>
@@ -50,7 +52,7 @@ function FormulaCard({name, icon, color}) {
         icon={icon}
         color={color}
         title={t(`${name}.title`)}
-        subtitle={t(`${name}.summary`)}
+        subtitle={t(`${name}.summary`, values)}
         aria-expanded={isExpanded}
         trailing={
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
