@@ -5,10 +5,10 @@ import {RefreshControl, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, SPACING, useTheme} from '../theme';
-import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 import {FormScrollView} from './form/FormScrollView';
 import {OfflineBanner} from './OfflineBanner';
 import {ToastOutlet} from './Toast';
+import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 import {usePullToRefresh} from './usePullToRefresh';
 
 /** The `contentContainerStyle` of a list inside a Screen with `isScrollable={false}`. */

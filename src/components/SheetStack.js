@@ -11,8 +11,8 @@ import {
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {createStyleHook, ThemeScope, useTheme} from '../theme';
-import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 import {useAnnouncement} from './useAnnouncement';
+import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 
 const SetLayersContext = createContext(null);
 

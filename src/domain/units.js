@@ -12,7 +12,7 @@ export function createUnit(symbol, {metricPerUnit = 1, offset = 0, decimals = 0,
 }
 
 export const ML_PER_FLUID_OUNCE = 29.5735295625;
-const FLUID_OUNCE = createUnit('fl oz', {metricPerUnit: ML_PER_FLUID_OUNCE});
+const FLUID_OUNCE = createUnit('fl\u00A0oz', {metricPerUnit: ML_PER_FLUID_OUNCE});
 
 /** Units that are the same in both systems. */
 export const FIXED_UNITS = {
@@ -51,7 +51,7 @@ const UNIT_SYSTEMS = {
     elevation: createUnit('ft', {metricPerUnit: 0.3048, allowsThousands: true}),
     volume: FLUID_OUNCE,
     largeVolume: FLUID_OUNCE,
-    sweatRate: createUnit('fl oz/h', {metricPerUnit: ML_PER_FLUID_OUNCE / 1000}),
+    sweatRate: createUnit('fl\u00A0oz/h', {metricPerUnit: ML_PER_FLUID_OUNCE / 1000}),
   },
 };
 

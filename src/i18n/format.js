@@ -6,8 +6,6 @@ import {roundToDecimals} from '../domain/units';
 export const MISSING_VALUE_TEXT = '–';
 
 const RELATIVE_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
-const QUANTITY_PATTERN =
-  /\d (fl oz|ml|L|kg|lb|km|mi|ft|cm|m|mg|g|kcal|bpm|h|min|s|°[CF]|AM|PM)\b|fl oz/g;
 const DATE_FORMATS = {
   full: 'dddd D MMMM',
   medium: 'ddd D MMM',
@@ -45,15 +43,10 @@ export function formatOptionalValue(metricValue, unit) {
   return metricValue == null ? MISSING_VALUE_TEXT : formatValue(metricValue, unit);
 }
 
-/** Formats a metric value in `unit`, with the symbol: "2,080 ml". */
+/** Formats a metric value in `unit`, with a no-break space and the symbol: "2,080 ml". */
 export function formatQuantity(metricValue, unit) {
-  const separator = ['', '%'].includes(unit.symbol) ? '' : ' ';
+  const separator = ['', '%'].includes(unit.symbol) ? '' : '\u00A0';
   return formatValue(metricValue, unit) + separator + unit.symbol;
-}
-
-/** Replaces the spaces inside each quantity in `text`, such as "16 fl oz", with no-break spaces. */
-export function preventQuantityBreaks(text) {
-  return text.replace(QUANTITY_PATTERN, quantity => quantity.replaceAll(' ', '\u00A0'));
 }
 
 /** Formats as "2 h 30 min", "2 h" or "45 min". */

@@ -1,10 +1,16 @@
-import {preventQuantityBreaks} from './format';
+import {getUnits} from '../domain/units';
+import {formatDuration, formatQuantity} from './format';
+import {initializeI18n} from '.';
+
+initializeI18n();
 
 test.each([
-  ['Pack 70 fl oz today', 'Pack 70\u00A0fl\u00A0oz today'],
-  ['2,000 of 2,800 ml', '2,000 of 2,800\u00A0ml'],
-  ['7 h 30 min sleep', '7\u00A0h 30\u00A0min sleep'],
-  ['3 groups in 30 °C', '3 groups in 30\u00A0°C'],
-])('preventQuantityBreaks binds only numbers and units in "%s"', (text, expectedText) => {
-  expect(preventQuantityBreaks(text)).toBe(expectedText);
+  ['metric', '2,080\u00A0ml'],
+  ['imperial', '70\u00A0fl\u00A0oz'],
+])('a %s quantity has no line break opportunity', (system, expectedText) => {
+  expect(formatQuantity(2080, getUnits(system).volume)).toBe(expectedText);
+});
+
+test('a duration can break only between hours and minutes', () => {
+  expect(formatDuration(450)).toBe('7\u00A0h 30\u00A0min');
 });

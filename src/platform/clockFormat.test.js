@@ -13,10 +13,10 @@ beforeEach(() => {
 });
 
 test.each([
-  ['00:05', '12:05 AM'],
-  ['07:00', '7:00 AM'],
-  ['12:00', '12:00 PM'],
-  ['17:30', '5:30 PM'],
+  ['00:05', '12:05\u00A0AM'],
+  ['07:00', '7:00\u00A0AM'],
+  ['12:00', '12:00\u00A0PM'],
+  ['17:30', '5:30\u00A0PM'],
 ])('a 12-hour device shows %s as %s', (time, expectedText) => {
   expect(formatTime(time)).toBe(expectedText);
 });

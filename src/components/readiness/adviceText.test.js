@@ -56,19 +56,19 @@ test.each([
 
 test.each([
   [
-    'Go easy: You rode for 7 h yesterday, so keep today light.',
+    'Go easy: You rode for 7\u00A0h yesterday, so keep today light.',
     {records: [buildRideWithLoad(-1, 2520)]},
   ],
   [
-    'Go easy: You slept only 5 h, so keep today light.',
+    'Go easy: You slept only 5\u00A0h, so keep today light.',
     {readings: {sleepHours: 5, sleepQuality: 1, soreness: 3}},
   ],
   [
-    'Go easy: You had just 5 h 30 min of poor sleep, so keep today light.',
+    'Go easy: You had just 5\u00A0h 30\u00A0min of poor sleep, so keep today light.',
     {readings: {sleepHours: 5.5, sleepQuality: 2}},
   ],
   [
-    'Go easy: Your resting pulse is 25 bpm above usual, so keep today light.',
+    'Go easy: Your resting pulse is 25\u00A0bpm above usual, so keep today light.',
     {
       readings: {...NO_READINGS, healthSleepHours: 7.5, healthRestingHr: 78},
       records: buildMornings(-3, 3, {healthRestingHr: 53}),
@@ -93,7 +93,7 @@ test.each([
     {readings: {sleepHours: 6, sleepQuality: 1, soreness: null, waterMl: 0}},
   ],
   [
-    'Go easy: You rode for 7 h yesterday, so rest and eat well today.',
+    'Go easy: You rode for 7\u00A0h yesterday, so rest and eat well today.',
     {records: [buildRace(-1, {status: 'completed', durationMin: 420})]},
   ],
   [
@@ -167,7 +167,7 @@ test.each([
 test.each([
   ['Race day: Start at a pace you can hold, and eat and drink from the first lap.', {}, {}],
   [
-    'Go easy: You slept only 3 h, so start slower than usual, and eat and drink early.',
+    'Go easy: You slept only 3\u00A0h, so start slower than usual, and eat and drink early.',
     {sleepHours: 3},
     {},
   ],

@@ -37,7 +37,7 @@ export function getAmountUnit(food, portion) {
     case 'ml':
       return createUnit('ml', {allowsThousands: true, metricPerUnit: getGramsPerMl(food)});
     case 'fl_oz':
-      return createUnit('fl oz', {
+      return createUnit('fl\u00A0oz', {
         ...FRACTION_OPTIONS,
         metricPerUnit: ML_PER_FLUID_OUNCE * getGramsPerMl(food),
       });

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {getRideDurationMin, isRideCounted, summarizeRides} from '../../domain/rides/rides';
 import {sumValues} from '../../domain/statistics';
-import {formatDuration, formatNumber, joinDetails} from '../../i18n/format';
+import {formatDuration, formatQuantity, joinDetails} from '../../i18n/format';
 
 /** Formats as "June · 3 rides · 131 km", without the totals that are zero. */
 export function describeMonth(monthName, rides, {distance}) {
@@ -9,7 +9,7 @@ export function describeMonth(monthName, rides, {distance}) {
   return joinDetails(
     monthName,
     rideCount > 0 && t('rides:list.rideCount', {count: rideCount}),
-    distanceKm > 0 && `${formatNumber(distance.toDisplay(distanceKm))} ${distance.symbol}`,
+    distanceKm > 0 && formatQuantity(distanceKm, {...distance, decimals: 0}),
   );
 }
 

@@ -13,7 +13,7 @@ export function WeightRow({entry, previousEntry, nextEntry, onPress}) {
   const today = useToday();
   const change = previousEntry ? (
     <Text variant="caption" color="secondaryText">
-      {`${formatSignedNumber(unit.toDisplay(entry.kg - previousEntry.kg), 1)} ${unit.symbol}`}
+      {`${formatSignedNumber(unit.toDisplay(entry.kg - previousEntry.kg), 1)}\u00A0${unit.symbol}`}
     </Text>
   ) : null;
 
