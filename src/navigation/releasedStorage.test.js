@@ -35,6 +35,7 @@ async function exportRecords() {
   await pressButton('Export as JSON');
   await pressButton('Export without messages');
   await waitFor(() => expect(shareFiles).toHaveBeenCalled());
+  await screen.findByRole('button', {name: 'Export as JSON', disabled: false});
   const [[file]] = shareFiles.mock.lastCall;
   return JSON.parse(file.text).records;
 }
