@@ -15,7 +15,7 @@ export function listCountedRides(snapshot, startDate, endDate) {
   return sortRidesByStart(snapshot.listBetween('rides', startDate, endDate).filter(isRideCounted));
 }
 
-/** Returns the stored session, or a rest day in its place while an injury rules it out. */
+/** Returns the stored session, or a rest day instead while an injury rules it out. */
 function findDaySession(snapshot, date, sessionWorkout) {
   const session = snapshot.getRecord('sessions', date);
   if (!session || sessionWorkout) {
@@ -36,7 +36,7 @@ function findDaySession(snapshot, date, sessionWorkout) {
  * - `events` group those of `rides` that are their parts.
  * - `sessionWorkout` is the session's workout, which may have been performed on another day.
  * - `workouts` take place on `date`. A ride displaces a planned one, never one that is started.
- * - `workout` is the one of them that stands for the day. Training logged by duration is never it.
+ * - `workout` is the one of them that represents the day. Training logged by duration is never it.
  */
 export function getTrainingDay(snapshot, date) {
   const rides = listCountedRides(snapshot, date, date);
