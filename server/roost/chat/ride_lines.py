@@ -24,6 +24,7 @@ async def post_ride_line(
     """Post `change` as a message of the owner, whose `text` is complete without `rideChange`."""
     parameters = {
         "group_id": group.id,
+        "user_id": group.owner_id,
         "author_id": group.owner_id,
         "client_id": str(uuid4()),
         "text": _format_text(change),
