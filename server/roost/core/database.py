@@ -96,9 +96,15 @@ class Database:
             except Exception:
                 logger.exception("An after-commit callback failed")
 
-    def connect_autocommit(self) -> AsyncConnection:
-        """Return a connection that skips BEGIN and COMMIT, for independent reads on hot paths."""
-        return self._autocommit_engine.connect()
+    @asynccontextmanager
+    async def connect_autocommit(self) -> AsyncIterator[AsyncConnection]:
+        """Yield a connection that skips BEGIN and COMMIT, for single statements on hot paths."""
+        connection = await self._autocommit_engine.connect()
+        try:
+            yield connection
+        finally:
+            # `async with` would start a task to shield a ROLLBACK, which autocommit never sends.
+            await connection.close()
 
     async def close(self) -> None:
         await self.engine.dispose()
