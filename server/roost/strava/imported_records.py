@@ -6,12 +6,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.sync import clock, queries
+from roost.sync.account_state import lock_account_state
 from roost.sync.batch import MutationBatch
+from roost.sync.batch_storage import save_batch
 from roost.sync.edits import Edit
 from roost.sync.merge import create_tombstone, write_fields
 from roost.sync.models import Record
 from roost.sync.schemas import SyncedRecord
-from roost.sync.service import save_batch
 
 RIDE_FIELD = "stravaActivity"
 ID_PREFIX = "strava:"
@@ -48,9 +49,9 @@ async def remove_imported_values(
 ) -> None:
     """Write new versions without Strava's values, which each phone pulls at its next sync."""
     connection = await session.connection()
-    counters = await queries.lock_counters(connection, user_id)
+    account_state = await lock_account_state(connection, user_id)
     records = await list_imported_records(session, user_id, activity_id)
-    batch = MutationBatch(counters, records, outcomes={})
+    batch = MutationBatch(account_state.counters, records, outcomes={})
     edit = Edit(edited_at=clock.get_time_ms(), is_automatic=True)
     for record in records:
         if record.collection == "rides":

@@ -12,7 +12,7 @@ from roost.strava.errors import StravaNotConnectedError
 from roost.strava.imported_records import list_imported_records, remove_imported_values
 from roost.strava.models import StravaConnection
 from roost.strava.tokens import get_client, use_access_token
-from roost.sync.queries import lock_counters
+from roost.sync.account_state import lock_account_state
 
 
 async def revoke_strava_token(
@@ -48,7 +48,7 @@ async def confirm_deauthorization(context: AppContext, user_id: UUID) -> None:
     except StravaExpiredError:
         async with context.database.open_session() as session:
             # Locks the user before the connection, in the same order as account deletion.
-            await lock_counters(await session.connection(), user_id)
+            await lock_account_state(await session.connection(), user_id)
             is_deleted = await session.scalar(
                 delete(StravaConnection)
                 .where(StravaConnection.user_id == user_id, StravaConnection.is_expired)

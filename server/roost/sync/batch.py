@@ -16,7 +16,7 @@ from roost.sync.storage_size import AccountStorageFullError, count_record_bytes
 RecordKey = tuple[str, str]
 
 
-@dataclass
+@dataclass(frozen=True)
 class AccountCounters:
     version: int
     stored_byte_count: int

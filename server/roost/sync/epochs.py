@@ -5,66 +5,52 @@ time in milliseconds, which is above all of them.
 """
 
 import logging
+from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, exists, func, literal, select, update
+from sqlalchemy import BigInteger, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from roost.auth.models import User
-from roost.core.database import Database
-from roost.sync import clock, queries
-from roost.sync.models import ProcessedMutation, SyncEpoch, VersionCounter
+from roost.sync import clock
+from roost.sync.account_state import AccountState
+from roost.sync.models import VersionCounter
 from roost.sync.schemas import SyncRequest
 
 logger = logging.getLogger(__name__)
 
-SELECT_POSITION = select(
-    SyncEpoch.epoch,
-    VersionCounter.epoch_start_version,
-    func.coalesce(VersionCounter.version, 0),
-    exists().where(
-        ProcessedMutation.user_id == bindparam("user_id"),
-        ProcessedMutation.mutation_id == bindparam("mutation_id"),
-    ),
-).outerjoin_from(SyncEpoch, VersionCounter, VersionCounter.user_id == bindparam("user_id"))
+
+def is_epoch_current(state: AccountState, request: SyncRequest) -> bool:
+    return request.epoch in (None, state.epoch)
 
 
-def _format_epoch(server_epoch: str, start_version: int | None) -> str:
-    return f"{server_epoch}:{start_version}" if start_version else server_epoch
+def is_history_lost(state: AccountState, request: SyncRequest) -> bool:
+    """Return whether `request` has a cursor or an applied mutation that its epoch lacks.
 
-
-async def resolve_epoch(database: Database, user_id: UUID, request: SyncRequest) -> tuple[str, int]:
-    """Return the account's epoch and last version.
-
-    If `request` has a cursor or an applied mutation that this database lacks, a backup was restored
-    without a rotation, and the account starts a new epoch first.
+    That happens when a backup was restored without a rotation.
     """
-    parameters = {"user_id": user_id, "mutation_id": request.last_mutation_id}
-    async with database.connect_autocommit() as connection:
-        result = await connection.execute(SELECT_POSITION, parameters)
-    server_epoch, start_version, version, has_last_mutation = result.one()
-    epoch = _format_epoch(server_epoch, start_version)
-    is_mutation_lost = request.last_mutation_id is not None and not has_last_mutation
-    if request.epoch != epoch or not (request.cursor > version or is_mutation_lost):
-        return epoch, version
+    is_mutation_lost = request.last_mutation_id is not None and not state.has_last_mutation
+    return request.epoch == state.epoch and (request.cursor > state.version or is_mutation_lost)
 
+
+async def start_epoch(
+    connection: AsyncConnection, user_id: UUID, locked_state: AccountState, cursor: int
+) -> AccountState:
     logger.warning(
-        "Starting a sync epoch for user_id=%s: cursor=%d, version=%d, is_mutation_lost=%s",
+        "Starting a sync epoch for user_id=%s: cursor=%d, version=%d, has_last_mutation=%s",
         user_id,
-        request.cursor,
-        version,
-        is_mutation_lost,
+        cursor,
+        locked_state.version,
+        locked_state.has_last_mutation,
     )
-    async with database.engine.begin() as connection:
-        counters = await queries.lock_counters(connection, user_id)
-        start_version = max(counters.version + 1, clock.get_time_ms())
-        await connection.execute(
-            update(VersionCounter)
-            .where(VersionCounter.user_id == user_id)
-            .values(version=start_version, epoch_start_version=start_version)
-        )
-    return _format_epoch(server_epoch, start_version), start_version
+    start_version = max(locked_state.version + 1, clock.get_time_ms())
+    await connection.execute(
+        update(VersionCounter)
+        .where(VersionCounter.user_id == user_id)
+        .values(version=start_version, epoch_start_version=start_version)
+    )
+    return replace(locked_state, version=start_version, epoch_start_version=start_version)
 
 
 async def advance_all_versions(connection: AsyncConnection, min_version: int) -> None:

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
 from sqlalchemy import update
@@ -6,59 +7,76 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from roost.core.database import Database
 from roost.sync import clock, epochs, queries
+from roost.sync.account_state import AccountState, get_account_state, lock_account_state
 from roost.sync.batch import MutationBatch, parse_mutation
+from roost.sync.batch_storage import save_batch
 from roost.sync.models import SyncEpoch
 from roost.sync.schemas import Mutation, MutationResult, SyncedRecord, SyncRequest, SyncResponse
+from roost.sync.storage_size import count_record_bytes
+
+
+@dataclass(frozen=True)
+class _PushResult:
+    """`initial_state` precedes the mutations. `changed_records` are in version order."""
+
+    initial_state: AccountState
+    mutation_results: list[MutationResult] = field(default_factory=list)
+    changed_records: list[SyncedRecord] = field(default_factory=list)
 
 
 async def sync_records(database: Database, user_id: UUID, request: SyncRequest) -> SyncResponse:
-    epoch, version = await epochs.resolve_epoch(database, user_id, request)
-    is_epoch_current = request.epoch in (None, epoch)
+    push = await _push_mutations(database, user_id, request)
+    state = push.initial_state
     # A cursor beyond `version` was not issued by this database, and would skip future changes.
-    cursor = request.cursor if is_epoch_current and request.cursor <= version else 0
+    is_cursor_valid = epochs.is_epoch_current(state, request) and request.cursor <= state.version
+    cursor = request.cursor if is_cursor_valid else 0
 
-    results = []
-    if is_epoch_current and request.mutations:
-        results = await _apply_mutations(database, user_id, request.mutations)
-
-    records: list[SyncedRecord] = []
-    has_more = False
-    if results or cursor < version:
+    # For a client that was up to date, the page is the records that it has just changed.
+    records, has_more = push.changed_records, False
+    if cursor < state.version or sum(map(count_record_bytes, records)) >= request.max_page_bytes:
         async with database.connect_autocommit() as connection:
             records, has_more = await queries.get_page(
                 connection, user_id, cursor, request.max_page_bytes
             )
     return SyncResponse(
-        mutation_results=results,
+        mutation_results=push.mutation_results,
         records=records,
         cursor=records[-1].version if records else cursor,
-        epoch=epoch,
+        epoch=state.epoch,
         has_more=has_more,
     )
 
 
+async def _push_mutations(database: Database, user_id: UUID, request: SyncRequest) -> _PushResult:
+    """Lock the account only if `request` has mutations or requires a new epoch."""
+    if not request.mutations:
+        async with database.connect_autocommit() as connection:
+            state = await get_account_state(connection, user_id, request.last_mutation_id)
+        if not epochs.is_history_lost(state, request):
+            return _PushResult(state)
+
+    async with database.engine.begin() as connection:
+        state = await lock_account_state(connection, user_id, request.last_mutation_id)
+        if epochs.is_history_lost(state, request):
+            state = await epochs.start_epoch(connection, user_id, state, request.cursor)
+        if not epochs.is_epoch_current(state, request):
+            return _PushResult(state)
+        return await _apply_mutations(connection, user_id, state, request.mutations)
+
+
 async def _apply_mutations(
-    database: Database, user_id: UUID, payloads: Sequence[object]
-) -> list[MutationResult]:
+    connection: AsyncConnection, user_id: UUID, state: AccountState, payloads: Sequence[object]
+) -> _PushResult:
     mutations = [parse_mutation(payload) for payload in payloads]
     well_formed_mutations = [mutation for mutation in mutations if isinstance(mutation, Mutation)]
-    async with database.engine.begin() as connection:
-        batch = MutationBatch(
-            counters=await queries.lock_counters(connection, user_id),
-            records=await queries.list_mutated_records(connection, user_id, well_formed_mutations),
-            outcomes=await queries.get_outcomes(connection, user_id, well_formed_mutations),
-        )
-        results = [batch.process_mutation(mutation) for mutation in mutations]
-        await save_batch(connection, user_id, batch)
-    return results
-
-
-async def save_batch(connection: AsyncConnection, user_id: UUID, batch: MutationBatch) -> None:
-    if batch.changed_records:
-        await queries.save_records(connection, user_id, batch.changed_records.values())
-        await queries.save_counters(connection, user_id, batch.counters)
-    if batch.new_outcomes:
-        await queries.save_outcomes(connection, user_id, batch.new_outcomes)
+    records, outcomes = await queries.get_records_and_outcomes(
+        connection, user_id, well_formed_mutations
+    )
+    batch = MutationBatch(state.counters, records, outcomes)
+    results = [batch.process_mutation(mutation) for mutation in mutations]
+    await save_batch(connection, user_id, batch)
+    changed_records = sorted(batch.changed_records.values(), key=lambda record: record.version)
+    return _PushResult(state, results, changed_records)
 
 
 async def rotate_epoch(database: Database) -> str:

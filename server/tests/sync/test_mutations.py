@@ -126,7 +126,7 @@ async def test_invalid_mutation_is_rejected_alone(rider, invalid_mutation):
     assert len(response["records"]) == 2
 
 
-async def test_500_mutations_take_nine_statements(rider, database):
+async def test_500_mutations_take_four_statements(rider, database):
     statements = []
     event.listen(
         database.engine.sync_engine,
@@ -138,7 +138,7 @@ async def test_500_mutations_take_nine_statements(rider, database):
     response = await post_sync(rider, *create_drink_mutations(500))
 
     assert get_statuses(response) == ["applied"] * 500
-    assert len(statements) == 9
+    assert len(statements) == 4
 
 
 async def test_501_mutations_are_refused(rider):
