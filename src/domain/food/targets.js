@@ -12,7 +12,7 @@ export const GOAL_KCAL = {lose: -400, maintain: 0, gain: 300};
 export const RIDE_KCAL_PER_MIN = 8;
 const REFERENCE_INTENSITY = 3;
 export const MIN_TARGET_KCAL = 1200;
-const MAX_EXPENDITURE_DEVIATION = 0.2;
+export const MAX_EXPENDITURE_DEVIATION = 0.2;
 export const PROTEIN_G_PER_KG = 1.8;
 export const FAT_ENERGY_FRACTION = 0.25;
 

@@ -1,11 +1,14 @@
+import {MIN_LOGGED_DAY_COUNT, MIN_WEIGH_IN_COUNT} from '../../domain/food/expenditure';
 import {
   ACTIVITY_FACTOR,
   FAT_ENERGY_FRACTION,
   GOAL_KCAL,
+  MAX_EXPENDITURE_DEVIATION,
   MIN_TARGET_KCAL,
   PROTEIN_G_PER_KG,
   RIDE_KCAL_PER_MIN,
 } from '../../domain/food/targets';
+import {KCAL_PER_BODY_KG, MAX_WEEKLY_RATE_FRACTION} from '../../domain/food/weightGoal';
 import {MAX_ADJUSTMENT_KCAL, STEP_KCAL} from '../../domain/food/weightTrend';
 import {CARBS_G_PER_KG, LONG_RACE_MIN} from '../../domain/fuel/carbLoading';
 import {
@@ -18,6 +21,7 @@ import {
 import {MAX_DURATION_DIFFERENCE_PCT} from '../../domain/fuel/crampHistory';
 import {MAX_CARBS_G_PER_HOUR} from '../../domain/fuel/packList';
 import {EFFORTS_BY_WORKOUT_KIND, INTERVAL_EFFORT} from '../../domain/load/activityLoad';
+import {MIN_BASELINE_READING_COUNT} from '../../domain/readiness/bodyTrends';
 import {
   BAND_MINIMUMS,
   MAX_HEART_RATE_POINTS,
@@ -61,6 +65,7 @@ const VALUES_BY_TOPIC = {
     waterMlPerKg: WATER_ML_PER_KG,
     meanDayCount: MEAN_DAY_COUNT,
   },
+  recommendation: {minReadingCount: MIN_BASELINE_READING_COUNT},
   load: {
     intervalEffort: INTERVAL_EFFORT,
     strengthEffort: EFFORTS_BY_WORKOUT_KIND.strength,
@@ -108,8 +113,13 @@ const VALUES_BY_TOPIC = {
     rideKcalPerMin: RIDE_KCAL_PER_MIN,
     deficitKcal: -GOAL_KCAL.lose,
     surplusKcal: GOAL_KCAL.gain,
+    maxWeeklyRatePct: 100 * MAX_WEEKLY_RATE_FRACTION,
+    kcalPerBodyKg: KCAL_PER_BODY_KG,
     stepKcal: STEP_KCAL,
     maxAdjustmentKcal: MAX_ADJUSTMENT_KCAL,
+    minLoggedDayCount: MIN_LOGGED_DAY_COUNT,
+    minWeighInCount: MIN_WEIGH_IN_COUNT,
+    maxDeviationPct: 100 * MAX_EXPENDITURE_DEVIATION,
     proteinGPerKg: PROTEIN_G_PER_KG,
     fatPct: 100 * FAT_ENERGY_FRACTION,
     minKcal: MIN_TARGET_KCAL,
