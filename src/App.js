@@ -20,7 +20,7 @@ import {DARK_COLORS, LIGHT_COLORS} from './theme/colors';
 initializeI18n();
 
 /**
- * `services` holds every device capability; docs/architecture.md lists them. `children` are drawn
+ * `services` holds every device capability; platform/services.js lists them. `children` are drawn
  * over the screens.
  */
 export function App({services, children}) {
