@@ -90,7 +90,7 @@ export function isPerformed(workout) {
 }
 
 /** A started workout can be resumed on its day, and past midnight for six hours from its start. */
-export function isUnderWay({status, date, startedAt}, now) {
+function isResumable({status, date, startedAt}, now) {
   return (
     status === 'started' &&
     (date === toLocalDate(now) || now - Date.parse(startedAt) < RESUME_WINDOW_MS)
@@ -102,14 +102,16 @@ export function findWorkoutUnderWay(snapshot, now) {
   return snapshot
     .listBetween('workouts', addDays(today, -1), today)
     .map(({id}) => getWorkout(snapshot, id))
-    .filter(workout => isUnderWay(workout, now))
+    .filter(workout => isResumable(workout, now))
     .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt))
     .at(-1);
 }
 
 /** Returns `workout` as done if the rider logged sets and can no longer resume it. */
 export function applyResumeTimeout(workout, now) {
-  return isPerformed(workout) && !isUnderWay(workout, now) ? {...workout, status: 'done'} : workout;
+  return isPerformed(workout) && !isResumable(workout, now)
+    ? {...workout, status: 'done'}
+    : workout;
 }
 
 /**
