@@ -14,4 +14,5 @@ class AiConsent(Base):
 
     user_id: Mapped[UUID] = mapped_column(create_user_foreign_key(), primary_key=True)
     processor_name: Mapped[str | None]
+    disclosure_version: Mapped[int] = mapped_column(server_default="1")
     granted_at: Mapped[datetime]

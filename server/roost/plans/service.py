@@ -2,6 +2,7 @@ import logging
 from functools import partial
 from uuid import UUID
 
+from roost.consent.schemas import DisclosureVersion
 from roost.consent.service import has_consent
 from roost.context import AppContext
 from roost.plans.model_output import convert_plan_output
@@ -38,6 +39,11 @@ async def _enforce_rate_limit(context: AppContext, user_id: UUID, request: PlanR
     await context.rate_limiter.enforce_limit(limit, scope=scope, key=user_id)
 
 
+def _get_required_disclosure(request: PlanRequest) -> DisclosureVersion:
+    has_season_data = request.weeks or request.recent_workouts or request.injured_areas
+    return DisclosureVersion.SEASON if has_season_data else DisclosureVersion.INITIAL
+
+
 async def _request_model_workouts(
     context: AppContext,
     user_id: UUID,
@@ -49,7 +55,7 @@ async def _request_model_workouts(
     model = context.providers.language_model
     if request.source == "template" or model is None or not templates:
         return None
-    if not await has_consent(context, user_id):
+    if not await has_consent(context, user_id, _get_required_disclosure(request)):
         return None
     try:
         return await generate_valid_output(

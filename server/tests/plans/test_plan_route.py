@@ -94,6 +94,18 @@ async def test_rider_without_consent_gets_the_template_without_a_model_call(
     assert (response.json()["source"], scripted_model.prompts) == ("template", [])
 
 
+async def test_first_disclosure_keeps_recent_workouts_from_the_model(
+    entitled_rider, scripted_model
+):
+    await entitled_rider.put("/ai/consent", json={"isGranted": True})
+
+    response = await post_plan(
+        entitled_rider, recentWorkouts=[{"date": "2027-02-27", "kind": "strength"}]
+    )
+
+    assert (response.json()["source"], scripted_model.prompts) == ("template", [])
+
+
 async def test_server_without_a_model_returns_the_template(consenting_rider, context):
     context.providers = replace(context.providers, language_model=None)
 

@@ -121,6 +121,12 @@ async def test_consent_is_kept(rider):
     assert (await get_json(rider, "/ai/consent"))["isGranted"] is True
 
 
+async def test_consent_does_not_cover_the_second_disclosure(rider):
+    response = await rider.get("/ai/consent", params={"disclosureVersion": 2})
+
+    assert response.json()["isGranted"] is False
+
+
 async def test_strava_stays_connected(rider):
     assert (await get_json(rider, "/strava/connection"))["status"] == "connected"
 

@@ -25,7 +25,8 @@ class FakeScriptedModel:
 
 
 async def grant_consent(rider):
-    (await rider.put("/ai/consent", json={"isGranted": True})).raise_for_status()
+    body = {"isGranted": True, "disclosureVersion": 2}
+    (await rider.put("/ai/consent", json=body)).raise_for_status()
 
 
 async def post_plan(rider, **overrides):

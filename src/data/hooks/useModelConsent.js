@@ -5,6 +5,11 @@ import {useAccount} from './useAccount';
 
 // The server reports "declined" and "never asked" alike, so the phone remembers a refusal.
 const DECLINED_STORAGE_KEY = 'isModelConsentDeclined';
+// The version of the consent text in ai.json. A rider who agreed to an earlier one is asked again.
+const DISCLOSURE_VERSION = 2;
+
+const fetchConsent = (api, signal) =>
+  api.get('/ai/consent', {params: {query: {disclosureVersion: DISCLOSURE_VERSION}}, signal});
 
 /** A query of `{isGranted, processorName}`: whether data may be sent to the language model. */
 export function useModelConsent() {
@@ -12,7 +17,7 @@ export function useModelConsent() {
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: QUERY_KEYS.modelConsent,
-    queryFn: ({signal}) => api.get('/ai/consent', {signal}),
+    queryFn: ({signal}) => fetchConsent(api, signal),
   });
 }
 
@@ -21,7 +26,8 @@ export function useSaveModelConsent() {
   const {api, deviceStorage, queryClient} = useAccount();
   return useMutation({
     async mutationFn(isGranted) {
-      const consent = await api.put('/ai/consent', {body: {isGranted}});
+      const body = {isGranted, disclosureVersion: DISCLOSURE_VERSION};
+      const consent = await api.put('/ai/consent', {body});
       await queryClient.cancelQueries({queryKey: QUERY_KEYS.modelConsent});
       queryClient.setQueryData(QUERY_KEYS.modelConsent, consent);
       await deviceStorage.setItem(DECLINED_STORAGE_KEY, String(!isGranted));
@@ -33,7 +39,7 @@ export function useSaveModelConsent() {
 export function useFetchModelConsent() {
   const {api, deviceStorage} = useAccount();
   return async signal => ({
-    ...(await api.get('/ai/consent', {signal})),
+    ...(await fetchConsent(api, signal)),
     isDeclined: (await deviceStorage.getItem(DECLINED_STORAGE_KEY)) === 'true',
   });
 }

@@ -74,7 +74,9 @@ test('Manage or cancel opens the store', async () => {
 test('switching AI off withdraws consent', async () => {
   const saveConsent = await toggleModelConsent(true);
 
-  await waitFor(() => expect(saveConsent).toHaveReturnedWith({isGranted: false}));
+  await waitFor(() =>
+    expect(saveConsent).toHaveReturnedWith({isGranted: false, disclosureVersion: 2}),
+  );
 });
 
 test('switching AI on shows what is sent before it grants consent', async () => {
