@@ -1,14 +1,14 @@
 import {addDays} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {getProfile, isAdult} from '../profile';
-import {getRideDurationMin} from '../rides/rides';
 import {getGoalRaceDurations} from '../season/goalRaces';
 import {listInjuredAreas} from '../season/injuries';
+import {findLongestRecentRideMin} from '../season/longRide';
 import {listSeasonWeeks} from '../season/seasonWeeks';
 import {listWeekdays} from '../season/weekdays';
 import {isPerformed, listPerformedWorkouts} from './performedWorkouts';
 import {clampRideMin, listRequestRides} from './planRaces';
-import {listCountedRides, listTrainingDays} from './trainingDays';
+import {listTrainingDays} from './trainingDays';
 import {findKeptWorkout, getPlanSettings, isDayFinal, MAX_PLAN_DAY_OFFSET} from './trainingPlan';
 
 const PREVIOUS_DAY_COUNT = 6;
@@ -58,13 +58,10 @@ function getWorkoutFields({snapshot, today, startDate}) {
 }
 
 function getRideFields({snapshot, today, startDate}) {
-  const durationsMin = listCountedRides(snapshot, addDays(today, -RECENT_DAY_COUNT), today)
-    .filter(ride => ride.status === 'completed')
-    .map(getRideDurationMin);
   const goalDurations = getGoalRaceDurations(snapshot, startDate);
   return {
     rides: listRequestRides(snapshot, startDate),
-    longestRecentRideMin: durationsMin.length > 0 ? clampRideMin(Math.max(...durationsMin)) : null,
+    longestRecentRideMin: findLongestRecentRideMin({snapshot, today}),
     goalRace: goalDurations && {
       longestDayMin: clampRideMin(goalDurations.longestDayMin),
       motoMin: clampRideMin(goalDurations.longestPartMin),

@@ -3,15 +3,23 @@ import isEqual from 'fast-deep-equal';
 import {getWeekStart} from '../dates';
 import {getProfile} from '../profile';
 import {listInjuredAreas} from '../season/injuries';
+import {isLongRideOutdated} from '../season/longRide';
 import {findSeasonWeek} from '../season/seasonWeeks';
 import {getRaceChange} from './planRaces';
 import {listTrainingDays} from './trainingDays';
 import {getPlanEndDate, getPlanSettings, isDayOpen} from './trainingPlan';
+import {findWorkoutConflict} from './workoutLimits';
 
 function haveRidesChanged({session, rides}) {
   return rides.length > 0
     ? session.kind !== 'ride'
     : session.kind === 'ride' && !session.rideSession;
+}
+
+/** A move and another phone's new plan can each keep the rules, and break one once they merge. */
+function hasWorkoutConflict(snapshot, {date, sessionWorkout: workout, rides}) {
+  const isPending = workout?.status === 'planned' && rides.length === 0;
+  return isPending && Boolean(findWorkoutConflict({snapshot, workout, date}));
 }
 
 function hasPhaseChanged({snapshot, plan, today}) {
@@ -37,14 +45,16 @@ function getInputChange({snapshot, plan, today}) {
 /**
  * Returns why the active `plan` should be generated again: 'ended', 'race_added', 'race_moved',
  * 'race_removed', 'priority_changed', 'rides_changed', 'injuries_changed', 'settings_changed',
- * 'goal_changed' or null. The remaining days of the plan that it continues count too.
+ * 'goal_changed', 'workout_conflict', 'long_ride_changed' or null. The remaining days of the plan
+ * that it continues count too.
  */
 export function getPlanUpdateReason({snapshot, plan: activePlan, today}) {
   const endDate = getPlanEndDate(activePlan);
   if (today > endDate) {
     return 'ended';
   }
-  const openDays = listTrainingDays(snapshot, today, endDate).filter(isDayOpen);
+  const days = listTrainingDays(snapshot, today, endDate);
+  const openDays = days.filter(isDayOpen);
   const earlierPlans = openDays
     .filter(day => day.date < activePlan.weekStart)
     .flatMap(day => snapshot.getRecord('plans', day.session.planId) ?? []);
@@ -53,6 +63,8 @@ export function getPlanUpdateReason({snapshot, plan: activePlan, today}) {
     ...plans.map(plan => getRaceChange({snapshot, plan, today})),
     openDays.some(haveRidesChanged) ? 'rides_changed' : null,
     ...plans.map(plan => getInputChange({snapshot, plan, today})),
+    days.some(day => hasWorkoutConflict(snapshot, day)) ? 'workout_conflict' : null,
+    isLongRideOutdated(snapshot, today) ? 'long_ride_changed' : null,
   ];
   return reasons.find(Boolean) ?? null;
 }

@@ -76,6 +76,7 @@ function buildPlanFields({snapshot, request, response, now}) {
     source: response.source,
     settings: getPlanSettings({...request, weekdayKinds: toWeekdayKinds(request)}),
     injuredAreas,
+    longestRecentRideMin: request.longestRecentRideMin ?? 0,
     phases: weeks.filter(week => week.startDate <= lastDate),
     ...getPlanRaceFields(snapshot, request),
   };

@@ -72,6 +72,9 @@ class Plan(RecordSchema):
     races: list[PlanRace] | None = Field(default=None, max_length=1000)
     phases: list[PlanPhase] | None = Field(default=None, max_length=2)
     injured_areas: list[InjuredArea] | None = Field(default=None, max_length=20)
+    longest_recent_ride_min: int | None = Field(
+        default=None, ge=0, description="What its long ride was sized from, or 0 without a ride."
+    )
 
 
 class Exercise(RecordSchema):
