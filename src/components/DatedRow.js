@@ -12,8 +12,11 @@ export function Stripe({color}) {
   return <View style={[styles.stripe, {backgroundColor: colors[color]}]} />;
 }
 
-/** A ListRow with a date gutter and a stripe in the color token `color`, or with a `thumbnail`. */
-export function DatedRow({date, isToday, color, isOutlined, thumbnail, ...rowProps}) {
+/**
+ * A ListRow with a date gutter and a stripe in the color token `color`, or with a `thumbnail`.
+ * `action` is a button in place of `trailing`, outside the row's own touch target.
+ */
+export function DatedRow({date, isToday, color, isOutlined, thumbnail, action, ...rowProps}) {
   const styles = useStyles();
   const dateColor = isToday ? 'accentText' : 'secondaryText';
   const cardStyle = [styles.card, isOutlined && styles.outlined];
@@ -36,6 +39,7 @@ export function DatedRow({date, isToday, color, isOutlined, thumbnail, ...rowPro
       />
     );
   }
+  const stripe = <Stripe color={color} />;
   return (
     <Row>
       <View accessible aria-label={formatDate(date, 'full')} style={styles.gutter}>
@@ -46,7 +50,14 @@ export function DatedRow({date, isToday, color, isOutlined, thumbnail, ...rowPro
           {formatDate(date, 'weekdayShort')}
         </Text>
       </View>
-      <ListRow leading={<Stripe color={color} />} style={cardStyle} {...rowProps} />
+      {action ? (
+        <Row style={cardStyle}>
+          <ListRow leading={stripe} style={styles.besideAction} {...rowProps} trailing={false} />
+          {action}
+        </Row>
+      ) : (
+        <ListRow leading={stripe} style={cardStyle} {...rowProps} />
+      )}
     </Row>
   );
 }
@@ -61,6 +72,7 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.row,
     backgroundColor: colors.surface,
   },
+  besideAction: {flex: 1},
   withThumbnail: {flex: undefined, paddingVertical: SPACING.md},
   outlined: {
     borderWidth: 1,

@@ -10,6 +10,7 @@ import {isPerformed} from '../../domain/training/performedWorkouts';
 import {isRace} from '../../domain/training/trainingDays';
 import {getWorkoutDurationMin} from '../../domain/training/workouts';
 import {formatDate, formatDuration, joinDetails} from '../../i18n/format';
+import {Button} from '../Button';
 import {DatedRow} from '../DatedRow';
 import {Icon} from '../Icon';
 import {formatRideTime, getRideTitle} from '../rides/rideText';
@@ -24,9 +25,11 @@ import {formatGrowth, getRestAdvice, getWorkoutKindName, getWorkoutTitle} from '
 import {WORKOUT_COLORS} from './workoutAppearance';
 
 /** The workouts, rides or rest of a day of getTrainingDay. `growth` is that of findWorkoutGrowth. */
-export function TrainingDayRows({day, today, growth, onOpenRideSession}) {
+export function TrainingDayRows({day, today, growth, canStartWorkout, onOpenRideSession}) {
   const {date, session, rideSession, sessionWorkout, workouts, rides, events} = day;
   const rowProps = {date, isToday: date === today, trailing: session?.taper ? <TaperChip /> : null};
+  const isStartable = workout =>
+    canStartWorkout && workout === sessionWorkout && workout.status === 'planned';
   return (
     <Column role="listitem" gap="sm">
       {workouts.map(workout => (
@@ -35,6 +38,7 @@ export function TrainingDayRows({day, today, growth, onOpenRideSession}) {
           workout={workout}
           growth={workout === day.workout && growth}
           isPast={date < today}
+          isStartable={isStartable(workout)}
           {...rowProps}
         />
       ))}
@@ -59,7 +63,7 @@ export function TrainingDayRows({day, today, growth, onOpenRideSession}) {
   );
 }
 
-function WorkoutDayRow({workout, growth, isPast, trailing, ...rowProps}) {
+function WorkoutDayRow({workout, growth, isPast, isStartable, trailing, ...rowProps}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const {id, kind, focus, status, volumeReductionPct, isLighter} = workout;
@@ -77,15 +81,26 @@ function WorkoutDayRow({workout, growth, isPast, trailing, ...rowProps}) {
   const details = joinDetails(
     isLighter ? t('status.lighter') : focus && getWorkoutKindName(workout),
     formatDuration(getWorkoutDurationMin(workout)),
+    isStartable && volumeReductionPct && t('status.taper'),
     volumeReductionPct && t('volumeReduction', {percent: volumeReductionPct}),
+  );
+  const title = getWorkoutTitle(workout);
+  const startButton = (
+    <Button
+      isCompact
+      label={t('workout.start')}
+      aria-label={t('workout.startToday')}
+      onPress={() => navigation.navigate('GuidedWorkout', {workoutId: id})}
+    />
   );
   return (
     <DatedRow
       {...rowProps}
       color={status === 'skipped' ? 'decorativeText' : WORKOUT_COLORS[kind]}
-      title={getWorkoutTitle(workout)}
+      title={title}
       subtitle={growth ? `${details}\n${formatGrowth(growth)}` : details}
       trailing={trailingByStatus[status]}
+      action={isStartable ? startButton : null}
       onPress={() => navigation.navigate('Workout', {workoutId: id})}
     />
   );

@@ -31,6 +31,7 @@ export function PlanDays({days, today}) {
                 day={day}
                 today={today}
                 growth={findGrowth(day)}
+                canStartWorkout={day.date === today}
                 onOpenRideSession={() => setOpenDate(day.date)}
               />
             ))}

@@ -61,6 +61,12 @@ it('continues an ended plan by itself, with the template at the daily limit', as
   expect(await screen.findByText('Template plan')).toBeOnTheScreen();
 });
 
+it('starts the workout of today from its row', async () => {
+  await renderTrainTab([buildPlan(0), buildSession(0), buildSession(2)]);
+  await pressButton('Start today’s workout');
+  expect(await screen.findByRole('button', {name: 'Set done'})).toBeVisible();
+});
+
 it('moves a missed workout to the offered day', async () => {
   await renderTrainTab([
     buildPlan(-1, {endDate: getOffsetDate(6)}),
