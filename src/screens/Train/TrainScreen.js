@@ -24,6 +24,7 @@ import {GenerationError} from './GenerationError';
 import {GenerationProgress} from './GenerationProgress';
 import {GoalRaceCard} from './GoalRaceCard';
 import {MissedWorkoutBanner} from './MissedWorkoutBanner';
+import {NoStrengthBanner} from './NoStrengthBanner';
 import {PlanCard} from './PlanCard';
 import {PlanDays} from './PlanDays';
 import {PriorityPrompt} from './PriorityPrompt';
@@ -105,13 +106,14 @@ export function TrainScreen({navigation, route}) {
           actionLabel={t('actions.edit')}
           onAction={() => navigation.navigate('Injuries')}
         />
-        <ResumeBanner />
+        {injuredAreas.includes('head') ? null : <ResumeBanner />}
         {plan ? (
           <>
             <PlanCard overview={overview} days={days.slice(0, 7)} today={today} />
             <FirstPlanOffer today={today} />
             <PriorityPrompt />
             <MissedWorkoutBanner today={today} />
+            <NoStrengthBanner today={today} />
             {isFilledByRides ? (
               <Banner
                 icon={Info}
