@@ -4,11 +4,14 @@ import {StackHeader} from '../../components/ScreenHeader';
 import {SetSheet} from '../../components/strength/SetSheet';
 import {useToast} from '../../components/Toast';
 import {MissingWorkout} from '../../components/training/MissingWorkout';
+import {useInjuredAreas} from '../../data/hooks/season/useInjuries';
 import {useGuidedWorkout} from '../../data/hooks/training/useGuidedWorkout';
 import {useCorrectSet, useWorkout} from '../../data/hooks/training/useWorkout';
 import {useUnits} from '../../data/hooks/useRiderProfile';
+import {isExerciseSafe} from '../../domain/training/exercises';
 import {ThemeScope} from '../../theme';
 import {ExerciseStep} from './ExerciseStep';
+import {UnsafeStep} from './UnsafeStep';
 import {WorkoutSummary} from './WorkoutSummary';
 
 export function GuidedWorkoutScreen({navigation, route}) {
@@ -27,6 +30,7 @@ export function GuidedWorkoutScreen({navigation, route}) {
 function GuidedWorkout({workout, onClose}) {
   const toast = useToast();
   const units = useUnits();
+  const injuredAreas = useInjuredAreas();
   const correctSet = useCorrectSet(workout.id);
   const {step, clock, isLoading, actions} = useGuidedWorkout(workout);
   const [editedSet, setEditedSet] = useState(null);
@@ -43,6 +47,10 @@ function GuidedWorkout({workout, onClose}) {
 
   if (isLoading) {
     return <Screen header={<StackHeader onClose={onClose} />} />;
+  }
+  if (step && !isExerciseSafe(step.exercise.exerciseId, injuredAreas)) {
+    const hasHeadInjury = injuredAreas.includes('head');
+    return <UnsafeStep {...sharedProps} exercise={step.exercise} hasHeadInjury={hasHeadInjury} />;
   }
   return (
     <>

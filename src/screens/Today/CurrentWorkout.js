@@ -7,6 +7,7 @@ import {Column, Row} from '../../components/Stack';
 import {useToast} from '../../components/Toast';
 import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WORKOUT_COLORS, WORKOUT_ICONS} from '../../components/training/workoutAppearance';
+import {useInjuredAreas} from '../../data/hooks/season/useInjuries';
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/training/workouts';
 import {formatDuration, joinDetails} from '../../i18n/format';
@@ -18,7 +19,8 @@ export function CurrentWorkout({workout}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const {id: workoutId, kind, status} = workout;
-  const isOpen = status === 'planned' || status === 'started';
+  const hasHeadInjury = useInjuredAreas().includes('head');
+  const isOpen = !hasHeadInjury && (status === 'planned' || status === 'started');
 
   return (
     <>
