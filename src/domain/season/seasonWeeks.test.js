@@ -131,8 +131,8 @@ describe('getSeasonOverview', () => {
       expect(weeks[0]).toMatchObject({plannedMin: 140, doneMin: 10});
     });
 
-    it('estimates later weeks, with their races and deload', () => {
-      expect(weeks.slice(1, 4).map(week => week.plannedMin)).toEqual([140, 260, 91]);
+    it('estimates later weeks, with their steps, races and deload', () => {
+      expect(weeks.slice(1, 4).map(week => week.plannedMin)).toEqual([147, 274, 105]);
     });
   });
 });

@@ -14,9 +14,17 @@ const USUAL_WEEK_SAMPLE_COUNT = 4;
 // A week that has no plan yet is estimated as this share of the rider's usual week.
 const VOLUME_RATIOS = {base: 1, build: 1, peak: 0.8, race: 0.4};
 export const DELOAD_VOLUME_RATIO = 0.65;
+const STEP_GROWTH_RATIO = 0.05;
+const MAX_GROWING_STEP_COUNT = 5;
+// A phase starts from the steps of those before it. `peak` and `race` add none.
+const INITIAL_STEP_COUNTS = {base: 0, build: 3, peak: 8, race: 8};
 
-const getVolumeRatio = ({phase, isDeload}) =>
-  isDeload ? DELOAD_VOLUME_RATIO : VOLUME_RATIOS[phase];
+function getVolumeRatio({phase, isDeload, progressionIndex}) {
+  const isGrowing = phase === 'base' || phase === 'build';
+  const addedStepCount = isGrowing ? Math.min(progressionIndex, MAX_GROWING_STEP_COUNT) : 0;
+  const growthRatio = 1 + STEP_GROWTH_RATIO * (INITIAL_STEP_COUNTS[phase] + addedStepCount);
+  return growthRatio * (isDeload ? DELOAD_VOLUME_RATIO : VOLUME_RATIOS[phase]);
+}
 
 const sumRaceMin = rides => sumValues(rides.filter(isRace).map(getRideDurationMin));
 
@@ -28,7 +36,7 @@ export function sumPlannedMin(days) {
   return sumValues([...days.map(getDayDurationMin), ...skippedWorkouts.map(getWorkoutDurationMin)]);
 }
 
-/** Returns the mean minutes of a planned day at full volume, without races. */
+/** Returns the mean minutes of a planned day at step 0 of `base`, without races. */
 function calculateUsualDayMin(weeks) {
   const durationsMin = weeks.flatMap(week =>
     week.days
