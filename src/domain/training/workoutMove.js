@@ -6,6 +6,7 @@ import {findWorkoutConflict} from './workoutLimits';
 
 const MAX_MOVE_DAY_COUNT = 7;
 const MISSED_OFFER_DAY_COUNT = 3;
+const REPEAT_GAP_DAY_COUNT = 2;
 const MOVABLE_STATUSES = ['planned', 'skipped'];
 const RACE_REST_RECOMMENDATIONS = ['race_preparation', 'race_recovery'];
 
@@ -55,6 +56,14 @@ export function findMoveDate({snapshot, date, today = date}) {
   return listMoveTargets({snapshot, date, today}).find(({conflict}) => !conflict)?.date ?? null;
 }
 
+/** A missed workout is not made up if the plan repeats it before `targetDate` or just after. */
+function isPlannedAgain({snapshot, workout, targetDate}) {
+  const endDate = addDays(targetDate, REPEAT_GAP_DAY_COUNT);
+  return listTrainingDays(snapshot, addDays(workout.date, 1), endDate).some(
+    day => day.workout?.focus && day.workout.focus === workout.focus,
+  );
+}
+
 /** Returns `{workout, targetDate}` for the latest missed workout that can still move, or null. */
 export function findMissedWorkoutOffer(snapshot, today) {
   const offer = listTrainingDays(
@@ -64,7 +73,7 @@ export function findMissedWorkoutOffer(snapshot, today) {
   )
     .filter(({workout}) => workout?.status === 'planned')
     .map(({date, workout}) => ({workout, targetDate: findMoveDate({snapshot, date, today})}))
-    .findLast(({targetDate}) => targetDate);
+    .findLast(candidate => candidate.targetDate && !isPlannedAgain({snapshot, ...candidate}));
   return offer ?? null;
 }
 

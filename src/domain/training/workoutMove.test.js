@@ -50,6 +50,15 @@ describe('findMissedWorkoutOffer', () => {
   });
 
   it.each([
+    [0, false],
+    [3, false],
+    [4, true],
+  ])('with the same workout planned in %i days, offers a day: %s', (dayOffset, isOffered) => {
+    const snapshot = createSnapshot([buildSession(-2), buildRestDay(1), buildSession(dayOffset)]);
+    expect(findMissedWorkoutOffer(snapshot, date) !== null).toBe(isOffered);
+  });
+
+  it.each([
     ['skipped', buildSession(-1, {status: 'skipped'})],
     ['missed four days ago', buildSession(-4)],
   ])('offers nothing for a workout that was %s', (_name, session) => {
