@@ -21,7 +21,7 @@ export function UnsafeStep({workout, exercise, hasHeadInjury, onAction, onClose}
       ) : (
         <EmptyState
           icon={Bandage}
-          title={t('injuries.unsafeTitle', {name: getExerciseName(exercise.exerciseId)})}
+          title={getExerciseName(exercise.exerciseId)}
           message={t('injuries.unsafeAdvice')}>
           <Button label={t('training:guided.skip')} onPress={() => onAction('skipExercise')} />
         </EmptyState>
