@@ -115,6 +115,8 @@ test('an activity deleted on Strava disappears from its ride', async ({page}) =>
 
 test('revoked access shows as expired and can be reconnected', async ({page}) => {
   const {athlete} = await startWithStrava(page);
+  // The import that follows the connection must end before access is revoked.
+  await syncStrava(page);
   await athlete.revokeAccess();
 
   await syncStrava(page);
