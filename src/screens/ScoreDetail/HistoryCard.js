@@ -14,7 +14,10 @@ import {listDateLabels} from './listDateLabels';
 const Y_TICKS = [BAND_MINIMUMS.steady, BAND_MINIMUMS.push, 100];
 const DEFAULT_Y_MIN = 25;
 // Totals are whole numbers, so each zone starts half a point below its band.
-const COLOR_ZONES = Object.entries(BAND_MINIMUMS).map(([band, minimum]) => ({minY: minimum - 0.5, color: BAND_COLORS[band]}));
+const COLOR_ZONES = Object.entries(BAND_MINIMUMS).map(([band, minimum]) => ({
+  minY: minimum - 0.5,
+  color: BAND_COLORS[band],
+}));
 
 export function HistoryCard({history, evaluation, isToday, selectedIndex, onSelect}) {
   const {t} = useTranslation('today');
@@ -47,7 +50,7 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
           yTicks={Y_TICKS}
           xLabels={listDateLabels(days[0].date, days.at(-1).date)}
           color={BAND_COLORS.back_off}
-colorZones={COLOR_ZONES}
+          colorZones={COLOR_ZONES}
           selectedIndex={selectedIndex}
           selectedText={`${dayLabel}: ${total ?? t('detail.noScore')}`}
           onSelect={onSelect}

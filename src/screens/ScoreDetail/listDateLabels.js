@@ -5,5 +5,8 @@ import {formatDate} from '../../i18n/format';
 /** Returns the axis labels of a chart from `startDate` to `today`: its start, middle and end. */
 export function listDateLabels(startDate, today) {
   const middleDate = addDays(startDate, Math.ceil(countDaysBetween(startDate, today) / 2));
-  return [...[startDate, middleDate].map(date => formatDate(date, 'short')), t('relativeDays.today')];
+  return [
+    ...[startDate, middleDate].map(date => formatDate(date, 'short')),
+    t('relativeDays.today'),
+  ];
 }

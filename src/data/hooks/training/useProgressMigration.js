@@ -27,7 +27,9 @@ export function useProgressMigration() {
     }
     const workout = getWorkout(getSnapshot(), getSessionWorkoutId(date));
     if (isProgressValid(progress, workout)) {
-      await saveWithDerivedRecords(records, snapshot => buildProgressMigrationChanges({snapshot, workout, progress}));
+      await saveWithDerivedRecords(records, snapshot =>
+        buildProgressMigrationChanges({snapshot, workout, progress}),
+      );
       await updateClock(() => migrateClock({workout, progress}));
     }
     await removeWorkoutProgress(deviceStorage, date);
