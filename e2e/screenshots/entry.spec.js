@@ -73,9 +73,9 @@ test('paywall of a lapsed rider', async ({page}) => {
 
 test('crash', async ({page}) => {
   await openApp(page, {rider: await createRider()});
-  // Without this method, rendering a quantity throws.
-  await page.evaluate(() => delete String.prototype.replaceAll);
-  await openTab(page, 'Food');
+  // Without this method, listing the season's phases throws.
+  await page.evaluate(() => delete Array.prototype.findLastIndex);
+  await openTab(page, 'Train');
   await page.getByText('Restart Roost').waitFor();
   await captureScreen(page, 'entry-crash');
   await page.reload();

@@ -69,6 +69,7 @@ test('expired Strava connection', async ({page}) => {
   await openApp(page, {rider: await createRider(), time: '07:00'});
   await openConnections(page);
   const athlete = await connectStrava(page);
+  await syncStrava(page);
   await athlete.revokeAccess();
   await syncStrava(page);
   await pressButton(page, 'Back');
