@@ -9,7 +9,7 @@ import {getCurrentSlot, getSlotId, SLOTS} from '../readiness/slots';
 import {createScoreEvaluator} from '../readiness/slotScores';
 import {getCollection, getRecordDate} from '../records/collections';
 import {FORMULA_VERSION, hasNewerFormula} from '../records/formulaVersion';
-import {buildDeleteChange, markAutomatic} from '../records/recordChanges';
+import {buildDeleteChange, chainChanges, markAutomatic} from '../records/recordChanges';
 import {getChangedFields} from '../records/recordFields';
 import {buildProfileChanges} from './profileChanges';
 
@@ -124,14 +124,12 @@ function buildChangesForRanges({previousSnapshot, snapshot, ranges, now}) {
   }
   const today = toLocalDate(now);
   const currentSlot = getCurrentSlot(profile, now);
-  const derivedChanges = buildProfileChanges({previousSnapshot, snapshot, today});
-  let currentSnapshot = snapshot.applyChanges(derivedChanges);
-  mergeRanges(ranges).forEach(range => {
-    const changes = buildRangeChanges({snapshot: currentSnapshot, ...range, today, currentSlot});
-    currentSnapshot = currentSnapshot.applyChanges(changes);
-    derivedChanges.push(...changes);
-  });
-  return derivedChanges;
+  return chainChanges(snapshot, [
+    () => buildProfileChanges({previousSnapshot, snapshot, today}),
+    ...mergeRanges(ranges).map(
+      range => current => buildRangeChanges({snapshot: current, ...range, today, currentSlot}),
+    ),
+  ]);
 }
 
 /**

@@ -4,6 +4,7 @@ import {
   buildCreateChange,
   buildDeleteChange,
   buildUpdateChanges,
+  chainChanges,
   markAutomatic,
 } from './recordChanges';
 import {applyChangeToFields, getRecordFields} from './recordFields';
@@ -37,13 +38,12 @@ function buildReverseChanges(record, change) {
  * replaced. Whatever has been edited since stays as it is in `snapshot`.
  */
 export function buildUndoChanges(snapshot, savedChanges) {
-  let currentSnapshot = snapshot;
-  return [...savedChanges].reverse().flatMap(change => {
+  const builders = [...savedChanges].reverse().map(change => currentSnapshot => {
     const record = isOnDemand(change)
       ? applyChangeToFields(change.baseFields, change)
       : currentSnapshot.getRecord(change.collection, change.id);
     const reverseChanges = buildReverseChanges(record, change);
-    currentSnapshot = currentSnapshot.applyChanges(reverseChanges);
     return change.isAutomatic ? reverseChanges.map(markAutomatic) : reverseChanges;
   });
+  return chainChanges(snapshot, builders);
 }

@@ -1,7 +1,12 @@
 import {CodedError} from '../CodedError';
 import {toLocalDate, toOffsetDateTime} from '../dates';
 import fieldBounds from '../fieldBounds.json';
-import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
+import {
+  buildCreateChange,
+  buildDeleteChange,
+  buildUpdateChanges,
+  chainChanges,
+} from '../records/recordChanges';
 import {clamp} from '../statistics';
 import {addExercises, getWorkoutKind} from './exerciseEdits';
 import {findSession, getWorkout, isPerformed} from './performedWorkouts';
@@ -15,16 +20,21 @@ const CLEARED_RESULT_FIELDS = {durationMin: null, completedSetCount: null};
  * all their changes. Throws if another phone has removed the workout.
  */
 export function buildSequentialChanges(initialSnapshot, workoutId, builders) {
-  let snapshot = initialSnapshot;
-  return builders.flatMap(buildChanges => {
-    const workout = getWorkout(snapshot, workoutId);
-    if (!workout) {
-      throw new CodedError({code: 'not_found', message: `Workout ${workoutId} does not exist`});
-    }
-    const changes = buildChanges({snapshot, workout});
-    snapshot = snapshot.applyChanges(changes);
-    return changes;
-  });
+  return chainChanges(
+    initialSnapshot,
+    builders.map(
+      buildChanges => snapshot =>
+        buildChanges({snapshot, workout: requireWorkout(snapshot, workoutId)}),
+    ),
+  );
+}
+
+function requireWorkout(snapshot, workoutId) {
+  const workout = getWorkout(snapshot, workoutId);
+  if (!workout) {
+    throw new CodedError({code: 'not_found', message: `Workout ${workoutId} does not exist`});
+  }
+  return workout;
 }
 
 function validateExerciseCount(exercises) {
