@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {formatEventDates, formatResult, getPriorityName} from '../../components/events/eventText';
+import {PRIORITY_COLORS} from '../../components/events/priorityColors';
 import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
 import {HeatWarning} from '../../components/rides/HeatWarning';
@@ -12,8 +13,6 @@ import {useUnits} from '../../data/hooks/useRiderProfile';
 import {hasRideStarted} from '../../domain/rides/rideSchedule';
 import {joinDetails} from '../../i18n/format';
 import {listEventStats} from './listEventStats';
-
-const PRIORITY_COLORS = {primary: 'warning', secondary: 'accentText'};
 
 function getHeadline({phase, daysToStart, dayNumber, dayCount, overalls, overallToLog}, t) {
   if (phase === 'cancelled') {

@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {CardList} from '../../components/Card';
+import {getPriorityName} from '../../components/events/eventText';
+import {PRIORITY_COLORS} from '../../components/events/priorityColors';
 import {PriorityControl} from '../../components/events/PriorityControl';
 import {ListRow} from '../../components/ListRow';
 import {getRideTitle} from '../../components/rides/rideText';
@@ -17,8 +19,6 @@ import {getRideDate} from '../../domain/rides/rides';
 import {formatDate, joinDetails} from '../../i18n/format';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 import {useOpenRace} from '../hooks/useOpenRace';
-
-const PRIORITY_COLORS = {primary: 'warning', secondary: 'accentText'};
 
 /** The coming races with their priorities. `onAddGoal` adds a row that asks for a goal race. */
 export function RaceList({races, onAddGoal}) {
@@ -47,10 +47,9 @@ export function RaceList({races, onAddGoal}) {
 }
 
 function RaceRow({race, onPress}) {
-  const {t} = useTranslation('events');
   const isCompact = useIsCompactWindow();
   const color = PRIORITY_COLORS[race.priority] ?? 'secondaryText';
-  const priorityName = t(`priority.names.${race.priority}`, {defaultValue: ''});
+  const priorityName = getPriorityName(race.priority);
   return (
     <ListRow
       icon={race.priority === 'primary' ? Trophy : Flag}

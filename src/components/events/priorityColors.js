@@ -1,0 +1,1 @@
+export const PRIORITY_COLORS = {primary: 'warning', secondary: 'accentText'};
