@@ -2,7 +2,9 @@
 // 24 hours, and avoids moment because it is called in loops over records.
 import moment from 'moment';
 
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+export const MAX_DATE = '9999-12-31';
 
 export function toLocalDate(instant) {
   return moment(instant).format('YYYY-MM-DD');

@@ -1,8 +1,7 @@
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
-import {toLocalDate} from '../../domain/dates';
+import {MINUTE_MS, toLocalDate} from '../../domain/dates';
 import {useServices} from './useServices';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 10_000;
 const SECONDS_POLL_INTERVAL_MS = 100;
 

@@ -1,13 +1,12 @@
 // A copy is the rider's record of a group ride. It is scheduled while the group controls its time,
 // and the rider's own once it has a result or the rider missed the ride.
+import {MINUTE_MS} from '../dates';
 import {groupItems} from '../groupItems';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {isScheduledByGroup} from '../rides/rides';
 import {hasRideEnded} from '../rides/rideSchedule';
 import {pickSchedule} from './groupRideResults';
 import {getAttendance} from './groupRides';
-
-const MINUTE_MS = 60_000;
 
 function listCopies(snapshot, groupRideId) {
   return snapshot.listAll('rides').filter(ride => ride.groupRideId === groupRideId);

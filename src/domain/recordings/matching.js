@@ -1,10 +1,9 @@
 // Matching is a function of the rides and activities alone, so their order of arrival is irrelevant.
+import {DAY_MS, MINUTE_MS} from '../dates';
 import {getRideDate, isRideCounted} from '../rides/rides';
 import {hasRideStarted} from '../rides/rideSchedule';
 import {compareIds, isOverlapping} from './activities';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const MAX_START_DIFFERENCE_MS = 180 * MINUTE_MS;
 export const MIN_DURATION_MIN = 3;
 export const MIN_DURATION_OUTSIDE_PLAN_MIN = 30;

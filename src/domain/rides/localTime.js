@@ -1,10 +1,8 @@
 // Wall-clock arithmetic on a ride's `dateTime`: a 10:00 start stays at 10:00 across a
 // daylight-saving change. A result has the phone's UTC offset.
-import {countDaysBetween, toOffsetDateTime} from '../dates';
+import {countDaysBetween, MINUTE_MS, toOffsetDateTime} from '../dates';
 
 export const MINUTES_PER_DAY = 1440;
-
-const MINUTE_MS = 60_000;
 
 const parseWallClock = dateTime => Date.parse(`${dateTime.slice(0, 16)}Z`);
 

@@ -1,7 +1,6 @@
+import {MINUTE_MS} from '../dates';
 import {groupItems} from '../groupItems';
 import {isRideCounted} from './rides';
-
-const MINUTE_MS = 60_000;
 
 /** Orders by the local start time, as displayed, which keeps each day and month contiguous. */
 export function sortRidesByStart(rides) {

@@ -1,10 +1,9 @@
+import {MAX_DATE} from '../dates';
 import {getRacePriority} from '../events/racePriorities';
 import {groupItems} from '../groupItems';
 import {getRideDate, isRideCounted} from '../rides/rides';
 import {sumValues} from '../statistics';
 import {isRace} from '../training/trainingDays';
-
-const MAX_DATE = '9999-12-31';
 
 /** Lists the rides of primary races from `startDate` on, by date. */
 export function listGoalRides(snapshot, startDate) {

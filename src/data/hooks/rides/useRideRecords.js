@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {addDays, toLocalDate} from '../../../domain/dates';
+import {addDays, MAX_DATE, toLocalDate} from '../../../domain/dates';
 import {listRaceClasses, listRaces} from '../../../domain/rides/races';
 import {findNextRide} from '../../../domain/rides/rideSchedule';
 import {useNow} from '../useClock';
@@ -7,7 +7,6 @@ import {useRecords} from '../useRecords';
 
 // A ride lasts up to 24 hours and may have been planned in another time zone.
 const LOOKBACK_DAY_COUNT = 2;
-const MAX_DATE = '9999-12-31';
 
 /** Returns the ride, or undefined when `rideId` is absent or the ride was deleted. */
 export function useRide(rideId) {
