@@ -16,6 +16,7 @@ import {browserConnectivity} from './browserConnectivity';
 import {fakeBrowserLinks} from './fakeBrowser';
 import {FakeDateTimeInput} from './FakeDateTimeInput';
 import {fakeDocumentPicker} from './fakeDocumentPicker';
+import {FontScaleProvider, installFakeFontScale, simulateFontScale} from './fakeFontScale';
 import {fakeShare} from './fakeShare';
 import {renderMealPhoto} from './renderMealPhoto';
 
@@ -37,12 +38,14 @@ const services = {
 };
 
 // End-to-end tests switch the stand-ins through this, as the dev menu does.
-globalThis.standIns = {devSettings, simulateDeepLink, simulateForeground};
+globalThis.standIns = {devSettings, simulateDeepLink, simulateFontScale, simulateForeground};
 
 // React Navigation would replace the page's title with the name of each route.
 Object.defineProperty(document, 'title', {get: () => appName, set() {}});
 
 trackDeviceClockFormat();
+installFakeFontScale();
+AppRegistry.setWrapperComponentProvider(() => FontScaleProvider);
 AppRegistry.registerComponent(appName, () => DevApp);
 AppRegistry.runApplication(appName, {
   initialProps: {services},
