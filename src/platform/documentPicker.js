@@ -1,3 +1,4 @@
+import {fromBase64} from '@exodus/bytes/base64.js';
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {FileSystem} from 'react-native-file-access';
 import {CodedError} from '../domain/CodedError';
@@ -7,9 +8,22 @@ const NO_SELECTION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRES
 // Each copy has a directory of its own. A fixed name needs no escaping in its URI.
 const COPY_NAME = 'document';
 const FILE_SCHEME = 'file://';
+const CHUNK_BYTES = 3_000_000;
 
 const toPath = uri =>
   uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
+
+/** Reading a large zip in one call, as fetch does, would exhaust Android's Java heap. */
+async function readFileInChunks(path) {
+  const {size} = await FileSystem.stat(path);
+  const bytes = new Uint8Array(size);
+  for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
+    // Android pads a chunk that ends after the file with zeros.
+    const length = Math.min(CHUNK_BYTES, size - offset);
+    bytes.set(fromBase64(await FileSystem.readFileChunk(path, offset, length, 'base64')), offset);
+  }
+  return bytes;
+}
 
 /** The copy downloads a cloud file on Android, and on iOS it moves the picked file. */
 async function readBytes(uri) {
@@ -20,10 +34,11 @@ async function readBytes(uri) {
   if (copy.status !== 'success') {
     throw new CodedError({code: 'file_unreadable', message: copy.copyError});
   }
+  const path = toPath(copy.localUri);
   try {
-    return new Uint8Array(await (await fetch(copy.localUri)).arrayBuffer());
+    return await readFileInChunks(path);
   } finally {
-    await FileSystem.unlink(toPath(copy.localUri));
+    await FileSystem.unlink(path);
   }
 }
 

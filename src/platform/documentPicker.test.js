@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {FileSystem} from 'react-native-file-access';
 import {documentPicker} from './documentPicker';
@@ -7,7 +8,17 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
 }));
-jest.mock('react-native-file-access', () => ({FileSystem: {stat: jest.fn(), unlink: jest.fn()}}));
+jest.mock('react-native-file-access', () => ({
+  FileSystem: {readFileChunk: jest.fn(), stat: jest.fn(), unlink: jest.fn()},
+}));
+
+/** As on Android, a chunk always has the requested length. */
+function mockFileContent(content) {
+  FileSystem.stat.mockResolvedValue({size: content.length});
+  FileSystem.readFileChunk.mockImplementation(async (_path, offset, length, encoding) =>
+    Buffer.concat([content.subarray(offset)], length).toString(encoding),
+  );
+}
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -16,9 +27,7 @@ beforeEach(() => {
     {uri: 'content://downloads/18', name: null, size: null},
   ]);
   keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/5F1E/document'}]);
-  jest
-    .spyOn(global, 'fetch')
-    .mockResolvedValue({arrayBuffer: async () => Uint8Array.of(1, 2, 3).buffer});
+  mockFileContent(Buffer.of(1, 2, 3));
 });
 
 async function readFirstFile() {
@@ -37,7 +46,14 @@ test('several files are listed without being copied', async () => {
 
 test('the bytes come from a local copy', async () => {
   expect([...(await readFirstFile())]).toEqual([1, 2, 3]);
-  expect(fetch).toHaveBeenCalledWith('file:///cache/5F1E/document');
+  expect(FileSystem.readFileChunk).toHaveBeenCalledWith('/cache/5F1E/document', 0, 3, 'base64');
+});
+
+test('a file of several chunks is read whole', async () => {
+  const content = Buffer.alloc(7_000_001, 'pattern');
+  mockFileContent(content);
+  expect(content.equals(await readFirstFile())).toBe(true);
+  expect(FileSystem.readFileChunk).toHaveBeenCalledTimes(3);
 });
 
 test('the local copy is deleted after it is read', async () => {
@@ -63,7 +79,7 @@ test('an opened file has the name and size of its decoded path', async () => {
 });
 
 test('an opened file is readable when its provider gives no metadata', async () => {
-  FileSystem.stat.mockRejectedValue(new Error('ENOENT'));
+  FileSystem.stat.mockRejectedValueOnce(new Error('ENOENT'));
   const file = await documentPicker.openFile('content://mail/17');
   expect([...(await file.readBytes())]).toEqual([1, 2, 3]);
 });
