@@ -3,6 +3,7 @@
 import moment from 'moment';
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 export const MAX_DATE = '9999-12-31';
 

@@ -1,5 +1,5 @@
 export const PROFILE_ID = 'me';
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 
 /** Returns the rider's profile, or undefined before Onboarding. */
 export function getProfile(snapshot) {

@@ -2,17 +2,19 @@ import {addDays} from '../dates';
 import {getRecordedValue, getRideDate, isRideCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 
-const RECENT_DAY_COUNT = 14;
+export const RECENT_DAY_COUNT = 14;
+/** Tanaka's equation for the maximum heart rate at an age. */
+export const MAX_HEART_RATE = {baseBpm: 208, bpmPerYear: 0.7};
 /** The percentages of maximum heart rate at which intensities 2 to 5 start. */
-const INTENSITY_THRESHOLDS_PCT = [60, 70, 80, 90];
+export const INTENSITY_THRESHOLDS_PCT = [60, 70, 80, 90];
 
 function getImportedHeartRate(ride) {
   return getRecordedValue(ride, 'avgHr');
 }
 
-/** Maps `avgHr` to an intensity from 1 to 5, by Tanaka's maximum heart rate for `age`. */
+/** Maps `avgHr` to an intensity from 1 to 5, by the maximum heart rate for `age`. */
 export function calculateHeartRateIntensity(avgHr, age) {
-  const maxHr = 208 - 0.7 * age;
+  const maxHr = MAX_HEART_RATE.baseBpm - MAX_HEART_RATE.bpmPerYear * age;
   return 1 + INTENSITY_THRESHOLDS_PCT.filter(percent => avgHr * 100 >= percent * maxHr).length;
 }
 

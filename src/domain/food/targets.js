@@ -5,12 +5,13 @@ import {KCAL_PER_G} from './nutrients';
 import {getWeightGoal, GOAL_SIGNS, KCAL_PER_BODY_KG} from './weightGoal';
 
 export const ACTIVITY_FACTOR = 1.4;
-const SEX_OFFSET_KCAL = {male: 5, female: -161};
+export const RESTING_KCAL = {perKg: 10, perCm: 6.25, perYear: 5};
+export const SEX_OFFSET_KCAL = {male: 5, female: -161};
 // For a value from a newer release: the midpoint of the two.
 const UNKNOWN_SEX_OFFSET_KCAL = -78;
 export const GOAL_KCAL = {lose: -400, maintain: 0, gain: 300};
 export const RIDE_KCAL_PER_MIN = 8;
-const REFERENCE_INTENSITY = 3;
+export const REFERENCE_INTENSITY = 3;
 export const MIN_TARGET_KCAL = 1200;
 export const MAX_EXPENDITURE_DEVIATION = 0.2;
 export const PROTEIN_G_PER_KG = 1.8;
@@ -19,7 +20,8 @@ export const FAT_ENERGY_FRACTION = 0.25;
 /** The Mifflin–St Jeor equation, rounded to 0.01 kcal. */
 function calculateRestingKcal({weightKg, heightCm, age, sex}) {
   const offsetKcal = SEX_OFFSET_KCAL[sex] ?? UNKNOWN_SEX_OFFSET_KCAL;
-  const restingKcal = 10 * weightKg + 6.25 * heightCm - 5 * age + offsetKcal;
+  const {perKg, perCm, perYear} = RESTING_KCAL;
+  const restingKcal = perKg * weightKg + perCm * heightCm - perYear * age + offsetKcal;
   return Math.round(restingKcal * 100) / 100;
 }
 

@@ -5,7 +5,7 @@ import {isAdult} from '../profile';
 export const KCAL_PER_BODY_KG = 7700;
 export const GOAL_SIGNS = {lose: -1, gain: 1};
 
-const MIN_BMI = 18.5;
+export const MIN_BMI = 18.5;
 export const MAX_WEEKLY_RATE_FRACTION = 0.007;
 const MAX_PROJECTION_DAY_COUNT = 730;
 

@@ -4,7 +4,7 @@ import {calculateTheilSenSlope, clamp} from '../statistics';
 import {roundToDecimals} from '../units';
 
 const MIN_SPAN_DAY_COUNT = 7;
-const TOLERANCE_KG = 0.3;
+export const TOLERANCE_KG = 0.3;
 export const STEP_KCAL = 100;
 export const MAX_ADJUSTMENT_KCAL = 300;
 const EMPTY_REPLAY = {entries: [], steps: []};

@@ -6,9 +6,9 @@ import {listLegPeriods} from './serviceStops';
 import {selectUnits} from './unitSelection';
 
 export const MAX_CARBS_G_PER_HOUR = 90;
-const MAX_DISSOLVED_CARBS_G_PER_ML = 0.08;
+export const MAX_DISSOLVED_CARBS_G_PER_ML = 0.08;
 const MAX_UNITS_PER_HOUR = 20;
-const GOALS = {
+export const PACK_GOALS = {
   carbsG: {toleranceRatio: 0.15, weight: 2},
   sodiumMg: {toleranceRatio: 0.25, weight: 1},
 };
@@ -34,7 +34,7 @@ function splitIntoLegs(plan, serviceStopsMin) {
 /** Selects the items of `leg`, which also offset the rounding errors of `packedLegs`. */
 function selectLegItems(leg, packedLegs, products) {
   const packedItems = packedLegs.flatMap(({items}) => items);
-  const goals = Object.entries(GOALS).map(([field, {toleranceRatio, weight}]) => {
+  const goals = Object.entries(PACK_GOALS).map(([field, {toleranceRatio, weight}]) => {
     const runningTotal = sumField([...packedLegs, leg], field);
     return {
       field,
@@ -101,8 +101,8 @@ export function packPeriods(periods, products) {
  */
 export function calculatePackList({plan, serviceStopsMin, products}) {
   const {legs, items} = packPeriods(splitIntoLegs(plan, serviceStopsMin), products);
-  const deviations = Object.keys(GOALS)
+  const deviations = Object.keys(PACK_GOALS)
     .map(field => ({field, amount: sumItems(items, field) - plan[field]}))
-    .filter(({field, amount}) => Math.abs(amount) > GOALS[field].toleranceRatio * plan[field]);
+    .filter(({field, amount}) => Math.abs(amount) > PACK_GOALS[field].toleranceRatio * plan[field]);
   return {legs, items, deviations};
 }

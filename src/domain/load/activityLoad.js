@@ -6,7 +6,7 @@ import {getRideDate, getRideDurationMin, isRideCounted} from '../rides/rides';
 import {sumValues} from '../statistics';
 import {listPerformedWorkouts} from '../training/performedWorkouts';
 
-const EFFORTS_BY_INTENSITY = {1: 2, 2: 3, 3: 5, 4: 7, 5: 9};
+export const EFFORTS_BY_INTENSITY = {1: 2, 2: 3, 3: 5, 4: 7, 5: 9};
 export const EFFORTS_BY_WORKOUT_KIND = {strength: 6, cardio: 4, mobility: 2};
 const INTERVAL_FOCUSES = ['intervals', 'race_simulation'];
 export const INTERVAL_EFFORT = 7;

@@ -3,6 +3,7 @@ import {isCheckInAnswered} from '../readiness/scoreInputs';
 import {listActivities, sumLoads} from './activityLoad';
 
 export const WEEK_DAY_COUNT = 7;
+export const LOAD_STATUS_RATIOS = {below: 0.8, above: 1.3, wellAbove: 1.5};
 
 const CHRONIC_DAY_COUNT = 28;
 const MIN_CHRONIC_DAY_COUNT = 14;
@@ -35,10 +36,10 @@ export function getLoadStatus(weeklyLoad, chronicWeeklyLoad) {
     return null;
   }
   const ratio = weeklyLoad / chronicWeeklyLoad;
-  if (ratio > 1.3) {
-    return ratio > 1.5 ? 'well_above' : 'above';
+  if (ratio > LOAD_STATUS_RATIOS.above) {
+    return ratio > LOAD_STATUS_RATIOS.wellAbove ? 'well_above' : 'above';
   }
-  return ratio < 0.8 ? 'below' : 'usual';
+  return ratio < LOAD_STATUS_RATIOS.below ? 'below' : 'usual';
 }
 
 /**

@@ -1,24 +1,47 @@
+export const LIMITS = {
+  restSleepHours: 4,
+  restSoreness: 5,
+  easySleepHours: 5,
+  poorSleepHours: 6,
+  poorSleepQuality: 2,
+  easySoreness: 4,
+  restingHrRise: 8,
+  lowHrvRestingHrRise: 4,
+  dayLoad: 1500,
+  relativeDayLoad: 900,
+  dayLoadRatio: 0.6,
+  threeDayLoad: 2500,
+};
+
 /** In order of precedence. A missing number is NaN, so no comparison with it holds. */
 const RULES = [
   ['rest', 'head_injury', input => input.hasHeadInjury],
   ['rest', 'illness', input => input.isIll],
-  ['rest', 'short_sleep', input => input.sleepHours < 4],
-  ['rest', 'soreness', input => input.soreness >= 5],
-  ['easy', 'short_sleep', input => input.sleepHours <= 5],
-  ['easy', 'poor_sleep', input => input.sleepHours < 6 && input.sleepQuality <= 2],
-  ['easy', 'soreness', input => input.soreness >= 4],
-  ['easy', 'resting_hr', input => input.restingHrRise >= 8],
-  ['easy', 'low_hrv', input => input.restingHrRise >= 4 && input.isHrvLow],
-  ['easy', 'previous_day_load', input => input.previousDayLoad >= 1500],
+  ['rest', 'short_sleep', input => input.sleepHours < LIMITS.restSleepHours],
+  ['rest', 'soreness', input => input.soreness >= LIMITS.restSoreness],
+  ['easy', 'short_sleep', input => input.sleepHours <= LIMITS.easySleepHours],
+  [
+    'easy',
+    'poor_sleep',
+    input =>
+      input.sleepHours < LIMITS.poorSleepHours && input.sleepQuality <= LIMITS.poorSleepQuality,
+  ],
+  ['easy', 'soreness', input => input.soreness >= LIMITS.easySoreness],
+  ['easy', 'resting_hr', input => input.restingHrRise >= LIMITS.restingHrRise],
+  ['easy', 'low_hrv', input => input.restingHrRise >= LIMITS.lowHrvRestingHrRise && input.isHrvLow],
+  ['easy', 'previous_day_load', input => input.previousDayLoad >= LIMITS.dayLoad],
   [
     'easy',
     'previous_day_load',
-    input => input.previousDayLoad >= 900 && input.previousDayLoad / input.chronicWeeklyLoad > 0.6,
+    input =>
+      input.previousDayLoad >= LIMITS.relativeDayLoad &&
+      input.previousDayLoad / input.chronicWeeklyLoad > LIMITS.dayLoadRatio,
   ],
   [
     'easy',
     'three_day_load',
-    input => input.threeDayLoad >= 2500 && input.threeDayLoad > input.chronicWeeklyLoad,
+    input =>
+      input.threeDayLoad >= LIMITS.threeDayLoad && input.threeDayLoad > input.chronicWeeklyLoad,
   ],
   ['easy', 'band', input => input.band === 'back_off'],
   ['push', 'band', input => input.band === 'push'],

@@ -5,6 +5,9 @@ export const SUB_SCORE_WEIGHTS = {sleep: 0.35, recovery: 0.3, hydration: 0.15, n
 export const SUB_SCORE_NAMES = Object.keys(SUB_SCORE_WEIGHTS);
 export const BAND_MINIMUMS = {push: 70, steady: 45};
 export const FULL_SLEEP_HOURS = 8;
+export const POINTS_PER_SLEEP_HOUR = 10;
+export const POINTS_PER_QUALITY_STEP = 5;
+export const POINTS_PER_SORENESS_STEP = 15;
 
 // Health reports sleep duration but no quality, so an unrated night takes the scale's midpoint.
 const DEFAULT_SLEEP_QUALITY = 3;
@@ -22,8 +25,8 @@ function calculateSleepScore({sleepHours, sleepQuality}) {
   if (sleepHours == null) {
     return null;
   }
-  const qualityPoints = ((sleepQuality ?? DEFAULT_SLEEP_QUALITY) - 1) * 5;
-  return clampScore((sleepHours / FULL_SLEEP_HOURS) * 80 + qualityPoints);
+  const qualityPoints = ((sleepQuality ?? DEFAULT_SLEEP_QUALITY) - 1) * POINTS_PER_QUALITY_STEP;
+  return clampScore(sleepHours * POINTS_PER_SLEEP_HOUR + qualityPoints);
 }
 
 function calculateRecoveryScore({soreness, restingHr, restingHrBaseline}) {
@@ -33,7 +36,8 @@ function calculateRecoveryScore({soreness, restingHr, restingHrBaseline}) {
   }
   const heartRatePoints = hasHeartRate ? (restingHrBaseline - restingHr) * POINTS_PER_BPM : 0;
   const adjustment = clamp(heartRatePoints, -MAX_HEART_RATE_POINTS, MAX_HEART_RATE_POINTS);
-  return clampScore(100 - ((soreness ?? DEFAULT_SORENESS) - 1) * 15 + adjustment);
+  const sorenessPoints = ((soreness ?? DEFAULT_SORENESS) - 1) * POINTS_PER_SORENESS_STEP;
+  return clampScore(100 - sorenessPoints + adjustment);
 }
 
 function calculateHydrationScore({waterMl, weightKg}) {

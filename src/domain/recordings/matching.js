@@ -4,7 +4,7 @@ import {getRideDate, isRideCounted} from '../rides/rides';
 import {hasRideStarted} from '../rides/rideSchedule';
 import {compareIds, isOverlapping} from './activities';
 
-const MAX_START_DIFFERENCE_MS = 180 * MINUTE_MS;
+export const MAX_START_DIFFERENCE_MS = 180 * MINUTE_MS;
 export const MIN_DURATION_MIN = 3;
 export const MIN_DURATION_OUTSIDE_PLAN_MIN = 30;
 const MIN_PLANNED_SHARE = 0.5;

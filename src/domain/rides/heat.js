@@ -3,7 +3,7 @@ import {hasRideConditions} from './rides';
 
 const FAHRENHEIT = getUnits('imperial').temperature;
 const EXTREME_INDEX_F = 125;
-const HEAT_LEVELS = [
+export const HEAT_LEVELS = [
   {level: 'high', minIndexF: 90},
   {level: 'dangerous', minIndexF: 103},
   {level: 'extreme', minIndexF: EXTREME_INDEX_F},

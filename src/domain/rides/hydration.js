@@ -7,7 +7,9 @@ export const MAX_MAGNESIUM_MG = 350;
 export const SWEAT_SODIUM_MG_PER_L = {light: 500, average: 800, salty: 1200};
 export const REPLACED_LOSS_RATIO = 0.8;
 
-const RISK_LEVELS = [
+export const SWEAT_MODEL = {referenceTempC: 20, risePerDegree: 0.03, risePerIntensityStep: 0.1};
+export const RISK_POINTS = {perLitre: 10, perIntensityStep: 5, highHumidity: 10, lowRecovery: 15};
+export const RISK_LEVELS = [
   {level: 'low', minPct: 0},
   {level: 'moderate', minPct: 30},
   {level: 'high', minPct: 60},
@@ -33,20 +35,21 @@ function roundHalfUp(value) {
 }
 
 export function calculateHeatFactor(tempC) {
-  return 1 + 0.03 * Math.max(0, tempC - 20);
+  return 1 + SWEAT_MODEL.risePerDegree * Math.max(0, tempC - SWEAT_MODEL.referenceTempC);
 }
 
 /** Returns the multiplier of the profile's sweat rate, which is 1 at 20 °C and intensity 3. */
 export function calculateSweatFactor({tempC, intensity}) {
-  return calculateHeatFactor(tempC) * (0.7 + 0.1 * intensity);
+  return calculateHeatFactor(tempC) * (0.7 + SWEAT_MODEL.risePerIntensityStep * intensity);
 }
 
 function calculateCrampRisk({fluidLossL, intensity, humidityPct, lastRecoveryScore}) {
+  const isRecoveryLow = lastRecoveryScore != null && lastRecoveryScore < LOW_RECOVERY_SCORE;
   const riskPoints = {
-    sweat: roundHalfUp(10 * fluidLossL),
-    intensity: 5 * intensity,
-    humidity: humidityPct > HIGH_HUMIDITY_PCT ? 10 : 0,
-    recovery: lastRecoveryScore != null && lastRecoveryScore < LOW_RECOVERY_SCORE ? 15 : 0,
+    sweat: roundHalfUp(RISK_POINTS.perLitre * fluidLossL),
+    intensity: RISK_POINTS.perIntensityStep * intensity,
+    humidity: humidityPct > HIGH_HUMIDITY_PCT ? RISK_POINTS.highHumidity : 0,
+    recovery: isRecoveryLow ? RISK_POINTS.lowRecovery : 0,
   };
   const riskPct = clamp(sumValues(Object.values(riskPoints)), 0, MAX_RISK_PCT);
   const {level} = RISK_LEVELS.findLast(({minPct}) => riskPct >= minPct);

@@ -5,7 +5,7 @@ import {isAdult} from '../profile';
 import {roundToDecimals} from '../units';
 import {roundToMultiple} from './progression';
 
-const SIZES = {
+export const WEIGHT_SIZES = {
   metric: {
     bar: 20,
     plates: [25, 20, 15, 10, 5, 2.5, 1.25],
@@ -17,7 +17,7 @@ const SIZES = {
     steps: {barbell: 5, dumbbell: 5, kettlebell: 9, sandbag: 10},
   },
 };
-const KETTLEBELL_STEP_KG = SIZES.metric.steps.kettlebell;
+const KETTLEBELL_STEP_KG = WEIGHT_SIZES.metric.steps.kettlebell;
 const WARM_UP_SETS = [
   {ratio: 0, reps: 8},
   {ratio: 0.5, reps: 5},
@@ -33,12 +33,12 @@ const isPoundKettlebell = (entry, units) =>
 
 /** Returns the smallest change of load, in the rider's weight unit. */
 function getLoadStep(entry, units) {
-  return SIZES[units.system].steps[entry.equipment];
+  return WEIGHT_SIZES[units.system].steps[entry.equipment];
 }
 
 /** Returns the empty bar, or the lightest weight. */
 export function getMinLoadKg(entry, units) {
-  const load = isBarbellLift(entry) ? SIZES[units.system].bar : getLoadStep(entry, units);
+  const load = isBarbellLift(entry) ? WEIGHT_SIZES[units.system].bar : getLoadStep(entry, units);
   return toRoundedMetric(load, units.weight);
 }
 
@@ -89,7 +89,7 @@ export function stepLoad({loadKg, direction, entry, units}) {
 
 /** Lists the plates for one side of the bar in the rider's unit, or null if none add up to it. */
 export function listPlates(loadKg, units) {
-  const {bar, plates} = SIZES[units.system];
+  const {bar, plates} = WEIGHT_SIZES[units.system];
   let remainder = roundToDecimals((units.weight.toDisplay(loadKg) - bar) / 2, 3);
   if (!isLoadValid(loadKg) || remainder < 0) {
     return null;
@@ -107,7 +107,7 @@ export function listWarmUpSets(loadKg, units) {
   if (!isLoadValid(loadKg)) {
     return [];
   }
-  const {bar, steps} = SIZES[units.system];
+  const {bar, steps} = WEIGHT_SIZES[units.system];
   const load = roundToDecimals(units.weight.toDisplay(loadKg), 3);
   const getLoad = ratio =>
     bar + Math.max(0, roundToMultiple(ratio * load - bar, 2 * steps.barbell));

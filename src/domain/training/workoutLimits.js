@@ -11,8 +11,8 @@ const MAX_CONSECUTIVE_DAY_COUNT = 3;
 const MAX_WEEKLY_DAY_COUNT = 5;
 const STRENGTH_FREE_DAY_COUNT = 2;
 // From the day before the race, backwards.
-const FULL_TAPER_PCTS = [60, 60, 60, 40, 40, 40, 40];
-const TAPER_PCTS_BY_PRIORITY = {secondary: [40, 40, 40], tertiary: []};
+export const FULL_TAPER_PCTS = [60, 60, 60, 40, 40, 40, 40];
+export const TAPER_PCTS_BY_PRIORITY = {secondary: [40, 40, 40], tertiary: []};
 
 const listRaces = (snapshot, date, firstOffset, lastOffset) =>
   listCountedRides(snapshot, addDays(date, firstOffset), addDays(date, lastOffset)).filter(isRace);
