@@ -89,6 +89,25 @@ test('a workout keeps its sets when Done on the other phone gives it another dat
   ).toMatchObject([{date: today, performedSets: [set]}]);
 });
 
+test('a workout that two phones started on different days lists the sets of both', async () => {
+  const logSets = (dayOffset, numbers) => snapshot =>
+    buildSequentialChanges(snapshot, `session:${today}`, [
+      state =>
+        buildWorkoutStartChanges({...state, now: new Date(`${getOffsetDate(dayOffset)}T18:00`)}),
+      ...numbers.map(
+        number => state =>
+          buildSetChanges({
+            ...state,
+            set: {exerciseKey: 'plank', exerciseId: 'plank', number, seconds: 40},
+          }),
+      ),
+    ]);
+
+  expect(
+    await mergeOfflineSaves([buildSession(0)], [logSets(-1, [1, 2]), logSets(0, [1])]),
+  ).toMatchObject([{performedSets: [{number: 1}, {number: 2}]}]);
+});
+
 test('corrections of two sets on two phones are both kept', async () => {
   const correctSet = (index, reps) => snapshot => {
     const state = getState(snapshot);

@@ -2,6 +2,7 @@
  * Every collection of personal records.
  *
  * - `dateField`: the field that holds a record's day, as a date or a local date-time.
+ * - `parentField`: the field that holds the id of the record that this one is part of.
  * - `derivedDayCount`: a change recalculates the stored scores and targets of the record's day and
  *   of this many following days. With `affectsPreviousDay`, those of the day before as well.
  * - `affectsProfile`: a change recalculates the profile, and today's scores and targets.
@@ -72,7 +73,7 @@ const COLLECTIONS = {
   targets: {dateField: 'date', isDerived: true},
   tracks: {isDerived: true, isOnDemand: true},
   weightEntries: {dateField: 'date', affectsProfile: true},
-  workoutSets: {dateField: 'date'},
+  workoutSets: {dateField: 'date', parentField: 'workoutId'},
   workouts: {dateField: 'date', internalFields: ['startedAt']},
 };
 

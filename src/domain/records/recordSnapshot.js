@@ -3,13 +3,15 @@
 //
 // `datesById` lists every date that an id has had. It is never copied: related snapshots share it,
 // which is safe because it only grows and a lookup confirms each date in its own `months`.
+// `datesByParentId` is the same for the records of one parent.
 import {groupItems} from '../groupItems';
-import {getRecordDate} from './collections';
+import {getCollection, getRecordDate} from './collections';
 import {applyChangeToFields} from './recordFields';
 
 const UNDATED = '';
 const NO_RECORDS = Object.freeze([]);
-const EMPTY_INDEX = {months: new Map(), datesById: new Map()};
+const createIndex = () => ({months: new Map(), datesById: new Map(), datesByParentId: new Map()});
+const EMPTY_INDEX = createIndex();
 
 const allRecordsByIndex = new WeakMap();
 
@@ -30,7 +32,7 @@ function findRecord(index, id) {
   return undefined;
 }
 
-function addDateForId({datesById}, id, date) {
+function addDateForId(datesById, id, date) {
   const dates = datesById.get(id);
   if (!dates) {
     datesById.set(id, [date]);
@@ -50,7 +52,8 @@ function getWritableChild(parent, originalParent, key, copyChild) {
 function applyChangesToIndex(original, collection, changes) {
   const getDateKey = record => getRecordDate(collection, record) ?? UNDATED;
   const months = new Map(original.months);
-  const index = {months, datesById: original === EMPTY_INDEX ? new Map() : original.datesById};
+  const index = {...(original === EMPTY_INDEX ? createIndex() : original), months};
+  const {parentField} = getCollection(collection);
   const changedDays = [];
 
   const copyMap = map => new Map(map);
@@ -76,7 +79,10 @@ function applyChangesToIndex(original, collection, changes) {
     if (record) {
       record.id = change.id;
       getWritableDay(record).push(record);
-      addDateForId(index, change.id, getDateKey(record));
+      addDateForId(index.datesById, change.id, getDateKey(record));
+      if (parentField) {
+        addDateForId(index.datesByParentId, record[parentField], getDateKey(record));
+      }
     }
   });
 
@@ -119,6 +125,16 @@ function createSnapshotFromIndexes(indexes) {
         month => month >= startMonth && month <= endMonth,
         date => date >= startDate && date <= endDate,
       );
+    },
+
+    /** Returns a new array of the records whose `parentField` is `parentId`, on any date. */
+    listChildren(collection, parentId) {
+      const index = getIndex(collection);
+      const {parentField} = getCollection(collection);
+      return [...(index.datesByParentId.get(parentId) ?? [])]
+        .sort()
+        .flatMap(date => getDayRecords(index, date))
+        .filter(record => record[parentField] === parentId);
     },
 
     /** Returns the same array until that collection changes. */

@@ -76,13 +76,12 @@ export function listNewRecords(snapshot, workout) {
 function createLiftTrend(attempts, profile) {
   const [{exerciseId}] = attempts;
   const metric = getLiftMetric(exerciseId, profile);
-  const setsByDate = groupItems(
-    attempts.flatMap(attempt => attempt.sets),
-    set => set.date,
-  );
-  const points = [...setsByDate].map(([date, sets]) => ({
+  const attemptsByDate = groupItems(attempts, attempt => attempt.date);
+  const points = [...attemptsByDate].map(([date, dayAttempts]) => ({
     date,
-    value: Math.max(...sets.map(set => getMetricValue(set, metric))),
+    value: Math.max(
+      ...dayAttempts.flatMap(({sets}) => sets.map(set => getMetricValue(set, metric))),
+    ),
   }));
   return {exerciseId, metric, attempts, points};
 }

@@ -58,11 +58,10 @@ function removeUnsafeExercises(snapshot, workout) {
   return hasMainWork ? {...workout, exercises} : undefined;
 }
 
-/** A set keeps the date of the start if a phone that lacked it gave the workout another date. */
-function listPerformedSets(snapshot, {id, date, startedAt = date}) {
-  return [...new Set([date, startedAt.slice(0, date.length)])]
-    .flatMap(setDate => snapshot.listOnDate('workoutSets', setDate))
-    .filter(set => set.workoutId === id)
+/** A set's date differs from its workout's after a phone that lacked the set dated the workout. */
+function listPerformedSets(snapshot, workoutId) {
+  return snapshot
+    .listChildren('workoutSets', workoutId)
     .sort((first, second) => first.number - second.number);
 }
 
@@ -78,7 +77,7 @@ export function getWorkout(snapshot, workoutId) {
       ? removeUnsafeExercises(snapshot, toSessionWorkout(session))
       : undefined;
   }
-  const performedSets = listPerformedSets(snapshot, record);
+  const performedSets = listPerformedSets(snapshot, workoutId);
   // The stored status can be 'started' with no set left, as after a merge of two phones' changes.
   const status = getWorkoutStatus({...record, performedSets});
   return {...record, status, performedSets, completedSetCount: session?.completedSetCount};
