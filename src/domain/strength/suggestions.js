@@ -4,7 +4,7 @@ import {getProfile, isAdult} from '../profile';
 import {listInjuredAreas} from '../season/injuries';
 import {findHarderEntry, getCatalogEntry, getSetLength} from '../training/exercises';
 import {listTrainingDays} from '../training/trainingDays';
-import {listWorkoutExercises} from '../training/workouts';
+import {countRemainingSets, listExerciseResults, listWorkoutExercises} from '../training/workouts';
 import {isLift, isLoadHeld, listRecentAttempts} from './attempts';
 import {getHarderVariationReps, getProgressionReason, suggestNextSet} from './progression';
 import {getIncrementKg, getMinLoadKg, roundLoad} from './weights';
@@ -61,16 +61,26 @@ export function getSuggestion({snapshot, workout, exercise, date, units}) {
   };
 }
 
-/** Returns the suggestion for the lift's next planned workout, or for a repeat of its last today. */
-export function getNextSuggestion({snapshot, lastAttempt, today, units}) {
+export function hasRemainingSets(workout, exerciseId) {
+  return listExerciseResults(workout).some(
+    exercise => exercise.exerciseId === exerciseId && countRemainingSets(exercise) > 0,
+  );
+}
+
+/**
+ * Returns the suggestion for `unfinishedWorkout`, in which the lift has sets left, else for its next
+ * planned workout, else for a repeat of its last today.
+ */
+export function getNextSuggestion({snapshot, lastAttempt, unfinishedWorkout, today, units}) {
   const {exerciseId, targetReps} = lastAttempt;
   const findLift = workout =>
     listWorkoutExercises(workout).find(
       exercise => exercise.exerciseId === exerciseId && isLift(workout, exercise),
     );
-  const workout = listTrainingDays(snapshot, today, addDays(today, PLAN_DAY_COUNT))
+  const plannedWorkouts = listTrainingDays(snapshot, today, addDays(today, PLAN_DAY_COUNT))
     .flatMap(day => day.workouts)
-    .find(candidate => candidate.status === 'planned' && findLift(candidate)) ?? {
+    .filter(candidate => candidate.status === 'planned');
+  const workout = [unfinishedWorkout ?? [], plannedWorkouts].flat().find(findLift) ?? {
     date: today,
     kind: 'strength',
     exercises: [{exerciseId, [getCatalogEntry(exerciseId).measure]: targetReps}],

@@ -7,7 +7,7 @@ import {getSetLength} from '../../domain/training/exercises';
 import {formatQuantity, joinDetails} from '../../i18n/format';
 
 /** One workout's sets of a lift, grouped by load: "110 kg × 5, 5, 4". */
-export function AttemptRow({attempt: {date, sets, isComplete, isHard}, onPress}) {
+export function AttemptRow({attempt: {date, sets, isComplete, isHard}, isUnfinished, onPress}) {
   const {t} = useTranslation('strength');
   const units = useUnits();
   const formatGroup = ([loadKg, group]) =>
@@ -16,15 +16,14 @@ export function AttemptRow({attempt: {date, sets, isComplete, isHard}, onPress})
       load: loadKg && formatQuantity(loadKg, getLoadUnit(units)),
       lengths: group.map(getSetLength).join(', '),
     });
+  const result = isComplete ? 'complete' : 'incomplete';
+  const status = isUnfinished ? 'unfinished' : result;
   return (
     <DatedRow
       date={date}
-      color={isComplete ? 'accentText' : 'warning'}
+      color={status === 'incomplete' ? 'warning' : 'accentText'}
       title={joinDetails(...[...groupItems(sets, set => set.loadKg)].map(formatGroup))}
-      subtitle={joinDetails(
-        t(isComplete ? 'attempt.complete' : 'attempt.incomplete'),
-        isHard && t('hard.label'),
-      )}
+      subtitle={joinDetails(t(`attempt.${status}`), isHard && t('hard.label'))}
       onPress={onPress}
     />
   );

@@ -18,7 +18,11 @@ import {
 } from '../../components/strength/strengthText';
 import {Text} from '../../components/Text';
 import {getExerciseName} from '../../components/training/trainingText';
-import {useLiftOutlook, useLiftTrends} from '../../data/hooks/training/useStrength';
+import {
+  useLiftOutlook,
+  useLiftTrends,
+  useUnfinishedWorkout,
+} from '../../data/hooks/training/useStrength';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatDate} from '../../i18n/format';
@@ -34,6 +38,7 @@ export function LiftScreen({navigation, route}) {
   const {exerciseId} = route.params;
   const [period, setPeriod] = useState(route.params.period);
   const [trend] = useLiftTrends(PERIOD_DAY_COUNTS[period], exerciseId);
+  const unfinishedWorkout = useUnfinishedWorkout(exerciseId);
   const attempts = [...(trend?.attempts ?? [])].reverse();
 
   const renderAttempt = ({item: attempt, index}) => (
@@ -45,6 +50,7 @@ export function LiftScreen({navigation, route}) {
       )}
       <AttemptRow
         attempt={attempt}
+        isUnfinished={attempt.workoutId === unfinishedWorkout?.id}
         onPress={() => navigation.navigate('Workout', {workoutId: attempt.workoutId})}
       />
     </Column>

@@ -53,6 +53,25 @@ it('says that the next workout is the lighter one that holds the load', async ()
   ).toBeOnTheScreen();
 });
 
+describe('a lift with sets left in the workout under way', () => {
+  const records = [
+    ...buildDeadliftRecords(-8, 105),
+    ...buildLiftRecords(0, DEADLIFTS, [{loadKg: 110, reps: 5}], {status: 'started'}),
+  ];
+
+  it('is listed as in progress', async () => {
+    await openStrength({records});
+    await pressButton(/Your best set/);
+    expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  });
+
+  it('is not a miss in the next suggestion', async () => {
+    const missedRecords = buildLiftRecords(-4, DEADLIFTS, [{loadKg: 110, reps: 4}]);
+    await openStrength({records: [...records, ...missedRecords]});
+    expect(await screen.findByText(/Next time: 110.kg × 5/)).toBeOnTheScreen();
+  });
+});
+
 it('follows a corrected set in the next suggestion', async () => {
   await openStrength();
   await pressButton(/Your best set/);

@@ -1,10 +1,15 @@
 import {useMemo} from 'react';
 import {addDays} from '../../../domain/dates';
 import {listLiftRecords, listLiftTrends, listNewRecords} from '../../../domain/strength/liftTrends';
-import {getNextSuggestion, getSuggestion} from '../../../domain/strength/suggestions';
+import {
+  getNextSuggestion,
+  getSuggestion,
+  hasRemainingSets,
+} from '../../../domain/strength/suggestions';
 import {useToday} from '../useClock';
 import {useIsHistoryLoaded, useSnapshot} from '../useRecords';
 import {useRiderProfile, useUnits} from '../useRiderProfile';
+import {useWorkoutUnderWay} from './useWorkout';
 
 /** Returns the suggestion of getSuggestion, or null without an `exercise`. */
 export function useSuggestion(workout, exercise) {
@@ -30,17 +35,30 @@ export function useLiftTrends(dayCount, exerciseId) {
   );
 }
 
+/** Returns the workout under way if the lift has sets left in it. */
+export function useUnfinishedWorkout(exerciseId) {
+  const workout = useWorkoutUnderWay();
+  return workout && hasRemainingSets(workout, exerciseId) ? workout : undefined;
+}
+
 /** Returns the `{records, suggestion}` of a trend's lift. */
 export function useLiftOutlook({exerciseId, attempts}) {
   const snapshot = useSnapshot();
   const units = useUnits();
   const today = useToday();
+  const unfinishedWorkout = useUnfinishedWorkout(exerciseId);
   return useMemo(
     () => ({
       records: listLiftRecords(snapshot, exerciseId),
-      suggestion: getNextSuggestion({snapshot, lastAttempt: attempts.at(-1), today, units}),
+      suggestion: getNextSuggestion({
+        snapshot,
+        lastAttempt: attempts.at(-1),
+        unfinishedWorkout,
+        today,
+        units,
+      }),
     }),
-    [snapshot, units, today, exerciseId, attempts],
+    [snapshot, units, today, exerciseId, attempts, unfinishedWorkout],
   );
 }
 
