@@ -59,10 +59,11 @@ export function listPitAmounts(pit, units) {
 }
 
 /** Describes the result of summarizePack. */
-export function describePack({fluidMl, carbsG}, units) {
+export function describePack({fluidMl, carbsG, pitMin}, units) {
   return joinDetails(
     t('fuel:amounts.fluid', {volume: formatRoundedVolume(fluidMl, units)}),
     carbsG && t('fuel:amounts.carbs', {grams: carbsG}),
+    pitMin && t('fuel:intake.withPits'),
   );
 }
 

@@ -18,13 +18,23 @@ function getTimeFields(ride) {
   return {date: getRideDate(ride), loggedAt: new Date(ride.dateTime).toISOString()};
 }
 
-/** Returns the `pack` that a ride keeps once logged, so later settings do not change its history. */
-export function summarizePack(plan, {items}) {
+const NO_PIT = {durationMin: 0, fluidMl: 0, carbsG: 0, items: []};
+
+/**
+ * Returns the `pack` that a ride keeps once logged, so later settings do not change its history. It
+ * includes the one of the day's `pits` (see getDayFuel) that ends with the start of `ride`.
+ */
+export function summarizePack({ride, plan, packList, pits}) {
+  const pit = pits.find(({nextRideId}) => nextRideId === ride.id) ?? NO_PIT;
+  const items = [...packList.items, ...pit.items];
+  const getHourlyAmount = field =>
+    Math.round(((plan[field] + pit[field]) * 60) / (plan.plannedMin + pit.durationMin));
   return {
-    fluidMl: plan.fluidMl,
+    fluidMl: plan.fluidMl + pit.fluidMl,
     ...Object.fromEntries(MACRO_NAMES.map(name => [name, Math.round(sumItems(items, name))])),
-    plannedCarbsGPerHour: plan.carbsGPerHour,
-    plannedFluidMlPerHour: Math.round((plan.fluidMl * 60) / plan.plannedMin),
+    plannedCarbsGPerHour: getHourlyAmount('carbsG'),
+    plannedFluidMlPerHour: getHourlyAmount('fluidMl'),
+    pitMin: pit.durationMin,
   };
 }
 
@@ -64,9 +74,10 @@ export function getLoggedIntake(snapshot, ride) {
   return {fluidMl: snapshot.getRecord('drinks', getIntakeId(ride))?.volumeMl ?? 0, ...macros};
 }
 
-/** Returns the `{fluidMl, carbsG}` of `intake` per hour ridden. */
+/** Returns the `{fluidMl, carbsG}` of `intake` per hour of `ride` and of its pack's pit time. */
 export function calculateHourlyIntake(ride, {fluidMl, carbsG}) {
-  const hourCount = Math.max(getRideDurationMin(ride), fieldBounds.Ride.durationMin.min) / 60;
+  const durationMin = getRideDurationMin(ride) + (ride.pack.pitMin ?? 0);
+  const hourCount = Math.max(durationMin, fieldBounds.Ride.durationMin.min) / 60;
   return {fluidMl: Math.round(fluidMl / hourCount), carbsG: Math.round(carbsG / hourCount)};
 }
 

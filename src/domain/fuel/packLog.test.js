@@ -2,9 +2,11 @@ import {createRideSnapshot} from '../../../test/fuelRecords';
 import {
   buildPackLogChanges,
   buildPackMoveChanges,
+  calculateHourlyIntake,
   calculateShareIntake,
   findPackShare,
   getLoggedIntake,
+  summarizePack,
 } from './packLog';
 
 const RIDE_ID = '11T22:00';
@@ -103,4 +105,26 @@ test('the intake follows a corrected date of the ride', () => {
 
 test('the drink of a 24-hour ride stays within the bounds of its record', () => {
   expect(calculateShareIntake({...PACK, fluidMl: 23_100}, 'all').fluidMl).toBe(15_000);
+});
+
+describe('a moto after 45 minutes in the pits', () => {
+  const ride = {id: 'moto', plannedMin: 15};
+  const items = [{product: {carbsG: 22}, count: 1}];
+  const pack = summarizePack({
+    ride,
+    plan: {plannedMin: 15, fluidMl: 240, carbsG: 0},
+    packList: {items: []},
+    pits: [
+      {nextRideId: 'moto', durationMin: 45, fluidMl: 300, carbsG: 23, items},
+      {previousRideId: 'moto', durationMin: 90, fluidMl: 600, carbsG: 45, items},
+    ],
+  });
+
+  test('has that pit time in its pack', () => {
+    expect(pack).toMatchObject({fluidMl: 540, carbsG: 22, plannedFluidMlPerHour: 540});
+  });
+
+  test('spreads its intake over both', () => {
+    expect(calculateHourlyIntake({...ride, pack}, pack)).toEqual({fluidMl: 540, carbsG: 22});
+  });
 });

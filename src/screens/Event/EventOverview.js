@@ -17,6 +17,7 @@ import {useRefresh} from '../../data/hooks/useRefresh';
 import {findCurrentPit, getRaceDay} from '../../domain/events/raceDay';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 import {ConditionsCard} from './ConditionsCard';
+import {DayIntakeCard} from './DayIntakeCard';
 import {EventActionsSheet} from './EventActionsSheet';
 import {EventHero} from './EventHero';
 import {FuelCards} from './FuelCards';
@@ -47,6 +48,7 @@ export function EventOverview({event}) {
   const fuel = isEntitled ? dayFuel : NO_FUEL;
   const selectedPart = event.parts.find(part => part.id === selectedId);
   const selectedResult = event.results.find(result => result.id === selectedId);
+  const isMotoDay = event.format === 'motos' && raceDay.dayCount === 1;
   const fuelCards = <FuelCards event={event} fuel={fuel} />;
 
   const openSheet = requireEntitlement(({id}) => setSelectedId(id));
@@ -83,7 +85,7 @@ export function EventOverview({event}) {
       {restAdvice ? <RestWarning {...restAdvice} /> : null}
       <EventHero event={event} raceDay={raceDay} />
       <ConditionsCard raceDay={raceDay} onAddConditions={actions.editEvent} />
-      {event.format === 'motos' && raceDay.dayCount === 1 ? (
+      {isMotoDay ? (
         <MotoList
           event={event}
           nextPart={raceDay.phase === 'ongoing' ? raceDay.nextPart : undefined}
@@ -96,6 +98,9 @@ export function EventOverview({event}) {
       )}
       {raceDay.phase === 'ended' ? null : fuelCards}
       <OverallList raceDay={raceDay} onSelect={openSheet} />
+      {raceDay.phase === 'ended' && isMotoDay && isEntitled ? (
+        <DayIntakeCard event={event} />
+      ) : null}
       {raceDay.phase === 'ended' ? fuelCards : null}
       {selectedPart ? (
         <MotoResultSheet event={event} part={selectedPart} onClose={closeSheet} />

@@ -52,6 +52,24 @@ describe('a moto day', () => {
     expect(screen.getByText('300 ml · 1 scoop')).toBeVisible();
   });
 
+  test('one answer logs the packs of the whole day, with the pits', async () => {
+    await renderMotoDay({
+      tempC: 20,
+      humidityPct: 50,
+      classes: [{name: '250 B'}],
+      partFields: {},
+      startIntervalMin: 75,
+    });
+    await pressButton('Log 250 B, moto 1');
+    await pressButton('Save result');
+    await pressButton('Log 250 B, moto 2');
+    await pressButton('Save result');
+    await chooseOption('Had all');
+
+    expect(await screen.findByRole('radio', {name: 'Had all'})).toBeChecked();
+    expect(screen.getByText(/^1.5.L.* · pits included$/)).toBeVisible();
+  });
+
   test('dangerous heat is the headline', async () => {
     await renderMotoDay({tempC: 35, humidityPct: 65});
 

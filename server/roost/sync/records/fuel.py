@@ -25,7 +25,7 @@ class FuelProduct(RecordSchema):
 
 
 class RidePack(RecordSchema):
-    """The totals of a ride's pack list when the rider first logged it."""
+    """The totals of a ride's pack list and of the pit time before it, when first logged."""
 
     fluid_ml: PackAmount
     carbs_g: PackAmount
@@ -33,3 +33,4 @@ class RidePack(RecordSchema):
     fat_g: PackAmount
     planned_carbs_g_per_hour: PackAmount
     planned_fluid_ml_per_hour: PackAmount
+    pit_min: PackAmount | None = None

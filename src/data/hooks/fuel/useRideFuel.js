@@ -1,10 +1,12 @@
 import {useMemo} from 'react';
+import {listPartPacks} from '../../../domain/events/eventPacks';
 import {calculatePackList} from '../../../domain/fuel/packList';
 import {getLoggedIntake, summarizePack} from '../../../domain/fuel/packLog';
 import {listTimelineSteps} from '../../../domain/fuel/timeline';
 import {getRideDate} from '../../../domain/rides/rides';
 import {useHydrationPlan} from '../rides/useHydrationPlan';
-import {useRecords} from '../useRecords';
+import {useToday} from '../useClock';
+import {useRecords, useSnapshot} from '../useRecords';
 import {useDayFuel} from './useDayFuel';
 import {useProducts} from './useProducts';
 
@@ -27,11 +29,18 @@ export function useRideFuel(ride) {
     isLocked,
     packList,
     steps: plan && listTimelineSteps({ride, legs: packList.legs, dayFuel}),
-    pack: ride.pack ?? (plan && summarizePack(plan, packList)),
+    pack: ride.pack ?? (plan && summarizePack({ride, plan, packList, pits: dayFuel.pits})),
   };
 }
 
 /** See getLoggedIntake. */
 export function useLoggedIntake(ride) {
   return useRecords(snapshot => getLoggedIntake(snapshot, ride));
+}
+
+/** See listPartPacks. */
+export function usePartPacks(event) {
+  const snapshot = useSnapshot();
+  const today = useToday();
+  return useMemo(() => listPartPacks({snapshot, event, today}), [snapshot, event, today]);
 }

@@ -63,6 +63,15 @@ export function useSavePartResult() {
   );
 }
 
+/** A mutation that takes a list of `{ride, pack, intake, entryName}`; see buildPackLogChanges. */
+export function useLogPacks() {
+  return useRecordMutation((packLogs, snapshot) =>
+    packLogs.flatMap(({ride, ...packLog}) =>
+      buildStoredRideUpdate({rideId: ride.id, fields: {}, packLog}, snapshot),
+    ),
+  );
+}
+
 /** A mutation that takes the ride's id. */
 export function useDeleteRide() {
   return useRecordMutation((rideId, snapshot) =>
