@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {roundMealGrams} from '../../components/fuel/fuelText';
 import {AttendanceButtons} from '../../components/groups/AttendanceButtons';
 import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
@@ -9,10 +10,11 @@ import {formatRideStart, getRideTitle} from '../../components/rides/rideText';
 import {RiskChip} from '../../components/rides/RiskChip';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {usePlannedIntake} from '../../data/hooks/fuel/useDayFuel';
 import {useHydrationPlan} from '../../data/hooks/rides/useHydrationPlan';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
-import {isScheduledByGroup} from '../../domain/rides/rides';
+import {getRideDate, isScheduledByGroup} from '../../domain/rides/rides';
 import {formatNumber, formatValue} from '../../i18n/format';
 import {useRideAnswer} from '../hooks/useRideAnswer';
 
@@ -47,8 +49,11 @@ function PlannedRide({ride, event}) {
   const navigation = useNavigation();
   const today = useToday();
   const {plan, isLocked} = useHydrationPlan(ride);
+  const dayIntake = usePlannedIntake(getRideDate(ride));
   const rideAnswer = useRideAnswer(ride.groupId, ride.groupRideId);
 
+  // A rider packs once for a moto day, and takes most of it in the pits.
+  const isMotoDay = event?.format === 'motos';
   const needsConditions = !plan && !isLocked;
   const params = event ? {eventId: event.id} : {rideId: ride.id};
   const openRideKey = plan ? 'next.openPlan' : 'next.openRide';
@@ -72,7 +77,7 @@ function PlannedRide({ride, event}) {
         <AttendanceButtons attendance={ride.attendance} {...rideAnswer} />
       ) : null}
       {plan ? (
-        <PlanStats plan={plan} />
+        <PlanStats plan={plan} dayIntake={isMotoDay ? dayIntake : null} />
       ) : (
         <Text color="secondaryText">{t(isLocked ? 'risk.locked' : 'risk.needsConditions')}</Text>
       )}
@@ -94,21 +99,27 @@ function PlannedRide({ride, event}) {
   );
 }
 
-function PlanStats({plan}) {
+function PlanStats({plan, dayIntake}) {
   const {t} = useTranslation('rides');
-  const {percent, largeVolume, milligrams} = useUnits();
+  const {percent, largeVolume, grams, milligrams} = useUnits();
   const stats = [
     {label: t('risk.title'), unit: percent.symbol, value: plan.riskPct},
     {
-      label: t('fuel:nutrients.fluidMl'),
+      label: t(dayIntake ? 'next.dayFluid' : 'fuel:nutrients.fluidMl'),
       unit: largeVolume.symbol,
-      value: formatValue(plan.fluidMl, largeVolume),
+      value: formatValue((dayIntake ?? plan).fluidMl, largeVolume),
     },
-    {
-      label: t('fuel:nutrients.sodiumMg'),
-      unit: milligrams.symbol,
-      value: formatNumber(plan.sodiumMg),
-    },
+    dayIntake
+      ? {
+          label: t('next.dayCarbs'),
+          unit: grams.symbol,
+          value: formatNumber(roundMealGrams(dayIntake.carbsG)),
+        }
+      : {
+          label: t('fuel:nutrients.sodiumMg'),
+          unit: milligrams.symbol,
+          value: formatNumber(plan.sodiumMg),
+        },
   ];
   return <HeroStats stats={stats} />;
 }

@@ -1,4 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {addDays, toLocalDate} from '../../domain/dates';
+import {buildMotoDay} from '../../../test/eventRecords';
 import {pressButton} from '../../../test/interactions';
 import {buildRaceResult, buildRide} from '../../../test/rideRecords';
 import {renderRideTab} from '../../../test/rideScreens';
@@ -15,6 +17,13 @@ test('the hero shows the risk and fluid of the next ride', async () => {
 
   expect(await screen.findByLabelText('Cramp risk 41 %')).toBeVisible();
   expect(screen.getByLabelText('Fluid 2.1 L')).toBeVisible();
+});
+
+test('the hero of a moto day shows the fluid of the whole day', async () => {
+  const start = `${addDays(toLocalDate(Date.now()), 2)}T09:00`;
+  await renderRideTab(buildMotoDay(start, {tempC: 20, humidityPct: 50}));
+
+  expect(await screen.findByLabelText('Day’s fluid 2.4 L')).toBeVisible();
 });
 
 test('a ride without humidity asks for conditions in place of a risk', async () => {
