@@ -8,6 +8,8 @@ const FRACTION_PATTERN = /^(?:(\d+) +)?(\d+) ?[/⁄] ?([1-9]\d*)$/;
 const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/;
 // Absorbs floating-point error in a converted bound: 131 °F is 55.00000000000001 °C.
 const METRIC_DECIMALS = 8;
+const INPUT_DECIMALS = 2;
+const MIN_ROUNDED_INPUT_VALUE = 10;
 
 /** Reads "1/2", "1 1/2" or "1½". "11/2" may be 1½ without its space, so it is not read. */
 function parseFraction(text) {
@@ -54,6 +56,17 @@ export function toRoundedMetric(value, unit) {
 export function parseQuantity(text, unit) {
   const result = parseNumber(text, unit);
   return result.value == null ? result : {value: toRoundedMetric(result.value, unit)};
+}
+
+/**
+ * Returns the number that a field in `unit` shows for `metricValue`. A typed one keeps two decimals,
+ * and a converted one has the unit's own: 1 L is 34 fl oz, not 33.81.
+ */
+export function toInputValue(metricValue, unit) {
+  const displayValue = roundToDecimals(unit.toDisplay(metricValue), 2 * INPUT_DECIMALS);
+  const isConverted = displayValue !== roundToDecimals(displayValue, INPUT_DECIMALS);
+  const isRounded = isConverted && Math.abs(displayValue) >= MIN_ROUNDED_INPUT_VALUE;
+  return roundToDecimals(displayValue, isRounded ? unit.decimals : INPUT_DECIMALS);
 }
 
 /** Converts metric bounds to `unit`, rounded inward so that both ends are valid entries. */

@@ -1,4 +1,10 @@
-import {getDisplayBounds, parseNumber, parseQuantity, stepQuantity} from './numberInput';
+import {
+  getDisplayBounds,
+  parseNumber,
+  parseQuantity,
+  stepQuantity,
+  toInputValue,
+} from './numberInput';
 import {FIXED_UNITS, getUnits, roundToDecimals} from './units';
 
 const imperial = getUnits('imperial');
@@ -63,4 +69,13 @@ test.each([
 ])('stepping %d by %d gives %d', (value, step, expected) => {
   const bounds = {min: 0, max: 16};
   expect(stepQuantity(value, {step, unit: FIXED_UNITS.hours, bounds})).toBe(expected);
+});
+
+test.each([
+  ['a converted rate', 1, imperial.sweatRate, 34],
+  ['a converted weight', 80, imperial.weight, 176.4],
+  ['a typed volume', imperial.volume.toMetric(16.9), imperial.volume, 16.9],
+  ['a small computed rate', 2 / 1.3, getUnits('metric').sweatRate, 1.54],
+])('a field shows %s', (_name, metricValue, unit, expectedValue) => {
+  expect(toInputValue(metricValue, unit)).toBe(expectedValue);
 });

@@ -2,11 +2,9 @@ import {useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {getDisplayBounds, parseQuantity} from '../../domain/numberInput';
-import {roundToDecimals} from '../../domain/units';
+import {getDisplayBounds, parseQuantity, toInputValue} from '../../domain/numberInput';
 import {formatNumber, formatQuantity} from '../../i18n/format';
 
-const INPUT_DECIMALS = 2;
 // The form stores these keys and not their messages, so that a message follows a change of unit.
 const ERROR_KEYS = ['invalid', 'ambiguous', 'outOfRange', 'notInteger'];
 
@@ -61,9 +59,7 @@ export function useNumberInput({control, name, unit, bounds, isRequired, validat
   });
 
   const errorKey = ERROR_KEYS.find(key => key === fieldState.error?.message);
-  const formattedText = Number.isFinite(field.value)
-    ? String(roundToDecimals(unit.toDisplay(field.value), INPUT_DECIMALS))
-    : '';
+  const formattedText = Number.isFinite(field.value) ? String(toInputValue(field.value, unit)) : '';
   const isDraftCurrent = draft?.symbol === unit.symbol && Object.is(draft.value, field.value);
 
   const handleChangeText = text => {
