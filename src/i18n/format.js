@@ -19,8 +19,17 @@ const DATE_FORMATS = {
   weekdayDay: 'ddd D',
   weekdayShort: 'ddd',
 };
+const MONTH_FIRST_DATE_FORMATS = {
+  ...DATE_FORMATS,
+  full: 'dddd, MMMM D',
+  medium: 'ddd, MMM D',
+  short: 'MMM D',
+  dayMonth: 'MMMM D',
+  dayMonthYear: 'MMMM D, YYYY',
+};
 
 let is24HourClock = true;
+let isMonthFirst = false;
 
 /** Formats with thousands separators and at most `decimals` fraction digits. */
 export function formatNumber(value, decimals = 0) {
@@ -66,7 +75,22 @@ export function formatDigitalDuration(unitCount) {
 
 /** Formats a YYYY-MM-DD date or an instant. `formatName` is a key of DATE_FORMATS. */
 export function formatDate(date, formatName) {
-  return moment(date).format(DATE_FORMATS[formatName]);
+  return moment(date).format((isMonthFirst ? MONTH_FIRST_DATE_FORMATS : DATE_FORMATS)[formatName]);
+}
+
+/** Formats as "7–13 June", "June 7–13" or "28 Jun – 4 Jul". */
+export function formatDateRange(startDate, endDate) {
+  if (startDate.slice(0, 7) !== endDate.slice(0, 7)) {
+    return `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
+  }
+  return isMonthFirst
+    ? `${formatDate(startDate, 'dayMonth')}–${Number(endDate.slice(8))}`
+    : `${Number(startDate.slice(8))}–${formatDate(endDate, 'dayMonth')}`;
+}
+
+/** Sets the order that formatDate uses. The entry points pass that of the device's region. */
+export function setIsMonthFirst(isFirst) {
+  isMonthFirst = isFirst;
 }
 
 /** Sets the clock that formatTime uses. The entry points pass the device's setting. */

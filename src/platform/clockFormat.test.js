@@ -1,10 +1,10 @@
 import {AppState} from 'react-native';
-import {uses24HourClock} from 'react-native-localize';
+import {getCountry, uses24HourClock} from 'react-native-localize';
 import {initializeI18n} from '../i18n';
-import {formatTime} from '../i18n/format';
+import {formatDate, formatDateRange, formatTime} from '../i18n/format';
 import {trackDeviceClockFormat} from './clockFormat';
 
-jest.mock('react-native-localize', () => ({uses24HourClock: jest.fn()}));
+jest.mock('react-native-localize', () => ({getCountry: jest.fn(), uses24HourClock: jest.fn()}));
 
 beforeAll(initializeI18n);
 beforeEach(() => {
@@ -27,4 +27,15 @@ test('times follow a setting that changed in the background', () => {
   handleStateChange('active');
 
   expect(formatTime('17:30')).toBe('17:30');
+});
+
+test.each([
+  ['US', 'Monday, June 7', 'June 7–13'],
+  ['GB', 'Monday 7 June', '7–13 June'],
+])('a device in region %s shows %s and %s', (country, expectedDate, expectedRange) => {
+  getCountry.mockReturnValue(country);
+  trackDeviceClockFormat();
+
+  expect(formatDate('2027-06-07', 'full')).toBe(expectedDate);
+  expect(formatDateRange('2027-06-07', '2027-06-13')).toBe(expectedRange);
 });

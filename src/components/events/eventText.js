@@ -1,9 +1,8 @@
 import {t} from 'i18next';
 import {listEventDates} from '../../domain/events/events';
 import {getRaceOutcome, hasPosition, isRanked, normalizeClassName} from '../../domain/rides/races';
-import {formatDate} from '../../i18n/format';
+import {formatDate, formatDateRange} from '../../i18n/format';
 import {formatPosition} from '../rides/rideText';
-import {formatDateRange} from '../training/trainingText';
 
 const UNKNOWN_POSITION_TEXT = '?';
 

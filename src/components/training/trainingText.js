@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {getCatalogEntry} from '../../domain/training/exercises';
 import {isOwnWorkout} from '../../domain/training/performedWorkouts';
-import {formatDate, formatDuration} from '../../i18n/format';
+import {formatDuration} from '../../i18n/format';
 
 const MAX_PLAIN_SECONDS = 119;
 
@@ -55,11 +55,4 @@ export function formatGrowth({exercise, previousExercise}) {
     ),
   );
   return t('season:growth', {name: getExerciseName(exercise.exerciseId), volume, previousVolume});
-}
-
-/** Formats as "14–20 June" or "28 Jun – 4 Jul". */
-export function formatDateRange(startDate, endDate) {
-  return startDate.slice(0, 7) === endDate.slice(0, 7)
-    ? `${Number(startDate.slice(8))}–${formatDate(endDate, 'dayMonth')}`
-    : `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
 }

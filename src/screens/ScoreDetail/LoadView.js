@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/Text';
-import {formatDateRange} from '../../components/training/trainingText';
 import {useTrainingLoad} from '../../data/hooks/readiness/useTrends';
 import {WEEK_DAY_COUNT} from '../../domain/load/loadSummary';
-import {formatDate} from '../../i18n/format';
+import {formatDate, formatDateRange} from '../../i18n/format';
 import {ActivityList} from './ActivityList';
 import {LoadChartCard} from './LoadChartCard';
 import {LoadStatusCard} from './LoadStatusCard';

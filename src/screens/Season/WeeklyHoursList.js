@@ -4,9 +4,8 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {formatDateRange} from '../../components/training/trainingText';
 import {addDays} from '../../domain/dates';
-import {joinDetails} from '../../i18n/format';
+import {formatDateRange, joinDetails} from '../../i18n/format';
 import {formatWeekHours} from './hoursText';
 import {PHASE_COLORS} from './phaseColors';
 

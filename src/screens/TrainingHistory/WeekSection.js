@@ -3,10 +3,9 @@ import {StyleSheet} from 'react-native';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {TrainingDayRows} from '../../components/training/TrainingDayRows';
-import {formatDateRange} from '../../components/training/trainingText';
 import {addDays} from '../../domain/dates';
 import {summarizeDays} from '../../domain/training/trainingDays';
-import {formatDuration, joinDetails} from '../../i18n/format';
+import {formatDateRange, formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 
 export function WeekSection({days, today}) {
