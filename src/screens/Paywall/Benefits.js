@@ -1,31 +1,35 @@
-import Camera from 'lucide-react-native/icons/camera';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Droplets from 'lucide-react-native/icons/droplets';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {SPACING} from '../../theme';
+import {TintedIcon} from '../../components/TintedIcon';
 
-const BENEFIT_ICONS = {
-  score: Gauge,
-  plan: Dumbbell,
-  hydration: Droplets,
-  meals: Camera,
-  crew: Users,
-};
+const BENEFITS = [
+  {key: 'readiness', icon: Gauge, color: 'recovery'},
+  {key: 'season', icon: CalendarRange, color: 'accentText'},
+  {key: 'fuel', icon: Droplets, color: 'hydration'},
+  {key: 'racing', icon: Timer, color: 'ride'},
+  {key: 'crew', icon: Users, color: 'sleep'},
+];
 
 export function Benefits() {
   const {t} = useTranslation('entry');
   return (
-    <Column style={styles.list}>
-      {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
-        <Row key={benefit} gap="md">
-          <Icon icon={icon} color="accentText" />
-          <Text style={styles.text}>{t(`paywall.benefits.${benefit}`)}</Text>
+    <Column role="list" gap="sm" style={styles.list}>
+      {BENEFITS.map(({key, icon, color}) => (
+        <Row key={key} accessible role="listitem" gap="md">
+          <TintedIcon icon={icon} color={color} />
+          <Column style={styles.text}>
+            <Text variant="rowTitle">{t(`paywall.benefits.${key}.title`)}</Text>
+            <Text variant="caption" color="secondaryText">
+              {t(`paywall.benefits.${key}.detail`)}
+            </Text>
+          </Column>
         </Row>
       ))}
     </Column>
@@ -33,6 +37,6 @@ export function Benefits() {
 }
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 1, gap: 10, paddingVertical: SPACING.xs},
-  text: {flex: 1, fontSize: 16},
+  list: {flexGrow: 1},
+  text: {flex: 1},
 });
