@@ -4,7 +4,6 @@ import {createSocket} from '../src/platform/socket';
 import {setEntitlement, signInTestRider} from './testRiders';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 30_000;
-const NEXT_SATURDAY_OFFSET = 12;
 
 const CREW = [
   {displayName: 'Mika', band: 'steady', workoutDayOffset: 0, attendance: 'going'},
@@ -13,13 +12,20 @@ const CREW = [
   {displayName: 'Robin', band: null, workoutDayOffset: -9, attendance: 'going'},
 ];
 
-const CONVERSATION = [
-  ['Sam', 'Saturday is on. Two hours, steady pace, nobody gets left behind.'],
-  ['Jo', 'Sitting this one out. My wrist still remembers that log.'],
-  ['Mika', 'River crossing is washed out.'],
-  ['Mika', 'North trail instead?'],
-  ['Dani', 'Works for me. I’ll bring the tow strap.'],
-];
+/** `rideDayOffset` counts from this week's Monday. */
+const MUD_HOUNDS = {
+  name: 'Mud Hounds',
+  rideDayOffset: 12,
+  rideTime: '09:00',
+  meetPoint: 'Old mill car park',
+  conversation: [
+    ['Sam', 'Saturday is on. Two hours, steady pace, nobody gets left behind.'],
+    ['Jo', 'Sitting this one out. My wrist still remembers that log.'],
+    ['Mika', 'River crossing is washed out.'],
+    ['Mika', 'North trail instead?'],
+    ['Dani', 'Works for me. I’ll bring the tow strap.'],
+  ],
+};
 
 /** Emits `event` once per payload from a socket of its own, as another phone of `rider` would. */
 async function emitSocketEvents(apiUrl, rider, event, payloads) {
@@ -46,14 +52,15 @@ export function setDisplayName({api}, displayName) {
 }
 
 /** Gives the entitled `owner` a group with statuses, a chat and a ride. Returns `{group, riders}`. */
-export async function createSampleGroup(apiUrl, owner) {
+export async function createSampleGroup(apiUrl, owner, details = MUD_HOUNDS) {
+  const {name, rideDayOffset, rideTime, meetPoint, conversation} = details;
   const today = toLocalDate(Date.now());
   await setDisplayName(owner, 'Sam');
-  const group = await owner.api.post('/groups', {body: {name: 'Mud Hounds'}});
+  const group = await owner.api.post('/groups', {body: {name}});
   const ride = await owner.api.post(`/groups/${group.id}/rides`, {
     body: {
-      dateTime: toOffsetDateTime(`${addDays(getWeekStart(today), NEXT_SATURDAY_OFFSET)}T09:00`),
-      meetPoint: 'Old mill car park',
+      dateTime: toOffsetDateTime(`${addDays(getWeekStart(today), rideDayOffset)}T${rideTime}`),
+      meetPoint,
       plannedMin: 120,
       intensity: 3,
     },
@@ -70,7 +77,7 @@ export async function createSampleGroup(apiUrl, owner) {
     await emitSocketEvents(apiUrl, rider, 'status:update', [status]);
     riders[displayName] = rider;
   }
-  for (const [displayName, text] of CONVERSATION) {
+  for (const [displayName, text] of conversation) {
     await sendMessages(apiUrl, riders[displayName], group, [text]);
   }
   return {group, riders};

@@ -120,10 +120,16 @@ test('a revoked session returns to Sign-in', async ({page}) => {
   await expect(getVisibleText(page, /You were signed out/)).toBeVisible();
 });
 
-test('the sample rider opens with history', async ({page}) => {
-  await openApp(page);
-  await pressButton(page, 'Continue with Apple');
-  await pressButton(page, /^Sample rider/);
+for (const {title, goalRace} of [
+  {title: 'Hard enduro rider', goalRace: 'Carpathian Rally'},
+  {title: 'Motocross racer', goalRace: 'State Championship'},
+]) {
+  test(`the sample ${title.toLowerCase()} opens with a season`, async ({page}) => {
+    await openApp(page);
+    await pressButton(page, 'Continue with Apple');
+    await pressButton(page, new RegExp(`^${title}`));
+    await page.getByRole('tab', {name: 'Train'}).click();
 
-  await expect(getTodayTab(page)).toBeVisible();
-});
+    await expect(getVisibleText(page, goalRace).first()).toBeVisible();
+  });
+}

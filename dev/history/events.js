@@ -4,7 +4,7 @@ import {createEventParts, DEFAULT_EVENT_SETUP} from '../../src/domain/events/eve
 import {getEventResultId} from '../../src/domain/events/events';
 import {applyChangeToFields} from '../../src/domain/records/recordFields';
 
-const RALLY = {format: 'stages', name: 'Carpathian Rally', classes: [{name: 'Bronze'}]};
+export const RALLY = {format: 'stages', name: 'Carpathian Rally', classes: [{name: 'Bronze'}]};
 export const DAYS_TO_RALLY = 75;
 const DAYS_SINCE_MOTO_DAY = 43;
 
@@ -29,17 +29,21 @@ export function createFinishFields(position) {
   return {status: 'completed', raceOutcome: 'finished', position};
 }
 
-function createPastRally(date) {
+export function createPastRally(date, {name = RALLY.name, positionGain = 0} = {}) {
   const eventId = `sample-rally-${date}`;
   const partFields = [72, 58, 61].map((position, index) => ({
-    ...createFinishFields(position),
+    ...createFinishFields(position - positionGain),
     durationMin: 385 + 22 * index,
     distanceKm: 96 + 7 * index,
     elevationM: 3400 + 260 * index,
   }));
   return [
-    ...createEventRecords({...RALLY, eventId, start: `${date}T07:00`, partFields}),
-    createOverallRecord(eventId, 'Bronze', {raceOutcome: 'finished', position: 63, fieldSize: 148}),
+    ...createEventRecords({...RALLY, name, eventId, start: `${date}T07:00`, partFields}),
+    createOverallRecord(eventId, 'Bronze', {
+      raceOutcome: 'finished',
+      position: 63 - positionGain,
+      fieldSize: 148,
+    }),
   ];
 }
 

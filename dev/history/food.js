@@ -68,10 +68,15 @@ function createDayItems({intakeKcal, isRideDay, random}) {
   );
 }
 
-export function createFoodHistory({today, dayCount, random}) {
+export function createFoodHistory({
+  today,
+  dayCount,
+  random,
   // Every builder's `random` has the same seed, so these are the rides of the same history.
-  const rideSnapshot = createSnapshot(createRideHistory({today, dayCount, random}));
-  const profile = createProfileRecord().fields;
+  rideRecords = createRideHistory({today, dayCount, random}),
+  profile = createProfileRecord().fields,
+}) {
+  const rideSnapshot = createSnapshot(rideRecords);
   const lastUseByFood = new Map();
 
   const entries = listDates(addDays(today, 1 - dayCount), today).flatMap(date => {

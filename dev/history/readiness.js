@@ -12,6 +12,7 @@ const BATCH_DAY_COUNT = 28;
 const roundToStep = (value, step) => Number((Math.round(value / step) * step).toFixed(2));
 const toRating = value => clamp(Math.round(value), 1, 5);
 const sampleSine = (daysAgo, periodDays) => Math.sin((2 * Math.PI * daysAgo) / periodDays);
+const getSteadyWeightKg = daysAgo => WEIGHT_KG + 0.9 * sampleSine(daysAgo, WEIGHT_PERIOD_DAYS);
 const isGapDay = daysAgo => daysAgo % 37 === 16 || daysAgo % 37 === 17;
 const isShortNight = daysAgo => daysAgo % 16 === 9;
 
@@ -44,7 +45,7 @@ function createWeightEntry(date, kg) {
   return {collection: 'weightEntries', id: date, fields: {date, kg: roundToStep(kg, 0.1)}};
 }
 
-function createPastDay({date, daysAgo, random}) {
+function createPastDay({date, daysAgo, trendKg, random}) {
   const fatigue = isShortNight(daysAgo)
     ? 1
     : 0.3 + 0.24 * sampleSine(daysAgo - 2, FATIGUE_PERIOD_DAYS) + (random() - 0.5) * 0.12;
@@ -57,7 +58,6 @@ function createPastDay({date, daysAgo, random}) {
       createCheckIn(date, 'evening', {soreness: toRating(1.2 + 4 * fatigue + random())}),
     );
   }
-  const trendKg = WEIGHT_KG + 0.9 * sampleSine(daysAgo, WEIGHT_PERIOD_DAYS);
   if (daysAgo % 2 === 0) {
     records.push(createWeightEntry(date, trendKg + (random() - 0.5) * 0.5));
   } else if (daysAgo % 21 === 0) {
@@ -66,12 +66,14 @@ function createPastDay({date, daysAgo, random}) {
   return records;
 }
 
-/** Returns check-ins, drinks and weight entries of an 80 kg rider, up to the morning of `today`. */
-export function createReadinessHistory({today, dayCount, random}) {
+/** Returns check-ins, drinks and weight entries up to the morning of `today`. */
+export function createReadinessHistory({today, dayCount, random, getTrendKg = getSteadyWeightKg}) {
   const pastRecords = listDates(addDays(today, 1 - dayCount), addDays(today, -1)).flatMap(
     (date, index) => {
       const daysAgo = dayCount - 1 - index;
-      return isGapDay(daysAgo) ? [] : createPastDay({date, daysAgo, random});
+      return isGapDay(daysAgo)
+        ? []
+        : createPastDay({date, daysAgo, trendKg: getTrendKg(daysAgo), random});
     },
   );
   return [
@@ -85,7 +87,7 @@ export function createReadinessHistory({today, dayCount, random}) {
       healthHrvMethod: 'sdnn',
     }),
     ...createDrinks(today, 500),
-    createWeightEntry(today, WEIGHT_KG),
+    createWeightEntry(today, getTrendKg(0)),
   ];
 }
 

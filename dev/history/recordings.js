@@ -6,7 +6,7 @@ import {createRideHistory} from './rides';
 import {simulateCircuit, simulateTrail} from './simulatedRides';
 
 const RECORDED_RIDE_COUNT = 20;
-const CIRCUIT_NAME = 'Sand track';
+export const CIRCUIT_NAME = 'Sand track';
 const LAP_GAPS_SEC = [3.4, 0.7, 0, 0.6, 1.8, 3.5, 4.9, 6.4, 7.2, 7.6];
 const MOTO_COUNT = 3;
 
@@ -18,7 +18,7 @@ function createMotos(rideIndex) {
 }
 
 /** Returns the record of a completed ride with the records of a watch file that agrees with it. */
-function addRecording(ride, rideIndex) {
+export function addRecording(ride, rideIndex) {
   const {distanceKm, elevationM, durationMin, ...fields} = ride.fields;
   const startMs = Date.parse(fields.dateTime);
   const durationSec = durationMin * 60;

@@ -35,7 +35,7 @@ function createCrampFields(durationMin, random) {
     : {didCramp};
 }
 
-function createResultFields(plannedMin, random) {
+export function createResultFields(plannedMin, random) {
   const durationMin = Math.round(plannedMin * (0.9 + random() * 0.3));
   return {
     status: 'completed',
@@ -51,7 +51,7 @@ function createResultFields(plannedMin, random) {
 }
 
 /** Results improve as `progress` goes from 0, the start of the history, to 1, today. */
-function createRaceFields(raceIndex, progress, random) {
+export function createRaceFields(raceIndex, progress, random) {
   const fieldSize = 40 + Math.round(random() * 25);
   const rankRatio = 0.6 - 0.45 * progress + (random() - 0.5) * 0.2;
   const isFinished = raceIndex % 7 !== 2;

@@ -1,4 +1,5 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
+import Mountain from 'lucide-react-native/icons/mountain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
@@ -9,16 +10,23 @@ import {InputBox} from '../../src/components/form/InputBox';
 import {ListRow} from '../../src/components/ListRow';
 import {Sheet} from '../../src/components/Sheet';
 import {Spinner} from '../../src/components/Spinner';
+import {ENDURO_RIDER} from '../sampleRiders/enduroRider';
+import {MOTOCROSS_RACER} from '../sampleRiders/motocrossRacer';
 import {seedSampleRider} from '../seedSampleRider';
+
+const SAMPLE_ROWS = [
+  {sampleRider: ENDURO_RIDER, icon: Mountain},
+  {sampleRider: MOTOCROSS_RACER, icon: Flag},
+];
 
 /** Replaces the Apple or Google account sheet. */
 export function RiderChooser({apiUrl, onChoose}) {
   const [riderName, setRiderName] = useState('');
-  const [seeding, setSeeding] = useState({isPending: false});
+  const [seeding, setSeeding] = useState({});
 
-  const chooseSampleRider = () => {
-    setSeeding({isPending: true});
-    seedSampleRider(apiUrl).then(onChoose, error => setSeeding({isPending: false, error}));
+  const chooseSampleRider = sampleRider => {
+    setSeeding({sampleRider});
+    seedSampleRider(apiUrl, sampleRider).then(onChoose, error => setSeeding({error}));
   };
 
   return (
@@ -29,15 +37,18 @@ export function RiderChooser({apiUrl, onChoose}) {
         subtitle="An empty account, from Onboarding"
         onPress={() => onChoose(`new-${createUuid()}`)}
       />
-      <ListRow
-        icon={CalendarDays}
-        color="ride"
-        title="Sample rider"
-        subtitle="Subscribed, with 90 days of history"
-        disabled={seeding.isPending}
-        trailing={seeding.isPending ? <Spinner /> : undefined}
-        onPress={chooseSampleRider}
-      />
+      {SAMPLE_ROWS.map(({sampleRider, icon}) => (
+        <ListRow
+          key={sampleRider.id}
+          icon={icon}
+          color="ride"
+          title={sampleRider.title}
+          subtitle={sampleRider.subtitle}
+          disabled={Boolean(seeding.sampleRider)}
+          trailing={seeding.sampleRider === sampleRider ? <Spinner /> : undefined}
+          onPress={() => chooseSampleRider(sampleRider)}
+        />
+      ))}
       <ErrorBanner error={seeding.error} />
       <FieldFrame label="Named rider" hint="The same account on any device">
         <InputBox
