@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {addDays, toLocalDate} from '../../domain/dates';
 import {buildMotoDay} from '../../../test/eventRecords';
 import {pressButton} from '../../../test/interactions';
 import {buildRaceResult, buildRide} from '../../../test/rideRecords';
 import {renderRideTab} from '../../../test/rideScreens';
+import {addDays, toLocalDate} from '../../domain/dates';
 
 test('without rides, the hero leads to Add ride', async () => {
   await renderRideTab([]);
