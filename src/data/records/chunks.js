@@ -2,18 +2,24 @@
 // server's body limit and Android's limit of about 2 MB for one stored value.
 export const MAX_CHUNK_LENGTH = 250_000;
 
-function getJsonLength(value) {
-  return JSON.stringify(value).length;
+/** `items` with their JSON, which jsonStorage writes without serializing them a second time. */
+export class Chunk {
+  constructor(items) {
+    this.items = items;
+    this.json = JSON.stringify(items);
+  }
 }
 
-/** Splits `items`, in order, into arrays within MAX_CHUNK_LENGTH of JSON and `maxCount` items. */
+/** Splits `items`, in order, into Chunks within MAX_CHUNK_LENGTH of JSON and `maxCount` items. */
 export function splitIntoChunks(items, maxCount = Infinity) {
   if (items.length === 0) {
     return [];
   }
-  const isWithinLimits = items.length <= maxCount && getJsonLength(items) <= MAX_CHUNK_LENGTH;
-  if (isWithinLimits || items.length === 1) {
-    return [items];
+  if (items.length <= maxCount) {
+    const chunk = new Chunk(items);
+    if (chunk.json.length <= MAX_CHUNK_LENGTH || items.length === 1) {
+      return [chunk];
+    }
   }
   const middleIndex = Math.ceil(items.length / 2);
   return [items.slice(0, middleIndex), items.slice(middleIndex)].flatMap(half =>
@@ -25,7 +31,7 @@ export function splitIntoChunks(items, maxCount = Infinity) {
 export function limitJsonLength(items, maxLength) {
   let jsonLength = 0;
   const overflowIndex = items.findIndex(item => {
-    jsonLength += getJsonLength(item);
+    jsonLength += JSON.stringify(item).length;
     return jsonLength > maxLength;
   });
   return overflowIndex === -1 ? items : items.slice(0, Math.max(1, overflowIndex));

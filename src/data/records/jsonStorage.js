@@ -1,4 +1,5 @@
 import {CodedError} from '../../domain/CodedError';
+import {Chunk} from './chunks';
 
 const FORMAT_VERSION = 1;
 // SQLite before Android 12 binds at most 999 parameters in one statement.
@@ -22,7 +23,11 @@ export async function callStorage(operation) {
 }
 
 function encodeValue(data) {
-  return data === null ? REMOVED_TEXT : JSON.stringify({formatVersion: FORMAT_VERSION, data});
+  if (data === null) {
+    return REMOVED_TEXT;
+  }
+  const json = data instanceof Chunk ? data.json : JSON.stringify(data);
+  return `{"formatVersion":${FORMAT_VERSION},"data":${json}}`;
 }
 
 function decodeValue(text) {

@@ -51,7 +51,7 @@ export async function loadOutbox(jsonStorage, storedKeys) {
     const mutations = changes.map(createMutation);
     const chunks = splitIntoChunks(mutations, MAX_BATCH_COUNT);
     const start = isPrepended ? firstSequence - chunks.length : nextSequence;
-    const entries = chunks.map((chunk, index) => [`${SEGMENT_PREFIX}${start + index}`, chunk]);
+    const entries = chunks.map(({items}, index) => [`${SEGMENT_PREFIX}${start + index}`, items]);
     const commitToMemory = () => {
       segments.splice(isPrepended ? 0 : segments.length, 0, ...entries);
       firstSequence = Math.min(firstSequence, start);

@@ -36,6 +36,7 @@ export function createShards(jsonStorage, storedKeys) {
   // `{record, shardName}`. Another release may have stored a record in another shard than this one
   // would, so the name is the one that it was read from.
   const locationsByKey = new Map();
+  const outdatedCopies = new Set();
 
   const listShardRecords = name => recordsByShard.get(name) ?? [];
   const findLocation = reference => locationsByKey.get(getRecordKey(reference));
@@ -44,9 +45,15 @@ export function createShards(jsonStorage, storedKeys) {
   /** Where storage holds several copies of a record, the highest version counts. */
   function indexRecord(record, shardName) {
     const key = getRecordKey(record);
-    if (!(locationsByKey.get(key)?.record.version > record.version)) {
-      locationsByKey.set(key, {record, shardName});
+    const otherCopy = locationsByKey.get(key)?.record;
+    if (otherCopy?.version > record.version) {
+      outdatedCopies.add(record);
+      return;
     }
+    if (otherCopy) {
+      outdatedCopies.add(otherCopy);
+    }
+    locationsByKey.set(key, {record, shardName});
   }
 
   async function loadKeys(keysToLoad) {
@@ -67,7 +74,7 @@ export function createShards(jsonStorage, storedKeys) {
   /** Rewrites the shards in `names` without `removedRecords` and with `addedRecords`. */
   function stageShards(names, removedRecords, addedRecords) {
     const addedByShard = groupItems(addedRecords, getShardName);
-    const isKept = record => findRecord(record) === record && !removedRecords.has(record);
+    const isKept = record => !outdatedCopies.has(record) && !removedRecords.has(record);
     const changedShards = new Map();
     new Set([...names, ...addedByShard.keys()]).forEach(name => {
       const keptRecords = listShardRecords(name).filter(isKept);
