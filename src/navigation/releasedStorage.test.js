@@ -152,3 +152,13 @@ test('the queued message is sent under its stored clientId', async () => {
   };
   await waitFor(() => expect(socket.sentEvents).toContainEqual({event: 'chat:send', payload}));
 });
+
+test('a workout left under way two months ago keeps its set', async () => {
+  jest.setSystemTime(new Date('2027-03-09T21:30'));
+
+  const {api} = await renderApp({profile: null, settings: {session}});
+
+  await waitFor(async () =>
+    expect(await api.listRecords('workoutSets')).toMatchObject([{date: '2027-01-09', number: 1}]),
+  );
+});

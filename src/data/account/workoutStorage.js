@@ -1,5 +1,6 @@
 const CLOCK_KEY = 'workoutClock';
-const getProgressKey = date => `workoutProgress:${date}`;
+const PROGRESS_KEY_PREFIX = 'workoutProgress:';
+const MIGRATION_KEY = 'isWorkoutProgressMigrated';
 
 /** Resolves to the clock of the guided workout, or null. */
 export async function loadWorkoutClock(deviceStorage) {
@@ -10,11 +11,19 @@ export function storeWorkoutClock(deviceStorage, clock) {
   return deviceStorage.setItem(CLOCK_KEY, JSON.stringify(clock));
 }
 
-/** Resolves to the guided workout progress that format 1 stored for `date`, or null. */
-export async function loadWorkoutProgress(deviceStorage, date) {
-  return JSON.parse(await deviceStorage.getItem(getProgressKey(date)));
-}
-
-export function removeWorkoutProgress(deviceStorage, date) {
-  return deviceStorage.removeItem(getProgressKey(date));
+/**
+ * Calls `migrateProgress(date, progress)` for each guided workout that release 0.1.0 stored, oldest
+ * first, and removes it. After one complete run, it only reads MIGRATION_KEY.
+ */
+export async function migrateStoredProgress(deviceStorage, migrateProgress) {
+  if (await deviceStorage.getItem(MIGRATION_KEY)) {
+    return;
+  }
+  const keys = (await deviceStorage.listKeys()).filter(key => key.startsWith(PROGRESS_KEY_PREFIX));
+  for (const key of keys.sort()) {
+    const progress = JSON.parse(await deviceStorage.getItem(key));
+    await migrateProgress(key.slice(PROGRESS_KEY_PREFIX.length), progress);
+    await deviceStorage.removeItem(key);
+  }
+  await deviceStorage.setItem(MIGRATION_KEY, 'true');
 }
