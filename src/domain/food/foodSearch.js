@@ -1,3 +1,4 @@
+import {normalizeName} from './foodNames';
 import {convertFoodResponse, getFoodKey, isTypedProduct} from './foods';
 import {convertRecipeToFood} from './recipes';
 import {excludeFoods, findSavedFood} from './savedFoods';
@@ -10,10 +11,7 @@ const wordsByRecord = new WeakMap();
 
 /** Returns `{text, stem}` for each word. A singular and its plural have the same `stem`. */
 function splitWords(phrase) {
-  return phrase
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
+  return normalizeName(phrase)
     .split(WORD_SEPARATOR_PATTERN)
     .filter(Boolean)
     .map(text => ({text, stem: text.replace(/e?s?$/, '').replace(/i$/, 'y')}));

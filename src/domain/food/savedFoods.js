@@ -1,7 +1,8 @@
 // One `savedFoods` record exists per distinct food, so no lookup reads the history of entries.
 import {v5 as createNameUuid} from 'uuid';
-import {addDays, listDates} from '../dates';
+import {addDays, countDaysBetween, listDates} from '../dates';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
+import {sortByName} from './foodNames';
 import {getFoodKey, pickFoodFields} from './foods';
 import {listDayEntries} from './meals';
 import {convertQuickAddToItem, convertRecipeToFood} from './recipes';
@@ -75,13 +76,8 @@ export function convertEntryToItem(snapshot, entry) {
   return food && entry.grams ? {food, grams: entry.grams} : convertQuickAddToItem(entry);
 }
 
-export const compareNames = (first, second) => first.name.localeCompare(second.name);
-
 export function listFavoriteFoods(snapshot) {
-  return snapshot
-    .listAll('savedFoods')
-    .filter(food => food.isFavorite)
-    .sort(compareNames);
+  return sortByName(snapshot.listAll('savedFoods').filter(food => food.isFavorite));
 }
 
 /** Lists the foods of the last 30 days by frequency and recency, preferring those of `meal`. */
@@ -110,11 +106,10 @@ export function listRecentRecipes({snapshot, today}) {
   const logDateById = new Map(entries.map(entry => [entry.recipeId, entry.date]));
   const getLastDate = ({id, editDate}) =>
     logDateById.get(id) > editDate ? logDateById.get(id) : editDate;
-  return [...snapshot.listAll('recipes')]
-    .sort((first, second) => getLastDate(second).localeCompare(getLastDate(first)))
-    .slice(0, MAX_RECIPE_COUNT)
-    .sort(compareNames)
-    .map(convertRecipeToFood);
+  const recipes = [...snapshot.listAll('recipes')]
+    .sort((first, second) => countDaysBetween(getLastDate(first), getLastDate(second)))
+    .slice(0, MAX_RECIPE_COUNT);
+  return sortByName(recipes).map(convertRecipeToFood);
 }
 
 export function excludeFoods(foods, excludedFoods) {

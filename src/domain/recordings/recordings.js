@@ -27,7 +27,7 @@ export function getValidMeasurements(values) {
 export function createRecording({provider, externalId, startTime, endTime, name, ...values}) {
   return {
     id: `${provider}:${externalId}`,
-    date: toLocalDate(startTime),
+    date: toLocalDate(Date.parse(startTime)),
     provider,
     externalId,
     startTime,

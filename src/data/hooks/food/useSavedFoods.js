@@ -1,11 +1,11 @@
 import {useMemo, useState} from 'react';
 import {toLocalDate} from '../../../domain/dates';
+import {sortByName} from '../../../domain/food/foodNames';
 import {getFoodKey} from '../../../domain/food/foods';
 import {searchRecipes, searchSavedFoods} from '../../../domain/food/foodSearch';
 import {
   buildFavoriteChanges,
   buildSavedFoodEditChanges,
-  compareNames,
   excludeFoods,
   findSavedFood,
   listFavoriteFoods,
@@ -52,7 +52,7 @@ export function useOwnFoods(kind, query) {
   const snapshot = useSnapshot();
   return useMemo(() => {
     const searchFoods = kind === 'recipes' ? searchRecipes : searchSavedFoods;
-    return searchFoods(snapshot, query).sort(compareNames);
+    return sortByName(searchFoods(snapshot, query));
   }, [snapshot, kind, query]);
 }
 
