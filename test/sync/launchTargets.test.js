@@ -46,7 +46,20 @@ describe.each([
   });
 });
 
-test('a profile edit at launch stores the adjusted target', async () => {
+describe('a goal edit at launch', () => {
+  const change = {operation: 'update', collection: 'profiles', id: 'me', fields: {goal: 'gain'}};
+
+  test('does not wait for the old months', async () => {
+    expect((await saveAtLaunch(change)).getState().isFullyLoaded).toBe(false);
+  });
+
+  test('starts the goal today', async () => {
+    const {snapshot} = (await saveAtLaunch(change)).getState();
+    expect(snapshot.getRecord('profiles', 'me').goalStartDate).toBe(TODAY);
+  });
+});
+
+test('a weight edit at launch stores the adjusted target', async () => {
   const change = {operation: 'update', collection: 'profiles', id: 'me', fields: {weightKg: 79}};
   expect(getTarget(await saveAtLaunch(change))).toMatchObject({kcal: 1978, adjustmentKcal: -100});
 });

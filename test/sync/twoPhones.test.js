@@ -39,7 +39,10 @@ async function syncPhones(dateTime, ...phones) {
   jest.setSystemTime(new Date(dateTime));
   for (const phone of phones) {
     await phone.syncOnce(server.handleRequest);
-    await phone.records.save(snapshot => buildRefreshChanges({snapshot, now: new Date()}));
+    const {mergedChanges} = phone.sync.state.getState();
+    await phone.records.save(snapshot =>
+      buildRefreshChanges({snapshot, mergedChanges, now: new Date()}),
+    );
     await phone.syncOnce(server.handleRequest);
   }
 }
@@ -184,5 +187,42 @@ describe('A changes 100 g to 300 g while B corrects the food to 200 kcal per 100
   test('the entry reads 600 kcal also when the phones sync a month later', async () => {
     await syncPhones('2027-07-15T12:00', phoneA, phoneB, phoneA);
     expect(listDayEntries(getSnapshot(phoneA), TUESDAY)).toMatchObject([{grams: 300, kcal: 600}]);
+  });
+});
+
+describe('A logs a meal offline and reconnects a month after B checked in that day', () => {
+  const getScore = phone => getSnapshot(phone).getRecord('scores', `${TUESDAY}:evening`);
+  const meal = buildCreation(buildMeal(TUESDAY, 2000));
+  const checkIn = buildCreation(buildCheckIn(TUESDAY, 'evening', {soreness: 2}));
+
+  beforeEach(async () => {
+    await saveOffline(phoneA, `${TUESDAY}T19:00`, meal);
+    await saveOffline(phoneB, `${TUESDAY}T21:00`, checkIn);
+    await syncPhones(`${TUESDAY}T21:01`, phoneB);
+  });
+
+  test('both phones store the score of the meal and the check-in', async () => {
+    const singlePhone = await startPhone();
+    const records = [createProfileRecord(), {collection: 'rides', id: 'ride', fields: RIDE}];
+    await saveOffline(
+      singlePhone,
+      `${TUESDAY}T21:00`,
+      ...records.map(buildCreation),
+      meal,
+      checkIn,
+    );
+    expect(getScore(phoneB)).not.toEqual(getScore(singlePhone));
+
+    await syncPhones('2027-07-15T12:00', phoneA, phoneB);
+
+    expect([phoneA, phoneB].map(getScore)).toEqual(Array(2).fill(getScore(singlePhone)));
+  });
+
+  test('a sync that pulls only the changes that it sent reports no merge', async () => {
+    await saveOffline(phoneB, `${WEDNESDAY}T09:00`, buildCreation(buildMeal(WEDNESDAY, 500)));
+
+    await phoneB.syncOnce(server.handleRequest);
+
+    expect(phoneB.sync.state.getState().mergedChanges).toEqual([]);
   });
 });

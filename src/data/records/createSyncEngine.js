@@ -35,6 +35,8 @@ export function createSyncEngine({records, sendSyncRequest}) {
     error: null,
     lastSyncAt: null,
     receivedCount: 0,
+    // The phone's changes that the last successful sync merged with changes made elsewhere.
+    mergedChanges: [],
   }));
   let runningSync = null;
   let isSyncRequested = false;
@@ -44,8 +46,11 @@ export function createSyncEngine({records, sendSyncRequest}) {
   let maxPageBytes = PAGE_BYTE_BOUNDS.max;
   /** `{page, recordsByKey}` while a pull of every record is incomplete. */
   let fullPull = null;
+  const mergedChanges = new Set();
 
   const isActive = () => !isStopped && !records.isClosed();
+
+  const addMergedChanges = changes => changes.forEach(change => mergedChanges.add(change));
 
   function assertActive() {
     if (!isActive()) {
@@ -80,7 +85,7 @@ export function createSyncEngine({records, sendSyncRequest}) {
     page.records.forEach(record => recordsByKey.set(getRecordKey(record), record));
     fullPull.page = page;
     if (!page.hasMore) {
-      await records.applyFullPull({...page, records: [...recordsByKey.values()]});
+      addMergedChanges(await records.applyFullPull({...page, records: [...recordsByKey.values()]}));
       fullPull = null;
     }
     return page.hasMore;
@@ -95,7 +100,7 @@ export function createSyncEngine({records, sendSyncRequest}) {
       const isSameEpoch = request.epoch === undefined || request.epoch === response.epoch;
       if (isSameEpoch) {
         assertBatchAnswered(mutations, response);
-        await records.applyPage(response);
+        addMergedChanges(await records.applyPage(response));
         return response.hasMore;
       }
     }
@@ -123,7 +128,9 @@ export function createSyncEngine({records, sendSyncRequest}) {
         hasMorePages = await exchangeBatch();
         failureCount = 0;
       } while (hasMorePages || isSyncRequested || records.state.getState().pendingCount > 0);
-      finishSync({error: null, lastSyncAt: new Date().toISOString()});
+      const outcome = {lastSyncAt: new Date().toISOString(), mergedChanges: [...mergedChanges]};
+      mergedChanges.clear();
+      finishSync({...outcome, error: null});
     } catch (error) {
       if (isActive()) {
         scheduleRetry(error);

@@ -103,6 +103,16 @@ export async function loadReplica(jsonStorage, today) {
     }
   }
 
+  /**
+   * Rebases the records of a response. Returns `pendingMutations` if that changed any record, since
+   * they were saved without the server's changes, and otherwise none.
+   */
+  function mergeRecords(references, pendingMutations) {
+    const previousSnapshot = snapshot;
+    rebaseRecords(references);
+    return snapshot === previousSnapshot ? [] : pendingMutations;
+  }
+
   return {
     getState: () => ({
       snapshot,
@@ -145,21 +155,23 @@ export async function loadReplica(jsonStorage, today) {
       // The records that a batch changed arrive on the last page. Until then the batch stays
       // pending, and is sent again, so that its changes remain visible.
       const results = response.hasMore ? [] : response.mutationResults;
+      const pendingMutations = outbox.listMutations();
       const removal = outbox.stageRemoval(new Set(results.map(({mutationId}) => mutationId)));
       const lastResult = results.findLast(({status}) => status === 'applied');
       await writeTransaction(
         shards.stageUpsert(omitOnDemand(response.records)),
         await onDemandShards.stageUpsert(response.records.filter(isOnDemand)),
         removal,
-        rejections.stageResults(outbox.listMutations(), results),
+        rejections.stageResults(pendingMutations, results),
         checkpoint.stageResponse(response, lastResult?.mutationId),
       );
-      rebaseRecords([...response.records, ...removal.mutations]);
+      return mergeRecords([...response.records, ...removal.mutations], pendingMutations);
     },
 
     async applyFullPull(response) {
       const localRecords = [...shards.listRecords(), ...(await onDemandShards.readRecords())];
       const changes = buildRecoveryChanges({localRecords, serverRecords: response.records});
+      const pendingMutations = outbox.listMutations();
       // Pending mutations were made on top of the lost changes, so they are sent after them.
       const recovery = outbox.stageChanges(changes, {isPrepended: true});
       await writeTransaction(
@@ -169,7 +181,7 @@ export async function loadReplica(jsonStorage, today) {
         checkpoint.stageResponse(response),
       );
       hasMisplacedRecords = false;
-      rebaseRecords([...response.records, ...recovery.mutations]);
+      return mergeRecords([...response.records, ...recovery.mutations], pendingMutations);
     },
   };
 }

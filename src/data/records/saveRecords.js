@@ -1,5 +1,6 @@
 import {toLocalDate} from '../../domain/dates';
 import {buildDerivedChanges, isCoveredByRefresh} from '../../domain/derivation/derivedRecords';
+import {buildStartDateChanges} from '../../domain/derivation/profileChanges';
 import {markAutomatic} from '../../domain/records/recordChanges';
 
 /**
@@ -11,11 +12,19 @@ export async function saveWithDerivedRecords(records, buildChanges, now = new Da
   const mutations = await records.save(snapshot => {
     const changes = buildChanges(snapshot);
     changeCount = changes.length;
+    const today = toLocalDate(now);
     // Deriving can read old months. Until they are loaded, it is left to the refresh that follows.
     const isDeferred =
       !records.state.getState().isFullyLoaded &&
-      changes.every(change => isCoveredByRefresh({snapshot, change, today: toLocalDate(now)}));
-    return isDeferred ? changes : [...changes, ...buildDerivedChanges({snapshot, changes, now})];
+      changes.every(change => isCoveredByRefresh({snapshot, change, today}));
+    const derivedChanges = isDeferred
+      ? buildStartDateChanges({
+          previousSnapshot: snapshot,
+          snapshot: snapshot.applyChanges(changes),
+          today,
+        })
+      : buildDerivedChanges({snapshot, changes, now});
+    return [...changes, ...derivedChanges];
   });
   return mutations.slice(0, changeCount);
 }

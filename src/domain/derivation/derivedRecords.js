@@ -78,8 +78,8 @@ export function buildRangeChanges({snapshot, startDate, endDate, today, currentS
   return [...targetChanges, ...scoreChanges, ...totalChanges].map(markAutomatic);
 }
 
-/** Lists the date ranges that `change` affects, before and after it is applied. */
-function listAffectedRanges({collection, id}, snapshots, today) {
+/** Lists the date ranges affected by `records`: one record before and after a change, if it exists. */
+function listAffectedRanges(collection, records, today) {
   const {affectsProfile, affectsPreviousDay, derivedDayCount} = getCollection(collection);
   if (affectsProfile) {
     return [{startDate: today, endDate: today}];
@@ -89,8 +89,7 @@ function listAffectedRanges({collection, id}, snapshots, today) {
   }
   // A future record affects today, because a race can raise the target of an earlier day.
   const limitToToday = date => (date < today ? date : today);
-  return snapshots
-    .map(snapshot => snapshot.getRecord(collection, id))
+  return records
     .filter(record => record && getRecordDate(collection, record))
     .map(record => {
       const date = getRecordDate(collection, record);
@@ -139,30 +138,41 @@ function buildChangesForRanges({previousSnapshot, snapshot, ranges, now}) {
 export function buildDerivedChanges({snapshot: previousSnapshot, changes, now}) {
   const snapshot = previousSnapshot.applyChanges(changes);
   const today = toLocalDate(now);
-  const ranges = changes.flatMap(change =>
-    listAffectedRanges(change, [previousSnapshot, snapshot], today),
-  );
+  const ranges = changes.flatMap(({collection, id}) => {
+    const records = [previousSnapshot, snapshot].map(version => version.getRecord(collection, id));
+    return listAffectedRanges(collection, records, today);
+  });
   return buildChangesForRanges({previousSnapshot, snapshot, ranges, now});
 }
 
 /**
  * Returns the changes that update the last 14 days after an event other than a local save: records
- * pulled from another phone, a new slot or a new day.
+ * pulled from another phone, a new slot or a new day. It also updates the days of any age that
+ * `mergedChanges` affect, which this phone derived without the pulled records.
  */
-export function buildRefreshChanges({snapshot, now}) {
+export function buildRefreshChanges({snapshot, mergedChanges = [], now}) {
   const today = toLocalDate(now);
-  const ranges = [{startDate: addDays(today, -REFRESH_DAY_COUNT), endDate: today}];
+  const ranges = [
+    {startDate: addDays(today, -REFRESH_DAY_COUNT), endDate: today},
+    ...mergedChanges.flatMap(({collection, id, baseFields}) =>
+      listAffectedRanges(collection, [baseFields, snapshot.getRecord(collection, id)], today),
+    ),
+  ];
   return buildChangesForRanges({previousSnapshot: snapshot, snapshot, ranges, now});
 }
 
-/** Whether buildRefreshChanges derives all that `change` causes. `snapshot` is the state before. */
+/**
+ * Whether buildStartDateChanges and buildRefreshChanges together derive all that `change` causes.
+ * `snapshot` is the state before it.
+ */
 export function isCoveredByRefresh({snapshot, change, today}) {
   const {operation, collection, id, fields = {}} = change;
   const previousFields = operation === 'create' ? {} : (snapshot.getRecord(collection, id) ?? {});
   const isRecent = date => date === null || date > addDays(today, -REFRESH_DAY_COUNT);
-  // buildProfileChanges compares a profile edit with the state before it, which a refresh lacks.
+  // A refresh would replace an edited weight by the latest weight entry.
+  const isWeightEdit = collection === 'profiles' && 'weightKg' in fields;
   return (
-    collection !== 'profiles' &&
+    !isWeightEdit &&
     [previousFields, fields].every(values => isRecent(getRecordDate(collection, values)))
   );
 }

@@ -10,7 +10,11 @@ const FIELDS_BY_START_DATE = {
   energyStartDate: ['weightGoal', 'acceptedExpenditure'],
 };
 
-function getStartDates({previousProfile, profile, today, lastValidDate}) {
+// Another time zone can date a record tomorrow. A later date comes from a wrong clock.
+const getLastValidDate = today => addDays(today, 1);
+
+function getStartDates({previousProfile, profile, today}) {
+  const lastValidDate = getLastValidDate(today);
   const isChanged = name => previousProfile && !isEqual(previousProfile[name], profile[name]);
   return Object.fromEntries(
     Object.entries(FIELDS_BY_START_DATE)
@@ -19,14 +23,21 @@ function getStartDates({previousProfile, profile, today, lastValidDate}) {
   );
 }
 
+/** Returns the part of buildProfileChanges that reads no weight entry. */
+export function buildStartDateChanges({previousSnapshot, snapshot, today}) {
+  const [previousProfile, profile] = [previousSnapshot, snapshot].map(getProfile);
+  return profile
+    ? buildUpdateChanges('profiles', profile, getStartDates({previousProfile, profile, today}))
+    : [];
+}
+
 /**
  * Returns the changes that keep the profile's weight equal to the latest weight entry, and its
  * start dates current. `previousSnapshot` determines which of the two weights the rider edited.
  */
 export function buildProfileChanges({previousSnapshot, snapshot, today}) {
   const [previousProfile, profile] = [previousSnapshot, snapshot].map(getProfile);
-  // Another time zone can date a record tomorrow. A later date comes from a wrong clock.
-  const lastValidDate = addDays(today, 1);
+  const lastValidDate = getLastValidDate(today);
   const latestEntry = snapshot
     .listAll('weightEntries')
     .findLast(entry => entry.date <= lastValidDate);
@@ -39,12 +50,7 @@ export function buildProfileChanges({previousSnapshot, snapshot, today}) {
 
   const date = latestEntry?.date > today ? latestEntry.date : today;
   const isEntryRequired = isWeightEdited && weightKg !== latestEntry?.kg;
-  const startDates = getStartDates({
-    previousProfile,
-    profile: {...profile, weightKg},
-    today,
-    lastValidDate,
-  });
+  const startDates = getStartDates({previousProfile, profile: {...profile, weightKg}, today});
   return [
     ...(isEntryRequired ? [buildCreateChange('weightEntries', date, {date, kg: weightKg})] : []),
     ...buildUpdateChanges('profiles', profile, {

@@ -19,8 +19,8 @@ export function useDerivedRecordRefresh() {
     }
     // Every write starts a sync, so repeating one that the server refused would never terminate.
     let previousWrite;
-    const buildChanges = snapshot => {
-      const changes = buildRefreshChanges({snapshot, now: new Date()});
+    const buildChanges = (snapshot, mergedChanges) => {
+      const changes = buildRefreshChanges({snapshot, mergedChanges, now: new Date()});
       const write = changes.map(change => [
         change,
         snapshot.getRecord(change.collection, change.id),
@@ -31,10 +31,10 @@ export function useDerivedRecordRefresh() {
       previousWrite = write;
       return changes;
     };
-    async function refreshRecords() {
+    async function refreshRecords(mergedChanges) {
       try {
         await records.waitUntilFullyLoaded();
-        await records.save(buildChanges);
+        await records.save(snapshot => buildChanges(snapshot, mergedChanges));
       } catch (error) {
         // Today calculates its score from the inputs, so a failed write can wait for the next one.
         if (error.code !== 'storage_failed') {
@@ -43,10 +43,11 @@ export function useDerivedRecordRefresh() {
       }
     }
 
-    refreshRecords();
+    // The first sync can end before this effect runs.
+    refreshRecords(sync.state.getState().mergedChanges);
     return sync.state.subscribe((state, previousState) => {
       if (previousState.isSyncing && !state.isSyncing && !state.error) {
-        refreshRecords();
+        refreshRecords(state.mergedChanges);
       }
     });
   }, [records, sync, isEntitled, today, slot]);
