@@ -1,4 +1,7 @@
-import {clearAllMockStorages, createAsyncStorage} from '@react-native-async-storage/async-storage/jest';
+import {
+  clearAllMockStorages,
+  createAsyncStorage,
+} from '@react-native-async-storage/async-storage/jest';
 import {createDeviceStorage} from './createDeviceStorage';
 import {migrateStoredProgress} from './workoutStorage';
 
