@@ -22,6 +22,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const commonConfig = {
+  fakeTimers: {now: new Date('2027-01-09T17:00').getTime()},
+  setupFilesAfterEnv: ['<rootDir>/test/setupClock.js', '<rootDir>/test/setupConsole.js'],
   roots: ['src', 'dev', 'test', 'scripts'].map(directory => `<rootDir>/${directory}`),
   transform: {'\\.m?js$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
@@ -44,7 +46,7 @@ const createPlatformProject = platform => ({
   testEnvironment: '<rootDir>/test/environment.js',
   resolver: '<rootDir>/test/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  setupFilesAfterEnv: [...commonConfig.setupFilesAfterEnv, '<rootDir>/test/setup.js'],
 });
 
 module.exports = {

@@ -14,4 +14,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-require('@testing-library/react-native').configure({asyncUtilTimeout: 30_000});
+// The library's own cleanup yields to the event loop first, where a timer of a component that is
+// still mounted would update it outside `act`.
+require('@testing-library/react-native/dont-cleanup-after-each');
+const {cleanupAsync, configure} = require('@testing-library/react-native');
+
+afterEach(cleanupAsync);
+configure({asyncUtilTimeout: 30_000});
