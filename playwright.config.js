@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import {launchOptions} from './e2e/support/chromium';
+import {getMiddayTimeZone} from './e2e/support/timeZone';
 
 // With PREVIEW_URL the tests use a running `npm run dev` instead of starting their own.
 const {PREVIEW_URL, DATABASE_URL = 'postgresql:///roost_dev', E2E_PORT = '8200'} = process.env;
@@ -8,6 +9,13 @@ const baseURL = PREVIEW_URL ?? `http://localhost:${metroPort}`;
 
 const databaseUrl = new URL(DATABASE_URL);
 databaseUrl.pathname += '_e2e';
+
+// The tests, the browser and the server share a time zone in which the run starts at midday, so it
+// never crosses midnight. Each worker loads this file again, and inherits the first result.
+if (!PREVIEW_URL) {
+  process.env.E2E_TIME_ZONE ??= getMiddayTimeZone(new Date());
+  process.env.TZ = process.env.E2E_TIME_ZONE;
+}
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,6 +30,7 @@ export default defineConfig({
     baseURL,
     launchOptions,
     locale: 'en-GB',
+    timezoneId: process.env.E2E_TIME_ZONE,
     actionTimeout: 30_000,
     viewport: {width: 390, height: 844},
     contextOptions: {reducedMotion: 'reduce'},
