@@ -41,7 +41,7 @@ function concatenateChunks(chunks, byteCount) {
 }
 
 /** Returns the content of a gzip file up to its first damage, and any other file as it is. */
-export function decompressFile(bytes) {
+export function* decompressFile(bytes) {
   assertMaxBytes(bytes.length, MAX_FILE_BYTES);
   if (!isGzip(bytes)) {
     return bytes;
@@ -63,6 +63,7 @@ export function decompressFile(bytes) {
     if (byteCount > MIN_PROJECTION_BYTES) {
       assertMaxBytes((byteCount * bytes.length) / end, MAX_FILE_BYTES);
     }
+    yield;
   }
   return concatenateChunks(chunks, byteCount);
 }

@@ -5,7 +5,7 @@ import {
   calculateDistanceKm,
   calculateRidingSec,
 } from '../tracks/pointTotals';
-import {decompressFile, listArchivedFiles} from './archives';
+import {decompressFile} from './archives';
 import {hasFitHeader} from './fitMessages';
 import {readFitSessions} from './fitSessions';
 import {readXmlSessions} from './xmlSessions';
@@ -29,46 +29,23 @@ function completeSession({points, ...session}) {
   };
 }
 
-/** Skips the `files` that hold no activity, unless that is all of them. */
-function parseArchivedFiles(files) {
-  const errors = [];
-  const sessions = files.flatMap(file => {
-    try {
-      return parseFile(file.readBytes(), file);
-    } catch (error) {
-      errors.push(error);
-      return [];
-    }
-  });
-  if (sessions.length === 0) {
-    throw errors[0];
-  }
-  return sessions;
-}
-
-function parseFile(bytes, {name, depth}) {
-  const archivedFiles = listArchivedFiles(bytes, depth);
-  if (archivedFiles) {
-    return parseArchivedFiles(archivedFiles);
-  }
-  const content = decompressFile(bytes);
-  const sessions = (hasFitHeader(content) ? readFitSessions(content) : readXmlSessions(content))
-    .map(completeSession)
-    .filter(session => session.elapsedSec > 0);
-  if (sessions.length === 0) {
-    throw new CodedError({code: 'file_has_no_activity', message: `${name} holds no activity`});
-  }
-  return sessions;
-}
-
 /**
- * Reads a FIT, GPX or TCX file, which may be gzipped or in a zip. The format is taken from `bytes`,
- * a Uint8Array. Returns, oldest first, each session's `{name, startTime, elapsedSec, ridingSec,
- * distanceKm, elevationM, avgHr, points}`; see createPoint. Throws a CodedError if there is none.
+ * Reads a FIT, GPX or TCX file, which may be gzipped. The format is taken from `bytes`, a
+ * Uint8Array. Returns each session's `{name, startTime, elapsedSec, ridingSec, distanceKm,
+ * elevationM, avgHr, points}`; see createPoint. Throws a CodedError if there is none.
+ *
+ * It and the generators that it calls yield no values: at each `yield` the caller can pause or stop.
  */
-export function parseActivityFile(bytes, fileName) {
-  const getStartMs = session => Date.parse(session.startTime) || 0;
-  return parseFile(bytes, {name: fileName}).sort(
-    (first, second) => getStartMs(first) - getStartMs(second),
-  );
+export function* parseActivityFile(bytes, fileName) {
+  const content = yield* decompressFile(bytes);
+  const rawSessions = hasFitHeader(content)
+    ? readFitSessions(content)
+    : yield* readXmlSessions(content);
+  yield;
+  const sessions = rawSessions.map(completeSession).filter(session => session.elapsedSec > 0);
+  if (sessions.length === 0) {
+    throw new CodedError({code: 'file_has_no_activity', message: `${fileName} holds no activity`});
+  }
+  yield;
+  return sessions;
 }

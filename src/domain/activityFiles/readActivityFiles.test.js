@@ -1,6 +1,6 @@
-import {zipSync} from 'fflate';
+import {gzipSync, zipSync} from 'fflate';
 import {simulateTrail} from '../../../dev/history/simulatedRides';
-import {buildFitFile, buildPickedFile} from '../../../test/activityFiles';
+import {buildFitFile, buildGpxText, buildPickedFile, encodeText} from '../../../test/activityFiles';
 import {NOW} from '../../../test/recordings';
 import {readActivityFiles} from './readActivityFiles';
 
@@ -21,6 +21,25 @@ test('a skipped file in a zip is named with its reason, and the others are read'
     recordings: [{provider: 'file', durationMin: 10}],
     skippedFiles: [{name: 'course.fit', error: {code: 'file_is_course'}}],
   });
+});
+
+test('a zip gives the activities in its directories and inner zips', async () => {
+  const bytes = zipSync({
+    'rides/first.fit.gz': gzipSync(RIDE_BYTES),
+    'more.zip': zipSync({'second.FIT': RIDE_BYTES}),
+    'photo.jpg': Uint8Array.of(1, 2, 3),
+  });
+  expect(await readFiles([buildPickedFile('export.zip', bytes)])).toMatchObject({
+    recordings: [{durationMin: 10}, {durationMin: 10}],
+    skippedFiles: [],
+  });
+});
+
+test('a truncated zip is skipped', async () => {
+  const bytes = zipSync({'ride.fit': RIDE_BYTES}).slice(0, 100);
+  expect((await readFiles([buildPickedFile('export.zip', bytes)])).skippedFiles).toMatchObject([
+    {error: {code: 'zip_unreadable'}},
+  ]);
 });
 
 test('a file over 80 MB is refused without being read', async () => {
@@ -45,4 +64,18 @@ test('cancelling stops before the next file', async () => {
   const files = [buildPickedFile('first.fit', RIDE_BYTES), secondFile];
   expect(await readFiles(files, {signal: controller.signal, onProgress})).toBeNull();
   expect(secondFile.readBytes).not.toHaveBeenCalled();
+});
+
+test('cancelling stops within a long file', async () => {
+  const bytes = encodeText(buildGpxText(simulateTrail({durationSec: 5000, distanceKm: 20})));
+  let nowMs = 0;
+  const readClock = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 60));
+  const controller = new AbortController();
+  const onProgress = jest
+    .fn()
+    .mockImplementationOnce(() => {})
+    .mockImplementation(() => controller.abort());
+  await readFiles([buildPickedFile('long.gpx', bytes)], {signal: controller.signal, onProgress});
+  readClock.mockRestore();
+  expect(onProgress).toHaveBeenCalledTimes(2);
 });

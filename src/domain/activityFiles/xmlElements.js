@@ -35,19 +35,17 @@ function parseElement(text, options) {
   }
 }
 
-/** Returns `convertElement(element)` for each complete, well-formed element named `tagName`. */
-export function mapElements(text, tagName, convertElement, {decodeEntities = false} = {}) {
+/** Lists the complete, well-formed elements named `tagName`, parsing each only when it is reached. */
+export function* iterateElements(text, tagName, {decodeEntities = false} = {}) {
   const options = {...PARSE_OPTIONS, decodeEntities};
   const endTag = `</${tagName}`;
-  const results = [];
-  splitAtTag(text, tagName).forEach(part => {
+  for (const part of splitAtTag(text, tagName)) {
     const endIndex = part.indexOf(endTag);
     const element = endIndex > 0 && parseElement(part.slice(0, endIndex), options);
     if (element) {
-      results.push(convertElement(element));
+      yield element;
     }
-  });
-  return results;
+  }
 }
 
 /** Returns a Map from the local name of each descendant of `element` to its text. */

@@ -4,7 +4,7 @@ import {sumValues} from '../statistics';
 import {createPoint, sortPoints, splitAtLongGaps} from './points';
 import {
   collectTexts,
-  mapElements,
+  iterateElements,
   parseNumber,
   parseTimeMs,
   removeComments,
@@ -13,6 +13,7 @@ import {
 
 const ROOT_PATTERN = /<(\w+:)?(gpx|TrainingCenterDatabase)[\s>]/;
 const MAX_PROLOG_BYTES = 16_384;
+const POINTS_PER_STEP = 500;
 
 function convertGpxPoint(element) {
   const texts = collectTexts(element);
@@ -38,30 +39,40 @@ function convertTcxPoint(element) {
 }
 
 /** Returns the timed points in `text`, oldest first. */
-function readPoints(text, {segmentTag, pointTag, convertPoint}) {
-  const segments = splitAtTag(text, segmentTag)
-    .map(segment => mapElements(segment, pointTag, convertPoint).filter(point => point.timeMs > 0))
-    .filter(points => points.length > 0);
-  segments.forEach(([firstPoint]) => {
-    firstPoint.isSegmentStart = true;
-  });
-  return sortPoints(segments.flat());
+function* readPoints(text, {segmentTag, pointTag, convertPoint}) {
+  const points = [];
+  for (const segment of splitAtTag(text, segmentTag)) {
+    const firstIndex = points.length;
+    for (const element of iterateElements(segment, pointTag)) {
+      const point = convertPoint(element);
+      if (point.timeMs > 0) {
+        points.push(point);
+      }
+      if (points.length % POINTS_PER_STEP === 0) {
+        yield;
+      }
+    }
+    if (points[firstIndex]) {
+      points[firstIndex].isSegmentStart = true;
+    }
+  }
+  return sortPoints(points);
 }
 
 /** Returns the text of the first element named `tagName` that precedes the tag `childTag`. */
 function readHeaderText(text, tagName, childTag) {
   const [header] = text.split(`<${childTag}`, 1);
-  const getText = ({children}) => children.find(child => typeof child === 'string');
-  return mapElements(header, tagName, getText, {decodeEntities: true})[0];
+  const [element] = iterateElements(header, tagName, {decodeEntities: true});
+  return element?.children.find(child => typeof child === 'string');
 }
 
 function createCourseError() {
   return new CodedError({code: 'file_is_course', message: 'The file has no timed track points'});
 }
 
-function readGpxSessions(text, prefix) {
+function* readGpxSessions(text, prefix) {
   const [segmentTag, pointTag] = [`${prefix}trkseg`, `${prefix}trkpt`];
-  const points = readPoints(text, {segmentTag, pointTag, convertPoint: convertGpxPoint});
+  const points = yield* readPoints(text, {segmentTag, pointTag, convertPoint: convertGpxPoint});
   if (points.length === 0 && [pointTag, `${prefix}rtept`].some(tag => text.includes(`<${tag}`))) {
     throw createCourseError();
   }
@@ -70,31 +81,37 @@ function readGpxSessions(text, prefix) {
   return splitAtLongGaps(points).map(sessionPoints => ({name, points: sessionPoints}));
 }
 
-function readTcxSessions(text, prefix) {
+function* readTcxActivity(activity, prefix) {
   const [segmentTag, pointTag] = [`${prefix}Track`, `${prefix}Trackpoint`];
+  const laps = splitAtTag(activity, `${prefix}Lap`);
+  const sumLaps = name =>
+    sumValues(laps.map(lap => parseNumber(readHeaderText(lap, prefix + name, segmentTag)) || 0));
+  const distanceKm = sumLaps('DistanceMeters') / 1000 || null;
+  const pointGroups = splitAtLongGaps(
+    yield* readPoints(activity, {segmentTag, pointTag, convertPoint: convertTcxPoint}),
+  );
+  if (pointGroups.length > 0) {
+    return pointGroups.map(points => ({points, ...(pointGroups.length === 1 && {distanceKm})}));
+  }
+  const startMs = parseTimeMs(readHeaderText(activity, `${prefix}Id`, `${prefix}Lap`));
+  const elapsedSec = sumLaps('TotalTimeSeconds');
+  return startMs > 0 && elapsedSec > 0 ? [{startMs, elapsedSec, distanceKm, points: []}] : [];
+}
+
+function* readTcxSessions(text, prefix) {
   const activities = splitAtTag(text, `${prefix}Activity`);
   if (activities.length === 0 && text.includes(`<${prefix}Course`)) {
     throw createCourseError();
   }
-  return activities.flatMap(activity => {
-    const laps = splitAtTag(activity, `${prefix}Lap`);
-    const sumLaps = name =>
-      sumValues(laps.map(lap => parseNumber(readHeaderText(lap, prefix + name, segmentTag)) || 0));
-    const distanceKm = sumLaps('DistanceMeters') / 1000 || null;
-    const pointGroups = splitAtLongGaps(
-      readPoints(activity, {segmentTag, pointTag, convertPoint: convertTcxPoint}),
-    );
-    if (pointGroups.length > 0) {
-      return pointGroups.map(points => ({points, ...(pointGroups.length === 1 && {distanceKm})}));
-    }
-    const startMs = parseTimeMs(readHeaderText(activity, `${prefix}Id`, `${prefix}Lap`));
-    const elapsedSec = sumLaps('TotalTimeSeconds');
-    return startMs > 0 && elapsedSec > 0 ? [{startMs, elapsedSec, distanceKm, points: []}] : [];
-  });
+  const sessions = [];
+  for (const activity of activities) {
+    sessions.push(...(yield* readTcxActivity(activity, prefix)));
+  }
+  return sessions;
 }
 
 /** Returns the sessions of a GPX or TCX file, each with `points` and any totals of the device. */
-export function readXmlSessions(bytes) {
+export function* readXmlSessions(bytes) {
   const root = ROOT_PATTERN.exec(utf8toStringLoose(bytes.subarray(0, MAX_PROLOG_BYTES)));
   if (!root) {
     throw new CodedError({
@@ -104,5 +121,5 @@ export function readXmlSessions(bytes) {
   }
   const [, prefix = '', rootName] = root;
   const readSessions = rootName === 'gpx' ? readGpxSessions : readTcxSessions;
-  return readSessions(removeComments(utf8toStringLoose(bytes)), prefix);
+  return yield* readSessions(removeComments(utf8toStringLoose(bytes)), prefix);
 }

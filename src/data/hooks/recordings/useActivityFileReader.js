@@ -15,7 +15,7 @@ export function useActivityFileReader(fileUri) {
 
   const handleProgress = nextProgress => {
     setProgress(nextProgress);
-    // Parsing blocks the JavaScript thread, so rendering and touches get a turn before each file.
+    // Parsing blocks the JavaScript thread, so rendering and touches get a turn at each report.
     return new Promise(resolve => setTimeout(resolve));
   };
   const {mutate, reset, data, error, isPending} = useMutation({
