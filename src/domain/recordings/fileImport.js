@@ -1,9 +1,16 @@
 import {CodedError} from '../CodedError';
-import {chainChanges} from '../records/recordChanges';
+import {buildUpdateChanges, chainChanges} from '../records/recordChanges';
+import {getRecordFields} from '../records/recordFields';
 import {analyzeSession} from '../tracks/createTrack';
+import {fitTracksToBudget} from '../tracks/trackBudget';
 import {groupActivities, isOverlapping, selectDistinctActivities} from './activities';
 import {buildMatchChanges, findMatches} from './matchChanges';
-import {buildRecordingCreationChanges, createRecording, findRecordingRide} from './recordings';
+import {
+  buildRecordingCreationChanges,
+  createRecording,
+  findRecordingRide,
+  listRideRecordings,
+} from './recordings';
 import {buildRecordedRideChanges} from './riderChanges';
 
 // A logger that writes local time as UTC is up to 14 hours ahead.
@@ -83,9 +90,33 @@ export function planFileImport({snapshot, recordings, now}) {
   );
 }
 
-/** Takes the options of planFileImport and carries out its plan. */
+/** Lists the stored recordings whose tracks share a budget with `recordings` once those are imported. */
+export function listAffectedRecordings(options) {
+  return [...new Set(planFileImport(options).flatMap(item => item.ride?.id ?? []))]
+    .flatMap(rideId => listRideRecordings(options.snapshot, rideId))
+    .filter(recording => recording.hasTrack);
+}
+
+function buildTrackBudgetChanges({snapshot, items, storedTracks}) {
+  const findTrack = ({id}) =>
+    snapshot.getRecord('tracks', id) ?? storedTracks.find(track => track.id === id) ?? [];
+  const rideIds = items.flatMap(
+    ({recording}) => findRecordingRide(snapshot, recording.id)?.id ?? [],
+  );
+  return [...new Set(rideIds)].flatMap(rideId => {
+    const tracks = listRideRecordings(snapshot, rideId).flatMap(findTrack);
+    return fitTracksToBudget(tracks).flatMap((track, index) =>
+      buildUpdateChanges('tracks', tracks[index], getRecordFields(track)),
+    );
+  });
+}
+
+/**
+ * Takes the options of planFileImport and carries out its plan. `storedTracks` are those of
+ * listAffectedRecordings, which `snapshot` does not hold.
+ */
 export function buildFileImportChanges(options) {
-  const {snapshot, now} = options;
+  const {snapshot, storedTracks = [], now} = options;
   const items = planFileImport(options);
   const fetchedRecordings = items.filter(item => item.ride).map(item => item.recording);
   const activities = items.filter(item => !item.ride).map(item => item.activity);
@@ -93,5 +124,6 @@ export function buildFileImportChanges(options) {
     () => listReplacements(options).flatMap(item => buildRecordingCreationChanges(item.recording)),
     current => buildMatchChanges({snapshot: current, fetchedRecordings, now}),
     current => buildRecordedRideChanges({snapshot: current, activities, now}),
+    current => buildTrackBudgetChanges({snapshot: current, items, storedTracks}),
   ]);
 }

@@ -1,8 +1,8 @@
-import {simulateCircuit} from '../../../dev/history/simulatedRides';
+import {simulateCircuit, simulateTrail} from '../../../dev/history/simulatedRides';
 import {addRides, buildFetched, importRecordings, NOW, toDateTime} from '../../../test/recordings';
 import {buildDeleteChange} from '../records/recordChanges';
 import {getRideResult} from '../rides/rides';
-import {buildFileImportChanges, createFileRecording} from './fileImport';
+import {buildFileImportChanges, createFileRecording, listAffectedRecordings} from './fileImport';
 import {addRecordingErasure} from './riderChanges';
 import {listEarlierCircuitRides} from './rideRecordings';
 
@@ -34,6 +34,27 @@ test('two files within a planned ride join it', () => {
   expect(
     listDistances(importFiles(rides, buildFile('09:00'), buildFile('12:30', {distanceKm: 44}))),
   ).toEqual([82]);
+});
+
+test('eight files that join a ride one by one take under 15 kB', () => {
+  const points = simulateTrail({durationSec: 7200, distanceKm: 40, stepSec: 10});
+  const startTimes = ['02:00', '04:10', '06:20', '08:30', '10:40', '12:50', '15:00', '17:10'];
+  let storedSnapshot = addRides(['02:00'], {plannedMin: 1080});
+  startTimes.forEach(time => {
+    // The app's snapshot holds no tracks.
+    const snapshot = storedSnapshot.applyChanges(
+      storedSnapshot.listAll('tracks').map(({id}) => buildDeleteChange('tracks', id)),
+    );
+    const options = {snapshot, recordings: [buildFile(time, {points})], now: NOW};
+    const storedTracks = listAffectedRecordings(options).map(({id}) =>
+      storedSnapshot.getRecord('tracks', id),
+    );
+    storedSnapshot = storedSnapshot.applyChanges(
+      buildFileImportChanges({...options, storedTracks}),
+    );
+  });
+  expect(listDistances(storedSnapshot)).toEqual([304]);
+  expect(JSON.stringify(storedSnapshot.listAll('tracks')).length).toBeLessThan(15_000);
 });
 
 test.each([
