@@ -3,7 +3,6 @@ import isEqual from 'fast-deep-equal';
 import {getWeekStart} from '../dates';
 import {getProfile} from '../profile';
 import {listInjuredAreas} from '../season/injuries';
-import {isLongRideOutdated} from '../season/longRide';
 import {findSeasonWeek} from '../season/seasonWeeks';
 import {getRaceChange} from './planRaces';
 import {listTrainingDays} from './trainingDays';
@@ -45,8 +44,8 @@ function getInputChange({snapshot, plan, today}) {
 /**
  * Returns why the active `plan` should be generated again: 'ended', 'race_added', 'race_moved',
  * 'race_removed', 'priority_changed', 'rides_changed', 'injuries_changed', 'settings_changed',
- * 'goal_changed', 'workout_conflict', 'long_ride_changed' or null. The remaining days of the plan
- * that it continues count too.
+ * 'goal_changed', 'workout_conflict' or null. The remaining days of the plan that it continues
+ * count too.
  */
 export function getPlanUpdateReason({snapshot, plan: activePlan, today}) {
   const endDate = getPlanEndDate(activePlan);
@@ -64,7 +63,6 @@ export function getPlanUpdateReason({snapshot, plan: activePlan, today}) {
     openDays.some(haveRidesChanged) ? 'rides_changed' : null,
     ...plans.map(plan => getInputChange({snapshot, plan, today})),
     days.some(day => hasWorkoutConflict(snapshot, day)) ? 'workout_conflict' : null,
-    isLongRideOutdated(snapshot, today) ? 'long_ride_changed' : null,
   ];
   return reasons.find(Boolean) ?? null;
 }

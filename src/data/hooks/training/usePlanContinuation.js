@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {CodedError} from '../../../domain/CodedError';
+import {buildResizeChanges, buildResizeRequest} from '../../../domain/training/longRideResize';
 import {
   buildContinuationChanges,
   getContinuationRange,
@@ -23,8 +24,9 @@ async function fetchPlan({api, request, signal}) {
 }
 
 /**
- * Plans the next days before the plan runs out. It runs only after a successful sync, which brings
- * another phone's continuation. It never asks for consent: without it the server uses the template.
+ * Plans the next days before the plan runs out, and resizes its long rides to the latest riding. It
+ * runs only after a successful sync, which brings another phone's changes. It never asks for
+ * consent: without it the server uses the template.
  */
 export function usePlanContinuation() {
   const {api, records, sync} = useAccount();
@@ -41,7 +43,6 @@ export function usePlanContinuation() {
     let isRunning = false;
 
     async function planNextDays() {
-      await records.waitUntilFullyLoaded();
       const {snapshot} = records.state.getState();
       const range = getContinuationRange(snapshot, today);
       if (range) {
@@ -59,10 +60,20 @@ export function usePlanContinuation() {
       }
     }
 
+    async function resizeLongRides() {
+      const request = buildResizeRequest(records.state.getState().snapshot, today);
+      if (request) {
+        const response = await api.post('/ai/plan', {body: request, signal});
+        await saveRecords(snapshot => buildResizeChanges({snapshot, request, response, today}));
+      }
+    }
+
     async function handleSyncSuccess() {
       isRunning = true;
       try {
+        await records.waitUntilFullyLoaded();
         await planNextDays();
+        await resizeLongRides();
       } catch (error) {
         // The next sync tries again.
         if (!(error instanceof CodedError) && !signal.aborted) {
