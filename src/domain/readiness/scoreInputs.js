@@ -3,7 +3,9 @@
 // case the value is null.
 import {addDays, listDates} from '../dates';
 import {getTargetFields} from '../food/dayTargets';
+import {listFoodDrinks} from '../food/drinks';
 import {listDayEntries} from '../food/meals';
+import {isPackIntake} from '../fuel/packIntakeId';
 import {calculateMean, sumValues} from '../statistics';
 import {getSlotId} from './slots';
 import {getDayWater} from './water';
@@ -65,9 +67,20 @@ export function findReading(checkIns, name) {
   return null;
 }
 
+// A ride's pack is logged with one tap, also by a rider who logs nothing else. Alone, it does not
+// describe the day's water or food.
+function findWaterMl(snapshot, date) {
+  const water = getDayWater(snapshot, date);
+  const isPackOnly =
+    water?.source === 'drinks' &&
+    snapshot.listOnDate('drinks', date).every(isPackIntake) &&
+    listFoodDrinks(snapshot, date).length === 0;
+  return isPackOnly ? null : water;
+}
+
 function findConsumedKcal(snapshot, date) {
   const entries = listDayEntries(snapshot, date);
-  return entries.length === 0
+  return entries.every(isPackIntake)
     ? null
     : {value: sumValues(entries.map(entry => entry.kcal)), source: 'food'};
 }
@@ -79,7 +92,7 @@ function readDay(snapshot, date) {
     sleepQuality: findReading(checkIns, 'sleepQuality'),
     soreness: findReading(checkIns, 'soreness'),
     restingHr: findReading(checkIns, 'restingHr'),
-    waterMl: getDayWater(snapshot, date),
+    waterMl: findWaterMl(snapshot, date),
     consumedKcal: findConsumedKcal(snapshot, date),
   };
 }

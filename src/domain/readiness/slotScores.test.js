@@ -195,3 +195,25 @@ describe('getLatestRecoveryScore', () => {
     expect(getRecovery([buildScore('2027-06-07', 'morning', 40)])).toBeNull();
   });
 });
+
+describe('the intake of a ride’s pack', () => {
+  const packRecords = [buildDrink(YESTERDAY, 1340), buildMeal(YESTERDAY, 210)].map(record => ({
+    ...record,
+    id: 'pack:r1',
+  }));
+
+  test('leaves water and food missing when nothing else is logged', () => {
+    expect(evaluateToday('morning', packRecords).values).toMatchObject({
+      waterMl: null,
+      consumedKcal: null,
+    });
+  });
+
+  test('adds to a day that is logged', () => {
+    const records = [...packRecords, buildDrink(YESTERDAY, 500), buildMeal(YESTERDAY, 2000)];
+    expect(evaluateToday('morning', records).values).toMatchObject({
+      waterMl: 1840,
+      consumedKcal: 2210,
+    });
+  });
+});
