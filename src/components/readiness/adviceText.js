@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import {isMedicalRest} from '../../domain/readiness/recommendation';
 import {sumValues} from '../../domain/statistics';
 import {formatDuration, formatNumber} from '../../i18n/format';
 
@@ -10,10 +11,13 @@ const HEADLINE_COLORS = {
   race_extreme_heat: 'danger',
   easy: 'warning',
   steady: 'warning',
+  injury: 'warning',
   heat: 'warning',
   race_heat: 'warning',
   push: 'positive',
 };
+
+const HEAT_ACTIONS = ['heat', 'race_heat'];
 
 export function getHeadlineColor({headline}) {
   return HEADLINE_COLORS[headline] ?? 'text';
@@ -41,11 +45,19 @@ function getReasonValues({level, reason, inputs}) {
   }
 }
 
+/** Beside a ring that reads Push, the reason acknowledges the score that it overrules. */
+function formatReason(advice) {
+  const reason = t(`today:reasons.${advice.reason}`, getReasonValues(advice));
+  const hasSecondReason = HEAT_ACTIONS.includes(advice.action);
+  return advice.inputs.band === 'push' && !isMedicalRest(advice) && !hasSecondReason
+    ? t('today:reasonDespiteScore', {reason: reason[0].toLowerCase() + reason.slice(1)})
+    : reason;
+}
+
 /** Returns the one sentence that gives the reason for `advice`. */
 export function formatAdviceSentence(advice, slot) {
   if (advice.topic) {
     return t(`today:advice.${advice.topic}`, {context: slot === 'evening' ? slot : advice.level});
   }
-  const reason = t(`today:reasons.${advice.reason}`, getReasonValues(advice));
-  return t(`today:reasonActions.${advice.action}`, {reason});
+  return t(`today:reasonActions.${advice.action}`, {reason: formatReason(advice)});
 }

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {createProfileRecord} from '../../../dev/history/sampleProfile';
+import {createInjuryRecord} from '../../../dev/history/season';
 import {
   buildCheckIn,
   buildDrink,
@@ -50,13 +51,14 @@ test.each([
     'Push: Today’s water looks low. Is everything logged?',
     {slot: 'evening', records: [buildDrink(TODAY, 250)]},
   ],
+  ['Push: Check in so Roost knows how today left you.', {slot: 'evening'}],
 ])('the band gives "%s"', (expectedText, scenario) => {
   expect(formatAdvice(scenario)).toBe(expectedText);
 });
 
 test.each([
   [
-    'Go easy: You rode for 7\u00A0h yesterday, so keep today light.',
+    'Go easy: Good score, but you rode for 7\u00A0h yesterday, so keep today light.',
     {records: [buildRideWithLoad(-1, 2520)]},
   ],
   [
@@ -64,18 +66,18 @@ test.each([
     {readings: {sleepHours: 5, sleepQuality: 1, soreness: 3}},
   ],
   [
-    'Go easy: You had just 5\u00A0h 30\u00A0min of poor sleep, so keep today light.',
+    'Go easy: Good score, but you had just 5\u00A0h 30\u00A0min of poor sleep, so keep today light.',
     {readings: {sleepHours: 5.5, sleepQuality: 2}},
   ],
   [
-    'Go easy: Your resting pulse is 25\u00A0bpm above usual, so keep today light.',
+    'Go easy: Good score, but your resting pulse is 25\u00A0bpm above usual, so keep today light.',
     {
       readings: {...NO_READINGS, healthSleepHours: 7.5, healthRestingHr: 78},
       records: buildMornings(-3, 3, {healthRestingHr: 53}),
     },
   ],
   [
-    'Go easy: Your resting pulse is up and your HRV is down, so keep today light.',
+    'Go easy: Good score, but your resting pulse is up and your HRV is down, so keep today light.',
     {
       readings: {healthRestingHr: 57},
       records: [
@@ -85,7 +87,7 @@ test.each([
     },
   ],
   [
-    'Go easy: You did more than a usual week in three days, so keep today light.',
+    'Go easy: Good score, but you did more than a usual week in three days, so keep today light.',
     {records: [buildRideWithLoad(-20, 2400), buildRideWithLoad(-2, 2520)]},
   ],
   [
@@ -93,25 +95,25 @@ test.each([
     {readings: {sleepHours: 6, sleepQuality: 1, soreness: null, waterMl: 0}},
   ],
   [
-    'Go easy: You rode for 7\u00A0h yesterday, so rest and eat well today.',
+    'Go easy: Good score, but you rode for 7\u00A0h yesterday, so rest and eat well today.',
     {records: [buildRace(-1, {status: 'completed', durationMin: 420})]},
   ],
   [
     'Go easy: You are very sore, and the heat is dangerous, so ride briefly at a cooler hour or not at all.',
     {readings: {soreness: 4}, records: [buildRide(0, DANGEROUS_HEAT)]},
   ],
-  ['Rest: Your muscles are wrecked, so take today off.', {readings: {soreness: 5}}],
+  ['Rest: Good score, but your muscles are wrecked, so take today off.', {readings: {soreness: 5}}],
   ['Rest: You are ill, so no training until you feel well.', {readings: {isIll: true}}],
   [
-    'Go easy: You are very sore, so make the most of your rest day.',
+    'Go easy: Good score, but you are very sore, so make the most of your rest day.',
     {readings: {soreness: 4}, records: [buildSession(0, REST_DAY)]},
   ],
   [
-    'Go easy: You are very sore, so do no more today.',
+    'Go easy: Good score, but you are very sore, so do no more today.',
     {readings: {soreness: 4}, records: [buildRideWithLoad(0, 300)]},
   ],
   [
-    'Go easy: You are very sore, so take it easy and get an early night.',
+    'Go easy: Good score, but you are very sore, so take it easy and get an early night.',
     {readings: {soreness: 4}, slot: 'evening'},
   ],
 ])('a reason to ease off gives "%s"', (expectedText, scenario) => {
@@ -139,6 +141,10 @@ test.each([
     {records: [buildSession(0, REST_DAY)]},
   ],
   ['Taper: Your race is close, so keep it short and arrive fresh.', {records: [buildRace(5)]}],
+  [
+    'Take care: You are injured, so stay off your limit and stop if it hurts.',
+    {records: [createInjuryRecord('knee', TODAY)]},
+  ],
   ['Ease off: This is a lighter week, so leave some in the tank.', {isDeload: true}],
   [
     'Recover: You have just raced, so eat well and let your body catch up.',
@@ -167,7 +173,7 @@ test.each([
 test.each([
   ['Race day: Start at a pace you can hold, and eat and drink from the first lap.', {}, {}],
   [
-    'Go easy: You slept only 3\u00A0h, so start slower than usual, and eat and drink early.',
+    'Go easy: Good score, but you slept only 3\u00A0h, so start slower than usual, and eat and drink early.',
     {sleepHours: 3},
     {},
   ],

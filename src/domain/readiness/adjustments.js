@@ -51,14 +51,16 @@ export function getEasyRideFields({plannedMin, intensity}) {
   };
 }
 
-/** Lists those of 'shorten' and 'cancel' that suit `ride`, the best first. */
-export function listRideAdjustments({ride, recommendation, now}) {
-  const isAdjustable =
-    ride.type === 'training' && ride.status === 'planned' && !hasRideStarted(ride, now);
-  if (!isAdjustable || !isEasyOrRest(recommendation)) {
+export function isRideAdjustable(ride, now) {
+  return ride.type === 'training' && ride.status === 'planned' && !hasRideStarted(ride, now);
+}
+
+/** Lists those of 'shorten' and 'cancel' that suit a ride of `plannedMin` at `intensity`, the best first. */
+export function listRideAdjustments({plannedMin, intensity}, recommendation) {
+  if (!isEasyOrRest(recommendation)) {
     return [];
   }
-  const isEasy = ride.plannedMin <= MAX_EASY_RIDE_MIN && ride.intensity <= EASY_RIDE_INTENSITY;
+  const isEasy = plannedMin <= MAX_EASY_RIDE_MIN && intensity <= EASY_RIDE_INTENSITY;
   return [
     ...(recommendation.level === 'rest' ? ['cancel'] : []),
     ...(isEasy || isMedicalRest(recommendation) ? [] : ['shorten']),

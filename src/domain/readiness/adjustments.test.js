@@ -1,4 +1,9 @@
-import {getEasyRideFields, listRideAdjustments, listWorkoutAdjustments} from './adjustments';
+import {
+  getEasyRideFields,
+  isRideAdjustable,
+  listRideAdjustments,
+  listWorkoutAdjustments,
+} from './adjustments';
 
 const RECOMMENDATIONS = {
   steady: {level: 'steady', reason: 'band'},
@@ -32,14 +37,24 @@ test.each([
   ['rest', {}, ['cancel', 'shorten']],
   ['ill', {}, ['cancel']],
   ['easy', {plannedMin: 90, intensity: 2}, []],
-  ['easy', {type: 'race'}, []],
-  ['easy', {type: 'group'}, []],
-  ['easy', {dateTime: '2027-06-15T06:30:00Z'}, []],
 ])('%s offers for a ride with %j: %j', (name, overrides, expected) => {
-  const schedule = {dateTime: '2027-06-15T10:00:00Z', plannedMin: 120, intensity: 3};
-  const ride = {type: 'training', status: 'planned', ...schedule, ...overrides};
-  const now = new Date('2027-06-15T07:00:00Z');
-  expect(listRideAdjustments({ride, recommendation: RECOMMENDATIONS[name], now})).toEqual(expected);
+  const ride = {plannedMin: 120, intensity: 3, ...overrides};
+  expect(listRideAdjustments(ride, RECOMMENDATIONS[name])).toEqual(expected);
+});
+
+test.each([
+  [{}, true],
+  [{type: 'race'}, false],
+  [{type: 'group'}, false],
+  [{dateTime: '2027-06-15T06:30:00Z'}, false],
+])('a ride with %j is adjustable: %s', (overrides, expected) => {
+  const ride = {
+    type: 'training',
+    status: 'planned',
+    dateTime: '2027-06-15T10:00:00Z',
+    ...overrides,
+  };
+  expect(isRideAdjustable(ride, new Date('2027-06-15T07:00:00Z'))).toBe(expected);
 });
 
 test.each([

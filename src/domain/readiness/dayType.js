@@ -2,6 +2,7 @@ import {addDays, toLocalDate} from '../dates';
 import {listActivities} from '../load/activityLoad';
 import {getRideHeat} from '../rides/heat';
 import {hasRideEnded, isAwaitingResult} from '../rides/rideSchedule';
+import {listInjuredAreas} from '../season/injuries';
 import {isRaceRecoveryDay} from '../training/raceRecovery';
 import {getTrainingDay, isRace, listCountedRides} from '../training/trainingDays';
 import {getTaperPct} from '../training/workoutLimits';
@@ -17,7 +18,7 @@ function isRaceNear(snapshot, today) {
 
 /**
  * Returns what the rest of the day at `now` holds: 'race_extreme_heat', 'race_heat', 'race',
- * 'extreme_heat', 'heat', 'after_race', 'trained', 'rest_day', 'taper', 'deload',
+ * 'extreme_heat', 'heat', 'after_race', 'trained', 'rest_day', 'injury', 'taper', 'deload',
  * 'unlogged_ride' or 'open'.
  */
 export function getDayType({snapshot, now, isDeload = false}) {
@@ -45,6 +46,7 @@ export function getDayType({snapshot, now, isDeload = false}) {
     ],
     ['trained', isFree && hasTrained],
     ['rest_day', isFree && (session?.kind === 'rest' || workout?.status === 'skipped')],
+    ['injury', listInjuredAreas(snapshot, today).length > 0],
     ['taper', session?.taper || isRaceNear(snapshot, today)],
     ['deload', isDeload],
     ['unlogged_ride', recentRides.some(ride => isAwaitingResult(ride, now))],

@@ -47,6 +47,22 @@ it.each([
   });
 });
 
+it('makes a ride session an easy hour without a new plan', () => {
+  const records = [buildSession(0, LONG_RIDE_DAY), createInjuryRecord('knee', today)];
+  expect(getDay(records).rideSession).toMatchObject({
+    focus: 'easy_ride',
+    durationMin: 60,
+    intensity: 2,
+  });
+});
+
+it('restores a ride session on the day that the injury ends', () => {
+  const injury = createInjuryRecord('knee', getOffsetDate(-9), today);
+  expect(getDay([buildSession(0, LONG_RIDE_DAY), injury]).rideSession).toEqual(
+    LONG_RIDE_DAY.rideSession,
+  );
+});
+
 it('offers no swap that loads an injury', () => {
   const entries = listSimilarEntries({
     exercises: [SQUATS],

@@ -1,6 +1,6 @@
 // A `rideSession` is the plan's suggestion for a ride day: `{focus, durationMin, intensity, blocks}`.
 import {addDays, toLocalDate, toOffsetDateTime} from '../dates';
-import {buildRideCreationChanges} from '../rides/rideChanges';
+import {buildCreateChange} from '../records/recordChanges';
 import {createNewDraft} from '../rides/rideDrafts';
 import {getRideDate, getRideTime} from '../rides/rides';
 import {hasRideEnded} from '../rides/rideSchedule';
@@ -30,8 +30,11 @@ function chooseStartTime({snapshot, date, durationMin}) {
   return isWeekend || durationMin > MAX_EVENING_RIDE_MIN ? MORNING_START_TIME : EVENING_START_TIME;
 }
 
-/** Plans `rideSession` as a ride on `date` that starts after `now`, in the last ride's conditions. */
-export function buildSessionRideChanges({snapshot, date, rideSession, name, now}) {
+/**
+ * Plans `rideSession` as a ride on `date` that starts after `now`, in the last ride's conditions.
+ * `fields` override the ride's.
+ */
+export function buildSessionRideChanges({snapshot, date, rideSession, name, fields, now}) {
   const {durationMin, intensity} = rideSession;
   const recentRides = listCountedRides(
     snapshot,
@@ -43,7 +46,8 @@ export function buildSessionRideChanges({snapshot, date, rideSession, name, now}
   const earliestStartMs = Math.ceil(now / START_STEP_MS) * START_STEP_MS;
   const latestStartMs = Date.parse(toOffsetDateTime(`${date}T23:59`));
   const startMs = clamp(Date.parse(usualStart), earliestStartMs, latestStartMs);
-  return buildRideCreationChanges(getSessionRideId(date), {
+  const change = buildCreateChange('rides', getSessionRideId(date), {
+    status: 'planned',
     type: 'training',
     name,
     dateTime: toOffsetDateTime(startMs),
@@ -51,7 +55,9 @@ export function buildSessionRideChanges({snapshot, date, rideSession, name, now}
     intensity,
     tempC,
     humidityPct,
+    ...fields,
   });
+  return [change];
 }
 
 export function doesRideMatchSession(ride, {durationMin, intensity}) {

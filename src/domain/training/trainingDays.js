@@ -2,7 +2,8 @@ import {addDays, getWeekStart, listDates} from '../dates';
 import {listRideEvents} from '../events/events';
 import {getRideDate, getRideDurationMin, isRideCounted, summarizeRides} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
-import {hasHeadInjury} from '../season/injuries';
+import {getEasyRideSession} from '../season/easyRideSession';
+import {listInjuredAreas} from '../season/injuries';
 import {sumValues} from '../statistics';
 import {getSessionWorkoutId, getWorkout, isPerformed} from './performedWorkouts';
 import {getWorkoutDurationMin, isWorkout} from './workouts';
@@ -15,7 +16,7 @@ export function listCountedRides(snapshot, startDate, endDate) {
   return sortRidesByStart(snapshot.listBetween('rides', startDate, endDate).filter(isRideCounted));
 }
 
-/** Returns the stored session, or a rest day instead while an injury rules it out. */
+/** Returns the stored session, or the rest day or easy ride that an injury makes of it. */
 function findDaySession(snapshot, date, sessionWorkout) {
   const session = snapshot.getRecord('sessions', date);
   if (!session || sessionWorkout) {
@@ -23,8 +24,12 @@ function findDaySession(snapshot, date, sessionWorkout) {
   }
   const restFields = {date, planId: session.planId, kind: 'rest'};
   const isRidersOwnRide = session.kind === 'ride' && !session.rideSession;
-  if (hasHeadInjury(snapshot, date) && !isRidersOwnRide) {
+  const injuredAreas = listInjuredAreas(snapshot, date);
+  if (injuredAreas.includes('head') && !isRidersOwnRide) {
     return {...restFields, restReason: 'head_injury'};
+  }
+  if (injuredAreas.length > 0 && session.rideSession) {
+    return {...session, rideSession: getEasyRideSession(session.rideSession)};
   }
   return isWorkout(session) ? {...restFields, restReason: 'injury'} : session;
 }

@@ -74,3 +74,8 @@ test('arm pump takes one tap', async () => {
 
   expect(await screen.findByText('Severe arm pump')).toBeVisible();
 });
+
+test('the intensity follows the heart rate of the ride, as its load does', async () => {
+  await renderRideSummary({intensity: 2, fileActivity: {externalId: '1', avgHr: 160}});
+  expect(await screen.findByText('Intensity 4 of 5')).toBeVisible();
+});

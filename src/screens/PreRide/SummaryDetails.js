@@ -6,7 +6,8 @@ import Zap from 'lucide-react-native/icons/zap';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {useUnits} from '../../data/hooks/useRiderProfile';
+import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {getRiddenIntensity} from '../../domain/connections/heartRateIntensity';
 import {getRideResult} from '../../domain/rides/rides';
 import {formatDuration, formatQuantity, joinDetails} from '../../i18n/format';
 import {formatConditions} from './conditionsText';
@@ -30,6 +31,7 @@ function describeCramps({didCramp, crampAreas = [], crampOnsetMin}, t) {
 export function SummaryDetails({ride}) {
   const {t} = useTranslation('rides');
   const units = useUnits();
+  const intensity = getRiddenIntensity(ride, useRiderProfile().age);
 
   const {avgHr} = getRideResult(ride);
   const conditions = formatConditions(ride, units);
@@ -43,9 +45,9 @@ export function SummaryDetails({ride}) {
     {
       icon: Flame,
       color: 'ride',
-      title: t(`intensities.${ride.intensity}`),
+      title: t(`intensities.${intensity}`),
       subtitle: joinDetails(
-        t('summary.intensity', {intensity: ride.intensity}),
+        t('summary.intensity', {intensity}),
         ride.effort && t('summary.effort', {effort: ride.effort}),
       ),
     },

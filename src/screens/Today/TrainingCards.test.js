@@ -5,6 +5,7 @@ import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
 import {expectSyncedRecord} from '../../../test/rideScreens';
+import {LONG_RIDE_DAY} from '../../../test/seasonRecords';
 import {buildPlan, buildSession, REST_DAY} from '../../../test/trainingRecords';
 
 const EASY_READINGS = {sleepHours: 5};
@@ -69,6 +70,12 @@ describe('on an easy day', () => {
     await expectSyncedRecord(api, 'rides', {plannedMin: 60, intensity: 2});
   });
 
+  test('one tap plans a suggested ride as an easy one', async () => {
+    const {api} = await renderToday(EASY_READINGS, [buildSession(0, LONG_RIDE_DAY)]);
+    await pressButton('Shorten');
+    await expectSyncedRecord(api, 'rides', {name: 'Easy ride', plannedMin: 65, intensity: 2});
+  });
+
   test('Undo restores the shortened ride', async () => {
     await renderToday(EASY_READINGS, [buildRide(0)]);
     await pressButton('Shorten');
@@ -89,6 +96,13 @@ describe('on a day to rest', () => {
     await renderToday(REST_READINGS);
     await pressButton('Skip');
     expect(await screen.findByText('Skipped')).toBeOnTheScreen();
+  });
+
+  test('one tap cancels a suggested ride', async () => {
+    await renderToday(REST_READINGS, [buildSession(0, LONG_RIDE_DAY)]);
+    await pressButton('Cancel ride');
+    await screen.findByText('Today’s ride is cancelled');
+    expect(screen.queryByText(/Long ride/)).toBeNull();
   });
 
   test('one tap cancels a training ride', async () => {

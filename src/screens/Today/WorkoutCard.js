@@ -18,7 +18,7 @@ import {CurrentWorkout} from './CurrentWorkout';
 export function WorkoutCard({plan, currentDay, updateReason}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const {session, rideSession, workout, rides} = currentDay;
+  const {date, session, rideSession, workout, rides} = currentDay;
 
   const openTrainTab = () => navigation.navigate('Train');
 
@@ -35,7 +35,14 @@ export function WorkoutCard({plan, currentDay, updateReason}) {
     }
     if (rideSession) {
       const title = getRideSessionTitle(rideSession);
-      return {icon: Motorbike, color: 'ride', title, subtitle: formatRideSession(rideSession)};
+      const onPress = () => navigation.navigate('Train', {rideSessionDate: date});
+      return {
+        icon: Motorbike,
+        color: 'ride',
+        title,
+        subtitle: formatRideSession(rideSession),
+        onPress,
+      };
     }
     const [title, subtitle] =
       session?.kind === 'rest'
@@ -56,7 +63,7 @@ export function WorkoutCard({plan, currentDay, updateReason}) {
         {workout ? (
           <CurrentWorkout workout={workout} />
         ) : (
-          <ListRow {...describeDayWithoutWorkout()} onPress={openTrainTab} />
+          <ListRow onPress={openTrainTab} {...describeDayWithoutWorkout()} />
         )}
       </Column>
       {plan && updateReason ? (

@@ -1,4 +1,5 @@
-import {Fragment, useState} from 'react';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Column} from '../../components/Stack';
@@ -9,11 +10,16 @@ import {groupItems} from '../../domain/groupItems';
 import {findWorkoutGrowth} from '../../domain/season/workoutGrowth';
 import {RideSessionSheet} from './RideSessionSheet';
 
-/** The planned days of this week, and of the next under its own title. */
+/**
+ * The planned days of this week, and of the next under its own title. The route parameter
+ * `rideSessionDate` opens that day's ride session.
+ */
 export function PlanDays({days, today}) {
   const {t} = useTranslation('season');
   const snapshot = useSnapshot();
-  const [openDate, setOpenDate] = useState(null);
+  const navigation = useNavigation();
+  const openDate = useRoute().params?.rideSessionDate;
+  const setOpenDate = rideSessionDate => navigation.setParams({rideSessionDate});
   const openDay = days.find(day => day.date === openDate && day.session?.rideSession);
   const findGrowth = ({date, workout}) =>
     workout && date >= today ? findWorkoutGrowth(snapshot, workout) : null;

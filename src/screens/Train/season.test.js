@@ -91,6 +91,12 @@ it('turns a ride session into a ride with its Pre-Ride plan', async () => {
   expect(screen.getByText(/^Cramp risk/i)).toBeVisible();
 });
 
+it('opens today’s ride session from Today in one tap', async () => {
+  await renderApp({records: [buildPlan(0), buildSession(0, LONG_RIDE_DAY)]});
+  await pressButton(/^Long ride/);
+  expect(await screen.findByRole('button', {name: 'Plan this ride'})).toBeVisible();
+});
+
 it('builds the season to a race that is made the goal', async () => {
   await renderTrainTab([buildPlan(0), buildSession(0), buildRace(56)]);
   await pressButton('Open your season');

@@ -8,7 +8,7 @@ export function useRideSession(date) {
   return useRecords(snapshot => getTrainingDay(snapshot, date).session?.rideSession);
 }
 
-/** A mutation that takes `{date, rideSession, name}`. */
+/** A mutation that takes `{date, rideSession, name, fields?}`. */
 export function usePlanSessionRide() {
   return useRecordMutation((variables, snapshot) =>
     buildSessionRideChanges({...variables, snapshot, now: new Date()}),
