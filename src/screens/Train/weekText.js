@@ -4,6 +4,7 @@ import {sumPlannedMin} from '../../domain/season/weeklyHours';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
 const MIN_MENTIONED_CHANGE_MIN = 5;
+const LIGHTER_TOPICS = ['deload', 'taper', 'peak', 'race', 'step_back'];
 
 /** A head injury or a taper for a nearer race outweighs what the season's step would say. */
 function getWeekTopic({overview, days, today}) {
@@ -18,12 +19,15 @@ function getWeekTopic({overview, days, today}) {
   return overview.change === 'new_phase' ? `new_${overview.phase}` : overview.change;
 }
 
-function formatComparison({overview: {previousPlannedMin}, days, today}) {
+/** Races and rides that ran long or short can turn the comparison against `topic`. It is then omitted. */
+function formatComparison({overview: {previousPlannedMin}, days, today}, topic) {
   const isComparable = previousPlannedMin !== null && days[0].date === getWeekStart(today);
   const changeMin = isComparable ? sumPlannedMin(days) - previousPlannedMin : 0;
+  const isContrary = changeMin > 0 ? LIGHTER_TOPICS.includes(topic) : topic === 'step_up';
   const duration = formatDuration(Math.abs(changeMin));
   return (
     Math.abs(changeMin) >= MIN_MENTIONED_CHANGE_MIN &&
+    !isContrary &&
     t(changeMin > 0 ? 'season:thisWeek.more' : 'season:thisWeek.less', {duration})
   );
 }
@@ -35,7 +39,7 @@ export function describeWeek(week) {
   const plannedMin = sumPlannedMin(week.days);
   const volumeText = joinDetails(
     plannedMin > 0 && t('season:thisWeek.planned', {duration: formatDuration(plannedMin)}),
-    topic !== 'paused' && formatComparison(week),
+    topic !== 'paused' && formatComparison(week, topic),
   );
   const reason = [
     t(`season:thisWeek.${topic}.reason`),
