@@ -69,7 +69,10 @@ const COLLECTIONS = {
     internalFields: ['date', 'lastGrams', 'amountUnit', 'portions', 'dataset', 'source'],
   },
   scores: {dateField: 'date', isDerived: true},
-  sessions: {dateField: 'date', internalFields: ['isEdited', 'restReason', 'restRecommendation']},
+  sessions: {
+    dateField: 'date',
+    internalFields: ['isEdited', 'movedAt', 'moveOriginId', 'restReason', 'restRecommendation'],
+  },
   targets: {dateField: 'date', isDerived: true},
   tracks: {isDerived: true, isOnDemand: true},
   weightEntries: {dateField: 'date', affectsProfile: true},

@@ -1,7 +1,11 @@
 // The step within a phase, from how many of each week's sessions were done.
 import {addDays} from '../dates';
 import {getRideDate, isRideCounted} from '../rides/rides';
-import {getSessionWorkoutId, listPerformedWorkouts} from '../training/performedWorkouts';
+import {
+  getSessionWorkoutId,
+  isDuplicateMove,
+  listPerformedWorkouts,
+} from '../training/performedWorkouts';
 import {isWorkout} from '../training/workouts';
 
 // Volume has levelled off by this step. Counting on would delay the step back after a break.
@@ -23,7 +27,7 @@ export function countWeekSessions({snapshot, startDate, today}) {
   );
   const openSessions = snapshot
     .listBetween('sessions', startDate, endDate)
-    .filter(isWorkout)
+    .filter(session => isWorkout(session) && !isDuplicateMove(snapshot, session))
     .filter(({date}) => !doneIds.includes(getSessionWorkoutId(date)) && !rideDates.has(date));
   const doneCount = doneIds.length + rideDates.size;
   const isPending = ({date, status}) => date >= today && status === 'planned';

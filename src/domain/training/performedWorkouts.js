@@ -14,6 +14,7 @@ import {
 } from './workouts';
 
 const SESSION_ID_PREFIX = 'session:';
+const MOVE_SEARCH_DAY_COUNT = 14;
 const RESUME_WINDOW_MS = 6 * 3_600_000;
 
 export function getSessionWorkoutId(sessionDate) {
@@ -29,6 +30,27 @@ export function findSession(snapshot, workoutId) {
   return isOwnWorkout(workoutId)
     ? undefined
     : snapshot.listOnDate('sessions', workoutId.slice(SESSION_ID_PREFIX.length))[0];
+}
+
+/**
+ * Two phones that move one workout to different days leave two sessions with one `moveOriginId`.
+ * Only the started one counts, or else the later move.
+ */
+export function isDuplicateMove(snapshot, session) {
+  if (!session.moveOriginId) {
+    return false;
+  }
+  const {date, moveOriginId} = session;
+  const copies = snapshot
+    .listBetween(
+      'sessions',
+      addDays(date, -MOVE_SEARCH_DAY_COUNT),
+      addDays(date, MOVE_SEARCH_DAY_COUNT),
+    )
+    .filter(other => other.moveOriginId === moveOriginId)
+    .sort((first, second) => Date.parse(first.movedAt) - Date.parse(second.movedAt));
+  const isStarted = copy => snapshot.getRecord('workouts', getSessionWorkoutId(copy.date));
+  return !isStarted(session) && (copies.find(isStarted) ?? copies.at(-1)).date !== date;
 }
 
 /** Format 1 has no `workouts`: it marks the session itself as done. */
@@ -73,7 +95,7 @@ export function getWorkout(snapshot, workoutId) {
   const record = snapshot.getRecord('workouts', workoutId);
   const session = findSession(snapshot, workoutId);
   if (!record) {
-    return isWorkout(session)
+    return isWorkout(session) && !isDuplicateMove(snapshot, session)
       ? removeUnsafeExercises(snapshot, toSessionWorkout(session))
       : undefined;
   }

@@ -5,7 +5,7 @@ import {sortRidesByStart} from '../rides/rideSchedule';
 import {getEasyRideSession} from '../season/easyRideSession';
 import {listInjuredAreas} from '../season/injuries';
 import {sumValues} from '../statistics';
-import {getSessionWorkoutId, getWorkout, isPerformed} from './performedWorkouts';
+import {getSessionWorkoutId, getWorkout, isDuplicateMove, isPerformed} from './performedWorkouts';
 import {getWorkoutDurationMin, isWorkout} from './workouts';
 
 const COUNTDOWN_DAY_COUNT = 365;
@@ -16,7 +16,7 @@ export function listCountedRides(snapshot, startDate, endDate) {
   return sortRidesByStart(snapshot.listBetween('rides', startDate, endDate).filter(isRideCounted));
 }
 
-/** Returns the stored session, or the rest day or easy ride that an injury makes of it. */
+/** Returns the stored session, or the rest day or easy ride that an injury or a move makes of it. */
 function findDaySession(snapshot, date, sessionWorkout) {
   const session = snapshot.getRecord('sessions', date);
   if (!session || sessionWorkout) {
@@ -30,6 +30,9 @@ function findDaySession(snapshot, date, sessionWorkout) {
   }
   if (injuredAreas.length > 0 && session.rideSession) {
     return {...session, rideSession: getEasyRideSession(session.rideSession)};
+  }
+  if (isDuplicateMove(snapshot, session)) {
+    return {...restFields, restRecommendation: 'sleep_and_nutrition'};
   }
   return isWorkout(session) ? {...restFields, restReason: 'injury'} : session;
 }

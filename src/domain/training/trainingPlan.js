@@ -100,6 +100,8 @@ function buildSessionChanges({snapshot, request, planId}, session) {
       isLighter: null,
       isReplaced: null,
       isEdited: null,
+      moveOriginId: null,
+      movedAt: null,
     }),
   ];
 }

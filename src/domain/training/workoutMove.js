@@ -16,6 +16,8 @@ const REST_FIELDS = {
   isLighter: null,
   isReplaced: null,
   exercises: [],
+  moveOriginId: null,
+  movedAt: null,
   restRecommendation: 'sleep_and_nutrition',
 };
 
@@ -78,7 +80,7 @@ export function findMissedWorkoutOffer(snapshot, today) {
 }
 
 /** Moves the workout of `date` to `targetDate` if it still fits there, and rests on `date`. */
-export function buildMoveWorkoutChanges({snapshot, date, targetDate}) {
+export function buildMoveWorkoutChanges({snapshot, date, targetDate, now}) {
   if (findMoveDate({snapshot, date, today: targetDate}) !== targetDate) {
     return [];
   }
@@ -89,7 +91,10 @@ export function buildMoveWorkoutChanges({snapshot, date, targetDate}) {
       restReason: null,
       isEdited: true,
     });
-  const {kind, focus, exercises, isDeload} = snapshot.getRecord('sessions', date);
+  const {kind, focus, exercises, isDeload, planId, moveOriginId} = snapshot.getRecord(
+    'sessions',
+    date,
+  );
   return [
     ...buildSessionChanges(targetDate, {
       kind,
@@ -97,6 +102,8 @@ export function buildMoveWorkoutChanges({snapshot, date, targetDate}) {
       exercises,
       isDeload,
       restRecommendation: null,
+      moveOriginId: moveOriginId ?? `${planId}:${date}`,
+      movedAt: now.toISOString(),
     }),
     ...buildSessionChanges(date, REST_FIELDS),
   ];

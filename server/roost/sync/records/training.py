@@ -111,6 +111,10 @@ class Session(PlannedSession):
     is_edited: bool | None = Field(
         default=None, description="The rider changed its exercises, or moved a workout in or out."
     )
+    move_origin_id: Identifier | None = Field(
+        default=None, description="Equal on the sessions that two phones moved one workout to."
+    )
+    moved_at: DateTimeText | None = None
     # Format 1 recorded a finished workout here, with the status "done".
     duration_min: int | None = Field(default=None, ge=1)
     completed_set_count: int | None = Field(default=None, ge=1)

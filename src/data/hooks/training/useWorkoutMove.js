@@ -35,5 +35,7 @@ export function useWorkoutConflict(workout) {
 
 /** A mutation that takes `{date, targetDate}`. Repeating it changes nothing. */
 export function useMoveWorkout() {
-  return useRecordMutation((move, snapshot) => buildMoveWorkoutChanges({...move, snapshot}));
+  return useRecordMutation((move, snapshot) =>
+    buildMoveWorkoutChanges({...move, snapshot, now: new Date()}),
+  );
 }
