@@ -32,7 +32,8 @@ async function applyVariant(page, {device: {width, height, insets}, colorScheme,
   await page.setViewportSize({width, height});
   await devToolsSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.emulateMedia({colorScheme});
-  await page.evaluate(scale => globalThis.standIns.simulateFontScale(scale), fontScale);
+  // The server's invitation page has no stand-ins.
+  await page.evaluate(scale => globalThis.standIns?.simulateFontScale(scale), fontScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   // Charts redraw in the frames after onLayout.
   await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve, {timeout: 1000})));

@@ -5,13 +5,16 @@ import {View} from 'react-native';
 import {getErrorMessage} from '../i18n';
 import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Button} from './Button';
+import {MAX_CONTROL_FONT_SCALE, useFontScale} from './fontScale';
 import {Icon} from './Icon';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
 import {useHideOfflineBanner} from './useHideOfflineBanner';
 
-/** A tinted notice. `color` is a color token name. */
+const MIN_TEXT_WIDTH = 120;
+
+/** A tinted notice. `color` is a color token name. An action that does not fit wraps below. */
 export function Banner({
   message,
   detail,
@@ -22,21 +25,30 @@ export function Banner({
 }) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const fontScale = Math.min(useFontScale(), MAX_CONTROL_FONT_SCALE);
   return (
     <View role="alert" style={styles.surface}>
       <Row style={[styles.content, {backgroundColor: applyAlpha(colors[color], 0.11)}]}>
         <Icon icon={icon} color={color} size={18} />
-        <Column isFlexible style={styles.lines}>
-          <Text variant="caption" color={color} maxFontSizeMultiplier={1.5} style={styles.message}>
-            {message}
-          </Text>
-          {detail ? (
-            <Text variant="caption" maxFontSizeMultiplier={1.5}>
-              {detail}
+        <Row isFlexible isWrapping style={styles.body}>
+          <Column style={[styles.lines, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+            <Text
+              variant="caption"
+              color={color}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.message}>
+              {message}
             </Text>
+            {detail ? (
+              <Text variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                {detail}
+              </Text>
+            ) : null}
+          </Column>
+          {onAction ? (
+            <Button variant="link" label={actionLabel} onPress={onAction} style={styles.action} />
           ) : null}
-        </Column>
-        {onAction ? <Button variant="link" label={actionLabel} onPress={onAction} /> : null}
+        </Row>
       </Row>
     </View>
   );
@@ -67,6 +79,15 @@ export function ErrorBanner({error, onRetry}) {
 const useStyles = createStyleHook(({colors}) => ({
   surface: {borderRadius: RADII.row, backgroundColor: colors.surface, overflow: 'hidden'},
   content: {paddingHorizontal: SPACING.md},
-  lines: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.sm},
+  body: {rowGap: 0},
+  // Aligns the label with the message when the action wraps.
+  action: {marginLeft: -SPACING.xs},
+  lines: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+  },
   message: {fontWeight: '600'},
 }));

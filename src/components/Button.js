@@ -1,4 +1,5 @@
 import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../theme';
+import {MAX_CONTROL_FONT_SCALE} from './fontScale';
 import {Icon} from './Icon';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
@@ -39,6 +40,7 @@ export function Button({
         variant={isSmall ? 'label' : 'rowTitle'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}>
         {label}
       </Text>

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {formatDate} from '../i18n/format';
 import {applyAlpha, createStyleHook, RADII, SPACING, useTheme} from '../theme';
+import {useHasLargeText} from './fontScale';
 import {ListRow} from './ListRow';
 import {Row} from './Stack';
 import {Text} from './Text';
@@ -18,6 +19,7 @@ export function Stripe({color}) {
  */
 export function DatedRow({date, isToday, color, isOutlined, thumbnail, action, ...rowProps}) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const dateColor = isToday ? 'accentText' : 'secondaryText';
   const cardStyle = [styles.card, isOutlined && styles.outlined];
 
@@ -43,7 +45,7 @@ export function DatedRow({date, isToday, color, isOutlined, thumbnail, action, .
   return (
     <Row>
       <View accessible aria-label={formatDate(date, 'full')} style={styles.gutter}>
-        <Text variant="numeralSmall" color={dateColor}>
+        <Text variant="numeralSmall" color={dateColor} maxFontSizeMultiplier={1.2}>
           {Number(date.slice(8))}
         </Text>
         <Text variant="overline" color={dateColor} maxFontSizeMultiplier={1.2}>
@@ -51,8 +53,13 @@ export function DatedRow({date, isToday, color, isOutlined, thumbnail, action, .
         </Text>
       </View>
       {action ? (
-        <Row style={cardStyle}>
-          <ListRow leading={stripe} style={styles.besideAction} {...rowProps} trailing={false} />
+        <Row isWrapping={hasLargeText} style={cardStyle}>
+          <ListRow
+            leading={stripe}
+            style={hasLargeText ? styles.aboveAction : styles.besideAction}
+            {...rowProps}
+            trailing={false}
+          />
           {action}
         </Row>
       ) : (
@@ -72,6 +79,7 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.row,
     backgroundColor: colors.surface,
   },
+  aboveAction: {width: '100%'},
   besideAction: {flex: 1},
   withThumbnail: {flex: undefined, paddingVertical: SPACING.md},
   outlined: {

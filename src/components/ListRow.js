@@ -1,15 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, SPACING} from '../theme';
+import {useFontScale, useHasLargeText} from './fontScale';
 import {Icon} from './Icon';
-import {Column} from './Stack';
+import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {TintedIcon} from './TintedIcon';
 import {Touchable} from './Touchable';
 
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+const MIN_TEXT_WIDTH = 96;
 
-/** A row for a Card or CardList. With `onPress` and no `trailing`, it ends in a chevron. */
+/**
+ * A row for a Card or CardList. It ends in `accessory`, by default a chevron if it has `onPress` and
+ * no `trailing`. With large text, `icon` is omitted and a wide `trailing` wraps below the text.
+ */
 export function ListRow({
   icon,
   color,
@@ -17,38 +21,40 @@ export function ListRow({
   title,
   subtitle,
   trailing,
+  accessory,
   onPress,
   style,
   ...props
 }) {
-  const hasLargeText = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
-  const chevron = onPress ? <Icon icon={ChevronRight} color="secondaryText" size={18} /> : null;
+  const hasChevron = onPress && trailing == null;
 
   return (
-    <Container
-      style={[styles.row, hasLargeText && styles.wrappingRow, style]}
-      {...(onPress && {onPress})}
-      {...props}>
-      {icon ? <TintedIcon icon={icon} color={color} /> : leading}
-      <Column isFlexible style={hasLargeText ? styles.wideText : null}>
-        <Text variant="rowTitle" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="secondaryText">
-            {subtitle}
+    <Container style={[styles.row, style]} {...(onPress && {onPress})} {...props}>
+      {icon && !hasLargeText ? <TintedIcon icon={icon} color={color} /> : leading}
+      <Row isFlexible isWrapping={hasLargeText} gap="md" style={styles.content}>
+        <Column style={[styles.text, {flexBasis: hasLargeText ? MIN_TEXT_WIDTH * fontScale : 0}]}>
+          <Text variant="rowTitle" numberOfLines={hasLargeText ? undefined : 3}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing ?? chevron}
+          {subtitle ? (
+            <Text variant="caption" color="secondaryText">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
+      {accessory ??
+        (hasChevron ? <Icon icon={ChevronRight} color="secondaryText" size={18} /> : null)}
     </Container>
   );
 }
 
 const styles = StyleSheet.create({
   row: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  // A wide `trailing` wraps below the text instead of leaving it one word per line.
-  wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end', alignContent: 'center'},
-  wideText: {minWidth: '50%'},
+  content: {rowGap: SPACING.xs},
+  text: {flexGrow: 1, flexShrink: 1},
 });

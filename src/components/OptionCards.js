@@ -24,15 +24,13 @@ export function OptionCards({label, options, value, onChange}) {
             icon={option.icon}
             title={option.label}
             subtitle={option.description}
-            trailing={
-              <>
-                {option.trailing}
-                <Icon
-                  icon={isSelected ? CircleCheck : Circle}
-                  color={isSelected ? 'accentText' : 'secondaryText'}
-                  size={22}
-                />
-              </>
+            trailing={option.trailing}
+            accessory={
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                color={isSelected ? 'accentText' : 'secondaryText'}
+                size={22}
+              />
             }
             style={[styles.card, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}

@@ -5,6 +5,7 @@ import {RefreshControl, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, SPACING, useTheme} from '../theme';
+import {BarFontScale} from './fontScale';
 import {FormScrollView} from './form/FormScrollView';
 import {OfflineBanner} from './OfflineBanner';
 import {ToastOutlet} from './Toast';
@@ -55,8 +56,10 @@ export function Screen({
       <SetOfflineErrorCountContext value={setOfflineErrorCount}>
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
           <View style={styles.header}>
-            {header}
-            {hasOfflineBanner ? <OfflineBanner savesLocally={!requiresConnection} /> : null}
+            <BarFontScale>
+              {header}
+              {hasOfflineBanner ? <OfflineBanner savesLocally={!requiresConnection} /> : null}
+            </BarFontScale>
           </View>
           <View style={styles.body}>
             {isScrollable ? (
@@ -73,7 +76,11 @@ export function Screen({
             )}
             {isFocused ? <ToastOutlet bottomInset={scrollInset} /> : null}
           </View>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <BarFontScale>{footer}</BarFontScale>
+            </View>
+          ) : null}
         </KeyboardAvoidingView>
       </SetOfflineErrorCountContext>
     </View>

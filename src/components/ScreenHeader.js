@@ -36,12 +36,7 @@ export function StackHeader({title, onBack, onClose, children}) {
       )}
       <Column isFlexible>
         {title ? (
-          <Text
-            role="heading"
-            variant="rowTitle"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="rowTitle" align="center" numberOfLines={2}>
             {title}
           </Text>
         ) : null}

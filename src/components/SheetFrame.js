@@ -6,11 +6,13 @@ import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-nati
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, RADII, SPACING} from '../theme';
 import {ignoreDoubleTap} from './DoubleTapGuard';
+import {BarFontScale} from './fontScale';
 import {FormScrollView} from './form/FormScrollView';
 import {IconButton} from './IconButton';
 import {SheetLayer} from './SheetStack';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
+import {useIsCompactWindow} from './useIsCompactWindow';
 
 const SLIDE_DISTANCE = 240;
 const SLIDE_DURATION_MS = 200;
@@ -20,6 +22,7 @@ export function SheetFrame({overline, title, headerAction, footer, onShow, onClo
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactWindow();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
 
@@ -38,29 +41,34 @@ export function SheetFrame({overline, title, headerAction, footer, onShow, onClo
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[styles.panel, {paddingBottom: Math.max(insets.bottom, SPACING.lg)}, slideStyle]}>
-        <Row style={styles.header}>
-          <Column isFlexible>
-            {overline ? (
-              <Text variant="overline" color="secondaryText">
-                {overline}
+        <BarFontScale>
+          <Row style={styles.header}>
+            <Column isFlexible>
+              {overline ? (
+                <Text variant="overline" color="secondaryText">
+                  {overline}
+                </Text>
+              ) : null}
+              <Text
+                role="heading"
+                variant="heading"
+                numberOfLines={3}
+                style={!isCompact && styles.largeTitle}>
+                {title}
               </Text>
-            ) : null}
-            <Text
-              role="heading"
-              variant="heading"
-              numberOfLines={3}
-              maxFontSizeMultiplier={1.3}
-              style={styles.title}>
-              {title}
-            </Text>
-          </Column>
-          {headerAction}
-          <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-        </Row>
+            </Column>
+            {headerAction}
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          </Row>
+        </BarFontScale>
         <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           {children}
         </FormScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <BarFontScale>{footer}</BarFontScale>
+          </View>
+        ) : null}
       </Animated.View>
     </SheetLayer>
   );
@@ -75,7 +83,7 @@ const useStyles = createStyleHook(({colors}) => ({
     backgroundColor: colors.surface,
   },
   header: {padding: SPACING.xl, paddingBottom: SPACING.md},
-  title: {fontSize: 24, lineHeight: 30},
+  largeTitle: {fontSize: 24, lineHeight: 30},
   content: {gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs},
   footer: {gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg},
 }));

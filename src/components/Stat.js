@@ -1,18 +1,24 @@
 import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../theme';
+import {useHasLargeText} from './fontScale';
 import {Row} from './Stack';
 import {Text} from './Text';
 
-/** A numeral under a "Label, unit" caption. `description` replaces both for screen readers. */
-export function Stat({label, unit, value, description, variant = 'numeral', color}) {
+/**
+ * A numeral under a "Label, unit" caption, or beside it in a full-width row when text is large.
+ * `description` replaces both for screen readers.
+ */
+export function Stat({label, unit, value, description, variant = 'numeral', color, minWidth}) {
+  const hasLargeText = useHasLargeText();
   return (
     <View
       accessible
       aria-label={description ?? [label, value, unit].join(' ').trim()}
-      style={styles.stat}>
+      style={hasLargeText ? styles.row : [styles.column, {minWidth}]}>
       <Text variant="caption" color="secondaryText">
         {unit ? `${label}, ${unit}` : label}
       </Text>
-      <Text variant={variant} color={color}>
+      <Text variant={hasLargeText ? 'numeralSmall' : variant} color={color}>
         {value}
       </Text>
     </View>
@@ -29,5 +35,13 @@ export function StatGroup({children}) {
 }
 
 const styles = StyleSheet.create({
-  stat: {flexGrow: 1},
+  column: {flexGrow: 1},
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 });

@@ -5,6 +5,7 @@ import {getErrorMessage} from '../i18n';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../theme';
 import {Button} from './Button';
 import {ignoreDoubleTap} from './DoubleTapGuard';
+import {BarFontScale} from './fontScale';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
 
@@ -52,7 +53,9 @@ export function ToastOutlet({bottomInset}) {
   const toast = useContext(CurrentToastContext);
   return toast ? (
     <ThemeScope scheme="dark">
-      <ToastBar {...toast} bottomInset={bottomInset} />
+      <BarFontScale>
+        <ToastBar {...toast} bottomInset={bottomInset} />
+      </BarFontScale>
     </ThemeScope>
   ) : null;
 }

@@ -1,10 +1,8 @@
 import {useContext} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {DeviceContext} from '../DeviceContext';
+import {useHasLargeText} from '../fontScale';
 import {ListRow} from '../ListRow';
 import {Column} from '../Stack';
-
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 /**
  * A labelled row with the platform's picker. `mode` is 'date' or 'time', `value` is a Date, and
@@ -12,11 +10,11 @@ const MAX_INLINE_FONT_SCALE = 1.3;
  */
 export function DateTimeRow({label, hint, icon, color, ...inputProps}) {
   const {DateTimeInput} = useContext(DeviceContext);
-  const {fontScale} = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
 
   const rowProps = {icon, color, title: label, subtitle: hint};
   const input = <DateTimeInput label={label} {...inputProps} />;
-  if (fontScale <= MAX_INLINE_FONT_SCALE) {
+  if (!hasLargeText) {
     return <ListRow {...rowProps} trailing={input} />;
   }
   return (

@@ -1,12 +1,13 @@
 import {Children} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {useFontScale} from '../fontScale';
 import {Row} from '../Stack';
 
 const MIN_FIELD_WIDTH = 84;
 
 /** Lays fields out in equal columns, which wrap at large text sizes. */
 export function FieldRow({children}) {
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Row isWrapping gap="md" align="flex-start">
       {Children.toArray(children).map(field => (

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {createStyleHook, RADII, SPACING, useTheme} from '../../theme';
+import {MAX_CONTROL_FONT_SCALE} from '../fontScale';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {FormTextInput} from './FormTextInput';
@@ -23,14 +24,18 @@ export function InputBox({label, icon, suffix, hasError, style, onBlur, children
         aria-label={label}
         isFocused={isFocused}
         hasError={hasError}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         {...inputProps}
       />
-      {suffix ? <Text color="secondaryText">{suffix}</Text> : null}
+      {suffix ? (
+        <Text color="secondaryText" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {suffix}
+        </Text>
+      ) : null}
       {children}
     </View>
   );

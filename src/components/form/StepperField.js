@@ -2,10 +2,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {stepQuantity} from '../../domain/numberInput';
 import {formatDuration, formatQuantity} from '../../i18n/format';
 import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
+import {useFontScale} from '../fontScale';
 import {IconButton} from '../IconButton';
 import {Row} from '../Stack';
 import {Text} from '../Text';
@@ -22,7 +23,7 @@ const MIN_LABEL_WIDTH = 104;
 export function StepperField({label, hint, step, startValue, ...options}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const {value, setValue, error, inputProps} = useNumberInput(options);
 

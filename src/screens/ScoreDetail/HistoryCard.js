@@ -13,6 +13,8 @@ import {listDateLabels} from './listDateLabels';
 
 const Y_TICKS = [BAND_MINIMUMS.steady, BAND_MINIMUMS.push, 100];
 const DEFAULT_Y_MIN = 25;
+// Fits the longest date label, so the other statistics stay in place while the selection moves.
+const MIN_DAY_WIDTH = 80;
 // Totals are whole numbers, so each zone starts half a point below its band.
 const COLOR_ZONES = Object.entries(BAND_MINIMUMS).map(([band, minimum]) => ({
   minY: minimum - 0.5,
@@ -34,9 +36,7 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
   return (
     <HeroCard>
       <StatGroup>
-        <View style={styles.selectedDay}>
-          <Stat label={dayLabel} value={total ?? MISSING_VALUE_TEXT} />
-        </View>
+        <Stat label={dayLabel} value={total ?? MISSING_VALUE_TEXT} minWidth={MIN_DAY_WIDTH} />
         <Stat
           label={t('detail.average')}
           value={meanTotal === null ? MISSING_VALUE_TEXT : formatNumber(meanTotal)}
@@ -56,7 +56,12 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
           onSelect={onSelect}
         />
         {meanTotal === null ? (
-          <Text variant="caption" color="secondaryText" align="center" style={styles.emptyNote}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.emptyNote}>
             {t('detail.emptyChart')}
           </Text>
         ) : null}
@@ -66,7 +71,5 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
 }
 
 const styles = StyleSheet.create({
-  // Fits the longest date label, so the other statistics stay in place while the selection moves.
-  selectedDay: {flexGrow: 1, minWidth: 80},
   emptyNote: {position: 'absolute', top: 26, left: 0, right: SPACING.xxl, pointerEvents: 'none'},
 });

@@ -17,6 +17,8 @@ import {RADII, useTheme} from '../../theme';
 import {listDateLabels} from './listDateLabels';
 
 const CHART_HEIGHT = 116;
+// Fits the longest date range, so the usual week stays in place while the selection moves.
+const MIN_SELECTION_WIDTH = '35%';
 
 export function LoadChartCard({load, selection, onSelect}) {
   const {t} = useTranslation('today');
@@ -32,9 +34,12 @@ export function LoadChartCard({load, selection, onSelect}) {
   return (
     <HeroCard>
       <Row isWrapping gap="md">
-        <View style={styles.selectedLoad}>
-          <Stat variant={variant} label={selection.label} value={selectedLoadText} />
-        </View>
+        <Stat
+          variant={variant}
+          label={selection.label}
+          value={selectedLoadText}
+          minWidth={MIN_SELECTION_WIDTH}
+        />
         <Stat
           variant={variant}
           label={t('load.usual_weekly')}
@@ -70,7 +75,12 @@ export function LoadChartCard({load, selection, onSelect}) {
           height={CHART_HEIGHT}
         />
         {isEmpty ? (
-          <Text variant="caption" color="secondaryText" align="center" style={styles.emptyNote}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.emptyNote}>
             {t('load.emptyChart')}
           </Text>
         ) : null}
@@ -99,8 +109,6 @@ function LegendItem({color, label, isLine}) {
 }
 
 const styles = StyleSheet.create({
-  // Fits the longest date range, so the usual week stays in place while the selection moves.
-  selectedLoad: {minWidth: '35%'},
   // Removing the chip could unwrap the row and move the chart under the finger.
   hidden: {opacity: 0},
   emptyNote: {position: 'absolute', top: 40, left: 0, right: 0},

@@ -1,8 +1,9 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {useFontScale} from '../../components/fontScale';
 import {HeroCard} from '../../components/HeroCard';
 import {Icon} from '../../components/Icon';
 import {formatAdviceSentence, getHeadlineColor} from '../../components/readiness/adviceText';
@@ -21,7 +22,7 @@ const MIN_SUMMARY_WIDTH = 120;
 export function ScoreCard({evaluation, advice, onOpenDetail, onCheckIn}) {
   const {t} = useTranslation('today');
   const {isEntitled} = useEntitlement();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const {slot, score, isCheckedIn} = evaluation;
   const isCompact = useIsCompactWindow();
   const partialChip = score?.isPartial ? (
@@ -42,9 +43,7 @@ export function ScoreCard({evaluation, advice, onOpenDetail, onCheckIn}) {
           />
           {isCompact ? partialChip : null}
         </Column>
-        <Column
-          gap="xs"
-          style={{flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH * Math.min(2, fontScale)}}>
+        <Column gap="xs" style={{flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH * fontScale}}>
           <Row gap="xs">
             <Icon icon={SLOT_ICONS[slot]} color="secondaryText" size={16} />
             <Text variant="overline" color="secondaryText">

@@ -35,7 +35,7 @@ export function ScoreRing({score, isLocked, isCompact, onPress}) {
         <Text
           variant={bandColor ? 'overline' : 'caption'}
           color={bandColor ?? (isLocked ? 'accentText' : 'secondaryText')}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={isCompact ? 1 : 1.2}
           style={styles.caption}>
           {bandColor ? getBandName(score.band) : t(isLocked ? 'score.history' : 'score.outOf')}
         </Text>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
+import {useFontScale, useHasLargeText} from '../../components/fontScale';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Stat} from '../../components/Stat';
@@ -11,7 +11,8 @@ const MIN_COLUMN_WIDTH = 56;
 
 export function SubScoreBars({score, isCompact}) {
   const {t} = useTranslation('today');
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const hasTwoColumns = fontScale > (isCompact ? 1 : TWO_COLUMN_FONT_SCALE);
   // Equal columns are narrower than the longest label on a compact screen.
   const singleRowBasis = isCompact ? 'auto' : 0;
@@ -23,7 +24,7 @@ export function SubScoreBars({score, isCompact}) {
           gap="xs"
           style={{
             flexGrow: 1,
-            minWidth: MIN_COLUMN_WIDTH,
+            minWidth: hasLargeText ? '100%' : MIN_COLUMN_WIDTH,
             flexBasis: hasTwoColumns ? '40%' : singleRowBasis,
           }}>
           <Stat

@@ -1,5 +1,5 @@
-import {useWindowDimensions} from 'react-native';
 import {Card} from '../../components/Card';
+import {useFontScale} from '../../components/fontScale';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {SPACING} from '../../theme';
 
@@ -7,9 +7,10 @@ const MIN_TILE_WIDTH = 130;
 
 /** A card that shares a wrapping row with another, and takes a row of its own with large text. */
 export function Tile(props) {
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const style = {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: MIN_TILE_WIDTH * fontScale,
     justifyContent: 'space-between',
     gap: SPACING.sm,
