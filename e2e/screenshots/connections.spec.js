@@ -50,6 +50,7 @@ test('loading and no answer', async ({page}) => {
   await openApp(page, {rider: await createRider(), settings: {healthPermission: 'unsupported'}});
   await openConnections(page);
   await captureScreen(page, 'connections-loading');
+  await page.route('**/strava/connection', route => route.fulfill({status: 503}));
   await captureCard(page, 'Strava', 'Retry', 'no-answer');
 });
 

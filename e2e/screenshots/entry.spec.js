@@ -44,6 +44,14 @@ test('onboarding field errors', async ({page}) => {
   await captureScreen(page, 'entry-onboarding-errors');
 });
 
+test('first pull pending', async ({page}) => {
+  await page.route('**/sync', () => {});
+  await openApp(page);
+  await signInAsNewRider(page);
+  await page.getByText('Getting your records').waitFor();
+  await captureScreen(page, 'entry-restore');
+});
+
 test('first pull failed', async ({page}) => {
   await page.route('**/sync', route => route.abort());
   await openApp(page);

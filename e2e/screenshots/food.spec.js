@@ -127,9 +127,12 @@ test('estimate', async ({page}) => {
   await pressButton(page, 'Photo estimate');
   await captureScreen(page, 'food-photo');
   await pressButton(page, 'Take photo');
+  await captureWithText(page, 'Allow', 'food-consent');
   await pressButton(page, 'Allow');
   await captureWithText(page, 'Check your meal', 'food-estimate');
-  await discardSheet(page);
+  await closeSheet(page);
+  await captureScreen(page, 'food-discard');
+  await pressButton(page, 'Discard');
   await switchStandIns(page, {modelMode: 'no_food'});
   await pressButton(page, 'Choose from library');
   await captureWithText(page, 'No food found', 'food-photo-no-food');

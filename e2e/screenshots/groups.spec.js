@@ -85,12 +85,24 @@ test('rides and details', async ({page}) => {
   await pressButton(page, 'I’m in');
   await pressButton(page, 'Going');
   await captureWhenVisible(page, 'Your pre-ride plan', 'rides');
+  await page.getByRole('button', {name: 'Edit group ride'}).first().click();
+  await captureWhenVisible(page, 'Save changes', 'ride-edit');
+  await pressButton(page, 'Close');
   await page.getByRole('button', {name: 'Your pre-ride plan'}).first().click();
   await captureWhenVisible(page, 'Are you going?', 'pre-ride');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'Group details');
   await captureWhenVisible(page, 'Crew', 'details');
+  for (const [buttonName, name] of [
+    ['Remove Mika', 'remove-member'],
+    ['Rename group', 'rename'],
+    ['Delete group', 'delete'],
+  ]) {
+    await pressButton(page, buttonName);
+    await captureScreen(page, `groups-${name}`);
+    await pressButton(page, 'Close');
+  }
   await pressButton(page, 'Leave group');
   await captureWhenVisible(page, 'Leave Mud Hounds?', 'leave');
   await page.reload();

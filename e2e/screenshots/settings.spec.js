@@ -52,6 +52,19 @@ test('profile, reminder times and formulas', async ({page}) => {
   await captureScreen(page, 'settings-times-conflict');
 });
 
+test('equipment, pack and name', async ({page}) => {
+  await openAppAtSettings(page, {rider: await createRider()});
+  for (const [rowName, name] of [
+    [/^Your equipment/, 'equipment'],
+    [/^Your pack/, 'pack'],
+    [/^Name in groups/, 'name'],
+  ]) {
+    await pressButton(page, rowName);
+    await captureScreen(page, `settings-${name}`);
+    await pressButton(page, 'Close');
+  }
+});
+
 test('a lapsed rider with a blocked rider', async ({page}) => {
   const {owner, member, group} = await createTwoRiderGroup();
   await seedMessages(member, group, ['Hello']);

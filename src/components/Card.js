@@ -13,10 +13,10 @@ export function Card({onPress, style, ...props}) {
 }
 
 /** A card of rows with a separator between each two. */
-export function CardList({children}) {
+export function CardList({style, children}) {
   const styles = useStyles();
   return (
-    <Card style={styles.list}>
+    <Card style={[styles.list, style]}>
       {Children.toArray(children).map((child, index) => (
         <View key={child.key} style={[styles.item, index > 0 && styles.separated]}>
           {child}

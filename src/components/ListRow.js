@@ -12,7 +12,7 @@ const MIN_TEXT_WIDTH = 96;
 
 /**
  * A row for a Card or CardList. It ends in `accessory`, by default a chevron if it has `onPress` and
- * no `trailing`. With large text, `icon` is omitted and a wide `trailing` wraps below the text.
+ * no `trailing`. With large text, a wide `trailing` wraps below the text.
  */
 export function ListRow({
   icon,
@@ -33,7 +33,7 @@ export function ListRow({
 
   return (
     <Container style={[styles.row, style]} {...(onPress && {onPress})} {...props}>
-      {icon && !hasLargeText ? <TintedIcon icon={icon} color={color} /> : leading}
+      {icon ? <TintedIcon icon={icon} color={color} /> : leading}
       <Row isFlexible isWrapping={hasLargeText} gap="md" style={styles.content}>
         <Column style={[styles.text, {flexBasis: hasLargeText ? MIN_TEXT_WIDTH * fontScale : 0}]}>
           <Text variant="rowTitle" numberOfLines={hasLargeText ? undefined : 3}>

@@ -12,8 +12,11 @@ import {Column, Row} from '../Stack';
 import {Text} from '../Text';
 import {describeFood, splitFoodName} from './foodText';
 
-/** With `onToggle`, each row has a button that adds its food, or removes one in `addedKeys`. */
-export function FoodList({title, foods, isLoading, addedKeys = [], onSelect, onToggle}) {
+/**
+ * With `onToggle`, each row has a button that adds its food, or removes one in `addedKeys`. In a sheet,
+ * which has the card's color, `isInSheet` aligns the rows with the heading.
+ */
+export function FoodList({title, foods, isLoading, isInSheet, addedKeys = [], onSelect, onToggle}) {
   if (foods.length === 0) {
     return null;
   }
@@ -25,7 +28,7 @@ export function FoodList({title, foods, isLoading, addedKeys = [], onSelect, onT
         </Text>
         {isLoading ? <Spinner /> : null}
       </Row>
-      <CardList>
+      <CardList style={isInSheet ? styles.sheetCard : null}>
         {foods.map(food => (
           <FoodRow
             key={getFoodKey(food)}
@@ -67,6 +70,7 @@ function FoodRow({food, isAdded, onSelect, onToggle}) {
 
 const styles = StyleSheet.create({
   heading: {minHeight: 24, paddingHorizontal: SPACING.xs},
+  sheetCard: {paddingHorizontal: SPACING.xs},
   row: {marginVertical: -SPACING.md, marginRight: -6},
   description: {flex: 1, paddingVertical: 10},
 });

@@ -18,6 +18,7 @@ export function FoodSearchInput({onClear, ...inputProps}) {
       maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={1.2}
       returnKeyType="search"
       style={styles.input}
       {...inputProps}>

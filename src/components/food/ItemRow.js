@@ -5,6 +5,7 @@ import fieldBounds from '../../domain/fieldBounds.json';
 import {getAmountUnit} from '../../domain/food/amounts';
 import {calculateItemNutrients} from '../../domain/food/foods';
 import {createStyleHook, SPACING} from '../../theme';
+import {useHasLargeText} from '../fontScale';
 import {FieldFrame} from '../form/FieldFrame';
 import {InputBox} from '../form/InputBox';
 import {useNumberInput} from '../form/useNumberInput';
@@ -16,6 +17,7 @@ import {formatKcal} from './foodText';
 export function ItemRow({control, index, food, onEdit, onRemove}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const unit = getAmountUnit(food);
   const {
     value: grams,
@@ -33,13 +35,13 @@ export function ItemRow({control, index, food, onEdit, onRemove}) {
   return (
     <View style={styles.row}>
       <FieldFrame error={error}>
-        <Row>
+        <Row isWrapping={hasLargeText}>
           <ListRow
             title={name}
             subtitle={formatKcal(calculateItemNutrients({food, grams}).kcal)}
             trailing={false}
             accessibilityHint={t('details.editTitle')}
-            style={styles.description}
+            style={hasLargeText ? styles.fullWidth : styles.flexible}
             onPress={onEdit}
           />
           <InputBox
@@ -47,8 +49,7 @@ export function ItemRow({control, index, food, onEdit, onRemove}) {
             label={t('item.amount', {name})}
             suffix={unit.symbol}
             hasError={Boolean(error)}
-            maxFontSizeMultiplier={1.2}
-            style={styles.amount}
+            style={hasLargeText ? styles.flexible : styles.amount}
           />
           {onRemove ? (
             <IconButton icon={Trash} label={t('item.remove', {name})} onPress={onRemove} />
@@ -61,6 +62,7 @@ export function ItemRow({control, index, food, onEdit, onRemove}) {
 
 const useStyles = createStyleHook(({colors}) => ({
   row: {paddingVertical: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.separator},
-  description: {flex: 1},
+  flexible: {flex: 1},
+  fullWidth: {width: '100%'},
   amount: {width: 104},
 }));

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {createStyleHook, RADII, SPACING, ThemeScope} from '../../theme';
+import {BarFontScale} from '../fontScale';
 import {Text} from '../Text';
 
 /** Fills the free height with `preview`, under a `hint` and the controls in `children`. */
@@ -7,15 +8,17 @@ export function ViewfinderFrame({preview, hint, children}) {
   const styles = useStyles();
   return (
     <ThemeScope scheme="dark">
-      <View style={styles.frame}>
-        {preview}
-        <View style={styles.hint}>
-          <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
-            {hint}
-          </Text>
+      <BarFontScale>
+        <View style={styles.frame}>
+          {preview}
+          <View style={styles.hint}>
+            <Text variant="label" align="center">
+              {hint}
+            </Text>
+          </View>
+          <View style={styles.controls}>{children}</View>
         </View>
-        <View style={styles.controls}>{children}</View>
-      </View>
+      </BarFontScale>
     </ThemeScope>
   );
 }

@@ -1,4 +1,3 @@
-import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../Button';
 import {CardList} from '../Card';
@@ -32,8 +31,6 @@ function BlockedRiderRow({rider, unblockRider}) {
   const isPending = unblockRider.isPending && unblockRider.variables === rider.userId;
   return (
     <ListRow
-      icon={Ban}
-      color="danger"
       title={name}
       subtitle={t('details.blockedHint')}
       trailing={

@@ -42,9 +42,7 @@ export function AddFoodHeader({target: {date, meal}, onMealChange, onClose}) {
           </Text>
         )}
         <Row gap="xs">
-          <Text variant="rowTitle" maxFontSizeMultiplier={1.2}>
-            {t(`addTo.${meal}`)}
-          </Text>
+          <Text variant="rowTitle">{t(`addTo.${meal}`)}</Text>
           <Icon icon={ChevronDown} color="secondaryText" size={18} />
         </Row>
       </Touchable>

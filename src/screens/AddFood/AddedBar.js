@@ -22,14 +22,10 @@ export function AddedBar({addition: {name, target}, onUndo, onDone}) {
     <ThemeScope scheme="dark">
       <Row role="status" gap="xs" style={styles.bar}>
         <Column isFlexible>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text variant="label" numberOfLines={1}>
             {message}
           </Text>
-          <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}>
+          <Text variant="caption" color="secondaryText">
             {total}
           </Text>
         </Column>

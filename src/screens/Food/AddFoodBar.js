@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import Zap from 'lucide-react-native/icons/zap';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFontScale} from '../../components/fontScale';
 import {QuickAddSheet} from '../../components/food/QuickAddSheet';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
@@ -24,6 +25,7 @@ export function AddFoodBar({date, onOpen}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
   const toast = useToast();
+  const fontScale = useFontScale();
   const {links} = useServices();
   const requireEntitlement = useEntitlementGate();
   const meal = useClockValue(getDefaultMeal);
@@ -42,12 +44,8 @@ export function AddFoodBar({date, onOpen}) {
         aria-label={t('search.label')}
         style={styles.search}
         onPress={() => onOpen({meal, mode: 'search'})}>
-        <Icon icon={Search} color="secondaryText" />
-        <Text
-          color="secondaryText"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={styles.hint}>
+        {fontScale > 1 ? null : <Icon icon={Search} color="secondaryText" />}
+        <Text color="secondaryText" numberOfLines={1} style={styles.hint}>
           {t(isCameraDenied ? 'modes.search' : 'search.label')}
         </Text>
       </Touchable>
@@ -62,10 +60,10 @@ export function AddFoodBar({date, onOpen}) {
           accessibilityHint={t('camera.denied')}
           style={styles.settings}
           onPress={() => links.openSettings()}>
-          <Text variant="overline" color="secondaryText" maxFontSizeMultiplier={1.2}>
+          <Text variant="overline" color="secondaryText">
             {t('camera.off')}
           </Text>
-          <Text variant="label" color="accentText" maxFontSizeMultiplier={1.2}>
+          <Text variant="label" color="accentText">
             {t('camera.openSettings')}
           </Text>
         </Touchable>
@@ -119,7 +117,7 @@ const useStyles = createStyleHook(({colors}) => ({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.full,
     backgroundColor: colors.fill,
   },

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {useFontScale, useHasLargeText} from '../../components/fontScale';
 import {formatGrams, formatKcal} from '../../components/food/foodText';
 import {HeroCard} from '../../components/HeroCard';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -19,7 +20,8 @@ const MIN_MACRO_WIDTH = 128;
 export function IntakeCard({date, onExplain}) {
   const {t} = useTranslation('food');
   const {totals, targets} = useFoodDay(date);
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompactWindow();
 
   const isOver = totals.kcal > targets.kcal;
@@ -45,13 +47,13 @@ export function IntakeCard({date, onExplain}) {
             </Text>
           </RingChart>
         </Column>
-        <Column gap="md" style={{flexGrow: 1, flexBasis: MIN_MACRO_WIDTH * Math.min(2, fontScale)}}>
+        <Column gap="md" style={{flexGrow: 1, flexBasis: MIN_MACRO_WIDTH * fontScale}}>
           {MACRO_NAMES.map(name => (
             <MacroProgress key={name} name={name} eatenG={totals[name]} targetG={targets[name]} />
           ))}
         </Column>
       </Row>
-      <Row isSpread>
+      <Row isSpread isWrapping={hasLargeText} style={hasLargeText ? styles.stackedSummary : null}>
         <Text variant="caption" color="secondaryText" style={styles.summary}>
           {t(isCompact ? 'intake.summaryShort' : 'intake.summary', {
             eaten: formatNumber(totals.kcal),
@@ -95,5 +97,6 @@ function MacroProgress({name, eatenG, targetG}) {
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, paddingBottom: SPACING.xs},
   charts: {justifyContent: 'center'},
+  stackedSummary: {rowGap: 0, marginTop: SPACING.sm},
   summary: {flexShrink: 1},
 });

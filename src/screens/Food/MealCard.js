@@ -40,7 +40,7 @@ export function MealCard({date, meal, isToday, onAdd, onEdit, onOpenActions}) {
     <Card role="group" aria-label={t(`meals.${meal}`)} style={styles.card}>
       <Row gap="md" style={styles.header}>
         <Row isSpread isWrapping align="baseline" style={styles.description}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.8} style={styles.title}>
             {t(`meals.${meal}`)}
           </Text>
           <Text variant="caption" color="secondaryText">
@@ -87,9 +87,7 @@ function EntryRow({entry, onPress}) {
       style={styles.row}
       onPress={onPress}>
       <Row isWrapping align="baseline" style={styles.description}>
-        <Text numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
+        <Text style={styles.name}>{name}</Text>
         <Text variant="caption" color="secondaryText">
           {joinDetails(...amounts)}
         </Text>

@@ -2,6 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {ErrorBanner} from '../../components/Banner';
+import {MAX_CONTROL_FONT_SCALE} from '../../components/fontScale';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -46,7 +47,7 @@ export function ChatComposer({groupId, onFocus}) {
           placeholder={t('chat.placeholder')}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.input}
           value={draft}
           onChangeText={saveDraft}

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
+import {BarFontScale, useFontScale} from '../../components/fontScale';
 import {GroupNotFound} from '../../components/groups/GroupNotFound';
 import {InviteSheet} from '../../components/groups/InviteSheet';
 import {IconButton} from '../../components/IconButton';
@@ -23,7 +23,7 @@ export function GroupScreen({navigation, route}) {
   const {groupId} = route.params;
   const group = useGroup(groupId);
   const invitations = useInvitations(groupId);
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const [hasMinExpandedHeight, setHasMinExpandedHeight] = useState(true);
   const [isExpandedByRider, setIsExpandedByRider] = useState(null);
   const [isInviting, setIsInviting] = useState(false);
@@ -52,11 +52,13 @@ export function GroupScreen({navigation, route}) {
       }
       footer={<ChatComposer groupId={groupId} onFocus={collapseOverview} />}>
       <Column isFlexible gap="sm" onLayout={handleLayout}>
-        {(isExpandedByRider ?? hasMinExpandedHeight) ? (
-          <GroupOverview group={group} onInvite={openInviteSheet} onCollapse={collapseOverview} />
-        ) : (
-          <CollapsedOverview group={group} onExpand={() => setIsExpandedByRider(true)} />
-        )}
+        <BarFontScale>
+          {(isExpandedByRider ?? hasMinExpandedHeight) ? (
+            <GroupOverview group={group} onInvite={openInviteSheet} onCollapse={collapseOverview} />
+          ) : (
+            <CollapsedOverview group={group} onExpand={() => setIsExpandedByRider(true)} />
+          )}
+        </BarFontScale>
         <ChatThread group={group} onInvite={openInviteSheet} />
       </Column>
       {isInviting ? (

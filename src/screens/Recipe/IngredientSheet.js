@@ -62,6 +62,7 @@ function IngredientSearch({control, onSelect}) {
       />
       {query || search.savedFoods.length > 0 ? (
         <SearchResults
+          isInSheet
           search={search}
           emptyMessage={t('recipe.noMatchMessage')}
           onSelect={onSelect}

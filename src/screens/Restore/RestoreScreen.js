@@ -27,19 +27,23 @@ export function RestoreScreen() {
     sync.receivedCount > 0
       ? t('restore.progress', {total: formatNumber(sync.receivedCount)})
       : t('restore.connecting');
+  const failureActions = (
+    <>
+      <Button label={t('actions.retry')} onPress={refreshData} />
+      <Button variant="secondary" label={t('actions.signOut')} onPress={signOut} />
+    </>
+  );
 
   return (
     <ThemeScope scheme="dark">
-      <Screen backdrop={<BrandBackdrop />}>
+      <Screen backdrop={<BrandBackdrop />} footer={hasFailed ? failureActions : null}>
         <View style={styles.content}>
           {hasFailed ? (
             <EmptyState
               icon={CloudOff}
               title={t('restore.failedTitle')}
-              message={t('restore.failedMessage')}>
-              <Button label={t('actions.retry')} onPress={refreshData} />
-              <Button variant="secondary" label={t('actions.signOut')} onPress={signOut} />
-            </EmptyState>
+              message={t('restore.failedMessage')}
+            />
           ) : (
             <EmptyState icon={CloudDownload} title={t('restore.title')} message={progress}>
               <Spinner />

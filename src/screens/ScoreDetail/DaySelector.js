@@ -6,15 +6,17 @@ import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {getBandName} from '../../components/readiness/bandText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {formatDate} from '../../i18n/format';
 
 export function DaySelector({evaluation: {date, score}, dayCount, selectedIndex, onSelect}) {
   const {t} = useTranslation('today');
+  const isCompact = useIsCompactWindow();
   return (
     <Row>
       <Column isFlexible>
         <Text role="heading" variant="rowTitle">
-          {formatDate(date, 'full')}
+          {formatDate(date, isCompact ? 'medium' : 'full')}
         </Text>
         <Text variant="label" color={BAND_COLORS[score?.band] ?? 'secondaryText'}>
           {score ? getBandName(score.band) : t('detail.noScore')}

@@ -51,7 +51,7 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
           xLabels={listDateLabels(days[0].date, days.at(-1).date)}
           color={BAND_COLORS.back_off}
           colorZones={COLOR_ZONES}
-          selectedIndex={selectedIndex}
+          selectedIndex={meanTotal === null ? null : selectedIndex}
           selectedText={`${dayLabel}: ${total ?? t('detail.noScore')}`}
           onSelect={onSelect}
         />

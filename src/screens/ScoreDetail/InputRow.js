@@ -4,8 +4,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
+import {useHasLargeText} from '../../components/fontScale';
 import {ListRow} from '../../components/ListRow';
-import {Column} from '../../components/Stack';
+import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {getEffectiveWeight} from '../../domain/readiness/score';
@@ -51,6 +52,8 @@ function formatInput(inputName, values, units) {
 export function InputRow({name, evaluation: {slot, score, inputs, values}, isToday}) {
   const {t} = useTranslation('today');
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
+  const ValueContainer = hasLargeText ? Row : Column;
   const {icon, inputNames} = SUB_SCORES[name];
   const isCounted = score[name] != null;
   const weightPercent = formatNumber(getEffectiveWeight(score, name) * 100);
@@ -75,14 +78,14 @@ export function InputRow({name, evaluation: {slot, score, inputs, values}, isTod
         isCounted ? inputNames.map(describeInput).join('\n') : t(`detail.notLogged.${name}`)
       }
       trailing={
-        <Column align="flex-end">
+        <ValueContainer align={hasLargeText ? 'baseline' : 'flex-end'}>
           <Text variant="numeralSmall" color={isCounted ? 'text' : 'secondaryText'}>
             {score[name] ?? MISSING_VALUE_TEXT}
           </Text>
           <Text variant="caption" color="secondaryText">
             {isCounted ? t('detail.weight', {percent: weightPercent}) : t('detail.notCounted')}
           </Text>
-        </Column>
+        </ValueContainer>
       }
     />
   );

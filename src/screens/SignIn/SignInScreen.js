@@ -27,7 +27,7 @@ export function SignInScreen() {
           <Text role="heading" variant="display">
             {t('signIn.title')}
           </Text>
-          <Text color="secondaryText" style={styles.subtitle}>
+          <Text color="secondaryText" maxFontSizeMultiplier={1.5} style={styles.subtitle}>
             {t('signIn.subtitle')}
           </Text>
         </Column>
