@@ -26,7 +26,7 @@ function expectServerRides(rider, expectedRides) {
   return expect.poll(fetchRides).toMatchObject(expectedRides);
 }
 
-/** Leaves `page` offline with an unsent result for a group ride that is under way. */
+/** Leaves `page` offline with an unsent result for a group ride that is in progress. */
 async function logResultOffline(page) {
   const setup = await createGroupWithRide(ONE_HOUR_AGO);
   await openApp(page, {rider: setup.member});

@@ -93,7 +93,7 @@ test('the water total is the typed 1,500 ml and the later 250 ml drink', async (
   expect(await screen.findByText('1,750')).toBeOnTheScreen();
 });
 
-test('the workout under way resumes at its second set', async () => {
+test('the workout in progress resumes at its second set', async () => {
   await renderOffline();
 
   await pressButton('Resume');
@@ -153,7 +153,7 @@ test('the queued message is sent under its stored clientId', async () => {
   await waitFor(() => expect(socket.sentEvents).toContainEqual({event: 'chat:send', payload}));
 });
 
-test('a workout left under way two months ago keeps its set', async () => {
+test('a workout left in progress two months ago keeps its set', async () => {
   jest.setSystemTime(new Date('2027-03-09T21:30'));
 
   const {api} = await renderApp({profile: null, settings: {session}});

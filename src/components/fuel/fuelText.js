@@ -6,7 +6,7 @@ import {formatQuantity, joinDetails} from '../../i18n/format';
 import {getRideTitle} from '../rides/rideText';
 
 /** Formats as "750 ml", "1.25 L" or "25 fl oz". */
-export function formatVolume(volumeMl, units) {
+export function formatFluidVolume(volumeMl, units) {
   const isInLitres = units.system === 'metric' && volumeMl >= 1000;
   return formatQuantity(volumeMl, isInLitres ? {...units.largeVolume, decimals: 2} : units.volume);
 }
@@ -15,7 +15,7 @@ export function formatVolume(volumeMl, units) {
 export function formatRoundedVolume(volumeMl, units) {
   const stepMl = volumeMl < 1000 ? 10 : 100;
   const roundedMl = Math.round(volumeMl / stepMl) * stepMl;
-  return formatVolume(units.system === 'metric' ? roundedMl : volumeMl, units);
+  return formatFluidVolume(units.system === 'metric' ? roundedMl : volumeMl, units);
 }
 
 export function roundMealGrams(grams) {

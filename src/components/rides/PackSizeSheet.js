@@ -5,7 +5,7 @@ import {ErrorBanner} from '../Banner';
 import {Button} from '../Button';
 import {ChipGroup} from '../ChipGroup';
 import {NumberField} from '../form/NumberField';
-import {formatVolume} from '../fuel/fuelText';
+import {formatFluidVolume} from '../fuel/fuelText';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 
@@ -43,7 +43,7 @@ export function PackSizeSheet({packSizeMl = null, units, saveProfile, onClose}) 
       />
       <ChipGroup
         label={t('pack.presets')}
-        options={presets.map(value => ({value, label: formatVolume(value, units)}))}
+        options={presets.map(value => ({value, label: formatFluidVolume(value, units)}))}
         value={selectedSizeMl}
         onChange={value => setValue('packSizeMl', value, {shouldDirty: true, shouldValidate: true})}
       />

@@ -7,12 +7,12 @@ const MAX_ALTITUDE_M = 9000;
  * odometer. A device without a fix writes the position 0, 0.
  */
 export function createPoint({timeMs, latitude, longitude, altitudeM, heartRate, distanceM}) {
-  const hasPosition =
+  const hasCoordinates =
     Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180 && (latitude !== 0 || longitude !== 0);
   return {
     timeMs,
-    latitude: hasPosition ? latitude : null,
-    longitude: hasPosition ? longitude : null,
+    latitude: hasCoordinates ? latitude : null,
+    longitude: hasCoordinates ? longitude : null,
     altitudeM: Math.abs(altitudeM) <= MAX_ALTITUDE_M ? altitudeM : null,
     heartRate: heartRate > 0 && heartRate <= MAX_HEART_RATE ? heartRate : null,
     distanceM: distanceM >= 0 ? distanceM : null,

@@ -38,7 +38,7 @@ describe('listRaceHistory', () => {
     ]);
   });
 
-  test('an event under way is not listed for a provisional standing', () => {
+  test('an event in progress is not listed for a provisional standing', () => {
     const records = [
       ...buildRally('2026-05-04T07:00'),
       buildOverall('rally', 'Bronze', {position: 41}),

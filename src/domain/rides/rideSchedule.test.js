@@ -22,7 +22,7 @@ test('rides split into the next, the upcoming in order and the past in reverse',
   });
 });
 
-test('a ride under way is still the next ride', () => {
+test('a ride in progress is still the next ride', () => {
   const ride = buildRide('15T10:01');
 
   expect(findNextRide([ride], NOW)).toBe(ride);

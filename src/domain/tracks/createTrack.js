@@ -1,7 +1,7 @@
 // A track is what the ride summary draws of one recording. docs/recordings.md lists its fields.
 import {calculateMean, clamp, sumValues} from '../statistics';
 import {detectLaps} from './detectLaps';
-import {hasPosition} from './geometry';
+import {hasCoordinates} from './geometry';
 import {createCircuit, groupMotos, summarizeMotos} from './lapStatistics';
 import {decodeRoute, encodeRoute, simplifyPoints} from './routes';
 
@@ -78,7 +78,7 @@ export function analyzeSession({points, distanceKm}) {
   const maxSampleCount = Math.min(scaleCount(elapsedSec, PROFILE_SAMPLES), points.length / 2);
   const stepSec = Math.ceil(elapsedSec / maxSampleCount);
   const profile = {points, startMs, stepSec, sampleCount: Math.ceil(elapsedSec / stepSec)};
-  const positions = points.filter(hasPosition);
+  const positions = points.filter(hasCoordinates);
   const routePoints = simplifyPoints(positions, scaleCount(elapsedSec, ROUTE_VERTICES));
   const {lapSummary, ...lapFields} = analyzeLaps({positions, startMs, distanceKm});
   const track = {

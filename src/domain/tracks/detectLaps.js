@@ -1,7 +1,7 @@
 // A gate is a short line across the route, like a finish line. Gates are tried wherever the route
 // returns to, and the one whose crossings explain most of it times the laps.
 import {calculateMedian, sumValues} from '../statistics';
-import {hasPosition, listStops, projectPoints} from './geometry';
+import {hasCoordinates, listStops, projectPoints} from './geometry';
 
 const GATE_COUNT = 32;
 const GATE_HALF_WIDTH_M = 20;
@@ -176,7 +176,7 @@ function selectLaps(gates) {
  * It is empty unless a circuit was ridden three times. A moto is a run of consecutive laps.
  */
 export function detectLaps(points) {
-  const positions = points.filter(hasPosition);
+  const positions = points.filter(hasCoordinates);
   const path = createPath(positions);
   const stops = listStops(positions, PIT_STOP);
   const gates = listGates(path)

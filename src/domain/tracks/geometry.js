@@ -4,7 +4,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Takes the short way across the 180th meridian. */
 const subtractLongitudes = (first, second) => ((first - second + 540) % 360) - 180;
 
-export const hasPosition = point => point.latitude != null;
+export const hasCoordinates = point => point.latitude != null;
 
 /** The equirectangular approximation, which is within 0.1% up to about 100 km. */
 export function calculateDistanceM(first, second) {
@@ -37,7 +37,9 @@ export function listStops(points, {minMs, radiusM}) {
   let previous = anchor;
   points.forEach(point => {
     const isStationary =
-      hasPosition(anchor) && hasPosition(point) && calculateDistanceM(anchor, point) <= radiusM;
+      hasCoordinates(anchor) &&
+      hasCoordinates(point) &&
+      calculateDistanceM(anchor, point) <= radiusM;
     if (!isStationary) {
       addStop(anchor.timeMs, previous.timeMs);
       addStop(previous.timeMs, point.timeMs);

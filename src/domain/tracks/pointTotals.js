@@ -1,5 +1,5 @@
 import {calculateMean, sumValues} from '../statistics';
-import {calculateDistanceM, hasPosition, listStops} from './geometry';
+import {calculateDistanceM, hasCoordinates, listStops} from './geometry';
 
 export const LONG_STOP = {minMs: 20 * 60_000, radiusM: 40};
 const MAX_ELAPSED_TO_MOVING_RATIO = 2;
@@ -33,7 +33,7 @@ function calculateGpsDistanceM(points) {
   let previous = null;
   points.forEach(point => {
     anchor = point.isSegmentStart ? null : anchor;
-    if (!hasPosition(point)) {
+    if (!hasCoordinates(point)) {
       return;
     }
     const stepM = anchor ? calculateDistanceM(anchor, point) : Infinity;
@@ -54,7 +54,7 @@ export function calculateDistanceKm(points) {
   if (odometerM > 0) {
     return odometerM / 1000;
   }
-  return points.some(hasPosition) ? calculateGpsDistanceM(points) / 1000 : null;
+  return points.some(hasCoordinates) ? calculateGpsDistanceM(points) / 1000 : null;
 }
 
 /** Sums each rise of the smoothed altitude that reaches MIN_CLIMB_STEP_M. Null without altitudes. */

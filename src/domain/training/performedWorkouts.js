@@ -118,7 +118,7 @@ function isResumable({status, date, startedAt}, now) {
   );
 }
 
-export function findWorkoutUnderWay(snapshot, now) {
+export function findResumableWorkout(snapshot, now) {
   const today = toLocalDate(now);
   return snapshot
     .listBetween('workouts', addDays(today, -1), today)

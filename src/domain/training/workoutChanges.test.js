@@ -6,7 +6,7 @@ import {addExercises, removeExercise, swapExercise} from './exerciseEdits';
 import {
   applyResumeTimeout,
   findLastWorkoutDate,
-  findWorkoutUnderWay,
+  findResumableWorkout,
   getWorkout,
   listPerformedWorkouts,
 } from './performedWorkouts';
@@ -129,16 +129,16 @@ describe('a started workout', () => {
     expect(getTrainingDay(snapshot, TODAY).workout.status).toBe('started');
   });
 
-  it('is under way at 00:05 after a start at 23:50', () => {
+  it('is resumable at 00:05 after a start at 23:50', () => {
     const {snapshot} = runBuilders(logSets(1));
-    expect(findWorkoutUnderWay(snapshot, new Date(`${getOffsetDate(1)}T00:05`)).date).toBe(TODAY);
+    expect(findResumableWorkout(snapshot, new Date(`${getOffsetDate(1)}T00:05`)).date).toBe(TODAY);
   });
 
-  it('is under way at 00:05 if it was set up at noon and its first set was at 23:50', () => {
+  it('is resumable at 00:05 if it was set up at noon and its first set was at 23:50', () => {
     const startAtNoon = state =>
       buildWorkoutStartChanges({...state, now: new Date(`${TODAY}T12:00`)});
     const {snapshot} = runBuilders([startAtNoon, ...logSets(1)]);
-    expect(findWorkoutUnderWay(snapshot, new Date(`${getOffsetDate(1)}T00:05`)).date).toBe(TODAY);
+    expect(findResumableWorkout(snapshot, new Date(`${getOffsetDate(1)}T00:05`)).date).toBe(TODAY);
   });
 
   it('is done the next morning', () => {

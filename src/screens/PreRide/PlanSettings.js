@@ -5,7 +5,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
-import {formatVolume} from '../../components/fuel/fuelText';
+import {formatFluidVolume} from '../../components/fuel/fuelText';
 import {ProductsRow} from '../../components/fuel/ProductsRow';
 import {ListRow} from '../../components/ListRow';
 import {PackSizeSheet} from '../../components/rides/PackSizeSheet';
@@ -47,7 +47,7 @@ export function PlanSettings({ride}) {
         <ListRow
           icon={Backpack}
           title={t('rides:pack.title')}
-          subtitle={packSizeMl ? formatVolume(packSizeMl, units) : t('rides:pack.unset')}
+          subtitle={packSizeMl ? formatFluidVolume(packSizeMl, units) : t('rides:pack.unset')}
           onPress={() => setSheetName('packSize')}
         />
         <ProductsRow onPress={() => navigation.navigate('FuelProducts')} />

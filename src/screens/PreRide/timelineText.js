@@ -2,7 +2,7 @@
 import {t} from 'i18next';
 import {getIntakeUnit} from '../../components/fuel/fuelAppearance';
 import {
-  formatVolume,
+  formatFluidVolume,
   listMealAmounts,
   listPackAmounts,
   listPitAmounts,
@@ -30,7 +30,7 @@ function listStepAmounts(step, units) {
 function describeRefills(leg, {packSizeMl, units}) {
   const count = packSizeMl ? countRefills(leg, packSizeMl) : 0;
   return count > 0
-    ? t('fuel:timeline.refills', {count, size: formatVolume(packSizeMl, units)})
+    ? t('fuel:timeline.refills', {count, size: formatFluidVolume(packSizeMl, units)})
     : null;
 }
 

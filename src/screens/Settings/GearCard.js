@@ -3,7 +3,7 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
-import {formatVolume} from '../../components/fuel/fuelText';
+import {formatFluidVolume} from '../../components/fuel/fuelText';
 import {ProductsRow} from '../../components/fuel/ProductsRow';
 import {ListRow} from '../../components/ListRow';
 import {PackSizeSheet} from '../../components/rides/PackSizeSheet';
@@ -48,7 +48,7 @@ export function GearCard() {
           icon={Backpack}
           color="hydration"
           title={t('rides:pack.title')}
-          subtitle={packSizeMl ? formatVolume(packSizeMl, units) : t('profile.noPackSize')}
+          subtitle={packSizeMl ? formatFluidVolume(packSizeMl, units) : t('profile.noPackSize')}
           onPress={requireEntitlement(() => setIsEditingPack(true))}
         />
         <ProductsRow onPress={() => navigation.navigate('FuelProducts')} />

@@ -53,7 +53,7 @@ it('says that the next workout is the lighter one that holds the load', async ()
   ).toBeOnTheScreen();
 });
 
-describe('a lift with sets left in the workout under way', () => {
+describe('a lift with sets left in the workout in progress', () => {
   const records = [
     ...buildDeadliftRecords(-8, 105),
     ...buildLiftRecords(0, DEADLIFTS, [{loadKg: 110, reps: 5}], {status: 'started'}),

@@ -3,12 +3,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {getWorkoutTitle} from '../../components/training/trainingText';
-import {useWorkoutUnderWay} from '../../data/hooks/training/useWorkout';
+import {useResumableWorkout} from '../../data/hooks/training/useWorkout';
 
 export function ResumeBanner() {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const workout = useWorkoutUnderWay();
+  const workout = useResumableWorkout();
   return workout ? (
     <Banner
       icon={Timer}

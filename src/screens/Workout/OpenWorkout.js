@@ -29,7 +29,7 @@ import {WorkoutOverviewCard} from './WorkoutOverviewCard';
 import {WorkoutProgress} from './WorkoutProgress';
 import {WorkoutWarnings} from './WorkoutWarnings';
 
-/** A workout that is planned, skipped or under way. */
+/** A workout that is planned, skipped or in progress. */
 export function OpenWorkout({workout}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();

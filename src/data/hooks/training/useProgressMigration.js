@@ -10,7 +10,7 @@ import {saveWithDerivedRecords} from '../../records/saveRecords';
 import {useAccount} from '../useAccount';
 import {useWorkoutClock} from './useWorkoutClock';
 
-/** Turns each guided workout that release 0.1.0 left under way into records and a clock, once. */
+/** Turns each guided workout that release 0.1.0 left in progress into records and a clock, once. */
 export function useProgressMigration() {
   const {deviceStorage, records} = useAccount();
   const {isLoading, updateClock} = useWorkoutClock();

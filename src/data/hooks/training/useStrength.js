@@ -9,7 +9,7 @@ import {
 import {useToday} from '../useClock';
 import {useIsHistoryLoaded, useSnapshot} from '../useRecords';
 import {useRiderProfile, useUnits} from '../useRiderProfile';
-import {useWorkoutUnderWay} from './useWorkout';
+import {useResumableWorkout} from './useWorkout';
 
 /** Returns the suggestion of getSuggestion, or null without an `exercise`. */
 export function useSuggestion(workout, exercise) {
@@ -35,9 +35,9 @@ export function useLiftTrends(dayCount, exerciseId) {
   );
 }
 
-/** Returns the workout under way if the lift has sets left in it. */
+/** Returns the resumable workout if the lift has sets left in it. */
 export function useUnfinishedWorkout(exerciseId) {
-  const workout = useWorkoutUnderWay();
+  const workout = useResumableWorkout();
   return workout && hasRemainingSets(workout, exerciseId) ? workout : undefined;
 }
 

@@ -4,17 +4,17 @@ import {getTrainingDay} from '../../../domain/training/trainingDays';
 import {findActivePlan, listPlanDays} from '../../../domain/training/trainingPlan';
 import {useToday} from '../useClock';
 import {useSnapshot} from '../useRecords';
-import {useWorkoutUnderWay} from './useWorkout';
+import {useResumableWorkout} from './useWorkout';
 
 /**
  * Returns `{plan, days, currentDay, updateReason}`. `plan` is undefined and `days` empty
- * before the first plan and after the active one has ended. A workout under way is the current
+ * before the first plan and after the active one has ended. A resumable workout is the current
  * day's, even if it began before midnight.
  */
 export function useTrainingPlan() {
   const snapshot = useSnapshot();
   const today = useToday();
-  const workoutUnderWay = useWorkoutUnderWay();
+  const resumableWorkout = useResumableWorkout();
   return useMemo(() => {
     const activePlan = findActivePlan(snapshot);
     const updateReason = activePlan && getPlanUpdateReason({snapshot, plan: activePlan, today});
@@ -23,8 +23,8 @@ export function useTrainingPlan() {
     return {
       plan,
       days: plan ? listPlanDays({snapshot, plan, today}) : [],
-      currentDay: {...currentDay, workout: workoutUnderWay ?? currentDay.workout},
+      currentDay: {...currentDay, workout: resumableWorkout ?? currentDay.workout},
       updateReason,
     };
-  }, [snapshot, today, workoutUnderWay]);
+  }, [snapshot, today, resumableWorkout]);
 }

@@ -4,7 +4,7 @@ import {addExercises} from '../../../domain/training/exerciseEdits';
 import {buildLoggedTrainingChanges} from '../../../domain/training/loggedTraining';
 import {
   applyResumeTimeout,
-  findWorkoutUnderWay,
+  findResumableWorkout,
   getWorkout,
 } from '../../../domain/training/performedWorkouts';
 import {buildSetCorrectionChanges} from '../../../domain/training/setChanges';
@@ -31,10 +31,10 @@ export function useWorkout(workoutId) {
   }, [snapshot, workoutId, now]);
 }
 
-export function useWorkoutUnderWay() {
+export function useResumableWorkout() {
   const snapshot = useSnapshot();
   const now = useNow();
-  return useMemo(() => findWorkoutUnderWay(snapshot, now), [snapshot, now]);
+  return useMemo(() => findResumableWorkout(snapshot, now), [snapshot, now]);
 }
 
 /** Each of `builders` receives `{snapshot, workout, now}` and the mutation's variables. */
