@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
+import {DAY_MS} from '../src/domain/dates';
 
-const DAY_MS = 86_400_000;
 const DEFAULT_DAY_COUNTS = {trial: 7, active: 365, expired: -1};
 
 /** Returns an entitlement with a receipt that the dev server's fake verifier confirms. */

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {setEntitlement} from '../dev/testRiders';
-import {toOffsetDateTime} from '../src/domain/dates';
+import {HOUR_MS, toOffsetDateTime} from '../src/domain/dates';
 import {
   fillField,
   getVisibleText,
@@ -13,7 +13,6 @@ import {createGroupWithRide, openGroup} from './support/groups';
 import {fetchServerRecords} from './support/riders';
 import {test} from './support/twoPhones';
 
-const HOUR_MS = 3_600_000;
 const ONE_HOUR_AGO = toOffsetDateTime(Date.now() - HOUR_MS);
 const IN_THREE_DAYS = toOffsetDateTime(Date.now() + 72 * HOUR_MS);
 const RESULT = {status: 'completed', dateTime: ONE_HOUR_AGO, distanceKm: 38};

@@ -29,6 +29,14 @@ export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+export function getEarlierDate(firstDate, secondDate) {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+export function getLaterDate(firstDate, secondDate) {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
 /** Lists the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate, endDate) {
   const length = countDaysBetween(startDate, endDate) + 1;
@@ -38,4 +46,9 @@ export function listDates(startDate, endDate) {
 /** Returns the Monday on or before `date`. */
 export function getWeekStart(date) {
   return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+}
+
+/** Returns the Sunday on or after `date`. */
+export function getWeekEnd(date) {
+  return addDays(getWeekStart(date), 6);
 }

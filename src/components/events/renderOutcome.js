@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {isPartUnlogged} from '../../domain/events/events';
-import {hasPosition} from '../../domain/rides/races';
+import {hasPosition, isNonFinish} from '../../domain/rides/races';
 import {isRideCounted} from '../../domain/rides/rides';
 import {RowAction} from '../rides/RowAction';
 import {StatusChip} from '../StatusChip';
@@ -16,6 +16,6 @@ export function renderOutcome(ride) {
   if (hasPosition(ride)) {
     return <Text variant="rowTitle">{formatShortResult(ride)}</Text>;
   }
-  const isUnfinished = ride.type === 'race' && ['dnf', 'dns'].includes(ride.raceOutcome);
+  const isUnfinished = ride.type === 'race' && isNonFinish(ride.raceOutcome);
   return isUnfinished ? <StatusChip label={formatShortResult(ride)} /> : null;
 }

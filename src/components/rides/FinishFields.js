@@ -1,6 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import fieldBounds from '../../domain/fieldBounds.json';
+import {isNonFinish} from '../../domain/rides/races';
 import {ChoiceField} from '../form/ChoiceField';
 import {FieldRow} from '../form/FieldRow';
 import {NumberField} from '../form/NumberField';
@@ -15,7 +16,7 @@ export function FinishFields({control, isFieldSizeOptional, undecidedLabel, chil
   const {t} = useTranslation('rides');
   const raceOutcome = useWatch({control, name: 'raceOutcome'});
 
-  const canHavePosition = !['dnf', 'dns'].includes(raceOutcome);
+  const canHavePosition = !isNonFinish(raceOutcome);
   const outcomeOptions = [
     ...(undecidedLabel ? [{value: null, label: undecidedLabel}] : []),
     ...BOUNDS.raceOutcome.values.map(value => ({value, label: t(`outcomes.${value}`)})),

@@ -1,11 +1,12 @@
 import {QueryClientProvider, useQuery} from '@tanstack/react-query';
 import {useContext, useEffect, useMemo} from 'react';
+import {MINUTE_MS} from '../../domain/dates';
 import {AccountContext, EntitlementContext, ServicesContext} from './contexts';
 import {fetchEntitlement} from './fetchEntitlement';
 import {PERSISTED_QUERY} from './openQueryCache';
 import {QUERY_KEYS} from './queryKeys';
 
-const ENTITLEMENT_REFRESH_INTERVAL_MS = 15 * 60_000;
+const ENTITLEMENT_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 export function AccountProvider({account, children}) {
   const {billing, connectivity, lifecycle} = useContext(ServicesContext);

@@ -1,4 +1,6 @@
-const OFFLINE_GRACE_MS = 3 * 86_400_000;
+import {DAY_MS} from '../dates';
+
+const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 /**
  * Whether paid features are unlocked. The server reports `expired` once `expiresAt` has passed, so

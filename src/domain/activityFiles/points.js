@@ -1,4 +1,6 @@
-const MAX_SESSION_GAP_MS = 6 * 3_600_000;
+import {HOUR_MS} from '../dates';
+
+const MAX_SESSION_GAP_MS = 6 * HOUR_MS;
 const MAX_HEART_RATE = 250;
 const MAX_ALTITUDE_M = 9000;
 

@@ -1,7 +1,7 @@
 // `samples` is `{sleep: [{startTime, endTime}], restingHr: [{time, value}], hrv: [{time, value}]}`,
 // with ISO 8601 times. Readings are the daily values of each type: `{sleep: {[date]: hours}, …}`.
 import moment from 'moment';
-import {addDays, listDates, toLocalDate, toLocalTime} from '../dates';
+import {addDays, HOUR_MS, listDates, toLocalDate, toLocalTime} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {BASELINE_DAY_COUNT} from '../readiness/scoreInputs';
 import {getSlotId} from '../readiness/slots';
@@ -16,7 +16,7 @@ const CHECK_IN_FIELDS = {
   restingHr: 'healthRestingHr',
   hrv: 'healthHrvMs',
 };
-const HOUR_MS = 3_600_000;
+
 const MAX_SLEEP_GAP_MS = HOUR_MS;
 // Evening sleep that ends from 21:00 on is the first part of the next day's night.
 const SLEEP_DATE_OFFSET_MS = 3 * HOUR_MS;

@@ -1,5 +1,5 @@
 import {addDays} from '../dates';
-import {getRecordedValue, getRideDate, isRideCounted} from '../rides/rides';
+import {getRecordedValue, getRideDate, isRideCompletedAndCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 
 export const RECENT_DAY_COUNT = 14;
@@ -33,7 +33,7 @@ function findSourceRide({snapshot, ride, today}) {
   const rides = sortRidesByStart(
     snapshot
       .listBetween('rides', addDays(endDate, -RECENT_DAY_COUNT), endDate)
-      .filter(other => other.status === 'completed' && isRideCounted(other))
+      .filter(isRideCompletedAndCounted)
       .filter(other => Date.parse(other.dateTime) < Date.parse(ride.dateTime))
       .filter(getImportedHeartRate),
   );

@@ -1,9 +1,9 @@
 // A page is `{messages, hasMore}` with the newest message first. A chat is the newest page of a
 // group with its `unreadCount`. Each update is idempotent, because an event can race with a fetch.
-import {toLocalDate} from '../dates';
+import {MINUTE_MS, toLocalDate} from '../dates';
 
 const RECENT_MESSAGE_COUNT = 20;
-const MAX_RUN_GAP_MS = 5 * 60_000;
+const MAX_RUN_GAP_MS = 5 * MINUTE_MS;
 
 export function addMessageToPage(page, message) {
   if (page.messages.some(({id}) => id === message.id)) {

@@ -1,8 +1,8 @@
-import {toLocalDate} from '../dates';
+import {DAY_MS, toLocalDate} from '../dates';
 import {listSlotCheckIns} from '../readiness/scoreInputs';
 import {getCurrentSlot, getSlotId} from '../readiness/slots';
 
-const BAND_LIFETIME_MS = 86_400_000;
+const BAND_LIFETIME_MS = DAY_MS;
 
 /** Returns the member's band, or null if it is missing or older than 24 hours. */
 export function getMemberBand(member, now) {

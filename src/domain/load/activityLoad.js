@@ -2,7 +2,7 @@
 // load}` with its `ride` or `workout`. Load is effort × minutes (session RPE, Foster 2001).
 import {getRiddenIntensity} from '../connections/heartRateIntensity';
 import {getProfile} from '../profile';
-import {getRideDate, getRideDurationMin, isRideCounted} from '../rides/rides';
+import {getRideDate, getRideDurationMin, isRideCompletedAndCounted} from '../rides/rides';
 import {sumValues} from '../statistics';
 import {listPerformedWorkouts} from '../training/performedWorkouts';
 
@@ -32,7 +32,7 @@ export function listActivities(snapshot, startDate, endDate) {
   const {age} = getProfile(snapshot);
   const rides = snapshot
     .listBetween('rides', startDate, endDate)
-    .filter(ride => ride.status === 'completed' && isRideCounted(ride))
+    .filter(isRideCompletedAndCounted)
     .map(ride =>
       createActivity({
         ride,

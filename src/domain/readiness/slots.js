@@ -1,9 +1,9 @@
 import {toLocalTime} from '../dates';
+import {MINUTES_PER_DAY} from '../rides/localTime';
 
 export const SLOTS = ['morning', 'evening'];
 
 const EVENING_LEAD_MIN = 120;
-const DAY_MIN = 1440;
 
 function toMinuteOfDay(time) {
   const [hours, minutes] = time.split(':').map(Number);
@@ -17,6 +17,7 @@ export function getSlotId(date, slot) {
 
 /** The evening slot runs from two hours before `profile.eveningTime` until midnight. */
 export function getCurrentSlot(profile, now) {
-  const startMinute = (toMinuteOfDay(profile.eveningTime) - EVENING_LEAD_MIN + DAY_MIN) % DAY_MIN;
+  const startMinute =
+    (toMinuteOfDay(profile.eveningTime) - EVENING_LEAD_MIN + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   return toMinuteOfDay(toLocalTime(now)) >= startMinute ? 'evening' : 'morning';
 }

@@ -1,4 +1,5 @@
 import {CodedError} from '../CodedError';
+import {HOUR_MS} from '../dates';
 import {buildUpdateChanges, chainChanges} from '../records/recordChanges';
 import {getRecordFields} from '../records/recordFields';
 import {analyzeSession} from '../tracks/createTrack';
@@ -14,7 +15,7 @@ import {
 import {buildRecordedRideChanges} from './riderChanges';
 
 // A logger that writes local time as UTC is up to 14 hours ahead.
-const MAX_CLOCK_LEAD_MS = 14 * 3_600_000;
+const MAX_CLOCK_LEAD_MS = 14 * HOUR_MS;
 
 const compareEnds = (first, second) => Date.parse(first.endTime) - Date.parse(second.endTime);
 

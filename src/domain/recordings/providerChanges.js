@@ -1,3 +1,4 @@
+import {DAY_MS} from '../dates';
 import {buildDeleteChange, buildUpdateChanges, chainChanges} from '../records/recordChanges';
 import {getChangedFields} from '../records/recordFields';
 import {calculateRidingSec} from '../tracks/pointTotals';
@@ -14,7 +15,7 @@ import {
 // No provider has a motorcycle type, so riders record as cycling or as a generic workout.
 const RIDE_KINDS = ['cycling', 'generic'];
 // The server counts the days by its own clock, so the oldest one may be incomplete.
-const COMPLETE_LIST_MS = (IMPORT_DAY_COUNT - 1) * 86_400_000;
+const COMPLETE_LIST_MS = (IMPORT_DAY_COUNT - 1) * DAY_MS;
 
 /** Returns the recordings of those `workouts` of Strava or Health that can be rides. */
 export function convertWorkouts(provider, workouts) {

@@ -22,6 +22,10 @@ export function getRaceOutcome(race) {
   return race.raceOutcome ?? (race.position == null ? null : 'finished');
 }
 
+export function isNonFinish(raceOutcome) {
+  return raceOutcome === 'dnf' || raceOutcome === 'dns';
+}
+
 export function hasPosition(ride) {
   return ride.type === 'race' && getRaceOutcome(ride) === 'finished' && ride.position != null;
 }

@@ -74,6 +74,10 @@ export function isRideCounted(ride) {
   return !ride.groupRideId || ride.attendance === 'going';
 }
 
+export function isRideCompletedAndCounted(ride) {
+  return ride.status === 'completed' && isRideCounted(ride);
+}
+
 /** Returns the count and total distance of those `rides` that took place. A moto day is one. */
 export function summarizeRides(rides) {
   const riddenRides = rides.filter(ride => ride.status === 'completed' && !isNonStarter(ride));

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {roundToDecimals} from '../units';
 import {calculateSweatFactor} from './hydration';
@@ -9,7 +10,7 @@ import {getRecordedValue, getRideDurationMin} from './rides';
  */
 export function getSweatTestMin(ride) {
   const [startTime, endTime] = ['startTime', 'endTime'].map(name => getRecordedValue(ride, name));
-  const elapsedMin = endTime && (Date.parse(endTime) - Date.parse(startTime)) / 60_000;
+  const elapsedMin = endTime && (Date.parse(endTime) - Date.parse(startTime)) / MINUTE_MS;
   return Math.round(ride.sweatTestMin ?? elapsedMin ?? getRideDurationMin(ride));
 }
 

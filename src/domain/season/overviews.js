@@ -1,5 +1,5 @@
 // What Train and Season show of the weeks of listSeasonWeeks.
-import {addDays, getWeekStart} from '../dates';
+import {addDays, getWeekEnd, getWeekStart} from '../dates';
 import {sumValues} from '../statistics';
 import {listTrainingDays} from '../training/trainingDays';
 import {findActivePlan, getPlanEndDate, isDayOpen} from '../training/trainingPlan';
@@ -36,7 +36,7 @@ function summarizePhase({phase, weeks}, currentWeek) {
   return {
     phase,
     startDate: weeks[0].startDate,
-    endDate: addDays(weeks.at(-1).startDate, 6),
+    endDate: getWeekEnd(weeks.at(-1).startDate),
     weekCount: weeks.length,
     weekNumber: weeks.indexOf(currentWeek) + 1,
     isOver: weeks.at(-1).isOver,
@@ -65,7 +65,7 @@ function getWeekChange(week, previousWeek) {
 
 /** A week is planned before the last one ends, whose sessions can then be missed or logged late. */
 function isStepOutdated({snapshot, week, today}) {
-  return listTrainingDays(snapshot, today, addDays(week.startDate, 6))
+  return listTrainingDays(snapshot, today, getWeekEnd(week.startDate))
     .filter(day => day.workout && isDayOpen(day))
     .flatMap(day => snapshot.getRecord('plans', day.session.planId)?.phases ?? [])
     .some(

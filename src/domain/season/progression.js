@@ -1,6 +1,6 @@
 // The step within a phase, from how many of each week's sessions were done.
 import {addDays} from '../dates';
-import {getRideDate, isRideCounted} from '../rides/rides';
+import {getRideDate, isRideCompletedAndCounted} from '../rides/rides';
 import {
   getSessionWorkoutId,
   isDuplicateMove,
@@ -22,7 +22,7 @@ export function countWeekSessions({snapshot, startDate, today}) {
   const rideDates = new Set(
     snapshot
       .listBetween('rides', startDate, endDate)
-      .filter(ride => ride.status === 'completed' && isRideCounted(ride))
+      .filter(isRideCompletedAndCounted)
       .map(getRideDate),
   );
   const openSessions = snapshot

@@ -1,5 +1,5 @@
 // A `rideSession` is the plan's suggestion for a ride day: `{focus, durationMin, intensity, blocks}`.
-import {addDays, toLocalDate, toOffsetDateTime} from '../dates';
+import {addDays, MINUTE_MS, toLocalDate, toOffsetDateTime} from '../dates';
 import {buildCreateChange} from '../records/recordChanges';
 import {createNewDraft} from '../rides/rideDrafts';
 import {getRideDate, getRideTime} from '../rides/rides';
@@ -11,7 +11,7 @@ const RECENT_WEEK_OFFSETS = [1, 2, 3, 4];
 const EVENING_START_TIME = '17:30';
 const MORNING_START_TIME = '10:00';
 const MAX_EVENING_RIDE_MIN = 120;
-const START_STEP_MS = 15 * 60_000;
+const START_STEP_MS = 15 * MINUTE_MS;
 
 /** The id follows from the date, so a double tap or a second phone plans one ride. */
 export function getSessionRideId(date) {

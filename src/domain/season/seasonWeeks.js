@@ -1,5 +1,5 @@
 // The rider's weeks in order, computed on read from their plans, races and training.
-import {addDays, getWeekStart} from '../dates';
+import {addDays, getEarlierDate, getWeekStart} from '../dates';
 import {getRideDate} from '../rides/rides';
 import {clamp} from '../statistics';
 import {listGoalRides} from './goalRaces';
@@ -28,7 +28,7 @@ export function findSeasonWeek(snapshot, date) {
  * whichever is later. Only the first plan's week can be partial.
  */
 export function listSeasonWeeks(snapshot, today) {
-  const [firstPlanDate] = [findFirstPlanDate(snapshot) ?? today, today].sort();
+  const firstPlanDate = getEarlierDate(findFirstPlanDate(snapshot) ?? today, today);
   const pastCount = Math.min(MAX_WEEK_OFFSET, countWeeksBetween(firstPlanDate, today));
   const firstStartDate = addDays(getWeekStart(today), -7 * pastCount);
   const goalDates = listGoalRides(snapshot, firstStartDate).map(getRideDate);

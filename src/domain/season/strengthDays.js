@@ -1,4 +1,4 @@
-import {addDays, getWeekStart} from '../dates';
+import {getWeekEnd, getWeekStart} from '../dates';
 import {getProfile} from '../profile';
 import {isRace, listTrainingDays} from '../training/trainingDays';
 import {findRaceConflict, getTaperPct} from '../training/workoutLimits';
@@ -9,7 +9,7 @@ import {findRaceConflict, getTaperPct} from '../training/workoutLimits';
  */
 export function isStrengthBlockedByRaces(snapshot, today) {
   const {weekdayKinds} = getProfile(snapshot);
-  const days = listTrainingDays(snapshot, getWeekStart(today), addDays(getWeekStart(today), 6));
+  const days = listTrainingDays(snapshot, getWeekStart(today), getWeekEnd(today));
   const workoutDays = days.filter((_, index) => weekdayKinds?.[index] === 'workout');
   const isBlocked = ({date, rides}) =>
     getTaperPct(snapshot, date) === 0 &&

@@ -1,4 +1,4 @@
-import {addDays} from '../dates';
+import {addDays, getEarlierDate, getWeekEnd} from '../dates';
 import {getRideDurationMin} from '../rides/rides';
 import {calculateMean, sumValues} from '../statistics';
 import {
@@ -52,7 +52,7 @@ function calculateUsualDayMin(weeks) {
  */
 export function addWeeklyMinutes({snapshot, seasonWeeks, lastPlannedDate}) {
   const weeks = seasonWeeks.map(week => {
-    const [endDate] = [addDays(week.startDate, 6), lastPlannedDate].sort();
+    const endDate = getEarlierDate(getWeekEnd(week.startDate), lastPlannedDate);
     return {...week, days: listTrainingDays(snapshot, week.startDate, endDate)};
   });
   const usualDayMin = calculateUsualDayMin(weeks);
@@ -61,7 +61,7 @@ export function addWeeklyMinutes({snapshot, seasonWeeks, lastPlannedDate}) {
     const laterRides = listCountedRides(
       snapshot,
       addDays(startDate, days.length),
-      addDays(startDate, 6),
+      getWeekEnd(startDate),
     );
     const estimatedMin = (7 - days.length) * usualDayMin * getVolumeRatio(week);
     return {

@@ -1,7 +1,8 @@
+import {MINUTE_MS} from '../dates';
 import {calculateMean, sumValues} from '../statistics';
 import {calculateDistanceM, hasCoordinates, listStops} from './geometry';
 
-export const LONG_STOP = {minMs: 20 * 60_000, radiusM: 40};
+export const LONG_STOP = {minMs: 20 * MINUTE_MS, radiusM: 40};
 const MAX_ELAPSED_TO_MOVING_RATIO = 2;
 // A receiver at rest drifts by a few metres, and its altitude by more.
 const MIN_STEP_M = 4;

@@ -1,7 +1,7 @@
 // A `workouts` record is training that the rider started or did, and each of its sets is a
 // `workoutSets` record. One that performs a planned session has that session's date in its id, so
 // two phones that both mark it done share one record.
-import {addDays, toLocalDate} from '../dates';
+import {addDays, HOUR_MS, toLocalDate} from '../dates';
 import {listInjuredAreas} from '../season/injuries';
 import {addExerciseKeys} from './exerciseEdits';
 import {isExerciseSafe} from './exercises';
@@ -15,7 +15,7 @@ import {
 
 const SESSION_ID_PREFIX = 'session:';
 const MOVE_SEARCH_DAY_COUNT = 14;
-const RESUME_WINDOW_MS = 6 * 3_600_000;
+const RESUME_WINDOW_MS = 6 * HOUR_MS;
 
 export function getSessionWorkoutId(sessionDate) {
   return SESSION_ID_PREFIX + sessionDate;

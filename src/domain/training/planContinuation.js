@@ -1,10 +1,8 @@
-import {addDays, getWeekStart} from '../dates';
+import {addDays, getWeekEnd} from '../dates';
 import {buildPlanChanges, findActivePlan, getPlanEndDate} from './trainingPlan';
 
 // Next week is planned from Saturday on, since a weekend is often spent without a signal.
 const LEAD_DAY_COUNT = 2;
-
-const getWeekEnd = date => addDays(getWeekStart(date), 6);
 
 /**
  * Returns the `{startDate, endDate}` to plan next, or null before the first plan and while the active

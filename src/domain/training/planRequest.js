@@ -1,4 +1,4 @@
-import {addDays} from '../dates';
+import {addDays, getWeekEnd} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {getProfile, isAdult} from '../profile';
 import {getGoalRaceDurations} from '../season/goalRaces';
@@ -83,7 +83,7 @@ function getProfileFields(profile) {
 
 function listRequestWeeks({snapshot, today, startDate: planStartDate}) {
   return listSeasonWeeks(snapshot, today)
-    .filter(week => addDays(week.startDate, 6) >= planStartDate)
+    .filter(week => getWeekEnd(week.startDate) >= planStartDate)
     .slice(0, 2)
     .map(({startDate, phase, progressionIndex, isDeload}) => ({
       startDate,

@@ -1,4 +1,4 @@
-import {addDays, getWeekStart} from '../dates';
+import {addDays, getEarlierDate, getLaterDate, getWeekStart} from '../dates';
 import {
   buildCreateChange,
   buildDeleteChange,
@@ -38,8 +38,8 @@ export function findActivePlan(snapshot) {
 export function listPlanDays({snapshot, plan, today}) {
   const weekStart = getWeekStart(today);
   const [firstSession] = snapshot.listBetween('sessions', weekStart, today);
-  const [firstPlannedDate] = [firstSession?.date ?? today, plan.weekStart].sort();
-  const startDate = firstPlannedDate < weekStart ? weekStart : firstPlannedDate;
+  const firstPlannedDate = getEarlierDate(firstSession?.date ?? today, plan.weekStart);
+  const startDate = getLaterDate(firstPlannedDate, weekStart);
   return listTrainingDays(snapshot, startDate, getPlanEndDate(plan));
 }
 

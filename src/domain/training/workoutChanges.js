@@ -1,5 +1,5 @@
 import {CodedError} from '../CodedError';
-import {toLocalDate, toOffsetDateTime} from '../dates';
+import {getEarlierDate, toLocalDate, toOffsetDateTime} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {
   buildCreateChange,
@@ -113,7 +113,7 @@ export function buildWorkoutDoneChanges({snapshot, workout, now}) {
   const today = toLocalDate(now);
   return buildPerformedChanges(snapshot, workout, {
     status: 'done',
-    date: workout.date > today ? today : workout.date,
+    date: getEarlierDate(workout.date, today),
     durationMin: clampDuration(getWorkoutDurationMin(workout)),
   });
 }

@@ -2,6 +2,7 @@
 // down: the current state is `advanceClock(stored, now)`, so a locked phone or a restart loses no
 // time. `timers` is a queue whose first entry runs. A timer with a `set` completes it on expiry,
 // which moves it to `expiredSets` until it is saved.
+import {MINUTE_MS} from '../dates';
 import {getCatalogEntry} from './exercises';
 import {findCurrentExercise, listExerciseResults} from './workouts';
 
@@ -19,7 +20,7 @@ export function createClock({workout, now}) {
     timers: [],
     expiredSets: [],
     isPaused: false,
-    elapsedMs: (workout.durationMin ?? 0) * 60_000,
+    elapsedMs: (workout.durationMin ?? 0) * MINUTE_MS,
     updatedAt: now,
   };
 }

@@ -4,6 +4,7 @@ import {getRideTitle} from '../../components/rides/rideText';
 import {useSaveOverall} from '../../data/hooks/events/useEventMutations';
 import {useNow} from '../../data/hooks/useClock';
 import {findClassFieldSize, isPartForfeited, listClassParts} from '../../domain/events/events';
+import {isNonFinish} from '../../domain/rides/races';
 import {findNextRide} from '../../domain/rides/rideSchedule';
 import {ResultSheet} from './ResultSheet';
 
@@ -15,12 +16,12 @@ export function OverallSheet({event, result, onClose}) {
 
   const {raceClass} = result;
   const parts = listClassParts(event, raceClass);
-  const hasRetired = ['dnf', 'dns'].includes(result.raceOutcome);
+  const hasRetired = isNonFinish(result.raceOutcome);
   const isRacing =
     Boolean(findNextRide(parts, now)) ||
     (hasRetired && parts.some(part => isPartForfeited(part, now)));
   const getHint = raceOutcome =>
-    t(isRacing && ['dnf', 'dns'].includes(raceOutcome) ? 'overall.forfeitHint' : 'overall.hint');
+    t(isRacing && isNonFinish(raceOutcome) ? 'overall.forfeitHint' : 'overall.hint');
 
   return (
     <ResultSheet

@@ -1,5 +1,9 @@
 import {t} from 'i18next';
-import {getRideDurationMin, isRideCounted, summarizeRides} from '../../domain/rides/rides';
+import {
+  getRideDurationMin,
+  isRideCompletedAndCounted,
+  summarizeRides,
+} from '../../domain/rides/rides';
 import {sumValues} from '../../domain/statistics';
 import {formatDuration, formatQuantity, joinDetails} from '../../i18n/format';
 
@@ -15,7 +19,7 @@ export function describeMonth(monthName, rides, {distance}) {
 
 /** Formats the time of those `rides` that took place in whole hours, or returns null for none. */
 export function describeRidingTime(rides) {
-  const riddenRides = rides.filter(ride => ride.status === 'completed' && isRideCounted(ride));
+  const riddenRides = rides.filter(isRideCompletedAndCounted);
   const hourCount = Math.round(sumValues(riddenRides.map(getRideDurationMin)) / 60);
   return hourCount > 0 ? formatDuration(hourCount * 60) : null;
 }

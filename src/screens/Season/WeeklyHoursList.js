@@ -4,7 +4,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {addDays} from '../../domain/dates';
+import {getWeekEnd} from '../../domain/dates';
 import {formatDateRange, joinDetails} from '../../i18n/format';
 import {formatWeekHours} from './hoursText';
 import {PHASE_COLORS} from './phaseColors';
@@ -22,7 +22,7 @@ export function WeeklyHoursList({weeks, currentWeek}) {
             <Row isSpread isWrapping>
               <Text variant="caption" color="secondaryText">
                 {joinDetails(
-                  formatDateRange(week.startDate, addDays(week.startDate, 6)),
+                  formatDateRange(week.startDate, getWeekEnd(week.startDate)),
                   week.isDeload && t('training:status.lighter'),
                 )}
               </Text>

@@ -1,7 +1,6 @@
+import {DAY_MS} from '../../../src/domain/dates';
 import {applyChangeToFields} from '../../../src/domain/records/recordFields';
 import {failOffline, failWrite, flushPromises, startPhone} from '../testPhone';
-
-const DAY_MS = 86_400_000;
 
 /**
  * The real client, on a network and a disk that advance only when an action says so.
