@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getErrorMessage} from '../i18n';
@@ -7,10 +8,10 @@ import {applyAlpha, createStyleHook, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} f
 import {Button} from './Button';
 import {MAX_CONTROL_FONT_SCALE, useFontScale} from './fontScale';
 import {Icon} from './Icon';
+import {IsOfflineBannerVisibleContext} from './IsOfflineBannerVisibleContext';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
-import {useHideOfflineBanner} from './useHideOfflineBanner';
 
 const MIN_TEXT_WIDTH = 120;
 
@@ -54,22 +55,25 @@ export function Banner({
   );
 }
 
-/** Shows a CodedError in the rider's words, and nothing when `error` is absent. */
+/**
+ * Shows the message of a CodedError, and nothing when `error` is absent. Under the offline banner,
+ * an offline error has a shorter text, so that the message is not shown twice.
+ */
 export function ErrorBanner({error, onRetry}) {
   const {t} = useTranslation();
-  const isOfflineError = error?.code === 'offline';
+  const isOfflineBannerVisible = useContext(IsOfflineBannerVisibleContext);
   const message = error ? getErrorMessage(error) : null;
   useAnnouncement(message);
-  useHideOfflineBanner(isOfflineError);
 
   if (!error) {
     return null;
   }
+  const isOfflineError = error.code === 'offline';
   const appearance = isOfflineError ? {icon: WifiOff} : {color: 'danger'};
   return (
     <Banner
       {...appearance}
-      message={message}
+      message={isOfflineError && isOfflineBannerVisible ? t('needsConnection') : message}
       actionLabel={t('actions.retry')}
       onAction={onRetry ? () => onRetry() : undefined}
     />

@@ -1,15 +1,16 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useContext, useLayoutEffect, useState} from 'react';
+import {useContext, useLayoutEffect} from 'react';
 import {RefreshControl, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, SPACING, useTheme} from '../theme';
+import {DeviceContext} from './DeviceContext';
 import {BarFontScale} from './fontScale';
 import {FormScrollView} from './form/FormScrollView';
+import {IsOfflineBannerVisibleContext} from './IsOfflineBannerVisibleContext';
 import {OfflineBanner} from './OfflineBanner';
 import {ToastOutlet} from './Toast';
-import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 import {usePullToRefresh} from './usePullToRefresh';
 
 /** The `contentContainerStyle` of a list inside a Screen with `isScrollable={false}`. */
@@ -36,15 +37,14 @@ export function Screen({
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshProps = usePullToRefresh(onRefresh);
-  const [offlineErrorCount, setOfflineErrorCount] = useState(0);
+  const {isOffline} = useContext(DeviceContext);
 
   useLayoutEffect(() => {
     const stackNavigation = hasTabBar ? navigation.getParent() : navigation;
     stackNavigation.setOptions({statusBarStyle: scheme === 'dark' ? 'light' : 'dark'});
   }, [hasTabBar, navigation, scheme]);
 
-  const hasOfflineBanner =
-    isFocused && (requiresConnection || hasTabBar) && offlineErrorCount === 0;
+  const isOfflineBannerVisible = isOffline && isFocused && (requiresConnection || hasTabBar);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   // Content with nothing below it scrolls under the home indicator and ends clear of it.
   const scrollInset = isScrollable && !footer ? bottomInset : 0;
@@ -53,12 +53,12 @@ export function Screen({
     <View
       style={[styles.screen, {paddingTop: insets.top, paddingBottom: bottomInset - scrollInset}]}>
       {backdrop}
-      <SetOfflineErrorCountContext value={setOfflineErrorCount}>
+      <IsOfflineBannerVisibleContext value={isOfflineBannerVisible}>
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
           <View style={styles.header}>
             <BarFontScale>
               {header}
-              {hasOfflineBanner ? <OfflineBanner savesLocally={!requiresConnection} /> : null}
+              {isOfflineBannerVisible ? <OfflineBanner savesLocally={!requiresConnection} /> : null}
             </BarFontScale>
           </View>
           <View style={styles.body}>
@@ -82,7 +82,7 @@ export function Screen({
             </View>
           ) : null}
         </KeyboardAvoidingView>
-      </SetOfflineErrorCountContext>
+      </IsOfflineBannerVisibleContext>
     </View>
   );
 }

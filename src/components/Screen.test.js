@@ -23,12 +23,13 @@ describe('while offline', () => {
     expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
   });
 
-  test('the error of a failed request replaces the offline banner', async () => {
+  test('the error of a failed request does not repeat the offline banner', async () => {
     await openTab('Train');
     await pressButton('Generate plan');
     await screen.findByRole('button', {name: 'Retry'});
 
     expect(screen.getAllByText(OFFLINE_MESSAGE)).toHaveLength(1);
+    expect(screen.getByText('This needs a connection.')).toBeOnTheScreen();
   });
 
   test('screen readers announce the error of a failed request', async () => {

@@ -12,7 +12,6 @@ import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {createStyleHook, ThemeScope, useTheme} from '../theme';
 import {useAnnouncement} from './useAnnouncement';
-import {SetOfflineErrorCountContext} from './useHideOfflineBanner';
 
 const SetLayersContext = createContext(null);
 
@@ -54,7 +53,6 @@ export function SheetLayer(props) {
   const {scheme} = useTheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const setOfflineErrorCount = useContext(SetOfflineErrorCountContext);
   const keepsKeyboard = Boolean(props.onShow);
 
   useLayoutEffect(() => {
@@ -62,9 +60,7 @@ export function SheetLayer(props) {
       <ThemeScope scheme={scheme}>
         <NavigationContext value={navigation}>
           <NavigationRouteContext value={route}>
-            <SetOfflineErrorCountContext value={setOfflineErrorCount}>
-              <Dialog {...props} />
-            </SetOfflineErrorCountContext>
+            <Dialog {...props} />
           </NavigationRouteContext>
         </NavigationContext>
       </ThemeScope>
