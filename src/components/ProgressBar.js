@@ -1,11 +1,12 @@
 import {View} from 'react-native';
+import {clamp} from '../domain/statistics';
 import {createStyleHook, RADII, useTheme} from '../theme';
 
 /** `progress` is 0 to 1. Screen readers skip the bar, so show its value as text beside it. */
 export function ProgressBar({progress, color = 'accentText', style}) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const width = `${Math.min(1, Math.max(0, progress)) * 100}%`;
+  const width = `${clamp(progress, 0, 1) * 100}%`;
   return (
     <View aria-hidden style={[styles.track, style]}>
       <View style={[styles.bar, {width, backgroundColor: colors[color]}]} />

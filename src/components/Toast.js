@@ -14,22 +14,28 @@ const VISIBLE_DURATION_MS = 5000;
 const ToastActionsContext = createContext(null);
 const CurrentToastContext = createContext(null);
 
-/** Returns `{showMessage(text), showUndo(text, undo), showError(error), hideToast()}`. */
+/**
+ * Returns `{showMessage(text), showUndo(text, undo), showError(error), hideToast()}`, and
+ * `offerUndo(savePromise, text)`, which shows the undo or the error that `savePromise` settles with.
+ */
 export function useToast() {
   return useContext(ToastActionsContext);
 }
 
 export function ToastProvider({children}) {
   const [toast, setToast] = useState(null);
-  const actions = useMemo(
-    () => ({
+  const actions = useMemo(() => {
+    const showUndo = (message, undo) => setToast({message, undo});
+    const showError = error => setToast({message: getErrorMessage(error)});
+    return {
       showMessage: message => setToast({message}),
-      showUndo: (message, undo) => setToast({message, undo}),
-      showError: error => setToast({message: getErrorMessage(error)}),
+      showUndo,
+      showError,
+      offerUndo: (savePromise, message) =>
+        savePromise.then(undo => showUndo(message, undo), showError),
       hideToast: () => setToast(null),
-    }),
-    [],
-  );
+    };
+  }, []);
 
   useAnnouncement(toast?.message);
 

@@ -1,3 +1,4 @@
+import {clamp} from './statistics';
 import {roundToDecimals} from './units';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
@@ -80,6 +81,6 @@ export function getDisplayBounds({min, max}, unit) {
 export function stepQuantity(metricValue, {step, unit, bounds}) {
   const stepCount = Math.floor(roundToDecimals(unit.toDisplay(metricValue) / step, 4)) + 1;
   const {min, max} = getDisplayBounds(bounds, unit);
-  const displayValue = Math.min(max, Math.max(min, stepCount * step));
+  const displayValue = clamp(stepCount * step, min, max);
   return toRoundedMetric(displayValue, unit);
 }

@@ -14,8 +14,6 @@ async function subscribeMonthly() {
   await pressButton('Subscribe monthly');
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('a rider on trial who subscribes returns to Settings', async () => {
   await renderApp({entitlement: 'trial'});
   await pressButton('Settings');

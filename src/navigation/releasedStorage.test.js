@@ -17,7 +17,6 @@ beforeEach(async () => {
     await createAsyncStorage(name).setMany(values);
   }
 });
-afterEach(() => jest.useRealTimers());
 
 const renderOffline = services => renderApp({services, settings: {session, isOffline: true}});
 

@@ -4,7 +4,6 @@ import {createDeviceStorage} from './createDeviceStorage';
 import {openChatQueue} from './openChatQueue';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 function createFakeDeviceStorage(overrides) {
   const values = new Map();

@@ -14,7 +14,6 @@ beforeEach(() => {
   jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
   clearAllMockStorages();
 });
-afterEach(() => jest.useRealTimers());
 
 /** Syncs a drink as user-1. `signInAgain` then ends the session with a 401 and signs in. */
 async function startPhone() {

@@ -3,7 +3,6 @@ import {createFakeSocket} from '../../../test/fakeSocket';
 import {createSocketClient} from './createSocketClient';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 function openClient() {
   const socket = createFakeSocket();

@@ -20,8 +20,12 @@ function getRetryDelayMs(failureCount) {
 /** Without this check, an unanswered batch would be sent again in a loop with no delay. */
 function assertBatchAnswered(mutations, {mutationResults}) {
   const answeredIds = new Set(mutationResults.map(result => result.mutationId));
-  if (!mutations.every(mutation => answeredIds.has(mutation.mutationId))) {
-    throw new CodedError({code: 'internal_error', message: 'mutationResults is incomplete'});
+  const unanswered = mutations.find(({mutationId}) => !answeredIds.has(mutationId));
+  if (unanswered) {
+    throw new CodedError({
+      code: 'internal_error',
+      message: `mutationResults lacks mutationId ${unanswered.mutationId}`,
+    });
   }
 }
 
@@ -164,5 +168,13 @@ export function createSyncEngine({records, sendSyncRequest}) {
     unsubscribe();
   }
 
-  return {state, requestSync, stop};
+  /** Calls `listener` with the state after each successful sync. Returns the unsubscribe function. */
+  const subscribeToSuccess = listener =>
+    state.subscribe((nextState, previousState) => {
+      if (previousState.isSyncing && !nextState.isSyncing && !nextState.error) {
+        listener(nextState);
+      }
+    });
+
+  return {state, requestSync, subscribeToSuccess, stop};
 }

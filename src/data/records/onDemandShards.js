@@ -52,7 +52,9 @@ export function createOnDemandShards(jsonStorage, storedKeys) {
       const allRecords = [...(await readKeys(previousKeys)), ...records];
       // Rewriting a corrupt shard would hide its loss. The next sync pulls every record instead.
       if (isCorrupt) {
-        throw createStorageError('An on-demand shard is corrupt');
+        throw createStorageError(
+          `Cannot write ${previousKeys.join(', ')} while a shard is corrupt`,
+        );
       }
       const recordsByKey = new Map(allRecords.map(record => [getRecordKey(record), record]));
       return stageShards(previousKeys, [...recordsByKey.values()]);

@@ -33,10 +33,11 @@ export function assertActivityFileSize({name, sizeBytes}) {
 
 function concatenateChunks(chunks, byteCount) {
   const bytes = new Uint8Array(byteCount);
-  chunks.reduce((offset, chunk) => {
+  let offset = 0;
+  for (const chunk of chunks) {
     bytes.set(chunk, offset);
-    return offset + chunk.length;
-  }, 0);
+    offset += chunk.length;
+  }
   return bytes;
 }
 
@@ -118,7 +119,10 @@ export function listArchivedFiles(bytes, depth = 0) {
   assertMaxBytes(bytes.length, MAX_ZIP_BYTES);
   const files = listZipEntries(bytes, depth + 1);
   if (files.length === 0) {
-    throw new CodedError({code: 'file_has_no_activity', message: 'The zip has no activity file'});
+    throw new CodedError({
+      code: 'file_has_no_activity',
+      message: `No zip entry's name matches ${ENTRY_NAME_PATTERN}`,
+    });
   }
   return files;
 }

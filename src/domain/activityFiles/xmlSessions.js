@@ -66,15 +66,18 @@ function readHeaderText(text, tagName, childTag) {
   return element?.children.find(child => typeof child === 'string');
 }
 
-function createCourseError() {
-  return new CodedError({code: 'file_is_course', message: 'The file has no timed track points'});
+function createCourseError(tagName) {
+  return new CodedError({
+    code: 'file_is_course',
+    message: `The file has no <${tagName}> with a time`,
+  });
 }
 
 function* readGpxSessions(text, prefix) {
   const [segmentTag, pointTag] = [`${prefix}trkseg`, `${prefix}trkpt`];
   const points = yield* readPoints(text, {segmentTag, pointTag, convertPoint: convertGpxPoint});
   if (points.length === 0 && [pointTag, `${prefix}rtept`].some(tag => text.includes(`<${tag}`))) {
-    throw createCourseError();
+    throw createCourseError(pointTag);
   }
   const [track = ''] = splitAtTag(text, `${prefix}trk`);
   const name = readHeaderText(track, `${prefix}name`, segmentTag);
@@ -101,7 +104,7 @@ function* readTcxActivity(activity, prefix) {
 function* readTcxSessions(text, prefix) {
   const activities = splitAtTag(text, `${prefix}Activity`);
   if (activities.length === 0 && text.includes(`<${prefix}Course`)) {
-    throw createCourseError();
+    throw createCourseError('Activity');
   }
   const sessions = [];
   for (const activity of activities) {
@@ -116,7 +119,7 @@ export function* readXmlSessions(bytes) {
   if (!root) {
     throw new CodedError({
       code: 'file_format_unknown',
-      message: 'The file is not FIT, or GPX or TCX in UTF-8',
+      message: `The first ${MAX_PROLOG_BYTES} bytes have no FIT header and no GPX or TCX root element`,
     });
   }
   const [, prefix = '', rootName] = root;

@@ -1,5 +1,6 @@
 import {toLocalDate} from '../dates';
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
+import {getRecordFields} from '../records/recordFields';
 import {findPortionLabel, getGramsPerMl} from './amounts';
 import {getWaterMlPer100g} from './drinks';
 import {pickFoodFields} from './foods';
@@ -38,7 +39,7 @@ function buildLastUseChanges({food, grams}, now) {
 
 /** Creates `entries`, given as fields or as records to copy, on `date` in `meal` or their own. */
 export function buildEntryCreations({entries, date, meal, now, createId}) {
-  return entries.map(({id: _id, ...fields}, index) => {
+  return entries.map(getRecordFields).map((fields, index) => {
     // One millisecond apart, which preserves the order of entries that are saved together.
     const loggedAt = new Date(now.getTime() + index).toISOString();
     return buildCreateChange('foodEntries', createId(), {

@@ -3,8 +3,10 @@ import {resolveEntryTotals} from './nutrients';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'];
 
+export const BREAKFAST_END_TIME = '10:30';
+
 const MEAL_TIMES = [
-  {meal: 'breakfast', startTime: '04:00', endTime: '10:30'},
+  {meal: 'breakfast', startTime: '04:00', endTime: BREAKFAST_END_TIME},
   {meal: 'lunch', startTime: '11:30', endTime: '14:30'},
   {meal: 'dinner', startTime: '17:30', endTime: '21:30'},
 ];

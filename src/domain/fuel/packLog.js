@@ -63,7 +63,7 @@ export function findPackShare(pack, intake) {
   return Object.keys(PACK_SHARES).find(share => isMatch(calculateShareIntake(pack, share))) ?? null;
 }
 
-/** Returns the intake as it stands in the food and water logs, or null before the first answer. */
+/** Returns the intake recorded in the food and water logs, or null before the first answer. */
 export function getLoggedIntake(snapshot, ride) {
   if (!ride.pack) {
     return null;

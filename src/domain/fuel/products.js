@@ -1,5 +1,6 @@
 import fieldBounds from '../fieldBounds.json';
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
+import {getRecordFields} from '../records/recordFields';
 
 const PRODUCT_KINDS = fieldBounds.FuelProduct.kind.values;
 const DISSOLVED_KINDS = ['mix', 'tablet'];
@@ -49,6 +50,6 @@ export function buildProductChanges({snapshot, productId, fields}) {
   if (storedProduct) {
     return buildUpdateChanges('fuelProducts', storedProduct, fields);
   }
-  const {id: _id, ...genericFields} = GENERIC_PRODUCTS.find(({id}) => id === productId) ?? {};
+  const genericFields = getRecordFields(GENERIC_PRODUCTS.find(({id}) => id === productId));
   return [buildCreateChange('fuelProducts', productId, {...genericFields, ...fields})];
 }

@@ -1,6 +1,5 @@
+import {BREAKFAST_END_TIME} from '../food/meals';
 import {getTimeAfterStart} from './dayFuel';
-
-const BREAKFAST_END_TIME = '10:30';
 
 /**
  * Lists what to take before, during and after `ride` as `{kind, time, ...}`. A step has the fields

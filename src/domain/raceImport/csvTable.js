@@ -26,7 +26,11 @@ function decodeText(bytes) {
     }
     return text;
   } catch (cause) {
-    throw new CodedError({code: 'csv_not_utf8', message: 'The file is not UTF-8 text', cause});
+    throw new CodedError({
+      code: 'csv_not_utf8',
+      message: `bytes is not UTF-8 text: ${cause.message}`,
+      cause,
+    });
   }
 }
 

@@ -66,7 +66,7 @@ export function findPreviousStep(workout) {
     .findLast(({isSkipped, performedSets}) => isSkipped || performedSets.length > 0);
 }
 
-/** Takes back the last logged set or skipped exercise, and reopens the workout. */
+/** Undoes the last logged set or skipped exercise, and reopens the workout. */
 export function buildStepUndoChanges({snapshot, workout}) {
   const exercise = findPreviousStep(workout);
   if (exercise?.isSkipped) {

@@ -1,5 +1,5 @@
 // The timers and elapsed time of a guided workout as of the timestamp `updatedAt`. Nothing counts
-// down: the current state is `advanceClock(stored, now)`, so a locked phone or a restart loses no
+// down: the current state is `advanceClock(clock, now)`, so a locked phone or a restart loses no
 // time. `timers` is a queue whose first entry runs. A timer with a `set` completes it on expiry,
 // which moves it to `expiredSets` until it is saved.
 import {MINUTE_MS} from '../dates';

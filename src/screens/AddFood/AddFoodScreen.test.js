@@ -15,8 +15,6 @@ import {openAddFood, submitSheet, TODAY, YESTERDAY} from '../../../test/renderFo
 
 const disconnectNetwork = () => act(async () => devSettings.setState({isOffline: true}));
 
-afterEach(() => jest.useRealTimers());
-
 describe('Search', () => {
   test('discards a response that arrives after a newer one', async () => {
     let resolveFirstRequest;

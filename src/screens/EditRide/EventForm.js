@@ -36,7 +36,7 @@ export function EventForm({event, isRepeat}) {
   const {control} = form;
 
   const isPast = !isRepeat && hasEventEnded(event, now);
-  // "Add conditions" opens this form, so missing conditions come first, above the fold.
+  // "Add conditions" opens this form, so missing conditions come first, visible without scrolling.
   const lacksConditions = !isRepeat && !isPast && !hasRideConditions(draft);
   const conditionFields = (
     <ConditionFields

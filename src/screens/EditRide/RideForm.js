@@ -34,7 +34,7 @@ export function RideForm({ride}) {
   });
 
   const isPast = hasRideEnded({dateTime, plannedMin}, now);
-  // "Add conditions" opens this form, so missing conditions come first, above the fold.
+  // "Add conditions" opens this form, so missing conditions come first, visible without scrolling.
   const lacksConditions = !hasRideConditions(draft);
   const conditionFields = <ConditionFields control={control} isPast={isPast} />;
 

@@ -23,7 +23,7 @@ export function useEventActions(eventId) {
   const savePartResult = useSavePartResult();
 
   const saveWithUndo = requireEntitlement((mutation, variables, message) =>
-    mutation.mutateAsync(variables).then(undo => toast.showUndo(message, undo), toast.showError),
+    toast.offerUndo(mutation.mutateAsync(variables), message),
   );
 
   return {

@@ -3,8 +3,6 @@ import {setSwitch} from '../../../test/interactions';
 import {renderFoodTab} from '../../../test/renderFoodTab';
 import {buildRide} from '../../../test/rideRecords';
 
-afterEach(() => jest.useRealTimers());
-
 test('fuelling up for tomorrow’s race raises the target of today', async () => {
   const race = buildRide(1, {
     dateTime: '2027-06-16T09:00:00+02:00',

@@ -28,12 +28,10 @@ export function MealCard({date, meal, isToday, onAdd, onEdit, onOpenActions}) {
   const createEntries = useCreateFoodEntries();
 
   const copyEntries = () =>
-    createEntries
-      .mutateAsync({entries: previousEntries, date, meal})
-      .then(
-        undo => toast.showUndo(t('copy.done', {meal: t(`meals.${meal}`)}), undo),
-        toast.showError,
-      );
+    toast.offerUndo(
+      createEntries.mutateAsync({entries: previousEntries, date, meal}),
+      t('copy.done', {meal: t(`meals.${meal}`)}),
+    );
   const handleCopy = requireEntitlement(copyEntries);
 
   return (

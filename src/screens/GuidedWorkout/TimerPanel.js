@@ -1,14 +1,14 @@
 import Flame from 'lucide-react-native/icons/flame';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {REST_EXTENSION_SEC} from '../../domain/training/workoutClock';
 import {formatDigitalDuration, joinDetails} from '../../i18n/format';
@@ -32,9 +32,7 @@ export function TimerPanel({timer, setLabel, isPaused, ratedSet, onAction, onHar
   const phaseLabel = t(isPaused ? 'guided.paused' : `guided.phase.${phase}`);
   const color = isPaused ? 'secondaryText' : PHASE_COLORS[phase];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(phaseLabel);
-  }, [phaseLabel]);
+  useAnnouncement(phaseLabel);
 
   return (
     <Column gap="xs">

@@ -6,7 +6,6 @@ import {renderApp} from '../../../test/renderApp';
 import {buildPlan, buildSession, PLANK, SQUATS} from '../../../test/trainingRecords';
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-06-15T23:50'), advanceTimers: true}));
-afterEach(() => jest.useRealTimers());
 
 async function startTimer(exercise, buttonName) {
   const records = [buildPlan(0), buildSession(0, {exercises: [exercise]}), buildSession(1)];

@@ -13,8 +13,6 @@ async function openSavedFood() {
   return result;
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('a renamed food replaces the old one and stays a favourite', async () => {
   const {waitForRecords} = await openSavedFood();
   await fillField('Name', 'Flapjack');

@@ -22,15 +22,13 @@ export function NewRecordingsScreen({navigation}) {
   const addRides = useAddRecordedRides();
   const dismissActivity = useDismissActivity();
 
-  const offerUndo = (savePromise, message) =>
-    savePromise.then(undo => toast.showUndo(message, undo), toast.showError);
   const handleAdd = addedActivities =>
-    offerUndo(
+    toast.offerUndo(
       addRides.mutateAsync(addedActivities),
       t('offers.added', {count: addedActivities.length}),
     );
   const handleDismiss = activity =>
-    offerUndo(dismissActivity.mutateAsync(activity), t('offers.dismissed'));
+    toast.offerUndo(dismissActivity.mutateAsync(activity), t('offers.dismissed'));
 
   const count = activities.length;
   return (

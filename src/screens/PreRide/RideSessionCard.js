@@ -26,9 +26,7 @@ export function RideSessionCard({ride}) {
   }
   const fields = {plannedMin: rideSession.durationMin, intensity: rideSession.intensity};
   const applySession = () =>
-    updateRide
-      .mutateAsync({rideId: ride.id, fields})
-      .then(undo => toast.showUndo(t('ride.applied'), undo), toast.showError);
+    toast.offerUndo(updateRide.mutateAsync({rideId: ride.id, fields}), t('ride.applied'));
 
   return (
     <Card>

@@ -25,11 +25,9 @@ export function useRideActions(ride, fuel) {
   const rideId = ride.id;
   const sharePackList = () =>
     shareText.mutate(formatPackList({ride, fuel, packSizeMl, units}), {onError: toast.showError});
-  const offerUndo = (savePromise, message) =>
-    savePromise.then(undo => toast.showUndo(message, undo), toast.showError);
   const createStatusHandler = (status, message) => {
     const update = {rideId, fields: {status}, isReopened: ride.status === 'completed'};
-    return requireEntitlement(() => offerUndo(updateRide.mutateAsync(update), message));
+    return requireEntitlement(() => toast.offerUndo(updateRide.mutateAsync(update), message));
   };
 
   return {
@@ -41,7 +39,7 @@ export function useRideActions(ride, fuel) {
     restoreRide: createStatusHandler('planned', t('menu.restored')),
     removeResult: createStatusHandler('planned', t('menu.resultRemoved')),
     deleteRide: requireEntitlement(() => {
-      offerUndo(deleteRide.mutateAsync(rideId), t('menu.deleted'));
+      toast.offerUndo(deleteRide.mutateAsync(rideId), t('menu.deleted'));
       navigation.goBack();
     }),
   };

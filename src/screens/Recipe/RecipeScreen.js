@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useFieldArray, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {v4 as createId} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EditActions} from '../../components/food/EditActions';
@@ -34,7 +34,7 @@ const MAX_ITEM_COUNT = fieldBounds.Recipe.ingredients.maxItems;
 export function RecipeScreen({navigation, route: {params = {}}}) {
   const {t} = useTranslation('food');
   const toast = useToast();
-  const [recipeId] = useState(() => params.recipeId ?? createId());
+  const [recipeId] = useState(() => params.recipeId ?? createUuid());
   const [initialRecipe] = useState(useRecords(snapshot => snapshot.getRecord('recipes', recipeId)));
   const saveRecipe = useSaveRecipe();
   const deleteRecipe = useDeleteRecipe();

@@ -4,8 +4,6 @@ import {fillField, pressButton} from '../../../test/interactions';
 import {buildMeal} from '../../../test/readinessRecords';
 import {renderFoodTab, TODAY} from '../../../test/renderFoodTab';
 
-afterEach(() => jest.useRealTimers());
-
 test('a saved meal is logged again in two actions', async () => {
   await renderFoodTab({
     records: [buildFoodEntry({date: TODAY, meal: 'dinner'}), buildMeal(TODAY, 500)],

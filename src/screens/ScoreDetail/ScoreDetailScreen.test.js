@@ -20,7 +20,6 @@ beforeEach(async () => {
   await renderApp({records: RECORDS});
   await pressButton(/^Performance Score 96/);
 });
-afterEach(() => jest.useRealTimers());
 
 test('each input is shown with its source', () => {
   expect(screen.getByText(/^8 h · .*Health.* Quality 5 · check-in$/)).toBeOnTheScreen();

@@ -27,8 +27,7 @@ export function UnsavedChangeCard({change}) {
     ? t('positionBeyondField', {replace: change.recordFields})
     : t(`reasons.${change.reason}.message`);
 
-  const handleApply = () =>
-    applyChange(change).then(undo => toast.showUndo(t('applied'), undo), toast.showError);
+  const handleApply = () => toast.offerUndo(applyChange(change), t('applied'));
   const mainAction = needsResultForm(change)
     ? {label: t('editResult'), onPress: () => navigation.navigate('LogResult', {rideId: change.id})}
     : {label: t(`reasons.${change.reason}.apply`), onPress: handleApply};

@@ -6,7 +6,6 @@ import {renderApp} from '../../../test/renderApp';
 const CHECK_IN = buildCheckIn('2027-06-15', 'morning', OPTIMAL_READINGS);
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-06-15T07:00'), advanceTimers: true}));
-afterEach(() => jest.useRealTimers());
 
 test('a cautious recommendation is the headline while the ring keeps its band', async () => {
   await renderApp({records: [CHECK_IN, buildRideWithLoad(-1, 2520)]});

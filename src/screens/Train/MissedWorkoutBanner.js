@@ -17,10 +17,11 @@ export function MissedWorkoutBanner({today}) {
     return null;
   }
   const {workout, targetDate} = offer;
-  const showUndo = undo =>
-    toast.showUndo(t('move.done', {day: formatDate(targetDate, 'weekday')}), undo);
   const handleMove = () =>
-    moveWorkout.mutateAsync({date: workout.date, targetDate}).then(showUndo, toast.showError);
+    toast.offerUndo(
+      moveWorkout.mutateAsync({date: workout.date, targetDate}),
+      t('move.done', {day: formatDate(targetDate, 'weekday')}),
+    );
   return (
     <Banner
       icon={CalendarClock}

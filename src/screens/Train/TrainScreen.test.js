@@ -32,8 +32,6 @@ async function renderTrainTab({routes, ...options} = {}) {
   await openTab('Train');
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('without consent', () => {
   const getConsent = () => ({isGranted: false, processorName: 'Example AI'});
 

@@ -33,8 +33,6 @@ async function renderTrainTab(records, postPlan = createPlanResponse) {
   await openTab('Train');
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('builds the plan from the days chosen in My week', async () => {
   const postPlan = jest.fn(createPlanResponse);
   await renderTrainTab([], postPlan);

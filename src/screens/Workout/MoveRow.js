@@ -44,9 +44,7 @@ function MoveSheet({workout, onClose}) {
     // The screen closes first, because its workout no longer exists once it has moved.
     onClose();
     navigation.goBack();
-    moveWorkout
-      .mutateAsync({date: workout.date, targetDate})
-      .then(undo => toast.showUndo(message, undo), toast.showError);
+    toast.offerUndo(moveWorkout.mutateAsync({date: workout.date, targetDate}), message);
   };
 
   return (

@@ -70,7 +70,7 @@ export function useRestorePurchase() {
       if (transaction.state !== 'active') {
         throw new CodedError({
           code: 'nothing_to_restore',
-          message: 'The store has no active subscription',
+          message: `transaction.state is ${transaction.state}, not active`,
         });
       }
       await reportTransaction({...transaction, isRestore: true});

@@ -31,7 +31,11 @@ async function fetchServerData({api, sync, chatQueue, userId}) {
 }
 
 function throwServerDataError(cause) {
-  throw new CodedError({code: 'server_data_unavailable', message: 'fetchServerData failed', cause});
+  throw new CodedError({
+    code: 'server_data_unavailable',
+    message: `fetchServerData failed: ${cause.message}`,
+    cause,
+  });
 }
 
 /**

@@ -36,7 +36,10 @@ export function useConnectStrava() {
   const {api} = useAccount();
   return useConnectionMutation('strava', ({state, code, scope = ''}) => {
     if (!code) {
-      throw new CodedError({code: 'strava_denied', message: 'The Strava callback has no code'});
+      throw new CodedError({
+        code: 'strava_denied',
+        message: 'The Strava callback has no `code` parameter',
+      });
     }
     return api.put('/strava/connection', {body: {state, code, scope}});
   });

@@ -17,7 +17,7 @@ export function useAdvice(evaluation) {
     if (!isEntitled && !evaluation.score) {
       return NO_ADVICE;
     }
-    // The season counts from the first plan. Until that is loaded, today's session stands in.
+    // The season counts from the first plan. Until that is loaded, today's session is the fallback.
     const isDeload = isHistoryLoaded
       ? findSeasonWeek(snapshot, evaluation.date).isDeload
       : snapshot.getRecord('sessions', evaluation.date)?.isDeload;

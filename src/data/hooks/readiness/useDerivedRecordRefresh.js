@@ -1,6 +1,6 @@
-import isEqual from 'fast-deep-equal';
 import {useEffect} from 'react';
 import {buildRefreshChanges} from '../../../domain/derivation/derivedRecords';
+import {createRepeatFilter} from '../../../domain/records/createRepeatFilter';
 import {useAccount} from '../useAccount';
 import {useToday} from '../useClock';
 import {useEntitlement} from '../useEntitlement';
@@ -17,20 +17,9 @@ export function useDerivedRecordRefresh() {
     if (!isEntitled) {
       return undefined;
     }
-    // Every write starts a sync, so repeating one that the server refused would never terminate.
-    let previousWrite;
-    const buildChanges = (snapshot, mergedChanges) => {
-      const changes = buildRefreshChanges({snapshot, mergedChanges, now: new Date()});
-      const write = changes.map(change => [
-        change,
-        snapshot.getRecord(change.collection, change.id),
-      ]);
-      if (changes.length === 0 || isEqual(write, previousWrite)) {
-        return [];
-      }
-      previousWrite = write;
-      return changes;
-    };
+    const omitRepeat = createRepeatFilter();
+    const buildChanges = (snapshot, mergedChanges) =>
+      omitRepeat(snapshot, buildRefreshChanges({snapshot, mergedChanges, now: new Date()}));
     async function refreshRecords(mergedChanges) {
       try {
         await records.waitUntilFullyLoaded();
@@ -45,10 +34,6 @@ export function useDerivedRecordRefresh() {
 
     // The first sync can end before this effect runs.
     refreshRecords(sync.state.getState().mergedChanges);
-    return sync.state.subscribe((state, previousState) => {
-      if (previousState.isSyncing && !state.isSyncing && !state.error) {
-        refreshRecords(state.mergedChanges);
-      }
-    });
+    return sync.subscribeToSuccess(state => refreshRecords(state.mergedChanges));
   }, [records, sync, isEntitled, today, slot]);
 }

@@ -1,6 +1,6 @@
-import isEqual from 'fast-deep-equal';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {buildRematchChanges} from '../../../domain/recordings/rematching';
+import {createRepeatFilter} from '../../../domain/records/createRepeatFilter';
 import {useRecords} from '../useRecords';
 import {useSaveRecords} from '../useSaveRecords';
 import {useFetchedRecordings} from './useRecordings';
@@ -15,7 +15,7 @@ export function useRematching() {
     MATCHED_COLLECTIONS.map(name => snapshot.listAll(name)),
   );
   const previousSnapshotRef = useRef(null);
-  const previousAttemptRef = useRef(null);
+  const [omitRepeat] = useState(createRepeatFilter);
 
   const rematchRecordings = useEffectEvent(() =>
     saveRecords(snapshot => {
@@ -27,16 +27,7 @@ export function useRematching() {
         fetchedRecordings,
         now: new Date(),
       });
-      const attempt = {
-        changes,
-        records: changes.map(({collection, id}) => snapshot.getRecord(collection, id)),
-      };
-      // A change that the server refuses is rolled back, which would trigger it again without end.
-      if (changes.length === 0 || isEqual(attempt, previousAttemptRef.current)) {
-        return [];
-      }
-      previousAttemptRef.current = attempt;
-      return changes;
+      return omitRepeat(snapshot, changes);
     }),
   );
   useEffect(() => {

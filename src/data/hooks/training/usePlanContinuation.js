@@ -84,8 +84,8 @@ export function usePlanContinuation() {
       }
     }
 
-    const unsubscribe = sync.state.subscribe((state, previousState) => {
-      if (previousState.isSyncing && !state.isSyncing && !state.error && !isRunning) {
+    const unsubscribe = sync.subscribeToSuccess(() => {
+      if (!isRunning) {
         handleSyncSuccess();
       }
     });
