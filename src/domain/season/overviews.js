@@ -1,5 +1,5 @@
 // What Train and Season show of the weeks of listSeasonWeeks.
-import {addDays, getWeekEnd, getWeekStart} from '../dates';
+import {addDays, getLaterDate, getWeekEnd, getWeekStart} from '../dates';
 import {sumValues} from '../statistics';
 import {listTrainingDays} from '../training/trainingDays';
 import {findActivePlan, getPlanEndDate, isDayOpen} from '../training/trainingPlan';
@@ -105,7 +105,7 @@ export function getSeasonOverview(snapshot, today) {
     .flatMap(phase => phase.weeks)
     .filter(week => week.startDate >= firstDate);
   const plan = findActivePlan(snapshot);
-  const lastPlannedDate = plan && getPlanEndDate(plan) > today ? getPlanEndDate(plan) : today;
+  const lastPlannedDate = plan ? getLaterDate(getPlanEndDate(plan), today) : today;
   const weeks = addWeeklyMinutes({snapshot, seasonWeeks, lastPlannedDate});
   return {
     weeks,

@@ -89,7 +89,7 @@ describe('the summary', () => {
     expect(await screen.findByText('Deadlift · 110 kg × 5')).toBeOnTheScreen();
   });
 
-  it('keeps the other sets when an added one is taken back', async () => {
+  it('keeps the other sets when an added one is undone', async () => {
     const api = await finishDeadlifts({history: []});
     await pressButton('Add a set of Deadlift');
     await pressButton('Save set');
