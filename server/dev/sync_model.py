@@ -7,7 +7,7 @@ from typing import Any
 from unittest.mock import Mock, patch
 
 import uvicorn
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 from sqlalchemy import delete, insert, select, update
 
 from dev.app import create_dev_app, create_fake_providers
@@ -19,7 +19,7 @@ from roost.core.settings import load_settings
 from roost.http.dependencies import Context
 from roost.sync import clock, service
 from roost.sync.models import SyncEpoch
-from roost.sync.schemas import SyncRequest, SyncResponse
+from roost.sync.schemas import SyncRequest
 
 TABLES = [
     Base.metadata.tables[name] for name in ("records", "version_counters", "processed_mutations")
@@ -33,9 +33,10 @@ backups: list[tuple[str, list[list[dict[str, Any]]]]] = []
 @router.post("/sync")
 async def sync_records(
     body: SyncRequest, time_ms: int, user: CurrentUser, context: Context
-) -> SyncResponse:
+) -> Response:
     get_model_time_ms.return_value = time_ms
-    return await service.sync_records(context.database, user.id, body)
+    content = await service.sync_records(context.database, user.id, body)
+    return Response(content, media_type="application/json")
 
 
 @router.post("/backups")

@@ -21,6 +21,7 @@ from roost.chat.schemas import MessageKey, MessageRequest
 from roost.consent.router import router as consent_router
 from roost.context import AppContext
 from roost.core.errors import ErrorBody
+from roost.core.garbage_collection import configure_garbage_collector
 from roost.core.logging import configure_logging
 from roost.core.settings import ProductionSettings, Settings, load_settings
 from roost.entitlements.router import router as entitlements_router
@@ -81,6 +82,8 @@ def _create_api() -> FastAPI:
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
+        # OpenTelemetry would record URLs and exception messages, which the log omits.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)
@@ -110,7 +113,9 @@ def create_production_app() -> FastAPI:
     """The factory that uvicorn calls in each server process."""
     configure_logging()
     settings = load_settings(ProductionSettings)
-    return create_app(settings, create_production_providers(settings))
+    app = create_app(settings, create_production_providers(settings))
+    configure_garbage_collector()
+    return app
 
 
 def create_openapi_document() -> dict[str, Any]:

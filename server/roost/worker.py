@@ -17,8 +17,9 @@ from roost.auth.jobs import prune_expired_sessions
 from roost.context import AppContext
 from roost.core.logging import current_request_id
 from roost.core.metrics import JOB_ATTEMPTS
-from roost.core.redis_pool import RedisPool
+from roost.core.redis_pool import SOCKET_TIMEOUT_SECONDS, create_connection_pool
 from roost.groups.invitations import send_invitation
+from roost.groups.jobs import prune_expired_notices
 from roost.providers.job_queue import WORKER_HEARTBEAT_KEY, Job
 from roost.strava.jobs import (
     confirm_activity_deletion,
@@ -40,6 +41,7 @@ JOBS: list[Job[...]] = [
 PERIODIC_JOBS: list[Job[[]]] = [
     prune_processed_mutations,
     prune_expired_sessions,
+    prune_expired_notices,
     retry_overdue_revocations,
 ]
 
@@ -87,7 +89,7 @@ def _create_cron_job(context: AppContext, job: Job[[]]) -> CronJob:
 
 async def run_worker(context: AppContext, redis_url: str) -> None:
     """Process jobs until cancelled. arq stops at a Redis error, so this starts it again."""
-    redis = ArqRedis(RedisPool(redis_url).connections)
+    redis = ArqRedis(create_connection_pool(redis_url, SOCKET_TIMEOUT_SECONDS))
     try:
         while True:
             worker = Worker(

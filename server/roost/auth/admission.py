@@ -20,7 +20,7 @@ from roost.auth.tokens import AuthenticatedUser, decode_session_token
 from roost.context import AppContext
 from roost.core.errors import RateLimitedError, UnauthorizedError
 from roost.http.body_limit import limit_request_body
-from roost.http.dependencies import Context
+from roost.http.dependencies import get_context
 from roost.http.error_handler import handle_error
 
 DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024
@@ -75,6 +75,6 @@ def _requires_user(dependant: Dependant) -> bool:
     return dependant.call is get_current_user or any(map(_requires_user, dependant.dependencies))
 
 
-async def lock_current_account(context: Context) -> None:
+async def lock_current_account(request: Request) -> None:
     """The first dependency of every route. FastAPI runs it once the body has arrived."""
-    await context.scheduler.lock_current_account()
+    await get_context(request).scheduler.lock_current_account()

@@ -7,7 +7,7 @@ from roost.auth.app_versions import check_app_version
 from roost.auth.service import authenticate_token, renew_token_if_due
 from roost.auth.tokens import AuthenticatedUser
 from roost.core.errors import UnauthorizedError
-from roost.http.dependencies import Context
+from roost.http.dependencies import get_context
 
 APP_VERSION_HEADER = "X-App-Version"
 SESSION_TOKEN_HEADER = "X-Session-Token"
@@ -18,8 +18,9 @@ BearerCredentials = Annotated[
 
 
 async def authenticate_request(
-    context: Context, credentials: BearerCredentials
+    request: Request, credentials: BearerCredentials
 ) -> AuthenticatedUser:
+    context = get_context(request)
     if credentials is None:
         raise UnauthorizedError("The Authorization header must hold a Bearer token")
     user = await authenticate_token(context, credentials.credentials)
@@ -30,9 +31,10 @@ async def authenticate_request(
 
 
 async def get_current_user(
-    context: Context, credentials: BearerCredentials, request: Request, response: Response
+    request: Request, credentials: BearerCredentials, response: Response
 ) -> AuthenticatedUser:
-    user = await authenticate_request(context, credentials)
+    context = get_context(request)
+    user = await authenticate_request(request, credentials)
     check_app_version(context.settings, request.headers.get(APP_VERSION_HEADER))
     if renewed_token := await renew_token_if_due(context, user):
         response.headers[SESSION_TOKEN_HEADER] = renewed_token

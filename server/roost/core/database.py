@@ -68,7 +68,8 @@ class Database:
         connect_arguments = {"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
         if has_timeouts:
             connect_arguments |= TIMEOUT_CONNECT_ARGUMENTS
-        self.engine = create_async_engine(
+        # The hot paths use the pool's own isolation level. Another one is set at each checkout.
+        self._autocommit_engine = create_async_engine(
             "postgresql+asyncpg://",
             connect_args=connect_arguments,
             pool_size=settings.database_pool_size,
@@ -76,9 +77,12 @@ class Database:
             pool_timeout=CONNECT_TIMEOUT_SECONDS,
             pool_recycle=CONNECTION_LIFETIME_SECONDS,
             hide_parameters=True,
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
         )
-        event.listen(self.engine.sync_engine, "handle_error", _invalidate_pool_after_failover)
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        sync_engine = self._autocommit_engine.sync_engine
+        event.listen(sync_engine, "handle_error", _invalidate_pool_after_failover)
+        self.engine = self._autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
     @asynccontextmanager
@@ -107,7 +111,7 @@ class Database:
             await connection.close()
 
     async def close(self) -> None:
-        await self.engine.dispose()
+        await self._autocommit_engine.dispose()
 
 
 @asynccontextmanager

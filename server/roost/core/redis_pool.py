@@ -16,18 +16,25 @@ CIRCUIT_OPEN_SECONDS = 3
 CLOSE_TIMEOUT_SECONDS = 0.1
 
 
+def create_connection_pool(redis_url: str, socket_timeout_seconds: float | None) -> ConnectionPool:
+    """Return a pool whose connections open on first use and after a failure."""
+    return ConnectionPool.from_url(
+        redis_url,
+        socket_timeout=socket_timeout_seconds,
+        # One retry replaces a connection that Redis closed while it was idle.
+        retry_on_error=[exceptions.ConnectionError],
+    )
+
+
 class RedisPool:
-    """Connections that open on first use and after a failure, with a circuit breaker."""
+    """The connections of requests, with a circuit breaker. Use them inside `enforce_timeout`."""
 
     def __init__(self, redis_url: str) -> None:
         self.url = redis_url
-        self.connections = ConnectionPool.from_url(
-            redis_url,
-            socket_timeout=SOCKET_TIMEOUT_SECONDS,
-            # One retry replaces a connection that Redis closed while it was idle.
-            retry_on_error=[exceptions.ConnectionError],
-        )
+        # A socket timeout would start a task for each command.
+        self.connections = create_connection_pool(redis_url, socket_timeout_seconds=None)
         self._circuit_close_time = 0.0
+        self._operation_count = 0
 
     @asynccontextmanager
     async def enforce_timeout(self) -> AsyncIterator[None]:
@@ -36,10 +43,11 @@ class RedisPool:
         For CIRCUIT_OPEN_SECONDS afterwards it raises on entry, so that a request with many
         operations waits only once.
         """
-        if time.monotonic() < self._circuit_close_time:
+        if self._is_circuit_open():
             raise exceptions.TimeoutError(
                 f"Redis circuit breaker open for {CIRCUIT_OPEN_SECONDS} s"
             )
+        self._operation_count += 1
         try:
             async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
                 yield
@@ -47,11 +55,18 @@ class RedisPool:
             message = f"A Redis operation exceeded {OPERATION_TIMEOUT_SECONDS} s"
             logger.warning(message)
             self._circuit_close_time = time.monotonic() + CIRCUIT_OPEN_SECONDS
-            await self._close_idle_connections()
             raise exceptions.TimeoutError(message) from error
         except exceptions.RedisError as error:
             logger.warning("A Redis operation failed with %s", type(error).__name__)
             raise
+        finally:
+            self._operation_count -= 1
+            # An operation in progress could check out a connection while it is being closed.
+            if self._operation_count == 0 and self._is_circuit_open():
+                await self._close_idle_connections()
+
+    def _is_circuit_open(self) -> bool:
+        return time.monotonic() < self._circuit_close_time
 
     async def _close_idle_connections(self) -> None:
         # Closing a TLS connection waits for a reply, which an unresponsive Redis never sends.

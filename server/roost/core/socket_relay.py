@@ -12,7 +12,7 @@ from redis.asyncio.connection import parse_url
 from socketio.async_pubsub_manager import AsyncPubSubManager
 
 from roost.core.logging import current_request_id
-from roost.core.redis_pool import SOCKET_TIMEOUT_SECONDS, RedisPool
+from roost.core.redis_pool import SOCKET_TIMEOUT_SECONDS, RedisPool, create_connection_pool
 
 logger = logging.getLogger(__name__)
 
@@ -36,20 +36,36 @@ class RedisRelay(AsyncPubSubManager):  # type: ignore[misc]
     def __init__(self, redis_pool: RedisPool) -> None:
         super().__init__(channel=get_channel_name(redis_pool.url))
         self._redis_pool = redis_pool
-        self._redis = Redis(connection_pool=redis_pool.connections)
+        self._publisher = Redis(connection_pool=redis_pool.connections)
+        subscription_pool = create_connection_pool(redis_pool.url, SOCKET_TIMEOUT_SECONDS)
+        self._subscriber = Redis(connection_pool=subscription_pool)
+        self._open_batch: list[str] = []
+        self._publish_lock = asyncio.Lock()
 
     async def _publish(self, data: dict[str, Any]) -> None:
-        # The event's change is already committed, and this process's sockets have received it.
+        """Messages that arrive during one round trip to Redis share the next one."""
+        batch = self._open_batch
+        batch.append(json.dumps(data))
+        async with self._publish_lock:
+            if batch is self._open_batch:
+                self._open_batch = []
+                await self._publish_batch(batch)
+
+    async def _publish_batch(self, messages: list[str]) -> None:
+        pipeline = self._publisher.pipeline(transaction=False)
+        for message in messages:
+            pipeline.publish(self.channel, message)
+        # Each event's change is already committed, and this process's sockets have received it.
         with suppress(exceptions.RedisError):
             async with self._redis_pool.enforce_timeout():
-                await self._redis.publish(self.channel, json.dumps(data))
+                await pipeline.execute()
 
     async def _listen(self) -> AsyncIterator[bytes]:
         # The first socket starts this task, which would log under its id.
         current_request_id.set(None)
         while True:
             try:
-                async with self._redis.pubsub() as subscription:
+                async with self._subscriber.pubsub() as subscription:
                     await subscription.subscribe(self.channel)
                     while True:
                         message = await _receive_message(subscription)

@@ -7,12 +7,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roost.context import AppContext
 
 
-async def get_context(request: Request) -> AppContext:
+def get_context(request: Request) -> AppContext:
+    """For the dependencies of every request. FastAPI solves `Context` again at each use."""
     context: AppContext = request.app.state.context
     return context
 
 
-Context = Annotated[AppContext, Depends(get_context)]
+async def _provide_context(request: Request) -> AppContext:
+    return get_context(request)
+
+
+Context = Annotated[AppContext, Depends(_provide_context)]
 
 
 async def open_request_session(context: Context) -> AsyncIterator[AsyncSession]:

@@ -5,14 +5,15 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roost.sync import clock, queries
+from roost.sync import clock
 from roost.sync.account_state import lock_account_state
 from roost.sync.batch import MutationBatch
+from roost.sync.batch_loading import SELECT_RECORDS
 from roost.sync.batch_storage import save_batch
 from roost.sync.edits import Edit
 from roost.sync.merge import create_tombstone, write_fields
 from roost.sync.models import Record
-from roost.sync.schemas import SyncedRecord
+from roost.sync.schemas import RECORD_LIST_ADAPTER, SyncedRecord
 
 RIDE_FIELD = "stravaActivity"
 ID_PREFIX = "strava:"
@@ -37,21 +38,24 @@ async def list_imported_records(
             .where(Record.user_id == user_id, is_recording)
             .correlate(None)
         )
-        is_named = Record.fields.contains({RIDE_FIELD: {"externalId": str(activity_id)}})
-        is_ride &= is_named | Record.id.in_(ride_ids)
-    statement = queries.SELECT_RECORDS.where(Record.user_id == user_id, is_ride | is_recording)
+        has_activity_totals = Record.fields.contains({RIDE_FIELD: {"externalId": str(activity_id)}})
+        is_ride &= has_activity_totals | Record.id.in_(ride_ids)
+    statement = SELECT_RECORDS.where(Record.user_id == user_id, is_ride | is_recording)
     result = await session.execute(statement)
-    return queries.RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
+    return RECORD_LIST_ADAPTER.validate_python(result.all(), from_attributes=True)
 
 
 async def remove_imported_values(
     session: AsyncSession, user_id: UUID, activity_id: int | None = None
 ) -> None:
-    """Write new versions without Strava's values, which each phone pulls at its next sync."""
+    """Write new versions without Strava's values, which each phone pulls at its next sync.
+
+    The app does the same to its unsent changes. Both pass tests/strava/removal_cases.json.
+    """
     connection = await session.connection()
     account_state = await lock_account_state(connection, user_id)
     records = await list_imported_records(session, user_id, activity_id)
-    batch = MutationBatch(account_state.counters, records, outcomes={})
+    batch = MutationBatch(account_state, records, outcomes={})
     edit = Edit(edited_at=clock.get_time_ms(), is_automatic=True)
     for record in records:
         if record.collection == "rides":

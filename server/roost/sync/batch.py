@@ -6,6 +6,7 @@ from pydantic import ValidationError
 
 from roost.core.errors import AppError, ErrorBody, NotFoundError, ValidationFailedError
 from roost.sync import clock, storage_size
+from roost.sync.account_state import AccountState
 from roost.sync.changes import merge_change
 from roost.sync.merge import MergeResult
 from roost.sync.records.collections import RECORD_SCHEMAS
@@ -14,12 +15,6 @@ from roost.sync.schemas import Conflict, Mutation, MutationHeader, MutationResul
 from roost.sync.storage_size import AccountStorageFullError, count_record_bytes
 
 RecordKey = tuple[str, str]
-
-
-@dataclass(frozen=True)
-class AccountCounters:
-    version: int
-    stored_byte_count: int
 
 
 @dataclass(frozen=True)
@@ -58,9 +53,11 @@ class MutationBatch:
     """Applies mutations in order, and collects the records and outcomes to store."""
 
     def __init__(
-        self, counters: AccountCounters, records: list[SyncedRecord], outcomes: dict[str, Outcome]
+        self, state: AccountState, records: list[SyncedRecord], outcomes: dict[str, Outcome]
     ) -> None:
-        self.counters = counters
+        self.initial_state = state
+        self.last_version = state.last_version
+        self.stored_byte_count = state.stored_byte_count
         self.changed_records: dict[RecordKey, SyncedRecord] = {}
         self.new_outcomes: dict[str, Outcome] = {}
         self._records = {(record.collection, record.id): record for record in records}
@@ -83,13 +80,15 @@ class MutationBatch:
         added_byte_count = count_record_bytes(record)
         if previous_record:
             added_byte_count -= count_record_bytes(previous_record)
-        stored_byte_count = self.counters.stored_byte_count + added_byte_count
+        stored_byte_count = self.stored_byte_count + added_byte_count
         if added_byte_count > 0 and stored_byte_count > storage_size.MAX_ACCOUNT_BYTES:
             raise AccountStorageFullError(
-                f"The account's records would exceed {storage_size.MAX_ACCOUNT_BYTES} bytes"
+                f"{record.collection} id={record.id} would raise the account's records to "
+                f"{stored_byte_count} bytes, above {storage_size.MAX_ACCOUNT_BYTES}"
             )
-        self.counters = AccountCounters(self.counters.version + 1, stored_byte_count)
-        record.version = self.counters.version
+        self.stored_byte_count = stored_byte_count
+        self.last_version += 1
+        record.version = self.last_version
         self._records[key] = self.changed_records[key] = record
 
     def _apply_mutation(self, mutation: Mutation) -> Outcome:

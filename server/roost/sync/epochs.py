@@ -22,7 +22,7 @@ logger = logging.getLogger(__name__)
 
 
 def is_epoch_current(state: AccountState, request: SyncRequest) -> bool:
-    return request.epoch in (None, state.epoch)
+    return request.epoch in (None, state.account_epoch)
 
 
 def is_history_lost(state: AccountState, request: SyncRequest) -> bool:
@@ -31,7 +31,8 @@ def is_history_lost(state: AccountState, request: SyncRequest) -> bool:
     That happens when a backup was restored without a rotation.
     """
     is_mutation_lost = request.last_mutation_id is not None and not state.has_last_mutation
-    return request.epoch == state.epoch and (request.cursor > state.version or is_mutation_lost)
+    is_cursor_lost = request.cursor > state.last_version
+    return request.epoch == state.account_epoch and (is_cursor_lost or is_mutation_lost)
 
 
 async def start_epoch(
@@ -41,21 +42,21 @@ async def start_epoch(
         "Starting a sync epoch for user_id=%s: cursor=%d, version=%d, has_last_mutation=%s",
         user_id,
         cursor,
-        locked_state.version,
+        locked_state.last_version,
         locked_state.has_last_mutation,
     )
-    start_version = max(locked_state.version + 1, clock.get_time_ms())
+    start_version = max(locked_state.last_version + 1, clock.get_time_ms())
     await connection.execute(
         update(VersionCounter)
         .where(VersionCounter.user_id == user_id)
         .values(version=start_version, epoch_start_version=start_version)
     )
-    return replace(locked_state, version=start_version, epoch_start_version=start_version)
+    return replace(locked_state, last_version=start_version, epoch_start_version=start_version)
 
 
 async def advance_all_versions(connection: AsyncConnection, min_version: int) -> None:
-    counters = select(User.id, literal(min_version, BigInteger))
-    statement = insert(VersionCounter).from_select(["user_id", "version"], counters)
+    initial_rows = select(User.id, literal(min_version, BigInteger))
+    statement = insert(VersionCounter).from_select(["user_id", "version"], initial_rows)
     upsert = statement.on_conflict_do_update(
         index_elements=[VersionCounter.user_id],
         set_={"version": func.greatest(VersionCounter.version, statement.excluded.version)},

@@ -23,7 +23,7 @@ class SyncEpoch(Base):
 
 
 class VersionCounter(Base):
-    """The last version issued to a user's records. Its row lock serializes that user's writers."""
+    """The last version issued to a user's records. Every writer of them updates this row."""
 
     __tablename__ = "version_counters"
 

@@ -1,6 +1,6 @@
 from typing import Annotated, Any, Literal, Self
 
-from pydantic import Field, SkipValidation, model_validator
+from pydantic import Field, SkipValidation, TypeAdapter, model_validator
 
 from roost.core.errors import ErrorBody
 from roost.core.schemas import MAX_SAFE_INTEGER, CamelCaseModel, Schema, is_empty, is_none
@@ -41,6 +41,9 @@ class SyncedRecord(RecordState):
     collection: str
     id: str
     fields: Fields
+
+
+RECORD_LIST_ADAPTER = TypeAdapter(list[SyncedRecord])
 
 
 class MutationHeader(Schema):

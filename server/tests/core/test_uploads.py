@@ -6,8 +6,19 @@ from roost.http import body_limit
 from tests.support.http import get_error
 from tests.support.processes import wait_until
 
+MEBIBYTE = 1024 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}
 FORM_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
+
+
+class EndlessBody:
+    def __init__(self):
+        self.sent_mebibytes = 0
+
+    async def __aiter__(self):
+        while True:
+            self.sent_mebibytes += 1
+            yield b" " * MEBIBYTE
 
 
 class StalledBody:
@@ -87,3 +98,27 @@ async def test_phone_with_200_pending_requests_is_rate_limited(rider, start_stal
     await start_stalled_uploads(200)
 
     assert get_error(await rider.get("/entitlement")) == (429, "rate_limited")
+
+
+async def test_body_at_the_limit_is_accepted(rider):
+    content = b'{"cursor":0}'.ljust(2 * MEBIBYTE)
+
+    assert (await rider.post("/sync", content=content, headers=JSON_HEADERS)).status_code == 200
+
+
+async def test_oversized_content_length_is_refused_before_the_body_is_read(rider):
+    body = EndlessBody()
+    headers = JSON_HEADERS | {"Content-Length": str(2 * MEBIBYTE + 1)}
+
+    response = await rider.post("/sync", content=body, headers=headers)
+
+    assert get_error(response) == (413, "payload_too_large")
+    assert body.sent_mebibytes == 0
+
+
+async def test_chunked_body_is_refused_once_it_exceeds_the_limit(rider):
+    body = EndlessBody()
+
+    response = await rider.post("/sync", content=body, headers=JSON_HEADERS)
+
+    assert (response.status_code, body.sent_mebibytes) == (413, 3)

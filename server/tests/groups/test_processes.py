@@ -4,7 +4,7 @@ import pytest
 
 from roost.core.socket_relay import get_channel_name
 from tests.support.groups import list_texts
-from tests.support.processes import create_api_process, wait_for_both_subscriptions
+from tests.support.processes import create_api_process, wait_for_both_subscriptions, wait_until
 
 
 @pytest.fixture
@@ -33,6 +33,16 @@ async def test_message_crosses_server_processes(group, sockets):
     await owner_socket.send_message(group.id, "Across processes")
 
     assert (await member_socket.wait_for_payload("chat:message"))["text"] == "Across processes"
+
+
+async def test_concurrent_messages_each_cross_server_processes_once(group, sockets):
+    owner_socket, member_socket = sockets
+    texts = [f"Message {index:02}" for index in range(30)]
+
+    await asyncio.gather(*(owner_socket.send_message(group.id, text) for text in texts))
+
+    await wait_until(lambda: len(member_socket.get_payloads("chat:message")) >= len(texts))
+    assert sorted(item["text"] for item in member_socket.get_payloads("chat:message")) == texts
 
 
 async def test_message_sent_while_redis_is_down_is_stored(group, sockets, redis_server):

@@ -1,6 +1,6 @@
 """The page that is returned with the results of mutations."""
 
-from tests.support.sync import DRINK, create_drink_mutations, create_mutation, post_sync
+from tests.support.sync import DRINK, RIDE, create_drink_mutations, create_mutation, post_sync
 
 
 async def test_page_of_a_push_equals_a_later_pull(rider):
@@ -30,3 +30,13 @@ async def test_page_of_a_push_ends_at_max_page_bytes(rider):
     response = (await rider.post("/sync", json=body)).json()
 
     assert (len(response["records"]), response["cursor"], response["hasMore"]) == (170, 170, True)
+
+
+async def test_page_of_a_push_and_a_pull_escape_text_alike(rider):
+    text = 'Örebro "mud"\n\\ 🏍'
+    fields = RIDE | {"notes": text, "distanceKm": 1e-7}
+
+    response = await post_sync(rider, create_mutation("create", "rides", text, fields))
+
+    assert [(record["id"], record["fields"]) for record in response["records"]] == [(text, fields)]
+    assert (await post_sync(rider))["records"] == response["records"]

@@ -2,7 +2,7 @@
 
 from sqlalchemy import text
 
-from roost.sync import queries
+from roost.sync.batch_loading import load_batch
 from roost.sync.schemas import Mutation
 from tests.support.sync import create_drink_mutations
 
@@ -11,7 +11,10 @@ INSERT_HISTORY = text(
     " FROM generate_series(1, 5000) AS number RETURNING user_id, id)"
     " INSERT INTO processed_mutations SELECT user_id, id FROM inserted"
 )
-COUNT_READ_ROWS = text("SELECT sum(seq_tup_read + idx_tup_fetch) FROM pg_stat_xact_user_tables")
+COUNT_READ_ROWS = text(
+    "SELECT sum(seq_tup_read + idx_tup_fetch) FROM pg_stat_xact_user_tables"
+    " WHERE relname IN ('records', 'processed_mutations')"
+)
 
 
 async def test_new_mutations_read_no_row_of_the_history(rider, create_rider, database):
@@ -23,6 +26,6 @@ async def test_new_mutations_read_no_row_of_the_history(rider, create_rider, dat
         await connection.execute(INSERT_HISTORY, {"user_id": rider.user_id})
         initial_row_count = await connection.scalar(COUNT_READ_ROWS)
 
-        await queries.get_records_and_outcomes(connection, rider.user_id, mutations)
+        await load_batch(connection, rider.user_id, None, mutations)
 
         assert await connection.scalar(COUNT_READ_ROWS) - initial_row_count == 0

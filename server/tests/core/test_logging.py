@@ -4,8 +4,10 @@ from unittest.mock import AsyncMock
 
 import httpx
 import pytest
+from sqlalchemy import Integer, cast, literal, select
 
 from roost.core.logging import JsonFormatter
+from roost.http.dependencies import DatabaseSession
 from tests.support.http import BASE_URL
 from tests.support.processes import wait_until
 from tests.support.worker import start_worker
@@ -64,3 +66,17 @@ async def test_failed_job_is_logged_with_the_id_of_its_request(
 
     entry = next(entry for entry in log_entries if "job" in entry)
     assert entry["requestId"].startswith(response.headers["X-Request-Id"] + ":")
+
+
+async def test_logs_hold_no_token_query_string_or_database_value(app, rider, log_entries):
+    @app.get("/weight")
+    async def cast_weight(kg: str, session: DatabaseSession) -> None:
+        await session.execute(select(cast(literal(kg), Integer)))
+
+    await rider.get("/weight", params={"kg": "private-value"})
+
+    logs = json.dumps(log_entries)
+    assert "GET /weight 500" in logs
+    assert "InvalidTextRepresentationError" in logs
+    assert "private-value" not in logs
+    assert rider.token not in logs
