@@ -31,7 +31,7 @@ async def delete_account(context: AppContext, session: AsyncSession, user_id: UU
     session.add(DeletedAccount(user_id_digest=hash_user_id(user_id)))
     await session.merge(
         DeletedIdentity(
-            identity_digest=identity.digest,
+            identity_digest=identity.sha256_digest,
             deleted_at=func.clock_timestamp(),
             has_used_trial=not entitlement.is_trial_available,
         )

@@ -20,7 +20,7 @@ class Identity:
         return f"{self.provider}:{self.subject}"
 
     @property
-    def digest(self) -> bytes:
+    def sha256_digest(self) -> bytes:
         """Unkeyed, so that it survives a new SESSION_SECRET."""
         return hashlib.sha256(f"roost-identity:{self}".encode()).digest()
 

@@ -35,15 +35,15 @@ async def sign_in(context: AppContext, request: SignInRequest) -> SignInResponse
     provider = (
         providers.apple_identity if request.provider == "apple" else providers.google_identity
     )
-    verified = await provider.verify_credential(
+    verified_identity = await provider.verify_credential(
         IdentityCredential(request.identity_token, request.nonce, request.authorization_code)
     )
-    identity = Identity(request.provider, verified.subject)
+    identity = Identity(request.provider, verified_identity.subject)
     secret = context.settings.session_secret
     session_id = uuid4()
     async with context.database.open_session() as session:
         await lock_identity(session, identity)
-        user_id = await _upsert_user(context, session, request, verified)
+        user_id = await _upsert_user(context, session, request, verified_identity)
         session.add(AuthSession(id=session_id, user_id=user_id))
         owner = await create_owner(session, identity)
         statuses = await get_statuses(session, request.stored_accounts, identity, secret)
@@ -55,16 +55,21 @@ async def sign_in(context: AppContext, request: SignInRequest) -> SignInResponse
 
 
 async def _upsert_user(
-    context: AppContext, session: AsyncSession, request: SignInRequest, verified: VerifiedIdentity
+    context: AppContext,
+    session: AsyncSession,
+    request: SignInRequest,
+    verified_identity: VerifiedIdentity,
 ) -> UUID:
-    refresh_token = verified.refresh_token
+    refresh_token = verified_identity.refresh_token
     encrypted_token = context.token_cipher.encrypt_token(refresh_token) if refresh_token else None
-    display_name = collapse_whitespace(request.display_name or verified.display_name or "")
+    display_name = collapse_whitespace(request.display_name or verified_identity.display_name or "")
     secret = context.settings.session_secret
     statement = insert(User).values(
-        id=await allocate_user_id(session, secret, Identity(request.provider, verified.subject)),
+        id=await allocate_user_id(
+            session, secret, Identity(request.provider, verified_identity.subject)
+        ),
         provider=request.provider,
-        subject=verified.subject,
+        subject=verified_identity.subject,
         display_name=display_name[:MAX_DISPLAY_NAME_LENGTH] or None,
         encrypted_apple_refresh_token=encrypted_token,
     )

@@ -21,12 +21,12 @@ MAX_MATCHED_DELETION_COUNT = 20
 async def create_owner(session: AsyncSession, identity: Identity) -> AccountOwner:
     # The same clock as `DeletedIdentity.deleted_at`, with which it is compared.
     verified_at = (await session.execute(select(func.clock_timestamp()))).scalar_one()
-    return AccountOwner(identity_digest=identity.digest.hex(), verified_at=verified_at)
+    return AccountOwner(identity_digest=identity.sha256_digest.hex(), verified_at=verified_at)
 
 
 def _is_owned_by(account: StoredAccount, identity: Identity, secret: SecretStr) -> bool:
     if account.owner is not None:
-        return account.owner.identity_digest == identity.digest.hex()
+        return account.owner.identity_digest == identity.sha256_digest.hex()
     return any(
         account.user_id == derive_user_id(secret, identity, deletion_count)
         for deletion_count in range(MAX_MATCHED_DELETION_COUNT + 1)
@@ -40,7 +40,7 @@ async def _get_status(
         return "deleted"
     if not _is_owned_by(account, identity, secret):
         return "unrelated"
-    deletion = await session.get(DeletedIdentity, identity.digest)
+    deletion = await session.get(DeletedIdentity, identity.sha256_digest)
     if deletion is None:
         return "owned"
     if account.owner is None:

@@ -23,8 +23,8 @@ def derive_user_id(secret: SecretStr, identity: Identity, deletion_count: int) -
     Because the id is derived, a rider who is missing from a restored backup gets the same one.
     """
     message = f"user-id:{deletion_count}:{identity}".encode()
-    digest = hmac.digest(secret.get_secret_value().encode(), message, "sha256")
-    return UUID(bytes=digest[:16], version=4)
+    hmac_digest = hmac.digest(secret.get_secret_value().encode(), message, "sha256")
+    return UUID(bytes=hmac_digest[:16], version=4)
 
 
 async def allocate_user_id(session: AsyncSession, secret: SecretStr, identity: Identity) -> UUID:

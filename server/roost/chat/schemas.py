@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from roost.core.schemas import MAX_SAFE_INTEGER, Schema, is_none
-from roost.groups.schemas import RideChange, RowSchema
+from roost.core.schemas import MAX_SAFE_INTEGER, RowSchema, Schema, is_none
+from roost.groups.schemas import RideChange
 
 
 class MessageKey(Schema):

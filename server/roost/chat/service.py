@@ -48,7 +48,7 @@ async def list_messages(
 
 async def _count_unread_messages(session: AsyncSession, member: GroupMember) -> int:
     # The inner limit bounds the scan for a new member of a long chat.
-    newest = (
+    newest_messages = (
         select(ChatMessage.user_id, ChatMessage.created_at)
         .where(_is_visible_to(member), ChatMessage.id > member.last_read_message_id)
         .order_by(ChatMessage.id.desc())
@@ -56,7 +56,7 @@ async def _count_unread_messages(session: AsyncSession, member: GroupMember) -> 
         .subquery()
     )
     statement = select(func.count()).where(
-        newest.c.user_id != member.user_id, newest.c.created_at > member.joined_at
+        newest_messages.c.user_id != member.user_id, newest_messages.c.created_at > member.joined_at
     )
     return (await session.execute(statement)).scalar_one()
 

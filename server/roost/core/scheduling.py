@@ -1,6 +1,6 @@
 """Shares one process between accounts, so that a flood of requests delays only its sender.
 
-A request takes a permit of its sign-in before its body is read, which bounds memory, and its
+A request takes a permit of its auth session before its body is read, which bounds memory, and its
 account's lock after that, so that a slow upload does not block the account's other requests.
 """
 
@@ -73,7 +73,7 @@ class RequestScheduler:
     async def admit_request(self, user_id: UUID, session_id: UUID) -> AsyncIterator[None]:
         """Wait for a permit of `session_id`, or raise `RateLimitedError` if its queue is full."""
         if self._session_permits.pending_counts[session_id] >= MAX_PENDING_REQUEST_COUNT:
-            message = f"The sign-in already has {MAX_PENDING_REQUEST_COUNT} pending requests"
+            message = f"Session {session_id} has {MAX_PENDING_REQUEST_COUNT} pending requests"
             raise RateLimitedError(message, retry_after_seconds=1)
         async with AsyncExitStack() as permits:
             await permits.enter_async_context(self._session_permits.acquire_permit(session_id))

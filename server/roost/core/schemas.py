@@ -1,4 +1,5 @@
 import re
+from typing import Self
 
 from pydantic import BaseModel, ConfigDict, field_validator
 
@@ -56,3 +57,14 @@ class Schema(CamelCaseModel):
     def validate_text(cls, value: object) -> object:
         _reject_unstorable_text(value)
         return value
+
+
+class RowSchema(Schema):
+    """A response that is read from the attributes of a row or a mapped object."""
+
+    model_config = ConfigDict(from_attributes=True)
+
+    @classmethod
+    def from_row(cls, row: object) -> Self:
+        # Looking up each camelCase alias on a Row first would take five times as long.
+        return cls.model_validate(row, by_alias=False, by_name=True)

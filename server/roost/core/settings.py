@@ -128,14 +128,14 @@ class ProductionSettings(Settings):
     @classmethod
     def validate_processor_name(cls, name: str | None, info: ValidationInfo) -> str | None:
         if info.data.get("language_model_url") and not (name or "").strip():
-            raise ValueError("it must be set with LANGUAGE_MODEL_URL, for the consent request")
+            raise ValueError("the value must be set together with LANGUAGE_MODEL_URL")
         return name
 
     @field_validator("strava_client_secret", "strava_webhook_verify_token", "strava_callback_url")
     @classmethod
     def validate_strava_setting(cls, value: object, info: ValidationInfo) -> object:
         if bool(value) != bool(info.data.get("strava_client_id")):
-            raise ValueError("it must be set together with STRAVA_CLIENT_ID")
+            raise ValueError("the value must be set together with STRAVA_CLIENT_ID")
         return value
 
 

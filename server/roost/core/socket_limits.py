@@ -55,7 +55,7 @@ class SocketLimiter:
         if connection.is_closed or connection.user_id is not None:
             raise ForbiddenError(f"The connection of user {user_id} is closed or already admitted")
         if self._connection_counts[user_id] >= MAX_SOCKETS_PER_ACCOUNT:
-            raise TooManySocketsError(f"The account already has {MAX_SOCKETS_PER_ACCOUNT} sockets")
+            raise TooManySocketsError(f"User {user_id} has {MAX_SOCKETS_PER_ACCOUNT} sockets")
         connection.handshake_timeout.reschedule(None)
         connection.user_id = user_id
         self._connection_counts[user_id] += 1

@@ -51,7 +51,7 @@ async def require_entitlement(context: AppContext, user_id: UUID) -> None:
 
 async def _has_deleted_account_used_trial(session: AsyncSession, user_id: UUID) -> bool:
     identity = await get_identity(session, user_id)
-    deletion = await session.get(DeletedIdentity, identity.digest)
+    deletion = await session.get(DeletedIdentity, identity.sha256_digest)
     return deletion is not None and deletion.has_used_trial
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from roost.chat.ride_lines import post_ride_line
+from roost.chat.ride_messages import post_ride_message
 from roost.context import AppContext
 from roost.groups.errors import RideDateError, RideNotFoundError, TooManyRidesError
 from roost.groups.events import emit_after_commit
@@ -42,7 +42,7 @@ async def schedule_ride(
     session.add(ride)
     await session.flush()
     await _announce_ride(context, session, ride)
-    await post_ride_line(context, session, group, RideChange.from_ride("scheduled", ride))
+    await post_ride_message(context, session, group, RideChange.from_ride("scheduled", ride))
     return ride
 
 
@@ -58,7 +58,7 @@ async def update_ride(
     _apply_request(ride, request)
     await _announce_ride(context, session, ride)
     if (ride.starts_at, ride.meet_point) != previous_values:
-        await post_ride_line(context, session, group, change)
+        await post_ride_message(context, session, group, change)
         await notify_going_riders(session, group, ride, change)
 
 
@@ -67,7 +67,7 @@ async def cancel_ride(
 ) -> None:
     change = RideChange.from_ride("cancelled", ride)
     await _announce_ride(context, session, ride, is_cancelled=True)
-    await post_ride_line(context, session, group, change)
+    await post_ride_message(context, session, group, change)
     await notify_going_riders(session, group, ride, change)
     await session.delete(ride)
 
@@ -93,7 +93,7 @@ async def _enforce_ride_limit(session: AsyncSession, group: Group) -> None:
     )
     if (await session.execute(count_upcoming)).scalar_one() >= MAX_UPCOMING_RIDE_COUNT:
         raise TooManyRidesError(
-            f"A group has at most {MAX_UPCOMING_RIDE_COUNT} upcoming rides",
+            f"Group {group.id} already has {MAX_UPCOMING_RIDE_COUNT} upcoming rides",
             {"limit": MAX_UPCOMING_RIDE_COUNT},
         )
 
@@ -103,7 +103,8 @@ def _apply_request(ride: GroupRide, request: GroupRideRequest) -> None:
     now = datetime.now(UTC)
     if not now - timedelta(minutes=request.planned_min) < starts_at < now + MAX_LEAD_TIME:
         raise RideDateError(
-            f"The ride must end in the future and start within {MAX_LEAD_TIME.days} days"
+            f"dateTime {request.date_time} must be less than plannedMin={request.planned_min} "
+            f"minutes in the past and less than {MAX_LEAD_TIME.days} days in the future"
         )
     ride.date_time = request.date_time
     ride.starts_at = starts_at

@@ -16,7 +16,7 @@ from roost.groups.models import Group, GroupMember
 async def require_membership(session: AsyncSession, group_id: UUID, user_id: UUID) -> GroupMember:
     member = await session.get(GroupMember, (group_id, user_id))
     if member is None:
-        raise GroupNotFoundError
+        raise GroupNotFoundError(group_id, user_id)
     return member
 
 
@@ -24,7 +24,7 @@ async def lock_group_as_member(session: AsyncSession, group_id: UUID, user_id: U
     """Serialize changes to one group. FOR NO KEY UPDATE does not block new chat messages."""
     group = await session.get(Group, group_id, with_for_update={"key_share": True})
     if group is None:
-        raise GroupNotFoundError
+        raise GroupNotFoundError(group_id, user_id)
     await require_membership(session, group_id, user_id)
     return group
 

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from roost.core.errors import AppError, NotFoundError, ValidationFailedError
 
@@ -6,8 +7,8 @@ from roost.core.errors import AppError, NotFoundError, ValidationFailedError
 class GroupNotFoundError(NotFoundError):
     code = "group_not_found"
 
-    def __init__(self) -> None:
-        super().__init__("The user is not a member of a group with this groupId")
+    def __init__(self, group_id: UUID, user_id: UUID) -> None:
+        super().__init__(f"User {user_id} is not a member of a group with groupId {group_id}")
 
 
 class UnknownCodeError(NotFoundError):

@@ -33,7 +33,9 @@ async def notify_going_riders(
     ]
     if not rows:
         return
-    await session.execute(delete(RideNotice).where(RideNotice.expires_at <= func.now()))
+    # An expired notice is no longer listed, so a new one must not inherit its previous values.
+    is_expired = RideNotice.expires_at <= func.now()
+    await session.execute(delete(RideNotice).where(RideNotice.ride_id == ride.id, is_expired))
     statement = insert(RideNotice).values(rows)
     # A rider who missed a move knows the cancelled ride only by its previous values.
     column_names = REPLACED_COLUMNS + (PREVIOUS_COLUMNS if change.kind == "moved" else ())

@@ -7,7 +7,7 @@ from fastapi.responses import HTMLResponse
 
 from roost.auth.dependencies import CurrentUser
 from roost.entitlements.dependencies import EntitledUser
-from roost.groups import invitations, notices, queries, service
+from roost.groups import display_names, invitations, notices, queries, service
 from roost.groups.dependencies import GroupId, IdempotencyKey, OwnedGroup, UserId
 from roost.groups.join_page import render_join_page
 from roost.groups.schemas import (
@@ -44,7 +44,7 @@ async def create_group(
 ) -> GroupResponse:
     group = await service.create_group(context, session, user.id, body.name, idempotency_key)
     if body.display_name:
-        await service.set_display_name(context, session, user.id, body.display_name)
+        await display_names.set_display_name(context, session, user.id, body.display_name)
     return await queries.describe_group(session, group, user.id)
 
 
@@ -115,7 +115,7 @@ async def join_group(
 ) -> GroupResponse:
     group = await service.join_group(context, session, user.id, body.code)
     if body.display_name:
-        await service.set_display_name(context, session, user.id, body.display_name)
+        await display_names.set_display_name(context, session, user.id, body.display_name)
     return await queries.describe_group(session, group, user.id)
 
 
@@ -129,7 +129,7 @@ async def leave_group(
 
 @router.get("/account/display-name")
 async def get_display_name(user: CurrentUser, session: DatabaseSession) -> DisplayNameResponse:
-    return DisplayNameResponse(display_name=await service.get_display_name(session, user.id))
+    return DisplayNameResponse(display_name=await display_names.get_display_name(session, user.id))
 
 
 @router.put("/account/display-name", status_code=HTTPStatus.NO_CONTENT)
@@ -137,4 +137,4 @@ async def set_display_name(
     body: DisplayNameRequest, user: EntitledUser, context: Context, session: DatabaseSession
 ) -> None:
     """Set the name that the user's groups see."""
-    await service.set_display_name(context, session, user.id, body.display_name)
+    await display_names.set_display_name(context, session, user.id, body.display_name)

@@ -2,10 +2,10 @@ from datetime import UTC, date, datetime, timedelta
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, ConfigDict, EmailStr, Field, model_validator
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, model_validator
 
 from roost.auth.schemas import MAX_DISPLAY_NAME_LENGTH
-from roost.core.schemas import Schema, collapse_whitespace
+from roost.core.schemas import RowSchema, Schema, collapse_whitespace
 from roost.groups.codes import normalize_code
 from roost.groups.models import Attendance, GroupRide, RideChangeKind
 from roost.sync.records.base import DateTimeText, Rating
@@ -20,17 +20,6 @@ SINGLE_LINE = BeforeValidator(
 DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), SINGLE_LINE]
 RidesSince = Annotated[datetime, Field(description="`rides` omits those that start earlier.")]
 JoinCode = Annotated[str, Field(max_length=40), AfterValidator(normalize_code)]
-
-
-class RowSchema(Schema):
-    """A response that is read from the attributes of a row or a mapped object."""
-
-    model_config = ConfigDict(from_attributes=True)
-
-    @classmethod
-    def from_row(cls, row: object) -> Self:
-        # Looking up each camelCase alias on a Row first would take five times as long.
-        return cls.model_validate(row, by_alias=False, by_name=True)
 
 
 class GroupRequest(Schema):

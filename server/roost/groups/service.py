@@ -1,7 +1,7 @@
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select, update
+from sqlalchemy import ColumnElement, delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roost.auth.models import User
@@ -101,20 +101,6 @@ async def leave_all_groups(context: AppContext, session: AsyncSession, user_id: 
     await session.flush()
 
 
-async def get_display_name(session: AsyncSession, user_id: UUID) -> str | None:
-    return await session.scalar(select(User.display_name).where(User.id == user_id))
-
-
-async def set_display_name(
-    context: AppContext, session: AsyncSession, user_id: UUID, display_name: str
-) -> None:
-    if display_name == await get_display_name(session, user_id):
-        return
-    await session.execute(update(User).where(User.id == user_id).values(display_name=display_name))
-    for group_id in await list_user_group_ids(session, user_id):
-        await announce_group_update(context, session, group_id)
-
-
 async def _lock_user(session: AsyncSession, user_id: UUID) -> None:
     """Serialize the user's new memberships. To avoid deadlocks, lock an existing group first."""
     await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
@@ -136,11 +122,12 @@ async def _add_member(
 ) -> None:
     if await _count_memberships(session, GroupMember.group_id == group.id) >= MAX_MEMBER_COUNT:
         raise GroupFullError(
-            f"A group has at most {MAX_MEMBER_COUNT} members", {"limit": MAX_MEMBER_COUNT}
+            f"Group {group.id} already has {MAX_MEMBER_COUNT} members", {"limit": MAX_MEMBER_COUNT}
         )
     if await _count_memberships(session, GroupMember.user_id == user_id) >= MAX_GROUPS_PER_USER:
         raise TooManyGroupsError(
-            f"A user is in at most {MAX_GROUPS_PER_USER} groups", {"limit": MAX_GROUPS_PER_USER}
+            f"User {user_id} is already in {MAX_GROUPS_PER_USER} groups",
+            {"limit": MAX_GROUPS_PER_USER},
         )
     session.add(GroupMember(group_id=group.id, user_id=user_id))
     await announce_group_update(context, session, group.id)

@@ -11,4 +11,4 @@ async def require_writable_database(database: Database) -> None:
         if await connection.scalar(SELECT_IS_READ_ONLY):
             # After a failover, only a new connection reaches the new primary.
             await connection.invalidate()
-            raise ServiceUnavailableError("PostgreSQL is read-only")
+            raise ServiceUnavailableError("PostgreSQL reports transaction_read_only=on")

@@ -53,7 +53,7 @@ def convert_to_app_error(error: Exception) -> AppError:
     if isinstance(error, HTTPException):
         return FRAMEWORK_ERRORS.get(error.status_code, AppError)(error.detail)
     if is_transient_database_error(error):
-        return ServiceUnavailableError("The server is temporarily unavailable; retry the request")
+        return ServiceUnavailableError(f"A transient {type(error).__name__}; retry the request")
     return AppError("The server failed to handle the request")
 
 

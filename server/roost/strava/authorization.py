@@ -62,8 +62,8 @@ async def complete_authorization(
         raise StravaAuthorizationInvalidError("code is invalid, expired or used") from error
 
     async with context.database.open_session() as session:
-        previous = await session.get(StravaConnection, user_id)
-        if previous and previous.athlete_id != grant.athlete.id:
+        previous_connection = await session.get(StravaConnection, user_id)
+        if previous_connection and previous_connection.athlete_id != grant.athlete.id:
             await revoke_strava_access(context, session, user_id)
         # Strava keeps one refresh token per athlete, so two accounts cannot both use it.
         await session.execute(

@@ -1,5 +1,7 @@
 import pytest
+from socketio import exceptions
 
+from tests.support.groups import RecordingSocket
 from tests.support.http import get_error
 from tests.support.sync import create_drink_mutations, post_sync
 
@@ -44,3 +46,12 @@ async def test_outdated_app_learns_of_a_deletion(rider):
     response = await rider.get("/entitlement", headers=OUTDATED_HEADERS)
 
     assert get_error(response) == (401, "account_deleted")
+
+
+async def test_handshake_of_an_outdated_app_is_refused(rider, server_url):
+    socket = RecordingSocket()
+
+    with pytest.raises(exceptions.ConnectionError):
+        await socket.open(server_url, rider.token, appVersion="1.9.9")
+
+    assert socket.refusal["data"]["code"] == "update_required"

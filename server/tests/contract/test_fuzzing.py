@@ -106,7 +106,7 @@ async def test_no_input_causes_a_server_error(entitled_rider, context, operation
     generated_requests = [create_request(case) for case in valid_cases + invalid_cases]
 
     for request in generated_requests + create_extreme_requests(valid_cases):
-        # New counters, so that a rate limit does not stop requests before they reach the route.
+        # A new limiter, so that a rate limit does not stop requests before they reach the route.
         context.rate_limiter = RateLimiter(redis_pool=None)
         response = await entitled_rider.request(
             request.method, request.url, content=request.body, headers=request.headers

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.groups import get_json
 from tests.support.messages import insert_owner_messages
 
@@ -29,3 +31,13 @@ async def test_exported_message_equals_the_sent_one(group, owner_socket):
 
 async def test_export_is_not_cached(rider):
     assert (await rider.get("/account/messages")).headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.usefixtures("message_path")
+async def test_lapsed_rider_exports_only_their_own_messages(group, member_socket):
+    await member_socket.send_message(group.id, "Mine")
+    await group.member.expire_entitlement()
+
+    [message] = await get_json(group.member, "/account/messages")
+
+    assert (message["groupName"], message["text"]) == ("Mud Hounds", "Mine")

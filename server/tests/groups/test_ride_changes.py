@@ -1,10 +1,12 @@
-"""The chat lines and notices that report a scheduled, moved or cancelled ride."""
+"""The chat messages and notices that report a scheduled, moved or cancelled ride."""
 
 import re
+from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, update
+from sqlalchemy import func, select, update
 
+from roost.groups.jobs import prune_expired_notices
 from roost.groups.models import RideNotice
 from tests.support.groups import create_ride_body, get_json, schedule_ride
 
@@ -29,7 +31,7 @@ def edit_ride(group, ride_path):
     return edit_ride
 
 
-async def list_line_kinds(group):
+async def list_message_kinds(group):
     page = await get_json(group.member, f"{group.path}/messages")
     return [message["rideChange"]["kind"] for message in page["messages"]]
 
@@ -39,14 +41,14 @@ async def list_notices(rider, *fields):
     return [tuple(notice[field] for field in fields) for notice in notices]
 
 
-async def test_scheduling_moving_and_cancelling_each_post_a_line(group, ride_path, edit_ride):
+async def test_scheduling_moving_and_cancelling_each_post_a_message(group, ride_path, edit_ride):
     await edit_ride(dateTime=TEN_O_CLOCK)
     await group.owner.delete(ride_path)
 
-    assert await list_line_kinds(group) == ["cancelled", "moved", "scheduled"]
+    assert await list_message_kinds(group) == ["cancelled", "moved", "scheduled"]
 
 
-async def test_line_is_also_a_complete_message_of_the_owner(group, member_socket):
+async def test_ride_message_has_the_owner_as_author_and_a_complete_text(group, member_socket):
     await schedule_ride(group)
 
     message = await member_socket.wait_for_payload("chat:message")
@@ -59,19 +61,19 @@ async def test_line_is_also_a_complete_message_of_the_owner(group, member_socket
 async def test_edit_that_keeps_the_time_and_place_reports_nothing(group, edit_ride):
     await edit_ride(intensity=5)
 
-    assert await list_line_kinds(group) == ["scheduled"]
+    assert await list_message_kinds(group) == ["scheduled"]
     assert await list_notices(group.member) == []
 
 
 @pytest.mark.usefixtures("ride_path")
-async def test_blocking_the_owner_keeps_the_lines(group):
+async def test_blocking_the_owner_keeps_the_ride_messages(group):
     (await group.member.put(f"/blocks/{group.owner.user_id}")).raise_for_status()
 
-    assert await list_line_kinds(group) == ["scheduled"]
+    assert await list_message_kinds(group) == ["scheduled"]
 
 
 @pytest.mark.usefixtures("ride_path")
-async def test_line_is_not_exported_as_a_message_that_the_owner_wrote(group):
+async def test_ride_message_is_not_in_the_owners_export(group):
     assert await get_json(group.owner, "/account/messages") == []
 
 
@@ -162,3 +164,18 @@ async def test_notice_ends_with_the_ride(group, ride_path, database):
         await session.execute(update(RideNotice).values(expires_at=func.now()))
 
     assert await list_notices(group.member) == []
+
+
+@pytest.mark.parametrize(("day_count", "expected_count"), [(-1, 0), (1, 1)])
+async def test_only_an_expired_notice_is_pruned(
+    group, ride_path, context, day_count, expected_count
+):
+    await group.owner.delete(ride_path)
+    async with context.database.open_session() as session:
+        expires_at = func.now() + timedelta(days=day_count)
+        await session.execute(update(RideNotice).values(expires_at=expires_at))
+
+    await prune_expired_notices(context)
+
+    async with context.database.open_session() as session:
+        assert await session.scalar(select(func.count(RideNotice.id))) == expected_count

@@ -1,5 +1,6 @@
 """The season's rules hold over sixteen weeks, for any rider."""
 
+import operator
 from itertools import pairwise
 
 import pytest
@@ -22,7 +23,7 @@ from tests.support.seasons import plan_season, riders, sample_literal, weekday_c
 LATE_TAPER_EVERY_WEEK = {"workoutWeekdays": [4, 5], "rides": create_races(*range(6, 112, 7))}
 
 season_settings = settings(max_examples=30)
-scheduled_riders = st.builds(dict.__or__, riders, st.just({}) | weekday_choices)
+scheduled_riders = st.builds(operator.or_, riders, st.just({}) | weekday_choices)
 injuries = st.lists(sample_literal(LoadedArea), max_size=2)
 
 
@@ -59,7 +60,7 @@ def test_weekly_volume_grows_by_at_most_ten_percent_a_step(rider, injured_areas)
 
 
 @season_settings
-@given(scheduled_riders | riders.map(LATE_TAPER_EVERY_WEEK.__or__))
+@given(scheduled_riders | riders.map(lambda rider: LATE_TAPER_EVERY_WEEK | rider))
 def test_four_weeks_with_two_workouts_each_cover_the_whole_body(rider):
     for weeks in list_windows(plan_season(**rider), 4):
         if all(sum(bool(item.exercises) for item in week.sessions) >= 2 for week in weeks):

@@ -1,3 +1,6 @@
+import json
+from pathlib import Path
+
 import pytest
 
 from tests.support.strava import (
@@ -8,7 +11,9 @@ from tests.support.strava import (
     list_imported_ride_ids,
     sync_imported_ride,
 )
-from tests.support.sync import RIDE, create_mutation, post_sync
+from tests.support.sync import RIDE, create_mutation, get_statuses, post_sync
+
+REMOVAL_CASES = json.loads(Path(__file__).with_name("removal_cases.json").read_text())
 
 
 @pytest.mark.parametrize("path", ["/strava/connection", "/account"])
@@ -89,3 +94,21 @@ async def test_connecting_another_athlete_revokes_the_first(connected_rider, pro
     await providers.job_queue.wait_until_idle()
 
     assert athlete.refresh_token is None
+
+
+@pytest.mark.parametrize("case", REMOVAL_CASES, ids=lambda case: case["description"])
+async def test_values_are_removed_as_in_the_app(connected_rider, case):
+    mutations = [
+        create_mutation("create", record["collection"], record["id"], record["fields"])
+        for record in case["records"]
+    ]
+    assert set(get_statuses(await post_sync(connected_rider, *mutations))) == {"applied"}
+
+    await connected_rider.delete("/strava/connection")
+
+    records = (await post_sync(connected_rider))["records"]
+    assert {
+        f"{record['collection']}/{record['id']}": sorted(record["fields"])
+        for record in records
+        if not record["isDeleted"]
+    } == case["remainingFieldNames"]

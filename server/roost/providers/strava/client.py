@@ -31,7 +31,8 @@ class StravaConfig:
 
 
 def _create_response_error(response: httpx.Response) -> StravaUnavailableError:
-    return StravaUnavailableError(f"Strava sent an unusable HTTP {response.status_code} response")
+    path, status_code = response.url.path, response.status_code
+    return StravaUnavailableError(f"Strava sent an unusable HTTP {status_code} response for {path}")
 
 
 def _parse_body(response: httpx.Response, model: type[BodyT]) -> BodyT:
