@@ -22,6 +22,12 @@
     textarea {
       field-sizing: content;
     }
+    /* As in Yoga, a text in a row shrinks only with flexShrink, and then below its longest word. */
+    :where([dir='auto']) {
+      flex-shrink: 0;
+      min-width: 0;
+      max-width: 100%;
+    }
     /* react-native-web ignores thumbColor while a switch is on. */
     :has(+ input[role='switch']) {
       background-color: #fff !important;

@@ -6,6 +6,8 @@ import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {FormTextInput} from './FormTextInput';
 
+const BOX_PADDING = 14;
+
 /** A filled TextInput with an optional leading `icon` and a trailing `suffix` text or `children`. */
 export function InputBox({label, icon, suffix, hasError, style, onBlur, children, ...inputProps}) {
   const styles = useStyles();
@@ -26,7 +28,11 @@ export function InputBox({label, icon, suffix, hasError, style, onBlur, children
         hasError={hasError}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          !icon && styles.leadingInput,
+          inputProps.multiline && styles.multiline,
+        ]}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         {...inputProps}
@@ -46,7 +52,7 @@ const useStyles = createStyleHook(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: BOX_PADDING,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: RADII.field,
@@ -63,5 +69,7 @@ const useStyles = createStyleHook(({colors}) => ({
     fontWeight: '500',
     color: colors.text,
   },
+  // Extends the touch target over the box's padding.
+  leadingInput: {marginLeft: -BOX_PADDING, paddingLeft: BOX_PADDING},
   multiline: {minHeight: 92, paddingVertical: SPACING.md, textAlignVertical: 'top'},
 }));

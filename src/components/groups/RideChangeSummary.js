@@ -35,12 +35,12 @@ export function RideChangeSummary({change, title, today}) {
           <Text variant="caption" style={styles.start}>
             {startText}
           </Text>
-          <Text variant="caption" numberOfLines={2} style={styles.meetPoint}>
+          <Text variant="caption" style={styles.meetPoint}>
             {change.meetPoint}
           </Text>
         </View>
         {previousText ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text variant="caption" color="secondaryText">
             {t('rideChange.previous', {previousText})}
           </Text>
         ) : null}

@@ -6,6 +6,7 @@ import {formatLastWorkout, getMemberLabel} from '../../components/groups/groupTe
 import {MemberAvatar} from '../../components/groups/MemberAvatar';
 import {MemberBandChip} from '../../components/groups/MemberBandChip';
 import {MutationConfirmSheet} from '../../components/groups/MutationConfirmSheet';
+import {useHasLargeText} from '../../components/fontScale';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -17,6 +18,7 @@ import {SPACING} from '../../theme';
 export function MemberRow({group, member, now}) {
   const {t} = useTranslation('groups');
   const removeMember = useRemoveMember(group.id, member.userId);
+  const hasLargeText = useHasLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const name = getMemberLabel(member);
@@ -25,7 +27,7 @@ export function MemberRow({group, member, now}) {
 
   return (
     <Row gap="md">
-      <MemberAvatar member={member} now={now} />
+      {hasLargeText ? null : <MemberAvatar member={member} now={now} />}
       <Column accessible isFlexible gap="xs">
         <Row isWrapping style={styles.heading}>
           <Text variant="rowTitle" style={styles.name}>

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {useHasLargeText} from '../../components/fontScale';
 import {formatRideLineTitle, getMemberLabel} from '../../components/groups/groupText';
 import {MemberAvatar} from '../../components/groups/MemberAvatar';
 import {UnreadBadge} from '../../components/groups/UnreadBadge';
@@ -35,6 +36,7 @@ export function GroupCard({group, onPress}) {
   const styles = useStyles();
   const now = useNow();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const chat = useRecentChat(group.id);
 
   const message = chat?.messages[0];
@@ -44,12 +46,12 @@ export function GroupCard({group, onPress}) {
   return (
     <Card onPress={onPress}>
       <Column gap="xs">
-        <Row>
-          <Text variant="heading" numberOfLines={2} style={styles.flexible}>
+        <Row align="baseline">
+          <Text variant="heading" style={styles.flexible}>
             {group.name}
           </Text>
           {message ? (
-            <Text variant="caption" color="secondaryText">
+            <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
               {formatMessageTime(message, today)}
             </Text>
           ) : null}
@@ -57,7 +59,7 @@ export function GroupCard({group, onPress}) {
         <Row>
           <Text
             color={chat?.unreadCount ? 'text' : 'secondaryText'}
-            numberOfLines={1}
+            numberOfLines={hasLargeText ? 2 : 1}
             style={styles.flexible}>
             {message ? formatPreview(author, message) : t('chat.emptyTitle')}
           </Text>
@@ -77,7 +79,7 @@ export function GroupCard({group, onPress}) {
       {nextRide ? (
         <Row style={styles.ride}>
           <Icon icon={CalendarDays} color="accentText" size={18} />
-          <Text variant="label" numberOfLines={2} style={styles.flexible}>
+          <Text variant="label" style={styles.flexible}>
             {joinDetails(formatRideStart(nextRide, today), nextRide.meetPoint)}
           </Text>
         </Row>

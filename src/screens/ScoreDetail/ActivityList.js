@@ -56,7 +56,11 @@ function ActivityRow({activity: {ride, workout, date, durationMin, effort, isEff
       color={ride ? LOAD_COLORS.ride : LOAD_COLORS.workout}
       title={ride ? getRideTitle(ride) : getWorkoutTitle(workout)}
       subtitle={joinDetails(formatDate(date, 'weekdayShort'), formula)}
-      trailing={<Text variant="rowTitle">{formatNumber(load)}</Text>}
+      trailing={
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.4}>
+          {formatNumber(load)}
+        </Text>
+      }
       onPress={ride ? () => navigation.navigate('PreRide', {rideId: ride.id}) : null}
     />
   );

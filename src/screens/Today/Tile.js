@@ -15,7 +15,7 @@ export function Tile(props) {
     justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
-    paddingHorizontal: useIsCompactWindow() ? SPACING.md : SPACING.lg,
+    paddingHorizontal: useIsCompactWindow() && fontScale <= 1 ? SPACING.md : SPACING.lg,
   };
   return <Card style={style} {...props} />;
 }
