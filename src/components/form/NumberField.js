@@ -9,13 +9,12 @@ export function NumberField({
   hint,
   placeholder,
   autoFocus,
-  isFlexible,
   unit = FIXED_UNITS.count,
   ...options
 }) {
   const {error, inputProps} = useNumberInput({unit, ...options});
   return (
-    <FieldFrame label={label} hint={hint} error={error} isFlexible={isFlexible}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <InputBox
         {...inputProps}
         label={label}

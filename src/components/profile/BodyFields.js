@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {getUnits} from '../../domain/units';
 import {ChoiceField} from '../form/ChoiceField';
+import {FieldRow} from '../form/FieldRow';
 import {NumberField} from '../form/NumberField';
-import {Column, Row} from '../Stack';
+import {Column} from '../Stack';
 import {FeetAndInchesField} from './FeetAndInchesField';
 
 const BOUNDS = fieldBounds.Profile;
@@ -31,15 +32,10 @@ export function BodyFields({control}) {
         options={getOptions('unitSystem')}
         isLabelHidden
       />
-      <Row align="flex-start">
-        <NumberField
-          key={units.system}
-          {...getFieldProps('weightKg')}
-          unit={units.weight}
-          isFlexible
-        />
-        <NumberField {...getFieldProps('age')} isFlexible />
-      </Row>
+      <FieldRow>
+        <NumberField key={units.system} {...getFieldProps('weightKg')} unit={units.weight} />
+        <NumberField {...getFieldProps('age')} />
+      </FieldRow>
       <HeightField {...getFieldProps('heightCm')} unit={units.height} />
       <ChoiceField {...getFieldProps('sex')} hint={t('hints.sex')} options={getOptions('sex')} />
     </Column>

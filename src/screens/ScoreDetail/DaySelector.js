@@ -15,7 +15,7 @@ export function DaySelector({evaluation: {date, score}, dayCount, selectedIndex,
   return (
     <Row>
       <Column isFlexible>
-        <Text role="heading" variant="rowTitle">
+        <Text role="heading" variant="rowTitle" maxFontSizeMultiplier={1.6}>
           {formatDate(date, isCompact ? 'medium' : 'full')}
         </Text>
         <Text variant="label" color={BAND_COLORS[score?.band] ?? 'secondaryText'}>

@@ -35,7 +35,13 @@ export function LostValueTable({values, hasCurrentValues}) {
           </Text>
           <Row align="flex-start">
             {columns.map(({field, color}) => (
-              <Text key={field} selectable variant="label" color={color} style={styles.cell}>
+              <Text
+                key={field}
+                selectable
+                variant="label"
+                color={color}
+                maxFontSizeMultiplier={1.5}
+                style={styles.cell}>
                 {value[field]}
               </Text>
             ))}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {useHasLargeText} from '../../components/fontScale';
 import {ListRow} from '../../components/ListRow';
 import {Column, Row} from '../../components/Stack';
 import {useToast} from '../../components/Toast';
@@ -20,12 +21,14 @@ export function CurrentWorkout({workout}) {
   const navigation = useNavigation();
   const {id: workoutId, kind, status} = workout;
   const hasHeadInjury = useInjuredAreas().includes('head');
+  const hasLargeText = useHasLargeText();
+  const Container = hasLargeText ? Column : Row;
   const isOpen = !hasHeadInjury && (status === 'planned' || status === 'started');
 
   return (
     <>
-      <Row>
-        <Column isFlexible>
+      <Container gap="sm">
+        <Column isFlexible={!hasLargeText}>
           <ListRow
             icon={WORKOUT_ICONS[kind]}
             color={WORKOUT_COLORS[kind]}
@@ -45,7 +48,7 @@ export function CurrentWorkout({workout}) {
             onPress={() => navigation.navigate('GuidedWorkout', {workoutId})}
           />
         ) : null}
-      </Row>
+      </Container>
       {status === 'done' ? null : <RestoreButton workout={workout} />}
     </>
   );
