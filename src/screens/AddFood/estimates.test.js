@@ -35,6 +35,22 @@ describe('an estimate', () => {
     expect(deletePhoto.mock.calls).toMatchObject([[{uri: 'file:///meal.jpg'}]]);
   });
 
+  test('is not requested for a photo that arrives after Add Food closed, which is deleted', async () => {
+    const deletePhoto = jest.spyOn(fakeNativeServices.camera, 'deletePhoto');
+    const photo = {uri: 'file:///late.jpg'};
+    let resolvePhoto;
+    jest
+      .spyOn(fakeNativeServices.photoPicker, 'pickPhoto')
+      .mockReturnValueOnce(new Promise(resolve => (resolvePhoto = resolve)));
+    const estimateMeal = jest.fn();
+    await submitPhoto({estimateMeal});
+    await pressButton('Close');
+    await act(async () => resolvePhoto(photo));
+
+    expect(deletePhoto).toHaveBeenCalledWith(photo);
+    expect(estimateMeal).not.toHaveBeenCalled();
+  });
+
   test('that arrives while the meal chooser is open appears over it', async () => {
     let resolveEstimate;
     const estimatePromise = new Promise(resolve => (resolveEstimate = resolve));

@@ -13,8 +13,15 @@ export function useMealEstimate(requestConsent) {
   const {api} = useAccount();
   const {camera} = useServices();
   const controllerRef = useRef(null);
+  const isMountedRef = useRef(false);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      controllerRef.current?.abort();
+    };
+  }, []);
 
   const mutation = useMutation({
     async mutationFn(parts) {
@@ -41,7 +48,15 @@ export function useMealEstimate(requestConsent) {
     };
   }, [camera, photo]);
 
+  // The camera or the photo library can return its file after the screen has closed.
+  const mutate = parts => {
+    if (isMountedRef.current) {
+      mutation.mutate(parts);
+    } else if (parts.photo) {
+      camera.deletePhoto(parts.photo).catch(console.error);
+    }
+  };
   const cancelRequest = () => controllerRef.current?.abort();
   const error = mutation.error?.code === 'cancelled' ? null : mutation.error;
-  return {...mutation, error, cancelRequest};
+  return {...mutation, mutate, error, cancelRequest};
 }
