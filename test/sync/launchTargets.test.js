@@ -1,6 +1,8 @@
 import {createProfileRecord} from '../../dev/history/sampleProfile';
 import {saveWithDerivedRecords} from '../../src/data/records/saveRecords';
+import {addDays} from '../../src/domain/dates';
 import {buildRefreshChanges} from '../../src/domain/derivation/derivedRecords';
+import {getTargetFields} from '../../src/domain/food/dayTargets';
 import {buildMeal, buildWeightEntry} from '../readinessRecords';
 import {createFakeSyncServer} from './fakeSyncServer';
 import {installFakeTimers, startPhone, TODAY} from './testPhone';
@@ -13,15 +15,21 @@ const getTarget = phone => phone.getState().snapshot.getRecord('targets', TODAY)
 beforeEach(installFakeTimers);
 
 /** The weights that lower the target by 100 kcal are in months that are not loaded yet. */
-async function saveAtLaunch(change) {
+async function launchPhone(...recentRecords) {
   const phone = await startPhone(createFakeSyncServer().handleRequest);
   const records = [
     createProfileRecord({goal: 'lose'}),
     buildWeightEntry('2026-06-02', 79),
     ...['06', '08', '10'].map(month => buildWeightEntry(`2026-${month}-14`, 80)),
+    ...recentRecords,
   ];
   await phone.saveAndSync(...records.map(buildCreation));
   await phone.restartApp();
+  return phone;
+}
+
+async function saveAtLaunch(change) {
+  const phone = await launchPhone();
   await saveWithDerivedRecords(phone.records, () => [change], NOW);
   return phone;
 }
@@ -62,4 +70,14 @@ describe('a goal edit at launch', () => {
 test('a weight edit at launch stores the adjusted target', async () => {
   const change = {operation: 'update', collection: 'profiles', id: 'me', fields: {weightKg: 79}};
   expect(getTarget(await saveAtLaunch(change))).toMatchObject({kcal: 1978, adjustmentKcal: -100});
+});
+
+test('the target shown at launch has the adjustment from the old months', async () => {
+  const date = addDays(TODAY, -1);
+  const fields = {date, kcal: 1992, proteinG: 144, carbsG: 230, fatG: 55, adjustmentKcal: -100};
+  const phone = await launchPhone({collection: 'targets', id: date, fields});
+  const {snapshot, isFullyLoaded} = phone.getState();
+
+  expect(isFullyLoaded).toBe(false);
+  expect(getTargetFields({snapshot, date: TODAY, today: TODAY}).kcal).toBe(1992);
 });

@@ -7,7 +7,8 @@ import {loadReplica} from './replica';
 
 /**
  * Creates the store of one account's records on `storage`, an AsyncStorage database. It runs the
- * replica's operations one at a time and publishes the result of each in `state`.
+ * replica's operations one at a time and publishes the result of each in `state`, whose snapshot has
+ * `isPartial` until the old months are loaded.
  */
 export function createRecordStore({storage}) {
   const jsonStorage = createJsonStorage(storage);
@@ -24,7 +25,10 @@ export function createRecordStore({storage}) {
   let isClosed = false;
 
   function publishState() {
-    const nextState = replica.getState();
+    const replicaState = replica.getState();
+    const nextState = replicaState.isFullyLoaded
+      ? replicaState
+      : {...replicaState, snapshot: {...replicaState.snapshot, isPartial: true}};
     if (!shallow(state.getState(), nextState)) {
       state.setState(nextState);
     }

@@ -7,7 +7,7 @@ import {
 import {getProfile} from '../profile';
 import {hasNewerFormula} from '../records/formulaVersion';
 import {getRecordFields} from '../records/recordFields';
-import {hasNearbyRace, listNearbyRaces} from './deficitPause';
+import {findDayPause, listNearbyRaces} from './deficitPause';
 import {getAcceptedExpenditureKcal} from './expenditure';
 import {
   calculateGoalKcal,
@@ -26,7 +26,7 @@ function calculateDayTerms({snapshot, profile, date}) {
   return calculateProfileTerms(profile, {
     adjustmentKcal: getAdjustmentKcal({snapshot, profile, date}),
     expenditureKcal: getAcceptedExpenditureKcal({snapshot, profile, date}),
-    isRaceNear: hasNearbyRace(snapshot, date),
+    dayPause: findDayPause({snapshot, profile, date}),
   });
 }
 
@@ -36,9 +36,11 @@ function hasOutdatedGoal({snapshot, profile, target}) {
   if (startDates.length === 0 || startDates.some(startDate => startDate > target.date)) {
     return false;
   }
-  // A race can be logged or cancelled after the day, so its goal is valid both paused and in full.
-  const isRaceNear = listNearbyRaces(snapshot, target.date).length > 0;
-  const {goalKcal} = calculateProfileTerms(profile, {isRaceNear});
+  // The cause of a pause can be added or removed after the day, so the goal is valid both paused and
+  // in full. A target stored before `goalPause` existed can only have been paused for a race.
+  const hasNearbyRace = listNearbyRaces(snapshot, target.date).length > 0;
+  const dayPause = target.goalPause ?? (hasNearbyRace ? 'race' : null);
+  const {goalKcal} = calculateProfileTerms(profile, {dayPause});
   return (
     ![goalKcal, calculateGoalKcal(profile)].includes(target.goalKcal) ||
     Boolean(profile.acceptedExpenditure) !== Boolean(target.expenditureKcal)

@@ -1,7 +1,9 @@
 import {addDays} from '../dates';
 import {isAdult} from '../profile';
+import {isIllOnDate} from '../readiness/illness';
 import {isRideCounted} from '../rides/rides';
 import {calculateMinGoalKg} from './weightGoal';
+import {isGoalWeightReached} from './weightHistory';
 
 // Glycogen stores take up to two days to fill.
 const RACE_LEAD_DAY_COUNT = 2;
@@ -13,17 +15,21 @@ export function listNearbyRaces(snapshot, date) {
     .filter(ride => ride.type === 'race');
 }
 
-export function hasNearbyRace(snapshot, date) {
-  return listNearbyRaces(snapshot, date).some(isRideCounted);
+/** Returns the pause that the records cause on `date`: 'reached', 'illness', 'race' or null. */
+export function findDayPause({snapshot, profile, date}) {
+  if (isGoalWeightReached({snapshot, profile, date})) {
+    return 'reached';
+  }
+  if (isIllOnDate(snapshot, date)) {
+    return 'illness';
+  }
+  return listNearbyRaces(snapshot, date).some(isRideCounted) ? 'race' : null;
 }
 
-/** Returns why a day's target has no deficit: 'underage', 'underweight', 'race' or null. */
-export function findDeficitPause(profile, {isRaceNear} = {}) {
+/** Returns the pause that holds on every day: 'underage', 'underweight' or null. */
+export function findProfilePause(profile) {
   if (!isAdult(profile)) {
     return 'underage';
   }
-  if (profile.weightKg <= calculateMinGoalKg(profile)) {
-    return 'underweight';
-  }
-  return isRaceNear ? 'race' : null;
+  return profile.weightKg <= calculateMinGoalKg(profile) ? 'underweight' : null;
 }

@@ -1,5 +1,7 @@
 import {createProfileRecord} from '../../../dev/history/sampleProfile';
+import {buildCheckIn, buildWeightEntry} from '../../../test/readinessRecords';
 import {buildRide} from '../../../test/rideRecords';
+import {addDays} from '../dates';
 import {createSnapshot} from '../records/recordSnapshot';
 import {getTargetFields} from './dayTargets';
 import {calculateTargets} from './targets';
@@ -42,8 +44,51 @@ test.each([[{status: 'cancelled'}], [{type: 'training'}]])(
 
 test.each([
   ['cancelled', [buildSaturdayRace()], [buildSaturdayRace({status: 'cancelled'})], 2492],
+  ['deleted', [buildSaturdayRace()], [], 2492],
+  ['moved', [buildSaturdayRace()], [buildSaturdayRace({dateTime: '2027-06-26T10:00:00Z'})], 2492],
   ['logged', [], [buildSaturdayRace({status: 'completed'})], 2052],
 ])('a past day keeps its target when a race is %s later', (_name, rides, laterRides, kcal) => {
   const target = {collection: 'targets', id: THURSDAY, fields: getTargets(rides, THURSDAY)};
   expect(getTargets([target, ...laterRides], THURSDAY, '2027-06-20').kcal).toBe(kcal);
+});
+
+test.each([
+  ['2027-06-17', {goalKcal: 0, goalPause: 'illness'}],
+  ['2027-06-18', {goalKcal: -440, goalPause: null}],
+])('with an illness from 15 to 17 June, the target of %s has %j', (date, expected) => {
+  const records = [
+    buildCheckIn('2027-06-15', 'morning', {isIll: true}),
+    buildCheckIn('2027-06-18', 'morning', {isIll: false}),
+  ];
+  expect(getTargets(records, date)).toMatchObject(expected);
+});
+
+describe('a goal weight of 80 kg', () => {
+  /** `weeklyKg` are weigh-ins a week apart, the last on THURSDAY. */
+  function getGoalKcal(weeklyKg, {goal = 'lose', ...fields} = {}) {
+    const profile = createProfileRecord({goal, weightGoal: {goal, kg: 80}, ...fields});
+    const entries = weeklyKg.map((kg, index) =>
+      buildWeightEntry(addDays(THURSDAY, 7 * (index + 1 - weeklyKg.length)), kg),
+    );
+    const snapshot = createSnapshot([profile, ...entries]);
+    return getTargetFields({snapshot, date: THURSDAY, today: THURSDAY}).goalKcal;
+  }
+
+  test.each([
+    ['keeps the deficit until it is reached', [81, 80.1], -400],
+    ['ends the deficit once it is reached', [81, 80], 0],
+    ['stays reached within 1 kg', [81, 80, 80.9], 0],
+    ['restarts the deficit beyond 1 kg', [80, 81.1], -400],
+    ['must then be reached again', [80, 81.1, 80.5], -400],
+  ])('%s', (_description, weeklyKg, expectedKcal) => {
+    expect(getGoalKcal(weeklyKg)).toBe(expectedKcal);
+  });
+
+  test('ends a surplus too', () => {
+    expect(getGoalKcal([79, 80.2], {goal: 'gain'})).toBe(0);
+  });
+
+  test('is not reached by a weigh-in from before it was set', () => {
+    expect(getGoalKcal([79.8, 80.5], {energyStartDate: THURSDAY})).toBe(-400);
+  });
 });

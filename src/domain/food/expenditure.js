@@ -8,10 +8,10 @@ import {fitWeightTrend} from './weightTrend';
 
 export const MIN_LOGGED_DAY_COUNT = 20;
 export const MIN_WEIGH_IN_COUNT = 14;
+export const MAX_STEP_KCAL = 100;
 
 const WINDOW_DAY_COUNT = 28;
 const MIN_SPAN_DAY_COUNT = 21;
-const MAX_STEP_KCAL = 100;
 const MAX_LOOKBACK_WEEK_COUNT = 26;
 
 function measureExpenditure(days) {

@@ -1,6 +1,6 @@
 import {getRideDurationMin, isRideCounted} from '../rides/rides';
 import {clamp, sumValues} from '../statistics';
-import {findDeficitPause} from './deficitPause';
+import {findProfilePause} from './deficitPause';
 import {KCAL_PER_G} from './nutrients';
 import {getWeightGoal, GOAL_SIGNS, KCAL_PER_BODY_KG} from './weightGoal';
 
@@ -53,7 +53,7 @@ const getBaseKcal = ({expenditureKcal, restingKcal}) =>
  */
 export function calculateTargetsFromTerms(terms, rides) {
   const {weightKg, restingKcal, goalKcal, adjustmentKcal} = terms;
-  const {weeklyRateKg = null, expenditureKcal = null} = terms;
+  const {weeklyRateKg = null, expenditureKcal = null, goalPause = null} = terms;
   const rideKcal = sumRideKcal(rides);
   const restDayKcal = getBaseKcal(terms) + goalKcal + adjustmentKcal;
   const floorKcal = Math.max(Math.ceil(restingKcal), MIN_TARGET_KCAL);
@@ -74,13 +74,14 @@ export function calculateTargetsFromTerms(terms, rides) {
     restingKcal,
     rideKcal: Math.round(rideKcal),
     goalKcal,
+    goalPause,
     adjustmentKcal,
     weeklyRateKg,
     expenditureKcal,
   };
 }
 
-/** Returns the daily deficit or surplus of the goal, before any pause (see findDeficitPause). */
+/** Returns the daily deficit or surplus of the goal, before any pause (see findGoalPause). */
 export function calculateGoalKcal(profile) {
   const {weeklyRateKg} = getWeightGoal(profile);
   return weeklyRateKg
@@ -88,17 +89,27 @@ export function calculateGoalKcal(profile) {
     : (GOAL_KCAL[profile.goal] ?? 0);
 }
 
-/** Returns the first parameter of calculateTargetsFromTerms. */
+/** A reached goal weight pauses a surplus too. Every other pause applies to a deficit only. */
+function findGoalPause(profile, dayPause, offsetKcal) {
+  if (dayPause === 'reached') {
+    return dayPause;
+  }
+  return offsetKcal < 0 ? (findProfilePause(profile) ?? dayPause) : null;
+}
+
+/** Returns the first parameter of calculateTargetsFromTerms. `dayPause` is from findDayPause. */
 export function calculateProfileTerms(profile, options = {}) {
-  const {adjustmentKcal = 0, expenditureKcal = null, isRaceNear} = options;
-  const minOffsetKcal = findDeficitPause(profile, {isRaceNear}) ? 0 : -Infinity;
-  const goalKcal = Math.max(calculateGoalKcal(profile), minOffsetKcal);
+  const {expenditureKcal = null, dayPause = null} = options;
+  const goalKcal = calculateGoalKcal(profile);
+  const adjustmentKcal = expenditureKcal ? 0 : (options.adjustmentKcal ?? 0);
+  const goalPause = findGoalPause(profile, dayPause, goalKcal + adjustmentKcal);
   return {
     weightKg: profile.weightKg,
     restingKcal: calculateRestingKcal(profile),
-    goalKcal,
-    adjustmentKcal: expenditureKcal ? 0 : Math.max(adjustmentKcal, minOffsetKcal - goalKcal),
-    weeklyRateKg: goalKcal === 0 ? null : getWeightGoal(profile).weeklyRateKg,
+    goalKcal: goalPause ? 0 : goalKcal,
+    goalPause,
+    adjustmentKcal: goalPause ? 0 : adjustmentKcal,
+    weeklyRateKg: goalPause ? null : getWeightGoal(profile).weeklyRateKg,
     expenditureKcal,
   };
 }

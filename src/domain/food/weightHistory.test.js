@@ -12,6 +12,11 @@ test('a mean covers the seven days that end on its date, also before the range',
   expect(points).toMatchObject([{date: '2027-06-15', kg: 80, meanKg: 81}]);
 });
 
+test('a mean leaves out a mistyped weigh-in', () => {
+  const {points} = getHistory({'2027-06-13': 86, '2027-06-14': 87, '2027-06-15': 68}, 1);
+  expect(points).toMatchObject([{kg: 68, meanKg: 86.5}]);
+});
+
 test('the change covers the range only', () => {
   const {changeKg} = getHistory({'2027-06-05': 90, '2027-06-06': 81, '2027-06-15': 80}, 10);
   expect(changeKg).toBe(-1);

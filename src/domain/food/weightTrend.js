@@ -39,6 +39,9 @@ function getStepKcal(goal, changeKg) {
   return changeKg < -TOLERANCE_KG && goal !== 'lose' ? STEP_KCAL : 0;
 }
 
+const addStep = (adjustmentKcal, stepKcal) =>
+  clamp(adjustmentKcal + stepKcal, -MAX_ADJUSTMENT_KCAL, MAX_ADJUSTMENT_KCAL);
+
 /**
  * Lists `{date, changeKg, adjustmentKcal}` for each Monday whose 14 days went against `goal`. Those
  * up to `changedDate` are taken from `previousSteps`.
@@ -55,11 +58,10 @@ function replaySteps({entries, goal, goalStartDate, previousSteps, changedDate})
     const changeKg = fitPoints(previousPoints.concat(points))?.changeKg ?? 0;
     const stepKcal = getStepKcal(goal, changeKg);
     if (stepKcal !== 0) {
-      const totalKcal = (steps.at(-1)?.adjustmentKcal ?? 0) + stepKcal;
       steps.push({
         date: addDays(startDate, 7 * (weekIndex + 1)),
         changeKg,
-        adjustmentKcal: clamp(totalKcal, -MAX_ADJUSTMENT_KCAL, MAX_ADJUSTMENT_KCAL),
+        adjustmentKcal: addStep(steps.at(-1)?.adjustmentKcal ?? 0, stepKcal),
       });
     }
   });
@@ -92,8 +94,27 @@ function listSteps(snapshot, {goal, goalStartDate = ''}) {
   return steps;
 }
 
+/** Continues the adjustment of the latest stored target that has one, by the steps after it. */
+function continueStoredAdjustment({snapshot, profile, date}) {
+  const target = snapshot
+    .listBetween('targets', profile.goalStartDate ?? '', date)
+    .findLast(
+      fields => fields.adjustmentKcal != null && !fields.goalPause && !fields.expenditureKcal,
+    );
+  return listSteps(snapshot, profile)
+    .filter(step => step.date > (target?.date ?? '') && step.date <= date)
+    .reduce(
+      (totalKcal, step) => addStep(totalKcal, getStepKcal(profile.goal, step.changeKg)),
+      target?.adjustmentKcal ?? 0,
+    );
+}
+
 /** Returns the accumulated weight-trend adjustment in effect on `date`. */
 export function getAdjustmentKcal({snapshot, profile, date}) {
+  // Just after launch the snapshot lacks the old months, and so the steps from their weights.
+  if (snapshot.isPartial) {
+    return continueStoredAdjustment({snapshot, profile, date});
+  }
   return listSteps(snapshot, profile).findLast(step => step.date <= date)?.adjustmentKcal ?? 0;
 }
 

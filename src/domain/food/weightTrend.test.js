@@ -92,3 +92,28 @@ test('any sequence of edits gives the adjustment of its final weights', () => {
     }),
   );
 });
+
+describe('in a snapshot without the old months', () => {
+  const buildTarget = (date, fields) => ({
+    collection: 'targets',
+    id: date,
+    fields: {date, ...fields},
+  });
+  const STORED_TARGET = buildTarget('2027-06-12', {adjustmentKcal: -100});
+
+  test.each([
+    ['the stored adjustment continues', [], {}, -100],
+    ['a later Monday adds its step', buildTrend(0.4), {}, -200],
+    [
+      'a paused target is skipped',
+      [buildTarget('2027-06-13', {adjustmentKcal: 0, goalPause: 'race'})],
+      {},
+      -100,
+    ],
+    ['a target of an earlier goal is ignored', [], {goalStartDate: '2027-06-13'}, 0],
+  ])('%s', (_description, records, fields, expectedKcal) => {
+    const snapshot = {...createSnapshot([STORED_TARGET, ...records]), isPartial: true};
+    const profile = {goal: 'lose', ...fields};
+    expect(getAdjustmentKcal({snapshot, profile, date: MONDAY})).toBe(expectedKcal);
+  });
+});

@@ -4,7 +4,9 @@ import {addDays} from '../dates';
 import {listRideEvents} from '../events/events';
 import {KCAL_PER_G} from '../food/nutrients';
 import {calculateRideKcal} from '../food/targets';
+import {isIllOnDate} from '../readiness/illness';
 import {getRideDate, isRideCounted} from '../rides/rides';
+import {hasHeadInjury} from '../season/injuries';
 import {clamp} from '../statistics';
 
 export const LONG_RACE_MIN = 90;
@@ -33,7 +35,10 @@ function getLoadingDate(snapshot, race) {
   return addDays(getRideDate(listRaceParts(snapshot, race)[0]), -1);
 }
 
-/** Returns the long race for which `date` is the loading day, preferring one the rider loads for. */
+/**
+ * Returns the long race for which `date` is the loading day, preferring one the rider loads for.
+ * Illness or a head injury on `date` rules out the start, and so the loading.
+ */
 export function findCarbLoadRace(snapshot, date) {
   if (snapshot.listOnDate('rides', date).some(isCountedRace)) {
     return undefined;
@@ -43,6 +48,9 @@ export function findCarbLoadRace(snapshot, date) {
     .filter(ride => ride.type === 'race' && getLoadingDate(snapshot, ride) === date)
     .flatMap(race => listRaceParts(snapshot, race))
     .filter(race => isCountedRace(race) && race.plannedMin > LONG_RACE_MIN);
+  if (races.length === 0 || isIllOnDate(snapshot, date) || hasHeadInjury(snapshot, date)) {
+    return undefined;
+  }
   return races.find(race => race.isCarbLoading) ?? races[0];
 }
 

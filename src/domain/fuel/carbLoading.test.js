@@ -83,3 +83,20 @@ test.each([
 
   expect(getCarbLoadOffer({snapshot, today: LOADING_DAY})?.race.id).toBe(expectedRaceId);
 });
+
+describe.each([
+  ['illness', 'checkIns', '2027-07-08:morning', {date: '2027-07-08', slot: 'morning', isIll: true}],
+  ['a head injury', 'injuries', 'head:2027-07-08', {area: 'head', startDate: '2027-07-08'}],
+])('%s', (_name, collection, id, fields) => {
+  const snapshot = createRideSnapshot({'11T09:00': LOADED_RACE}, PROFILE).applyChanges([
+    buildCreateChange(collection, id, fields),
+  ]);
+
+  test('withdraws the offer', () => {
+    expect(getCarbLoadOffer({snapshot, today: LOADING_DAY})).toBeNull();
+  });
+
+  test('takes an accepted loading out of the target', () => {
+    expect(getTargets(snapshot, LOADING_DAY)).toEqual([2574, 324]);
+  });
+});

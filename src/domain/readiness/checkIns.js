@@ -1,5 +1,6 @@
-import {addDays, listDates} from '../dates';
+import {addDays} from '../dates';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
+import {isIllOnDate} from './illness';
 import {isCheckInAnswered, isInputRecorded} from './scoreInputs';
 import {getSlotId, SLOTS} from './slots';
 import {evaluateSlot} from './slotScores';
@@ -8,21 +9,11 @@ import {listWaterCheckIns} from './water';
 export const SLEEP_STEP_HOURS = 0.25;
 
 const DEFAULT_SLEEP_HOURS = 7.5;
-const MAX_ILLNESS_DAY_COUNT = 14;
 /** A day has one value of each, stored in its morning record whichever check-in edits it. */
 const DAY_FIELDS = ['sleepHours', 'suggestedSleepHours', 'sleepQuality', 'restingHr', 'isIll'];
 
 const getRecordedValue = input => (isInputRecorded(input) ? input.value : null);
 const getCheckIn = (snapshot, date, slot) => snapshot.getRecord('checkIns', getSlotId(date, slot));
-
-/** An illness lasts until a check-in ends it, or for 14 days. */
-export function isIllOnDate(snapshot, date) {
-  return (
-    listDates(addDays(date, 1 - MAX_ILLNESS_DAY_COUNT), date)
-      .map(day => getCheckIn(snapshot, day, 'morning')?.isIll)
-      .findLast(isIll => isIll != null) ?? false
-  );
-}
 
 /** Returns the initial `values` of the check-in form and the score `inputs` that they come from. */
 export function createCheckInDraft({snapshot, date, slot, today}) {

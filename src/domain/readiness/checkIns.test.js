@@ -2,7 +2,8 @@ import {createProfileRecord} from '../../../dev/history/sampleProfile';
 import {buildCheckIn, buildDrink, buildWeightEntry} from '../../../test/readinessRecords';
 import {buildDeleteChange} from '../records/recordChanges';
 import {createSnapshot} from '../records/recordSnapshot';
-import {buildCheckInChanges, createCheckInDraft, isIllOnDate} from './checkIns';
+import {buildCheckInChanges, createCheckInDraft} from './checkIns';
+import {isIllOnDate} from './illness';
 import {getDayWater} from './water';
 
 const DATE = '2027-06-15';

@@ -3,7 +3,7 @@ import {listActivities} from '../load/activityLoad';
 import {getLoadSummary} from '../load/loadSummary';
 import {hasHeadInjury} from '../season/injuries';
 import {getBodyTrend} from './bodyTrends';
-import {isIllOnDate} from './checkIns';
+import {isIllOnDate} from './illness';
 import {findReading} from './scoreInputs';
 import {getSlotId} from './slots';
 

@@ -5,6 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFontScale} from '../../components/fontScale';
+import {formatDayHeading} from '../../components/food/foodText';
 import {QuickAddSheet} from '../../components/food/QuickAddSheet';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
@@ -35,7 +36,9 @@ export function AddFoodBar({date, onOpen}) {
 
   const handleQuickAdded = ({name, undo}) => {
     setQuickAddTarget(null);
-    toast.showUndo(t('added', {name}), undo);
+    // A sheet that was open at midnight saves to a day that the screen no longer shows.
+    const key = quickAddTarget.date === date ? 'added' : 'addedToDay';
+    toast.showUndo(t(key, {name, day: formatDayHeading(quickAddTarget.date, date)}), undo);
   };
 
   return (

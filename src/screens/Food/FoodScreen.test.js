@@ -1,4 +1,5 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {simulateForeground} from '../../../dev/fakeLifecycle';
 import {fakeNativeServices} from '../../../dev/fakeServices';
 import {buildFoodEntry, buildLoggedFood} from '../../../test/foodRecords';
 import {chooseOption, doubleTapButton, fillField, pressButton} from '../../../test/interactions';
@@ -147,4 +148,14 @@ test('a copied day keeps its meals', async () => {
   const entries = await waitForRecords('foodEntries', {date: YESTERDAY});
   const copies = entries.filter(entry => entry.date === YESTERDAY);
   expect(copies.map(entry => entry.meal).sort()).toEqual(['dinner', 'snack']);
+});
+
+test('a quick add that was open at midnight names the day that it went to', async () => {
+  await renderFoodTab();
+  await pressButton('Quick add');
+  await fillField('Calories', '500');
+  jest.setSystemTime(new Date('2027-06-16T00:05'));
+  await act(async () => simulateForeground());
+  await fireEventAsync.press(screen.getAllByLabelText('Add to snacks').at(-1));
+  expect(await screen.findByText('Added Quick calories to Tue 15 Jun')).toBeOnTheScreen();
 });

@@ -18,10 +18,10 @@ import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useDeficitPause, useFoodDay} from '../../data/hooks/food/useFoodDay';
+import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useAdjustmentCause, useWeightProgress} from '../../data/hooks/food/useWeights';
 import {useToday} from '../../data/hooks/useClock';
-import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
+import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatDate, formatNumber, formatQuantity, formatSignedNumber} from '../../i18n/format';
 import {createStyleHook, SPACING} from '../../theme';
 
@@ -48,8 +48,6 @@ export function TargetSheet({date, onClose}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
   const {targets} = useFoodDay(date);
-  const {goal} = useRiderProfile();
-  const deficitPause = useDeficitPause(date);
   const today = useToday();
   const unit = useUnits().weight;
   const cause = useAdjustmentCause(targets);
@@ -57,8 +55,8 @@ export function TargetSheet({date, onClose}) {
 
   const terms = targets.breakdown ? listTerms(targets) : [];
   const describeGoal = kcal => {
-    if (kcal === 0 && goal === 'lose' && deficitPause) {
-      return t(`target.goal.${deficitPause}`);
+    if (targets.goalPause) {
+      return t(`target.goal.${targets.goalPause}`, {defaultValue: t('target.goal.detail_none')});
     }
     const context = getSignContext(kcal);
     const {weeklyRateKg} = targets;

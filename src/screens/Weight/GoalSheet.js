@@ -6,9 +6,10 @@ import {ChoiceField} from '../../components/form/ChoiceField';
 import {NumberField} from '../../components/form/NumberField';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
+import {useWeightProgress} from '../../data/hooks/food/useWeights';
 import {useRiderProfile, useSaveProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {findDeficitPause} from '../../domain/food/deficitPause';
+import {findProfilePause} from '../../domain/food/deficitPause';
 import {calculateProfileTerms} from '../../domain/food/targets';
 import {
   calculateMinGoalKg,
@@ -32,7 +33,7 @@ function buildProfileFields(profile, values) {
 
 function getHintName(profile) {
   if (profile.goal === 'lose') {
-    return findDeficitPause(profile) ?? 'lose';
+    return findProfilePause(profile) ?? 'lose';
   }
   return profile.goal === 'gain' && !isAdult(profile) ? 'underage' : profile.goal;
 }
@@ -41,6 +42,7 @@ export function GoalSheet({onClose}) {
   const {t} = useTranslation('food');
   const profile = useRiderProfile();
   const unit = useUnits().weight;
+  const {trendKg} = useWeightProgress();
   const saveProfile = useSaveProfile();
   const {control, formState, handleSubmit} = useForm({
     defaultValues: {goal: profile.goal, ...getWeightGoal(profile)},
@@ -49,7 +51,7 @@ export function GoalSheet({onClose}) {
 
   const {goal} = editedProfile;
   const hasGoalWeight = isGoalWeightOffered(editedProfile);
-  const weight = formatQuantity(profile.weightKg, unit);
+  const weight = formatQuantity(trendKg, unit);
 
   const validateGoalKg = kg => {
     const bounds = {...fieldBounds.WeightGoal.kg, min: calculateMinGoalKg(profile)};
@@ -60,7 +62,7 @@ export function GoalSheet({onClose}) {
       const minKg = unit.toMetric(getDisplayBounds(bounds, unit).min);
       return t('goal.tooLow', {weight: formatQuantity(minKg, unit)});
     }
-    return (kg - profile.weightKg) * GOAL_SIGNS[goal] > 0 || t(`goal.wrongSide.${goal}`, {weight});
+    return (kg - trendKg) * GOAL_SIGNS[goal] > 0 || t(`goal.wrongSide.${goal}`, {weight});
   };
   const handleSave = handleSubmit(values =>
     saveProfile.mutate(buildProfileFields(profile, values), {onSuccess: onClose}),

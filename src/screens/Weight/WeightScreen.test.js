@@ -88,3 +88,18 @@ test('an adjustment names the weeks that caused it after the weight has fallen',
     screen.getByText('Your weight rose 1 kg in the two weeks before 17 May'),
   ).toBeOnTheScreen();
 });
+
+test('a single weigh-in has no chart periods to choose from', async () => {
+  await renderFoodTab({records: [buildWeightEntry(TODAY, 80)]});
+  await pressButton(/^Weight/);
+  await screen.findByText(/^Weigh in a few mornings/);
+  expect(screen.queryByRole('radio', {name: '3 months'})).toBeNull();
+});
+
+test('a reached goal weight ends the deficit, and the target says why', async () => {
+  const profile = {goal: 'lose', weightGoal: {goal: 'lose', kg: 80.5}};
+  await renderFoodTab({profile, records: LOSING_RECORDS});
+  await pressButton('Why this target?');
+  expect(screen.getByText(/now that you have reached your goal/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Calories 2,492')).toBeOnTheScreen();
+});

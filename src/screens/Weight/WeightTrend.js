@@ -10,6 +10,7 @@ import {Column} from '../../components/Stack';
 import {useFoodDay} from '../../data/hooks/food/useFoodDay';
 import {useAdjustmentCause, useWeightProgress} from '../../data/hooks/food/useWeights';
 import {useToday} from '../../data/hooks/useClock';
+import {useRecords} from '../../data/hooks/useRecords';
 import {useRiderProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import {isGoalWeightOffered} from '../../domain/food/weightGoal';
 import {isAdult} from '../../domain/profile';
@@ -27,6 +28,7 @@ export function WeightTrend({onEditGoal}) {
   const {targets} = useFoodDay(today);
   const cause = useAdjustmentCause(targets);
   const goalStatus = useWeightProgress().projection?.status ?? 'unset';
+  const hasHistory = useRecords(snapshot => snapshot.listAll('weightEntries').length > 1);
   const [range, setRange] = useState('month');
 
   const {adjustmentKcal} = targets;
@@ -34,15 +36,17 @@ export function WeightTrend({onEditGoal}) {
   return (
     <Column gap="md">
       <WeightChartCard dayCount={RANGE_DAY_COUNTS[range]} />
-      <SegmentedControl
-        label={t('weight.range')}
-        options={Object.keys(RANGE_DAY_COUNTS).map(value => ({
-          value,
-          label: t(`weight.ranges.${value}`),
-        }))}
-        value={range}
-        onChange={setRange}
-      />
+      {hasHistory ? (
+        <SegmentedControl
+          label={t('weight.range')}
+          options={Object.keys(RANGE_DAY_COUNTS).map(value => ({
+            value,
+            label: t(`weight.ranges.${value}`),
+          }))}
+          value={range}
+          onChange={setRange}
+        />
+      ) : null}
       {isGoalWeightOffered(profile) && ['unset', 'reached'].includes(goalStatus) ? (
         <Card>
           <ListRow

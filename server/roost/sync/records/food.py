@@ -19,6 +19,7 @@ FoodGrams = Annotated[float, Field(ge=1, le=MAX_FOOD_GRAMS)]
 FoodName = Annotated[str, Field(min_length=1, max_length=MAX_FOOD_NAME_LENGTH)]
 Barcode = Annotated[str, Field(pattern=r"^[0-9]{8,14}$")]
 EntrySource = Literal["barcode", "search", "ai", "manual"]
+GoalPause = Literal["underage", "underweight", "reached", "illness", "race"]
 AmountUnit = Literal["serving", "oz", "ml", "fl_oz"]
 
 
@@ -32,6 +33,9 @@ class Targets(RecordSchema):
     resting_kcal: TargetComponentKcal | None = None
     ride_kcal: TargetComponentKcal | None = None
     goal_kcal: TargetComponentKcal | None = None
+    goal_pause: GoalPause | None = Field(
+        default=None, description="Why `goalKcal` and `adjustmentKcal` are 0 despite the goal."
+    )
     adjustment_kcal: TargetComponentKcal | None = None
     weekly_rate_kg: WeeklyRateKg | None = None
     expenditure_kcal: ExpenditureKcal | None = None

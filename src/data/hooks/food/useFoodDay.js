@@ -1,9 +1,7 @@
 import {useMemo} from 'react';
 import {getDayTargets} from '../../../domain/food/dayTargets';
-import {findDeficitPause, hasNearbyRace} from '../../../domain/food/deficitPause';
 import {listDayEntries} from '../../../domain/food/meals';
 import {sumNutrients} from '../../../domain/food/nutrients';
-import {getProfile} from '../../../domain/profile';
 import {useToday} from '../useClock';
 import {useRecords, useSnapshot} from '../useRecords';
 
@@ -17,13 +15,6 @@ export function useFoodDay(date) {
       targets: getDayTargets({snapshot, date, today}),
     }),
     [snapshot, date, today],
-  );
-}
-
-/** See findDeficitPause. */
-export function useDeficitPause(date) {
-  return useRecords(snapshot =>
-    findDeficitPause(getProfile(snapshot), {isRaceNear: hasNearbyRace(snapshot, date)}),
   );
 }
 
