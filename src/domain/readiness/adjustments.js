@@ -66,3 +66,10 @@ export function listRideAdjustments({plannedMin, intensity}, recommendation) {
     ...(isEasy || isMedicalRest(recommendation) ? [] : ['shorten']),
   ];
 }
+
+/** Lists the races among `rides` that have not started, if `recommendation` rules out a start. */
+export function listRacesToCancel({rides, recommendation, now}) {
+  const isPendingRace = ride =>
+    ride.type === 'race' && ride.status === 'planned' && !hasRideStarted(ride, now);
+  return isMedicalRest(recommendation) ? rides.filter(isPendingRace) : [];
+}

@@ -12,6 +12,7 @@ import {getDayWater} from './water';
 
 export const MEAN_DAY_COUNT = 7;
 export const BASELINE_DAY_COUNT = 14;
+export const MIN_FOOD_DRINKS_ML = 1000;
 
 const MIN_BASELINE_READING_COUNT = 3;
 const MISSING_INPUT = {value: null, source: 'missing'};
@@ -67,15 +68,15 @@ export function findReading(checkIns, name) {
   return null;
 }
 
-// A ride's pack is logged with one tap, also by a rider who logs nothing else. Alone, it does not
-// describe the day's water or food.
+// A rider who tracks no water still logs a ride's pack, or the milk of a breakfast. Alone, these do
+// not describe the day's water. The same holds for the pack and the day's food.
 function findWaterMl(snapshot, date) {
   const water = getDayWater(snapshot, date);
-  const isPackOnly =
+  const isIncidental =
     water?.source === 'drinks' &&
     snapshot.listOnDate('drinks', date).every(isPackIntake) &&
-    listFoodDrinks(snapshot, date).length === 0;
-  return isPackOnly ? null : water;
+    sumValues(listFoodDrinks(snapshot, date).map(drink => drink.volumeMl)) < MIN_FOOD_DRINKS_ML;
+  return isIncidental ? null : water;
 }
 
 function findConsumedKcal(snapshot, date) {

@@ -217,3 +217,12 @@ describe('the intake of a ride’s pack', () => {
     });
   });
 });
+
+test.each([
+  [250, null],
+  [1000, 1000],
+])('%i ml of drinks logged only as food give a water input of %p', (grams, expectedMl) => {
+  const meal = buildMeal(YESTERDAY, 100);
+  const drinkEntry = {...meal, fields: {...meal.fields, grams, waterMlPer100g: 100}};
+  expect(evaluateToday('morning', [drinkEntry]).values.waterMl).toBe(expectedMl);
+});

@@ -13,12 +13,16 @@ import {Tile} from './Tile';
 
 const BARS_HEIGHT = 26;
 
+/** Hidden until the rider has trained, in the last seven days or in the usual week. */
 export function LoadCard() {
   const {t} = useTranslation('today');
   const navigation = useNavigation();
   const isCompact = useIsCompactWindow();
-  const {weeklyLoad, status, periods} = useTrainingLoad(WEEK_DAY_COUNT);
+  const {weeklyLoad, chronicWeeklyLoad, status, periods} = useTrainingLoad(WEEK_DAY_COUNT);
 
+  if (!weeklyLoad && !chronicWeeklyLoad) {
+    return null;
+  }
   return (
     <Tile
       accessibilityHint={t('load.tileHint')}
@@ -39,7 +43,7 @@ export function LoadCard() {
         </Row>
       ) : (
         <Text variant="caption" color="secondaryText">
-          {t(weeklyLoad > 0 ? 'load.pendingTitle' : 'load.tileEmpty')}
+          {t('load.pendingTitle')}
         </Text>
       )}
     </Tile>

@@ -174,3 +174,9 @@ describe('a lapsed rider', () => {
     expect(await screen.findByRole('button', {name: /^Restore/})).toBeOnTheScreen();
   });
 });
+
+test('a rider who has not trained yet sees no load tile', async () => {
+  await renderApp();
+  await screen.findByText('Check in to get your score.');
+  expect(screen.queryByText('7-day load')).toBeNull();
+});

@@ -7,6 +7,7 @@ import {useTrainingPlan} from '../../data/hooks/training/useTrainingPlan';
 import {isMedicalRest} from '../../domain/readiness/recommendation';
 import {AdjustmentCard} from './AdjustmentCard';
 import {NextRideCard} from './NextRideCard';
+import {useRaceOffer} from './useRaceOffer';
 import {useRideOffer} from './useRideOffer';
 import {useWorkoutOffer} from './useWorkoutOffer';
 import {WorkoutCard} from './WorkoutCard';
@@ -27,6 +28,7 @@ export function TrainingCards({recommendation, children}) {
   const nextRide = useNextRide();
   const workoutOffer = useWorkoutOffer(day, recommendation);
   const rideOffer = useRideOffer(day, recommendation);
+  const raceOffer = useRaceOffer(day, recommendation);
   const [declinedKey, setDeclinedKey] = useDeclinedOfferKey();
 
   const offerKey = `${day.date}:${isMedicalRest(recommendation) ? 'medical' : recommendation.level}`;
@@ -36,14 +38,14 @@ export function TrainingCards({recommendation, children}) {
   };
 
   const canOffer = offerKey !== declinedKey && day.workout?.status !== 'started';
-  const offer = canOffer ? (workoutOffer ?? rideOffer) : null;
+  const offer = canOffer ? (workoutOffer ?? raceOffer ?? rideOffer) : null;
   const isRideFirst = !offer && !day.workout && day.rides.includes(nextRide);
   const areChildrenFirst = height < MIN_TALL_WINDOW_HEIGHT;
   const rideCard = <NextRideCard ride={nextRide} />;
   const workoutCard = offer ? (
     <AdjustmentCard offer={offer} onKeep={handleKeep} />
   ) : (
-    <WorkoutCard {...trainingPlan} />
+    <WorkoutCard {...trainingPlan} isIll={recommendation.reason === 'illness'} />
   );
 
   return (

@@ -6,7 +6,7 @@ import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
 import {expectSyncedRecord} from '../../../test/rideScreens';
 import {LONG_RIDE_DAY} from '../../../test/seasonRecords';
-import {buildPlan, buildSession, REST_DAY} from '../../../test/trainingRecords';
+import {buildPlan, buildRace, buildSession, REST_DAY} from '../../../test/trainingRecords';
 
 const EASY_READINGS = {sleepHours: 5};
 const REST_READINGS = {soreness: 5};
@@ -110,4 +110,25 @@ describe('on a day to rest', () => {
     await pressButton('Cancel ride');
     await expectSyncedRecord(api, 'rides', {status: 'cancelled'});
   });
+});
+
+describe('while ill', () => {
+  test('one tap takes every start of a moto day out of the targets', async () => {
+    const motoDay = buildMotoDay('2027-06-15T08:30', {tempC: 20, humidityPct: 50});
+    await renderToday({isIll: true}, motoDay);
+    await pressButton('Pull out');
+    expect(await screen.findByText('0 / 2,800 ml')).toBeOnTheScreen();
+  });
+
+  test('a rest day suggests no exercise', async () => {
+    const restDay = buildSession(0, {...REST_DAY, restRecommendation: 'easy_walk'});
+    await renderToday({isIll: true}, [restDay]);
+    expect(await screen.findByText('Drink, eat what you can and sleep')).toBeOnTheScreen();
+  });
+});
+
+test('soreness gives no offer to pull out of a race', async () => {
+  await renderToday(REST_READINGS, [buildRace(0)]);
+  await screen.findByText('Race day');
+  expect(screen.queryByText('Pull out')).toBeNull();
 });

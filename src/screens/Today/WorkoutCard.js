@@ -15,7 +15,7 @@ import {getRestAdvice} from '../../components/training/trainingText';
 import {isRace} from '../../domain/training/trainingDays';
 import {CurrentWorkout} from './CurrentWorkout';
 
-export function WorkoutCard({plan, currentDay, updateReason}) {
+export function WorkoutCard({plan, currentDay, updateReason, isIll}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const {date, session, rideSession, workout, rides} = currentDay;
@@ -46,7 +46,7 @@ export function WorkoutCard({plan, currentDay, updateReason}) {
     }
     const [title, subtitle] =
       session?.kind === 'rest'
-        ? [t('rest.title'), getRestAdvice(session, 'summary')]
+        ? [t('rest.title'), isIll ? t('today:illRestHint') : getRestAdvice(session, 'summary')]
         : [t('rest.freeTitle'), t('rest.freeHint')];
     return {icon: Moon, color: 'sleep', title, subtitle};
   };
