@@ -14,7 +14,7 @@ import {calculateRidePlan, getFuelNeeds} from './ridePlan';
 const PRE_RIDE_LEAD_MIN = 150;
 const MAX_HOURLY_RECOVERY_GAP_MIN = 24 * 60;
 const MAX_TRAINING_PIT_MIN = 180;
-const PIT = {carbsGPerHour: 30, sweatRatio: 0.5, maxFluidMlPerHour: 750};
+export const PIT = {carbsGPerHour: 30, sweatRatio: 0.5, maxFluidMlPerHour: 750};
 
 /** Returns the wall-clock time `offsetMin` after the start of `ride` as HH:mm. */
 export function getTimeAfterStart(ride, offsetMin) {

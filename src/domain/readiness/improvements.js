@@ -5,7 +5,7 @@ import {calculateWaterTargetMl} from './water';
 
 const MAX_RATING = 5;
 /** More is unsafe to make up at once, and a larger shortfall usually means an incomplete log. */
-const MAX_DIFFERENCES = {waterMl: 500, consumedKcal: 600};
+export const MAX_DIFFERENCES = {waterMl: 500, consumedKcal: 600};
 
 /** Lists `{input, difference}` from each recorded input to its optimal value. */
 function listDifferences({inputs, values}) {

@@ -4,7 +4,7 @@ import {clamp, sumValues} from '../statistics';
 export const INTAKE_FIELDS = ['fluidMl', 'sodiumMg', 'potassiumMg', 'magnesiumMg'];
 export const DRINK_INTERVAL_MIN = 15;
 
-const MAX_DEFICIT_PCT = 2;
+export const MAX_DEFICIT_PCT = 2;
 // An excess below this is lost in the rounding of displayed litres and fluid ounces.
 const REFILL_TOLERANCE_ML = 50;
 

@@ -7,6 +7,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Scale from 'lucide-react-native/icons/scale';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -29,6 +30,7 @@ const TOPICS = [
   {name: 'hydration', icon: Droplets, color: 'hydration'},
   {name: 'fuel', icon: Backpack, color: 'accentText'},
   {name: 'targets', icon: Utensils, color: 'nutrition'},
+  {name: 'weight', icon: Scale, color: 'positive'},
   {name: 'season', icon: CalendarRange, color: 'hydration'},
   {name: 'training', icon: Dumbbell, color: 'accentText'},
   {name: 'strength', icon: TrendingUp, color: 'positive'},

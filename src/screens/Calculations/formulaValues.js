@@ -4,7 +4,11 @@ import {
   RECENT_DAY_COUNT,
 } from '../../domain/connections/heartRateIntensity';
 import {HOUR_MS, MINUTE_MS} from '../../domain/dates';
-import {MIN_LOGGED_DAY_COUNT, MIN_WEIGH_IN_COUNT} from '../../domain/food/expenditure';
+import {
+  MAX_STEP_KCAL,
+  MIN_LOGGED_DAY_COUNT,
+  MIN_WEIGH_IN_COUNT,
+} from '../../domain/food/expenditure';
 import {
   ACTIVITY_FACTOR,
   FAT_ENERGY_FRACTION,
@@ -18,6 +22,7 @@ import {
   SEX_OFFSET_KCAL,
 } from '../../domain/food/targets';
 import {KCAL_PER_BODY_KG, MAX_WEEKLY_RATE_FRACTION, MIN_BMI} from '../../domain/food/weightGoal';
+import {GOAL_HYSTERESIS_KG, MAX_WEIGH_IN_DEVIATION} from '../../domain/food/weightHistory';
 import {MAX_ADJUSTMENT_KCAL, STEP_KCAL, TOLERANCE_KG} from '../../domain/food/weightTrend';
 import {CARBS_G_PER_KG, LONG_RACE_MIN} from '../../domain/fuel/carbLoading';
 import {
@@ -28,6 +33,7 @@ import {
   RECOVERY_RIDE_MIN,
 } from '../../domain/fuel/carbohydrate';
 import {MAX_DURATION_DIFFERENCE_PCT} from '../../domain/fuel/crampHistory';
+import {PIT} from '../../domain/fuel/dayFuel';
 import {
   MAX_CARBS_G_PER_HOUR,
   MAX_DISSOLVED_CARBS_G_PER_ML,
@@ -41,6 +47,7 @@ import {
 import {LOAD_STATUS_RATIOS} from '../../domain/load/loadSummary';
 import {ADULT_AGE} from '../../domain/profile';
 import {MIN_BASELINE_READING_COUNT} from '../../domain/readiness/bodyTrends';
+import {MAX_DIFFERENCES} from '../../domain/readiness/improvements';
 import {LIMITS} from '../../domain/readiness/recommendation';
 import {
   BAND_MINIMUMS,
@@ -51,7 +58,11 @@ import {
   POINTS_PER_SORENESS_STEP,
   SUB_SCORE_WEIGHTS,
 } from '../../domain/readiness/score';
-import {BASELINE_DAY_COUNT, MEAN_DAY_COUNT} from '../../domain/readiness/scoreInputs';
+import {
+  BASELINE_DAY_COUNT,
+  MEAN_DAY_COUNT,
+  MIN_FOOD_DRINKS_ML,
+} from '../../domain/readiness/scoreInputs';
 import {WATER_ML_PER_KG} from '../../domain/readiness/water';
 import {
   MAX_START_DIFFERENCE_MS,
@@ -75,6 +86,7 @@ import {
   SWEAT_MODEL,
   SWEAT_SODIUM_MG_PER_L,
 } from '../../domain/rides/hydration';
+import {MAX_DEFICIT_PCT} from '../../domain/rides/intakeSchedule';
 import {DELOAD_VOLUME_RATIO} from '../../domain/season/weeklyHours';
 import {MAX_INCREMENT_RATIO, REDUCTION_FACTOR} from '../../domain/strength/progression';
 import {WEIGHT_SIZES} from '../../domain/strength/weights';
@@ -85,6 +97,7 @@ import {formatNumber} from '../../i18n/format';
 
 const IMPERIAL = getUnits('imperial');
 const toFluidOunces = volumeMl => Math.round(IMPERIAL.volume.toDisplay(volumeMl));
+const toPounds = kg => roundToDecimals(IMPERIAL.weight.toDisplay(kg), 1);
 const toFahrenheit = tempC => Math.round(IMPERIAL.temperature.toDisplay(tempC));
 const toCelsius = tempF => Math.round(IMPERIAL.temperature.toMetric(tempF));
 
@@ -108,6 +121,11 @@ const VALUES_BY_TOPIC = {
     maxHeartRatePoints: MAX_HEART_RATE_POINTS,
     waterMlPerKg: WATER_ML_PER_KG,
     meanDayCount: MEAN_DAY_COUNT,
+    minFoodDrinksMl: MIN_FOOD_DRINKS_ML,
+    minFoodDrinksFlOz: toFluidOunces(MIN_FOOD_DRINKS_ML),
+    maxWaterMl: MAX_DIFFERENCES.waterMl,
+    maxWaterFlOz: toFluidOunces(MAX_DIFFERENCES.waterMl),
+    maxKcal: MAX_DIFFERENCES.consumedKcal,
   },
   recommendation: {
     ...LIMITS,
@@ -166,6 +184,9 @@ const VALUES_BY_TOPIC = {
     saltySodiumMg: SWEAT_SODIUM_MG_PER_L.salty,
     maxSodiumMg: MAX_SODIUM_MG_PER_HOUR,
     maxMagnesiumMg: MAX_MAGNESIUM_MG,
+    pitCapMl: PIT.maxFluidMlPerHour,
+    pitCapFlOz: toFluidOunces(PIT.maxFluidMlPerHour),
+    maxDeficitPct: MAX_DEFICIT_PCT,
   },
   fuel: {
     highIndexC: toCelsius(highHeat.minIndexF),
@@ -203,18 +224,24 @@ const VALUES_BY_TOPIC = {
     surplusKcal: GOAL_KCAL.gain,
     maxWeeklyRatePct: 100 * MAX_WEEKLY_RATE_FRACTION,
     kcalPerBodyKg: KCAL_PER_BODY_KG,
-    toleranceKg: TOLERANCE_KG,
-    toleranceLb: roundToDecimals(IMPERIAL.weight.toDisplay(TOLERANCE_KG), 1),
-    stepKcal: STEP_KCAL,
-    maxAdjustmentKcal: MAX_ADJUSTMENT_KCAL,
-    minLoggedDayCount: MIN_LOGGED_DAY_COUNT,
-    minWeighInCount: MIN_WEIGH_IN_COUNT,
-    maxDeviationPct: 100 * MAX_EXPENDITURE_DEVIATION,
     proteinGPerKg: PROTEIN_G_PER_KG,
     fatPct: 100 * FAT_ENERGY_FRACTION,
     minKcal: MIN_TARGET_KCAL,
     adultAge: ADULT_AGE,
     minBmi: MIN_BMI,
+  },
+  weight: {
+    maxWeighInDeviationPct: 100 * MAX_WEIGH_IN_DEVIATION,
+    hysteresisKg: GOAL_HYSTERESIS_KG,
+    hysteresisLb: toPounds(GOAL_HYSTERESIS_KG),
+    toleranceKg: TOLERANCE_KG,
+    toleranceLb: toPounds(TOLERANCE_KG),
+    stepKcal: STEP_KCAL,
+    maxAdjustmentKcal: MAX_ADJUSTMENT_KCAL,
+    minLoggedDayCount: MIN_LOGGED_DAY_COUNT,
+    minWeighInCount: MIN_WEIGH_IN_COUNT,
+    maxDeviationPct: 100 * MAX_EXPENDITURE_DEVIATION,
+    maxExpenditureStepKcal: MAX_STEP_KCAL,
   },
   season: {deloadPct: 100 * (1 - DELOAD_VOLUME_RATIO)},
   training: {
