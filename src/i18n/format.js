@@ -88,6 +88,11 @@ export function formatDateRange(startDate, endDate) {
     : `${Number(startDate.slice(8))}–${formatDate(endDate, 'dayMonth')}`;
 }
 
+/** Adds `year` to a formatted date or range: "7 June 2027" or "June 7, 2027". */
+export function appendYear(dateText, year) {
+  return `${dateText}${isMonthFirst ? ',' : ''} ${year}`;
+}
+
 /** Sets the order that formatDate uses. The entry points pass that of the device's region. */
 export function setIsMonthFirst(isFirst) {
   isMonthFirst = isFirst;

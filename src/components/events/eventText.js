@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {listEventDates} from '../../domain/events/events';
 import {getRaceOutcome, hasPosition, isRanked, normalizeClassName} from '../../domain/rides/races';
-import {formatDate, formatDateRange} from '../../i18n/format';
+import {appendYear, formatDate, formatDateRange} from '../../i18n/format';
 import {formatPosition} from '../rides/rideText';
 
 const UNKNOWN_POSITION_TEXT = '?';
@@ -15,7 +15,7 @@ export function formatEventDates(event, today) {
   const year = dates[0].slice(0, 4);
   const text =
     dates.length === 1 ? formatDate(dates[0], 'full') : formatDateRange(dates[0], dates.at(-1));
-  return today.startsWith(year) ? text : `${text} ${year}`;
+  return today.startsWith(year) ? text : appendYear(text, year);
 }
 
 /** Formats as "7th", "DNF" or "No result". */

@@ -3,7 +3,7 @@ import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../recor
 import {listWeeklyRepeats} from '../rides/localTime';
 import {normalizeClassName} from '../rides/races';
 import {buildRideCreationChanges, trimTextFields} from '../rides/rideChanges';
-import {isNonStarter} from '../rides/rides';
+import {getRideDate, isNonStarter} from '../rides/rides';
 import {hasRideStarted} from '../rides/rideSchedule';
 import {copyParts, createClassMotos, createNextPart} from './eventParts';
 import {findEvent, getEventResultId, isScoredPart, listClassParts} from './events';
@@ -158,6 +158,24 @@ export function buildRideDeletionChanges(snapshot, rideId) {
   return event?.parts.length === 1
     ? buildEventDeletionChanges({snapshot, event})
     : [buildDeleteChange('rides', rideId)];
+}
+
+/** Completes the unmarked practice before a moto that `fields` complete, unless it is a DNS. */
+export function buildPracticeDoneChanges({snapshot, ride, fields}) {
+  if (
+    ride.partKind !== 'moto' ||
+    fields.status !== 'completed' ||
+    isNonStarter({...ride, ...fields})
+  ) {
+    return [];
+  }
+  return snapshot
+    .listOnDate('rides', getRideDate(ride))
+    .filter(part => part.eventId === ride.eventId && !isScoredPart(part))
+    .filter(part => part.status === 'planned' && hasRideStarted(part, Date.parse(ride.dateTime)))
+    .flatMap(part =>
+      buildUpdateChanges('rides', part, {status: 'completed', raceOutcome: 'finished'}),
+    );
 }
 
 /** Makes DNS the planned parts that `outcome` forfeits, and reinstates those of `previousOutcome`. */

@@ -52,7 +52,8 @@ function getFuelDate({event, nextPart, now}) {
  * - `daysToStart`, `dayNumber`, `dayCount`: only days with a part are numbered.
  * - `date`: the day whose fuel is shown. It is today until four hours after today's last finish,
  *   then the date of `nextPart`.
- * - `hottestPart`: of the next day with a planned part, if its heat is high or above.
+ * - `hottestPart`: of the next day with a planned part, if its heat is high or above and a class
+ *   is undecided.
  * - `overalls`: one race per class, as in the race history.
  * - `partToLog`, `overallToLog`: the results that are due, if any.
  */
@@ -68,9 +69,11 @@ export function getRaceDay(event, now) {
   const undecidedOverall = overalls.find(
     overall => !overall.raceOutcome && overall.parts.length > 0,
   );
-  const hottestPart = findHottestPart(
-    remainingParts.filter(part => getRideDate(part) === getRideDate(remainingParts[0])),
-  );
+  const hottestPart =
+    undecidedOverall &&
+    findHottestPart(
+      remainingParts.filter(part => getRideDate(part) === getRideDate(remainingParts[0])),
+    );
   return {
     phase,
     daysToStart: countDaysBetween(today, dates[0]),

@@ -1,4 +1,9 @@
-import {buildMotoDay, buildRally, createFinishFields} from '../../../test/eventRecords';
+import {
+  buildMotoDay,
+  buildOverall,
+  buildRally,
+  createFinishFields,
+} from '../../../test/eventRecords';
 import {createSnapshot} from '../records/recordSnapshot';
 import {findEvent} from './events';
 import {getRaceDay} from './raceDay';
@@ -41,4 +46,12 @@ test('the heat is that of the day’s hottest remaining moto', () => {
     hottestPart: {id: 'sandhill:4'},
     isHeatDangerous: true,
   });
+});
+
+test('the heat no longer leads once the overall is in', () => {
+  const records = [
+    ...buildMotoDay('2027-07-11T08:30', {tempC: 35, humidityPct: 65, classes: [{name: '250 B'}]}),
+    buildOverall('sandhill', '250 B', {raceOutcome: 'finished', position: 5}),
+  ];
+  expect(getState(records, '2027-07-11T14:00').isHeatDangerous).toBe(false);
 });

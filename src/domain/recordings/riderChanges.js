@@ -97,7 +97,7 @@ export function buildReopenChanges({snapshot, ride, fields, now}) {
     ]),
   ];
   const clearedFields = {
-    ...createClearedResult(),
+    ...createClearedResult(ride),
     ...CLEARED_TOTALS,
     isManualMatch: null,
     recordingIds: null,

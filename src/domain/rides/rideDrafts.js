@@ -57,9 +57,9 @@ export function createResultDraft(ride) {
   return {...pickFields(ride, RESULT_DRAFT_FIELDS), raceOutcome};
 }
 
-/** Returns the fields that make a completed ride a planned one again. */
-export function createClearedResult() {
-  return {...createResultDraft({}), status: 'planned'};
+/** Returns the fields that make `ride` a planned one again. The class of an event's part stays. */
+export function createClearedResult({eventId, raceClass}) {
+  return {...createResultDraft(eventId ? {raceClass} : {}), status: 'planned'};
 }
 
 /** Returns the latest ride outside an event that has started, else the nearest upcoming one. */

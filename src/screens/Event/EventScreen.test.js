@@ -36,6 +36,34 @@ describe('a moto day', () => {
     expect(await screen.findByLabelText('250 B 3–5')).toBeVisible();
   });
 
+  test('the result of a moto marks the practice before it done', async () => {
+    await renderMotoDay({partFields: {}});
+    await pressButton('Log 250 B, moto 1');
+    await pressButton('Save result');
+
+    expect(await screen.findByText('Done · 15 min')).toBeVisible();
+  });
+
+  test('a DNS leaves the practice unmarked', async () => {
+    await renderMotoDay({partFields: {}});
+    await pressButton('Log 250 B, moto 1');
+    await chooseOption('DNS');
+    await pressButton('Save result');
+
+    expect(await screen.findByRole('button', {name: 'Log Open B, moto 1'})).toBeVisible();
+    expect(screen.getByText('Mark done')).toBeVisible();
+  });
+
+  test('a moto stays in its class when its result is removed', async () => {
+    await renderMotoDay();
+    await pressButton(/250 B, moto 1/);
+    await pressButton('Ride options');
+    await pressButton('Remove result');
+
+    expect(await screen.findByRole('button', {name: 'Log result'})).toBeVisible();
+    expect(screen.getByRole('heading', {name: '250 B, moto 1'})).toBeVisible();
+  });
+
   test('a position beyond the field of the first moto is refused', async () => {
     await renderMotoDay();
     await pressButton('Log 250 B, moto 2');

@@ -1,5 +1,8 @@
 import {CodedError} from '../../../domain/CodedError';
-import {buildRideDeletionChanges} from '../../../domain/events/eventChanges';
+import {
+  buildPracticeDoneChanges,
+  buildRideDeletionChanges,
+} from '../../../domain/events/eventChanges';
 import {buildPackLogChanges, buildPackMoveChanges} from '../../../domain/fuel/packLog';
 import {buildPinnedScheduleChanges} from '../../../domain/groups/groupRideResults';
 import {
@@ -23,6 +26,7 @@ function buildStoredRideUpdate({rideId, fields, isReopened, activities, packLog}
         ? buildReopenChanges({snapshot, ride, fields, now})
         : buildRideUpdateChanges(ride, fields),
     () => buildPackMoveChanges({snapshot, ride, dateTime: fields.dateTime}),
+    () => buildPracticeDoneChanges({snapshot, ride, fields}),
     current =>
       activities ? buildSelectionChanges({snapshot: current, ride, activities, now}) : [],
     () => (packLog ? buildPackLogChanges({snapshot, ride, ...packLog}) : []),
