@@ -172,7 +172,7 @@ export function buildPracticeDoneChanges({snapshot, ride, fields}) {
   return snapshot
     .listOnDate('rides', getRideDate(ride))
     .filter(part => part.eventId === ride.eventId && !isScoredPart(part))
-    .filter(part => part.status === 'planned' && hasRideStarted(part, Date.parse(ride.dateTime)))
+    .filter(part => part.status === 'planned' && hasRideStarted(part, new Date(ride.dateTime)))
     .flatMap(part =>
       buildUpdateChanges('rides', part, {status: 'completed', raceOutcome: 'finished'}),
     );

@@ -66,14 +66,17 @@ function isPlannedAgain({snapshot, workout, targetDate}) {
   );
 }
 
-/** Returns `{workout, targetDate}` for the latest missed workout that can still move, or null. */
+/**
+ * Returns `{workout, targetDate}` for the latest missed workout that can still move, or null.
+ * Openers serve only the race two days after them.
+ */
 export function findMissedWorkoutOffer(snapshot, today) {
   const offer = listTrainingDays(
     snapshot,
     addDays(today, -MISSED_OFFER_DAY_COUNT),
     addDays(today, -1),
   )
-    .filter(({workout}) => workout?.status === 'planned')
+    .filter(({workout}) => workout?.status === 'planned' && workout.focus !== 'race_openers')
     .map(({date, workout}) => ({workout, targetDate: findMoveDate({snapshot, date, today})}))
     .findLast(candidate => candidate.targetDate && !isPlannedAgain({snapshot, ...candidate}));
   return offer ?? null;

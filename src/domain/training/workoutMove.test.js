@@ -68,6 +68,7 @@ describe('findMissedWorkoutOffer', () => {
 
   it.each([
     ['skipped', buildSession(-1, {status: 'skipped'})],
+    ['the openers of a race', buildSession(-1, {kind: 'cardio', focus: 'race_openers'})],
     ['missed four days ago', buildSession(-4)],
   ])('offers nothing for a workout that was %s', (_name, session) => {
     expect(findOffer(session)).toBeNull();

@@ -7,6 +7,7 @@ import {
 } from '../../../test/eventRecords';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {buildCheckIn} from '../../../test/readinessRecords';
+import {renderApp} from '../../../test/renderApp';
 import {renderRideTab} from '../../../test/rideScreens';
 
 const MOTO_START = '2027-07-11T08:30';
@@ -62,6 +63,13 @@ describe('a moto day', () => {
 
     expect(await screen.findByRole('button', {name: 'Log result'})).toBeVisible();
     expect(screen.getByRole('heading', {name: '250 B, moto 1'})).toBeVisible();
+  });
+
+  test('Today asks for a missing result through the event', async () => {
+    await renderApp({records: buildMotoDay(MOTO_START)});
+    await pressButton('Log result');
+
+    expect(await screen.findByRole('button', {name: 'Log 250 B, moto 1'})).toBeVisible();
   });
 
   test('a position beyond the field of the first moto is refused', async () => {
