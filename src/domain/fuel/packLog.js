@@ -5,13 +5,12 @@ import {KCAL_PER_G, MACRO_NAMES, pickNutrients} from '../food/nutrients';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {getRideDate, getRideDurationMin} from '../rides/rides';
 import {sumValues} from '../statistics';
+import {getPackIntakeId} from './packIntakeId';
 import {sumItems} from './packList';
 
 export const PACK_SHARES = {all: 1, most: 0.75, half: 0.5, none: 0};
 
 export const INTAKE_BOUNDS = {fluidMl: fieldBounds.Drink.volumeMl, ...fieldBounds.FoodEntry};
-
-const getIntakeId = ride => `pack:${ride.id}`;
 
 /** `loggedAt` is the start, so that a day's water total typed after the ride includes the drink. */
 function getTimeFields(ride) {
@@ -69,9 +68,9 @@ export function getLoggedIntake(snapshot, ride) {
     return null;
   }
   const {kcal: _kcal, ...macros} = pickNutrients(
-    snapshot.getRecord('foodEntries', getIntakeId(ride)) ?? {},
+    snapshot.getRecord('foodEntries', getPackIntakeId(ride)) ?? {},
   );
-  return {fluidMl: snapshot.getRecord('drinks', getIntakeId(ride))?.volumeMl ?? 0, ...macros};
+  return {fluidMl: snapshot.getRecord('drinks', getPackIntakeId(ride))?.volumeMl ?? 0, ...macros};
 }
 
 /** Returns the `{fluidMl, carbsG}` of `intake` per hour of `ride` and of its pack's pit time. */
@@ -82,7 +81,7 @@ export function calculateHourlyIntake(ride, {fluidMl, carbsG}) {
 }
 
 function buildDrinkChanges({snapshot, ride, intake: {fluidMl: volumeMl}}) {
-  const id = getIntakeId(ride);
+  const id = getPackIntakeId(ride);
   const drink = snapshot.getRecord('drinks', id);
   if (volumeMl < INTAKE_BOUNDS.fluidMl.min) {
     return [buildDeleteChange('drinks', id)];
@@ -93,7 +92,7 @@ function buildDrinkChanges({snapshot, ride, intake: {fluidMl: volumeMl}}) {
 }
 
 function buildFoodEntryChanges({snapshot, ride, intake, entryName}) {
-  const id = getIntakeId(ride);
+  const id = getPackIntakeId(ride);
   const entry = snapshot.getRecord('foodEntries', id);
   const kcal = sumValues(MACRO_NAMES.map(name => KCAL_PER_G[name] * intake[name]));
   const nutrients = pickNutrients({...intake, kcal});
@@ -126,7 +125,7 @@ export function buildPackMoveChanges({snapshot, ride, dateTime = ride.dateTime})
     return [];
   }
   return ['drinks', 'foodEntries'].flatMap(collection => {
-    const record = snapshot.getRecord(collection, getIntakeId(ride));
+    const record = snapshot.getRecord(collection, getPackIntakeId(ride));
     return record ? buildUpdateChanges(collection, record, getTimeFields({dateTime})) : [];
   });
 }
