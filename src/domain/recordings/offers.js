@@ -1,3 +1,5 @@
+import {addDays, toLocalDate} from '../dates';
+import {getTrainingDay} from '../training/trainingDays';
 import {groupActivities, isOverlapping, selectDistinctActivities} from './activities';
 import {findMatches} from './matchChanges';
 import {isFalseStart} from './matching';
@@ -20,6 +22,12 @@ export function listOfferedActivities({snapshot, fetchedRecordings, now}) {
   const isOffered = activity =>
     !isFalseStart(activity) && !answeredActivities.some(other => isOverlapping(activity, other));
   return selectDistinctActivities(activities.filter(isOffered)).reverse();
+}
+
+/** Whether an offered `activity` may be the suggested ride of today or yesterday, not yet logged. */
+export function isOnOpenRideDay({snapshot, activity, today}) {
+  const date = toLocalDate(activity.startMs);
+  return date >= addDays(today, -1) && Boolean(getTrainingDay(snapshot, date).rideSession);
 }
 
 /** Returns the `heldActivities` of `ride`, and the `freeActivities`, closest start first. */

@@ -20,6 +20,7 @@ import {CheckInCard} from './CheckInCard';
 import {LoadCard} from './LoadCard';
 import {RideNotices} from './RideNotices';
 import {ScoreCard} from './ScoreCard';
+import {SessionRecordingsCard} from './SessionRecordingsCard';
 import {StravaExpiryBanner} from './StravaExpiryBanner';
 import {TrainingCards} from './TrainingCards';
 import {UnsavedChangeBanner} from './UnsavedChangeBanner';
@@ -73,6 +74,7 @@ export function TodayScreen({navigation, route}) {
             <WaterCard date={today} />
           </Row>
           {rideAwaitingResult ? <ResultPrompt ride={rideAwaitingResult} today={today} /> : null}
+          <SessionRecordingsCard today={today} />
           <StravaExpiryBanner />
         </TrainingCards>
         {evaluation.isCheckedIn ? (
