@@ -3,6 +3,7 @@ import {addDays, getLaterDate, getWeekEnd, getWeekStart} from '../dates';
 import {sumValues} from '../statistics';
 import {listTrainingDays} from '../training/trainingDays';
 import {findActivePlan, getPlanEndDate, isDayOpen} from '../training/trainingPlan';
+import {isGrowingPhase} from './seasonWeek';
 import {listSeasonWeeks} from './seasonWeeks';
 import {addWeeklyMinutes, sumPlannedMin} from './weeklyHours';
 
@@ -49,6 +50,7 @@ function getWeekChange(week, previousWeek) {
   const stepChange = week.progressionIndex - (previousWeek?.progressionIndex ?? 0);
   const [change] = [
     ['race', week.phase === 'race'],
+    ['after_race', previousWeek?.phase === 'race'],
     ['deload', week.isDeload],
     ['peak', week.phase === 'peak'],
     ['first', !previousWeek],
@@ -65,6 +67,9 @@ function getWeekChange(week, previousWeek) {
 
 /** A week is planned before the last one ends, whose sessions can then be missed or logged late. */
 function isStepOutdated({snapshot, week, today}) {
+  if (!isGrowingPhase(week.phase)) {
+    return false;
+  }
   return listTrainingDays(snapshot, today, getWeekEnd(week.startDate))
     .filter(day => day.workout && isDayOpen(day))
     .flatMap(day => snapshot.getRecord('plans', day.session.planId)?.phases ?? [])

@@ -4,6 +4,9 @@ export const BLOCK_WEEK_COUNT = 4;
 const MAX_PEAK_WEEKS_TO_RACE = 2;
 const MAX_BUILD_WEEKS_TO_RACE = 10;
 
+/** Whether the volume of `phase` depends on the step. */
+export const isGrowingPhase = phase => phase === 'base' || phase === 'build';
+
 /** Counts the Mondays after `startDate`, up to and including `endDate`. */
 export function countWeeksBetween(startDate, endDate) {
   return countDaysBetween(getWeekStart(startDate), getWeekStart(endDate)) / 7;

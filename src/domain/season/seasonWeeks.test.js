@@ -106,6 +106,26 @@ it.each([
   },
 );
 
+it('has no outdated step in a peak week, which does not grow', () => {
+  const plan = buildPlanOn(FIRST_MONDAY, {
+    phases: [{startDate: getMonday(1), progressionIndex: 1}],
+  });
+  const snapshot = createRiderSnapshot([
+    ...buildWeeks([1, 0]),
+    plan,
+    buildGoalRaceOn(getMonday(2)),
+  ]);
+  expect(getWeekOverview(snapshot, getMonday(1))).toMatchObject({
+    phase: 'peak',
+    isStepOutdated: false,
+  });
+});
+
+it('names the week after a goal race', () => {
+  const snapshot = createRiderSnapshot([...buildWeeks([3, 3]), buildGoalRaceOn(getMonday(1))]);
+  expect(getWeekOverview(snapshot, getMonday(2)).change).toBe('after_race');
+});
+
 describe('getSeasonOverview', () => {
   it('lists the phases up to the goal race', () => {
     const snapshot = createRiderSnapshot([...buildWeeks([3, 2, 3]), buildGoalRaceOn('2027-05-29')]);

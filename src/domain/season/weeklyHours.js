@@ -9,6 +9,7 @@ import {
   summarizeDays,
 } from '../training/trainingDays';
 import {getWorkoutDurationMin} from '../training/workouts';
+import {isGrowingPhase} from './seasonWeek';
 
 const USUAL_WEEK_SAMPLE_COUNT = 4;
 // A week that has no plan yet is estimated as this share of the rider's usual week.
@@ -20,8 +21,9 @@ const MAX_GROWING_STEP_COUNT = 5;
 const INITIAL_STEP_COUNTS = {base: 0, build: 3, peak: 8, race: 8};
 
 function getVolumeRatio({phase, isDeload, progressionIndex}) {
-  const isGrowing = phase === 'base' || phase === 'build';
-  const addedStepCount = isGrowing ? Math.min(progressionIndex, MAX_GROWING_STEP_COUNT) : 0;
+  const addedStepCount = isGrowingPhase(phase)
+    ? Math.min(progressionIndex, MAX_GROWING_STEP_COUNT)
+    : 0;
   const growthRatio = 1 + STEP_GROWTH_RATIO * (INITIAL_STEP_COUNTS[phase] + addedStepCount);
   return growthRatio * (isDeload ? DELOAD_VOLUME_RATIO : VOLUME_RATIOS[phase]);
 }

@@ -15,3 +15,13 @@ it('finds the exercise that has grown since the week before', () => {
 it('finds nothing in a repeated workout', () => {
   expect(findGrowth([SQUATS, PLANK])).toBeNull();
 });
+
+it.each([
+  ['after a deload', {isDeload: true}, {}],
+  ['in a deload', {}, {isDeload: true}],
+  ['after a taper', {volumeReductionPct: 40}, {}],
+])('finds nothing %s', (_name, previousFields, fields) => {
+  const snapshot = createRiderSnapshot([buildSession(-7, previousFields)]);
+  const workout = buildSession(0, {exercises: [{...PLANK, seconds: 45}], ...fields}).fields;
+  expect(findWorkoutGrowth(snapshot, workout)).toBeNull();
+});

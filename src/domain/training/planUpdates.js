@@ -9,10 +9,14 @@ import {listTrainingDays} from './trainingDays';
 import {getPlanEndDate, getPlanSettings, isDayOpen} from './trainingPlan';
 import {findWorkoutConflict} from './workoutLimits';
 
+/** A ride logged on a rest day displaces nothing, and hasWorkoutConflict finds a rule that it breaks. */
 function haveRidesChanged({session, rides}) {
-  return rides.length > 0
-    ? session.kind !== 'ride'
-    : session.kind === 'ride' && !session.rideSession;
+  if (rides.length === 0) {
+    return session.kind === 'ride' && !session.rideSession;
+  }
+  const isLoggedOnRestDay =
+    session.kind === 'rest' && rides.every(ride => ride.status === 'completed');
+  return session.kind !== 'ride' && !isLoggedOnRestDay;
 }
 
 /** A move and another phone's new plan can each keep the rules, and break one once they merge. */

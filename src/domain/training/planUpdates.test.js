@@ -2,7 +2,13 @@ import {createProfileRecord} from '../../../dev/history/sampleProfile';
 import {createInjuryRecord} from '../../../dev/history/season';
 import {buildRide} from '../../../test/rideRecords';
 import {createRiderSnapshot, LONG_RIDE_DAY} from '../../../test/seasonRecords';
-import {buildPlan, buildRace, buildSession, getOffsetDate} from '../../../test/trainingRecords';
+import {
+  buildPlan,
+  buildRace,
+  buildSession,
+  getOffsetDate,
+  REST_DAY,
+} from '../../../test/trainingRecords';
 import {getWeekStart} from '../dates';
 import {getPlanUpdateReason} from './planUpdates';
 import {findActivePlan} from './trainingPlan';
@@ -22,6 +28,11 @@ describe('getPlanUpdateReason', () => {
     ['a race is moved', 'race_moved', [racePlan, buildRace(4)]],
     ['a race is cancelled', 'race_removed', [racePlan, buildRace(5, {status: 'cancelled'})]],
     ['a ride is added', 'rides_changed', [buildPlan(0), buildSession(2), buildRide(2)]],
+    [
+      'a ride is logged on a rest day',
+      null,
+      [buildPlan(0), buildSession(0, REST_DAY), buildRide(0, {status: 'completed'})],
+    ],
     ['a ride is deleted', 'rides_changed', [buildPlan(0), buildSession(2, {kind: 'ride'})]],
     [
       'equipment changed',

@@ -76,6 +76,17 @@ it('moves a missed workout to the offered day', async () => {
   expect(await screen.findByRole('button', {name: 'Start'})).toBeVisible();
 });
 
+it('does not offer today for a missed workout when the rider should go easy', async () => {
+  await renderTrainTab([
+    buildPlan(-1, {endDate: getOffsetDate(6)}),
+    buildSession(-1),
+    buildSession(0, REST_DAY),
+    buildCheckIn(getOffsetDate(0), 'morning', {soreness: 4}),
+  ]);
+  await screen.findByText('Missed');
+  expect(screen.queryByRole('button', {name: 'Move it'})).toBeNull();
+});
+
 it('turns a ride session into a ride with its Pre-Ride plan', async () => {
   await renderTrainTab([
     buildPlan(0),

@@ -1,17 +1,22 @@
 import {t} from 'i18next';
 import {getWeekStart} from '../../domain/dates';
 import {sumPlannedMin} from '../../domain/season/weeklyHours';
+import {isRace} from '../../domain/training/trainingDays';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
 const MIN_MENTIONED_CHANGE_MIN = 5;
-const LIGHTER_TOPICS = ['deload', 'taper', 'peak', 'race', 'step_back'];
+const LIGHTER_TOPICS = ['deload', 'taper', 'peak', 'race', 'after_race', 'step_back'];
 
-/** A head injury or a taper for a nearer race outweighs what the season's step would say. */
+/** A head injury, a race that is over or a taper for a nearer one outweighs what the season's step would say. */
 function getWeekTopic({overview, days, today}) {
   const weekDays = days.filter(day => getWeekStart(day.date) === getWeekStart(today));
   const remainingSessions = weekDays.flatMap(day => (day.date >= today && day.session) || []);
   if (remainingSessions.some(session => session.restReason === 'head_injury')) {
     return 'paused';
+  }
+  const hasRaceLeft = weekDays.some(day => day.date >= today && day.rides.some(isRace));
+  if (overview.phase === 'race' && !hasRaceLeft) {
+    return 'after_race';
   }
   if (overview.phase !== 'race' && remainingSessions.some(session => session.taper)) {
     return 'taper';

@@ -1,4 +1,4 @@
-import {buildRideOn, createRiderSnapshot} from '../../../test/seasonRecords';
+import {buildGoalRaceOn, buildRideOn, createRiderSnapshot} from '../../../test/seasonRecords';
 import {listTrainingDays} from '../../domain/training/trainingDays';
 import {initializeI18n} from '../../i18n';
 import {describeWeek} from './weekText';
@@ -21,4 +21,14 @@ test.each([
     today: MONDAY,
   });
   expect(volume.replaceAll('\u00A0', ' ')).toBe(expectedText);
+});
+
+test.each([
+  ['2027-03-05', 'Race week'],
+  ['2027-03-06', 'Recover first'],
+])('with the goal race on 5 March, the title on %s is "%s"', (today, expectedTitle) => {
+  const snapshot = createRiderSnapshot([buildGoalRaceOn('2027-03-05')]);
+  const overview = {phase: 'race', change: 'race', previousPlannedMin: null};
+  const days = listTrainingDays(snapshot, MONDAY, '2027-03-07');
+  expect(describeWeek({overview, days, today}).title).toBe(expectedTitle);
 });
