@@ -65,8 +65,8 @@ test.each([
 
 describe('a goal weight of 80 kg', () => {
   /** `weeklyKg` are weigh-ins a week apart, the last on THURSDAY. */
-  function getGoalKcal(weeklyKg, {goal = 'lose', ...fields} = {}) {
-    const profile = createProfileRecord({goal, weightGoal: {goal, kg: 80}, ...fields});
+  function getGoalKcal(weeklyKg, {goal = 'lose', date, ...fields} = {}) {
+    const profile = createProfileRecord({goal, weightGoal: {goal, kg: 80, date}, ...fields});
     const entries = weeklyKg.map((kg, index) =>
       buildWeightEntry(addDays(THURSDAY, 7 * (index + 1 - weeklyKg.length)), kg),
     );
@@ -89,6 +89,10 @@ describe('a goal weight of 80 kg', () => {
   });
 
   test('is not reached by a weigh-in from before it was set', () => {
-    expect(getGoalKcal([79.8, 80.5], {energyStartDate: THURSDAY})).toBe(-400);
+    expect(getGoalKcal([79.8, 80.5], {date: THURSDAY})).toBe(-400);
+  });
+
+  test('stays reached when another energy setting changes', () => {
+    expect(getGoalKcal([79.8, 80.5], {date: '2027-06-01', energyStartDate: THURSDAY})).toBe(0);
   });
 });

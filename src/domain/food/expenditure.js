@@ -1,7 +1,7 @@
 import {addDays, getWeekStart, listDates} from '../dates';
 import {getProfile, isAdult} from '../profile';
-import {calculateMean, calculateMedian, clamp, sumValues} from '../statistics';
-import {listDayEntries} from './meals';
+import {calculateMean, calculateMedian, clamp} from '../statistics';
+import {getLoggedKcal} from './meals';
 import {calculateFormulaKcal, clampExpenditureKcal, sumRideKcal} from './targets';
 import {KCAL_PER_BODY_KG} from './weightGoal';
 import {fitWeightTrend} from './weightTrend';
@@ -51,7 +51,7 @@ export function estimateExpenditureKcal(days) {
 function listDaysBefore(snapshot, endDate) {
   return listDates(addDays(endDate, -WINDOW_DAY_COUNT), addDays(endDate, -1)).map(date => ({
     date,
-    consumedKcal: sumValues(listDayEntries(snapshot, date).map(entry => entry.kcal)),
+    consumedKcal: getLoggedKcal(snapshot, date),
     rideKcal: sumRideKcal(snapshot.listOnDate('rides', date)),
     weightKg: snapshot.listOnDate('weightEntries', date)[0]?.kg,
   }));

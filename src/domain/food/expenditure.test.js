@@ -5,7 +5,7 @@ import {listDates} from '../dates';
 import {createSnapshot} from '../records/recordSnapshot';
 import {calculateMedian} from '../statistics';
 import {getDayTargets} from './dayTargets';
-import {estimateExpenditureKcal} from './expenditure';
+import {estimateExpenditureKcal, getExpenditureOffer} from './expenditure';
 
 const DATES = listDates('2027-05-17', '2027-06-13');
 
@@ -103,4 +103,10 @@ describe('an expenditure of 2,700 kcal accepted on Wednesday 9 June, measured si
   test('is ignored under 18', () => {
     expect(getTargets('2027-06-13', {age: 17}).expenditureKcal).toBeNull();
   });
+});
+
+test('a day with only a ride’s pack is not a logged day', () => {
+  const pack = {...buildMeal('2027-06-13', 1800), id: 'pack:r1'};
+  const snapshot = createSnapshot([createProfileRecord(), buildMeal('2027-06-12', 2200), pack]);
+  expect(getExpenditureOffer({snapshot, today: '2027-06-14'}).loggedDayCount).toBe(1);
 });

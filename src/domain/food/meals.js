@@ -1,4 +1,6 @@
 import {addDays, toLocalDate, toLocalTime} from '../dates';
+import {isPackIntake} from '../fuel/packIntakeId';
+import {sumValues} from '../statistics';
 import {resolveEntryTotals} from './nutrients';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'];
@@ -37,4 +39,10 @@ export function listDayEntries(snapshot, date) {
     entriesByDayRecords.set(records, entries);
   }
   return entriesByDayRecords.get(records);
+}
+
+/** Returns the energy eaten on `date`, or null with no entry other than a ride's pack. */
+export function getLoggedKcal(snapshot, date) {
+  const entries = listDayEntries(snapshot, date);
+  return entries.every(isPackIntake) ? null : sumValues(entries.map(entry => entry.kcal));
 }

@@ -56,7 +56,7 @@ export function isGoalWeightReached({snapshot, profile, date}) {
   }
   const points = listWeightPoints({snapshot, today: date, dayCount: RATE_DAY_COUNT});
   const remainingKg = points
-    .filter(point => point.date >= (profile.energyStartDate ?? ''))
+    .filter(point => point.date >= (profile.weightGoal.date ?? ''))
     .map(point => point.meanKg)
     .concat(getTrendKg(profile, points))
     .map(meanKg => (goalKg - meanKg) * GOAL_SIGNS[profile.goal])

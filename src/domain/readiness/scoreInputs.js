@@ -4,7 +4,7 @@
 import {addDays, listDates} from '../dates';
 import {getTargetFields} from '../food/dayTargets';
 import {listFoodDrinks} from '../food/drinks';
-import {listDayEntries} from '../food/meals';
+import {getLoggedKcal} from '../food/meals';
 import {isPackIntake} from '../fuel/packIntakeId';
 import {calculateMean, sumValues} from '../statistics';
 import {getSlotId} from './slots';
@@ -69,7 +69,7 @@ export function findReading(checkIns, name) {
 }
 
 // A rider who tracks no water still logs a ride's pack, or the milk of a breakfast. Alone, these do
-// not describe the day's water. The same holds for the pack and the day's food.
+// not describe the day's water.
 function findWaterMl(snapshot, date) {
   const water = getDayWater(snapshot, date);
   const isIncidental =
@@ -80,10 +80,8 @@ function findWaterMl(snapshot, date) {
 }
 
 function findConsumedKcal(snapshot, date) {
-  const entries = listDayEntries(snapshot, date);
-  return entries.every(isPackIntake)
-    ? null
-    : {value: sumValues(entries.map(entry => entry.kcal)), source: 'food'};
+  const value = getLoggedKcal(snapshot, date);
+  return value === null ? null : {value, source: 'food'};
 }
 
 function readDay(snapshot, date) {

@@ -7,6 +7,7 @@ import {NumberField} from '../../components/form/NumberField';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useWeightProgress} from '../../data/hooks/food/useWeights';
+import {useToday} from '../../data/hooks/useClock';
 import {useRiderProfile, useSaveProfile, useUnits} from '../../data/hooks/useRiderProfile';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {findProfilePause} from '../../domain/food/deficitPause';
@@ -25,10 +26,12 @@ import {formatQuantity, formatSignedNumber} from '../../i18n/format';
 
 const GOALS = ['lose', 'maintain', 'gain'];
 
-function buildProfileFields(profile, values) {
+function buildProfileFields(profile, values, today) {
   const {goal, kg, weeklyRateKg} = values;
   const isSet = isGoalWeightOffered({...profile, goal}) && Boolean(kg || weeklyRateKg);
-  return {goal, weightGoal: isSet ? filterFields(values, name => values[name]) : null};
+  const date = kg === profile.weightGoal?.kg ? profile.weightGoal.date : today;
+  const fields = {...values, date: kg && date};
+  return {goal, weightGoal: isSet ? filterFields(fields, name => fields[name]) : null};
 }
 
 function getHintName(profile) {
@@ -40,6 +43,7 @@ function getHintName(profile) {
 
 export function GoalSheet({onClose}) {
   const {t} = useTranslation('food');
+  const today = useToday();
   const profile = useRiderProfile();
   const unit = useUnits().weight;
   const {trendKg} = useWeightProgress();
@@ -47,7 +51,7 @@ export function GoalSheet({onClose}) {
   const {control, formState, handleSubmit} = useForm({
     defaultValues: {goal: profile.goal, ...getWeightGoal(profile)},
   });
-  const editedProfile = {...profile, ...buildProfileFields(profile, useWatch({control}))};
+  const editedProfile = {...profile, ...buildProfileFields(profile, useWatch({control}), today)};
 
   const {goal} = editedProfile;
   const hasGoalWeight = isGoalWeightOffered(editedProfile);
@@ -65,7 +69,7 @@ export function GoalSheet({onClose}) {
     return (kg - trendKg) * GOAL_SIGNS[goal] > 0 || t(`goal.wrongSide.${goal}`, {weight});
   };
   const handleSave = handleSubmit(values =>
-    saveProfile.mutate(buildProfileFields(profile, values), {onSuccess: onClose}),
+    saveProfile.mutate(buildProfileFields(profile, values, today), {onSuccess: onClose}),
   );
 
   return (

@@ -48,14 +48,21 @@ const LOSING_RECORDS = listDates('2027-05-18', YESTERDAY).flatMap((date, index) 
 ]);
 
 async function saveGoal(textByLabel) {
-  await renderFoodTab({profile: {goal: 'lose'}, records: LOSING_RECORDS});
+  const result = await renderFoodTab({profile: {goal: 'lose'}, records: LOSING_RECORDS});
   await pressButton(/^Weight/);
   await pressButton('Weight goal');
   for (const [label, text] of Object.entries(textByLabel)) {
     await fillField(label, text);
   }
   await pressButton('Save');
+  return result;
 }
+
+test('a goal weight is saved with the day on which it was chosen', async () => {
+  const {waitForRecords} = await saveGoal({'Goal weight': '75'});
+  const weightGoal = {goal: 'lose', kg: 75, date: TODAY};
+  expect(await waitForRecords('profiles', {weightGoal})).toHaveLength(1);
+});
 
 test('a goal and a rate are explained under the target', async () => {
   await saveGoal({'Goal weight': '75', 'Pace per week': '0,5'});

@@ -28,6 +28,7 @@ ExpenditureKcal = Annotated[int, Field(ge=1, le=10_000)]
 class WeightGoal(RecordSchema):
     goal: Literal["lose", "gain"] = Field(description="Applies while the profile has this goal.")
     kg: WeightKg | None = None
+    date: DateText | None = Field(default=None, description="The day on which `kg` was chosen.")
     weekly_rate_kg: WeeklyRateKg | None = None
 
 
