@@ -12,5 +12,5 @@ test.each([
 });
 
 test('a duration can break only between hours and minutes', () => {
-  expect(formatDuration(450)).toBe('7\u00A0h 30\u00A0min');
+  expect(formatDuration(450)).toBe('7\u00A0h\u00A030\u00A0min');
 });

@@ -66,7 +66,7 @@ test.each([
     {readings: {sleepHours: 5, sleepQuality: 1, soreness: 3}},
   ],
   [
-    'Go easy: Good score, but you had just 5\u00A0h 30\u00A0min of poor sleep, so keep today light.',
+    'Go easy: Good score, but you had just 5\u00A0h\u00A030\u00A0min of poor sleep, so keep today light.',
     {readings: {sleepHours: 5.5, sleepQuality: 2}},
   ],
   [

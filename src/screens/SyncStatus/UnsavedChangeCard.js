@@ -43,7 +43,7 @@ export function UnsavedChangeCard({change}) {
       {values.length > 0 ? (
         <LostValueTable values={values} hasCurrentValues={Boolean(change.record)} />
       ) : null}
-      <Row align="stretch">
+      <Row isWrapping>
         {(values.length > 0 ? [mainAction, dismissal] : [dismissal]).map(action => (
           <Button
             key={action.label}
@@ -58,4 +58,4 @@ export function UnsavedChangeCard({change}) {
   );
 }
 
-const styles = StyleSheet.create({button: {flex: 1}});
+const styles = StyleSheet.create({button: {flexGrow: 1}});
