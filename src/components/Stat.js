@@ -15,7 +15,7 @@ export function Stat({label, unit, value, description, variant = 'numeral', colo
       accessible
       aria-label={description ?? [label, value, unit].join(' ').trim()}
       style={hasLargeText ? styles.row : [styles.column, {minWidth}]}>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" style={hasLargeText ? styles.rowLabel : null}>
         {unit ? `${label}, ${unit}` : label}
       </Text>
       <Text variant={hasLargeText ? 'numeralSmall' : variant} color={color}>
@@ -36,10 +36,10 @@ export function StatGroup({children}) {
 
 const styles = StyleSheet.create({
   column: {flexGrow: 1},
+  rowLabel: {flexShrink: 1},
   row: {
     width: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.md,

@@ -11,6 +11,6 @@ test.each([
   expect(formatQuantity(2080, getUnits(system).volume)).toBe(expectedText);
 });
 
-test('a duration can break only between hours and minutes', () => {
+test('a duration has only non-breaking spaces', () => {
   expect(formatDuration(450)).toBe('7\u00A0h\u00A030\u00A0min');
 });

@@ -86,8 +86,11 @@ export function TargetSheet({date, onClose}) {
           color={color}
           title={t(`target.${name}.title`)}
           subtitle={describeTerm(name, kcal)}
-          trailing={
-            <Text variant="rowTitle" color={kcal === 0 ? 'secondaryText' : 'text'}>
+          accessory={
+            <Text
+              variant="rowTitle"
+              color={kcal === 0 ? 'secondaryText' : 'text'}
+              maxFontSizeMultiplier={1.4}>
               {index === 0 ? formatNumber(kcal) : formatSignedNumber(kcal)}
             </Text>
           }

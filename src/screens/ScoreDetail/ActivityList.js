@@ -56,7 +56,7 @@ function ActivityRow({activity: {ride, workout, date, durationMin, effort, isEff
       color={ride ? LOAD_COLORS.ride : LOAD_COLORS.workout}
       title={ride ? getRideTitle(ride) : getWorkoutTitle(workout)}
       subtitle={joinDetails(formatDate(date, 'weekdayShort'), formula)}
-      trailing={
+      accessory={
         <Text variant="rowTitle" maxFontSizeMultiplier={1.4}>
           {formatNumber(load)}
         </Text>
