@@ -13,6 +13,7 @@ from socketio.async_pubsub_manager import AsyncPubSubManager
 
 from roost.core.logging import current_request_id
 from roost.core.redis_pool import SOCKET_TIMEOUT_SECONDS, RedisPool, create_connection_pool
+from roost.core.socket_manager import SequentialManager
 
 logger = logging.getLogger(__name__)
 
@@ -25,8 +26,8 @@ def get_channel_name(redis_url: str) -> str:
     return f"roost:socketio:{parse_url(redis_url).get('db', 0)}"
 
 
-class RedisRelay(AsyncPubSubManager):  # type: ignore[misc]
-    """Relays socket events between server processes.
+class RedisRelay(AsyncPubSubManager, SequentialManager):  # type: ignore[misc]
+    """Relays socket events between server processes, each of which delivers them to its sockets.
 
     The library's `AsyncRedisManager` waits for ever on a connection that stops responding.
     """

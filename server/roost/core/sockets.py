@@ -7,6 +7,7 @@ from pydantic import BaseModel
 
 from roost.core.redis_pool import RedisPool
 from roost.core.socket_limits import SocketLimiter
+from roost.core.socket_manager import SequentialManager
 from roost.core.socket_relay import RedisRelay
 
 # The default loggers bypass the JSON formatter. Below ERROR, the library logs tokens and messages.
@@ -20,7 +21,7 @@ class Sockets:
     def __init__(self, redis_pool: RedisPool | None) -> None:
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=None if redis_pool is None else RedisRelay(redis_pool),
+            client_manager=SequentialManager() if redis_pool is None else RedisRelay(redis_pool),
             # Polling would need sticky sessions.
             transports=["websocket"],
             # The handshake carries a token and no cookie, so the origin grants nothing.
