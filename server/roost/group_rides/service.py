@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from roost.chat.ride_messages import post_ride_message
+from roost.chat.ride_lines import post_ride_line
 from roost.context import AppContext
 from roost.groups.errors import RideDateError, RideNotFoundError, TooManyRidesError
 from roost.groups.events import emit_after_commit
@@ -42,7 +42,7 @@ async def schedule_ride(
     session.add(ride)
     await session.flush()
     await _announce_ride(context, session, ride)
-    await post_ride_message(context, session, group, RideChange.from_ride("scheduled", ride))
+    await post_ride_line(context, session, group, RideChange.from_ride("scheduled", ride))
     return ride
 
 
@@ -58,7 +58,7 @@ async def update_ride(
     _apply_request(ride, request)
     await _announce_ride(context, session, ride)
     if (ride.starts_at, ride.meet_point) != previous_values:
-        await post_ride_message(context, session, group, change)
+        await post_ride_line(context, session, group, change)
         await notify_going_riders(session, group, ride, change)
 
 
@@ -67,7 +67,7 @@ async def cancel_ride(
 ) -> None:
     change = RideChange.from_ride("cancelled", ride)
     await _announce_ride(context, session, ride, is_cancelled=True)
-    await post_ride_message(context, session, group, change)
+    await post_ride_line(context, session, group, change)
     await notify_going_riders(session, group, ride, change)
     await session.delete(ride)
 

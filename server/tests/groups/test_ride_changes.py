@@ -1,4 +1,4 @@
-"""The chat messages and notices that report a scheduled, moved or cancelled ride."""
+"""The chat lines and notices that report a scheduled, moved or cancelled ride."""
 
 import re
 from datetime import timedelta
@@ -31,7 +31,7 @@ def edit_ride(group, ride_path):
     return edit_ride
 
 
-async def list_message_kinds(group):
+async def list_line_kinds(group):
     page = await get_json(group.member, f"{group.path}/messages")
     return [message["rideChange"]["kind"] for message in page["messages"]]
 
@@ -41,14 +41,14 @@ async def list_notices(rider, *fields):
     return [tuple(notice[field] for field in fields) for notice in notices]
 
 
-async def test_scheduling_moving_and_cancelling_each_post_a_message(group, ride_path, edit_ride):
+async def test_scheduling_moving_and_cancelling_each_post_a_line(group, ride_path, edit_ride):
     await edit_ride(dateTime=TEN_O_CLOCK)
     await group.owner.delete(ride_path)
 
-    assert await list_message_kinds(group) == ["cancelled", "moved", "scheduled"]
+    assert await list_line_kinds(group) == ["cancelled", "moved", "scheduled"]
 
 
-async def test_ride_message_has_the_owner_as_author_and_a_complete_text(group, member_socket):
+async def test_line_has_the_owner_as_author_and_a_complete_text(group, member_socket):
     await schedule_ride(group)
 
     message = await member_socket.wait_for_payload("chat:message")
@@ -61,19 +61,19 @@ async def test_ride_message_has_the_owner_as_author_and_a_complete_text(group, m
 async def test_edit_that_keeps_the_time_and_place_reports_nothing(group, edit_ride):
     await edit_ride(intensity=5)
 
-    assert await list_message_kinds(group) == ["scheduled"]
+    assert await list_line_kinds(group) == ["scheduled"]
     assert await list_notices(group.member) == []
 
 
 @pytest.mark.usefixtures("ride_path")
-async def test_blocking_the_owner_keeps_the_ride_messages(group):
+async def test_blocking_the_owner_keeps_the_lines(group):
     (await group.member.put(f"/blocks/{group.owner.user_id}")).raise_for_status()
 
-    assert await list_message_kinds(group) == ["scheduled"]
+    assert await list_line_kinds(group) == ["scheduled"]
 
 
 @pytest.mark.usefixtures("ride_path")
-async def test_ride_message_is_not_in_the_owners_export(group):
+async def test_line_is_not_in_the_owners_export(group):
     assert await get_json(group.owner, "/account/messages") == []
 
 

@@ -70,7 +70,7 @@ async def test_leaving_withdraws_the_riders_answers(group, ride_path):
     assert ride["answers"] == []
 
 
-async def test_retried_scheduling_adds_one_ride_and_one_chat_message(group):
+async def test_retried_scheduling_adds_one_ride_and_one_chat_line(group):
     await schedule_ride(group, {"Idempotency-Key": "first"})
     await schedule_ride(group, {"Idempotency-Key": "first"})
 

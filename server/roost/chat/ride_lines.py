@@ -18,7 +18,7 @@ def _format_text(change: RideChange) -> str:
     return f"Ride {change.kind}: {start:%a} {start.day} {start:%b, %H:%M %Z}, {change.meet_point}"
 
 
-async def post_ride_message(
+async def post_ride_line(
     context: AppContext, session: AsyncSession, group: Group, change: RideChange
 ) -> None:
     """Post `change` as a message of the owner, whose `text` is complete without `rideChange`."""
