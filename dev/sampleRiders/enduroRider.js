@@ -88,7 +88,7 @@ function createCalendar(options) {
       humidityPct: 60,
     }),
     ...createPastRally(getDate(GOAL_WEEK_OFFSET - 52, FRIDAY)),
-    createInjuryRecord('wrist', getDate(-8, 1), getDate(-8, 2)),
+    createInjuryRecord('wrist', getDate(-pastWeekCount, 1), getDate(-pastWeekCount, 2)),
   ];
 }
 

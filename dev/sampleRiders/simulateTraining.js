@@ -19,7 +19,7 @@ import {
 } from '../../src/domain/training/workouts';
 import {getUnits} from '../../src/domain/units';
 
-const MISSED_WORKOUT_PROBABILITY = 0.08;
+const MISSED_WORKOUT_PROBABILITY = 0.15;
 const HARD_SET_PROBABILITY = 0.12;
 /** The load of a first attempt, as a multiple of the empty bar or the lightest weight. */
 const FIRST_LOAD_RATIOS = {barbell: 3, dumbbell: 6, kettlebell: 4, sandbag: 5};
@@ -69,7 +69,7 @@ function performWorkout({snapshot, workout, random}) {
 
 /**
  * Resolves to `snapshot` with a template plan for each week from `startDate` and a new one `today`.
- * Most workouts before `today` are performed.
+ * The workouts before `today` are performed, except for some cardio.
  */
 export async function simulateTraining({snapshot: initialSnapshot, api, startDate, today, random}) {
   let snapshot = initialSnapshot;
@@ -78,7 +78,10 @@ export async function simulateTraining({snapshot: initialSnapshot, api, startDat
       snapshot = await generatePlan({snapshot, api, date});
     }
     const {workout} = getTrainingDay(snapshot, date);
-    const isMissed = date < addDays(today, -7) && random() < MISSED_WORKOUT_PROBABILITY;
+    const isMissed =
+      workout?.kind === 'cardio' &&
+      date < addDays(today, -7) &&
+      random() < MISSED_WORKOUT_PROBABILITY;
     if (workout && date < today && !isMissed) {
       snapshot = performWorkout({snapshot, workout, random});
     }

@@ -5,9 +5,10 @@ import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {TintedIcon} from '../../components/TintedIcon';
+import {SPACING} from '../../theme';
 
 const BENEFITS = [
   {key: 'readiness', icon: Gauge, color: 'recovery'},
@@ -20,10 +21,10 @@ const BENEFITS = [
 export function Benefits() {
   const {t} = useTranslation('entry');
   return (
-    <Column role="list" gap="sm" style={styles.list}>
+    <Column role="list" style={styles.list}>
       {BENEFITS.map(({key, icon, color}) => (
-        <Row key={key} accessible role="listitem" gap="md">
-          <TintedIcon icon={icon} color={color} />
+        <Row key={key} accessible role="listitem" gap="lg">
+          <Icon icon={icon} color={color} size={26} />
           <Column style={styles.text}>
             <Text variant="rowTitle">{t(`paywall.benefits.${key}.title`)}</Text>
             <Text variant="caption" color="secondaryText">
@@ -37,6 +38,6 @@ export function Benefits() {
 }
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 1},
+  list: {flexGrow: 1, gap: 6, paddingHorizontal: SPACING.xs},
   text: {flex: 1},
 });

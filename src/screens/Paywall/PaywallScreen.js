@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Banner, ErrorBanner} from '../../components/Banner';
 import {BrandBackdrop} from '../../components/BrandBackdrop';
 import {Button} from '../../components/Button';
+import {useHasLargeText} from '../../components/fontScale';
 import {LegalLinks} from '../../components/LegalLinks';
 import {OptionCards} from '../../components/OptionCards';
 import {Screen} from '../../components/Screen';
@@ -29,10 +30,12 @@ export function PaywallScreen({onClose}) {
   const offers = useOffers();
   const purchase = usePurchase();
   const restore = useRestorePurchase();
-  // On a small phone the benefits would push the paid plans out of view, so they come last.
-  const isCompact = useIsCompactWindow();
+  const isCompactWindow = useIsCompactWindow();
+  const hasLargeText = useHasLargeText();
   const [planId, setPlanId] = useState(null);
 
+  // In little space the benefits would push the plans out of view.
+  const areBenefitsLast = isCompactWindow || hasLargeText;
   const options = (offers.data ?? [])
     .filter(offer => offer.planId !== 'trial' || isTrialAvailable)
     .map(offer => describeOffer(offer, {offers: offers.data, today, t}))
@@ -95,7 +98,7 @@ export function PaywallScreen({onClose}) {
         <Text role="heading" variant="title">
           {t(isTrialAvailable ? 'paywall.trialTitle' : 'paywall.title')}
         </Text>
-        {isCompact ? null : <Benefits />}
+        {areBenefitsLast ? null : <Benefits />}
         <ErrorBanner error={offers.error} onRetry={offers.refetch} />
         {hasNoPaidPlan ? (
           <Banner color="accentText" message={t('errors.purchases_unavailable')} />
@@ -110,7 +113,7 @@ export function PaywallScreen({onClose}) {
             onChange={setPlanId}
           />
         )}
-        {isCompact ? <Benefits /> : null}
+        {areBenefitsLast ? <Benefits /> : null}
         <Column style={styles.legal}>
           <LegalLinks config={config} links={links} />
         </Column>
