@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {useHasLargeText} from '../../components/fontScale';
 import {ListRow} from '../../components/ListRow';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -19,6 +20,7 @@ export function AdjustmentCard({offer: {overline, plannedText, adjustments}, onK
   const toast = useToast();
   const requireEntitlement = useEntitlementGate();
   const isCompact = useIsCompactWindow();
+  const hasLargeText = useHasLargeText();
   const [bestAdjustment, ...otherAdjustments] = adjustments;
 
   const getText = ({name, textValues}, key) => t(`adjustments.${name}.${key}`, textValues);
@@ -47,6 +49,7 @@ export function AdjustmentCard({offer: {overline, plannedText, adjustments}, onK
           <Button
             isCompact
             label={getText(bestAdjustment, 'button')}
+            style={hasLargeText ? styles.fullWidth : null}
             onPress={() => handleChoice(bestAdjustment)}
           />
         }
@@ -69,5 +72,6 @@ export function AdjustmentCard({offer: {overline, plannedText, adjustments}, onK
 const styles = StyleSheet.create({
   // The links' touch targets provide the space above and below them.
   card: {gap: SPACING.sm, paddingBottom: SPACING.xs},
+  fullWidth: {width: '100%'},
   links: {rowGap: 0, columnGap: SPACING.md, marginTop: -SPACING.xs, marginHorizontal: -SPACING.xs},
 });
