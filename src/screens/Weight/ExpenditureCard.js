@@ -13,6 +13,7 @@ import {MIN_LOGGED_DAY_COUNT, MIN_WEIGH_IN_COUNT} from '../../domain/food/expend
 import {formatNumber} from '../../i18n/format';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
 
+/** Hidden from a rider who logs no food and has accepted no measurement. */
 export function ExpenditureCard() {
   const {t} = useTranslation('food');
   const toast = useToast();
@@ -33,6 +34,9 @@ export function ExpenditureCard() {
     ),
   );
 
+  if (!expenditureKcal && offer.loggedDayCount === 0) {
+    return null;
+  }
   return (
     <Card>
       <Text role="heading" variant="overline" color="secondaryText">

@@ -110,3 +110,10 @@ test('a reached goal weight ends the deficit, and the target says why', async ()
   expect(screen.getByText(/now that you have reached your goal/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Calories 2,492')).toBeOnTheScreen();
 });
+
+test('a rider who logs no food is not asked for days of food', async () => {
+  await renderFoodTab({records: [buildWeightEntry(YESTERDAY, 80)]});
+  await pressButton(/^Weight/);
+  await screen.findByRole('button', {name: 'Log weight'});
+  expect(screen.queryByText('What you really burn')).toBeNull();
+});
