@@ -1,6 +1,14 @@
+import {randomUUID} from 'node:crypto';
 import {test} from '@playwright/test';
+import {createInjuryRecord} from '../../dev/history/season';
 import {buildRide} from '../../test/rideRecords';
-import {buildPlan, buildRace, buildSession, REST_DAY} from '../../test/trainingRecords';
+import {
+  buildPlan,
+  buildRace,
+  buildSession,
+  buildWorkout,
+  REST_DAY,
+} from '../../test/trainingRecords';
 import {
   chooseOption,
   fillField,
@@ -10,7 +18,7 @@ import {
   pressButton,
   switchStandIns,
 } from '../support/app';
-import {createRider} from '../support/riders';
+import {createRider, TODAY} from '../support/riders';
 import {captureScreen} from './captureScreen';
 
 async function waitForGeneratedPlan(page) {
@@ -170,10 +178,28 @@ test('a workout with no swap and no completed set', async ({page}) => {
   await captureScreen(page, 'training-guided-last');
   await pressButton(page, 'Skip exercise');
   await captureScreen(page, 'training-guided-summary-empty');
-  for (const name of ['Leave workout', 'Skip', 'Back']) {
-    await pressButton(page, name);
-  }
+  await pressButton(page, 'Leave workout');
+  await pressButton(page, 'Skip');
+  await captureScreen(page, 'training-workout-skipped');
+  await pressButton(page, 'Back');
   await captureScreen(page, 'training-today-skipped');
+});
+
+test('an injury during a workout, which another phone then deletes', async ({page}) => {
+  const startedAt = new Date().toISOString();
+  const workout = buildWorkout(0, {status: 'started', startedAt, durationMin: undefined});
+  const rider = await createRider({records: [workout, createInjuryRecord('knee', TODAY)]});
+  await openApp(page, {rider});
+  await pressButton(page, /^Full body/);
+  await captureScreen(page, 'training-workout-injury');
+  await pressButton(page, /^(Start|Resume)$/);
+  await captureScreen(page, 'training-guided-injury');
+  await pressButton(page, 'Close');
+  const deletion = {...workout, fields: {}, operation: 'delete', mutationId: randomUUID()};
+  await rider.api.post('/sync', {body: {cursor: 0, mutations: [deletion]}});
+  await switchStandIns(page, {});
+  await getVisibleText(page, 'This workout is gone').waitFor();
+  await captureScreen(page, 'training-not-found');
 });
 
 test('rest day', async ({page}) => {

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {createStyleHook} from '../../theme';
+import {useHasLargeText} from '../fontScale';
 import {ListRow} from '../ListRow';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
@@ -26,8 +27,9 @@ function listSegments({repeatCount, durationMin, restMin, intensity}) {
 export function RideBlocks({blocks}) {
   const {t} = useTranslation('season');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <Column gap="sm">
+    <Column gap={hasLargeText ? 'xl' : 'sm'}>
       <Row aria-hidden align="flex-end" style={styles.profile}>
         {blocks.flatMap(listSegments).map(({durationMin, intensity}, index) => (
           <View

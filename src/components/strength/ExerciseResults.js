@@ -7,6 +7,7 @@ import {listExerciseResults} from '../../domain/training/workouts';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
 import {CardList} from '../Card';
+import {useHasLargeText} from '../fontScale';
 import {IconButton} from '../IconButton';
 import {ListRow} from '../ListRow';
 import {Column, Row} from '../Stack';
@@ -17,6 +18,7 @@ import {formatSet} from './strengthText';
 /** The logged sets of each exercise. `onEditSet` receives one of them, or a new one to add. */
 export function ExerciseResults({workout, units, onEditSet}) {
   const {t} = useTranslation('training');
+  const hasLargeText = useHasLargeText();
   const describeResult = exercise => {
     const doneCount = exercise.performedSets.length;
     if (doneCount > 0) {
@@ -33,10 +35,14 @@ export function ExerciseResults({workout, units, onEditSet}) {
           return (
             <Column key={exercise.key} role="listitem" gap="md">
               <ListRow
-                leading={<ExerciseThumbnail exerciseId={exercise.exerciseId} size={56} />}
+                leading={
+                  hasLargeText ? null : (
+                    <ExerciseThumbnail exerciseId={exercise.exerciseId} size={56} />
+                  )
+                }
                 title={name}
                 subtitle={describeResult(exercise)}
-                trailing={
+                accessory={
                   <IconButton
                     icon={Plus}
                     label={t('strength:sheet.addTo', {name})}

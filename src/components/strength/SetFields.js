@@ -24,9 +24,10 @@ export function SetFields({control, exerciseId, units}) {
   const entry = getCatalogEntry(exerciseId);
   const {name, label, unit, bounds, step} = getLengthField(exerciseId);
   const styles = useStyles();
+  const isCompact = useIsCompactWindow();
 
   return (
-    <Row align="flex-start" style={styles.fields}>
+    <Row gap={isCompact ? 'sm' : 'xl'} align="flex-start" style={styles.fields}>
       {entry.weightCount ? (
         <NumeralStepper
           control={control}
@@ -111,7 +112,7 @@ function NumeralStepper({label, caption, stepValue, style, ...options}) {
 const useStyles = createStyleHook(({colors}) => ({
   fields: {justifyContent: 'center'},
   loadField: {flex: 1.2},
-  lengthField: {flex: 1, maxWidth: 220},
+  lengthField: {flex: 1, minWidth: 3 * MIN_TOUCH_SIZE, maxWidth: 220},
   input: {
     flex: 1,
     minWidth: 0,
@@ -124,7 +125,7 @@ const useStyles = createStyleHook(({colors}) => ({
     textAlign: 'center',
     color: colors.text,
   },
-  compactInput: {fontSize: 23},
+  compactInput: {fontSize: 21},
   focused: {backgroundColor: colors.fill},
   invalid: {color: colors.danger},
 }));

@@ -52,20 +52,13 @@ export function ExerciseSheet({exerciseId, onClose}) {
 
 function AreaList({label, names}) {
   return names.length === 0 ? null : (
-    <Row align="baseline">
-      <Text variant="label" style={styles.areaLabel}>
-        {label}
-      </Text>
-      <Column isFlexible>
-        <Text variant="caption" color="secondaryText">
-          {names.join(', ')}
-        </Text>
-      </Column>
-    </Row>
+    <Text variant="caption" color="secondaryText">
+      <Text variant="label">{`${label}: `}</Text>
+      {names.join(', ')}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   pictures: {height: 280},
-  areaLabel: {minWidth: 48},
 });

@@ -1,6 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../EmptyState';
+import {HeroCard} from '../HeroCard';
 import {Screen} from '../Screen';
 import {StackHeader} from '../ScreenHeader';
 
@@ -9,11 +10,13 @@ export function MissingWorkout({onBack}) {
   const {t} = useTranslation('training');
   return (
     <Screen header={<StackHeader onBack={onBack} />}>
-      <EmptyState
-        icon={CalendarX}
-        title={t('workout.missingTitle')}
-        message={t('workout.missingMessage')}
-      />
+      <HeroCard>
+        <EmptyState
+          icon={CalendarX}
+          title={t('workout.missingTitle')}
+          message={t('workout.missingMessage')}
+        />
+      </HeroCard>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Row} from '../Stack';
 import {StatusChip} from '../StatusChip';
 
@@ -10,7 +11,7 @@ export function TaperChip() {
 export function SessionChips({session}) {
   const {t} = useTranslation('training');
   return (
-    <Row gap="xs" isWrapping>
+    <Row gap="xs" isWrapping style={styles.chips}>
       {session.taper ? <TaperChip /> : null}
       {session.isLighter ? <StatusChip label={t('status.lighter')} color="warning" /> : null}
       {session.status === 'done' ? <StatusChip label={t('status.done')} color="positive" /> : null}
@@ -18,3 +19,7 @@ export function SessionChips({session}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {flexShrink: 1},
+});

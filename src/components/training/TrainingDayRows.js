@@ -67,16 +67,17 @@ function WorkoutDayRow({workout, growth, isPast, isStartable, trailing, ...rowPr
   const {t} = useTranslation('training');
   const navigation = useNavigation();
   const {id, kind, focus, status, volumeReductionPct, isLighter} = workout;
-  const pastTrailing = isPerformed(workout) ? (
-    <DoneMark />
-  ) : (
-    <StatusChip label={t('status.missed')} color="warning" />
-  );
-  const trailingByStatus = {
-    planned: isPast ? pastTrailing : trailing,
-    started: isPast ? pastTrailing : <StatusChip label={t('status.started')} color="accentText" />,
-    done: <DoneMark />,
-    skipped: <StatusChip label={t('status.skipped')} />,
+  const doneProps = {accessory: <DoneMark />};
+  const pastProps = isPerformed(workout)
+    ? doneProps
+    : {trailing: <StatusChip label={t('status.missed')} color="warning" />};
+  const propsByStatus = {
+    planned: isPast ? pastProps : {trailing},
+    started: isPast
+      ? pastProps
+      : {trailing: <StatusChip label={t('status.started')} color="accentText" />},
+    done: doneProps,
+    skipped: {trailing: <StatusChip label={t('status.skipped')} />},
   };
   const details = joinDetails(
     isLighter ? t('status.lighter') : focus && getWorkoutKindName(workout),
@@ -99,7 +100,7 @@ function WorkoutDayRow({workout, growth, isPast, isStartable, trailing, ...rowPr
       color={status === 'skipped' ? 'decorativeText' : WORKOUT_COLORS[kind]}
       title={title}
       subtitle={growth ? `${details}\n${formatGrowth(growth)}` : details}
-      trailing={trailingByStatus[status]}
+      {...propsByStatus[status]}
       action={isStartable ? startButton : null}
       onPress={() => navigation.navigate('Workout', {workoutId: id})}
     />
@@ -109,7 +110,7 @@ function WorkoutDayRow({workout, growth, isPast, isStartable, trailing, ...rowPr
 function RideDayRow({ride, trailing, ...rowProps}) {
   const {t} = useTranslation('training');
   const navigation = useNavigation();
-  const plannedTrailing = isRace(ride) ? <Icon icon={Flag} /> : trailing;
+  const plannedProps = isRace(ride) ? {accessory: <Icon icon={Flag} />} : {trailing};
   return (
     <DatedRow
       {...rowProps}
@@ -120,7 +121,7 @@ function RideDayRow({ride, trailing, ...rowProps}) {
         formatRideTime(ride),
         formatDuration(getRideDurationMin(ride)),
       )}
-      trailing={ride.status === 'completed' ? <DoneMark /> : plannedTrailing}
+      {...(ride.status === 'completed' ? {accessory: <DoneMark />} : plannedProps)}
       onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
     />
   );
@@ -148,7 +149,8 @@ function EventDayRow({event, ...rowProps}) {
         formatRideTime(event),
         formatDuration(sumValues(parts.map(getRideDurationMin))),
       )}
-      trailing={parts.at(-1).status === 'completed' ? <DoneMark /> : <Icon icon={Flag} />}
+      trailing={null}
+      accessory={parts.at(-1).status === 'completed' ? <DoneMark /> : <Icon icon={Flag} />}
       onPress={() => navigation.navigate('Event', {eventId: event.id})}
     />
   );

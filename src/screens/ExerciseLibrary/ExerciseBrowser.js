@@ -6,6 +6,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ChipGroup} from '../../components/ChipGroup';
 import {EmptyState} from '../../components/EmptyState';
+import {useHasLargeText} from '../../components/fontScale';
 import {InputBox} from '../../components/form/InputBox';
 import {Screen} from '../../components/Screen';
 import {getExerciseName} from '../../components/training/trainingText';
@@ -20,6 +21,7 @@ const MAX_QUERY_LENGTH = 100;
 export function ExerciseBrowser({header, footer, selectedIds, onPressExercise}) {
   const {t} = useTranslation('training');
   const profile = useRiderProfile();
+  const hasLargeText = useHasLargeText();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
 
@@ -91,7 +93,7 @@ export function ExerciseBrowser({header, footer, selectedIds, onPressExercise}) 
       <FlashList
         key={`${filter}:${query}`}
         data={entries}
-        numColumns={2}
+        numColumns={hasLargeText ? 1 : 2}
         keyExtractor={entry => entry.id}
         renderItem={({item}) => (
           <ExerciseTile

@@ -3,10 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {ExercisePictures} from '../../components/training/ExercisePictures';
 import {getExerciseName} from '../../components/training/trainingText';
-import {applyAlpha, createStyleHook, RADII, SPACING} from '../../theme';
+import {createStyleHook, RADII, SPACING} from '../../theme';
 
 export const TILE_MARGIN = 5;
 
@@ -27,25 +28,33 @@ export function ExerciseTile({entry, selectedIds, onPress}) {
         <ExercisePictures exerciseId={entry.id} />
       </View>
       <View style={styles.labels}>
-        <Text variant="rowTitle" maxFontSizeMultiplier={1.4}>
-          {name}
-        </Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
-          {equipmentName}
-        </Text>
-      </View>
-      {selectedIds ? (
-        <View style={[styles.badge, position > 0 && styles.selectedBadge]}>
-          {position > 0 ? (
-            <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.2}>
-              {position}
+        <Text variant="rowTitle">{name}</Text>
+        <Row gap="xs" align="flex-start">
+          <Column isFlexible>
+            <Text variant="caption" color="secondaryText">
+              {equipmentName}
             </Text>
-          ) : (
-            <Icon icon={Plus} color="onAccent" size={16} />
-          )}
-        </View>
-      ) : null}
+          </Column>
+          {selectedIds ? <SelectionBadge position={position} /> : null}
+        </Row>
+      </View>
     </Card>
+  );
+}
+
+/** `position` starts at 1, and is 0 for an exercise that is not selected. */
+function SelectionBadge({position}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, position > 0 && styles.selectedBadge]}>
+      {position > 0 ? (
+        <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.2}>
+          {position}
+        </Text>
+      ) : (
+        <Icon icon={Plus} size={16} />
+      )}
+    </View>
   );
 }
 
@@ -61,15 +70,12 @@ const useStyles = createStyleHook(({colors}) => ({
   pictures: {height: 132, padding: SPACING.sm, backgroundColor: colors.hero},
   labels: {padding: SPACING.md},
   badge: {
-    position: 'absolute',
-    top: SPACING.sm,
-    left: SPACING.sm,
     width: 28,
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,
-    backgroundColor: applyAlpha(colors.onAccent, 0.18),
+    backgroundColor: colors.fill,
   },
   selectedBadge: {backgroundColor: colors.accent},
 }));

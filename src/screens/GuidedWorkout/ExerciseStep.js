@@ -1,6 +1,6 @@
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {HeroCard} from '../../components/HeroCard';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
@@ -13,7 +13,7 @@ import {getWorkoutTitle} from '../../components/training/trainingText';
 import {isLift} from '../../domain/strength/attempts';
 import {findPreviousStep} from '../../domain/training/setChanges';
 import {formatDigitalDuration} from '../../i18n/format';
-import {SPACING} from '../../theme';
+import {createStyleHook, SPACING} from '../../theme';
 import {ExerciseDetails} from './ExerciseDetails';
 import {StepControls} from './StepControls';
 import {StepHint} from './StepHint';
@@ -36,6 +36,7 @@ export function ExerciseStep({
   onClose,
 }) {
   const {t} = useTranslation('training');
+  const styles = useStyles();
   const {exercises, exercise, set} = step;
   const {control, handleSubmit} = useForm({values: set});
   const loadKg = useWatch({control, name: 'loadKg'});
@@ -55,7 +56,6 @@ export function ExerciseStep({
         <Text
           aria-label={t('guided.elapsed', {time: elapsedTime})}
           color="secondaryText"
-          maxFontSizeMultiplier={1.3}
           style={styles.clock}>
           {elapsedTime}
         </Text>
@@ -116,9 +116,18 @@ export function ExerciseStep({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({colors}) => ({
   clock: {fontVariant: ['tabular-nums']},
   pictures: {flexGrow: 1, minHeight: 132, padding: SPACING.sm},
   // One height for the timer and the set's fields, so the pictures keep their size.
-  panel: {minHeight: 78, justifyContent: 'center'},
-});
+  panel: {
+    minHeight: 86,
+    justifyContent: 'center',
+    marginTop: -SPACING.sm,
+    marginHorizontal: -SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+  },
+}));

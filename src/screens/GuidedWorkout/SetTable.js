@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Stack';
 import {formatLength, formatSet, formatShortSet} from '../../components/strength/strengthText';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -11,6 +12,8 @@ import {isBarbellLift, listWarmUpSets} from '../../domain/strength/weights';
 import {getCatalogEntry} from '../../domain/training/exercises';
 import {joinDetails} from '../../i18n/format';
 import {createStyleHook, MIN_TOUCH_SIZE, SPACING} from '../../theme';
+
+const ICON_SIZE = 18;
 
 /** One row per set: last time's, and this time's once it is done. A barbell warms up to `loadKg`. */
 export function SetTable({
@@ -31,16 +34,25 @@ export function SetTable({
     const set = performedSets[index];
     const lastSet = suggestion.lastAttempt?.sets[index];
     const rowStyle = [styles.row, (index > 0 || warmUpSets.length > 0) && styles.separated];
+    const isNext = index === performedSets.length;
     const cells = (
       <>
         <Text variant="label" style={styles.number}>
           {index + 1}
         </Text>
-        <Text variant="caption" color="secondaryText" style={styles.lastSet}>
-          {lastSet
-            ? t('table.lastTime', {set: formatShortSet(lastSet, units)})
-            : t('table.target', {length: formatLength(nextSet)})}
-        </Text>
+        <Row isFlexible isSpread isWrapping style={styles.texts}>
+          <Text variant="caption" color="secondaryText">
+            {lastSet
+              ? t('table.lastTime', {set: formatShortSet(lastSet, units)})
+              : t('table.target', {length: formatLength(nextSet)})}
+          </Text>
+          {set ? <Text variant="label">{formatSet(set, units)}</Text> : null}
+          {isNext ? (
+            <Text variant="label" color="accentText">
+              {isResting ? formatSet(nextSet, units) : t('table.now')}
+            </Text>
+          ) : null}
+        </Row>
       </>
     );
     return set ? (
@@ -50,21 +62,15 @@ export function SetTable({
         style={[rowStyle, styles.doneRow]}
         onPress={() => onEditSet(set)}>
         {cells}
-        <Text variant="label">{formatSet(set, units)}</Text>
         <Icon
           icon={set.isHard ? Flame : Check}
           color={set.isHard ? 'warning' : 'positive'}
-          size={18}
+          size={ICON_SIZE}
         />
       </Touchable>
     ) : (
-      <View key={index} style={rowStyle}>
+      <View key={index} style={[rowStyle, styles.openRow]}>
         {cells}
-        {index === performedSets.length ? (
-          <Text variant="label" color="accentText" style={styles.nextSet}>
-            {isResting ? formatSet(nextSet, units) : t('table.now')}
-          </Text>
-        ) : null}
       </View>
     );
   };
@@ -72,14 +78,14 @@ export function SetTable({
   return (
     <Card style={styles.table}>
       {warmUpSets.length > 0 ? (
-        <View style={styles.row}>
+        <Row isSpread isWrapping style={[styles.row, styles.texts]}>
           <Text variant="label" color="warning">
             {t('table.warmUp')}
           </Text>
-          <Text variant="caption" align="right" style={styles.lastSet}>
+          <Text variant="caption">
             {joinDetails(...warmUpSets.map(set => formatShortSet(set, units)))}
           </Text>
-        </View>
+        </Row>
       ) : null}
       {Array.from({length: exercise.sets}, renderRow)}
     </Card>
@@ -96,8 +102,8 @@ const useStyles = createStyleHook(({colors}) => ({
     paddingVertical: SPACING.xs,
   },
   doneRow: {minHeight: MIN_TOUCH_SIZE},
+  openRow: {paddingRight: ICON_SIZE + SPACING.sm},
   separated: {borderTopWidth: 1, borderTopColor: colors.separator},
   number: {minWidth: 18},
-  lastSet: {flex: 1},
-  nextSet: {marginRight: 18 + SPACING.sm},
+  texts: {rowGap: 0, alignContent: 'center'},
 }));

@@ -30,7 +30,7 @@ function PhaseRow({phase, startDate, weekNumber, weekCount, isOver, sessionCount
       t('sessionsDone', {doneCount, count: sessionCount}),
     );
     return (
-      <ListRow {...rowProps} subtitle={subtitle} trailing={doneCount > 0 ? <DoneMark /> : null} />
+      <ListRow {...rowProps} subtitle={subtitle} accessory={doneCount > 0 ? <DoneMark /> : null} />
     );
   }
   if (weekNumber > 0) {

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {HeroCard} from '../../components/HeroCard';
 import {getRideTitle} from '../../components/rides/rideText';
-import {Column, Row} from '../../components/Stack';
+import {CountdownRow} from '../../components/season/CountdownRow';
+import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {getRideDate} from '../../domain/rides/rides';
@@ -15,8 +16,8 @@ export function SeasonHero({season, goalRace}) {
   const weeksToGo = goalRace ? countWeeksBetween(today, getRideDate(goalRace)) : 0;
   return (
     <HeroCard>
-      <Row align="flex-start" gap="md">
-        <Column isFlexible gap="xs">
+      <CountdownRow count={weeksToGo} caption={t('hero.weeksToGo', {count: weeksToGo})}>
+        <Column gap="xs">
           <Text variant="overline" color="secondaryText">
             {goalRace
               ? joinDetails(t('events:countdown.goal'), formatDate(getRideDate(goalRace), 'short'))
@@ -26,15 +27,7 @@ export function SeasonHero({season, goalRace}) {
             {goalRace ? getRideTitle(goalRace) : t('hero.noGoalTitle')}
           </Text>
         </Column>
-        {weeksToGo > 0 ? (
-          <Column accessible align="flex-end">
-            <Text variant="numeral">{weeksToGo}</Text>
-            <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
-              {t('hero.weeksToGo', {count: weeksToGo})}
-            </Text>
-          </Column>
-        ) : null}
-      </Row>
+      </CountdownRow>
       {season.hasPlan ? (
         <SeasonChart weeks={season.weeks} currentWeek={season.currentWeek} />
       ) : (

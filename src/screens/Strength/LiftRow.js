@@ -24,7 +24,6 @@ export function LiftRow({trend, onPress}) {
         variant="label"
         color={points.at(-1).value > points[0].value ? 'positive' : 'secondaryText'}
         align="right"
-        maxFontSizeMultiplier={1.3}
         style={styles.change}>
         {formatTrendChange(trend)}
       </Text>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
@@ -10,6 +11,7 @@ import {useRecords} from '../../data/hooks/useRecords';
 import {useRiderProfile} from '../../data/hooks/useRiderProfile';
 import {findGoalRace} from '../../domain/events/racePriorities';
 import {findFirstPlanDate} from '../../domain/season/seasonWeeks';
+import {SPACING} from '../../theme';
 
 /** On the day of the first plan, offers whichever of My week and a goal race is not set. */
 export function FirstPlanOffer({today}) {
@@ -42,14 +44,25 @@ export function FirstPlanOffer({today}) {
           <Button
             isCompact
             variant="secondary"
+            style={styles.action}
             label={t('offer.week')}
             onPress={() => navigation.navigate('MyWeek')}
           />
         )}
         {goalRace ? null : (
-          <Button isCompact variant="secondary" label={t('offer.goal')} onPress={chooseGoalRace} />
+          <Button
+            isCompact
+            variant="secondary"
+            style={styles.action}
+            label={t('offer.goal')}
+            onPress={chooseGoalRace}
+          />
         )}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  action: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+});

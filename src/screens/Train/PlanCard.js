@@ -56,22 +56,24 @@ export function PlanCard({overview, days, today}) {
 
   return (
     <HeroCard style={styles.card}>
-      <Row align="flex-start" gap="md">
-        <Column isFlexible style={styles.heading}>
-          <Text variant="overline" color="secondaryText">
-            {overline}
-          </Text>
-          <Text variant="heading">{title}</Text>
-          <Text variant="caption" color="secondaryText">
-            {reason}
-          </Text>
-        </Column>
-        <IconButton
-          icon={CalendarRange}
-          label={t('open')}
-          onPress={() => navigation.navigate('Season')}
-        />
-      </Row>
+      <Column gap="xs">
+        <Row align="flex-start" gap="md">
+          <Column isFlexible style={styles.heading}>
+            <Text variant="overline" color="secondaryText">
+              {overline}
+            </Text>
+            <Text variant="heading">{title}</Text>
+          </Column>
+          <IconButton
+            icon={CalendarRange}
+            label={t('open')}
+            onPress={() => navigation.navigate('Season')}
+          />
+        </Row>
+        <Text variant="caption" color="secondaryText">
+          {reason}
+        </Text>
+      </Column>
       <DurationBars aria-hidden bars={createDayBars(days, today)} height={52} />
       {volume ? (
         <Text variant="caption" color="secondaryText">
@@ -84,6 +86,6 @@ export function PlanCard({overview, days, today}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.sm, paddingBottom: SPACING.md},
+  card: {gap: SPACING.md, paddingBottom: SPACING.lg},
   heading: {gap: 2},
 });

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {getRideTitle} from '../../components/rides/rideText';
-import {Column, Row} from '../../components/Stack';
+import {CountdownRow} from '../../components/season/CountdownRow';
 import {Text} from '../../components/Text';
 import {useCalendarRaces} from '../../data/hooks/events/useEventRecords';
 import {countDaysBetween} from '../../domain/dates';
@@ -22,27 +22,22 @@ export function RaceCountdown({today}) {
   const count = countDaysTo(race);
   const labelKey = race.priority === 'primary' ? 'events:countdown.goal' : 'plan.nextRace';
   return (
-    <Row accessible gap="md" style={styles.row}>
-      <Column isFlexible>
-        <Text variant="label" numberOfLines={2}>
-          {getRideTitle(race)}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {joinDetails(
-            t(count === 0 ? 'plan.raceDay' : labelKey),
-            race !== races[0] && t('events:countdown.nextRace', {count: countDaysTo(races[0])}),
-          )}
-        </Text>
-      </Column>
-      {count > 0 ? (
-        <Column align="flex-end">
-          <Text variant="numeralSmall">{count}</Text>
-          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
-            {t('plan.daysToGo', {count})}
-          </Text>
-        </Column>
-      ) : null}
-    </Row>
+    <CountdownRow
+      accessible
+      count={count}
+      caption={t('plan.daysToGo', {count})}
+      variant="numeralSmall"
+      style={styles.row}>
+      <Text variant="label" numberOfLines={3}>
+        {getRideTitle(race)}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {joinDetails(
+          t(count === 0 ? 'plan.raceDay' : labelKey),
+          race !== races[0] && t('events:countdown.nextRace', {count: countDaysTo(races[0])}),
+        )}
+      </Text>
+    </CountdownRow>
   );
 }
 

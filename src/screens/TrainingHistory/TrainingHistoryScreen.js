@@ -2,7 +2,9 @@ import {FlashList} from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {HeroCard} from '../../components/HeroCard';
 import {Screen, SCREEN_PADDING} from '../../components/Screen';
 import {StackHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
@@ -20,11 +22,14 @@ export function TrainingHistoryScreen({navigation}) {
   const weekStarts = useMemo(() => listTrainingWeekStarts(snapshot, today), [snapshot, today]);
 
   const emptyState = (
-    <EmptyState
-      icon={CalendarDays}
-      title={t('history.emptyTitle')}
-      message={t('history.emptyMessage')}
-    />
+    <HeroCard>
+      <EmptyState
+        icon={CalendarDays}
+        title={t('history.emptyTitle')}
+        message={t('history.emptyMessage')}>
+        <Button label={t('log.title')} onPress={() => navigation.navigate('LogTraining')} />
+      </EmptyState>
+    </HeroCard>
   );
   return (
     <Screen

@@ -33,34 +33,34 @@ export function EditableExerciseRow({workout, exercise, isFirst, isLast, onOpen}
   return (
     <Column role="listitem" gap="sm">
       <Text variant="rowTitle">{name}</Text>
-      <Row>
-        <Column isFlexible align="flex-start">
-          <Button
-            isCompact
-            variant="secondary"
-            label={formatVolume(exercise)}
-            aria-label={t('edit.dosage', {name, volume: formatVolume(exercise)})}
-            onPress={onOpen}
+      <Row isSpread isWrapping>
+        <Button
+          isCompact
+          variant="secondary"
+          label={formatVolume(exercise)}
+          aria-label={t('edit.dosage', {name, volume: formatVolume(exercise)})}
+          onPress={onOpen}
+        />
+        <Row>
+          <IconButton
+            icon={ArrowUp}
+            label={t('edit.moveUp', {name})}
+            isDisabled={isFirst}
+            onPress={() => handleMove(-1)}
           />
-        </Column>
-        <IconButton
-          icon={ArrowUp}
-          label={t('edit.moveUp', {name})}
-          isDisabled={isFirst}
-          onPress={() => handleMove(-1)}
-        />
-        <IconButton
-          icon={ArrowDown}
-          label={t('edit.moveDown', {name})}
-          isDisabled={isLast}
-          onPress={() => handleMove(1)}
-        />
-        <IconButton
-          icon={Trash2}
-          label={t('edit.remove', {name})}
-          isDisabled={isOver || workout.exercises.length === 1}
-          onPress={handleRemove}
-        />
+          <IconButton
+            icon={ArrowDown}
+            label={t('edit.moveDown', {name})}
+            isDisabled={isLast}
+            onPress={() => handleMove(1)}
+          />
+          <IconButton
+            icon={Trash2}
+            label={t('edit.remove', {name})}
+            isDisabled={isOver || workout.exercises.length === 1}
+            onPress={handleRemove}
+          />
+        </Row>
       </Row>
     </Column>
   );

@@ -14,7 +14,7 @@ export function ExerciseList({exercises, renderExercise}) {
     const blockExercises = exercises.filter(exercise => getExerciseBlock(exercise) === block);
     return (
       <Column key={block} gap="sm">
-        <Row isSpread align="baseline" style={styles.heading}>
+        <Row isSpread isWrapping align="baseline" style={styles.heading}>
           <Text role="heading" variant="heading">
             {t(`block.${block}`)}
           </Text>

@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useHasLargeText} from '../../components/fontScale';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Stack';
 import {getLoadUnit} from '../../components/strength/strengthText';
@@ -17,6 +18,7 @@ import {SPACING} from '../../theme';
 /** An exercise with its sets as the guided mode will suggest them. */
 export function ExerciseRow({workout, exercise, onOpen, onSwap}) {
   const {t} = useTranslation('training');
+  const hasLargeText = useHasLargeText();
   const units = useUnits();
   const nextSet = createNextSet(exercise, useSuggestion(workout, exercise));
   const {exerciseId, sets, restSec, isSkipped, performedSets} = exercise;
@@ -34,9 +36,9 @@ export function ExerciseRow({workout, exercise, onOpen, onSwap}) {
 
   return (
     <Row role="listitem">
-      <Touchable style={styles.exercise} onPress={onOpen}>
+      <Touchable style={hasLargeText ? styles.stackedExercise : styles.exercise} onPress={onOpen}>
         <ExerciseThumbnail exerciseId={exerciseId} />
-        <Column isFlexible>
+        <Column isFlexible={!hasLargeText}>
           <Text variant="rowTitle">{name}</Text>
           <Text>
             {joinDetails(
@@ -58,4 +60,5 @@ export function ExerciseRow({workout, exercise, onOpen, onSwap}) {
 
 const styles = StyleSheet.create({
   exercise: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  stackedExercise: {flex: 1, gap: SPACING.sm},
 });

@@ -2,6 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
+import {useHasLargeText} from '../../components/fontScale';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {useToast} from '../../components/Toast';
@@ -16,6 +17,7 @@ import {joinDetails} from '../../i18n/format';
 
 export function SwapSheet({workout, exercise, onClose}) {
   const {t} = useTranslation('training');
+  const hasLargeText = useHasLargeText();
   const toast = useToast();
   const {equipment} = useRiderProfile();
   const injuredAreas = useInjuredAreas();
@@ -45,7 +47,7 @@ export function SwapSheet({workout, exercise, onClose}) {
       {entries.map(entry => (
         <ListRow
           key={entry.id}
-          leading={<ExerciseThumbnail exerciseId={entry.id} />}
+          leading={hasLargeText ? null : <ExerciseThumbnail exerciseId={entry.id} />}
           title={getExerciseName(entry.id)}
           subtitle={joinDetails(
             t(`library.difficulty.${entry.difficulty}`),
