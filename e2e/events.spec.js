@@ -54,7 +54,7 @@ test('a stage event goes from the form to one result in Race History', async ({p
   await pressButton(page, 'Race history');
 
   await expect(page.getByLabel('Races 1')).toBeVisible();
-  await expect(page.getByRole('button', {name: /Days 58–39–44 41st of 148/})).toBeVisible();
+  await expect(page.getByRole('button', {name: /By day 58–39–44 41st of 148/})).toBeVisible();
 });
 
 test('results that two phones enter for different classes both survive', async ({

@@ -2,18 +2,11 @@ import {test} from '@playwright/test';
 import {addDays} from '../../src/domain/dates';
 import {buildMotoDay, buildOverall, buildRally, createFinishFields} from '../../test/eventRecords';
 import {buildRace} from '../../test/trainingRecords';
-import {
-  chooseOption,
-  fillField,
-  getVisibleText,
-  openApp,
-  openTab,
-  pressButton,
-} from '../support/app';
+import {chooseOption, fillField, openApp, openTab, pressButton} from '../support/app';
 import {chooseResultsFile, logPosition, openEvent, openRaceForm} from '../support/events';
 import {createRider, TODAY} from '../support/riders';
 import {openRideTab} from '../support/rides';
-import {captureScreen} from './captureScreen';
+import {captureScreen, scrollToText} from './captureScreen';
 
 const MOTO_DAY = {
   name: 'Sandhill MX, round 6',
@@ -27,9 +20,6 @@ const MOTO_DAY = {
     {...createFinishFields(6), fieldSize: 18, notes: 'Arm pump from lap 5'},
   ],
 };
-
-const scrollToText = (page, text) =>
-  getVisibleText(page, text).evaluate(element => element.scrollIntoView());
 
 test('setting up an event', async ({page}) => {
   await openRideTab(page, {historyDayCount: 90});
@@ -114,6 +104,17 @@ test('a stage event', async ({page}) => {
   await pressButton(page, /^Bronze overall/);
   await captureScreen(page, 'events-overall');
 });
+
+for (const [name, conditions] of [
+  ['no-conditions', {}],
+  ['high-heat', {tempC: 33, humidityPct: 50}],
+]) {
+  test(`an upcoming stage event: ${name}`, async ({page}) => {
+    const records = buildRally(`${addDays(TODAY, 3)}T07:00`, {dayCount: 2, ...conditions});
+    await openEvent(page, {rider: await createRider({records})});
+    await captureScreen(page, `events-stages-${name}`);
+  });
+}
 
 test('priorities on Train', async ({page}) => {
   const records = [12, 19, 26].map((dayOffset, index) =>

@@ -95,7 +95,7 @@ test('long names, caps, imperial units and offline', async ({page}) => {
     ],
   });
   await captureScreen(page, 'rides-tab-long');
-  await scrollToText(page, 'How did it go?');
+  await scrollToText(page, 'Mud Hounds');
   await captureScreen(page, 'rides-tab-long-list');
   await pressButton(page, /^Mud Hounds/);
   await captureScreen(page, 'rides-plan-no-conditions');

@@ -48,10 +48,6 @@ export function formatValue(metricValue, unit) {
   return formatNumber(unit.toDisplay(metricValue), unit.decimals);
 }
 
-export function formatOptionalValue(metricValue, unit) {
-  return metricValue == null ? MISSING_VALUE_TEXT : formatValue(metricValue, unit);
-}
-
 /** Formats a metric value in `unit`, with a no-break space and the symbol: "2,080 ml". */
 export function formatQuantity(metricValue, unit) {
   const separator = ['', '%'].includes(unit.symbol) ? '' : '\u00A0';

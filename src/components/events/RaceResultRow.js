@@ -4,6 +4,7 @@ import {calculatePercentile, getRaceOutcome, hasPosition, isRanked} from '../../
 import {getRideDate} from '../../domain/rides/rides';
 import {formatDate, joinDetails} from '../../i18n/format';
 import {createStyleHook, RADII, SPACING} from '../../theme';
+import {useHasLargeText} from '../fontScale';
 import {ListRow} from '../ListRow';
 import {ProgressBar} from '../ProgressBar';
 import {formatPosition, getRideTitle} from '../rides/rideText';
@@ -56,26 +57,27 @@ function UnrankedResult({race}) {
 function Ranking({race}) {
   const {t} = useTranslation('rides');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const {position, fieldSize} = race;
   const percentile = calculatePercentile(race);
   return (
-    <Row
+    <Column
       accessible
       aria-label={t('races.ranking', {position: formatPosition(position), fieldSize, percentile})}
-      gap="md">
+      align={hasLargeText ? 'flex-start' : 'flex-end'}>
       <Row gap="xs" align="baseline">
         <Text variant="numeralSmall">{position}</Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="secondaryText">
           {`/ ${fieldSize}`}
         </Text>
       </Row>
-      <Column gap="xs" style={styles.percentile}>
-        <Text variant="caption" color="secondaryText" align="right" maxFontSizeMultiplier={1.2}>
+      <Row gap="xs">
+        <ProgressBar progress={percentile / 100} color="ride" style={styles.percentile} />
+        <Text variant="caption" color="secondaryText">
           {`${percentile}%`}
         </Text>
-        <ProgressBar progress={percentile / 100} color="ride" />
-      </Column>
-    </Row>
+      </Row>
+    </Column>
   );
 }
 
@@ -85,5 +87,5 @@ const useStyles = createStyleHook(({colors}) => ({
   last: {borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card},
   row: {paddingVertical: SPACING.md},
   separated: {borderTopWidth: 1, borderTopColor: colors.separator},
-  percentile: {minWidth: 40},
+  percentile: {width: 32},
 }));

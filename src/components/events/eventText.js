@@ -49,7 +49,7 @@ export function formatPartPositions(parts) {
     .join('–');
 }
 
-/** Formats an overall's parts as "Motos 3–5" or "Days 58–39–44", or as empty text. */
+/** Formats an overall's parts as "Motos 3–5" or "By day 58–39–44", or as empty text. */
 export function describeParts({format, parts = []}) {
   const positions = formatPartPositions(parts);
   return positions && t(`events:partPositions.${format}`, {positions, defaultValue: positions});

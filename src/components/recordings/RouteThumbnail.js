@@ -5,6 +5,7 @@ import Svg, {Path} from 'react-native-svg';
 import {joinTracks} from '../../domain/tracks/rideTrack';
 import {simplifyPoints} from '../../domain/tracks/routes';
 import {createStyleHook, RADII, ThemeScope, useTheme} from '../../theme';
+import {useHasLargeText} from '../fontScale';
 import {Icon} from '../Icon';
 import {createRoutePath, createRouteProjection} from './routeGeometry';
 
@@ -21,12 +22,19 @@ function createThumbnailPath(tracks) {
   return createRoutePath(outlines, createRouteProjection(frame));
 }
 
-/** A dark tile with the route of `tracks`, else with `icon`. It is SVG, since a list has many. */
+/**
+ * A dark tile with the route of `tracks`, else with `icon`. It is SVG, since a list has many. With large
+ * text it renders nothing.
+ */
 export function RouteThumbnail({tracks, icon = Motorbike, isLoading}) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const path = useMemo(() => tracks && createThumbnailPath(tracks), [tracks]);
 
+  if (hasLargeText) {
+    return null;
+  }
   return (
     <View aria-hidden style={styles.tile}>
       {path ? (

@@ -9,6 +9,7 @@ import {Icon} from '../Icon';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
 import {HeatStrokeSheet} from './HeatStrokeSheet';
+import {getHeatColor} from './rideAppearance';
 
 const MAX_MOTO_MIN = 45;
 
@@ -28,7 +29,7 @@ export function HeatWarning({ride, units}) {
   if (!heat) {
     return null;
   }
-  const color = heat.isDangerous ? 'danger' : 'warning';
+  const color = getHeatColor(heat);
   const conditions = t('heat.conditions', {
     context: heat.level,
     temperature: formatQuantity(ride.tempC, units.temperature),
@@ -42,7 +43,7 @@ export function HeatWarning({ride, units}) {
       <Column gap="xs">
         <Row>
           <Icon icon={ThermometerSun} color={color} size={26} />
-          <Text role="heading" variant="heading" color={color} style={styles.title}>
+          <Text role="heading" variant="title" color={color} style={styles.title}>
             {t(`heat.levels.${heat.level}`)}
           </Text>
         </Row>

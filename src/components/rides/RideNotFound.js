@@ -1,6 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../EmptyState';
+import {HeroCard} from '../HeroCard';
 import {Screen} from '../Screen';
 import {StackHeader} from '../ScreenHeader';
 
@@ -9,7 +10,9 @@ export function RideNotFound({isEvent, onBack}) {
   const {t} = useTranslation(isEvent ? 'events' : 'rides');
   return (
     <Screen header={<StackHeader onBack={onBack} />}>
-      <EmptyState icon={CalendarX} title={t('notFound.title')} message={t('notFound.message')} />
+      <HeroCard>
+        <EmptyState icon={CalendarX} title={t('notFound.title')} message={t('notFound.message')} />
+      </HeroCard>
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Column, Row} from '../Stack';
+import {Row} from '../Stack';
 import {StatusChip} from '../StatusChip';
-import {HeatChip} from './HeatChip';
-import {RISK_COLORS} from './rideAppearance';
+import {getHeatColor, RISK_COLORS} from './rideAppearance';
 
 /**
  * Shows the cramp risk and the heat level from useHydrationPlan, with dangerous heat first. `format`
- * is 'level', 'full' or, stacked for the end of a list row, 'percent'.
+ * is 'level' or 'full'.
  */
 export function RiskChip({plan, isLocked, format}) {
   const {t} = useTranslation('rides');
@@ -20,20 +19,20 @@ export function RiskChip({plan, isLocked, format}) {
   // Beside a heat level, a bare "High" or "Low" would be ambiguous.
   const crampFormat = format === 'level' && plan.heat ? 'namedLevel' : format;
   const crampChip = <CrampChip key="cramp" plan={plan} format={crampFormat} />;
-  const heatChip = <HeatChip key="heat" heat={plan.heat} isShort={format === 'percent'} />;
-  const chips = plan.heat?.isDangerous ? [heatChip, crampChip] : [crampChip, heatChip];
-  return format === 'percent' ? (
-    <Column gap="xs" align="flex-end">
-      {chips}
-    </Column>
-  ) : (
+  const heatChip = plan.heat && <HeatChip key="heat" heat={plan.heat} />;
+  return (
     <Row isWrapping gap="xs" style={styles.chips}>
-      {chips}
+      {plan.heat?.isDangerous ? [heatChip, crampChip] : [crampChip, heatChip]}
     </Row>
   );
 }
 
-/** The cramp risk alone, for use beside a HeatWarning. It is never green in dangerous heat. */
+function HeatChip({heat}) {
+  const {t} = useTranslation('fuel');
+  return <StatusChip label={t(`heat.levels.${heat.level}`)} color={getHeatColor(heat)} />;
+}
+
+/** The cramp risk without the heat level; `format` may also be 'percent'. Never green in dangerous heat. */
 export function CrampChip({plan, format}) {
   const {t} = useTranslation('rides');
   const values = {riskPct: plan.riskPct, level: t(`risk.levels.${plan.level}`)};

@@ -1,6 +1,8 @@
-import {MINUTE_MS} from '../dates';
+import {countDaysBetween, MINUTE_MS} from '../dates';
 import {groupItems} from '../groupItems';
-import {isRideCounted} from './rides';
+import {getRideDate, isRideCounted} from './rides';
+
+const FORECAST_DAY_COUNT = 7;
 
 /** Orders by the local start time, as displayed, which keeps each day and month contiguous. */
 export function sortRidesByStart(rides) {
@@ -20,6 +22,11 @@ function isPlannedEndReached(ride, now) {
 
 export function hasRideEnded(ride, now) {
   return ride.status === 'completed' || isPlannedEndReached(ride, now);
+}
+
+/** Returns whether `ride` is near enough to `today` for a weather forecast. */
+export function isInForecastRange(ride, today) {
+  return countDaysBetween(today, getRideDate(ride)) <= FORECAST_DAY_COUNT;
 }
 
 export function isAwaitingResult(ride, now) {

@@ -59,12 +59,10 @@ export function EventHero({event, raceDay}) {
   return (
     <HeroCard>
       <Column gap="sm">
-        <Row isSpread>
-          <Column isFlexible>
-            <Text variant="overline" color="secondaryText">
-              {joinDetails(formatEventDates(event, today), raceClass)}
-            </Text>
-          </Column>
+        <Row isSpread isWrapping>
+          <Text variant="overline" color="secondaryText">
+            {joinDetails(formatEventDates(event, today), raceClass)}
+          </Text>
           {priorityName ? (
             <StatusChip label={priorityName} color={PRIORITY_COLORS[event.priority]} />
           ) : null}

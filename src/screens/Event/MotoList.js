@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {CardList} from '../../components/Card';
 import {renderOutcome} from '../../components/events/renderOutcome';
+import {useFontScale, useHasLargeText} from '../../components/fontScale';
 import {listPitAmounts} from '../../components/fuel/fuelText';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -39,20 +39,24 @@ export function MotoList({event, nextPart, currentPit, ...handlers}) {
   );
 }
 
+/** With large text, `time` is a line above the row, which leaves the gutter's width to the title. */
 function TimedRow({time, isCurrent, ...rowProps}) {
-  const {fontScale} = useWindowDimensions();
-  const minWidth =
-    formatTime(LONGEST_TIME).length * TIME_CHARACTER_WIDTH * Math.min(fontScale, 1.2);
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
+  const minWidth = formatTime(LONGEST_TIME).length * TIME_CHARACTER_WIDTH * fontScale;
   const timeText = (
-    <Text
-      variant="label"
-      color={isCurrent ? 'accentText' : 'secondaryText'}
-      maxFontSizeMultiplier={1.2}
-      style={{minWidth}}>
+    <Text variant="label" color={isCurrent ? 'accentText' : 'secondaryText'} style={{minWidth}}>
       {time}
     </Text>
   );
-  return <ListRow leading={timeText} {...rowProps} />;
+  return hasLargeText ? (
+    <>
+      {timeText}
+      <ListRow {...rowProps} />
+    </>
+  ) : (
+    <ListRow leading={timeText} {...rowProps} />
+  );
 }
 
 function PitRow({pit}) {
@@ -65,7 +69,7 @@ function PitRow({pit}) {
       time={t('parts.now')}
       title={t('parts.pit', {duration: formatDuration(pit.durationMin)})}
       subtitle={joinDetails(...listPitAmounts(pit, units))}
-      trailing={<Icon icon={CupSoda} color="accentText" />}
+      accessory={<Icon icon={CupSoda} color="accentText" />}
     />
   );
 }
@@ -98,7 +102,7 @@ function PartRow({part, isCurrent, onLog, onMarkDone}) {
         }
       : {
           subtitle: joinDetails(t('parts.done'), duration),
-          trailing: <Icon icon={CircleCheck} color="positive" />,
+          accessory: <Icon icon={CircleCheck} color="positive" />,
         };
   };
 

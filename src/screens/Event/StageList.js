@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DatedRow} from '../../components/DatedRow';
 import {renderOutcome} from '../../components/events/renderOutcome';
+import {MAX_CONTROL_FONT_SCALE} from '../../components/fontScale';
 import {describeMeasurements, formatRideTime, getRideTitle} from '../../components/rides/rideText';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -42,7 +43,7 @@ export function StageList({event, nextPart}) {
     // The whole row opens the pack list, so the pill is no button of its own.
     return part === nextPart && !hasRideStarted(part, now) ? (
       <View style={styles.pill}>
-        <Text variant="label" color="onAccent">
+        <Text variant="label" color="onAccent" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {t('parts.pack')}
         </Text>
       </View>

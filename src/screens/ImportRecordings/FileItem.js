@@ -78,7 +78,7 @@ function RecordingRow({recording, activity, ride, isSelected, onToggle}) {
       leading={<ActivityThumbnail activity={activity} />}
       title={formatDayAndTime(recording.startTime, today)}
       subtitle={lines.join('\n')}
-      trailing={
+      accessory={
         <Icon
           icon={isSelected ? CircleCheck : Circle}
           color={isSelected ? 'accentText' : 'secondaryText'}

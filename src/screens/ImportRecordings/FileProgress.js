@@ -2,10 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {HeroCard} from '../../components/HeroCard';
 import {ProgressBar} from '../../components/ProgressBar';
+import {Skeleton} from '../../components/Skeleton';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {formatNumber} from '../../i18n/format';
 import {ImportStep} from './ImportStep';
+
+const MAX_SKELETON_COUNT = 3;
 
 export function FileProgress({name, readCount, totalCount, onCancel}) {
   const {t} = useTranslation('recordings');
@@ -30,6 +33,7 @@ export function FileProgress({name, readCount, totalCount, onCancel}) {
       <Text variant="caption" color="secondaryText" align="center">
         {t('files.readingHint')}
       </Text>
+      <Skeleton count={Math.min(totalCount, MAX_SKELETON_COUNT)} />
     </ImportStep>
   );
 }

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {useHasLargeText} from '../../components/fontScale';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
@@ -56,7 +57,7 @@ export function ColumnMapping({table, mapping, onChange}) {
               {...rowProps}
               role="radio"
               aria-checked={index === mapping[openField]}
-              trailing={
+              accessory={
                 index === mapping[openField] ? <Icon icon={Check} color="accentText" /> : false
               }
               onPress={() => handleSelect(index)}
@@ -71,12 +72,13 @@ export function ColumnMapping({table, mapping, onChange}) {
 function FieldTile({field, column, onPress}) {
   const {t} = useTranslation('events');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const placeholder = REQUIRED_IMPORT_FIELDS.includes(field)
     ? {title: t('import.chooseColumn'), color: 'danger'}
     : {title: t('import.noColumn'), color: 'secondaryText'};
   const {title, color} = column ?? placeholder;
   return (
-    <Touchable style={styles.tile} onPress={onPress}>
+    <Touchable style={[styles.tile, {flexBasis: hasLargeText ? '100%' : '40%'}]} onPress={onPress}>
       <Column isFlexible>
         <Text variant="caption" color="secondaryText">
           {t(`import.fields.${field}`)}
@@ -93,7 +95,6 @@ function FieldTile({field, column, onPress}) {
 const useStyles = createStyleHook(({colors}) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.md,

@@ -22,7 +22,7 @@ async function chooseFile(lines, overrides) {
 test('one Undo removes an import', async () => {
   await chooseFile(['Date,Race,Position', '2025-04-20,Clay Pit,4/30', '2025-06-01,Wolf Creek,DNF']);
   await pressButton('Import 2 results');
-  await screen.findByText('2 races in 2025 · best 4th · average 90% · 50% finished');
+  await screen.findByText('2 races · best 4th · average 90% · 50% finished');
   await pressButton('Undo');
 
   expect(await screen.findByText('No races yet')).toBeVisible();

@@ -46,7 +46,10 @@ export function ActivityField({control, ride}) {
     recordings.length > 0
       ? {
           ...getProviderAppearance(recordings[0]),
-          title: t('picker.selected', {name: formatProviders(recordings)}),
+          title: t('picker.selected', {
+            name: formatProviders(recordings),
+            context: recordings.every(({provider}) => provider === 'file') ? 'file' : undefined,
+          }),
           subtitle: joinDetails(
             ...selectedActivities.map(({startTime}) => formatDayAndTime(startTime, today)),
           ),

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
+import {useHasLargeText} from '../../components/fontScale';
 import {ListRow} from '../../components/ListRow';
 import {formatLapGap, formatLapTime} from '../../components/recordings/recordingText';
 import {Column} from '../../components/Stack';
@@ -17,6 +18,7 @@ const MAX_RIDE_COUNT = 5;
 export function CircuitHistory({ride, circuit, motos}) {
   const {t} = useTranslation('recordings');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const earlierRides = useEarlierCircuitRides(ride, circuit).slice(0, MAX_RIDE_COUNT);
   if (earlierRides.length === 0) {
@@ -38,7 +40,7 @@ export function CircuitHistory({ride, circuit, motos}) {
             fadeSec !== null && t('laps.fadeTime', {seconds: formatNumber(fadeSec, 1)}),
           )}
           trailing={
-            <Column align="flex-end">
+            <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
               <Text variant="rowTitle">{formatLapTime(bestSec)}</Text>
               <Text variant="caption" color="secondaryText">
                 {formatLapGap(bestSec - ownBestSec)}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CardList} from '../../components/Card';
+import {MAX_CONTROL_FONT_SCALE, useFontScale} from '../../components/fontScale';
 import {getIntakeUnit, INTAKE_COLORS} from '../../components/fuel/fuelAppearance';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -12,8 +13,6 @@ import {
 } from '../../domain/rides/intakeSchedule';
 import {formatDuration, formatQuantity, formatValue} from '../../i18n/format';
 import {RADII, useTheme} from '../../theme';
-
-const MAX_FONT_SCALE = 1.3;
 
 function describePeriod({startMin, endMin, durationMin}, t) {
   if (durationMin < 60) {
@@ -42,22 +41,26 @@ export function HourlyTable({plan}) {
 
   return (
     <CardList>
-      <Row aria-hidden gap="xs" align="flex-end">
-        <Text variant="caption" color="secondaryText" style={styles.name}>
-          {plan.plannedMin >= 60 ? t('hours.title') : null}
-        </Text>
+      <TableRow
+        aria-hidden
+        align="flex-end"
+        heading={
+          <Text variant="caption" color="secondaryText">
+            {plan.plannedMin >= 60 ? t('hours.title') : null}
+          </Text>
+        }>
         {periods.map(({name}) => (
           <Text
             key={name}
             variant="caption"
             color="secondaryText"
             align="right"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.amount}>
             {name.replace(' ', '\n')}
           </Text>
         ))}
-      </Row>
+      </TableRow>
       {Object.entries(INTAKE_COLORS).map(([field, color]) => (
         <AmountRow
           key={field}
@@ -84,19 +87,20 @@ export function HourlyTable({plan}) {
 function AmountRow({field, label, color, unit, periods}) {
   const {colors} = useTheme();
   const amounts = periods.map(period => `${period.name}: ${formatQuantity(period[field], unit)}`);
+  const heading = (
+    <Row>
+      <View style={[styles.stripe, {backgroundColor: colors[color]}]} />
+      <Text variant="label" style={styles.label}>
+        {label}
+        <Text
+          variant="caption"
+          color="secondaryText"
+          style={styles.unit}>{`, ${unit.symbol}`}</Text>
+      </Text>
+    </Row>
+  );
   return (
-    <Row accessible aria-label={[label, ...amounts].join('. ')} gap="xs">
-      <Row style={styles.name}>
-        <View style={[styles.stripe, {backgroundColor: colors[color]}]} />
-        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
-          {label}
-          <Text
-            variant="caption"
-            color="secondaryText"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.unit}>{`, ${unit.symbol}`}</Text>
-        </Text>
-      </Row>
+    <TableRow accessible aria-label={[label, ...amounts].join('. ')} heading={heading}>
       {periods.map(period => (
         <Text
           key={period.name}
@@ -104,17 +108,29 @@ function AmountRow({field, label, color, unit, periods}) {
           align="right"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.amount}>
           {formatValue(period[field], unit)}
         </Text>
       ))}
+    </TableRow>
+  );
+}
+
+/** `children` are the cells, which are below `heading` at a font scale above 1. */
+function TableRow({heading, children, ...props}) {
+  const isStacked = useFontScale() > 1;
+  return (
+    <Row isWrapping={isStacked} gap="xs" {...props}>
+      <View style={isStacked ? styles.stackedHeading : styles.heading}>{heading}</View>
+      {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  name: {flex: 2.2},
+  heading: {flex: 2.3},
+  stackedHeading: {width: '100%'},
   label: {flexShrink: 1},
   unit: {fontWeight: '400'},
   amount: {flex: 1},

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {ChipGroup} from '../../components/ChipGroup';
+import {useFontScale, useHasLargeText} from '../../components/fontScale';
 import {formatLapGap, formatLapTime} from '../../components/recordings/recordingText';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Column, Row} from '../../components/Stack';
@@ -15,10 +16,14 @@ const MAX_SEGMENT_COUNT = 4;
 // Laps differ by a few percent, so the bars span the moto's range and do not start at zero.
 const BEST_BAR_WIDTH_PCT = 50;
 const MIN_RANGE_SEC = 5;
+const NUMBER_WIDTH = 20;
+const GAP_WIDTH = 38;
 
 export function LapTable({motos}) {
   const {t} = useTranslation('recordings');
   const {colors} = useTheme();
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const [motoIndex, setMotoIndex] = useState(0);
 
   const {lapTimesSec} = motos[motoIndex] ?? motos[0];
@@ -55,27 +60,34 @@ export function LapTable({motos}) {
           const gap = index === bestIndex ? t('laps.bestMark') : formatLapGap(lapSec - bestSec);
           const widthPct =
             BEST_BAR_WIDTH_PCT + ((100 - BEST_BAR_WIDTH_PCT) * (lapSec - bestSec)) / rangeSec;
+          const bar = (
+            <View
+              style={[styles.bar, {width: `${widthPct}%`, backgroundColor: getBarColor(index)}]}
+            />
+          );
           return (
-            <Row key={number} accessible aria-label={t('laps.lap', {number, time, gap})}>
-              <Text variant="label" color="secondaryText" style={styles.number}>
-                {number}
-              </Text>
-              <Column isFlexible>
-                <View
-                  style={[styles.bar, {width: `${widthPct}%`, backgroundColor: getBarColor(index)}]}
-                />
-              </Column>
-              <Text variant="rowTitle" style={styles.time}>
-                {time}
-              </Text>
-              <Text
-                variant={index === bestIndex ? 'label' : 'caption'}
-                color={index === bestIndex ? 'positive' : 'secondaryText'}
-                align="right"
-                style={styles.gap}>
-                {gap}
-              </Text>
-            </Row>
+            <Column key={number} accessible aria-label={t('laps.lap', {number, time, gap})}>
+              <Row>
+                <Text
+                  variant="label"
+                  color="secondaryText"
+                  style={{minWidth: NUMBER_WIDTH * fontScale}}>
+                  {number}
+                </Text>
+                <Column isFlexible>{hasLargeText ? null : bar}</Column>
+                <Text variant="rowTitle" style={styles.time}>
+                  {time}
+                </Text>
+                <Text
+                  variant={index === bestIndex ? 'label' : 'caption'}
+                  color={index === bestIndex ? 'positive' : 'secondaryText'}
+                  align="right"
+                  style={[styles.time, {minWidth: GAP_WIDTH * fontScale}]}>
+                  {gap}
+                </Text>
+              </Row>
+              {hasLargeText ? bar : null}
+            </Column>
           );
         })}
       </Card>
@@ -84,8 +96,6 @@ export function LapTable({motos}) {
 }
 
 const styles = StyleSheet.create({
-  number: {minWidth: 22},
   bar: {height: 14, borderRadius: 5},
   time: {fontVariant: ['tabular-nums']},
-  gap: {minWidth: 42, fontVariant: ['tabular-nums']},
 });

@@ -1,17 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {useNow, useToday} from '../../data/hooks/useClock';
-import {countDaysBetween} from '../../domain/dates';
-import {getRideDate} from '../../domain/rides/rides';
-import {hasRideStarted} from '../../domain/rides/rideSchedule';
-
-// Further ahead there is no forecast, so the pack list is provisional.
-const PACKING_DAY_COUNT = 7;
+import {hasRideStarted, isInForecastRange} from '../../domain/rides/rideSchedule';
 
 /** The button that fits the ride's moment. `actions` is the result of useRideActions. */
-export function MainAction({ride, actions}) {
+export function MainAction({ride, isLocked, actions}) {
   const {t} = useTranslation('rides');
+  const navigation = useNavigation();
   const now = useNow();
   const today = useToday();
 
@@ -24,8 +21,16 @@ export function MainAction({ride, actions}) {
   if (hasRideStarted(ride, now)) {
     return <Button label={t('result.title')} onPress={actions.logResult} />;
   }
-  if (actions.sharePackList && countDaysBetween(today, getRideDate(ride)) <= PACKING_DAY_COUNT) {
-    return <Button icon={Share} label={t('menu.sharePackList')} onPress={actions.sharePackList} />;
+  if (isLocked) {
+    return <Button label={t('risk.unlock')} onPress={() => navigation.navigate('Paywall')} />;
   }
-  return <Button variant="secondary" label={t('risk.adjust')} onPress={actions.editRide} />;
+  if (!actions.sharePackList) {
+    return <Button label={t('risk.addConditions')} onPress={actions.editRide} />;
+  }
+  // Without a forecast the pack list is provisional.
+  return isInForecastRange(ride, today) ? (
+    <Button icon={Share} label={t('menu.sharePackList')} onPress={actions.sharePackList} />
+  ) : (
+    <Button variant="secondary" label={t('risk.adjust')} onPress={actions.editRide} />
+  );
 }

@@ -1,11 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Flag from 'lucide-react-native/icons/flag';
-import Lock from 'lucide-react-native/icons/lock';
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {HeroCard} from '../../components/HeroCard';
 import {MeetPoint} from '../../components/rides/MeetPoint';
 import {formatRideStart} from '../../components/rides/rideText';
@@ -13,57 +6,39 @@ import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useNow, useToday} from '../../data/hooks/useClock';
 import {hasRideEnded} from '../../domain/rides/rideSchedule';
-import {PlanInputStats} from './PlanInputStats';
+import {formatDuration, joinDetails} from '../../i18n/format';
+
+function getReasonKeys({ride, isLocked, now}) {
+  if (ride.status === 'cancelled') {
+    return {titleKey: 'list.cancelled', messageKey: 'risk.cancelled'};
+  }
+  if (hasRideEnded(ride, now)) {
+    return {titleKey: 'list.resultPrompt', messageKey: 'risk.ended'};
+  }
+  return isLocked
+    ? {titleKey: 'risk.lockedTitle', messageKey: 'risk.locked'}
+    : {titleKey: 'risk.needsConditionsTitle', messageKey: 'risk.needsConditions'};
+}
 
 /** Shows a ride's schedule and why it has no hydration plan. */
 export function NoPlanHero({ride, isLocked}) {
+  const {t} = useTranslation('rides');
   const today = useToday();
+  const {titleKey, messageKey} = getReasonKeys({ride, isLocked, now: useNow()});
   return (
     <HeroCard>
-      <Column>
-        <Text variant="label">{formatRideStart(ride, today)}</Text>
+      <Column gap="xs">
+        <Text variant="overline" color="secondaryText">
+          {joinDetails(formatRideStart(ride, today), formatDuration(ride.plannedMin))}
+        </Text>
         <MeetPoint ride={ride} selectable />
       </Column>
-      <PlanInputStats ride={ride} />
-      <NoPlanReason ride={ride} isLocked={isLocked} />
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          {t(titleKey)}
+        </Text>
+        <Text color="secondaryText">{t(messageKey)}</Text>
+      </Column>
     </HeroCard>
-  );
-}
-
-function NoPlanReason({ride, isLocked}) {
-  const {t} = useTranslation('rides');
-  const navigation = useNavigation();
-  const now = useNow();
-
-  if (ride.status === 'cancelled') {
-    return (
-      <EmptyState icon={CalendarX} title={t('list.cancelled')} message={t('risk.cancelled')} />
-    );
-  }
-  if (hasRideEnded(ride, now)) {
-    return <EmptyState icon={Flag} title={t('list.resultPrompt')} message={t('risk.ended')} />;
-  }
-  if (isLocked) {
-    return (
-      <EmptyState icon={Lock} title={t('risk.lockedTitle')} message={t('risk.locked')}>
-        <Button
-          variant="inverse"
-          label={t('risk.unlock')}
-          onPress={() => navigation.navigate('Paywall')}
-        />
-      </EmptyState>
-    );
-  }
-  return (
-    <EmptyState
-      icon={Thermometer}
-      title={t('risk.needsConditionsTitle')}
-      message={t('risk.needsConditions')}>
-      <Button
-        variant="inverse"
-        label={t('risk.addConditions')}
-        onPress={() => navigation.navigate('EditRide', {rideId: ride.id})}
-      />
-    </EmptyState>
   );
 }

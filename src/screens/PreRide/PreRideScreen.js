@@ -16,7 +16,6 @@ import {AttendanceCard} from './AttendanceCard';
 import {MainAction} from './MainAction';
 import {RideActionsSheet} from './RideActionsSheet';
 import {RidePlan} from './RidePlan';
-import {RideSessionCard} from './RideSessionCard';
 import {RideSummary} from './RideSummary';
 import {useRideActions} from './useRideActions';
 
@@ -45,7 +44,7 @@ function RideDetails({ride, onBack}) {
           <IconButton icon={Ellipsis} label={t('menu.title')} onPress={() => setIsMenuOpen(true)} />
         </StackHeader>
       }
-      footer={<MainAction ride={ride} actions={actions} />}
+      footer={<MainAction ride={ride} isLocked={fuel.isLocked} actions={actions} />}
       onRefresh={refreshData}>
       {restAdvice ? <RestWarning {...restAdvice} /> : null}
       {isScheduledByGroup(ride) ? <AttendanceCard ride={ride} /> : null}
@@ -54,7 +53,6 @@ function RideDetails({ride, onBack}) {
       ) : (
         <RidePlan ride={ride} fuel={fuel} />
       )}
-      <RideSessionCard ride={ride} />
       {isMenuOpen ? (
         <RideActionsSheet ride={ride} actions={actions} onClose={() => setIsMenuOpen(false)} />
       ) : null}

@@ -16,6 +16,14 @@ test.each([
   ).toHaveAccessibleName(expectedLabel);
 });
 
+test('the main button of a ride without conditions adds them', async () => {
+  await renderRideTab([buildRide(1), buildRide(2, {name: 'Hill climbs', tempC: null})]);
+  await pressButton(/^Hill climbs/);
+  await pressButton('Add conditions');
+
+  expect(await screen.findByRole('heading', {name: 'Edit ride'})).toBeVisible();
+});
+
 test('the plan names the meeting point of a group ride', async () => {
   await renderGroupRideCopy({meetPoint: 'Old mill'});
   await pressButton('Open pre-ride plan');

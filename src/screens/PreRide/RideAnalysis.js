@@ -25,7 +25,7 @@ export function RideAnalysis({ride}) {
     <>
       <SummaryHero
         ride={ride}
-        footer={circuit ? <LapStats ride={ride} circuit={circuit} motos={track.motos} /> : null}>
+        lapStats={circuit ? <LapStats ride={ride} circuit={circuit} motos={track.motos} /> : null}>
         {isLoading ? <Skeleton height={ROUTE_HEIGHT} /> : null}
         {track.routes.length > 0 ? (
           <RideRoute track={track} timeSec={track.samples[sampleIndex]?.timeSec} />

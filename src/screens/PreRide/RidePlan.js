@@ -13,8 +13,10 @@ import {NoPlanHero} from './NoPlanHero';
 import {PackTimeline} from './PackTimeline';
 import {PlanSettings} from './PlanSettings';
 import {PlanWarnings} from './PlanWarnings';
+import {RideSessionCard} from './RideSessionCard';
 import {RiskFactors} from './RiskFactors';
 import {RiskHero} from './RiskHero';
+import {SummaryDetails} from './SummaryDetails';
 import {SweatTestCard} from './SweatTestCard';
 
 const VIEWS = ['pack', 'hours'];
@@ -27,7 +29,13 @@ export function RidePlan({ride, fuel}) {
 
   const {plan, heartRate, isLocked} = fuel;
   if (!plan || ride.status === 'cancelled') {
-    return <NoPlanHero ride={ride} isLocked={isLocked} />;
+    return (
+      <>
+        <NoPlanHero ride={ride} isLocked={isLocked} />
+        <RideSessionCard ride={ride} />
+        <SummaryDetails ride={ride} />
+      </>
+    );
   }
   return (
     <>
@@ -46,6 +54,7 @@ export function RidePlan({ride, fuel}) {
           <HeatWarning ride={ride} units={units} />
         </Card>
       ) : null}
+      <RideSessionCard ride={ride} />
       <PlanSettings ride={ride} />
       {heartRate ? <HeartRateCard ride={ride} heartRate={heartRate} /> : null}
       <SweatTestCard ride={ride} />

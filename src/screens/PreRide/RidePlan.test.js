@@ -44,7 +44,7 @@ describe('heat', () => {
   test('shows beside the risk in the list of upcoming rides', async () => {
     await renderRideTab([buildRide(1, LONG_RIDE), buildRide(2, HOT_MOTO)]);
 
-    expect(await screen.findByLabelText('Dangerous heat')).toBeVisible();
+    expect(await screen.findByText('Dangerous heat')).toBeVisible();
   });
 });
 

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_CONTROL_FONT_SCALE} from '../../components/fontScale';
 import {RouteMap} from '../../components/recordings/RouteMap';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -62,7 +63,11 @@ export function RideRoute({track, timeSec}) {
         strokeWidth={track.lapRoute ? 5 : 3.5}
       />
       {metric ? (
-        <Text variant="caption" color="secondaryText" align="right">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          align="right"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {t(`route.metrics.${metric}`)}
         </Text>
       ) : null}

@@ -5,6 +5,7 @@ import {isNonStarter} from '../../domain/rides/rides';
 import {IntakeCard} from './IntakeCard';
 import {RecordingList} from './RecordingList';
 import {RideAnalysis} from './RideAnalysis';
+import {RideSessionCard} from './RideSessionCard';
 import {SummaryDetails} from './SummaryDetails';
 import {SweatTestCard} from './SweatTestCard';
 
@@ -25,6 +26,7 @@ export function RideSummary({ride, pack}) {
         </Card>
       ) : null}
       {hasStarted ? <SummaryDetails ride={ride} /> : null}
+      <RideSessionCard ride={ride} />
       {hasStarted && ride.tempC != null ? <SweatTestCard ride={ride} /> : null}
     </>
   );

@@ -3,7 +3,12 @@ import {HeroCard} from '../../components/HeroCard';
 import {HeroStats} from '../../components/HeroStats';
 import {ProgressBar} from '../../components/ProgressBar';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
-import {formatElapsedTime, formatPosition, formatRideStart} from '../../components/rides/rideText';
+import {
+  describeMeasurements,
+  formatElapsedTime,
+  formatPosition,
+  formatRideStart,
+} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
@@ -11,12 +16,13 @@ import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {calculatePercentile, getRaceOutcome, hasPosition, isRanked} from '../../domain/rides/races';
 import {getRideResult, isNonStarter} from '../../domain/rides/rides';
-import {formatOptionalValue, joinDetails} from '../../i18n/format';
+import {formatValue, joinDetails} from '../../i18n/format';
 
-/** `children` come before the measurements, and `footer` after them. */
-export function SummaryHero({ride, footer, children}) {
+/** `children` come before the measurements. With `lapStats`, the measurements are one line. */
+export function SummaryHero({ride, lapStats, children}) {
   const {t} = useTranslation('rides');
   const today = useToday();
+  const units = useUnits();
   const isRace = ride.type === 'race';
   return (
     <HeroCard>
@@ -27,9 +33,9 @@ export function SummaryHero({ride, footer, children}) {
         <StatusChip label={t(`types.${ride.type}`)} color={RIDE_TYPE_COLORS[ride.type]} />
       </Row>
       {isRace ? <RaceResult race={ride} /> : null}
+      {lapStats ? <Text variant="rowTitle">{describeMeasurements(ride, units)}</Text> : null}
       {children}
-      {isNonStarter(ride) ? null : <Measurements ride={ride} isSmall={isRace || Boolean(footer)} />}
-      {footer}
+      {lapStats ?? (isNonStarter(ride) ? null : <Measurements ride={ride} isSmall={isRace} />)}
     </HeroCard>
   );
 }
@@ -71,21 +77,21 @@ function Measurements({ride, isSmall}) {
   const {distance, elevation, hours} = useUnits();
   const {distanceKm, elevationM, durationMin} = getRideResult(ride);
   const stats = [
-    {
+    distanceKm != null && {
       label: t('fields.distanceKm'),
       unit: distance.symbol,
-      value: formatOptionalValue(distanceKm, distance),
+      value: formatValue(distanceKm, distance),
     },
-    {
+    elevationM != null && {
       label: t('fields.elevationM'),
       unit: elevation.symbol,
-      value: formatOptionalValue(elevationM, elevation),
+      value: formatValue(elevationM, elevation),
     },
     {
       label: t(durationMin == null ? 'stats.plannedTime' : 'stats.time'),
       unit: hours.symbol,
       value: formatElapsedTime(durationMin ?? ride.plannedMin),
     },
-  ];
+  ].filter(Boolean);
   return <HeroStats stats={stats} isSmall={isSmall} />;
 }

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {View} from 'react-native';
+import {useHasLargeText} from '../../components/fontScale';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {TintedIcon} from '../../components/TintedIcon';
@@ -22,6 +23,7 @@ const STEP_APPEARANCE = {
 
 export function TimelineStep({step, isLast}) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const {packSizeMl} = useRiderProfile();
   const {title, schedule, amounts, warning, note} = describeStep(step, {
     packSizeMl,
@@ -33,10 +35,12 @@ export function TimelineStep({step, isLast}) {
 
   return (
     <Row accessible aria-label={description} gap="md" align="stretch">
-      <Column align="center" style={styles.gutter}>
-        <TintedIcon {...STEP_APPEARANCE[step.kind]} />
-        {isLast ? null : <View style={styles.connector} />}
-      </Column>
+      {hasLargeText ? null : (
+        <Column align="center" style={styles.gutter}>
+          <TintedIcon {...STEP_APPEARANCE[step.kind]} />
+          {isLast ? null : <View style={styles.connector} />}
+        </Column>
+      )}
       <Column isFlexible style={[styles.content, isLast && styles.lastContent]}>
         <Row isSpread isWrapping gap="xs" align="baseline">
           <Text variant="rowTitle">{title}</Text>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useHasLargeText} from '../../components/fontScale';
 import {formatElapsedTime} from '../../components/rides/rideText';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -11,6 +12,7 @@ export const ZONE_COLORS = ['secondaryText', 'hydration', 'recovery', 'fat', 'da
 export function ZoneBar({zonesSec}) {
   const {t} = useTranslation('recordings');
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const zones = zonesSec.map((seconds, index) => ({
     zone: index + 1,
     minutes: seconds / 60,
@@ -26,10 +28,11 @@ export function ZoneBar({zonesSec}) {
             <View key={zone} style={[styles.segment, {flexGrow: minutes * 60, backgroundColor}]} />
           ))}
       </Row>
-      <Row isSpread isWrapping>
+      <Row isSpread={!hasLargeText} isWrapping>
         {zones.map(({zone, minutes, backgroundColor}) => (
           <Column
             key={zone}
+            style={hasLargeText ? styles.gridCell : null}
             accessible
             aria-label={t('heartRate.zoneTime', {zone, duration: formatDuration(minutes)})}>
             <Row gap="xs">
@@ -49,5 +52,6 @@ export function ZoneBar({zonesSec}) {
 const styles = StyleSheet.create({
   bar: {gap: 2},
   segment: {height: 16, minWidth: 3, borderRadius: 5},
+  gridCell: {minWidth: '30%'},
   dot: {width: 8, height: 8, borderRadius: RADII.full},
 });

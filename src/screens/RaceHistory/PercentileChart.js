@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useHasLargeText} from '../../components/fontScale';
 import {LineChart} from '../../components/LineChart';
 import {formatPosition, getRideTitle} from '../../components/rides/rideText';
 import {Column} from '../../components/Stack';
@@ -42,6 +43,7 @@ function describePoint(point, t) {
 /** `points` come from createPercentileSeries. */
 export function PercentileChart({points}) {
   const {t} = useTranslation('rides');
+  const hasLargeText = useHasLargeText();
   const [selectedIndex, setSelectedIndex] = useState(points.length - 1);
   const selectedText = describePoint(points[selectedIndex], t);
   return (
@@ -57,7 +59,7 @@ export function PercentileChart({points}) {
         selectedText={selectedText}
         onSelect={setSelectedIndex}
       />
-      <Text aria-hidden variant="caption" numberOfLines={1}>
+      <Text aria-hidden variant="caption" numberOfLines={hasLargeText ? 3 : 1}>
         {selectedText}
       </Text>
     </Column>

@@ -39,14 +39,14 @@ export function PercentileHero({races}) {
 function FinishRate({ratePct}) {
   const {t} = useTranslation('events');
   return (
-    <Row accessible gap="md">
-      <Text variant="caption" color="secondaryText">
-        {t('finishRate')}
-      </Text>
-      <Column isFlexible>
-        <ProgressBar progress={ratePct / 100} color="recovery" />
-      </Column>
-      <Text variant="rowTitle">{formatQuantity(ratePct, FIXED_UNITS.percent)}</Text>
-    </Row>
+    <Column accessible gap="xs">
+      <Row isSpread>
+        <Text variant="caption" color="secondaryText">
+          {t('finishRate')}
+        </Text>
+        <Text variant="label">{formatQuantity(ratePct, FIXED_UNITS.percent)}</Text>
+      </Row>
+      <ProgressBar progress={ratePct / 100} color="recovery" />
+    </Column>
   );
 }

@@ -39,7 +39,7 @@ test('a DNF alone is listed without a chart', async () => {
 test('a season shows its figures', async () => {
   await renderRaceHistory(SEASON);
 
-  expect(await screen.findByText('2 races in 2024 · best 7th · average 68%')).toBeVisible();
+  expect(await screen.findByText('2 races · best 7th · average 68%')).toBeVisible();
 });
 
 test('the class filter applies to the figures and the table', async () => {
@@ -86,7 +86,7 @@ test('sharing follows the class filter', async () => {
   await shareSeason(2024);
 
   expect(shareText).toHaveBeenCalledWith(
-    '1 race in 2024 · best 29th · average 49%\n\n21 Mar · Clay Pit Classic · Bronze · 29th of 56',
+    '2024 · 1 race · best 29th · average 49%\n\n21 Mar · Clay Pit Classic · Bronze · 29th of 56',
   );
 });
 
@@ -98,7 +98,7 @@ test('sharing sends the chosen season as text', async () => {
 
   expect(shareText).toHaveBeenCalledWith(
     [
-      '2 races in 2024 · best 7th · average 68%',
+      '2024 · 2 races · best 7th · average 68%',
       '',
       '6 Jun · Pine Hollow Enduro · Silver · 7th of 48',
       '21 Mar · Clay Pit Classic · Bronze · 29th of 56',

@@ -1,5 +1,4 @@
 import {StyleSheet} from 'react-native';
-import {SectionTitle} from '../../components/SectionTitle';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {SPACING} from '../../theme';
@@ -13,9 +12,11 @@ export function SeasonHeading({year, races}) {
   return (
     <Row style={styles.heading}>
       <Column isFlexible gap="xs">
-        <SectionTitle>{year}</SectionTitle>
+        <Text role="heading" variant="heading">
+          {year}
+        </Text>
         <Text variant="caption" color="secondaryText">
-          {preventDetailBreaks(describeSeason(year, races))}
+          {preventDetailBreaks(describeSeason(races))}
         </Text>
       </Column>
       <ShareSeasonButton year={year} races={races} />
@@ -24,5 +25,5 @@ export function SeasonHeading({year, races}) {
 }
 
 const styles = StyleSheet.create({
-  heading: {paddingVertical: SPACING.sm},
+  heading: {paddingTop: SPACING.xl, paddingBottom: SPACING.sm},
 });

@@ -5,12 +5,12 @@ import {summarizeRaces} from '../../domain/rides/races';
 import {getRideDate} from '../../domain/rides/rides';
 import {formatDate, joinDetails} from '../../i18n/format';
 
-/** Formats as "7 races in 2027 · 1 podium · best 3rd · average 64% · 86% finished". */
-export function describeSeason(year, races) {
+/** Formats as "7 races · 1 podium · best 3rd · average 64% · 86% finished". */
+export function describeSeason(races) {
   const {raceCount, podiumCount, bestPosition, meanPercentile, finishRatePct} =
     summarizeRaces(races);
   return joinDetails(
-    t('rides:races.season.races', {count: raceCount, year}),
+    t('rides:races.season.races', {count: raceCount}),
     podiumCount > 0 && t('rides:races.season.podiums', {count: podiumCount}),
     bestPosition && t('rides:races.season.best', {position: formatPosition(bestPosition)}),
     meanPercentile != null &&
@@ -33,5 +33,5 @@ function describeRace(race) {
 
 /** Returns the season's figures and one line per race, as plain text for the share sheet. */
 export function createSeasonReport(year, races) {
-  return [describeSeason(year, races), '', ...races.map(describeRace)].join('\n');
+  return [joinDetails(year, describeSeason(races)), '', ...races.map(describeRace)].join('\n');
 }

@@ -7,6 +7,7 @@ import {formatRideTime, getRideTitle} from '../../components/rides/rideText';
 import {useToday} from '../../data/hooks/useClock';
 import {getRideDate} from '../../domain/rides/rides';
 import {formatDuration, joinDetails} from '../../i18n/format';
+import {RiskRow} from './RiskRow';
 
 function getInactiveReason(ride) {
   if (ride.status === 'cancelled') {
@@ -15,7 +16,7 @@ function getInactiveReason(ride) {
   return ride.status === 'planned' && ride.attendance === 'not_going' ? 'declined' : null;
 }
 
-/** A list row that opens `ride`. Without `subtitle` it shows the schedule. */
+/** A list row that opens `ride`. A past ride has a `thumbnail`; without `subtitle` it shows the schedule. */
 export function DatedRideItem({ride, thumbnail, subtitle, trailing}) {
   const {t} = useTranslation('rides');
   const navigation = useNavigation();
@@ -30,17 +31,18 @@ export function DatedRideItem({ride, thumbnail, subtitle, trailing}) {
     ride.meetPoint || formatDuration(ride.plannedMin),
   );
 
-  return (
-    <DatedRow
-      date={getRideDate(ride)}
-      isToday={getRideDate(ride) === today}
-      color={inactiveReason ? 'decorativeText' : RIDE_TYPE_COLORS[ride.type]}
-      isOutlined={Boolean(inactiveReason)}
-      thumbnail={thumbnail}
-      title={getRideTitle(ride)}
-      subtitle={subtitle || schedule}
-      trailing={inactiveReason ? null : trailing}
-      onPress={() => navigation.navigate('PreRide', {rideId: ride.id})}
-    />
+  const rowProps = {
+    date: getRideDate(ride),
+    isToday: getRideDate(ride) === today,
+    color: inactiveReason ? 'decorativeText' : RIDE_TYPE_COLORS[ride.type],
+    isOutlined: Boolean(inactiveReason),
+    title: getRideTitle(ride),
+    subtitle: subtitle || schedule,
+    onPress: () => navigation.navigate('PreRide', {rideId: ride.id}),
+  };
+  return thumbnail || inactiveReason ? (
+    <DatedRow {...rowProps} thumbnail={thumbnail} trailing={inactiveReason ? null : trailing} />
+  ) : (
+    <RiskRow {...rowProps} ride={ride} />
   );
 }

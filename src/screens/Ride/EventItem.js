@@ -10,11 +10,11 @@ import {getRaceDay} from '../../domain/events/raceDay';
 import {getRideDate} from '../../domain/rides/rides';
 import {joinDetails} from '../../i18n/format';
 import {RideThumbnail} from './RideThumbnail';
-import {RideRisk} from './UpcomingRideItem';
+import {RiskRow} from './RiskRow';
 
-function renderTrailing({phase, nextPart, hottestPart, overalls, overallToLog}, t) {
+function renderResults({phase, overalls, overallToLog}, t) {
   if (phase !== 'ended') {
-    return nextPart ? <RideRisk ride={hottestPart ?? nextPart} /> : null;
+    return null;
   }
   if (overallToLog) {
     return <RowAction label={t('rides:list.noResult')} />;
@@ -41,17 +41,19 @@ export function EventItem({event, isPast}) {
       .join(', '),
   );
 
-  return (
-    <DatedRow
-      date={getRideDate(event)}
-      isToday={getRideDate(event) === today}
-      color={isCancelled ? 'decorativeText' : 'ride'}
-      isOutlined={isCancelled}
-      thumbnail={isPast ? <RideThumbnail rides={event.parts} /> : null}
-      title={getRideTitle(event)}
-      subtitle={subtitle}
-      trailing={renderTrailing(raceDay, t)}
-      onPress={() => navigation.navigate('Event', {eventId: event.id})}
-    />
+  const rowProps = {
+    date: getRideDate(event),
+    isToday: getRideDate(event) === today,
+    color: isCancelled ? 'decorativeText' : 'ride',
+    isOutlined: isCancelled,
+    thumbnail: isPast ? <RideThumbnail rides={event.parts} /> : null,
+    title: getRideTitle(event),
+    subtitle,
+    onPress: () => navigation.navigate('Event', {eventId: event.id}),
+  };
+  return raceDay.nextPart ? (
+    <RiskRow {...rowProps} ride={raceDay.hottestPart ?? raceDay.nextPart} />
+  ) : (
+    <DatedRow {...rowProps} trailing={renderResults(raceDay, t)} />
   );
 }

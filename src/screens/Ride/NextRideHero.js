@@ -60,14 +60,14 @@ function PlannedRide({ride, event}) {
 
   return (
     <>
-      <Column gap="xs">
+      <Column gap="sm">
         <Row isSpread isWrapping>
           <Text variant="overline" color="secondaryText">
             {formatRideStart(ride, today)}
           </Text>
           {plan ? <RiskChip plan={plan} format="level" /> : null}
         </Row>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
           {getRideTitle(event ?? ride)}
         </Text>
         {event ? <Text color="secondaryText">{getRideTitle(ride)}</Text> : null}

@@ -2,12 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Watch from 'lucide-react-native/icons/watch';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {ImportFilesCard} from '../../components/recordings/ImportFilesCard';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Column, Row} from '../../components/Stack';
+import {SPACING} from '../../theme';
 
 export function PastRidesHeading({isEmpty}) {
   const {t} = useTranslation('rides');
@@ -16,8 +18,8 @@ export function PastRidesHeading({isEmpty}) {
 
   return (
     <Column gap="md">
-      <Row isSpread align="flex-end">
-        <Column isFlexible>
+      <Row style={styles.heading}>
+        <Column isFlexible style={styles.title}>
           <SectionTitle>{t('list.pastRides')}</SectionTitle>
         </Column>
         {isEmpty ? null : (
@@ -45,3 +47,9 @@ export function PastRidesHeading({isEmpty}) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: SPACING.md},
+  // Cancels the margin of SectionTitle, which centers it on the buttons.
+  title: {marginTop: -SPACING.md},
+});

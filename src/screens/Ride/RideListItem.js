@@ -5,18 +5,18 @@ import {Text} from '../../components/Text';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {formatDate, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
+import {DatedRideItem} from './DatedRideItem';
 import {describeMonth, describeRidingTime} from './describeMonth';
 import {EventItem} from './EventItem';
 import {NextRideHero} from './NextRideHero';
 import {PastRideItem} from './PastRideItem';
 import {PastRidesHeading} from './PastRidesHeading';
-import {UpcomingRideItem} from './UpcomingRideItem';
 
 const ITEM_COMPONENTS = {
   hero: NextRideHero,
   offers: NewRecordingsCard,
   prompt: ResultPrompt,
-  upcoming: UpcomingRideItem,
+  upcoming: DatedRideItem,
   pastHeading: PastRidesHeading,
   month: MonthTotals,
   past: PastRideItem,

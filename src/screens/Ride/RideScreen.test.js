@@ -33,6 +33,13 @@ test('a ride without humidity asks for conditions in place of a risk', async () 
   expect(screen.queryByLabelText(/^Cramp risk/)).toBeNull();
 });
 
+test('only rides within the forecast range ask for conditions in the list', async () => {
+  const rides = [7, 8].map(day => buildRide(day, {name: `Day ${day}`, tempC: null}));
+  await renderRideTab([buildRide(1), ...rides]);
+
+  expect(await screen.findByRole('button', {name: /Add conditions/})).toHaveTextContent(/Day 7/);
+});
+
 test('a past ride without a result prompts for one', async () => {
   await renderRideTab([buildRide(-1)]);
 
