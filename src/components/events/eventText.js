@@ -1,6 +1,12 @@
 import {t} from 'i18next';
 import {listEventDates} from '../../domain/events/events';
-import {getRaceOutcome, hasPosition, isRanked, normalizeClassName} from '../../domain/rides/races';
+import {
+  getRaceOutcome,
+  hasPosition,
+  isNonFinish,
+  isRanked,
+  normalizeClassName,
+} from '../../domain/rides/races';
 import {appendYear, formatDate, formatDateRange} from '../../i18n/format';
 import {formatPosition} from '../rides/rideText';
 
@@ -34,7 +40,7 @@ export function formatResult(race) {
 
 /** Formats as "3rd", "3–5" or "3–DNF", up to the last part with a position, DNF or DNS. */
 export function formatPartPositions(parts) {
-  const isKnown = part => hasPosition(part) || ['dnf', 'dns'].includes(part.raceOutcome);
+  const isKnown = part => hasPosition(part) || isNonFinish(part.raceOutcome);
   const loggedParts = parts.slice(0, parts.findLastIndex(isKnown) + 1);
   if (loggedParts.length === 1) {
     return formatShortResult(loggedParts[0]);

@@ -12,7 +12,7 @@ import {IconButton} from '../IconButton';
 import {ListRow} from '../ListRow';
 import {Column, Row} from '../Stack';
 import {ExerciseThumbnail} from '../training/ExercisePictures';
-import {formatVolume, getExerciseName} from '../training/trainingText';
+import {formatExerciseVolume, getExerciseName} from '../training/trainingText';
 import {formatSet} from './strengthText';
 
 /** The logged sets of each exercise. `onEditSet` receives one of them, or a new one to add. */
@@ -24,7 +24,7 @@ export function ExerciseResults({workout, units, onEditSet}) {
     if (doneCount > 0) {
       return t('summary.setCount', {doneCount, count: exercise.sets});
     }
-    return workout.performedSets.length > 0 ? t('status.skipped') : formatVolume(exercise);
+    return workout.performedSets.length > 0 ? t('status.skipped') : formatExerciseVolume(exercise);
   };
 
   return (

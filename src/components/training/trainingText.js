@@ -41,7 +41,7 @@ export function formatSeconds(totalSeconds) {
 }
 
 /** Formats as "3 × 10" or "2 × 40 s each side". */
-export function formatVolume({exerciseId, sets, reps, seconds}) {
+export function formatExerciseVolume({exerciseId, sets, reps, seconds}) {
   const key = getCatalogEntry(exerciseId).isPerSide ? 'volumePerSide' : 'volume';
   return t(`training:exercise.${key}`, {sets, setLength: reps ?? formatSeconds(seconds)});
 }

@@ -1,7 +1,7 @@
 import {buildPackMoveChanges} from '../fuel/packLog';
 import {buildCreateChange, buildDeleteChange, buildUpdateChanges} from '../records/recordChanges';
 import {listWeeklyRepeats} from '../rides/localTime';
-import {normalizeClassName} from '../rides/races';
+import {isNonFinish, normalizeClassName} from '../rides/races';
 import {buildRideCreationChanges, trimTextFields} from '../rides/rideChanges';
 import {getRideDate, isNonStarter} from '../rides/rides';
 import {hasRideStarted} from '../rides/rideSchedule';
@@ -203,7 +203,7 @@ export function buildOverallChanges({event, raceClass, fields, now}) {
   const previousResult = event.results.find(result => result.id === id) ?? {};
   const updates = buildUpdateChanges('eventResults', previousResult, {
     ...fields,
-    ...(['dnf', 'dns'].includes(fields.raceOutcome) && {position: null}),
+    ...(isNonFinish(fields.raceOutcome) && {position: null}),
   });
   return [
     // The record may not exist yet, and a creation merges into one that another phone has made.

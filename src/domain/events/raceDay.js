@@ -1,4 +1,4 @@
-import {countDaysBetween, toLocalDate} from '../dates';
+import {countDaysBetween, HOUR_MS, toLocalDate} from '../dates';
 import {getRideHeat} from '../rides/heat';
 import {addLocalMinutes} from '../rides/localTime';
 import {getRideDate, getRideDurationMin, isRideCounted} from '../rides/rides';
@@ -6,7 +6,7 @@ import {findNextRide, hasRideEnded, hasRideStarted} from '../rides/rideSchedule'
 import {hasEventEnded, isEventCancelled, isPartUnlogged, listEventDates} from './events';
 import {createOverallRace} from './raceHistory';
 
-const RECOVERY_DURATION_MS = 4 * 60 * 60 * 1000;
+const RECOVERY_DURATION_MS = 4 * HOUR_MS;
 
 function getPhase(event, now) {
   if (isEventCancelled(event)) {

@@ -12,7 +12,7 @@ const DEFAULT_SLEEP_HOURS = 7.5;
 /** A day has one value of each, stored in its morning record whichever check-in edits it. */
 const DAY_FIELDS = ['sleepHours', 'suggestedSleepHours', 'sleepQuality', 'restingHr', 'isIll'];
 
-const getRecordedValue = input => (isInputRecorded(input) ? input.value : null);
+const getInputValue = input => (isInputRecorded(input) ? input.value : null);
 const getCheckIn = (snapshot, date, slot) => snapshot.getRecord('checkIns', getSlotId(date, slot));
 
 /** Returns the initial `values` of the check-in form and the score `inputs` that they come from. */
@@ -28,12 +28,12 @@ export function createCheckInDraft({snapshot, date, slot, today}) {
     latestWeightKg: values.weightKg,
     values: {
       sleepHours:
-        getRecordedValue(inputs.sleepHours) ??
+        getInputValue(inputs.sleepHours) ??
         Math.round(usualSleepHours / SLEEP_STEP_HOURS) * SLEEP_STEP_HOURS,
-      sleepQuality: getRecordedValue(inputs.sleepQuality),
-      soreness: getRecordedValue(inputs.soreness),
-      waterMl: getRecordedValue(inputs.waterMl),
-      restingHr: getRecordedValue(inputs.restingHr),
+      sleepQuality: getInputValue(inputs.sleepQuality),
+      soreness: getInputValue(inputs.soreness),
+      waterMl: getInputValue(inputs.waterMl),
+      restingHr: getInputValue(inputs.restingHr),
       weightKg: snapshot.getRecord('weightEntries', date)?.kg ?? null,
       isIll: isIllOnDate(snapshot, date),
     },

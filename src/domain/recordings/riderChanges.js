@@ -1,5 +1,5 @@
 // The rider's own decisions about recordings.
-import {toOffsetDateTime} from '../dates';
+import {MINUTE_MS, toOffsetDateTime} from '../dates';
 import fieldBounds from '../fieldBounds.json';
 import {
   buildCreateChange,
@@ -48,7 +48,7 @@ function buildRideCreation(snapshot, activity) {
     name: source?.name ?? null,
     type: 'training',
     status: 'completed',
-    dateTime: toOffsetDateTime(activity.startMs - (activity.startMs % 60_000)),
+    dateTime: toOffsetDateTime(activity.startMs - (activity.startMs % MINUTE_MS)),
     plannedMin: clamp(source?.durationMin ?? DEFAULT_PLANNED_MIN, min, max),
     intensity: DEFAULT_INTENSITY,
     isManualMatch: true,

@@ -142,7 +142,7 @@ describe('reopening', () => {
   });
 });
 
-test('deleting a ride erases its route for good, and its recording is not offered', () => {
+test('deleting a ride erases its route permanently, and its recording is not offered', () => {
   const deleted = MATCHED.applyChanges(
     addRecordingErasure(MATCHED, [buildDeleteChange('rides', '11:00')]),
   );

@@ -4,8 +4,6 @@ import {createErrorResponse} from '../../../test/fakeApi';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {openAddFood, submitSheet} from '../../../test/renderFoodTab';
 
-afterEach(() => jest.useRealTimers());
-
 describe('an estimate', () => {
   const RICE = {name: 'Rice', grams: 200, kcal: 260, proteinG: 5.4, carbsG: 56, fatG: 0.6};
 

@@ -11,8 +11,6 @@ const records = [buildFoodEntry({date: TODAY})];
 const pickDate = (label, date) =>
   fireEventAsync(screen.getByLabelText(label), 'change', new Date(`${date}T12:00`));
 
-afterEach(() => jest.useRealTimers());
-
 test('intake above the target reads as calories over', async () => {
   await renderFoodTab({records: [buildMeal(TODAY, 2600)]});
   expect(await screen.findByLabelText('108 kcal over')).toBeOnTheScreen();

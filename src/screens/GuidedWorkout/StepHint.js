@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/Text';
-import {formatVolume, getExerciseName} from '../../components/training/trainingText';
+import {formatExerciseVolume, getExerciseName} from '../../components/training/trainingText';
 import {useSuggestion} from '../../data/hooks/training/useStrength';
 import {createNextSet} from '../../domain/strength/suggestions';
 import {isBarbellLift, listPlates} from '../../domain/strength/weights';
@@ -25,7 +25,10 @@ export function StepHint({workout, step: {exercise, nextExercise}, loadKg, units
       ? t('guided.upNext', {
           exercise: joinDetails(
             getExerciseName(nextExercise.exerciseId),
-            formatVolume({...createNextSet(nextExercise, nextSuggestion), sets: nextExercise.sets}),
+            formatExerciseVolume({
+              ...createNextSet(nextExercise, nextSuggestion),
+              sets: nextExercise.sets,
+            }),
           ),
         })
       : t('guided.lastExercise');

@@ -7,7 +7,7 @@ import {toOffsetDateTime} from '../../domain/dates';
 test.each([
   ['in four months', 120 * 24, 'Adjust ride'],
   ['in two days', 48, 'Share pack list'],
-  ['under way', -1, 'Log result'],
+  ['in progress', -1, 'Log result'],
 ])('the main button of a ride %s', async (_, hourOffset, expectedLabel) => {
   await renderRidePlan({dateTime: toOffsetDateTime(Date.now() + hourOffset * 3_600_000)});
 

@@ -91,7 +91,7 @@ export function ElevationCard(props) {
   );
 }
 
-export function HeartRateCard({ride, ...props}) {
+export function HeartRateChartCard({ride, ...props}) {
   const {t} = useTranslation('recordings');
   const {age} = useRiderProfile();
   const {bpm} = useUnits();

@@ -8,7 +8,7 @@ import {joinTracks} from '../../domain/tracks/rideTrack';
 import {CircuitHistory} from './CircuitHistory';
 import {LapStats} from './LapStats';
 import {LapTable} from './LapTable';
-import {ElevationCard, HeartRateCard} from './ProfileCards';
+import {ElevationCard, HeartRateChartCard} from './ProfileCards';
 import {RideRoute, ROUTE_HEIGHT} from './RideRoute';
 import {SummaryHero} from './SummaryHero';
 
@@ -35,7 +35,7 @@ export function RideAnalysis({ride}) {
       {circuit ? <LapTable motos={track.motos} /> : null}
       {circuit ? <CircuitHistory ride={ride} circuit={circuit} motos={track.motos} /> : null}
       <ElevationCard {...chartProps} />
-      <HeartRateCard {...chartProps} ride={ride} />
+      <HeartRateChartCard {...chartProps} ride={ride} />
     </>
   );
 }

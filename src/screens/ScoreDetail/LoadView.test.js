@@ -17,7 +17,6 @@ function selectPreviousBar() {
 }
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-06-15T07:00'), advanceTimers: true}));
-afterEach(() => jest.useRealTimers());
 
 test('the last seven days are compared with the usual week', async () => {
   await openWithUsualWeek();

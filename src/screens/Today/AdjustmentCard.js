@@ -25,9 +25,7 @@ export function AdjustmentCard({offer: {overline, plannedText, adjustments}, onK
 
   const getText = ({name, textValues}, key) => t(`adjustments.${name}.${key}`, textValues);
   const handleChoice = requireEntitlement(adjustment =>
-    adjustment
-      .save()
-      .then(undo => toast.showUndo(getText(adjustment, 'saved'), undo), toast.showError),
+    toast.offerUndo(adjustment.save(), getText(adjustment, 'saved')),
   );
 
   return (

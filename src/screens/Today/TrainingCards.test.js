@@ -17,7 +17,6 @@ function renderToday(readings, records = [buildSession(0)]) {
 }
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-06-15T07:00'), advanceTimers: true}));
-afterEach(() => jest.useRealTimers());
 
 test('a Push day offers no change', async () => {
   await renderToday();

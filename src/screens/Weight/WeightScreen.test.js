@@ -11,8 +11,6 @@ async function logWeight(text) {
   await pressButton('Save');
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('a new weight changes the target of today', async () => {
   await renderFoodTab();
   await logWeight('85');

@@ -7,7 +7,7 @@ import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
-import {formatVolume, getExerciseName} from '../../components/training/trainingText';
+import {formatExerciseVolume, getExerciseName} from '../../components/training/trainingText';
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
 import {moveExercise, removeExercise} from '../../domain/training/exerciseEdits';
 import {countRemainingSets} from '../../domain/training/workouts';
@@ -26,9 +26,10 @@ export function EditableExerciseRow({workout, exercise, isFirst, isLast, onOpen}
       {onError: toast.showError},
     );
   const handleRemove = () =>
-    updateWorkout
-      .mutateAsync({exercises: removeExercise(workout, exercise.key)})
-      .then(undo => toast.showUndo(t('edit.removed', {name}), undo), toast.showError);
+    toast.offerUndo(
+      updateWorkout.mutateAsync({exercises: removeExercise(workout, exercise.key)}),
+      t('edit.removed', {name}),
+    );
 
   return (
     <Column role="listitem" gap="sm">
@@ -37,8 +38,8 @@ export function EditableExerciseRow({workout, exercise, isFirst, isLast, onOpen}
         <Button
           isCompact
           variant="secondary"
-          label={formatVolume(exercise)}
-          aria-label={t('edit.dosage', {name, volume: formatVolume(exercise)})}
+          label={formatExerciseVolume(exercise)}
+          aria-label={t('edit.dosage', {name, volume: formatExerciseVolume(exercise)})}
           onPress={onOpen}
         />
         <Row>

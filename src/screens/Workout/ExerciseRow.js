@@ -8,7 +8,11 @@ import {getLoadUnit} from '../../components/strength/strengthText';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {ExerciseThumbnail} from '../../components/training/ExercisePictures';
-import {formatSeconds, formatVolume, getExerciseName} from '../../components/training/trainingText';
+import {
+  formatExerciseVolume,
+  formatSeconds,
+  getExerciseName,
+} from '../../components/training/trainingText';
 import {useSuggestion} from '../../data/hooks/training/useStrength';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {createNextSet} from '../../domain/strength/suggestions';
@@ -42,7 +46,7 @@ export function ExerciseRow({workout, exercise, onOpen, onSwap}) {
           <Text variant="rowTitle">{name}</Text>
           <Text>
             {joinDetails(
-              formatVolume({...nextSet, sets}),
+              formatExerciseVolume({...nextSet, sets}),
               nextSet.loadKg && formatQuantity(nextSet.loadKg, getLoadUnit(units)),
             )}
           </Text>

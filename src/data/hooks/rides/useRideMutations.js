@@ -5,6 +5,7 @@ import {
 } from '../../../domain/events/eventChanges';
 import {buildPackLogChanges, buildPackMoveChanges} from '../../../domain/fuel/packLog';
 import {buildPinnedScheduleChanges} from '../../../domain/groups/groupRideResults';
+import {PROFILE_ID} from '../../../domain/profile';
 import {
   addRecordingErasure,
   buildReopenChanges,
@@ -88,7 +89,7 @@ export function useSaveSweatTest() {
   return useRecordMutation(({sweatRateLph, ...rideUpdate}, snapshot) => [
     ...buildStoredRideUpdate(rideUpdate, snapshot),
     ...(sweatRateLph
-      ? buildUpdateChanges('profiles', snapshot.getRecord('profiles', 'me'), {
+      ? buildUpdateChanges('profiles', snapshot.getRecord('profiles', PROFILE_ID), {
           sweatRateLph,
           measuredSweatRateLph: sweatRateLph,
         })
