@@ -56,8 +56,13 @@ function formatReason(advice) {
 
 /** Returns the one sentence that gives the reason for `advice`. */
 export function formatAdviceSentence(advice, slot) {
+  const sprintContext = advice.isSprintDay ? 'sprint' : undefined;
   if (advice.topic) {
-    return t(`today:advice.${advice.topic}`, {context: slot === 'evening' ? slot : advice.level});
+    const context = sprintContext ?? (slot === 'evening' ? slot : advice.level);
+    return t(`today:advice.${advice.topic}`, {context});
   }
-  return t(`today:reasonActions.${advice.action}`, {reason: formatReason(advice)});
+  return t(`today:reasonActions.${advice.action}`, {
+    context: sprintContext,
+    reason: formatReason(advice),
+  });
 }

@@ -196,3 +196,20 @@ test.each([
 ])('a race day gives "%s"', (expectedText, readings, conditions) => {
   expect(formatAdvice({readings, records: [buildRace(0, conditions)]})).toBe(expectedText);
 });
+
+test.each([
+  ['Race day: Warm up before the gate drops, and eat and drink between motos.', {}, {}],
+  [
+    'Go easy: Good score, but you are very sore, so warm up well and ride within yourself.',
+    {soreness: 4},
+    {},
+  ],
+  [
+    'Race day: The heat is dangerous, so stay in the shade, drink to plan and cool off between motos.',
+    {},
+    DANGEROUS_HEAT,
+  ],
+])('a day of 15-minute motos gives "%s"', (expectedText, readings, conditions) => {
+  const records = [buildRace(0, {...conditions, plannedMin: 15})];
+  expect(formatAdvice({readings, records})).toBe(expectedText);
+});

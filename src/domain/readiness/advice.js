@@ -1,3 +1,6 @@
+import {toLocalDate} from '../dates';
+import {isSprintRace} from '../rides/rides';
+import {isRace, listCountedRides} from '../training/trainingDays';
 import {getDayType} from './dayType';
 import {listLargeShortfalls} from './improvements';
 import {getRecommendation, isMedicalRest, isEasyOrRest} from './recommendation';
@@ -88,16 +91,19 @@ function chooseBandWording({recommendation: {level}, dayType, evaluation}) {
  * Returns the recommendation for today's `evaluation` with its `inputs`, the `dayType` and the keys
  * of its wording: a `headline`, which is null when there is nothing to say, and either the `action`
  * that follows the reason or the `topic` of a whole sentence. `isDeload` marks a lighter week.
+ * With `isSprintDay`, every race of the day is as short as a moto.
  */
 export function getAdvice({snapshot, evaluation, now, isDeload}) {
   const inputs = gatherRecommendationInputs({snapshot, evaluation});
   const recommendation = getRecommendation(inputs);
   const dayType = getDayType({snapshot, now, isDeload});
+  const races = listCountedRides(snapshot, toLocalDate(now), toLocalDate(now)).filter(isRace);
   const chooseWording = isEasyOrRest(recommendation) ? chooseCautiousWording : chooseBandWording;
   return {
     ...recommendation,
     inputs,
     dayType,
+    isSprintDay: RACE_DAY_TYPES.includes(dayType) && races.every(isSprintRace),
     ...chooseWording({recommendation, dayType, evaluation}),
   };
 }

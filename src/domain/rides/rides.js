@@ -2,6 +2,8 @@ import {sumValues} from '../statistics';
 
 const RESULT_FIELDS = ['distanceKm', 'elevationM', 'durationMin', 'avgHr'];
 
+const MAX_SPRINT_RACE_MIN = 45;
+
 /**
  * The ride fields that hold the totals of its recordings. Each covers its provider's and those of
  * the providers after it, so the first one present is complete, and only one holds Strava's values.
@@ -88,4 +90,9 @@ export function summarizeRides(rides) {
     rideCount: riddenRides.length - partDays.length + new Set(partDays).size,
     distanceKm: sumValues(riddenRides.map(ride => getRideResult(ride).distanceKm ?? 0)),
   };
+}
+
+/** Whether `ride` is a race that is too short to pace, or to eat and drink in. */
+export function isSprintRace(ride) {
+  return ride.type === 'race' && ride.plannedMin <= MAX_SPRINT_RACE_MIN;
 }

@@ -72,6 +72,13 @@ describe('a moto day', () => {
     expect(await screen.findByRole('button', {name: 'Log 250 B, moto 1'})).toBeVisible();
   });
 
+  test('a moto’s cramp advice is for before and after it', async () => {
+    await renderMotoDay({tempC: 20, humidityPct: 80});
+    await pressButton(/Open B, moto 2/);
+
+    expect(await screen.findByText(/^Drink and take salt before the gate/)).toBeVisible();
+  });
+
   test('a position beyond the field of the first moto is refused', async () => {
     await renderMotoDay();
     await pressButton('Log 250 B, moto 2');

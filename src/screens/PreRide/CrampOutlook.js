@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/Text';
 import {useCrampHistory} from '../../data/hooks/fuel/useCrampHistory';
+import {isSprintRace} from '../../domain/rides/rides';
 import {formatDuration} from '../../i18n/format';
 
 function roundOnsetMin(onsetMin) {
@@ -15,8 +16,9 @@ export function CrampOutlook({ride, plan}) {
 
   // In dangerous heat, the heat advice is the only advice.
   const hasAdvice = !plan.heat?.isDangerous;
+  const context = isSprintRace(ride) ? 'sprint' : undefined;
   if (!history) {
-    return hasAdvice ? <Text>{t(`outlook.${plan.level}`)}</Text> : null;
+    return hasAdvice ? <Text>{t(`outlook.${plan.level}`, {context})}</Text> : null;
   }
   const {rideCount, crampCount, meanOnsetMin} = history;
   const onset = meanOnsetMin && {
@@ -25,7 +27,7 @@ export function CrampOutlook({ride, plan}) {
   };
   const sentences = [
     t(crampCount > 0 ? 'outlook.cramps' : 'outlook.noCramps', {rideCount, crampCount, ...onset}),
-    crampCount > 0 && hasAdvice && t('outlook.pacing'),
+    crampCount > 0 && hasAdvice && t('outlook.pacing', {context}),
   ];
   return <Text>{sentences.filter(Boolean).join(' ')}</Text>;
 }

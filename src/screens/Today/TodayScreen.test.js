@@ -156,7 +156,9 @@ describe('a lapsed rider', () => {
   test('gets no new score', async () => {
     const records = [buildCheckIn(YESTERDAY, 'morning', OPTIMAL_READINGS)];
     await renderApp({records, entitlement: 'expired'});
-    expect(await screen.findByText('Subscribe to get your daily score.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Subscribe to know when to push and when to rest.'),
+    ).toBeOnTheScreen();
   });
 
   test('sees a score with a band from a newer release without its name', async () => {
