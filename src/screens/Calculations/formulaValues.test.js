@@ -15,3 +15,9 @@ test.each(Object.keys(formulas))('every placeholder of the topic %s has a value'
 test('states the fluid cap in both unit systems', () => {
   expect(translateTopic('hydration').terms[0].text).toMatch(/1,400\sml \(47\sfl\soz\) an hour/);
 });
+
+test('every amount per kilogram or litre also has an imperial unit', () => {
+  const texts = JSON.stringify(formulas).match(/[^"]*each (kg|litre)[^"]*/g);
+
+  expect(texts.filter(text => !/\b(lb|oz)\b/.test(text))).toEqual([]);
+});
