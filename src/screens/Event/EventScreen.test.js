@@ -14,7 +14,6 @@ const MOTO_START = '2027-07-11T08:30';
 const FIRST_MOTOS = {1: {...createFinishFields(3), fieldSize: 22}, 2: createFinishFields(6)};
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-07-11T11:00'), advanceTimers: true}));
-afterEach(() => jest.useRealTimers());
 
 async function renderEvent(records, options) {
   await renderRideTab(records, {

@@ -24,7 +24,6 @@ async function waitForRecords(api, collection) {
 }
 
 beforeEach(() => setTime('07:00'));
-afterEach(() => jest.useRealTimers());
 
 test('a day without a check-in shows a partial estimate', async () => {
   await renderApp({records: [buildCheckIn(YESTERDAY, 'morning', OPTIMAL_READINGS)]});
