@@ -52,12 +52,17 @@ export function buildRangeChanges({snapshot, startDate, endDate, today, currentS
     .flatMap(date =>
       buildStoredRecordChanges(snapshot, 'targets', date, getTargetFields({snapshot, date, today})),
     );
-  const evaluate = createScoreEvaluator({
-    snapshot: snapshot.applyChanges(targetChanges),
-    startDate,
-    endDate,
-    today,
-  });
+  // An evaluator reads two weeks of records, which a range without a check-in does not need.
+  let evaluate;
+  function getScore(date, slot) {
+    evaluate ??= createScoreEvaluator({
+      snapshot: snapshot.applyChanges(targetChanges),
+      startDate,
+      endDate,
+      today,
+    });
+    return evaluate(date, slot).score;
+  }
 
   function buildScoreChanges(date, slot) {
     const id = getSlotId(date, slot);
@@ -65,7 +70,7 @@ export function buildRangeChanges({snapshot, startDate, endDate, today, currentS
     const checkIns = listSlotCheckIns(snapshot, date, slot);
     const hasSlotStarted =
       date < today || currentSlot === 'evening' || isStored || checkIns.at(-1)?.slot === slot;
-    const score = hasSlotStarted && checkIns.length > 0 ? evaluate(date, slot).score : null;
+    const score = hasSlotStarted && checkIns.length > 0 ? getScore(date, slot) : null;
     return buildStoredRecordChanges(snapshot, 'scores', id, score);
   }
 
