@@ -10,7 +10,11 @@ import {getWorkoutTitle} from '../../components/training/trainingText';
 import {WORKOUT_COLORS, WORKOUT_ICONS} from '../../components/training/workoutAppearance';
 import {useInjuredAreas} from '../../data/hooks/season/useInjuries';
 import {useUpdateWorkout} from '../../data/hooks/training/useWorkout';
-import {getWorkoutDurationMin, listWorkoutExercises} from '../../domain/training/workouts';
+import {
+  estimateDurationMin,
+  getWorkoutDurationMin,
+  listWorkoutExercises,
+} from '../../domain/training/workouts';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {SPACING} from '../../theme';
 import {useEntitlementGate} from '../hooks/useEntitlementGate';
@@ -24,6 +28,10 @@ export function CurrentWorkout({workout}) {
   const hasLargeText = useHasLargeText();
   const Container = hasLargeText ? Column : Row;
   const isOpen = !hasHeadInjury && (status === 'planned' || status === 'started');
+  const exercises = listWorkoutExercises(workout);
+  // The duration of a started workout is only its minutes so far.
+  const durationMin =
+    status === 'started' ? estimateDurationMin(exercises) : getWorkoutDurationMin(workout);
 
   return (
     <>
@@ -34,8 +42,8 @@ export function CurrentWorkout({workout}) {
             color={WORKOUT_COLORS[kind]}
             title={getWorkoutTitle(workout)}
             subtitle={joinDetails(
-              t('exerciseCount', {count: listWorkoutExercises(workout).length}),
-              formatDuration(getWorkoutDurationMin(workout)),
+              t('exerciseCount', {count: exercises.length}),
+              formatDuration(durationMin),
             )}
             trailing={isOpen ? false : undefined}
             onPress={() => navigation.navigate('Workout', {workoutId})}

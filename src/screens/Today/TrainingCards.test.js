@@ -6,7 +6,14 @@ import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
 import {expectSyncedRecord} from '../../../test/rideScreens';
 import {LONG_RIDE_DAY} from '../../../test/seasonRecords';
-import {buildPlan, buildRace, buildSession, REST_DAY} from '../../../test/trainingRecords';
+import {
+  buildLiftRecords,
+  buildPlan,
+  buildRace,
+  buildSession,
+  DEADLIFTS,
+  REST_DAY,
+} from '../../../test/trainingRecords';
 
 const EASY_READINGS = {sleepHours: 5};
 const REST_READINGS = {soreness: 5};
@@ -22,6 +29,15 @@ test('a Push day offers no change', async () => {
   await renderToday();
   await screen.findByRole('button', {name: 'Start'});
   expect(screen.queryByText('Keep plan')).toBeNull();
+});
+
+test('a started workout shows its whole duration, not its minutes so far', async () => {
+  const overrides = {status: 'started', durationMin: 1};
+  const liftRecords = buildLiftRecords(0, DEADLIFTS, [{loadKg: 100, reps: 5}], overrides);
+
+  await renderToday({}, [buildSession(0, {exercises: [DEADLIFTS]}), ...liftRecords]);
+
+  expect(await screen.findByText(/^1 exercise · [2-9]\smin$/)).toBeOnTheScreen();
 });
 
 test('the amounts for a moto day include every moto and the pits', async () => {
