@@ -1,6 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {createFakeSocket} from '../../test/fakeSocket';
 import firstStorage from '../../test/fixtures/phoneStorage-0.1.0.json';
 import secondStorage from '../../test/fixtures/phoneStorage-0.2.0.json';
@@ -214,7 +214,8 @@ describe('what only the storage of release 0.2.0 holds', () => {
   test('the notes that lost to another phone can be reviewed', async () => {
     await renderOffline();
 
-    await pressButton('Review');
+    const [reviewButton] = await screen.findAllByRole('button', {name: 'Review'});
+    await fireEventAsync.press(reviewButton);
 
     expect(await screen.findByText(/Lost the rear brake on lap two/)).toBeOnTheScreen();
   });
