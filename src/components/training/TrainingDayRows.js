@@ -24,8 +24,18 @@ import {TaperChip} from './SessionChips';
 import {formatGrowth, getRestAdvice, getWorkoutKindName, getWorkoutTitle} from './trainingText';
 import {WORKOUT_COLORS} from './workoutAppearance';
 
-/** The workouts, rides or rest of a day of getTrainingDay. `growth` is that of findWorkoutGrowth. */
-export function TrainingDayRows({day, today, growth, canStartWorkout, onOpenRideSession}) {
+/**
+ * The workouts, rides or rest of a day of getTrainingDay. `growth` is that of findWorkoutGrowth, and
+ * `resumableId` names a workout that is still under way after midnight.
+ */
+export function TrainingDayRows({
+  day,
+  today,
+  growth,
+  resumableId,
+  canStartWorkout,
+  onOpenRideSession,
+}) {
   const {date, session, rideSession, sessionWorkout, workouts, rides, events} = day;
   const rowProps = {date, isToday: date === today, trailing: session?.taper ? <TaperChip /> : null};
   const isStartable = workout =>
@@ -37,7 +47,7 @@ export function TrainingDayRows({day, today, growth, canStartWorkout, onOpenRide
           key={workout.id}
           workout={workout}
           growth={workout === day.workout && growth}
-          isPast={date < today}
+          isPast={date < today && workout.id !== resumableId}
           isStartable={isStartable(workout)}
           {...rowProps}
         />

@@ -14,7 +14,7 @@ test.each([
   [undefined, 8, 'open'],
   ['secondary', 3, 'taper'],
   ['secondary', 4, 'open'],
-  ['tertiary', 1, 'taper'],
+  ['tertiary', 1, 'race_eve'],
   ['tertiary', 2, 'open'],
 ])('with a race of priority %s in %d days, the day is %s', (priority, dayOffset, expected) => {
   expect(getDayTypeAt('07:00', [buildRace(dayOffset, {priority})])).toBe(expected);
@@ -25,6 +25,20 @@ test.each([
   ['12:00', 'after_race'],
 ])('with a race from 10:00 to 12:00, the day at %s is %s', (time, expected) => {
   expect(getDayTypeAt(time, [buildRace(0)])).toBe(expected);
+});
+
+test('a workout on the day before a training race is kept short', () => {
+  expect(getDayTypeAt('07:00', [buildSession(0), buildRace(1, {priority: 'tertiary'})])).toBe(
+    'taper',
+  );
+});
+
+test('the time between two stages prepares for the second', () => {
+  expect(getDayTypeAt('15:00', [buildRace(0), buildRace(1)])).toBe('race_eve');
+});
+
+test('a race that runs past midnight is still a race', () => {
+  expect(getDayTypeAt('01:00', [buildRace(-1, {plannedMin: 1440})])).toBe('race');
 });
 
 test('a race that the rider did not start needs no recovery', () => {

@@ -18,6 +18,7 @@ export function HeartRateCard({ride, heartRate: {sourceRide, avgHr, intensity}})
     heartRate: formatQuantity(avgHr, FIXED_UNITS.bpm),
     rideTitle: getRideTitle(sourceRide),
     date: formatDate(getRideDate(sourceRide), 'short'),
+    context: intensity === ride.intensity ? 'same' : '',
     intensity,
     manualIntensity: ride.intensity,
   });

@@ -79,6 +79,14 @@ describe('the cramp risk', () => {
 
     expect(await screen.findByText('5/5 · Flat out')).toBeVisible();
   });
+
+  test('confirms an intensity that the heart rate of a recent ride also gives', async () => {
+    const stravaActivity = {externalId: '1', avgHr: 152};
+    const records = [buildRide(-2, {status: 'completed', stravaActivity})];
+    await renderRidePlan({intensity: 4}, {records});
+
+    expect(await screen.findByText(/gives 4\/5, as you planned/)).toBeVisible();
+  });
 });
 
 describe('a cap', () => {

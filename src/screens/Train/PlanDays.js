@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Column} from '../../components/Stack';
 import {TrainingDayRows} from '../../components/training/TrainingDayRows';
+import {useResumableWorkout} from '../../data/hooks/training/useWorkout';
 import {useSnapshot} from '../../data/hooks/useRecords';
 import {getWeekStart} from '../../domain/dates';
 import {groupItems} from '../../domain/groupItems';
@@ -17,6 +18,7 @@ import {RideSessionSheet} from './RideSessionSheet';
 export function PlanDays({days, today}) {
   const {t} = useTranslation('season');
   const snapshot = useSnapshot();
+  const resumableWorkout = useResumableWorkout();
   const navigation = useNavigation();
   const openDate = useRoute().params?.rideSessionDate;
   const setOpenDate = rideSessionDate => navigation.setParams({rideSessionDate});
@@ -37,6 +39,7 @@ export function PlanDays({days, today}) {
                 day={day}
                 today={today}
                 growth={findGrowth(day)}
+                resumableId={resumableWorkout?.id}
                 canStartWorkout={day.date === today}
                 onOpenRideSession={() => setOpenDate(day.date)}
               />

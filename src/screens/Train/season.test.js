@@ -10,6 +10,7 @@ import {
   buildPlan,
   buildRace,
   buildSession,
+  buildWorkout,
   getOffsetDate,
   REST_DAY,
   SQUATS,
@@ -63,6 +64,14 @@ it('starts the workout of today from its row', async () => {
   await renderTrainTab([buildPlan(0), buildSession(0), buildSession(2)]);
   await pressButton('Start today’s workout');
   expect(await screen.findByRole('button', {name: 'Set done'})).toBeVisible();
+});
+
+it('lists a workout that is under way after midnight as started', async () => {
+  jest.useFakeTimers({now: new Date(`${getOffsetDate(0)}T00:10`), advanceTimers: true});
+  const startedAt = `${getOffsetDate(-1)}T23:40:00`;
+  const workout = buildWorkout(-1, {status: 'started', startedAt, durationMin: 7});
+  await renderTrainTab([buildPlan(-1), buildSession(-1), workout]);
+  expect(await screen.findByText('Started')).toBeVisible();
 });
 
 it('moves a missed workout to the offered day', async () => {
