@@ -167,6 +167,14 @@ def test_ride_in_the_late_taper_is_a_shakedown():
     assert (session.focus, session.duration_min, session.intensity) == ("shakedown", 30, 2)
 
 
+def test_ride_after_the_goal_race_in_its_week_is_easy():
+    [session] = list_ride_sessions(
+        rides=create_races(3, priority="primary"), weeks=create_weeks("race")
+    )
+
+    assert session.focus == "easy_ride"
+
+
 def test_ride_planned_on_a_recovery_day_is_easy():
     [session] = list_ride_sessions("-------", rides=create_races(-1) + create_rides(0))
 

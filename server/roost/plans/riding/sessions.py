@@ -50,6 +50,8 @@ def _choose_focus(request: PlanRequest, schedule: Schedule, day: date) -> RideFo
         return "shakedown"
     week = request.get_week(day)
     main_date, *other_dates = _rank_week_rides(schedule, day)
+    if week.phase == "race" and main_date in schedule.race_dates and day > main_date:
+        return "easy_ride"
     if day == main_date:
         if request.discipline == "motocross":
             return "motos"
