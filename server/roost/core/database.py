@@ -109,6 +109,8 @@ class Database:
         finally:
             # `async with` would start a task to shield a ROLLBACK, which autocommit never sends.
             await connection.close()
+        # The pool is not first in, first out: this caller's next statement would overtake a waiter.
+        await asyncio.sleep(0)
 
     async def close(self) -> None:
         await self._autocommit_engine.dispose()

@@ -1,11 +1,18 @@
 """Transactions and autocommit statements alternate on the only pooled connection."""
 
+import asyncio
+
 import pytest
 from sqlalchemy import func, insert, select
 
 from roost.auth.models import User
 
 INSERT_USER = insert(User).values(provider="apple", subject="rider")
+
+
+@pytest.fixture
+def settings(settings):
+    return settings.model_copy(update={"database_pool_size": 1})
 
 
 async def count_users(database):
@@ -37,3 +44,16 @@ async def test_autocommit_statement_commits_after_a_session(database):
 
     await database.close()
     assert await count_users(database) == 1
+
+
+async def test_consecutive_statements_do_not_overtake_a_waiting_caller(database):
+    caller_names = []
+
+    async def run_statements(caller_name):
+        for _ in range(3):
+            await count_users(database)
+            caller_names.append(caller_name)
+
+    await asyncio.gather(run_statements("first"), run_statements("second"))
+
+    assert caller_names == ["first", "second"] * 3
