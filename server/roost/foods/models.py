@@ -1,4 +1,5 @@
 from enum import IntEnum, StrEnum
+from typing import NamedTuple
 
 from sqlalchemy import BigInteger, Index, SmallInteger, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, TSVECTOR
@@ -52,6 +53,23 @@ class Food(Base):
     popularity: Mapped[int] = mapped_column(BigInteger)
     tier: Mapped[int] = mapped_column(SmallInteger)
     terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True, deferred_raiseload=True)
+
+
+class FoodRow(NamedTuple):
+    """The columns of `Food` that a search reads. Mapped objects take longer to load and rank."""
+
+    code: str
+    source: str
+    name: str
+    brand: str
+    synonyms: list[str]
+    kcal: float
+    protein_g: float
+    carbs_g: float
+    fat_g: float
+    grams_by_portion: dict[str, float]
+    popularity: int
+    tier: int
 
 
 class FoodTerm(Base):

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import NamedTuple
 
-from roost.foods.models import Food, FoodSource, SearchTier
+from roost.foods.models import FoodRow, FoodSource, SearchTier
 from roost.foods.terms import split_terms
 from roost.foods.vocabulary import QueryWord
 
@@ -60,11 +60,11 @@ class _NameMatch(NamedTuple):
         )
 
 
-def rank_foods(foods: Sequence[Food], words: Sequence[QueryWord]) -> list[Food]:
+def rank_foods(foods: Sequence[FoodRow], words: Sequence[QueryWord]) -> list[FoodRow]:
     """Sort `foods` best first, keeping one of those that share a code, or a name and brand."""
     common_food_words = _trust_corrections(words, foods)
 
-    def get_sort_key(food: Food) -> tuple[float, str, str]:
+    def get_sort_key(food: FoodRow) -> tuple[float, str, str]:
         is_common = food.tier == SearchTier.GENERIC and food.popularity > 0
         return -_score_food(food, common_food_words if is_common else words), food.name, food.code
 
@@ -78,7 +78,7 @@ def rank_foods(foods: Sequence[Food], words: Sequence[QueryWord]) -> list[Food]:
     return ranked_foods
 
 
-def _trust_corrections(words: Sequence[QueryWord], foods: Sequence[Food]) -> list[QueryWord]:
+def _trust_corrections(words: Sequence[QueryWord], foods: Sequence[FoodRow]) -> list[QueryWord]:
     """Make each correction a full match, unless a top product has the word as typed ("milka")."""
 
     def is_misspelled(word: QueryWord) -> bool:
@@ -91,7 +91,7 @@ def _trust_corrections(words: Sequence[QueryWord], foods: Sequence[Food]) -> lis
     return [replace(word, completions=[]) if is_misspelled(word) else word for word in words]
 
 
-def _score_food(food: Food, words: Sequence[QueryWord]) -> float:
+def _score_food(food: FoodRow, words: Sequence[QueryWord]) -> float:
     prior_score = _calculate_prior_score(food)
     is_dish = food.tier == SearchTier.GENERIC and food.source == FoodSource.USDA_FDC
     name_bonus = GENERIC_NAME_BONUS * is_dish
@@ -107,7 +107,7 @@ def _score_food(food: Food, words: Sequence[QueryWord]) -> float:
     return max(scores)
 
 
-def _calculate_prior_score(food: Food) -> float:
+def _calculate_prior_score(food: FoodRow) -> float:
     score = BASE_SCORE + POPULARITY_WEIGHT * math.log10(1 + food.popularity)
     if food.tier != SearchTier.GENERIC:
         return score

@@ -3,7 +3,7 @@ from typing import Annotated, Self
 from pydantic import Field
 
 from roost.core.schemas import CamelCaseModel, is_none
-from roost.foods.models import Food, FoodSource, SearchTier
+from roost.foods.models import FoodRow, FoodSource, SearchTier
 
 OptionalText = Annotated[str | None, Field(exclude_if=is_none)]
 
@@ -25,7 +25,7 @@ class FoodResponse(CamelCaseModel):
     portions: list[FoodPortion] = Field(description="The usual portion first. May be empty.")
 
     @classmethod
-    def from_food(cls, food: Food) -> Self:
+    def from_food(cls, food: FoodRow) -> Self:
         return cls(
             name=food.name,
             kcal_per_100g=food.kcal,
