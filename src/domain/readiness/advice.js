@@ -10,7 +10,7 @@ import {isInputRecorded} from './scoreInputs';
 
 const LOW_SUB_SCORE = 80;
 const RACE_DAY_TYPES = ['race', 'race_heat', 'race_extreme_heat'];
-const RECOVERY_DAY_TYPES = ['after_race', 'trained', 'rest_day'];
+const RECOVERY_DAY_TYPES = ['after_race', 'trained', 'race_eve', 'rest_day'];
 const EXTREME_HEAT_DAY_TYPES = ['race_extreme_heat', 'extreme_heat'];
 /** The advice for these concerns a ride still to come, so it applies in any slot and to any score. */
 const RIDE_DAY_TYPES = [...RACE_DAY_TYPES, 'extreme_heat', 'heat'];
@@ -103,7 +103,7 @@ export function getAdvice({snapshot, evaluation, now, isDeload}) {
     ...recommendation,
     inputs,
     dayType,
-    isSprintDay: RACE_DAY_TYPES.includes(dayType) && races.every(isSprintRace),
+    isSprintDay: RACE_DAY_TYPES.includes(dayType) && races.length > 0 && races.every(isSprintRace),
     ...chooseWording({recommendation, dayType, evaluation}),
   };
 }
