@@ -23,7 +23,7 @@
       field-sizing: content;
     }
     /* As in Yoga, a text in a row shrinks only with flexShrink, and then below its longest word. */
-    :where([dir='auto']) {
+    :where([dir='auto']:not(input, textarea)) {
       flex-shrink: 0;
       min-width: 0;
       max-width: 100%;

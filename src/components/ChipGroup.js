@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '../theme';
 import {Button} from './Button';
 import {Row} from './Stack';
 
@@ -26,10 +28,12 @@ export function ChipGroup({label, options, value, onChange}) {
           aria-checked={isSelected(option)}
           variant={isSelected(option) ? 'inverse' : 'secondary'}
           label={option.label}
-          style={{maxWidth: '100%'}}
+          style={styles.chip}
           onPress={() => handlePress(option)}
         />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({chip: {maxWidth: '100%', paddingHorizontal: SPACING.md}});

@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
+import {useFontScale} from '../../components/fontScale';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useIsCompactWindow} from '../../components/useIsCompactWindow';
 import {useServices} from '../../data/hooks/useServices';
@@ -17,8 +18,9 @@ export function ModeSelector({mode, isCameraDenied, onChange}) {
   const {t} = useTranslation('food');
   const {links} = useServices();
   const isCompact = useIsCompactWindow();
+  const fontScale = useFontScale();
 
-  const hasIcons = isCameraDenied || !isCompact;
+  const hasIcons = isCameraDenied || (!isCompact && fontScale <= 1);
   const options = Object.entries(MODE_ICONS)
     .filter(([value]) => !(isCameraDenied && CAMERA_MODES.includes(value)))
     .map(([value, icon]) => ({value, label: t(`modes.${value}`), icon: hasIcons ? icon : null}));

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useHasLargeText} from '../../components/fontScale';
 import {formatKcal} from '../../components/food/foodText';
 import {PastDateRow} from '../../components/food/PastDateRow';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -42,6 +43,7 @@ export function DaySheet({date, today, onSelect, onClose}) {
 function DayOption({date, label, isSelected, onPress}) {
   const {t} = useTranslation('food');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const {totals, targets} = useFoodDay(date);
   const texts = {eaten: formatNumber(totals.kcal), target: formatKcal(targets.kcal)};
   return (
@@ -51,7 +53,9 @@ function DayOption({date, label, isSelected, onPress}) {
       style={[styles.option, isSelected && styles.selected]}
       onPress={onPress}>
       <Row isSpread isWrapping>
-        <Text variant="rowTitle">{label}</Text>
+        <Text variant="rowTitle" style={hasLargeText ? styles.fullWidth : null}>
+          {label}
+        </Text>
         <Text variant="caption" color="secondaryText">
           {totals.kcal > 0 ? t('intake.summaryShort', texts) : t('nothingLogged')}
         </Text>
@@ -70,5 +74,6 @@ const useStyles = createStyleHook(({colors}) => ({
     borderColor: 'transparent',
     borderRadius: RADII.row,
   },
+  fullWidth: {width: '100%'},
   selected: {borderColor: colors.accentText},
 }));

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {DatedRow} from '../../components/DatedRow';
+import {useHasLargeText} from '../../components/fontScale';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
@@ -11,8 +12,9 @@ import {SPACING} from '../../theme';
 export function WeightRow({entry, previousEntry, nextEntry, onPress}) {
   const unit = useUnits().weight;
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const change = previousEntry ? (
-    <Text variant="caption" color="secondaryText">
+    <Text variant="caption" color="secondaryText" style={hasLargeText ? styles.fullWidth : null}>
       {`${formatSignedNumber(unit.toDisplay(entry.kg - previousEntry.kg), 1)}\u00A0${unit.symbol}`}
     </Text>
   ) : null;
@@ -38,5 +40,6 @@ export function WeightRow({entry, previousEntry, nextEntry, onPress}) {
 
 const styles = StyleSheet.create({
   row: {paddingTop: SPACING.sm},
+  fullWidth: {width: '100%'},
   month: {marginTop: SPACING.md, paddingHorizontal: SPACING.xs},
 });
