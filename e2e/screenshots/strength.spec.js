@@ -40,6 +40,7 @@ test('guided sets with their load', async ({page}) => {
   }
   await captureScreen(page, 'strength-guided-set');
   await pressButton(page, /^Correct set 2/);
+  await page.getByRole('dialog').getByRole('textbox', {name: 'Weight'}).fill('102.5');
   await captureScreen(page, 'strength-set-correction');
   await pressButton(page, 'Save set');
   await fillField(page, 'Weight', '1100');

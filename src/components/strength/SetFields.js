@@ -18,6 +18,8 @@ import {useIsCompactWindow} from '../useIsCompactWindow';
 import {getLengthField} from './lengthField';
 import {getLoadUnit} from './strengthText';
 
+const MAX_SHORT_TEXT_LENGTH = 4;
+
 /** The weight, if the exercise takes one, and the reps or seconds of a set in the form `control`. */
 export function SetFields({control, exerciseId, units}) {
   const {t} = useTranslation('strength');
@@ -58,6 +60,15 @@ export function SetFields({control, exerciseId, units}) {
   );
 }
 
+/** A load such as "102.5" needs a smaller font to fit between its two buttons. */
+function getInputFontSize(text, isCompact) {
+  const isLong = text.length > MAX_SHORT_TEXT_LENGTH;
+  if (isCompact) {
+    return isLong ? 17 : 23;
+  }
+  return isLong ? 26 : 32;
+}
+
 function NumeralStepper({label, caption, stepValue, style, ...options}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -90,7 +101,7 @@ function NumeralStepper({label, caption, stepValue, style, ...options}) {
             maxFontSizeMultiplier={1}
             style={[
               styles.input,
-              isCompact && styles.compactInput,
+              {fontSize: getInputFontSize(inputProps.value, isCompact)},
               isFocused && styles.focused,
               error && styles.invalid,
             ]}
@@ -119,13 +130,11 @@ const useStyles = createStyleHook(({colors}) => ({
     height: MIN_TOUCH_SIZE,
     padding: 0,
     borderRadius: RADII.field,
-    fontSize: 32,
     fontWeight: '800',
     letterSpacing: -1,
     textAlign: 'center',
     color: colors.text,
   },
-  compactInput: {fontSize: 21},
   focused: {backgroundColor: colors.fill},
   invalid: {color: colors.danger},
 }));
