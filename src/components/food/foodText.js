@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import {findPortionLabel, getAmountUnit} from '../../domain/food/amounts';
 import {getDefaultGrams} from '../../domain/food/foods';
+import {MEALS} from '../../domain/food/meals';
 import {scaleNutrients, sumNutrients} from '../../domain/food/nutrients';
 import {FIXED_UNITS} from '../../domain/units';
 import {formatDate, formatNumber, formatQuantity, joinDetails} from '../../i18n/format';
@@ -10,6 +11,8 @@ const MAX_TITLE_LENGTH = 36;
 export const formatKcal = kcal => formatQuantity(kcal, FIXED_UNITS.kcal);
 
 export const formatGrams = grams => t('food:grams', {grams: formatNumber(grams, 1)});
+
+export const listMealOptions = () => MEALS.map(value => ({value, label: t(`food:meals.${value}`)}));
 
 /** Formats `grams` in the unit of `food`, which may be an entry. */
 export function formatAmount(food, grams) {

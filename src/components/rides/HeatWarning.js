@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getRideHeat} from '../../domain/rides/heat';
+import {isRace} from '../../domain/rides/rides';
 import {formatQuantity} from '../../i18n/format';
 import {Button} from '../Button';
 import {Icon} from '../Icon';
@@ -14,7 +15,7 @@ import {getHeatColor} from './rideAppearance';
 const MAX_MOTO_MIN = 45;
 
 function getAdviceContext(ride) {
-  if (ride.type !== 'race') {
+  if (!isRace(ride)) {
     return undefined;
   }
   return ride.plannedMin <= MAX_MOTO_MIN ? 'moto' : 'race';

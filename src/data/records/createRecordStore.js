@@ -36,14 +36,14 @@ export function createRecordStore({storage}) {
 
   function enqueueTask(task) {
     if (isClosed) {
-      return Promise.reject(createStorageError('The record store is closed'));
+      return Promise.reject(createStorageError('isClosed is true: close() or erase() was called'));
     }
     return runInOrder(task);
   }
 
   function getReplica() {
     if (!replica) {
-      throw createStorageError('The record store is not loaded');
+      throw createStorageError('replica is undefined: load(today) has not resolved');
     }
     return replica;
   }

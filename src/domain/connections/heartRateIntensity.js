@@ -1,5 +1,5 @@
 import {addDays} from '../dates';
-import {getRecordedValue, getRideDate, isRideCompletedAndCounted} from '../rides/rides';
+import {getRecordedValue, getRideDate, isRace, isRideCompletedAndCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 
 export const RECENT_DAY_COUNT = 14;
@@ -48,7 +48,6 @@ export function findRecentHeartRate({snapshot, ride, age, today}) {
     return null;
   }
   const intensity = getRiddenIntensity(sourceRide, age);
-  const isRaceLowered =
-    ride.type === 'race' && sourceRide.type !== 'race' && intensity < ride.intensity;
+  const isRaceLowered = isRace(ride) && !isRace(sourceRide) && intensity < ride.intensity;
   return isRaceLowered ? null : {sourceRide, avgHr: getImportedHeartRate(sourceRide), intensity};
 }

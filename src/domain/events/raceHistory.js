@@ -4,7 +4,7 @@
 import {countDaysBetween} from '../dates';
 import {groupItems} from '../groupItems';
 import {filterRacesByClass, getRaceOutcome} from '../rides/races';
-import {getRideDate, isNonStarter} from '../rides/rides';
+import {getRideDate, isNonStarter, isRace} from '../rides/rides';
 import {isAwaitingResult, sortRidesByStart} from '../rides/rideSchedule';
 import {hasEventEnded, isScoredPart, listClassParts, listStandaloneRides} from './events';
 
@@ -54,7 +54,7 @@ function listOverallRaces(event, now) {
 export function listRaceHistory({rides, events, now}) {
   const standaloneRaces = listStandaloneRides(rides, events).filter(
     ride =>
-      ride.type === 'race' &&
+      isRace(ride) &&
       isScoredPart(ride) &&
       (ride.status === 'completed' || isAwaitingResult(ride, now)),
   );

@@ -3,7 +3,7 @@
 import {addDays, getWeekStart} from '../dates';
 import {groupItems} from '../groupItems';
 import {buildUpdateChanges} from '../records/recordChanges';
-import {getRideDate} from '../rides/rides';
+import {getRideDate, isRace} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 
 const CALENDAR_DAY_COUNT = 365;
@@ -23,7 +23,7 @@ export function getRacePriority(snapshot, ride) {
 export function listCalendarRaces(snapshot, today) {
   const rides = snapshot
     .listBetween('rides', today, addDays(today, CALENDAR_DAY_COUNT))
-    .filter(ride => ride.type === 'race' && ride.status === 'planned');
+    .filter(ride => isRace(ride) && ride.status === 'planned');
   const races = sortRidesByStart(rides).map(ride => {
     const {collection, record} = getPriorityOwner(snapshot, ride);
     const {id, format, name, priority} = record;

@@ -1,7 +1,7 @@
 import {addDays} from '../dates';
 import {isAdult} from '../profile';
 import {isIllOnDate} from '../readiness/illness';
-import {isRideCounted} from '../rides/rides';
+import {isRace, isRideCounted} from '../rides/rides';
 import {calculateMinGoalKg} from './weightGoal';
 import {isGoalWeightReached} from './weightHistory';
 
@@ -10,9 +10,7 @@ const RACE_LEAD_DAY_COUNT = 2;
 
 /** Lists the races on `date` and the two days after it, whatever their status. */
 export function listNearbyRaces(snapshot, date) {
-  return snapshot
-    .listBetween('rides', date, addDays(date, RACE_LEAD_DAY_COUNT))
-    .filter(ride => ride.type === 'race');
+  return snapshot.listBetween('rides', date, addDays(date, RACE_LEAD_DAY_COUNT)).filter(isRace);
 }
 
 /** Returns the pause that the records cause on `date`: 'reached', 'illness', 'race' or null. */

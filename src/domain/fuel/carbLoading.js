@@ -5,7 +5,7 @@ import {listRideEvents} from '../events/events';
 import {KCAL_PER_G} from '../food/nutrients';
 import {calculateRideKcal} from '../food/targets';
 import {isIllOnDate} from '../readiness/illness';
-import {getRideDate, isRideCounted} from '../rides/rides';
+import {getRideDate, isRace, isRideCounted} from '../rides/rides';
 import {hasHeadInjury} from '../season/injuries';
 import {clamp} from '../statistics';
 
@@ -14,7 +14,7 @@ export const CARBS_G_PER_KG = 8;
 const MAX_RACE_ENERGY_RATIO = 0.5;
 const MAX_EVENT_DAY_COUNT = 30;
 
-const isCountedRace = ride => ride.type === 'race' && isRideCounted(ride);
+const isCountedRace = ride => isRace(ride) && isRideCounted(ride);
 
 /** Lists the parts of the event of `race`, or `race` alone. It reads no old months, unlike findEvent. */
 function listRaceParts(snapshot, race) {
@@ -45,7 +45,7 @@ export function findCarbLoadRace(snapshot, date) {
   }
   const races = snapshot
     .listOnDate('rides', addDays(date, 1))
-    .filter(ride => ride.type === 'race' && getLoadingDate(snapshot, ride) === date)
+    .filter(ride => isRace(ride) && getLoadingDate(snapshot, ride) === date)
     .flatMap(race => listRaceParts(snapshot, race))
     .filter(race => isCountedRace(race) && race.plannedMin > LONG_RACE_MIN);
   if (races.length === 0 || isIllOnDate(snapshot, date) || hasHeadInjury(snapshot, date)) {

@@ -1,3 +1,5 @@
+import {isRace} from '../rides/rides';
+
 // The amounts lie within the ranges of the ACSM's 2016 position statement on nutrition.
 
 export const DEFAULT_LONG_RIDE_CARBS_G_PER_HOUR = 60;
@@ -27,7 +29,7 @@ function scaleByWeight(amountsPerKg, weightKg) {
 }
 
 function includesRaceOrRideOver(rides, durationMin) {
-  return rides.some(ride => ride.type === 'race' || ride.plannedMin > durationMin);
+  return rides.some(ride => isRace(ride) || ride.plannedMin > durationMin);
 }
 
 /** Returns the `{carbsG, fluidMl}` to take before the first of a day's `rides`, or null. */

@@ -3,7 +3,7 @@ import {addDays} from '../dates';
 import {getProfile} from '../profile';
 import {calculateHeatFactor, MAX_SODIUM_MG_PER_HOUR, REPLACED_LOSS_RATIO} from '../rides/hydration';
 import {addLocalMinutes, countLocalMinutesBetween} from '../rides/localTime';
-import {getRideDate, getRideTime, isRideCounted} from '../rides/rides';
+import {getRideDate, getRideTime, isRace, isRideCounted} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 import {sumValues} from '../statistics';
 import {calculatePreRideMeal, calculateRecoveryMeal} from './carbohydrate';
@@ -28,7 +28,7 @@ function calculateGapMin(ride, nextRide) {
 /** Returns null if the rides overlap, or if they are far apart and not both races. */
 function calculatePit(ride, nextRide, {sweatRateLph, sodiumMgPerL}) {
   const durationMin = calculateGapMin(ride, nextRide);
-  const isRaceDay = ride.type === 'race' && nextRide.type === 'race';
+  const isRaceDay = isRace(ride) && isRace(nextRide);
   if (durationMin <= 0 || (!isRaceDay && durationMin > MAX_TRAINING_PIT_MIN)) {
     return null;
   }

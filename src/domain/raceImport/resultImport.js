@@ -5,7 +5,7 @@ import {createOverallRace, normalizeRaceName} from '../events/raceHistory';
 import {groupItems} from '../groupItems';
 import {buildCreateChange, buildUpdateChanges} from '../records/recordChanges';
 import {getRaceOutcome, normalizeClassName} from '../rides/races';
-import {getRideDate} from '../rides/rides';
+import {getRideDate, isRace} from '../rides/rides';
 
 const RIDE_ID_NAMESPACE = '6f1c1c0e-3a57-4b0c-9a0e-5d2f8c7b41a9';
 // A results file has no schedule, which every ride needs.
@@ -14,7 +14,7 @@ const IMPORTED_RIDE_FIELDS = {type: 'race', plannedMin: 120, intensity: 4, isImp
 
 /** Groups every stored race and event class by each of its dates. */
 function indexStoredRaces(snapshot) {
-  const rides = snapshot.listAll('rides').filter(ride => ride.type === 'race');
+  const rides = snapshot.listAll('rides').filter(isRace);
   const events = joinEvents({
     eventRecords: snapshot.listAll('events'),
     rides,

@@ -1,5 +1,6 @@
 // An adjustment is the one-tap change that makes today's workout or ride match the recommendation.
 import {isIntervalWorkout} from '../load/activityLoad';
+import {isRace} from '../rides/rides';
 import {hasRideStarted} from '../rides/rideSchedule';
 import {clamp} from '../statistics';
 import {isMedicalRest, isEasyOrRest} from './recommendation';
@@ -70,6 +71,6 @@ export function listRideAdjustments({plannedMin, intensity}, recommendation) {
 /** Lists the races among `rides` that have not started, if `recommendation` rules out a start. */
 export function listRacesToCancel({rides, recommendation, now}) {
   const isPendingRace = ride =>
-    ride.type === 'race' && ride.status === 'planned' && !hasRideStarted(ride, now);
+    isRace(ride) && ride.status === 'planned' && !hasRideStarted(ride, now);
   return isMedicalRest(recommendation) ? rides.filter(isPendingRace) : [];
 }

@@ -1,6 +1,6 @@
 import {toLocalDate} from '../dates';
-import {isSprintRace} from '../rides/rides';
-import {isRace, listCountedRides} from '../training/trainingDays';
+import {isRace, isSprintRace} from '../rides/rides';
+import {listCountedRides} from '../training/trainingDays';
 import {getDayType} from './dayType';
 import {listLargeShortfalls} from './improvements';
 import {getRecommendation, isMedicalRest, isEasyOrRest} from './recommendation';

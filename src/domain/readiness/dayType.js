@@ -1,10 +1,11 @@
 import {addDays, toLocalDate} from '../dates';
 import {listActivities} from '../load/activityLoad';
 import {getRideHeat} from '../rides/heat';
+import {isRace} from '../rides/rides';
 import {hasRideEnded, isAwaitingResult} from '../rides/rideSchedule';
 import {listInjuredAreas} from '../season/injuries';
 import {isRaceRecoveryDay} from '../training/raceRecovery';
-import {getTrainingDay, isRace, listCountedRides} from '../training/trainingDays';
+import {getTrainingDay, listCountedRides} from '../training/trainingDays';
 import {getTaperPct} from '../training/workoutLimits';
 
 /**

@@ -1,7 +1,7 @@
 // A `race` is a ride of type race or an event's overall. Lists of races are in descending order of
 // start.
 import {calculateMean} from '../statistics';
-import {isNonStarter} from './rides';
+import {isNonStarter, isRace} from './rides';
 import {sortRidesByStart} from './rideSchedule';
 
 const MAX_CHART_POINT_COUNT = 30;
@@ -13,7 +13,7 @@ export function normalizeClassName(raceClass) {
 }
 
 export function listRaces(rides) {
-  const races = rides.filter(ride => ride.type === 'race' && ride.status === 'completed');
+  const races = rides.filter(ride => isRace(ride) && ride.status === 'completed');
   return sortRidesByStart(races).reverse();
 }
 
@@ -27,7 +27,7 @@ export function isNonFinish(raceOutcome) {
 }
 
 export function hasPosition(ride) {
-  return ride.type === 'race' && getRaceOutcome(ride) === 'finished' && ride.position != null;
+  return isRace(ride) && getRaceOutcome(ride) === 'finished' && ride.position != null;
 }
 
 /** Whether `ride` is a finished race with a position and a field size. */

@@ -1,7 +1,7 @@
 // A draft holds the initial values of a ride form.
 import moment from 'moment';
 import {addDays, countDaysBetween, toLocalDate, toOffsetDateTime} from '../dates';
-import {getRideDate, getRideTime, hasRideConditions, isRideCounted} from './rides';
+import {getRideDate, getRideTime, hasRideConditions, isRace, isRideCounted} from './rides';
 import {hasRideStarted, sortRidesByStart} from './rideSchedule';
 
 const DRAFT_FIELDS = [
@@ -53,7 +53,7 @@ export function createEditDraft(ride) {
 
 /** Holds typed values only, so that saving the form never copies an imported value. */
 export function createResultDraft(ride) {
-  const raceOutcome = ride.type === 'race' ? (ride.raceOutcome ?? 'finished') : null;
+  const raceOutcome = isRace(ride) ? (ride.raceOutcome ?? 'finished') : null;
   return {...pickFields(ride, RESULT_DRAFT_FIELDS), raceOutcome};
 }
 

@@ -14,6 +14,8 @@ export const TOTALS_FIELDS = {
   health: 'healthActivity',
 };
 
+export const isRace = ride => ride.type === 'race';
+
 /** Returns the calendar day of the ride in the UTC offset that it was planned in. */
 export function getRideDate(ride) {
   return ride.dateTime.slice(0, 10);
@@ -60,7 +62,7 @@ export function getRideDurationMin(ride) {
 }
 
 export function isNonStarter(ride) {
-  return ride.type === 'race' && ride.raceOutcome === 'dns';
+  return isRace(ride) && ride.raceOutcome === 'dns';
 }
 
 /** A race from a results file has a default schedule, which says nothing about its energy or load. */
@@ -94,5 +96,5 @@ export function summarizeRides(rides) {
 
 /** Whether `ride` is a race that is too short to pace, or to eat and drink in. */
 export function isSprintRace(ride) {
-  return ride.type === 'race' && ride.plannedMin <= MAX_SPRINT_RACE_MIN;
+  return isRace(ride) && ride.plannedMin <= MAX_SPRINT_RACE_MIN;
 }

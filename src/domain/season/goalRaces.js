@@ -1,9 +1,8 @@
 import {MAX_DATE} from '../dates';
 import {getRacePriority} from '../events/racePriorities';
 import {groupItems} from '../groupItems';
-import {getRideDate, isRideCounted} from '../rides/rides';
+import {getRideDate, isRace, isRideCounted} from '../rides/rides';
 import {sumValues} from '../statistics';
-import {isRace} from '../training/trainingDays';
 
 /** Lists the rides of primary races from `startDate` on, by date. */
 export function listGoalRides(snapshot, startDate) {

@@ -1,6 +1,7 @@
 import {getWeekEnd, getWeekStart} from '../dates';
 import {getProfile} from '../profile';
-import {isRace, listTrainingDays} from '../training/trainingDays';
+import {isRace} from '../rides/rides';
+import {listTrainingDays} from '../training/trainingDays';
 import {findRaceConflict, getTaperPct} from '../training/workoutLimits';
 
 /**

@@ -1,9 +1,8 @@
 import {addDays, getEarlierDate, getWeekEnd} from '../dates';
-import {getRideDurationMin} from '../rides/rides';
+import {getRideDurationMin, isRace} from '../rides/rides';
 import {calculateMean, sumValues} from '../statistics';
 import {
   getDayDurationMin,
-  isRace,
   listCountedRides,
   listTrainingDays,
   summarizeDays,

@@ -2,9 +2,9 @@
 import {addDays} from '../dates';
 import {getRacePriority} from '../events/racePriorities';
 import fieldBounds from '../fieldBounds.json';
-import {getRideDate, getRideDurationMin, isRideCounted} from '../rides/rides';
+import {getRideDate, getRideDurationMin, isRace, isRideCounted} from '../rides/rides';
 import {clamp} from '../statistics';
-import {findNextRace, isRace, listCountedRides} from './trainingDays';
+import {findNextRace, listCountedRides} from './trainingDays';
 
 // Five race days are followed by five rest days.
 const PREVIOUS_RIDE_DAY_COUNT = 10;

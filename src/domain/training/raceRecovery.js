@@ -1,9 +1,9 @@
 // The rule of server/roost/plans/recovery.py, for a day whose plan is missing or older than the race.
 import {addDays, countDaysBetween} from '../dates';
 import {groupItems} from '../groupItems';
-import {getRideDate, getRideDurationMin} from '../rides/rides';
+import {getRideDate, getRideDurationMin, isRace} from '../rides/rides';
 import {sumValues} from '../statistics';
-import {isRace, listCountedRides} from './trainingDays';
+import {listCountedRides} from './trainingDays';
 
 const MAX_REST_DAY_COUNT = 5;
 const LONG_RACE_DAY = {durationMin: 240, restDayCount: 2};

@@ -1,6 +1,12 @@
 import {addDays, getWeekStart, listDates} from '../dates';
 import {listRideEvents} from '../events/events';
-import {getRideDate, getRideDurationMin, isRideCounted, summarizeRides} from '../rides/rides';
+import {
+  getRideDate,
+  getRideDurationMin,
+  isRace,
+  isRideCounted,
+  summarizeRides,
+} from '../rides/rides';
 import {sortRidesByStart} from '../rides/rideSchedule';
 import {getEasyRideSession} from '../season/easyRideSession';
 import {listInjuredAreas} from '../season/injuries';
@@ -9,8 +15,6 @@ import {getSessionWorkoutId, getWorkout, isDuplicateMove, isPerformed} from './p
 import {getWorkoutDurationMin, isWorkout} from './workouts';
 
 const COUNTDOWN_DAY_COUNT = 365;
-
-export const isRace = ride => ride.type === 'race';
 
 export function listCountedRides(snapshot, startDate, endDate) {
   return sortRidesByStart(snapshot.listBetween('rides', startDate, endDate).filter(isRideCounted));

@@ -7,6 +7,7 @@ import {
   buildUpdateChanges,
   chainChanges,
 } from '../records/recordChanges';
+import {requireRecord} from '../records/requireRecord';
 import {clamp} from '../statistics';
 import {addExercises, getWorkoutKind} from './exerciseEdits';
 import {findSession, getWorkout, isPerformed} from './performedWorkouts';
@@ -30,11 +31,7 @@ export function buildSequentialChanges(initialSnapshot, workoutId, builders) {
 }
 
 function requireWorkout(snapshot, workoutId) {
-  const workout = getWorkout(snapshot, workoutId);
-  if (!workout) {
-    throw new CodedError({code: 'not_found', message: `Workout ${workoutId} does not exist`});
-  }
-  return workout;
+  return requireRecord(getWorkout(snapshot, workoutId), 'workouts', workoutId);
 }
 
 function validateExerciseCount(exercises) {

@@ -2,10 +2,10 @@
 // moves a workout or puts one back, which works offline.
 import {addDays, countDaysBetween} from '../dates';
 import {getRacePriority} from '../events/racePriorities';
-import {getRideDate} from '../rides/rides';
+import {getRideDate, isRace} from '../rides/rides';
 import {sumValues} from '../statistics';
 import {isRaceRecoveryDay} from './raceRecovery';
-import {isRace, listCountedRides, listTrainingDays} from './trainingDays';
+import {listCountedRides, listTrainingDays} from './trainingDays';
 
 const MAX_CONSECUTIVE_DAY_COUNT = 3;
 const MAX_WEEKLY_DAY_COUNT = 5;

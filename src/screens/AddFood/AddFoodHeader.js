@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {listMealOptions} from '../../components/food/foodText';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {OptionCards} from '../../components/OptionCards';
@@ -11,7 +12,6 @@ import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useToday} from '../../data/hooks/useClock';
-import {MEALS} from '../../domain/food/meals';
 import {formatRelativeDay} from '../../i18n/format';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
 
@@ -50,7 +50,7 @@ export function AddFoodHeader({target: {date, meal}, onMealChange, onClose}) {
         <Sheet title={t('chooseMeal')} onClose={() => setIsChoosingMeal(false)}>
           <OptionCards
             label={t('entry.meal')}
-            options={MEALS.map(value => ({value, label: t(`meals.${value}`)}))}
+            options={listMealOptions()}
             value={meal}
             onChange={handleMealChange}
           />

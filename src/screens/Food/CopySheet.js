@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {formatDayHeading, summarizeEntries} from '../../components/food/foodText';
+import {formatDayHeading, listMealOptions, summarizeEntries} from '../../components/food/foodText';
 import {PastDateRow} from '../../components/food/PastDateRow';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Sheet} from '../../components/Sheet';
@@ -11,7 +11,6 @@ import {useToast} from '../../components/Toast';
 import {useCreateFoodEntries} from '../../data/hooks/food/useFoodMutations';
 import {useToday} from '../../data/hooks/useClock';
 import {addDays} from '../../domain/dates';
-import {MEALS} from '../../domain/food/meals';
 
 /** Copies `entries` of one day: those of `meal`, or without `meal` each to its own meal. */
 export function CopySheet({entries, meal: sourceMeal, onClose}) {
@@ -57,7 +56,7 @@ export function CopySheet({entries, meal: sourceMeal, onClose}) {
       {meal ? (
         <SegmentedControl
           label={t('entry.meal')}
-          options={MEALS.map(value => ({value, label: t(`meals.${value}`)}))}
+          options={listMealOptions()}
           value={meal}
           onChange={setMeal}
         />

@@ -2,7 +2,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountFields} from '../../components/food/AmountFields';
 import {EditActions} from '../../components/food/EditActions';
-import {formatDayHeading, splitFoodName} from '../../components/food/foodText';
+import {formatDayHeading, listMealOptions, splitFoodName} from '../../components/food/foodText';
 import {NutrientFields} from '../../components/food/NutrientFields';
 import {PastDateRow} from '../../components/food/PastDateRow';
 import {ChoiceField} from '../../components/form/ChoiceField';
@@ -15,7 +15,6 @@ import {useDeleteFoodEntry, useUpdateFoodEntry} from '../../data/hooks/food/useF
 import {useToday} from '../../data/hooks/useClock';
 import {useSnapshot} from '../../data/hooks/useRecords';
 import fieldBounds from '../../domain/fieldBounds.json';
-import {MEALS} from '../../domain/food/meals';
 import {pickNutrients} from '../../domain/food/nutrients';
 import {getEntryFood} from '../../domain/food/savedFoods';
 
@@ -90,7 +89,7 @@ export function EntrySheet({entry, onClose}) {
         control={control}
         name="meal"
         label={t('entry.meal')}
-        options={MEALS.map(value => ({value, label: t(`meals.${value}`)}))}
+        options={listMealOptions()}
       />
       <PastDateRow
         label={t('entry.day')}

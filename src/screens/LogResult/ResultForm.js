@@ -18,7 +18,7 @@ import {useToday} from '../../data/hooks/useClock';
 import fieldBounds from '../../domain/fieldBounds.json';
 import {calculateShareIntake} from '../../domain/fuel/packLog';
 import {createResultDraft} from '../../domain/rides/rideDrafts';
-import {getRideDate} from '../../domain/rides/rides';
+import {getRideDate, isRace} from '../../domain/rides/rides';
 import {ActivityField} from './ActivityField';
 import {CrampFields} from './CrampFields';
 import {MeasurementFields} from './MeasurementFields';
@@ -79,9 +79,7 @@ export function ResultForm({ride}) {
         today={today}
         note={getRideDate(ride) > today ? t('result.futureRide') : null}
       />
-      {ride.type === 'race' ? (
-        <RaceFields ride={ride} control={control} setValue={setValue} />
-      ) : null}
+      {isRace(ride) ? <RaceFields ride={ride} control={control} setValue={setValue} /> : null}
       {hasStarted ? <ActivityField control={control} ride={ride} /> : null}
       {hasStarted ? <MeasurementFields control={control} ride={ride} /> : null}
       {canLogPack ? <PackField control={control} pack={pack} /> : null}

@@ -15,7 +15,7 @@ import {Text} from '../../components/Text';
 import {useToday} from '../../data/hooks/useClock';
 import {useUnits} from '../../data/hooks/useRiderProfile';
 import {calculatePercentile, getRaceOutcome, hasPosition, isRanked} from '../../domain/rides/races';
-import {getRideResult, isNonStarter} from '../../domain/rides/rides';
+import {getRideResult, isNonStarter, isRace} from '../../domain/rides/rides';
 import {formatValue, joinDetails} from '../../i18n/format';
 
 /** `children` come before the measurements. With `lapStats`, the measurements are one line. */
@@ -23,7 +23,7 @@ export function SummaryHero({ride, lapStats, children}) {
   const {t} = useTranslation('rides');
   const today = useToday();
   const units = useUnits();
-  const isRace = ride.type === 'race';
+
   return (
     <HeroCard>
       <Row isSpread isWrapping>
@@ -32,10 +32,11 @@ export function SummaryHero({ride, lapStats, children}) {
         </Text>
         <StatusChip label={t(`types.${ride.type}`)} color={RIDE_TYPE_COLORS[ride.type]} />
       </Row>
-      {isRace ? <RaceResult race={ride} /> : null}
+      {isRace(ride) ? <RaceResult race={ride} /> : null}
       {lapStats ? <Text variant="rowTitle">{describeMeasurements(ride, units)}</Text> : null}
       {children}
-      {lapStats ?? (isNonStarter(ride) ? null : <Measurements ride={ride} isSmall={isRace} />)}
+      {lapStats ??
+        (isNonStarter(ride) ? null : <Measurements ride={ride} isSmall={isRace(ride)} />)}
     </HeroCard>
   );
 }

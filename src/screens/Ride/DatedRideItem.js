@@ -5,7 +5,7 @@ import {getPriorityName} from '../../components/events/eventText';
 import {RIDE_TYPE_COLORS} from '../../components/rides/rideAppearance';
 import {formatRideTime, getRideTitle} from '../../components/rides/rideText';
 import {useToday} from '../../data/hooks/useClock';
-import {getRideDate} from '../../domain/rides/rides';
+import {getRideDate, isRace} from '../../domain/rides/rides';
 import {formatDuration, joinDetails} from '../../i18n/format';
 import {RiskRow} from './RiskRow';
 
@@ -24,7 +24,7 @@ export function DatedRideItem({ride, thumbnail, subtitle, trailing}) {
 
   const inactiveReason = getInactiveReason(ride);
   const typeKey = ride.attendance === 'going' ? 'groups:rides.going' : `types.${ride.type}`;
-  const priorityName = ride.type === 'race' && getPriorityName(ride.priority);
+  const priorityName = isRace(ride) && getPriorityName(ride.priority);
   const schedule = joinDetails(
     inactiveReason ? t(`list.${inactiveReason}`) : priorityName || t(typeKey),
     formatRideTime(ride),

@@ -12,7 +12,7 @@ import {Text} from '../../components/Text';
 import {PlanUpdateBanner} from '../../components/training/PlanUpdateBanner';
 import {SessionChips} from '../../components/training/SessionChips';
 import {getRestAdvice} from '../../components/training/trainingText';
-import {isRace} from '../../domain/training/trainingDays';
+import {isRace} from '../../domain/rides/rides';
 import {CurrentWorkout} from './CurrentWorkout';
 
 export function WorkoutCard({plan, currentDay, updateReason, isIll}) {

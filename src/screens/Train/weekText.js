@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {getWeekStart} from '../../domain/dates';
+import {isRace} from '../../domain/rides/rides';
 import {sumPlannedMin} from '../../domain/season/weeklyHours';
-import {isRace} from '../../domain/training/trainingDays';
 import {formatDuration, joinDetails} from '../../i18n/format';
 
 const MIN_MENTIONED_CHANGE_MIN = 5;

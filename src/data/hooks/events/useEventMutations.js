@@ -1,5 +1,4 @@
 // Each mutation takes the arguments of its change builder, with `eventId` in place of `event`.
-import {CodedError} from '../../../domain/CodedError';
 import {
   buildAddedPartChanges,
   buildEventCreationChanges,
@@ -12,14 +11,12 @@ import {
 import {findEvent} from '../../../domain/events/events';
 import {buildPriorityChanges} from '../../../domain/events/racePriorities';
 import {addRecordingErasure} from '../../../domain/recordings/riderChanges';
+import {requireRecord} from '../../../domain/records/requireRecord';
 import {useRecordMutation} from '../useRecordMutation';
 
 function useEventMutation(buildChanges) {
   return useRecordMutation(({eventId, ...variables}, snapshot) => {
-    const event = findEvent(snapshot, eventId);
-    if (!event) {
-      throw new CodedError({code: 'not_found', message: `Event ${eventId} does not exist`});
-    }
+    const event = requireRecord(findEvent(snapshot, eventId), 'events', eventId);
     return buildChanges({...variables, snapshot, event, now: new Date()});
   });
 }

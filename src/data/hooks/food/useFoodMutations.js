@@ -1,11 +1,11 @@
 import {v4 as createId} from 'uuid';
-import {CodedError} from '../../../domain/CodedError';
 import {
   buildEntryCreations,
   buildEntryUpdate,
   buildItemCreations,
 } from '../../../domain/food/foodChanges';
 import {buildDeleteChange} from '../../../domain/records/recordChanges';
+import {requireRecord} from '../../../domain/records/requireRecord';
 import {useRecordMutation} from '../useRecordMutation';
 
 /** A mutation that takes `{items, date, meal}`. */
@@ -21,10 +21,7 @@ export function useCreateFoodEntries() {
 /** A mutation that takes `{entryId, fields, item?}`. */
 export function useUpdateFoodEntry() {
   return useRecordMutation(({entryId, fields, item}, snapshot) => {
-    const entry = snapshot.getRecord('foodEntries', entryId);
-    if (!entry) {
-      throw new CodedError({code: 'not_found', message: `Food entry ${entryId} does not exist`});
-    }
+    const entry = requireRecord(snapshot.getRecord('foodEntries', entryId), 'foodEntries', entryId);
     return buildEntryUpdate({snapshot, entry, fields, item, now: new Date()});
   });
 }

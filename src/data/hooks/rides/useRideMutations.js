@@ -1,4 +1,3 @@
-import {CodedError} from '../../../domain/CodedError';
 import {
   buildPracticeDoneChanges,
   buildRideDeletionChanges,
@@ -12,14 +11,12 @@ import {
   buildSelectionChanges,
 } from '../../../domain/recordings/riderChanges';
 import {buildUpdateChanges, chainChanges} from '../../../domain/records/recordChanges';
+import {requireRecord} from '../../../domain/records/requireRecord';
 import {buildRideCreationChanges, buildRideUpdateChanges} from '../../../domain/rides/rideChanges';
 import {useRecordMutation} from '../useRecordMutation';
 
 function buildStoredRideUpdate({rideId, fields, isReopened, activities, packLog}, snapshot) {
-  const ride = snapshot.getRecord('rides', rideId);
-  if (!ride) {
-    throw new CodedError({code: 'not_found', message: `Ride ${rideId} does not exist`});
-  }
+  const ride = requireRecord(snapshot.getRecord('rides', rideId), 'rides', rideId);
   const now = new Date();
   return chainChanges(snapshot, [
     () =>
