@@ -1,4 +1,5 @@
 import {act, fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
+import {devSettings} from '../dev/devSettings';
 
 async function pressRole(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, {name, disabled: false}));
@@ -6,11 +7,19 @@ async function pressRole(role, name) {
 
 export const pressButton = name => pressRole('button', name);
 export const chooseOption = name => pressRole('radio', name);
+export const toggleCheckbox = name => pressRole('checkbox', name);
 export const openTab = name => pressRole('tab', name);
 
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Sets the date or time input `label` to the Date `value`. */
+export async function pickDateTime(label, value) {
+  await fireEventAsync(await screen.findByLabelText(label), 'change', value);
+}
+
+export const setIsOffline = isOffline => act(async () => devSettings.setState({isOffline}));
 
 let tapTimeStamp = 0;
 

@@ -31,7 +31,7 @@ export const NOW = new Date('2027-06-17T20:37:00+02:00');
 export const toDateTime = (time, day = 15) => `2027-06-${day}T${time}:00+02:00`;
 
 /** Builds the recording of a 30-minute Strava workout that starts at `time` on `day`. */
-export function buildFetched(externalId, time, {day, ...overrides} = {}) {
+export function buildFetchedRecording(externalId, time, {day, ...overrides} = {}) {
   const workout = buildWorkout(externalId, toDateTime(time, day), {durationMin: 30, ...overrides});
   return convertWorkouts(workout.provider, [workout])[0];
 }

@@ -48,7 +48,7 @@ export async function renderApp({
   return {api};
 }
 
-/** Set its value with fireEvent(screen.getByLabelText(label), 'change', date). */
+/** Set its value with pickDateTime in interactions.js. */
 function FakeDateTimeInput({label, onChange}) {
   return <View accessible aria-label={label} onChange={onChange} />;
 }

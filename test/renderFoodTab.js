@@ -1,6 +1,7 @@
-import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {openTab, pressButton} from './interactions';
 import {renderApp} from './renderApp';
+import {waitForRecords} from './syncedRecords';
 
 export const TODAY = '2027-06-15';
 export const YESTERDAY = '2027-06-14';
@@ -13,15 +14,7 @@ export async function renderFoodTab(options) {
   const {api} = await renderApp(options);
   await openTab('Food');
   await act(() => jest.advanceTimersByTimeAsync(TAB_TRANSITION_MS));
-  return {
-    /** Resolves to the synced records of `collection` once one of them has `expectedFields`. */
-    waitForRecords: (collection, expectedFields = {}) =>
-      waitFor(async () => {
-        const records = await api.listRecords(collection);
-        expect(records).toContainEqual(expect.objectContaining(expectedFields));
-        return records;
-      }),
-  };
+  return {waitForRecords: (...args) => waitForRecords(api, ...args)};
 }
 
 export async function openAddFood(buttonName, options) {

@@ -1,4 +1,3 @@
-import {waitFor} from '@testing-library/react-native';
 import {createErrorResponse} from './fakeApi';
 import {openTab, pressButton} from './interactions';
 import {renderApp} from './renderApp';
@@ -19,15 +18,6 @@ export function renderGroupRideCopy(fields) {
       routes: {'GET /groups': () => createErrorResponse(503, 'service_unavailable')},
     },
   );
-}
-
-/** Waits until the only synced record of `collection` has `expectedFields`, and returns it. */
-export function expectSyncedRecord(api, collection, expectedFields) {
-  return waitFor(async () => {
-    const records = await api.listRecords(collection);
-    expect(records).toMatchObject([expectedFields]);
-    return records[0];
-  });
 }
 
 /** Opens Pre-Ride for a ride with `rideFields` in two days. */

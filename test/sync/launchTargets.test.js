@@ -4,12 +4,12 @@ import {addDays} from '../../src/domain/dates';
 import {buildRefreshChanges} from '../../src/domain/derivation/derivedRecords';
 import {getTargetFields} from '../../src/domain/food/dayTargets';
 import {buildMeal, buildWeightEntry} from '../readinessRecords';
+import {buildCreation} from '../recordChanges';
 import {createFakeSyncServer} from './fakeSyncServer';
 import {installFakeTimers, startPhone, TODAY} from './testPhone';
 
 const NOW = new Date(`${TODAY}T08:00`);
 
-const buildCreation = record => ({operation: 'create', ...record});
 const getTarget = phone => phone.getState().snapshot.getRecord('targets', TODAY);
 
 beforeEach(installFakeTimers);
@@ -28,7 +28,7 @@ async function launchPhone(...recentRecords) {
   return phone;
 }
 
-async function saveAtLaunch(change) {
+async function saveChangeAtLaunch(change) {
   const phone = await launchPhone();
   await saveWithDerivedRecords(phone.records, () => [change], NOW);
   return phone;
@@ -39,16 +39,16 @@ describe.each([
   ['a weigh-in', buildWeightEntry(TODAY, 79), 1978],
 ])('%s saved at launch', (_name, record, expectedKcal) => {
   test('does not wait for the old months', async () => {
-    const phone = await saveAtLaunch(buildCreation(record));
+    const phone = await saveChangeAtLaunch(buildCreation(record));
     expect(phone.getState().isFullyLoaded).toBe(false);
   });
 
   test('stores no target from the recent months alone', async () => {
-    expect(getTarget(await saveAtLaunch(buildCreation(record)))).toBeUndefined();
+    expect(getTarget(await saveChangeAtLaunch(buildCreation(record)))).toBeUndefined();
   });
 
   test('gets the adjusted target from the refresh', async () => {
-    const phone = await saveAtLaunch(buildCreation(record));
+    const phone = await saveChangeAtLaunch(buildCreation(record));
     await phone.records.save(snapshot => buildRefreshChanges({snapshot, now: NOW}));
     expect(getTarget(phone)).toMatchObject({kcal: expectedKcal, adjustmentKcal: -100});
   });
@@ -58,18 +58,21 @@ describe('a goal edit at launch', () => {
   const change = {operation: 'update', collection: 'profiles', id: 'me', fields: {goal: 'gain'}};
 
   test('does not wait for the old months', async () => {
-    expect((await saveAtLaunch(change)).getState().isFullyLoaded).toBe(false);
+    expect((await saveChangeAtLaunch(change)).getState().isFullyLoaded).toBe(false);
   });
 
   test('starts the goal today', async () => {
-    const {snapshot} = (await saveAtLaunch(change)).getState();
+    const {snapshot} = (await saveChangeAtLaunch(change)).getState();
     expect(snapshot.getRecord('profiles', 'me').goalStartDate).toBe(TODAY);
   });
 });
 
 test('a weight edit at launch stores the adjusted target', async () => {
   const change = {operation: 'update', collection: 'profiles', id: 'me', fields: {weightKg: 79}};
-  expect(getTarget(await saveAtLaunch(change))).toMatchObject({kcal: 1978, adjustmentKcal: -100});
+  expect(getTarget(await saveChangeAtLaunch(change))).toMatchObject({
+    kcal: 1978,
+    adjustmentKcal: -100,
+  });
 });
 
 test('the target shown at launch has the adjustment from the old months', async () => {

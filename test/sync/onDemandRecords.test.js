@@ -1,7 +1,7 @@
 import {buildCreateChange, buildDeleteChange} from '../../src/domain/records/recordChanges';
 import {buildUndoChanges} from '../../src/domain/records/undoChanges';
 import {createFakeSyncServer} from './fakeSyncServer';
-import {installFakeTimers, startPhone} from './testPhone';
+import {installFakeTimers, startPhone, startSyncedPhone} from './testPhone';
 
 let server;
 let phone;
@@ -12,27 +12,32 @@ const listTrackIds = async ({records}) =>
 const listShardKeys = () =>
   [...phone.storedValues.keys()].filter(key => key.startsWith('onDemand:'));
 
-async function startSyncedPhone() {
-  const newPhone = await startPhone(server.handleRequest);
-  await newPhone.requestSync();
-  return newPhone;
-}
-
 beforeEach(async () => {
   installFakeTimers();
   server = createFakeSyncServer();
-  phone = await startSyncedPhone();
+  phone = await startSyncedPhone(server.handleRequest);
   await phone.saveAndSync(createTrack('a'));
 });
 
-test('a track is in no published snapshot, and is read by its id', async () => {
-  await phone.restartApp();
-  await phone.records.waitUntilFullyLoaded();
+describe('after a restart', () => {
+  const references = [{collection: 'tracks', id: 'a'}];
 
-  const snapshot = await phone.records.readRecords([{collection: 'tracks', id: 'a'}]);
+  beforeEach(async () => {
+    await phone.restartApp();
+    await phone.records.waitUntilFullyLoaded();
+  });
 
-  expect(snapshot.getRecord('tracks', 'a')).toEqual({id: 'a', elapsedSec: 600});
-  expect(phone.getState().snapshot.listCollections()).toEqual([]);
+  test('a track is read by its id', async () => {
+    const snapshot = await phone.records.readRecords(references);
+
+    expect(snapshot.getRecord('tracks', 'a')).toEqual({id: 'a', elapsedSec: 600});
+  });
+
+  test('a track that was read is in no published snapshot', async () => {
+    await phone.records.readRecords(references);
+
+    expect(phone.getState().snapshot.listCollections()).toEqual([]);
+  });
 });
 
 test('an unsent track is read after a restart', async () => {
@@ -43,7 +48,7 @@ test('an unsent track is read after a restart', async () => {
 });
 
 test('a deletion reaches another phone', async () => {
-  const otherPhone = await startSyncedPhone();
+  const otherPhone = await startSyncedPhone(server.handleRequest);
   await phone.saveAndSync(buildDeleteChange('tracks', 'a'), createTrack('b'));
   await otherPhone.requestSync();
   expect(await listTrackIds(otherPhone)).toEqual(['b']);
@@ -56,7 +61,7 @@ test('Undo reverts a synced deletion and creation', async () => {
   ]);
   await phone.requestSync();
   await phone.saveAndSync(...buildUndoChanges(phone.getState().snapshot, mutations));
-  expect(await listTrackIds(await startSyncedPhone())).toEqual(['a']);
+  expect(await listTrackIds(await startSyncedPhone(server.handleRequest))).toEqual(['a']);
 });
 
 test('a track that a restored server lost is uploaded again', async () => {
@@ -64,7 +69,7 @@ test('a track that a restored server lost is uploaded again', async () => {
   await phone.saveAndSync(createTrack('b'));
   server.restoreBackup(backup);
   await phone.requestSync();
-  expect(await listTrackIds(await startSyncedPhone())).toEqual(['a', 'b']);
+  expect(await listTrackIds(await startSyncedPhone(server.handleRequest))).toEqual(['a', 'b']);
 });
 
 test('a corrupt shard is repaired by a full pull of 1,201 tracks in one transaction', async () => {

@@ -1,26 +1,17 @@
 import {createRecordStore} from '../../src/data/records/createRecordStore';
 import {saveWithDerivedRecords} from '../../src/data/records/saveRecords';
+import {createDrink, createDrinks, updateDrink} from './drinkChanges';
 import {createFakeStorage} from './fakeStorage';
 import {createFakeSyncServer} from './fakeSyncServer';
-import {
-  createDrink,
-  failOffline,
-  failWrite,
-  installFakeTimers,
-  startPhone,
-  TODAY,
-  updateDrink,
-} from './testPhone';
+import {failOffline, failWrite, installFakeTimers, startPhone, TODAY} from './testPhone';
 
 beforeEach(installFakeTimers);
 
-const createDrinks = (count, fields) =>
-  Array.from({length: count}, (_, index) => createDrink(`drink-${index}`, fields));
 const listStoredSizes = phone =>
   [...phone.storedValues.values()].map(text => Buffer.byteLength(text));
 const sumStoredBytes = phone => listStoredSizes(phone).reduce((sum, size) => sum + size, 0);
 
-async function startSyncedPhone(...changes) {
+async function startPhoneWithChanges(...changes) {
   const phone = await startPhone(createFakeSyncServer().handleRequest);
   await phone.saveAndSync(...changes);
   return phone;
@@ -44,7 +35,7 @@ describe('saving', () => {
   });
 
   test('each of two concurrent saves sees the result of the one before', async () => {
-    const phone = await startSyncedPhone(createDrink('a', {volumeMl: 100}));
+    const phone = await startPhoneWithChanges(createDrink('a', {volumeMl: 100}));
     const addVolume = snapshot => [
       updateDrink('a', {volumeMl: snapshot.getRecord('drinks', 'a').volumeMl + 100}),
     ];
@@ -53,7 +44,7 @@ describe('saving', () => {
   });
 
   test('a save after a long history and a long outbox rewrites nothing', async () => {
-    const phone = await startSyncedPhone(...createDrinks(1000));
+    const phone = await startPhoneWithChanges(...createDrinks(1000));
     phone.sendRequest = failOffline;
     await phone.saveAndSync(...createDrinks(1000));
     phone.storedValues.clear();
@@ -69,7 +60,7 @@ describe('saving', () => {
   });
 
   test('a month of 3 MB is stored in values under 750 kB', async () => {
-    const phone = await startSyncedPhone(...createDrinks(500, {name: '水'.repeat(2000)}));
+    const phone = await startPhoneWithChanges(...createDrinks(500, {name: '水'.repeat(2000)}));
     await phone.restartApp();
     expect(phone.getState().pendingCount).toBe(0);
     expect(phone.listDrinks()).toHaveLength(500);
@@ -107,14 +98,14 @@ describe('loading', () => {
   ];
 
   test('recent and future months load first', async () => {
-    const phone = await startSyncedPhone(...history);
+    const phone = await startPhoneWithChanges(...history);
     await phone.restartApp();
     expect(phone.listDrinkIds()).toEqual(['recent', 'future']);
     expect(phone.getState().isFullyLoaded).toBe(false);
   });
 
   test('older months follow', async () => {
-    const phone = await startSyncedPhone(...history);
+    const phone = await startPhoneWithChanges(...history);
     await phone.restartApp();
     await phone.records.waitUntilFullyLoaded();
     expect(phone.listDrinkIds()).toEqual(['old', 'recent', 'future']);
@@ -125,14 +116,14 @@ describe('loading', () => {
     const oldDrinks = ['01', '02', '03'].map(month =>
       createDrink(month, {date: `2025-${month}-10`}),
     );
-    const phone = await startSyncedPhone(...oldDrinks);
+    const phone = await startPhoneWithChanges(...oldDrinks);
     await phone.restartApp();
     await saveWithDerivedRecords(phone.records, () => [createDrink('new')], new Date(TODAY));
     expect(phone.getState()).toMatchObject({pendingCount: 1, isFullyLoaded: false});
   });
 
   test('a record that another release stored in another month keeps an edit', async () => {
-    const phone = await startSyncedPhone(createDrink('a'));
+    const phone = await startPhoneWithChanges(createDrink('a'));
     phone.storedValues.set('shard:2025-01:0', phone.storedValues.get('shard:2027-06:0'));
     phone.storedValues.delete('shard:2027-06:0');
     await phone.restartApp();
@@ -144,7 +135,7 @@ describe('loading', () => {
   });
 
   test('of two stored copies of a record, the higher version counts', async () => {
-    const phone = await startSyncedPhone(createDrink('a'));
+    const phone = await startPhoneWithChanges(createDrink('a'));
     const staleShard = phone.storedValues.get('shard:2027-06:0');
     await phone.saveAndSync(updateDrink('a', {volumeMl: 500}));
     phone.storedValues.set('shard:2025-01:0', staleShard);
@@ -154,7 +145,7 @@ describe('loading', () => {
   });
 
   test('a save right after start sees a record in an old month', async () => {
-    const phone = await startSyncedPhone(...history);
+    const phone = await startPhoneWithChanges(...history);
     await phone.restartApp();
     await phone.records.save(snapshot => [
       createDrink('old', {volumeMl: (snapshot.getRecord('drinks', 'old')?.volumeMl ?? 0) + 50}),
@@ -163,7 +154,7 @@ describe('loading', () => {
   });
 
   test('an unsent edit applies to a record in an old month', async () => {
-    const phone = await startSyncedPhone(...history);
+    const phone = await startPhoneWithChanges(...history);
     phone.sendRequest = failOffline;
     await phone.saveAndSync(updateDrink('old', {volumeMl: 500}));
     await phone.restartApp();
@@ -172,7 +163,7 @@ describe('loading', () => {
   });
 
   test('a record whose date changes leaves its previous month', async () => {
-    const phone = await startSyncedPhone(createDrink('a', {date: '2025-01-10'}));
+    const phone = await startPhoneWithChanges(createDrink('a', {date: '2025-01-10'}));
     await phone.saveAndSync(updateDrink('a', {date: TODAY}));
     await phone.restartApp();
     await phone.records.waitUntilFullyLoaded();
@@ -180,7 +171,7 @@ describe('loading', () => {
   });
 
   test('loading older months resumes after a failed read', async () => {
-    const {storedValues} = await startSyncedPhone(...history);
+    const {storedValues} = await startPhoneWithChanges(...history);
     const storage = createFakeStorage({values: storedValues});
     const {getMany} = storage;
     storage.getMany = keys =>
@@ -227,7 +218,7 @@ describe('closing', () => {
   });
 
   test('erase also removes a save that was still queued', async () => {
-    const phone = await startSyncedPhone(createDrink('a'));
+    const phone = await startPhoneWithChanges(createDrink('a'));
     await Promise.all([phone.records.save(() => [createDrink('b')]), phone.records.erase()]);
     expect(phone.storedValues.size).toBe(0);
   });

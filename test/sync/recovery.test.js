@@ -1,12 +1,6 @@
+import {createDrink, deleteDrink, updateDrink} from './drinkChanges';
 import {createFakeSyncServer} from './fakeSyncServer';
-import {
-  createDrink,
-  deleteDrink,
-  failOffline,
-  installFakeTimers,
-  startPhone,
-  updateDrink,
-} from './testPhone';
+import {failOffline, installFakeTimers, startPhone, startSyncedPhone} from './testPhone';
 
 let server;
 let phone;
@@ -22,11 +16,7 @@ beforeEach(async () => {
   );
 });
 
-async function startNewPhone() {
-  const newPhone = await startPhone(server.handleRequest);
-  await newPhone.requestSync();
-  return newPhone;
-}
+const startNewPhone = () => startSyncedPhone(server.handleRequest);
 
 describe('after the server is restored from a backup', () => {
   async function loseChanges(...changes) {

@@ -1,10 +1,9 @@
+import {createDrinks} from './drinkChanges';
 import {createFakeSyncServer} from './fakeSyncServer';
-import {createDrink, failOffline, installFakeTimers, startPhone} from './testPhone';
+import {failOffline, installFakeTimers, startPhone} from './testPhone';
 
 beforeEach(installFakeTimers);
 
-const createDrinks = (count, fields) =>
-  Array.from({length: count}, (_, index) => createDrink(`drink-${index}`, fields));
 const listRequests = phone => phone.sendRequest.mock.calls.map(([body]) => body);
 
 test('each failed request halves the size of the next page, down to 32 kB', async () => {

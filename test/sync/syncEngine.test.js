@@ -1,15 +1,7 @@
 import {CodedError} from '../../src/domain/CodedError';
+import {createDrink, deleteDrink, updateDrink} from './drinkChanges';
 import {createFakeSyncServer} from './fakeSyncServer';
-import {
-  createDrink,
-  deleteDrink,
-  failOffline,
-  failWrite,
-  flushPromises,
-  installFakeTimers,
-  startPhone,
-  updateDrink,
-} from './testPhone';
+import {failOffline, failWrite, flushPromises, installFakeTimers, startPhone} from './testPhone';
 
 let server;
 let phone;
@@ -22,7 +14,7 @@ beforeEach(async () => {
   otherPhone = await startPhone(server.handleRequest);
 });
 
-const createDrinks = ids => [...ids].map(id => createDrink(id));
+const createDrinksWithIds = ids => [...ids].map(id => createDrink(id));
 
 /** Starts a sync and returns a function that lets its first response arrive. */
 async function startDelayedSync() {
@@ -138,7 +130,7 @@ describe('a rejected mutation among valid ones', () => {
 });
 
 describe('paging', () => {
-  beforeEach(() => otherPhone.saveAndSync(...createDrinks('abcde')));
+  beforeEach(() => otherPhone.saveAndSync(...createDrinksWithIds('abcde')));
 
   const failSecondRequest = () =>
     phone.sendRequest
@@ -167,7 +159,7 @@ describe('paging', () => {
 
   test('an applied save stays visible until its page arrives', async () => {
     await phone.requestSync();
-    await otherPhone.saveAndSync(...createDrinks('fgh'));
+    await otherPhone.saveAndSync(...createDrinksWithIds('fgh'));
     failSecondRequest();
     await phone.saveAndSync(createDrink('z'));
     expect(phone.listDrinkIds().join('')).toBe('abcdefgz');

@@ -5,20 +5,6 @@ import {createFakeStorage} from './fakeStorage';
 
 export const TODAY = '2027-06-15';
 
-export const createDrink = (id, fields) => ({
-  operation: 'create',
-  collection: 'drinks',
-  id,
-  fields: {date: TODAY, volumeMl: 250, ...fields},
-});
-export const updateDrink = (id, fields) => ({
-  operation: 'update',
-  collection: 'drinks',
-  id,
-  fields,
-});
-export const deleteDrink = id => ({operation: 'delete', collection: 'drinks', id});
-
 export async function failOffline() {
   throw new CodedError({code: 'offline', message: 'No connection'});
 }
@@ -83,5 +69,12 @@ export async function startPhone(sendRequest = failOffline) {
     },
   };
   await phone.restartApp();
+  return phone;
+}
+
+/** Starts a phone and completes its first pull through `sendRequest`. */
+export async function startSyncedPhone(sendRequest) {
+  const phone = await startPhone(sendRequest);
+  await phone.requestSync();
   return phone;
 }

@@ -9,6 +9,7 @@ import {
   listUnsavedChanges,
 } from '../../src/domain/records/unsavedChanges';
 import {buildCheckIn, buildMeal} from '../readinessRecords';
+import {buildCreation, buildUpdate} from '../recordChanges';
 import {REFERENCE_RIDE} from '../rideRecords';
 import {createFakeSyncServer} from './fakeSyncServer';
 import {installFakeTimers, startPhone} from './testPhone';
@@ -21,11 +22,9 @@ let server;
 let phoneA;
 let phoneB;
 
-const buildCreation = record => ({operation: 'create', ...record});
-const buildUpdate = (collection, id, fields) => ({operation: 'update', collection, id, fields});
 const getSnapshot = phone => phone.getState().snapshot;
 const getRide = phone => getSnapshot(phone).getRecord('rides', 'ride');
-const listUnsaved = phone => listUnsavedChanges(phone.getState());
+const listPhoneUnsavedChanges = phone => listUnsavedChanges(phone.getState());
 const getTargetKcal = (phone, date) =>
   getDayTargets({snapshot: getSnapshot(phone), date, today: toLocalDate(Date.now())}).kcal;
 
@@ -57,12 +56,13 @@ beforeEach(async () => {
 });
 
 describe('A checks in offline at 07:05 and reconnects after B checked in at 12:00', () => {
-  const checkIn = soreness => buildCreation(buildCheckIn(TUESDAY, 'morning', {soreness}));
+  const buildMorningCreation = soreness =>
+    buildCreation(buildCheckIn(TUESDAY, 'morning', {soreness}));
   const getSoreness = phone => getSnapshot(phone).listOnDate('checkIns', TUESDAY)[0].soreness;
 
   beforeEach(async () => {
-    await saveOffline(phoneA, `${TUESDAY}T07:05`, checkIn(1));
-    await saveOffline(phoneB, `${TUESDAY}T12:00`, checkIn(4));
+    await saveOffline(phoneA, `${TUESDAY}T07:05`, buildMorningCreation(1));
+    await saveOffline(phoneB, `${TUESDAY}T12:00`, buildMorningCreation(4));
     await syncPhones(`${TUESDAY}T13:00`, phoneB, phoneA, phoneB);
   });
 
@@ -75,7 +75,7 @@ describe('A checks in offline at 07:05 and reconnects after B checked in at 12:0
   });
 
   test('the earlier answer can be applied again', async () => {
-    const [change] = listUnsaved(phoneA);
+    const [change] = listPhoneUnsavedChanges(phoneA);
     const changes = buildReapplicationChanges(change, getSnapshot(phoneA));
     await saveOffline(phoneA, `${TUESDAY}T13:05`, ...changes);
     await syncPhones(`${TUESDAY}T14:00`, phoneA, phoneB);
@@ -94,15 +94,15 @@ describe('B’s later notes replace A’s, which B had not seen', () => {
   });
 
   test('B shows the replaced notes', () => {
-    expect(listUnsaved(phoneB)).toMatchObject([
+    expect(listPhoneUnsavedChanges(phoneB)).toMatchObject([
       {reason: 'edited', fields: {notes: 'Dusty'}, record: {notes: 'Muddy'}},
     ]);
   });
 
-  test('once they are typed again, a later edit does not repeat the question', async () => {
+  test('once they are typed again, a later edit lists no unsaved change', async () => {
     await saveNotes(phoneB, '14:00', 'Dusty');
     await saveNotes(phoneB, '15:00', 'Dusty and hot');
-    expect(listUnsaved(phoneB)).toEqual([]);
+    expect(listPhoneUnsavedChanges(phoneB)).toEqual([]);
   });
 });
 
@@ -112,7 +112,7 @@ test('two edits of a ride that another phone deleted restore it together', async
   await saveOffline(phoneA, `${TUESDAY}T10:00`, buildUpdate('rides', 'ride', {notes: 'Muddy'}));
   await saveOffline(phoneA, `${TUESDAY}T11:00`, buildUpdate('rides', 'ride', {distanceKm: 40}));
   await syncPhones(`${TUESDAY}T13:00`, phoneB, phoneA);
-  expect(listUnsaved(phoneA)).toMatchObject([
+  expect(listPhoneUnsavedChanges(phoneA)).toMatchObject([
     {reason: 'deleted', recordFields: {...RIDE, notes: 'Muddy', distanceKm: 40}},
   ]);
 });
@@ -129,11 +129,11 @@ describe('B saves position 25 offline while A sets a field of 20', () => {
     expect(getRide(phoneA)).toMatchObject({fieldSize: 20, distanceKm: 61.5, notes: 'Muddy'});
   });
 
-  test('B is asked about the position alone', () => {
-    expect(listUnsaved(phoneB).map(({fields}) => fields)).toEqual([{position: 25}]);
+  test('B lists only the position as unsaved', () => {
+    expect(listPhoneUnsavedChanges(phoneB).map(({fields}) => fields)).toEqual([{position: 25}]);
   });
 
-  test('a corrected position answers the question', async () => {
+  test('a corrected position clears the rejection', async () => {
     await saveOffline(phoneB, `${TUESDAY}T14:00`, buildUpdate('rides', 'ride', {position: 15}));
     expect(phoneB.getState().rejections).toEqual([]);
   });
@@ -162,8 +162,8 @@ describe.each([
     expect(getTargetKcal(phoneA, '2027-06-14')).toBe(2492);
   });
 
-  test('neither phone has anything to ask', () => {
-    expect([phoneA, phoneB].flatMap(listUnsaved)).toEqual([]);
+  test('neither phone lists an unsaved change', () => {
+    expect([phoneA, phoneB].flatMap(listPhoneUnsavedChanges)).toEqual([]);
   });
 });
 

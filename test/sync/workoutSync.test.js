@@ -10,6 +10,7 @@ import {
   buildWorkoutDoneChanges,
   buildWorkoutStartChanges,
 } from '../../src/domain/training/workoutChanges';
+import {buildCreation} from '../recordChanges';
 import {
   buildDeadliftRecords,
   buildLiftRecords,
@@ -24,14 +25,13 @@ import {installFakeTimers, startPhone} from './testPhone';
 
 const today = getOffsetDate(0);
 const getState = snapshot => ({snapshot, workout: getWorkout(snapshot, `session:${today}`)});
-const toCreateChange = record => ({operation: 'create', ...record});
 
 /** Saves each of two `builders` on its own phone, syncs in that order, and returns the result. */
 async function mergeOfflineSaves(records, builders) {
   installFakeTimers();
   const {handleRequest} = createFakeSyncServer();
   const phones = [await startPhone(handleRequest), await startPhone(handleRequest)];
-  await phones[0].saveAndSync(...records.map(toCreateChange));
+  await phones[0].saveAndSync(...records.map(buildCreation));
   await phones[1].requestSync();
   await Promise.all(phones.map((phone, index) => phone.records.save(builders[index])));
   await phones[0].requestSync();
@@ -63,7 +63,7 @@ test.each([
 });
 
 test('a finished workout stays done after a later Start on the other phone', async () => {
-  const logWorkout = () => buildDeadliftRecords(0, 100).map(toCreateChange);
+  const logWorkout = () => buildDeadliftRecords(0, 100).map(buildCreation);
   const startWorkout = snapshot =>
     buildWorkoutStartChanges({...getState(snapshot), now: Date.now()});
 
@@ -147,7 +147,7 @@ describe('the progress of format 1', () => {
 
   test('does not overwrite the workout that the other phone logged', async () => {
     const logWorkout = () =>
-      buildLiftRecords(0, DEADLIFTS, [{loadKg: 100, reps: 3}]).map(toCreateChange);
+      buildLiftRecords(0, DEADLIFTS, [{loadKg: 100, reps: 3}]).map(buildCreation);
 
     expect(await mergeOfflineSaves(records, [logWorkout, migrateProgress])).toMatchObject([
       {status: 'done', durationMin: 40, performedSets: [{loadKg: 100, reps: 3}]},

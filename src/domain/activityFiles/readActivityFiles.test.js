@@ -75,7 +75,11 @@ test('cancelling stops within a long file', async () => {
     .fn()
     .mockImplementationOnce(() => {})
     .mockImplementation(() => controller.abort());
-  await readFiles([buildPickedFile('long.gpx', bytes)], {signal: controller.signal, onProgress});
+  const result = await readFiles([buildPickedFile('long.gpx', bytes)], {
+    signal: controller.signal,
+    onProgress,
+  });
   readClock.mockRestore();
+  expect(result).toBeNull();
   expect(onProgress).toHaveBeenCalledTimes(2);
 });

@@ -67,7 +67,7 @@ describe('storing readings', () => {
     ]);
   });
 
-  test('a typed value wins over the imported one', () => {
+  test('a typed value overrides the imported one', () => {
     const {checkIns} = storeSleep(today, {sleepHours: 6});
     expect(findReading(checkIns, 'sleepHours')).toEqual({value: 6, source: 'manual'});
   });

@@ -6,6 +6,7 @@ import {
   buildWeightEntry,
   OPTIMAL_READINGS,
 } from '../../../test/readinessRecords';
+import {buildCreation, buildUpdate} from '../../../test/recordChanges';
 import {getDayTargets} from '../food/dayTargets';
 import {createSnapshot} from '../records/recordSnapshot';
 import {buildDerivedChanges, buildRefreshChanges} from './derivedRecords';
@@ -15,13 +16,12 @@ const WEDNESDAY = '2027-06-16';
 const TUESDAY_CHECK_IN = buildCheckIn(TUESDAY, 'morning', {...OPTIMAL_READINGS, waterMl: 2800});
 
 const toInstant = (date, time = '07:00') => new Date(`${date}T${time}`);
-const buildUpdate = (collection, id, fields) => ({operation: 'update', collection, id, fields});
 const getScore = (snapshot, date, slot) => snapshot.getRecord('scores', `${date}:${slot}`);
 const getWeightKg = snapshot => snapshot.getRecord('profiles', 'me').weightKg;
 
 /** Applies `records` (created unless they name an operation) and their derived changes. */
 function saveRecords(snapshot, date, records) {
-  const changes = records.map(record => ({operation: 'create', ...record}));
+  const changes = records.map(buildCreation);
   const derivedChanges = buildDerivedChanges({snapshot, changes, now: toInstant(date)});
   return snapshot.applyChanges([...changes, ...derivedChanges]);
 }
@@ -29,35 +29,39 @@ function saveRecords(snapshot, date, records) {
 const refreshSnapshot = (snapshot, now) =>
   snapshot.applyChanges(buildRefreshChanges({snapshot, now}));
 
-const onboarded = saveRecords(createSnapshot(), '2027-06-01', [createProfileRecord()]);
-const checkedIn = saveRecords(onboarded, TUESDAY, [TUESDAY_CHECK_IN]);
+const onboardedSnapshot = saveRecords(createSnapshot(), '2027-06-01', [createProfileRecord()]);
+const checkedInSnapshot = saveRecords(onboardedSnapshot, TUESDAY, [TUESDAY_CHECK_IN]);
 
 describe('a local save', () => {
   test('a morning check-in stores only the morning score', () => {
-    expect(checkedIn.listAll('scores')).toMatchObject([{id: '2027-06-15:morning', total: 100}]);
+    expect(checkedInSnapshot.listAll('scores')).toMatchObject([
+      {id: '2027-06-15:morning', total: 100},
+    ]);
   });
 
   test('a change that alters no value derives nothing', () => {
-    const changes = [{operation: 'create', ...buildDrink(TUESDAY, 250)}];
-    expect(buildDerivedChanges({snapshot: checkedIn, changes, now: toInstant(TUESDAY)})).toEqual(
-      [],
-    );
+    const changes = [buildCreation(buildDrink(TUESDAY, 250))];
+    expect(
+      buildDerivedChanges({snapshot: checkedInSnapshot, changes, now: toInstant(TUESDAY)}),
+    ).toEqual([]);
   });
 
   test('food added to yesterday updates the morning score', () => {
-    const snapshot = saveRecords(checkedIn, TUESDAY, [buildMeal('2027-06-14', 1246)]);
+    const snapshot = saveRecords(checkedInSnapshot, TUESDAY, [buildMeal('2027-06-14', 1246)]);
     expect(getScore(snapshot, TUESDAY, 'morning')).toMatchObject({nutrition: 50, total: 90});
   });
 
   test('deleting the only meal clears the nutrition sub-score', () => {
     const meal = buildMeal('2027-06-14', 1246);
-    const withMeal = saveRecords(checkedIn, TUESDAY, [meal]);
+    const withMeal = saveRecords(checkedInSnapshot, TUESDAY, [meal]);
     const snapshot = saveRecords(withMeal, TUESDAY, [{...meal, operation: 'delete'}]);
     expect(getScore(snapshot, TUESDAY, 'morning').nutrition).toBeUndefined();
   });
 
   test('deleting the only check-in deletes its score', () => {
-    const snapshot = saveRecords(checkedIn, TUESDAY, [{...TUESDAY_CHECK_IN, operation: 'delete'}]);
+    const snapshot = saveRecords(checkedInSnapshot, TUESDAY, [
+      {...TUESDAY_CHECK_IN, operation: 'delete'},
+    ]);
     expect(snapshot.listAll('scores')).toEqual([]);
   });
 
@@ -68,7 +72,7 @@ describe('a local save', () => {
       plannedMin: 60,
       intensity: 3,
     };
-    const planned = saveRecords(checkedIn, TUESDAY, [
+    const planned = saveRecords(checkedInSnapshot, TUESDAY, [
       {collection: 'rides', id: 'r1', fields: ride},
     ]);
     const moved = saveRecords(planned, WEDNESDAY, [
@@ -80,16 +84,18 @@ describe('a local save', () => {
 });
 
 describe('weight and goal', () => {
-  const edited = saveRecords(checkedIn, WEDNESDAY, [
+  const edited = saveRecords(checkedInSnapshot, WEDNESDAY, [
     buildUpdate('profiles', 'me', {weightKg: 100, goal: 'lose'}),
   ]);
 
   test('the latest weight entry becomes the weight of the profile', () => {
-    expect(getWeightKg(saveRecords(onboarded, TUESDAY, [buildWeightEntry(TUESDAY, 82)]))).toBe(82);
+    expect(
+      getWeightKg(saveRecords(onboardedSnapshot, TUESDAY, [buildWeightEntry(TUESDAY, 82)])),
+    ).toBe(82);
   });
 
   test('an older weight entry leaves the profile unchanged', () => {
-    const snapshot = saveRecords(onboarded, TUESDAY, [buildWeightEntry('2027-05-20', 90)]);
+    const snapshot = saveRecords(onboardedSnapshot, TUESDAY, [buildWeightEntry('2027-05-20', 90)]);
     expect(getWeightKg(snapshot)).toBe(80);
   });
 
@@ -102,14 +108,14 @@ describe('weight and goal', () => {
     expect(getWeightKg(saveRecords(edited, WEDNESDAY, [deletion]))).toBe(80);
   });
 
-  test('an entry dated 2099 by a wrong clock does not outrank a later weigh-in', () => {
+  test('an entry dated 2099 by a wrong clock does not override a later weigh-in', () => {
     const misdated = saveRecords(createSnapshot(), '2099-01-01', [createProfileRecord()]);
     expect(getWeightKg(saveRecords(misdated, TUESDAY, [buildWeightEntry(TUESDAY, 75)]))).toBe(75);
   });
 
   test('a goal changed under a wrong clock starts on the day that the clock is corrected', () => {
     const goalChange = buildUpdate('profiles', 'me', {goal: 'lose'});
-    const misdated = saveRecords(onboarded, '2099-01-01', [goalChange]);
+    const misdated = saveRecords(onboardedSnapshot, '2099-01-01', [goalChange]);
     const snapshot = refreshSnapshot(misdated, toInstant(TUESDAY));
     expect(snapshot.getRecord('profiles', 'me').goalStartDate).toBe('2027-06-15');
   });
@@ -139,7 +145,7 @@ describe('weight and goal', () => {
   });
 
   test('a changed goal resets the weight-trend adjustment', () => {
-    const gained = saveRecords(checkedIn, TUESDAY, [buildWeightEntry('2027-06-13', 81)]);
+    const gained = saveRecords(checkedInSnapshot, TUESDAY, [buildWeightEntry('2027-06-13', 81)]);
     const reset = saveRecords(gained, TUESDAY, [buildUpdate('profiles', 'me', {goal: 'lose'})]);
     expect(gained.getRecord('targets', TUESDAY).adjustmentKcal).toBe(-100);
     expect(reset.getRecord('targets', TUESDAY).adjustmentKcal).toBe(0);
@@ -149,13 +155,13 @@ describe('weight and goal', () => {
 describe('a corrected weight', () => {
   test('deleting a typing error of the first day restores the weight from onboarding', () => {
     const entry = buildWeightEntry('2027-06-01', 151);
-    const mistyped = saveRecords(onboarded, '2027-06-01', [entry]);
+    const mistyped = saveRecords(onboardedSnapshot, '2027-06-01', [entry]);
     const snapshot = saveRecords(mistyped, '2027-06-01', [{...entry, operation: 'delete'}]);
     expect(snapshot.getRecord('targets', '2027-06-01')).toMatchObject({weightKg: 80, kcal: 2492});
   });
 
   test('removes its adjustment from today on, a week later', () => {
-    const mistyped = saveRecords(checkedIn, TUESDAY, [buildWeightEntry('2027-06-13', 88)]);
+    const mistyped = saveRecords(checkedInSnapshot, TUESDAY, [buildWeightEntry('2027-06-13', 88)]);
     const snapshot = saveRecords(mistyped, '2027-06-22', [
       buildWeightEntry('2027-06-13', 80),
       buildMeal('2027-06-22', 500),
@@ -171,7 +177,9 @@ describe.each([
   ['a chosen rate', {weightGoal: {goal: 'lose', weeklyRateKg: 0.5}}, 1942],
   ['an accepted expenditure', {acceptedExpenditure: {date: WEDNESDAY, kcal: 2700}}, 2300],
 ])('%s', (_description, fields, expectedKcal) => {
-  const losing = saveRecords(checkedIn, TUESDAY, [buildUpdate('profiles', 'me', {goal: 'lose'})]);
+  const losing = saveRecords(checkedInSnapshot, TUESDAY, [
+    buildUpdate('profiles', 'me', {goal: 'lose'}),
+  ]);
   const logged = saveRecords(losing, WEDNESDAY, [buildMeal(WEDNESDAY, 500)]);
   const edited = saveRecords(logged, WEDNESDAY, [buildUpdate('profiles', 'me', fields)]);
   const listTargetsKcal = snapshot =>
@@ -208,37 +216,37 @@ describe('buildRefreshChanges', () => {
   const EVENING = toInstant(TUESDAY, '18:00');
 
   test('stores the evening score once its slot has started', () => {
-    expect(getScore(refreshSnapshot(checkedIn, EVENING), TUESDAY, 'evening').total).toBe(100);
+    expect(getScore(refreshSnapshot(checkedInSnapshot, EVENING), TUESDAY, 'evening').total).toBe(
+      100,
+    );
   });
 
   test('stores no score for a day without a check-in', () => {
-    const snapshot = refreshSnapshot(checkedIn, toInstant(WEDNESDAY));
+    const snapshot = refreshSnapshot(checkedInSnapshot, toInstant(WEDNESDAY));
     expect(snapshot.listOnDate('scores', WEDNESDAY)).toEqual([]);
   });
 
   test('adds a drink pulled from a second phone to a past score', () => {
-    const local = saveRecords(checkedIn, TUESDAY, [buildDrink(TUESDAY, 700)]);
+    const local = saveRecords(checkedInSnapshot, TUESDAY, [buildDrink(TUESDAY, 700)]);
     const pulled = refreshSnapshot(local, EVENING).applyChanges([
-      {operation: 'create', ...buildDrink(TUESDAY, 1400)},
+      buildCreation(buildDrink(TUESDAY, 1400)),
     ]);
     const snapshot = refreshSnapshot(pulled, toInstant('2027-06-20'));
     expect(getScore(snapshot, TUESDAY, 'evening').hydration).toBe(75);
   });
 
   test('takes the weight of the profile from a pulled entry', () => {
-    const pulled = checkedIn.applyChanges([
-      {operation: 'create', ...buildWeightEntry(TUESDAY, 78)},
-    ]);
+    const pulled = checkedInSnapshot.applyChanges([buildCreation(buildWeightEntry(TUESDAY, 78))]);
     expect(getWeightKg(refreshSnapshot(pulled, EVENING))).toBe(78);
   });
 
   test('a phone in the morning slot keeps the evening score of a phone further east', () => {
-    const snapshot = refreshSnapshot(checkedIn, EVENING);
+    const snapshot = refreshSnapshot(checkedInSnapshot, EVENING);
     expect(buildRefreshChanges({snapshot, now: toInstant(TUESDAY)})).toEqual([]);
   });
 
   test('two phones on different dates converge after one exchange', () => {
-    const east = saveRecords(checkedIn, WEDNESDAY, [buildWeightEntry(WEDNESDAY, 90)]);
+    const east = saveRecords(checkedInSnapshot, WEDNESDAY, [buildWeightEntry(WEDNESDAY, 90)]);
     const snapshot = refreshSnapshot(east, EVENING);
     expect(buildRefreshChanges({snapshot, now: toInstant(WEDNESDAY)})).toEqual([]);
   });

@@ -160,13 +160,13 @@ test('cancelling keeps the parts already ridden', () => {
 });
 
 describe('deleting', () => {
-  test('an event takes its parts and results with it', () => {
+  test('an event deletes its parts and results', () => {
     const {snapshot, event} = loadEvent(SCORED_MOTO_DAY);
     const changes = buildEventDeletionChanges({snapshot, event});
     expect(snapshot.applyChanges(changes).listCollections()).toEqual([]);
   });
 
-  test('the only part takes its event with it', () => {
+  test('the only part deletes its event', () => {
     const snapshot = createSnapshot(RALLY.slice(0, 2));
     const changes = buildRideDeletionChanges(snapshot, 'rally:0');
     expect(snapshot.applyChanges(changes).listCollections()).toEqual([]);

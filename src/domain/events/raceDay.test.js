@@ -8,7 +8,7 @@ import {createSnapshot} from '../records/recordSnapshot';
 import {findEvent} from './events';
 import {getRaceDay} from './raceDay';
 
-const getState = (records, time) =>
+const getRaceDayAt = (records, time) =>
   getRaceDay(findEvent(createSnapshot(records), records[0].id), new Date(time));
 
 test.each([
@@ -19,12 +19,12 @@ test.each([
   ['2027-05-06T00:00', {phase: 'ongoing', dayNumber: 3, dayCount: 5, date: '2027-05-06'}],
   ['2027-05-08T13:00', {phase: 'ended', overallToLog: {raceClass: 'Bronze'}}],
 ])('a rally from 4 May at %s', (time, expectedState) => {
-  expect(getState(buildRally('2027-05-04T07:00'), time)).toMatchObject(expectedState);
+  expect(getRaceDayAt(buildRally('2027-05-04T07:00'), time)).toMatchObject(expectedState);
 });
 
 describe('the moto to log', () => {
   const findMotoId = (time, partFields) =>
-    getState(buildMotoDay('2027-07-11T08:30', {partFields}), time).partToLog?.id;
+    getRaceDayAt(buildMotoDay('2027-07-11T08:30', {partFields}), time).partToLog?.id;
 
   test('is none on the day before', () => {
     expect(findMotoId('2027-07-10T12:00')).toBeUndefined();
@@ -42,16 +42,16 @@ describe('the moto to log', () => {
 test('the heat is that of the day’s hottest remaining moto', () => {
   const partFields = {4: {tempC: 35}};
   const motoDay = buildMotoDay('2027-07-11T08:30', {tempC: 22, humidityPct: 65, partFields});
-  expect(getState(motoDay, '2027-07-11T07:00')).toMatchObject({
+  expect(getRaceDayAt(motoDay, '2027-07-11T07:00')).toMatchObject({
     hottestPart: {id: 'sandhill:4'},
     isHeatDangerous: true,
   });
 });
 
-test('the heat no longer leads once the overall is in', () => {
+test('isHeatDangerous is false once the overall is saved', () => {
   const records = [
     ...buildMotoDay('2027-07-11T08:30', {tempC: 35, humidityPct: 65, classes: [{name: '250 B'}]}),
     buildOverall('sandhill', '250 B', {raceOutcome: 'finished', position: 5}),
   ];
-  expect(getState(records, '2027-07-11T14:00').isHeatDangerous).toBe(false);
+  expect(getRaceDayAt(records, '2027-07-11T14:00').isHeatDangerous).toBe(false);
 });

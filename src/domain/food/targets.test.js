@@ -4,11 +4,11 @@ import {calculateTargets, getTargetBreakdown} from './targets';
 const PLANNED_RIDE = {status: 'planned', plannedMin: 120, intensity: 3};
 const SMALL_PROFILE = {sex: 'female', weightKg: 42, heightCm: 150, age: 60, goal: 'lose'};
 
-const calculateWith = (overrides, options) =>
+const calculateRiderTargets = (overrides, options) =>
   calculateTargets({profile: createProfileRecord(overrides).fields, ...options});
 
 test('a rest day is the resting rate × 1.4, split into macros', () => {
-  expect(calculateWith({})).toMatchObject({
+  expect(calculateRiderTargets({})).toMatchObject({
     restingKcal: 1780,
     kcal: 2492,
     proteinG: 144,
@@ -18,14 +18,16 @@ test('a rest day is the resting rate × 1.4, split into macros', () => {
 });
 
 test('the resting rate of a woman uses the female offset', () => {
-  expect(calculateWith({sex: 'female', weightKg: 65, heightCm: 170}).restingKcal).toBe(1401.5);
+  expect(calculateRiderTargets({sex: 'female', weightKg: 65, heightCm: 170}).restingKcal).toBe(
+    1401.5,
+  );
 });
 
 test.each([
   ['lose', 2092],
   ['gain', 2792],
 ])('the goal %s gives %i kcal', (goal, expected) => {
-  expect(calculateWith({goal}).kcal).toBe(expected);
+  expect(calculateRiderTargets({goal}).kcal).toBe(expected);
 });
 
 test.each([
@@ -36,29 +38,29 @@ test.each([
   ['a cancelled ride', {status: 'cancelled'}, 2492],
   ['an unanswered group ride', {groupRideId: 'g1'}, 2492],
 ])('the target with %s', (_name, overrides, expected) => {
-  expect(calculateWith({}, {rides: [{...PLANNED_RIDE, ...overrides}]}).kcal).toBe(expected);
+  expect(calculateRiderTargets({}, {rides: [{...PLANNED_RIDE, ...overrides}]}).kcal).toBe(expected);
 });
 
 test('the target is never below the resting rate', () => {
   const profile = {sex: 'female', weightKg: 65, heightCm: 170, goal: 'lose'};
-  expect(calculateWith(profile, {adjustmentKcal: -300}).kcal).toBe(1402);
+  expect(calculateRiderTargets(profile, {adjustmentKcal: -300}).kcal).toBe(1402);
 });
 
 test('the target is never below 1,200 kcal', () => {
-  expect(calculateWith(SMALL_PROFILE).kcal).toBe(1200);
+  expect(calculateRiderTargets(SMALL_PROFILE).kcal).toBe(1200);
 });
 
 test('carbohydrate is never negative', () => {
   const profile = {sex: 'female', weightKg: 200, heightCm: 50, age: 90, goal: 'lose'};
-  expect(calculateWith(profile, {adjustmentKcal: -300}).carbsG).toBe(0);
+  expect(calculateRiderTargets(profile, {adjustmentKcal: -300}).carbsG).toBe(0);
 });
 
 test('a rider under 18 gets no deficit from the goal or the trend', () => {
-  expect(calculateWith({age: 17, goal: 'lose'}, {adjustmentKcal: -200}).kcal).toBe(2583);
+  expect(calculateRiderTargets({age: 17, goal: 'lose'}, {adjustmentKcal: -200}).kcal).toBe(2583);
 });
 
 test('the breakdown reports what the lower bound added', () => {
-  expect(getTargetBreakdown(calculateWith(SMALL_PROFILE))).toEqual({
+  expect(getTargetBreakdown(calculateRiderTargets(SMALL_PROFILE))).toEqual({
     baseKcal: 1255,
     rideKcal: 0,
     goalKcal: -400,

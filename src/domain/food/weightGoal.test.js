@@ -9,7 +9,7 @@ test.each([
   ['0.5 kg a week is 550 kcal a day', {weeklyRateKg: 0.5}, {}, -550],
   ['a rate stops at 0.7% of the body weight', {weeklyRateKg: 1}, {}, -616],
   ['a rate of gain is a surplus', {goal: 'gain', weeklyRateKg: 0.2}, {goal: 'gain'}, 220],
-  ['a rate of loss does not outlast its goal', {weeklyRateKg: 0.5}, {goal: 'gain'}, 300],
+  ['a rate of loss is ignored after the goal changes', {weeklyRateKg: 0.5}, {goal: 'gain'}, 300],
   ['a rate is ignored under 18', {goal: 'gain', weeklyRateKg: 0.5}, {goal: 'gain', age: 17}, 300],
   ['a goal weight alone keeps the standard deficit', {kg: 75}, {}, -400],
 ])('%s', (_description, weightGoal, fields, expectedKcal) => {

@@ -20,13 +20,13 @@ function calculateList({
   return calculatePackList({plan, serviceStopsMin, products});
 }
 
-const countByKind = ({items}) =>
+const countItemsByKind = ({items}) =>
   Object.fromEntries(items.map(({product, count}) => [product.kind, count]));
 
 test('a service stop splits the ride into legs of whole units', () => {
   const {legs} = calculateList({serviceStopsMin: [150]});
 
-  expect(legs.map(leg => [leg.fluidMl, countByKind(leg)])).toEqual([
+  expect(legs.map(leg => [leg.fluidMl, countItemsByKind(leg)])).toEqual([
     [2000, {mix: 5, gel: 2}],
     [2000, {mix: 5, gel: 2}],
   ]);
@@ -51,11 +51,11 @@ test('legs too short for a whole gel each still reach the total', () => {
     serviceStopsMin: [20, 40, 60, 80, 100, 120, 140],
   });
 
-  expect(countByKind(packList)).toEqual({gel: 5});
+  expect(countItemsByKind(packList)).toEqual({gel: 5});
 });
 
 test('a ride under an hour packs no carbohydrate', () => {
-  expect(countByKind(calculateList({plannedMin: 45}))).toEqual({tablet: 2});
+  expect(countItemsByKind(calculateList({plannedMin: 45}))).toEqual({tablet: 2});
 });
 
 test('sodium comes from the drink mix before salt tablets', () => {
@@ -64,7 +64,7 @@ test('sodium comes from the drink mix before salt tablets', () => {
     {id: 'bar', kind: 'bar', carbsG: 34, sodiumMg: 80},
   ]);
 
-  expect(countByKind(calculateList({plannedMin: 120, tempC: 30, products}))).toEqual({
+  expect(countItemsByKind(calculateList({plannedMin: 120, tempC: 30, products}))).toEqual({
     mix: 3,
     bar: 1,
     tablet: 2,
@@ -85,7 +85,7 @@ test('the 8% limit of a drink leaves a shortfall of carbohydrate', () => {
 });
 
 test('an excluded product is not packed', () => {
-  expect(countByKind(calculateList({products: [{...MIX, isExcluded: true}, GEL]}))).toEqual({
+  expect(countItemsByKind(calculateList({products: [{...MIX, isExcluded: true}, GEL]}))).toEqual({
     gel: 10,
   });
 });

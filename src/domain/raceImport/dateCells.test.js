@@ -34,6 +34,6 @@ test.each([
   expect(findDateAmbiguity(texts)).toMatchObject({text: texts[0], dateOrder});
 });
 
-test('a date whose day equals its month needs no question', () => {
+test('a date whose day equals its month is not ambiguous', () => {
   expect(findDateAmbiguity(['05/05/2025', '2025-07-02'])).toBeNull();
 });

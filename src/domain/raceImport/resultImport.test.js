@@ -13,11 +13,16 @@ const ROWS = readLines('2025-06-01,Wolf Creek,Silver,7/48');
 const importRows = (snapshot, rows) =>
   snapshot.applyChanges(buildResultImportChanges(snapshot, rows));
 
-test('a row becomes a completed race, and a bad row is left out', () => {
-  const rows = readLines('2025-05-04,Clay Pit,Silver,14/10', '2025-06-01,Wolf Creek,Silver,7/48');
-  expect(importRows(createSnapshot(), rows).listAll('rides')).toMatchObject([
+test('a row becomes a completed race', () => {
+  expect(importRows(createSnapshot(), ROWS).listAll('rides')).toMatchObject([
     {type: 'race', status: 'completed', name: 'Wolf Creek', position: 7, fieldSize: 48},
   ]);
+});
+
+test('an invalid row is skipped', () => {
+  const rows = readLines('2025-05-04,Clay Pit,Silver,14/10', '2025-06-01,Wolf Creek,Silver,7/48');
+
+  expect(importRows(createSnapshot(), rows).listAll('rides')).toMatchObject([{name: 'Wolf Creek'}]);
 });
 
 test('an imported race counts in targets and load only once it has a duration', () => {
@@ -46,7 +51,7 @@ test('two phones that import one file create one race', () => {
 test.each([
   ['the same name', {name: 'wolf creek', position: 9}],
   ['another name and the same result', {name: 'Round 4'}],
-])('a typed race of that day with %s is left alone', (_, fields) => {
+])('a typed race of that day with %s is unchanged', (_, fields) => {
   const snapshot = createSnapshot([buildRaceResult(0, {dateTime, ...fields})]);
   expect(buildResultImportChanges(snapshot, ROWS)).toEqual([]);
 });

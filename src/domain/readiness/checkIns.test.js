@@ -1,5 +1,6 @@
 import {createProfileRecord} from '../../../dev/history/sampleProfile';
 import {buildCheckIn, buildDrink, buildWeightEntry} from '../../../test/readinessRecords';
+import {buildCreation} from '../../../test/recordChanges';
 import {buildDeleteChange} from '../records/recordChanges';
 import {createSnapshot} from '../records/recordSnapshot';
 import {buildCheckInChanges, createCheckInDraft} from './checkIns';
@@ -18,7 +19,7 @@ const openDraft = ({date, slot}) => createCheckInDraft({snapshot, date, slot, to
 const getWaterMl = () => getDayWater(snapshot, DATE).value;
 
 function addRecords(...records) {
-  snapshot = snapshot.applyChanges(records.map(record => ({operation: 'create', ...record})));
+  snapshot = snapshot.applyChanges(records.map(buildCreation));
 }
 
 function saveCheckIn(selection, editedValues) {

@@ -65,6 +65,6 @@ test('every recovery day of the plan follows a race', () => {
   expect(getDayTypeAt('07:00', [session])).toBe('after_race');
 });
 
-test('a ride takes the place of a rest day', () => {
+test('a ride replaces a rest day', () => {
   expect(getDayTypeAt('07:00', [buildSession(0, REST_DAY), buildRide(0)])).toBe('open');
 });

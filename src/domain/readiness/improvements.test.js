@@ -7,7 +7,7 @@ import {evaluateSlot} from './slotScores';
 const TODAY = '2027-06-15';
 const YESTERDAY = '2027-06-14';
 
-function evaluateWith({consumedKcal = 2492, date = TODAY, ...readings}) {
+function evaluateMorning({consumedKcal = 2492, date = TODAY, ...readings}) {
   const snapshot = createSnapshot([
     createProfileRecord(),
     buildMeal(YESTERDAY, consumedKcal),
@@ -28,7 +28,7 @@ test.each([
   [{sleepHours: 10, waterMl: 4000}, null],
   [{sleepHours: 6, date: YESTERDAY}, null],
 ])('the best improvement for %j is %j', (overrides, expected) => {
-  expect(findBestImprovement(evaluateWith(overrides))).toEqual(expected);
+  expect(findBestImprovement(evaluateMorning(overrides))).toEqual(expected);
 });
 
 test.each([
@@ -36,5 +36,5 @@ test.each([
   [{waterMl: 2299, consumedKcal: 1891}, ['waterMl', 'consumedKcal']],
   [{waterMl: null, consumedKcal: 4000}, []],
 ])('the large shortfalls of %j are %j', (overrides, expected) => {
-  expect(listLargeShortfalls(evaluateWith(overrides))).toEqual(expected);
+  expect(listLargeShortfalls(evaluateMorning(overrides))).toEqual(expected);
 });

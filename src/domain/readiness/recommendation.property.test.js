@@ -44,12 +44,12 @@ function expectMonotonicLevel(name, getLevel) {
   );
 }
 
-test.each(Object.keys(ORDERED_VALUES))('a worse %s never gives a bolder level', name => {
+test.each(Object.keys(ORDERED_VALUES))('a worse %s never gives a higher level', name => {
   expectMonotonicLevel(name, input => getRecommendation(input).level);
 });
 
 test.each(['sleepHours', 'sleepQuality', 'soreness', 'restingHr'])(
-  'a worse %s never gives a bolder level when the band follows from the score',
+  'a worse %s never gives a higher level when the band follows from the score',
   name => {
     expectMonotonicLevel(name, input => {
       const band = calculateScore(input)?.band ?? null;

@@ -10,10 +10,10 @@ const OPTIMAL_VALUES = {
   targetKcal: 2500,
 };
 
-const calculateWith = overrides => calculateScore({...OPTIMAL_VALUES, ...overrides});
+const calculateSampleScore = overrides => calculateScore({...OPTIMAL_VALUES, ...overrides});
 
 test('optimal inputs score 100 in the Push band', () => {
-  expect(calculateWith({})).toEqual({
+  expect(calculateSampleScore({})).toEqual({
     total: 100,
     band: 'push',
     sleep: 100,
@@ -43,12 +43,12 @@ test.each([
   ['nutrition', {consumedKcal: 3000}, 80],
   ['nutrition', {consumedKcal: 6000}, 0],
 ])('%s for %j is %i', (name, overrides, expected) => {
-  expect(calculateWith(overrides)[name]).toBe(expected);
+  expect(calculateSampleScore(overrides)[name]).toBe(expected);
 });
 
 test('the total uses unrounded sub-scores', () => {
   // Sleep is 98.5: the total is 99.475, whereas a rounded 99 would give 99.65.
-  expect(calculateWith({sleepHours: 7.85})).toMatchObject({sleep: 99, total: 99});
+  expect(calculateSampleScore({sleepHours: 7.85})).toMatchObject({sleep: 99, total: 99});
 });
 
 test.each([
@@ -61,7 +61,7 @@ test.each([
 });
 
 test('the weight of a missing sub-score is distributed over the others', () => {
-  expect(calculateWith({soreness: 5, consumedKcal: null})).toMatchObject({
+  expect(calculateSampleScore({soreness: 5, consumedKcal: null})).toMatchObject({
     total: 78,
     nutrition: null,
     isPartial: true,
@@ -69,7 +69,9 @@ test('the weight of a missing sub-score is distributed over the others', () => {
 });
 
 test('the effective weight of sleep grows when nutrition is missing', () => {
-  expect(getEffectiveWeight(calculateWith({consumedKcal: null}), 'sleep')).toBeCloseTo(0.4375);
+  expect(getEffectiveWeight(calculateSampleScore({consumedKcal: null}), 'sleep')).toBeCloseTo(
+    0.4375,
+  );
 });
 
 test('there is no score without any input', () => {

@@ -1,5 +1,11 @@
 import {simulateCircuit, simulateTrail} from '../../../dev/history/simulatedRides';
-import {addRides, buildFetched, importRecordings, NOW, toDateTime} from '../../../test/recordings';
+import {
+  addRides,
+  buildFetchedRecording,
+  importRecordings,
+  NOW,
+  toDateTime,
+} from '../../../test/recordings';
 import {buildDeleteChange} from '../records/recordChanges';
 import {getRideResult} from '../rides/rides';
 import {buildFileImportChanges, createFileRecording, listAffectedRecordings} from './fileImport';
@@ -83,7 +89,7 @@ describe('a truncated file', () => {
 test('the file of a ride from Strava joins that ride, with the device’s totals', () => {
   const matched = importRecordings(
     addRides(['09:00']),
-    buildFetched('a', '09:00', {durationMin: 120}),
+    buildFetchedRecording('a', '09:00', {durationMin: 120}),
   );
   expect(listDistances(importFiles(matched, buildFile('09:00')))).toEqual([38]);
 });

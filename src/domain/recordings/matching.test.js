@@ -1,10 +1,16 @@
 import fc from 'fast-check';
-import {addRides, buildFetched, getMatches, importRecordings, NOW} from '../../../test/recordings';
+import {
+  addRides,
+  buildFetchedRecording,
+  getMatches,
+  importRecordings,
+  NOW,
+} from '../../../test/recordings';
 import {getRideResult} from '../rides/rides';
 import {buildRematchChanges} from './rematching';
 
-const buildHealth = (id, time, overrides) =>
-  buildFetched(id, time, {provider: 'health', kind: 'generic', ...overrides});
+const buildHealthRecording = (id, time, overrides) =>
+  buildFetchedRecording(id, time, {provider: 'health', kind: 'generic', ...overrides});
 const getResult = (snapshot, rideId) => getRideResult(snapshot.getRecord('rides', rideId));
 
 /** Applies the matching that follows every change in the app. */
@@ -19,7 +25,7 @@ function planRide(previousSnapshot, time, {fetchedRecordings = [], ...overrides}
 
 describe('pairing', () => {
   test('a match completes the ride with the imported values', () => {
-    const snapshot = importRecordings(addRides(['10:00']), buildFetched('a', '10:20'));
+    const snapshot = importRecordings(addRides(['10:00']), buildFetchedRecording('a', '10:20'));
     expect(snapshot.getRecord('rides', '10:00').status).toBe('completed');
     expect(getResult(snapshot, '10:00')).toEqual({
       distanceKm: 38.4,
@@ -42,7 +48,7 @@ describe('pairing', () => {
     (time, durationMin, expectedIds) => {
       const snapshot = importRecordings(
         addRides(['10:00']),
-        buildFetched('a', time, {durationMin}),
+        buildFetchedRecording('a', time, {durationMin}),
       );
       expect(getMatches(snapshot)).toEqual({'10:00': expectedIds});
     },
@@ -51,7 +57,7 @@ describe('pairing', () => {
   test('29 minutes outside the planned time do not match a 20-minute moto', () => {
     const snapshot = importRecordings(
       addRides(['10:00'], {plannedMin: 20}),
-      buildFetched('a', '11:00', {durationMin: 29}),
+      buildFetchedRecording('a', '11:00', {durationMin: 29}),
     );
     expect(getMatches(snapshot)).toEqual({'10:00': []});
   });
@@ -59,19 +65,25 @@ describe('pairing', () => {
   test('a commute that ended before a race leaves the race untouched', () => {
     const rides = addRides(['20:30'], {day: 17, type: 'race', plannedMin: 180});
     expect(
-      importRecordings(rides, buildFetched('commute', '17:45', {day: 17, durationMin: 15})),
+      importRecordings(
+        rides,
+        buildFetchedRecording('commute', '17:45', {day: 17, durationMin: 15}),
+      ),
     ).toBe(rides);
   });
 
   test('an activity after local midnight does not match the evening before', () => {
-    const snapshot = importRecordings(addRides(['23:00']), buildFetched('a', '00:30', {day: 16}));
+    const snapshot = importRecordings(
+      addRides(['23:00']),
+      buildFetchedRecording('a', '00:30', {day: 16}),
+    );
     expect(getMatches(snapshot)).toEqual({'23:00': []});
   });
 
   test('an activity on the same local day matches across midnight UTC', () => {
     const snapshot = importRecordings(
       addRides(['03:00']),
-      buildFetched('a', '01:30', {durationMin: 60}),
+      buildFetchedRecording('a', '01:30', {durationMin: 60}),
     );
     expect(getMatches(snapshot)).toEqual({'03:00': ['a']});
   });
@@ -81,12 +93,15 @@ describe('pairing', () => {
     {type: 'race', status: 'completed', raceOutcome: 'dns'},
     {groupRideId: 'group', attendance: 'not_going'},
   ])('a ride with %j never matches', overrides => {
-    const snapshot = importRecordings(addRides(['10:00'], overrides), buildFetched('a', '10:00'));
+    const snapshot = importRecordings(
+      addRides(['10:00'], overrides),
+      buildFetchedRecording('a', '10:00'),
+    );
     expect(getMatches(snapshot)).toEqual({'10:00': []});
   });
 
   test('a future ride does not match', () => {
-    const recording = buildFetched('a', '18:00', {day: 17, durationMin: 120});
+    const recording = buildFetchedRecording('a', '18:00', {day: 17, durationMin: 120});
     expect(getMatches(importRecordings(addRides(['20:45'], {day: 17}), recording))).toEqual({
       '20:45': [],
     });
@@ -95,20 +110,28 @@ describe('pairing', () => {
   test('motos at 11:00 and 13:30 match two rides', () => {
     const snapshot = importRecordings(
       addRides(['11:00', '13:30']),
-      buildFetched('second', '13:35'),
-      buildFetched('first', '11:05'),
+      buildFetchedRecording('second', '13:35'),
+      buildFetchedRecording('first', '11:05'),
     );
     expect(getMatches(snapshot)).toEqual({'11:00': ['first'], '13:30': ['second']});
   });
 
-  test('a recording moves to a closer ride that is added later, and the first is planned again', () => {
+  test('a recording moves to a closer ride that is added later', () => {
     const matched = importRecordings(
       addRides(['11:00'], {plannedMin: 30}),
-      buildFetched('a', '13:30'),
+      buildFetchedRecording('a', '13:30'),
     );
     const snapshot = planRide(matched, '13:30', {plannedMin: 30});
     expect(getMatches(matched)).toEqual({'11:00': ['a']});
     expect(getMatches(snapshot)).toEqual({'11:00': [], '13:30': ['a']});
+  });
+
+  test('a ride whose recording moves to another ride is planned again', () => {
+    const matched = importRecordings(
+      addRides(['11:00'], {plannedMin: 30}),
+      buildFetchedRecording('a', '13:30'),
+    );
+    const snapshot = planRide(matched, '13:30', {plannedMin: 30});
     expect(snapshot.getRecord('rides', '11:00').status).toBe('planned');
     expect(getResult(snapshot, '11:00').distanceKm).toBeNull();
   });
@@ -116,7 +139,7 @@ describe('pairing', () => {
   test('an impossible value is omitted and the others are kept', () => {
     const snapshot = importRecordings(
       addRides(['10:00']),
-      buildFetched('a', '10:00', {avgHr: 255}),
+      buildFetchedRecording('a', '10:00', {avgHr: 255}),
     );
     expect(getResult(snapshot, '10:00')).toMatchObject({distanceKm: 38.4, avgHr: null});
   });
@@ -124,15 +147,19 @@ describe('pairing', () => {
 
 describe('several recordings of one ride', () => {
   const rides = addRides(['09:00'], {plannedMin: 360});
-  const morning = buildFetched('morning', '09:00', {durationMin: 120, distanceKm: 38, avgHr: 150});
+  const morning = buildFetchedRecording('morning', '09:00', {
+    durationMin: 120,
+    distanceKm: 38,
+    avgHr: 150,
+  });
   const afternoonValues = {durationMin: 180, distanceKm: 44, avgHr: 140};
 
   test('a one-minute false start adds nothing to 64 km', () => {
-    const falseStart = buildFetched('a', '09:01', {durationMin: 1, distanceKm: 0.1});
+    const falseStart = buildFetchedRecording('a', '09:01', {durationMin: 1, distanceKm: 0.1});
     const snapshot = importRecordings(
       rides,
       falseStart,
-      buildFetched('b', '09:10', {durationMin: 240, distanceKm: 64}),
+      buildFetchedRecording('b', '09:10', {durationMin: 240, distanceKm: 64}),
     );
     expect(getResult(snapshot, '09:00').distanceKm).toBe(64);
   });
@@ -141,7 +168,7 @@ describe('several recordings of one ride', () => {
     const snapshot = importRecordings(
       rides,
       morning,
-      buildFetched('afternoon', '12:30', afternoonValues),
+      buildFetchedRecording('afternoon', '12:30', afternoonValues),
     );
     expect(getResult(snapshot, '09:00')).toEqual({
       distanceKm: 82,
@@ -155,7 +182,7 @@ describe('several recordings of one ride', () => {
     const snapshot = importRecordings(
       rides,
       morning,
-      buildHealth('afternoon', '12:30', afternoonValues),
+      buildHealthRecording('afternoon', '12:30', afternoonValues),
     );
     expect(snapshot.getRecord('rides', '09:00')).toMatchObject({
       stravaActivity: {distanceKm: 82},
@@ -164,24 +191,28 @@ describe('several recordings of one ride', () => {
   });
 
   test('copies count once, and one fills what the other lacks', () => {
-    const copy = buildHealth('watch', '09:02', {durationMin: 120, distanceKm: 37.1, avgHr: 154});
+    const copy = buildHealthRecording('watch', '09:02', {
+      durationMin: 120,
+      distanceKm: 37.1,
+      avgHr: 154,
+    });
     const snapshot = importRecordings(rides, {...morning, avgHr: undefined}, copy);
     expect(getResult(snapshot, '09:00')).toMatchObject({distanceKm: 38, avgHr: 154});
   });
 
-  test('of a phone that died after 38 km and a watch that recorded 82 km, the watch counts', () => {
+  test('of a truncated recording of 38 km and a complete one of 82 km, the complete one counts', () => {
     const snapshot = importRecordings(
       rides,
       morning,
-      buildHealth('watch', '08:55', {durationMin: 400, distanceKm: 82}),
+      buildHealthRecording('watch', '08:55', {durationMin: 400, distanceKm: 82}),
     );
     expect(getResult(snapshot, '09:00').distanceKm).toBe(82);
   });
 
   test('a copy with another distance fills no other ride', () => {
     const recordings = [
-      buildFetched('strava', '11:05'),
-      buildHealth('watch', '11:10', {distanceKm: 12}),
+      buildFetchedRecording('strava', '11:05'),
+      buildHealthRecording('watch', '11:10', {distanceKm: 12}),
     ];
     const snapshot = importRecordings(
       addRides(['11:00', '13:30'], {plannedMin: 30}),
@@ -210,7 +241,9 @@ test('the result does not depend on the order in which rides and recordings arri
       if (source === 'ride') {
         return planRide(snapshot, time, {plannedMin: durationMin, fetchedRecordings});
       }
-      fetchedRecordings.push(buildFetched(source + time, time, {provider: source, durationMin}));
+      fetchedRecordings.push(
+        buildFetchedRecording(source + time, time, {provider: source, durationMin}),
+      );
       const imported = importRecordings(
         snapshot,
         ...fetchedRecordings.filter(({provider}) => provider === source),

@@ -1,6 +1,6 @@
 import {
   addRides,
-  buildFetched,
+  buildFetchedRecording,
   buildWorkout,
   getMatches,
   importRecordings,
@@ -16,7 +16,7 @@ import {
 } from './providerChanges';
 import {buildRematchChanges} from './rematching';
 
-const RECORDING = buildFetched('a', '12:00', {polyline: '_p~iF~ps|U_ulLnnqC'});
+const RECORDING = buildFetchedRecording('a', '12:00', {polyline: '_p~iF~ps|U_ulLnnqC'});
 const MATCHED = importRecordings(addRides(['11:00', '13:30']), RECORDING);
 
 const getRide = snapshot => snapshot.getRecord('rides', '11:00');
@@ -40,7 +40,8 @@ test.each([{kind: 'other'}, {isIndoor: true}])('a workout with %j is no recordin
 
 test('a workout of 4 hours with 2.5 hours moving lasts 4 hours', () => {
   expect(
-    buildFetched('a', '10:00', {durationMin: 150, endTime: toDateTime('14:00')}).durationMin,
+    buildFetchedRecording('a', '10:00', {durationMin: 150, endTime: toDateTime('14:00')})
+      .durationMin,
   ).toBe(240);
 });
 
@@ -66,7 +67,7 @@ describe('a later import', () => {
     const snapshot = importRecordings(
       remaining,
       RECORDING,
-      buildFetched('watch', '12:01', {provider: 'health'}),
+      buildFetchedRecording('watch', '12:01', {provider: 'health'}),
     );
     expect(getMatches(snapshot)).toEqual({'12:00': [], '13:30': []});
   });
@@ -84,20 +85,28 @@ describe('a later import', () => {
   test('keeps a workout that Health lists on another phone only', () => {
     const snapshot = importRecordings(
       addRides(['11:00']),
-      buildFetched('watch', '11:00', {provider: 'health'}),
+      buildFetchedRecording('watch', '11:00', {provider: 'health'}),
     );
     expect(importEmptyList(snapshot, {provider: 'health'})).toBe(snapshot);
   });
 });
 
-test('removing Strava removes its route and keeps the recording from Health', () => {
+test('removing Strava removes its route', () => {
   const both = importRecordings(
     MATCHED,
-    buildFetched('watch', '12:00', {provider: 'health', distanceKm: 37}),
+    buildFetchedRecording('watch', '12:00', {provider: 'health', distanceKm: 37}),
   );
   const snapshot = both.applyChanges(buildStravaRemovalChanges(both));
   expect(listIds(both, 'tracks')).toEqual(['strava:a']);
   expect(listIds(snapshot, 'tracks')).toEqual([]);
+});
+
+test('removing Strava keeps the recording from Health', () => {
+  const both = importRecordings(
+    MATCHED,
+    buildFetchedRecording('watch', '12:00', {provider: 'health', distanceKm: 37}),
+  );
+  const snapshot = both.applyChanges(buildStravaRemovalChanges(both));
   expect(listIds(snapshot, 'recordings')).toEqual(['health:watch']);
   expect(getRideResult(getRide(snapshot)).distanceKm).toBe(37);
 });

@@ -1,6 +1,6 @@
 import {
   addRides,
-  buildFetched,
+  buildFetchedRecording,
   getMatches,
   importRecordings,
   NOW,
@@ -19,13 +19,13 @@ import {
   buildSelectionChanges,
 } from './riderChanges';
 
-const MORNING = buildFetched('morning', '11:00', {polyline: '_p~iF~ps|U_ulLnnqC'});
-const EVENING = buildFetched('evening', '19:00', {
+const MORNING = buildFetchedRecording('morning', '11:00', {polyline: '_p~iF~ps|U_ulLnnqC'});
+const EVENING = buildFetchedRecording('evening', '19:00', {
   name: 'Night loop',
   durationMin: 95,
   distanceKm: 21,
 });
-const EVENING_COPY = buildFetched('watch', '19:01', {
+const EVENING_COPY = buildFetchedRecording('watch', '19:01', {
   provider: 'health',
   durationMin: 90,
   distanceKm: 20,
@@ -57,7 +57,9 @@ describe('offers', () => {
   });
 
   test('a false start is not offered', () => {
-    expect(listOfferIds(MATCHED, [buildFetched('a', '19:00', {durationMin: 1})])).toEqual([]);
+    expect(listOfferIds(MATCHED, [buildFetchedRecording('a', '19:00', {durationMin: 1})])).toEqual(
+      [],
+    );
   });
 
   test('accepting twice adds one completed ride', () => {
@@ -65,6 +67,10 @@ describe('offers', () => {
     expect(snapshot.listAll('rides')).toMatchObject([
       {status: 'completed', stravaActivity: {distanceKm: 21}},
     ]);
+  });
+
+  test('an accepted recording and its copy are no longer offered', () => {
+    const snapshot = addEveningRide(addEveningRide(addRides([])));
     expect(listOfferIds(snapshot, [EVENING, EVENING_COPY])).toEqual([]);
   });
 
@@ -73,19 +79,23 @@ describe('offers', () => {
     expect([ride.name, ride.plannedMin]).toEqual([undefined, 120]);
   });
 
-  test('a dismissal also covers a copy that arrives later, and stores no values', () => {
+  test('a dismissal also covers a copy that arrives later', () => {
     const snapshot = MATCHED.applyChanges(buildDismissalChanges(groupActivities([EVENING])[0]));
     expect(listOfferIds(importRecordings(snapshot, MORNING, EVENING, EVENING_COPY))).toEqual([]);
+  });
+
+  test('a dismissal stores no values', () => {
+    const snapshot = MATCHED.applyChanges(buildDismissalChanges(groupActivities([EVENING])[0]));
     expect(snapshot.getRecord('recordings', 'strava:evening')).not.toHaveProperty('distanceKm');
   });
 });
 
-describe('choosing by hand', () => {
+describe('manual selection', () => {
   const selectRecordings = (snapshot, ...recordings) =>
     applyBuilder(snapshot, buildSelectionChanges, {recordings});
 
   test('the picker lists the free activities by closeness', () => {
-    const fetchedRecordings = [MORNING, EVENING, buildFetched('dawn', '05:00')];
+    const fetchedRecordings = [MORNING, EVENING, buildFetchedRecording('dawn', '05:00')];
     const lists = listSelectableActivities({
       snapshot: MATCHED,
       fetchedRecordings,
@@ -129,7 +139,9 @@ describe('reopening', () => {
 
   test('a reopened ride takes another recording', () => {
     const reopened = applyBuilder(MATCHED, buildReopenChanges, {fields: {}});
-    expect(getMatches(importRecordings(reopened, MORNING, buildFetched('real', '11:45')))).toEqual({
+    expect(
+      getMatches(importRecordings(reopened, MORNING, buildFetchedRecording('real', '11:45'))),
+    ).toEqual({
       '11:00': ['real'],
     });
   });
@@ -142,11 +154,18 @@ describe('reopening', () => {
   });
 });
 
-test('deleting a ride erases its route permanently, and its recording is not offered', () => {
+test('deleting a ride erases its route permanently', () => {
   const deleted = MATCHED.applyChanges(
     addRecordingErasure(MATCHED, [buildDeleteChange('rides', '11:00')]),
   );
   const snapshot = importRecordings(deleted, MORNING);
   expect(snapshot.listAll('tracks')).toEqual([]);
+});
+
+test('the recording of a deleted ride is not offered', () => {
+  const deleted = MATCHED.applyChanges(
+    addRecordingErasure(MATCHED, [buildDeleteChange('rides', '11:00')]),
+  );
+  const snapshot = importRecordings(deleted, MORNING);
   expect(listOfferIds(snapshot, [MORNING])).toEqual([]);
 });

@@ -11,11 +11,12 @@ const RACE = {
 
 const getChangedFields = fields => buildRideUpdateChanges(RACE, fields)[0].fields;
 
-test('text is trimmed, and blank text clears its field', () => {
-  expect(getChangedFields({name: '  ', raceClass: ' Silver '})).toEqual({
-    name: null,
-    raceClass: 'Silver',
-  });
+test('text is trimmed', () => {
+  expect(getChangedFields({raceClass: ' Silver '})).toEqual({raceClass: 'Silver'});
+});
+
+test('blank text clears its field', () => {
+  expect(getChangedFields({name: '  '})).toEqual({name: null});
 });
 
 test('a DNF clears the position', () => {

@@ -59,7 +59,7 @@ describe('progressionIndex', () => {
     expect(getProgressionIndex(buildWeeks([1]), getMonday(1), '2027-03-06')).toBe(1);
   });
 
-  it('counts a completed ride in place of the workout of its day', () => {
+  it('counts a completed ride instead of the workout of its day', () => {
     const ride = buildRideOn('2027-03-03', {status: 'completed'});
     expect(getProgressionIndex([...buildWeeks([1]), ride], getMonday(1))).toBe(1);
   });

@@ -28,7 +28,7 @@ const EQUIPMENT = [
 
 const ids = catalog.map(({id}) => id);
 const matchOneOf = values => expect.stringMatching(`^(${values.join('|')})$`);
-const listWithoutEquipment = category =>
+const listBodyWeightExercises = category =>
   catalog.filter(exercise => exercise.category === category && exercise.equipment === 'none');
 
 describe('the exercise catalog', () => {
@@ -71,10 +71,10 @@ describe('the exercise catalog', () => {
   });
 
   it.each(CATEGORIES)('has at least three %s exercises without equipment', category => {
-    expect(listWithoutEquipment(category).length).toBeGreaterThanOrEqual(3);
+    expect(listBodyWeightExercises(category).length).toBeGreaterThanOrEqual(3);
   });
 
   it.each(CATEGORIES)('has a %s exercise of difficulty 1 without equipment', category => {
-    expect(listWithoutEquipment(category).map(({difficulty}) => difficulty)).toContain(1);
+    expect(listBodyWeightExercises(category).map(({difficulty}) => difficulty)).toContain(1);
   });
 });

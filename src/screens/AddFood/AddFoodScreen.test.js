@@ -10,10 +10,8 @@ import {
   OAT_BAR,
   OAT_BAR_RESPONSE,
 } from '../../../test/foodRecords';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {chooseOption, fillField, pressButton, setIsOffline} from '../../../test/interactions';
 import {openAddFood, submitSheet, TODAY, YESTERDAY} from '../../../test/renderFoodTab';
-
-const disconnectNetwork = () => act(async () => devSettings.setState({isOffline: true}));
 
 describe('Search', () => {
   test('discards a response that arrives after a newer one', async () => {
@@ -41,7 +39,7 @@ describe('Search', () => {
 
   test('finds a food logged years ago while offline', async () => {
     await openAddFood('Search food', {records: [buildSavedFood(OAT_BAR, {date: '2022-06-01'})]});
-    await disconnectNetwork();
+    await setIsOffline(true);
     await fillField('Search food', 'oat');
     await screen.findByText(/^Until you are back online/);
     expect(screen.getByText('Oat bar')).toBeOnTheScreen();
@@ -70,7 +68,7 @@ describe('Search', () => {
     expect(await screen.findByText('Snacks · 205 kcal')).toBeOnTheScreen();
   });
 
-  test('removes an added food when its tick is pressed', async () => {
+  test('removes an added food when Remove is pressed', async () => {
     await openAddFood('Search food', {records: buildLoggedFood({date: YESTERDAY})});
     await pressButton('Add Oat bar');
     await pressButton('Remove Oat bar');
@@ -159,12 +157,12 @@ describe('Scan', () => {
 
   test('falls back to manual entry while offline', async () => {
     await openAddFood('Scan');
-    await disconnectNetwork();
+    await setIsOffline(true);
     await pressButton('Known product');
     expect(await screen.findByLabelText('Serving size')).toBeOnTheScreen();
   });
 
-  test('offers the product in place of a food that was typed for it offline', async () => {
+  test('offers the product instead of a food that was typed for it offline', async () => {
     const routes = {'GET /food/barcode/05012345678900': () => OAT_BAR_RESPONSE};
     const records = [buildSavedFood({...OAT_BAR, name: 'bar', source: 'manual', kcalPer100g: 200})];
     await openAddFood('Scan', {routes, records});

@@ -6,19 +6,13 @@ import {pressButton} from '../../../test/interactions';
 import {buildWorkout} from '../../../test/recordings';
 import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
-
-const CONNECTION = {status: 'connected', isAvailable: true, hasPrivateAccess: true};
+import {createStravaRoutes, STRAVA_CONNECTION} from '../../../test/stravaRoutes';
 
 async function openConnections(options, query = '') {
   const app = await renderApp(options);
   await act(async () => simulateDeepLink(`roost://connections${query}`));
   return app;
 }
-
-const createStravaRoutes = listActivities => ({
-  'GET /strava/connection': () => CONNECTION,
-  'GET /strava/activities': listActivities,
-});
 
 describe('Strava', () => {
   test('Connect opens the authorization page', async () => {
@@ -36,7 +30,10 @@ describe('Strava', () => {
     const bodies = [];
     const routes = {
       'GET /strava/activities': () => [],
-      'GET /strava/connection': () => ({...CONNECTION, status: bodies[0] ? 'connected' : 'off'}),
+      'GET /strava/connection': () => ({
+        ...STRAVA_CONNECTION,
+        status: bodies[0] ? 'connected' : 'off',
+      }),
       'PUT /strava/connection': ({body}) => bodies.push(body),
     };
     await openConnections({routes}, '?state=abc&code=123&scope=read%2Cactivity%3Aread');
@@ -70,7 +67,7 @@ describe('Strava', () => {
     let status = 'connected';
     const routes = {
       'GET /strava/activities': () => [buildWorkout('1', ride.fields.dateTime)],
-      'GET /strava/connection': () => ({...CONNECTION, status}),
+      'GET /strava/connection': () => ({...STRAVA_CONNECTION, status}),
     };
     const {api} = await openConnections({records: [ride], routes});
     await screen.findByLabelText('Distance 38 km');

@@ -1,7 +1,8 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
-import {fillField, pressButton} from '../../../test/interactions';
+import {screen} from '@testing-library/react-native';
+import {fillField, pickDateTime, pressButton} from '../../../test/interactions';
 import {buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord, renderGroupRideCopy, renderRideTab} from '../../../test/rideScreens';
+import {renderGroupRideCopy, renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 test('a bad value gets an error and the rest of the form is kept', async () => {
   await renderRideTab([]);
@@ -26,7 +27,7 @@ test('a temperature typed in Fahrenheit is stored in Celsius', async () => {
 test('a new ride with a past date continues to Log result', async () => {
   await renderRideTab([]);
   await pressButton('Add ride');
-  await fireEventAsync(await screen.findByLabelText('Date'), 'change', new Date(2024, 4, 2, 10));
+  await pickDateTime('Date', new Date(2024, 4, 2, 10));
   await pressButton('Save and log result');
 
   expect(await screen.findByRole('button', {name: 'Save result'})).toBeVisible();

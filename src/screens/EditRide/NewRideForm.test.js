@@ -1,6 +1,13 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
-import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {screen} from '@testing-library/react-native';
+import {
+  chooseOption,
+  fillField,
+  pickDateTime,
+  pressButton,
+  setSwitch,
+} from '../../../test/interactions';
+import {renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 async function renderRaceForm() {
   const result = await renderRideTab([]);
@@ -15,9 +22,6 @@ async function addSecondClass(firstClass, secondClass) {
   await pressButton('Add a class');
   await fillField('Class 2', secondClass);
 }
-
-const enableWeeklyRepeat = async () =>
-  fireEventAsync(await screen.findByLabelText('Repeat weekly'), 'valueChange', true);
 
 test('a race is saved with its priority', async () => {
   const {api} = await renderRaceForm();
@@ -55,7 +59,7 @@ test('the fields of an abandoned moto day do not block one race', async () => {
 
 test('a weekly ride is added eight times by default', async () => {
   await renderRaceForm();
-  await enableWeeklyRepeat();
+  await setSwitch('Repeat weekly', true);
   await pressButton('Save ride');
 
   expect(await screen.findByText('8 weekly rides added')).toBeVisible();
@@ -63,8 +67,8 @@ test('a weekly ride is added eight times by default', async () => {
 
 test('a weekly repeat cannot end before it starts', async () => {
   await renderRaceForm();
-  await enableWeeklyRepeat();
-  await fireEventAsync(screen.getByLabelText('Date'), 'change', new Date(2099, 4, 2, 10));
+  await setSwitch('Repeat weekly', true);
+  await pickDateTime('Date', new Date(2099, 4, 2, 10));
   await pressButton('Save ride');
 
   expect(

@@ -1,11 +1,11 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   buildMotoDay,
   buildOverall,
   buildRally,
   createFinishFields,
 } from '../../../test/eventRecords';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {chooseOption, fillField, pickDateTime, pressButton} from '../../../test/interactions';
 import {buildCheckIn} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
 import {renderRideTab} from '../../../test/rideScreens';
@@ -178,7 +178,7 @@ describe('a stage event', () => {
     expect(screen.getByText(warning)).toBeVisible();
   });
 
-  test('carbohydrate is hourly after a stage with another to come', async () => {
+  test('carbohydrate is hourly between two stages', async () => {
     await renderEvent(RALLY);
 
     expect(await screen.findByLabelText('Carbs 80 g an hour')).toBeVisible();
@@ -194,11 +194,7 @@ describe('the whole event', () => {
 
   test('moves', async () => {
     await chooseEventAction('Edit or move event');
-    await fireEventAsync(
-      await screen.findByLabelText('First day'),
-      'change',
-      new Date('2027-08-10T07:00'),
-    );
+    await pickDateTime('First day', new Date('2027-08-10T07:00'));
     await pressButton('Save event');
 
     expect(await screen.findByText('10–14 August · Bronze')).toBeVisible();
@@ -220,7 +216,7 @@ describe('the whole event', () => {
     expect(await screen.findByRole('button', {name: /^Tatra Rally/})).toBeVisible();
   });
 
-  test('is deleted and comes back with Undo', async () => {
+  test('is deleted and restored by Undo', async () => {
     await chooseEventAction('Delete event');
     await screen.findByText('No ride planned');
     await pressButton('Undo');

@@ -1,5 +1,11 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
-import {chooseOption, fillField, openTab, pressButton} from '../../../test/interactions';
+import {
+  chooseOption,
+  fillField,
+  openTab,
+  pressButton,
+  toggleCheckbox,
+} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 
 async function searchLibrary(query) {
@@ -34,7 +40,7 @@ it('starts a workout of chosen exercises', async () => {
   await searchLibrary('');
   await pressButton('New workout');
   await fillField('Search exercises', 'bench press');
-  await fireEventAsync.press(await screen.findByRole('checkbox', {name: /^Bench press/}));
+  await toggleCheckbox(/^Bench press/);
   await pressButton('Continue with 1 exercise');
   await pressButton('Start');
   expect(await screen.findByRole('heading', {name: 'Bench press'})).toBeOnTheScreen();

@@ -2,14 +2,19 @@ import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {simulateForeground} from '../../../dev/fakeLifecycle';
 import {fakeNativeServices} from '../../../dev/fakeServices';
 import {buildFoodEntry, buildLoggedFood} from '../../../test/foodRecords';
-import {chooseOption, doubleTapButton, fillField, pressButton} from '../../../test/interactions';
+import {
+  chooseOption,
+  doubleTapButton,
+  fillField,
+  pickDateTime,
+  pressButton,
+} from '../../../test/interactions';
 import {buildMeal} from '../../../test/readinessRecords';
 import {renderFoodTab, TODAY, YESTERDAY} from '../../../test/renderFoodTab';
 
 const records = [buildFoodEntry({date: TODAY})];
 
-const pickDate = (label, date) =>
-  fireEventAsync(screen.getByLabelText(label), 'change', new Date(`${date}T12:00`));
+const pickDate = (label, date) => pickDateTime(label, new Date(`${date}T12:00`));
 
 test('intake above the target reads as calories over', async () => {
   await renderFoodTab({records: [buildMeal(TODAY, 2600)]});

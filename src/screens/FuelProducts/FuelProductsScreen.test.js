@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildSavedFood, OAT_BAR, OAT_BAR_RESPONSE} from '../../../test/foodRecords';
 import {chooseOption, fillField, pressButton, setSwitch} from '../../../test/interactions';
-import {expectSyncedRecord, renderRidePlan} from '../../../test/rideScreens';
+import {renderRidePlan} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 const OWN_MIX = {
   collection: 'fuelProducts',
@@ -78,7 +79,7 @@ test('a generic product can be left out of pack lists', async () => {
   expect(await screen.findByLabelText(/^Start\./)).not.toHaveTextContent(/scoop/);
 });
 
-test('deleting the last product of a kind brings the generic one back', async () => {
+test('deleting the last product of a kind restores the generic one', async () => {
   await renderProducts({records: [OWN_MIX]});
   await pressButton(/^Lemon mix/);
   await pressButton('Delete');
@@ -96,7 +97,7 @@ test('salty sweat raises the sodium of the plan', async () => {
   expect(await screen.findByLabelText('Sodium: 1,920 mg in total')).toBeVisible();
 });
 
-test('marking the sweat rate as measured lifts the cap after the third hour', async () => {
+test('marking the sweat rate as measured removes the cap after the third hour', async () => {
   await renderProducts({profile: {sweatRateLph: 1.6}}, {plannedMin: 300, tempC: 5});
   await pressButton('Change saltiness or carbs');
   await setSwitch('My sweat rate is measured', true);

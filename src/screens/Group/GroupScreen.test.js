@@ -1,8 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {devSettings} from '../../../dev/devSettings';
 import {createErrorResponse} from '../../../test/fakeApi';
 import {buildGroupRide, buildMessage, buildRideChange} from '../../../test/groupResponses';
-import {fillField, pressButton} from '../../../test/interactions';
+import {fillField, pressButton, setIsOffline} from '../../../test/interactions';
 import {openGroup} from '../../../test/renderGroups';
 
 function createDeferredResponse() {
@@ -123,12 +122,12 @@ test('messages read offline are marked as read on reconnection', async () => {
   const {socket} = await openGroup({routes: {'PUT /groups/group-1/read-marker': saveReadMarker}});
   await pressButton('Back');
   await act(async () => [1, 2, 3].map(id => socket.receiveEvent('chat:message', buildMessage(id))));
-  await act(async () => devSettings.setState({isOffline: true}));
+  await setIsOffline(true);
   await pressButton(/Mud Hounds/);
   await screen.findByText('Message 3');
   await pressButton('Back');
 
-  await act(async () => devSettings.setState({isOffline: false}));
+  await setIsOffline(false);
 
   await waitFor(() => expect(saveReadMarker.mock.lastCall?.[0].body).toEqual({messageId: 3}));
 });

@@ -25,11 +25,18 @@ it('offers only to skip an exercise that loads an injury marked after the start'
   expect(await screen.findByRole('button', {name: 'Start timer'})).toBeVisible();
 });
 
-it('offers no Resume on Today or Train with a head injury', async () => {
+it('offers no Resume on Today with a head injury', async () => {
   await renderStartedWorkout('head');
   await screen.findByText('Full body');
+
   expect(screen.queryByRole('button', {name: 'Resume'})).toBeNull();
+});
+
+it('offers no Resume on Train with a head injury', async () => {
+  await renderStartedWorkout('head');
+
   await openTab('Train');
   await screen.findByText('Head injury: all training is stopped');
+
   expect(screen.queryByRole('button', {name: 'Resume'})).toBeNull();
 });

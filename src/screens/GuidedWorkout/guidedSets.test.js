@@ -1,6 +1,7 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
+import {screen, waitFor} from '@testing-library/react-native';
+import {chooseOption, fillField, pressButton, toggleCheckbox} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 import {
   buildDeadliftRecords,
   buildPlan,
@@ -22,15 +23,27 @@ async function completeFirstSet() {
   await screen.findByText('Now');
 }
 
-it('shows last time, the suggestion with its reason, the warm-up and the plates', async () => {
+it('prefills the suggested weight and gives its reason', async () => {
   await startDeadlifts();
   expect(await screen.findByLabelText('Weight')).toHaveDisplayValue('110');
-  expect(screen.getAllByText('Last time 105 × 5')).toHaveLength(2);
   expect(
     screen.getByText('You finished every set last time. Stop with 2 reps left.'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('20 × 8 · 55 × 5 · 85 × 3')).toBeOnTheScreen();
-  expect(screen.getByText('Each side of the bar: 25 + 20')).toBeOnTheScreen();
+});
+
+it('shows the sets of the last attempt', async () => {
+  await startDeadlifts();
+  expect(await screen.findAllByText('Last time 105 × 5')).toHaveLength(2);
+});
+
+it('shows the warm-up sets', async () => {
+  await startDeadlifts();
+  expect(await screen.findByText('20 × 8 · 55 × 5 · 85 × 3')).toBeOnTheScreen();
+});
+
+it('shows the plates', async () => {
+  await startDeadlifts();
+  expect(await screen.findByText('Each side of the bar: 25 + 20')).toBeOnTheScreen();
 });
 
 it('logs a first attempt without a weight in one tap', async () => {
@@ -70,10 +83,8 @@ it('refuses a weight out of range', async () => {
 it('marks the last set as hard during its rest', async () => {
   const api = await startDeadlifts({history: []});
   await pressButton('Set done');
-  await fireEventAsync.press(await screen.findByRole('checkbox', {name: 'The last set felt hard'}));
-  await waitFor(async () =>
-    expect(await api.listRecords('workoutSets')).toMatchObject([{isHard: true}]),
-  );
+  await toggleCheckbox('The last set felt hard');
+  await expectSyncedRecord(api, 'workoutSets', {isHard: true});
 });
 
 describe('the summary', () => {
@@ -103,8 +114,6 @@ describe('the summary', () => {
   it('saves the effort with one tap', async () => {
     const api = await finishDeadlifts({history: []});
     await chooseOption(/^7/);
-    await waitFor(async () =>
-      expect(await api.listRecords('workouts')).toMatchObject([{status: 'done', effort: 7}]),
-    );
+    await expectSyncedRecord(api, 'workouts', {status: 'done', effort: 7});
   });
 });

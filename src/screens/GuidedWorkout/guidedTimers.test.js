@@ -3,6 +3,7 @@ import {simulateForeground} from '../../../dev/fakeLifecycle';
 import {listScheduledTimerAlerts} from '../../../dev/fakeNotifications';
 import {pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 import {buildPlan, buildSession, PLANK, SQUATS} from '../../../test/trainingRecords';
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-06-15T23:50'), advanceTimers: true}));
@@ -16,7 +17,7 @@ async function startTimer(exercise, buttonName) {
   return api;
 }
 
-function unlockPhoneAt(dateTime) {
+function resumeAppAt(dateTime) {
   jest.setSystemTime(new Date(dateTime));
   return act(async () => simulateForeground());
 }
@@ -40,16 +41,14 @@ it.each([[['End rest']], [['Close', /Full body/, 'Done']], [['Close', /Full body
 it('logs a set whose timer expires after the screen is closed', async () => {
   const api = await startTimer(PLANK, 'Start timer');
   await pressButton('Close');
-  await unlockPhoneAt('2027-06-15T23:55');
-  await waitFor(async () =>
-    expect(await api.listRecords('workoutSets')).toMatchObject([{seconds: 40}]),
-  );
+  await resumeAppAt('2027-06-15T23:55');
+  await expectSyncedRecord(api, 'workoutSets', {seconds: 40});
 });
 
 it('resumes after midnight', async () => {
   await startTimer(SQUATS, 'Set done');
   await pressButton('Close');
-  await unlockPhoneAt('2027-06-16T00:05');
+  await resumeAppAt('2027-06-16T00:05');
   await pressButton('Resume');
   expect(await screen.findByRole('button', {name: 'Correct set 1: 10 reps'})).toBeOnTheScreen();
 });

@@ -2,9 +2,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {simulateDeepLink} from '../../../dev/fakeLinks';
 import {simulateCircuit, simulateTrail} from '../../../dev/history/simulatedRides';
 import {buildFitFile, buildPickedFile} from '../../../test/activityFiles';
-import {chooseOption, pressButton} from '../../../test/interactions';
+import {chooseOption, pressButton, toggleCheckbox} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
-import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 const getPastMs = dayCount => Math.floor(Date.now() / 1000 - dayCount * 86_400) * 1000;
 const buildFile = (name, points) => buildPickedFile(name, buildFitFile({points}));
@@ -46,9 +47,9 @@ test('the charts of a ride share one cursor', async () => {
   expect(screen.getByText(/^30.min · \d+.bpm$/)).toBeOnTheScreen();
 });
 
-test('an unticked recording is left out', async () => {
+test('an unchecked recording is not imported', async () => {
   const {api} = await chooseFiles(TRAIL_FILE, CIRCUIT_FILE);
-  fireEvent.press(await screen.findByRole('checkbox', {name: /5 laps/}));
+  await toggleCheckbox(/5 laps/);
   await pressButton('Import 1 recording');
   await expectSyncedRecord(api, 'rides', {status: 'completed', plannedMin: 30});
 });

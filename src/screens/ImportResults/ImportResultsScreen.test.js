@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {chooseOption, pressButton} from '../../../test/interactions';
-import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 async function chooseFile(lines, overrides) {
   const bytes = Uint8Array.from(Buffer.from(lines.join('\n')));

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {buildRaceResult, buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 const POSITION_ERROR = 'With 10 in the field, enter 1 to 10.';
 
@@ -48,7 +49,7 @@ test('a second tap clears the effort', async () => {
   expect(ride.effort).toBeUndefined();
 });
 
-test('imported values that the rider leaves alone stay imported', async () => {
+test('unedited imported values stay imported', async () => {
   const stravaActivity = {
     externalId: '1',
     startTime: buildRide(-1).fields.dateTime,

@@ -1,7 +1,14 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
-import {chooseOption, fillField, openTab, pressButton} from '../../../test/interactions';
+import {screen} from '@testing-library/react-native';
+import {
+  chooseOption,
+  fillField,
+  openTab,
+  pickDateTime,
+  pressButton,
+} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 import {buildWorkout, getOffsetDate} from '../../../test/trainingRecords';
 
 async function openForm(records) {
@@ -12,11 +19,7 @@ async function openForm(records) {
 }
 
 async function chooseDate(dayOffset) {
-  await fireEventAsync(
-    await screen.findByLabelText('Date'),
-    'change',
-    new Date(`${getOffsetDate(dayOffset)}T12:00`),
-  );
+  await pickDateTime('Date', new Date(`${getOffsetDate(dayOffset)}T12:00`));
 }
 
 it('logs a past bicycle ride by duration and effort', async () => {
@@ -26,11 +29,13 @@ it('logs a past bicycle ride by duration and effort', async () => {
   await fillField('Duration', '1:30');
   await chooseOption(/^6/);
   await pressButton('Save');
-  await waitFor(async () =>
-    expect(await api.listRecords('workouts')).toMatchObject([
-      {date: getOffsetDate(-2), kind: 'cardio', activity: 'bicycle', durationMin: 90, effort: 6},
-    ]),
-  );
+  await expectSyncedRecord(api, 'workouts', {
+    date: getOffsetDate(-2),
+    kind: 'cardio',
+    activity: 'bicycle',
+    durationMin: 90,
+    effort: 6,
+  });
 });
 
 it('refuses a future date', async () => {

@@ -1,16 +1,15 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/interactions';
+import {screen} from '@testing-library/react-native';
+import {pickDateTime, pressButton} from '../../../test/interactions';
 import {buildWorkout} from '../../../test/recordings';
 import {buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord, renderRideTab} from '../../../test/rideScreens';
+import {renderRideTab} from '../../../test/rideScreens';
+import {createStravaRoutes} from '../../../test/stravaRoutes';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 const RIDE = buildRide(-1);
 
 function renderWithStrava(records = []) {
-  const routes = {
-    'GET /strava/connection': () => ({status: 'connected', isAvailable: true}),
-    'GET /strava/activities': () => [buildWorkout('1', RIDE.fields.dateTime)],
-  };
+  const routes = createStravaRoutes(() => [buildWorkout('1', RIDE.fields.dateTime)]);
   return renderRideTab(records, {routes});
 }
 
@@ -50,7 +49,7 @@ test.each([
 test('a recorded ride moved to a future date is planned again, after a question', async () => {
   const {api} = await openRecordedRideMenu();
   await pressButton('Edit ride');
-  fireEvent(await screen.findByLabelText('Date'), 'change', new Date(buildRide(5).fields.dateTime));
+  await pickDateTime('Date', new Date(buildRide(5).fields.dateTime));
   await pressButton(/^Save/);
   await pressButton('Move and remove result');
 

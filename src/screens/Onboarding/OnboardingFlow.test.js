@@ -1,7 +1,8 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {chooseOption, doubleTapButton, fillField, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 async function openBodyStep() {
   const app = await renderApp({profile: null});
@@ -25,20 +26,16 @@ test('imperial answers are saved as a metric profile', async () => {
   await pressButton('Continue');
   await pressButton('Continue');
 
-  await waitFor(async () =>
-    expect(await api.listRecords('profiles')).toMatchObject([
-      {
-        discipline: 'motocross',
-        skill: 'expert',
-        weightKg: expect.closeTo(105.69),
-        heightCm: expect.closeTo(185.42),
-        age: 41,
-        goal: 'lose',
-        sweatRateLph: 1,
-        unitSystem: 'imperial',
-      },
-    ]),
-  );
+  await expectSyncedRecord(api, 'profiles', {
+    discipline: 'motocross',
+    skill: 'expert',
+    weightKg: expect.closeTo(105.69),
+    heightCm: expect.closeTo(185.42),
+    age: 41,
+    goal: 'lose',
+    sweatRateLph: 1,
+    unitSystem: 'imperial',
+  });
 });
 
 test('a weight out of range names the range in the rider’s units', async () => {

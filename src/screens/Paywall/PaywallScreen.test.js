@@ -100,7 +100,7 @@ describe('a purchase whose receipt did not reach the server', () => {
   test.each([
     ['receipt_invalid', /could not be confirmed/],
     ['restore_required', /Tap Restore to move it here/],
-  ])('gives way to the plans and Restore after %s', async (code, expectedText) => {
+  ])('shows the plans and Restore after %s', async (code, expectedText) => {
     putEntitlement.mockReturnValue(createErrorResponse(403, code));
     await pressButton('Finish activating');
 

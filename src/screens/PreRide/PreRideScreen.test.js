@@ -48,7 +48,7 @@ describe('ride options', () => {
     expect(await screen.findByText('What to pack')).toBeVisible();
   });
 
-  test('removing a result that was saved before the start brings the plan back', async () => {
+  test('removing a result that was saved before the start restores the plan', async () => {
     await renderRideTab([buildRaceResult(2)]);
     await pressButton(/Pine Hollow Enduro/);
     await pressButton('Ride options');

@@ -2,7 +2,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord, renderRidePlan, renderRideTab} from '../../../test/rideScreens';
+import {renderRidePlan, renderRideTab} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 import {toLocalDate} from '../../domain/dates';
 
 const HOT_MOTO = {type: 'race', plannedMin: 15, intensity: 5, tempC: 35, humidityPct: 65};
@@ -59,7 +60,7 @@ describe('the cramp risk', () => {
     expect(await screen.findByLabelText('Moderate cramp risk, 56%')).toBeVisible();
   });
 
-  test('stands beside the history of similar rides', async () => {
+  test('is shown with the history of similar rides', async () => {
     const records = [true, true, false].map((didCramp, index) =>
       buildRide(-1 - index, {status: 'completed', didCramp, crampOnsetMin: didCramp ? 92 : null}),
     );
@@ -145,16 +146,25 @@ describe('the pack list', () => {
     expect(await screen.findByText('Enter 5 to 299 min.')).toBeVisible();
   });
 
-  test('says when a leg needs more than a 750 ml pack holds', async () => {
-    const {api} = await renderRidePlan();
-    await pressButton(/^Your pack/);
-    await fillField('Pack size', '750');
-    await pressButton('Save pack size');
+  describe('with a pack size of 750 ml entered', () => {
+    let api;
 
-    expect(
-      await screen.findByText('More than your 750 ml pack holds: refill it 2 times.'),
-    ).toBeVisible();
-    await expectSyncedRecord(api, 'profiles', {packSizeMl: 750});
+    beforeEach(async () => {
+      ({api} = await renderRidePlan());
+      await pressButton(/^Your pack/);
+      await fillField('Pack size', '750');
+      await pressButton('Save pack size');
+    });
+
+    test('counts the refills of a leg', async () => {
+      expect(
+        await screen.findByText('More than your 750 ml pack holds: refill it 2 times.'),
+      ).toBeVisible();
+    });
+
+    test('saves the size in the profile', async () => {
+      await expectSyncedRecord(api, 'profiles', {packSizeMl: 750});
+    });
   });
 
   test('fits 100 fl oz in a 100 fl oz pack', async () => {

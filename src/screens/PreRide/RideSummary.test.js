@@ -1,6 +1,7 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
-import {chooseOption, fillField, pressButton} from '../../../test/interactions';
-import {expectSyncedRecord, renderRideSummary} from '../../../test/rideScreens';
+import {screen} from '@testing-library/react-native';
+import {chooseOption, fillField, pressButton, toggleCheckbox} from '../../../test/interactions';
+import {renderRideSummary} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 /** Its pack holds 4,000 ml and 300 g of carbohydrate. */
 const LONG_RIDE = {plannedMin: 300, tempC: 18, serviceStopsMin: [150]};
@@ -43,7 +44,7 @@ describe('cramps', () => {
     await renderRideSummary();
     await pressButton('Edit result');
     await chooseOption('Yes');
-    await fireEventAsync.press(screen.getByRole('checkbox', {name: 'Thighs'}));
+    await toggleCheckbox('Thighs');
     await fillField('Began after', '1:30');
     await pressButton('Save result');
 

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {fillField, pressButton} from '../../../test/interactions';
 import {buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord, renderRidePlan, renderRideSummary} from '../../../test/rideScreens';
+import {renderRidePlan, renderRideSummary} from '../../../test/rideScreens';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 function buildRecording(dayOffset, fields) {
   return {
@@ -70,7 +71,7 @@ test('the result leads back to the readings as typed', async () => {
   expect(await screen.findByLabelText('Weight after')).toHaveDisplayValue('73.5');
 });
 
-test('leaves the profile alone when the rider declines', async () => {
+test('leaves the profile unchanged when the rider declines', async () => {
   const {api} = await renderRidePlan({plannedMin: 60});
   await submitReadings();
   await pressButton('Keep my current rate');

@@ -26,7 +26,7 @@ test('the hero of a moto day shows the fluid of the whole day', async () => {
   expect(await screen.findByLabelText('Day’s fluid 2.4 L')).toBeVisible();
 });
 
-test('a ride without humidity asks for conditions in place of a risk', async () => {
+test('a ride without humidity asks for conditions instead of a risk', async () => {
   await renderRideTab([buildRide(2, {humidityPct: null})]);
 
   expect(await screen.findByRole('button', {name: 'Add conditions'})).toBeVisible();

@@ -1,10 +1,10 @@
-import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import moment from 'moment-timezone';
 import {devSettings} from '../../../dev/devSettings';
 import {simulateForeground} from '../../../dev/fakeLifecycle';
 import {listScheduledReminders, simulateReminderPress} from '../../../dev/fakeNotifications';
 import {createFakeEntitlement} from '../../../dev/fakeReceipts';
-import {pressButton} from '../../../test/interactions';
+import {pickDateTime, pressButton, setSwitch} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {toLocalTime} from '../../domain/dates';
 
@@ -23,7 +23,7 @@ async function openSettings() {
 
 async function chooseMorningTime(time) {
   await pressButton(/^Reminder times/);
-  await fireEventAsync(screen.getByLabelText('Morning'), 'change', new Date(`2027-06-15T${time}`));
+  await pickDateTime('Morning', new Date(`2027-06-15T${time}`));
 }
 
 function resumeApp(settings) {
@@ -69,7 +69,7 @@ test('a morning time in the evening slot cannot be saved', async () => {
 
 test('the switch cancels the reminders', async () => {
   await openSettings();
-  await fireEventAsync(screen.getByLabelText('Remind me'), 'valueChange', false);
+  await setSwitch('Remind me', false);
 
   await expectScheduledTimes([]);
 });

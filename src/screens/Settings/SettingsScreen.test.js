@@ -5,17 +5,12 @@ import {fakeLinks} from '../../../dev/fakeLinks';
 import {createFakeEntitlement} from '../../../dev/fakeReceipts';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 async function openSettings(options) {
   const app = await renderApp(options);
   await pressButton('Settings');
   return app;
-}
-
-function expectSyncedProfile(api, expectedFields) {
-  return waitFor(async () =>
-    expect(await api.listRecords('profiles')).toMatchObject([expectedFields]),
-  );
 }
 
 async function toggleModelConsent(isGranted) {
@@ -36,7 +31,7 @@ test('an edited profile is saved', async () => {
   await chooseOption('Motocross');
   await pressButton('Save');
 
-  await expectSyncedProfile(api, {weightKg: 93.5, discipline: 'motocross'});
+  await expectSyncedRecord(api, 'profiles', {weightKg: 93.5, discipline: 'motocross'});
 });
 
 test('imperial units change the displayed weight', async () => {
@@ -52,7 +47,7 @@ test('a pack size is saved', async () => {
   await fillField('Pack size', '2,500');
   await pressButton(/^Save/);
 
-  await expectSyncedProfile(api, {packSizeMl: 2500});
+  await expectSyncedRecord(api, 'profiles', {packSizeMl: 2500});
 });
 
 test('Restore unlocks a subscription that the store knows', async () => {
@@ -75,7 +70,7 @@ test('switching AI off withdraws consent', async () => {
   const saveConsent = await toggleModelConsent(true);
 
   await waitFor(() =>
-    expect(saveConsent).toHaveReturnedWith({isGranted: false, disclosureVersion: 2}),
+    expect(saveConsent.mock.lastCall?.[0].body).toEqual({isGranted: false, disclosureVersion: 2}),
   );
 });
 

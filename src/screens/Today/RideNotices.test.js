@@ -1,8 +1,7 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {devSettings} from '../../../dev/devSettings';
 import {buildRideChange} from '../../../test/groupResponses';
-import {pressButton} from '../../../test/interactions';
+import {pressButton, setIsOffline} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 
 function renderNotice(fields, routes) {
@@ -40,15 +39,15 @@ test('screen readers announce a notice', async () => {
   );
 });
 
-test('a notice dismissed offline goes at once, and from the server on reconnection', async () => {
+test('a notice dismissed offline is hidden at once and deleted on reconnection', async () => {
   const deleteNotice = jest.fn(() => ({}));
   await renderNotice({}, {'DELETE /ride-notices/notice-1': deleteNotice});
   await screen.findByText('Mud Hounds ride moved');
-  await act(async () => devSettings.setState({isOffline: true}));
+  await setIsOffline(true);
 
   await pressButton('Dismiss: Mud Hounds ride moved');
   expect(screen.queryByText('Mud Hounds ride moved')).not.toBeOnTheScreen();
 
-  await act(async () => devSettings.setState({isOffline: false}));
+  await setIsOffline(false);
   await waitFor(() => expect(deleteNotice).toHaveBeenCalled());
 });

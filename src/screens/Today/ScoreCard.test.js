@@ -1,5 +1,5 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/interactions';
+import {screen} from '@testing-library/react-native';
+import {pressButton, setSwitch} from '../../../test/interactions';
 import {buildCheckIn, buildRideWithLoad, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
 
@@ -22,7 +22,7 @@ test('yesterday’s load gives a recommendation before any check-in', async () =
 test('reporting an illness recommends rest', async () => {
   await renderApp({records: [CHECK_IN]});
   await pressButton('Edit check-in');
-  await fireEventAsync(screen.getByRole('switch', {name: 'I’m ill'}), 'valueChange', true);
+  await setSwitch('I’m ill', true);
   await pressButton('Update my score');
   expect(await screen.findByRole('heading', {name: 'Rest'})).toBeOnTheScreen();
 });

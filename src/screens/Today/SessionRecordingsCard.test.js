@@ -3,15 +3,13 @@ import {openTab, pressButton} from '../../../test/interactions';
 import {buildWorkout} from '../../../test/recordings';
 import {renderApp} from '../../../test/renderApp';
 import {LONG_RIDE_DAY} from '../../../test/seasonRecords';
+import {createStravaRoutes} from '../../../test/stravaRoutes';
 import {buildPlan, buildSession, getOffsetDate, REST_DAY} from '../../../test/trainingRecords';
 
 function renderAfterStravaRide(sessionFields) {
-  const routes = {
-    'GET /strava/connection': () => ({status: 'connected', isAvailable: true}),
-    'GET /strava/activities': () => [
-      buildWorkout('1', `${getOffsetDate(-1)}T10:00`, {durationMin: 300}),
-    ],
-  };
+  const routes = createStravaRoutes(() => [
+    buildWorkout('1', `${getOffsetDate(-1)}T10:00`, {durationMin: 300}),
+  ]);
   return renderApp({records: [buildPlan(-1), buildSession(-1, sessionFields)], routes});
 }
 

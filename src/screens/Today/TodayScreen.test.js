@@ -1,9 +1,10 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {listScheduledReminders, simulateReminderPress} from '../../../dev/fakeNotifications';
 import {chooseOption, fillField, pressButton} from '../../../test/interactions';
 import {buildCheckIn, buildDrink, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
+import {waitForRecords} from '../../../test/syncedRecords';
 import {TodayScreen} from './TodayScreen';
 
 const TODAY = '2027-06-15';
@@ -16,11 +17,6 @@ async function submitRatings() {
   await chooseOption(/^Sleep quality 4/);
   await chooseOption(/^Soreness 2/);
   await pressButton('Get my score');
-}
-
-async function waitForRecords(api, collection) {
-  await waitFor(async () => expect(await api.listRecords(collection)).not.toEqual([]));
-  return api.listRecords(collection);
 }
 
 beforeEach(() => setTime('07:00'));

@@ -4,8 +4,8 @@ import {pressButton} from '../../../test/interactions';
 import {buildCheckIn, OPTIMAL_READINGS} from '../../../test/readinessRecords';
 import {renderApp} from '../../../test/renderApp';
 import {buildRide} from '../../../test/rideRecords';
-import {expectSyncedRecord} from '../../../test/rideScreens';
 import {LONG_RIDE_DAY} from '../../../test/seasonRecords';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 import {
   buildLiftRecords,
   buildPlan,
@@ -72,7 +72,7 @@ describe('on an easy day', () => {
     expect(await screen.findByRole('button', {name: 'Start'})).toBeOnTheScreen();
   });
 
-  test('Undo brings back the offer after Keep plan', async () => {
+  test('Undo restores the offer after Keep plan', async () => {
     await renderToday(EASY_READINGS);
     await pressButton('Keep plan');
     await pressButton('Undo');

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 
-test('a drink that a full phone cannot store shows an error and is not counted', async () => {
+test('a drink saved on full storage shows an error and is not counted', async () => {
   await renderApp({settings: {session: {userId: 'full', token: 'test-token'}}});
   await screen.findByText('0 / 2,800 ml');
   jest

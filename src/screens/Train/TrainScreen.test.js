@@ -1,6 +1,6 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createErrorResponse} from '../../../test/fakeApi';
-import {openTab, pressButton} from '../../../test/interactions';
+import {openTab, pressButton, toggleCheckbox} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {
   buildPlan,
@@ -92,7 +92,7 @@ it('requests the next plan with the chosen equipment', async () => {
   const postPlan = jest.fn(() => NEW_PLAN);
   await renderTrainTab({routes: {'POST /ai/plan': postPlan}});
   await pressButton(/Your equipment/);
-  await fireEventAsync.press(screen.getByRole('checkbox', {name: 'Kettlebell'}));
+  await toggleCheckbox('Kettlebell');
   await pressButton('Save');
   await pressButton('Update');
   await screen.findByText('Your plan is ready');

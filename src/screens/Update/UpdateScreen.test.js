@@ -1,13 +1,12 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {devSettings} from '../../../dev/devSettings';
+import {screen, waitFor} from '@testing-library/react-native';
 import {fakeLinks} from '../../../dev/fakeLinks';
 import {createErrorResponse} from '../../../test/fakeApi';
-import {fillField, pressButton} from '../../../test/interactions';
+import {fillField, pressButton, setIsOffline} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {openGroup} from '../../../test/renderGroups';
+import {expectSyncedRecord} from '../../../test/syncedRecords';
 
 const refuseVersion = async () => createErrorResponse(426, 'update_required');
-const setIsOffline = isOffline => act(async () => devSettings.setState({isOffline}));
 
 /** Reconnects to a server that refuses the app's version, and later accepts it. */
 async function reconnectThroughUpdateScreen(api) {
@@ -34,9 +33,7 @@ test('an unsent change is kept until the server accepts the app', async () => {
 
   await reconnectThroughUpdateScreen(api);
 
-  await waitFor(async () =>
-    expect(await api.listRecords('drinks')).toMatchObject([{volumeMl: 500}]),
-  );
+  await expectSyncedRecord(api, 'drinks', {volumeMl: 500});
 });
 
 test('a queued message is kept until the server accepts the app', async () => {

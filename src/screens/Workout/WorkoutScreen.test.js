@@ -1,5 +1,5 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
-import {fillField, pressButton} from '../../../test/interactions';
+import {screen, waitFor} from '@testing-library/react-native';
+import {fillField, pressButton, toggleCheckbox} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {buildDeadliftRecords, buildPlan, buildSession} from '../../../test/trainingRecords';
 
@@ -77,7 +77,7 @@ describe('editing', () => {
     await openWorkout();
     await pressButton('Add exercises');
     await fillField('Search exercises', 'sandbag');
-    await fireEventAsync.press(await screen.findByRole('checkbox', {name: /^Sandbag lift/}));
+    await toggleCheckbox(/^Sandbag lift/);
     await pressButton('Add 1 exercise');
     await expectExercises(['Squat', 'Plank', 'Sandbag lift']);
   });

@@ -106,7 +106,7 @@ test('no typed value is lost silently to concurrent edits, deletions or restores
   });
 });
 
-test('a phone with the first release costs no typed value but those that it overwrites', async () => {
+test('with a first-release phone, only the typed values that it overwrites are lost', async () => {
   const olderPhoneIndex = 0;
   await expectForAllSequences({actions: PHONE_ACTIONS, olderPhoneIndex}, outcome => {
     const isOverwritten = ({id, name}) =>
