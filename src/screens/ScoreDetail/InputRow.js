@@ -3,7 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Moon from 'lucide-react-native/icons/moon';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {useHasLargeText} from '../../components/fontScale';
 import {ListRow} from '../../components/ListRow';
 import {Column, Row} from '../../components/Stack';
@@ -78,7 +78,9 @@ export function InputRow({name, evaluation: {slot, score, inputs, values}, isTod
         isCounted ? inputNames.map(describeInput).join('\n') : t(`detail.notLogged.${name}`)
       }
       trailing={
-        <ValueContainer align={hasLargeText ? 'baseline' : 'flex-end'}>
+        <ValueContainer
+          align={hasLargeText ? 'baseline' : 'flex-end'}
+          style={hasLargeText ? styles.fullWidth : null}>
           <Text variant="numeralSmall" color={isCounted ? 'text' : 'secondaryText'}>
             {score[name] ?? MISSING_VALUE_TEXT}
           </Text>
@@ -90,3 +92,5 @@ export function InputRow({name, evaluation: {slot, score, inputs, values}, isTod
     />
   );
 }
+
+const styles = StyleSheet.create({fullWidth: {width: '100%'}});
