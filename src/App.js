@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ import {useIsOffline} from './data/hooks/useIsOffline';
 import {useServices} from './data/hooks/useServices';
 import {initializeI18n} from './i18n';
 import {RootNavigator} from './navigation/RootNavigator';
-import {ThemeScope} from './theme';
+import {ThemeScope, useSystemScheme} from './theme';
 import {DARK_COLORS, LIGHT_COLORS} from './theme/colors';
 
 initializeI18n();
@@ -24,7 +24,7 @@ initializeI18n();
  * over the screens.
  */
 export function App({services, children}) {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useSystemScheme();
 
   const recordCrash = (error, componentStack) => {
     const report = createCrashReport(error, {

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
 import {DARK_COLORS, LIGHT_COLORS} from './colors';
 
 const THEMES = {
@@ -12,6 +12,10 @@ const ThemeContext = createContext(THEMES.light);
 /** Sets the color scheme of a subtree. Hero cards and the entry screens are always dark. */
 export function ThemeScope({scheme, children}) {
   return <ThemeContext value={THEMES[scheme]}>{children}</ThemeContext>;
+}
+
+export function useSystemScheme() {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
 export function useTheme() {

@@ -1,3 +1,3 @@
 export {applyAlpha} from './colors';
 export {MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES} from './metrics';
-export {createStyleHook, ThemeScope, useTheme} from './ThemeContext';
+export {createStyleHook, ThemeScope, useSystemScheme, useTheme} from './ThemeContext';

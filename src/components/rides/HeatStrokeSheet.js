@@ -2,8 +2,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Siren from 'lucide-react-native/icons/siren';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
-import {useColorScheme} from 'react-native';
-import {ThemeScope} from '../../theme';
+import {ThemeScope, useSystemScheme} from '../../theme';
 import {Sheet} from '../Sheet';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
@@ -18,7 +17,7 @@ const SECTIONS = [
 /** Follows the system's color scheme, also when a hero card, which is always dark, opens it. */
 export function HeatStrokeSheet({onClose}) {
   const {t} = useTranslation('fuel');
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useSystemScheme();
   return (
     <ThemeScope scheme={scheme}>
       <Sheet title={t('heat.signs.title')} onClose={onClose}>

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getRideHeat} from '../../domain/rides/heat';
-import {isRace} from '../../domain/rides/rides';
+import {isRace, isSprintRace} from '../../domain/rides/rides';
 import {formatQuantity} from '../../i18n/format';
 import {Button} from '../Button';
 import {Icon} from '../Icon';
@@ -12,13 +12,11 @@ import {Text} from '../Text';
 import {HeatStrokeSheet} from './HeatStrokeSheet';
 import {getHeatColor} from './rideAppearance';
 
-const MAX_MOTO_MIN = 45;
-
 function getAdviceContext(ride) {
   if (!isRace(ride)) {
     return undefined;
   }
-  return ride.plannedMin <= MAX_MOTO_MIN ? 'moto' : 'race';
+  return isSprintRace(ride) ? 'moto' : 'race';
 }
 
 /** The heat level of `ride` with cooling advice, for a hero or a card. Nothing below high heat. */

@@ -25,7 +25,7 @@ import {WORKOUT_COLORS} from './workoutAppearance';
 
 /**
  * The workouts, rides or rest of a day of getTrainingDay. `growth` is that of findWorkoutGrowth, and
- * `resumableId` names a workout that is still under way after midnight.
+ * `resumableId` names a workout that is still resumable after midnight.
  */
 export function TrainingDayRows({
   day,
