@@ -30,6 +30,17 @@ async function generateTemplateWeek(page, {weekdayKinds, records}) {
   await page.clock.fastForward(10_000);
 }
 
+const getMissedRows = page => page.getByRole('button', {name: /Missed/});
+
+async function markMissedWorkoutsDone(page) {
+  const missedRows = getMissedRows(page);
+  for (const row of [missedRows.last(), missedRows.first()]) {
+    await row.click();
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Back');
+  }
+}
+
 test('season of the sample rider', async ({page}) => {
   await openApp(page, {rider: await createRider({historyDayCount: 45})});
   await openTab(page, 'Train');
@@ -82,18 +93,13 @@ test('season ride session', async ({page}) => {
 test('season in its second week', async ({page}) => {
   await generateRallyWeek(page);
   await advanceToDay(page, 4);
-  const missedRows = page.getByRole('button', {name: /Missed/});
-  for (const row of [missedRows.last(), missedRows.first()]) {
-    await row.click();
-    await pressButton(page, 'Done');
-    await pressButton(page, 'Back');
-  }
+  await markMissedWorkoutsDone(page);
   await advanceToDay(page, 7);
   await getVisibleText(page, 'A step up').evaluate(element => element.scrollIntoView(false));
   await captureScreen(page, 'season-week');
   await advanceToDay(page, 9);
   await captureScreen(page, 'season-missed');
-  await missedRows.first().click();
+  await getMissedRows(page).first().click();
   await pressButton(page, 'Move to another day');
   await captureScreen(page, 'season-move');
 });
@@ -117,12 +123,7 @@ test('season after a week that was logged late', async ({page}) => {
   await advanceToDay(page, 5);
   await getVisibleText(page, 'Next week').waitFor();
   await advanceToDay(page, 6);
-  const missedRows = page.getByRole('button', {name: /Missed/});
-  for (const row of [missedRows.last(), missedRows.first()]) {
-    await row.click();
-    await pressButton(page, 'Done');
-    await pressButton(page, 'Back');
-  }
+  await markMissedWorkoutsDone(page);
   await advanceToDay(page, 7);
   await getVisibleText(page, /^Last week went differently/).waitFor();
   await getVisibleText(page, 'A step up').evaluate(element => element.scrollIntoView(false));

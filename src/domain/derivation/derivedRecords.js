@@ -1,6 +1,6 @@
 // Scores and targets are a function of the synced records, so two phones with the same records
 // derive the same values and neither has anything left to write.
-import {addDays, listDates, toLocalDate} from '../dates';
+import {addDays, getEarlierDate, listDates, toLocalDate} from '../dates';
 import {getTargetFields} from '../food/dayTargets';
 import {buildEntryTotalChanges} from '../food/foodChanges';
 import {getProfile} from '../profile';
@@ -93,15 +93,14 @@ function listAffectedRanges(collection, records, today) {
     return [];
   }
   // A future record affects today, because a race can raise the target of an earlier day.
-  const limitToToday = date => (date < today ? date : today);
   return records
     .filter(record => record && getRecordDate(collection, record))
     .map(record => {
       const date = getRecordDate(collection, record);
       const startDate = affectsPreviousDay ? addDays(date, -1) : date;
       return {
-        startDate: limitToToday(startDate),
-        endDate: limitToToday(addDays(date, derivedDayCount)),
+        startDate: getEarlierDate(startDate, today),
+        endDate: getEarlierDate(addDays(date, derivedDayCount), today),
       };
     });
 }

@@ -2,10 +2,10 @@
 import {isIntervalWorkout} from '../load/activityLoad';
 import {isRace} from '../rides/rides';
 import {hasRideStarted} from '../rides/rideSchedule';
+import {EASY_RIDE_INTENSITY} from '../season/easyRideSession';
 import {clamp} from '../statistics';
 import {isMedicalRest, isEasyOrRest} from './recommendation';
 
-const EASY_RIDE_INTENSITY = 2;
 const MIN_EASY_RIDE_MIN = 30;
 const MAX_EASY_RIDE_MIN = 90;
 const DURATION_STEP_MIN = 5;

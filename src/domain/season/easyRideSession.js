@@ -1,6 +1,6 @@
 import {clamp} from '../statistics';
 
-const EASY_INTENSITY = 2;
+export const EASY_RIDE_INTENSITY = 2;
 const MIN_DURATION_MIN = 30;
 const MAX_DURATION_MIN = 60;
 
@@ -10,7 +10,7 @@ export function getEasyRideSession(rideSession) {
     return rideSession;
   }
   const durationMin = clamp(rideSession.durationMin, MIN_DURATION_MIN, MAX_DURATION_MIN);
-  const intensity = EASY_INTENSITY;
+  const intensity = EASY_RIDE_INTENSITY;
   const blocks = [{drill: 'steady', repeatCount: 1, durationMin, restMin: 0, intensity}];
   return {focus: 'easy_ride', durationMin, intensity, blocks};
 }

@@ -5,10 +5,10 @@ import {HeroCard} from '../../components/HeroCard';
 import {LineChart} from '../../components/LineChart';
 import {BAND_COLORS} from '../../components/readiness/bandColors';
 import {Stat, StatGroup} from '../../components/Stat';
-import {Text} from '../../components/Text';
 import {BAND_MINIMUMS} from '../../domain/readiness/score';
 import {formatDate, formatNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {SPACING} from '../../theme';
+import {EmptyChartNote} from './EmptyChartNote';
 import {listDateLabels} from './listDateLabels';
 
 const Y_TICKS = [BAND_MINIMUMS.steady, BAND_MINIMUMS.push, 100];
@@ -56,14 +56,7 @@ export function HistoryCard({history, evaluation, isToday, selectedIndex, onSele
           onSelect={onSelect}
         />
         {meanTotal === null ? (
-          <Text
-            variant="caption"
-            color="secondaryText"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.emptyNote}>
-            {t('detail.emptyChart')}
-          </Text>
+          <EmptyChartNote style={styles.emptyNote}>{t('detail.emptyChart')}</EmptyChartNote>
         ) : null}
       </View>
     </HeroCard>

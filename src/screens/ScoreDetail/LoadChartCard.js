@@ -14,6 +14,7 @@ import {WEEK_DAY_COUNT} from '../../domain/load/loadSummary';
 import {clamp} from '../../domain/statistics';
 import {formatNumber, formatSignedNumber, MISSING_VALUE_TEXT} from '../../i18n/format';
 import {RADII, useTheme} from '../../theme';
+import {EmptyChartNote} from './EmptyChartNote';
 import {listDateLabels} from './listDateLabels';
 
 const CHART_HEIGHT = 116;
@@ -75,14 +76,7 @@ export function LoadChartCard({load, selection, onSelect}) {
           height={CHART_HEIGHT}
         />
         {isEmpty ? (
-          <Text
-            variant="caption"
-            color="secondaryText"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.emptyNote}>
-            {t('load.emptyChart')}
-          </Text>
+          <EmptyChartNote style={styles.emptyNote}>{t('load.emptyChart')}</EmptyChartNote>
         ) : null}
       </ChartFrame>
       <Row isWrapping gap="md">
